@@ -1,0 +1,22 @@
+import { defineConfig } from "vitest/config";
+
+export default defineConfig({
+  test: {
+    testTimeout: 30_000,
+    hookTimeout: 60_000,
+    projects: [
+      {
+        extends: true,
+        test: {
+          name: "node",
+          include: ["packages/*/test/**/*.test.ts", "tests/**/*.test.ts"],
+          exclude: ["tests/acceptance/**"],
+        },
+      },
+      {
+        extends: true,
+        test: { name: "browser", include: ["tests/acceptance/**/*.test.ts"], testTimeout: 120_000 },
+      },
+    ],
+  },
+});
