@@ -1,0 +1,34 @@
+export const DENIAL_REASONS = [
+  "unknown_credential",
+  "expired",
+  "not_started",
+  "outside_hours",
+  "paused",
+  "revoked",
+  "suspended",
+  "clock_lost",
+  "locked_out",
+  "not_synced",
+  "too_late",
+] as const;
+
+export type DenialReason = (typeof DENIAL_REASONS)[number];
+
+const DESCRIPTIONS: Record<DenialReason, string> = {
+  unknown_credential: "Not recognised by the lock",
+  expired: "Access has expired",
+  not_started: "Access has not started yet",
+  outside_hours: "Outside the allowed hours",
+  paused: "Access is paused",
+  revoked: "Access was revoked",
+  suspended: "Access is on hold until the owner reviews it",
+  clock_lost: "The lock has lost its clock",
+  locked_out: "Keypad shut after too many wrong tries",
+  not_synced: "Access has not reached the lock yet",
+  too_late: "The request reached the lock too late",
+};
+
+/** A short phrase with no full stop, for a log row or for the person at the door. */
+export function describeDenial(reason: DenialReason): string {
+  return DESCRIPTIONS[reason];
+}

@@ -1,0 +1,119 @@
+import { z } from "zod";
+import { MINUTE_MS } from "./calendar";
+import { DOOR_YEARS } from "./door-time";
+import { offsetAt, type ZoneTable } from "./zone";
+
+/** Day 0 is Sunday. The start is included and the end is not; an earlier end is on the next day. */
+export interface WeeklyWindow {
+  day: number;
+  start: string;
+  end: string;
+}
+
+export interface Schedule {
+  schedule_type: "always" | "range" | "weekly";
+  valid_from: number | null;
+  valid_to: number | null;
+  weekly_windows: WeeklyWindow[];
+}
+
+export type ScheduleDenial = "not_started" | "expired" | "outside_hours";
+
+export const ALWAYS: Schedule = {
+  schedule_type: "always",
+  valid_from: null,
+  valid_to: null,
+  weekly_windows: [],
+};
+
+export const MAX_WEEKLY_WINDOWS = 42;
+
+const DAY_MINUTES = 24 * 60;
+const END_OF_DAY = "23:59";
+const NOT_A_TIME = "Times run from 00:00 to 23:59. Use 23:59 for the end of the day.";
+const NOT_A_DAY = "Choose a day of the week.";
+const NOT_AN_INSTANT = `Choose a date no later than the year ${DOOR_YEARS.last}.`;
+
+const timeOfDaySchema = z.string(NOT_A_TIME).regex(/^([01]\d|2[0-3]):[0-5]\d$/, NOT_A_TIME);
+
+const instantSchema = z
+  .int(NOT_AN_INSTANT)
+  .min(0, NOT_AN_INSTANT)
+  .max(Date.UTC(DOOR_YEARS.last + 1, 0, 2), NOT_AN_INSTANT);
+
+const windowSchema = z
+  .object({
+    day: z.int(NOT_A_DAY).min(0, NOT_A_DAY).max(6, NOT_A_DAY),
+    start: timeOfDaySchema,
+    end: timeOfDaySchema,
+  })
+  .refine(
+    ({ start, end }) => start !== end,
+    "A time window cannot start and end at the same time. For the whole day, use 00:00 to 23:59."
+  );
+
+export const scheduleShape = {
+  schedule_type: z.enum(["always", "range", "weekly"], "Choose always, a date range or weekly."),
+  valid_from: instantSchema.nullable(),
+  valid_to: instantSchema.nullable(),
+  weekly_windows: z
+    .array(windowSchema)
+    .max(MAX_WEEKLY_WINDOWS, `A week can have at most ${MAX_WEEKLY_WINDOWS} time windows.`),
+};
+
+function mismatch(schedule: Schedule): [field: keyof Schedule, message: string] | null {
+  const { schedule_type: type, valid_from: from, valid_to: to } = schedule;
+  const hasDates = from !== null || to !== null;
+  const hasWindows = schedule.weekly_windows.length > 0;
+  if (type === "always" && hasDates) {
+    return ["schedule_type", "Access that is always valid cannot have dates."];
+  }
+  if (type === "range" && !hasDates) {
+    return ["valid_to", "A date range needs a start, an end or both."];
+  }
+  if (type === "weekly" && !hasWindows) {
+    return ["weekly_windows", "A weekly schedule needs at least one day."];
+  }
+  if (type !== "weekly" && hasWindows) {
+    return ["weekly_windows", "Only a weekly schedule can have time windows."];
+  }
+  if (from !== null && to !== null && to <= from) {
+    return ["valid_to", "The end must be after the start."];
+  }
+  return null;
+}
+
+export const scheduleSchema = z.object(scheduleShape).superRefine((schedule, context) => {
+  const found = mismatch(schedule);
+  if (found) context.addIssue({ code: "custom", path: [found[0]], message: found[1] });
+});
+
+function minutesOf(time: string): number {
+  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+}
+
+function covers(window: WeeklyWindow, day: number, minute: number): boolean {
+  const start = minutesOf(window.start);
+  const end = window.end === END_OF_DAY ? DAY_MINUTES : minutesOf(window.end);
+  const sinceItsMidnight = ((day - window.day + 7) % 7) * DAY_MINUTES + minute;
+  return sinceItsMidnight >= start && sinceItsMidnight < (end < start ? end + DAY_MINUTES : end);
+}
+
+export function isExpired(schedule: Pick<Schedule, "valid_to">, now: number): boolean {
+  return schedule.valid_to !== null && now >= schedule.valid_to;
+}
+
+/** Why the schedule keeps the door shut at an instant, or null if it opens. */
+export function checkSchedule(
+  schedule: Schedule,
+  instant: number,
+  table: ZoneTable
+): ScheduleDenial | null {
+  if (isExpired(schedule, instant)) return "expired";
+  if (schedule.valid_from !== null && instant < schedule.valid_from) return "not_started";
+  if (schedule.schedule_type !== "weekly") return null;
+  const clock = new Date(instant + offsetAt(table, instant) * MINUTE_MS);
+  const minute = clock.getUTCHours() * 60 + clock.getUTCMinutes();
+  const open = schedule.weekly_windows.some((window) => covers(window, clock.getUTCDay(), minute));
+  return open ? null : "outside_hours";
+}
