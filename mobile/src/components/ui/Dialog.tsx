@@ -1,0 +1,23 @@
+import { useEffect, useId, type ReactElement } from "react";
+import { DialogFrame, type DialogFrameProps } from "./DialogFrame";
+import { OverlayHost } from "./OverlayHost";
+import { useOverlays } from "./overlayStore";
+
+interface Props extends DialogFrameProps {
+  /** Leave it out to show the dialog for as long as it is rendered. */
+  visible?: boolean;
+}
+
+export function Dialog({ visible = true, ...frame }: Props): ReactElement | null {
+  const layer = useId();
+
+  useEffect(() => {
+    if (!visible) return;
+    useOverlays.setState(({ layers }) => ({ layers: [...layers, layer] }));
+    return () => {
+      useOverlays.setState(({ layers }) => ({ layers: layers.filter((open) => open !== layer) }));
+    };
+  }, [visible, layer]);
+
+  return visible ? <DialogFrame {...frame} above={<OverlayHost layer={layer} />} /> : null;
+}

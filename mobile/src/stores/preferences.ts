@@ -1,0 +1,48 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { create } from "zustand";
+import { createJSONStorage, persist } from "zustand/middleware";
+import type { Look } from "@/themes";
+
+/** Choices that belong to this device and outlast a sign-out. Nothing here is secret. */
+interface Preferences {
+  look: Look;
+  appLock: boolean;
+  appLockAfterSeconds: number;
+  allowScreenCapture: boolean;
+  serverAddress: string | null;
+  /** The chosen order of each list, by the list's name. */
+  sorts: Record<string, string>;
+  collapsedGroupIds: string[];
+  /** Ids of one-time offers and hints that the user has put away. */
+  dismissed: string[];
+}
+
+const defaults: Preferences = {
+  look: "system",
+  appLock: false,
+  appLockAfterSeconds: 60,
+  allowScreenCapture: false,
+  serverAddress: null,
+  sorts: {},
+  collapsedGroupIds: [],
+  dismissed: [],
+};
+
+export const usePreferences = create<Preferences>()(
+  persist(() => defaults, {
+    name: "preferences",
+    version: 1,
+    storage: createJSONStorage(() => AsyncStorage),
+    skipHydration: true,
+  })
+);
+
+export function setPreferences(change: Partial<Preferences>): void {
+  usePreferences.setState(change);
+}
+
+/** Rejects when the saved choices cannot be read: the defaults would switch the app lock off. */
+export async function loadPreferences(): Promise<void> {
+  await usePreferences.persist.rehydrate();
+  if (!usePreferences.persist.hasHydrated()) throw new Error("The saved settings are unreadable");
+}
