@@ -1,0 +1,138 @@
+import { z } from "zod";
+import {
+  accessEventSchema,
+  accessSchema,
+  accountSchema,
+  bytes32Schema,
+  counterSchema,
+  gatewaySchema,
+  grantSchema,
+  groupIntentSchema,
+  groupSchema,
+  hardwareIdSchema,
+  idSchema,
+  instantSchema,
+  keyIdSchema,
+  lockSchema,
+  logFilterSchema,
+  transferSchema,
+} from "../entities";
+import { emailSchema, lockNameSchema } from "../rules";
+import { doneSchema, pageQuerySchema, pageSchema, type Route } from "./route";
+
+const changesSchema = z.object({
+  /** Changes when the database is restored. Asked with another epoch, the feed starts from 0. */
+  epoch: z.string(),
+  cursor: counterSchema,
+  more: z.boolean(),
+  now: instantSchema,
+  account: accountSchema.nullable(),
+  /** With the lock of every grant on this page, so that no grant arrives before its lock. */
+  locks: z.array(lockSchema),
+  grants: z.array(grantSchema),
+  groups: z.array(groupSchema),
+  gateways: z.array(gatewaySchema),
+  transfers: z.array(transferSchema),
+  access: z.array(accessSchema),
+  /** A removed lock takes its grants with it. */
+  removed: z.array(z.object({ kind: z.enum(["lock", "gateway", "access"]), id: idSchema })),
+});
+export type Changes = z.infer<typeof changesSchema>;
+
+export const fleetRoutes = {
+  changes: {
+    method: "GET",
+    path: "/changes",
+    summary: "Fetch the account's records that changed after a cursor",
+    query: z.object({
+      since: z.coerce.number().pipe(counterSchema),
+      epoch: z.string().max(64).optional(),
+    }),
+    reply: changesSchema,
+  },
+  listGroups: {
+    method: "GET",
+    path: "/groups",
+    summary: "List groups",
+    reply: z.array(groupSchema),
+  },
+  saveGroup: {
+    method: "POST",
+    path: "/groups",
+    summary: "Create, rename, reorder or delete a group",
+    body: groupIntentSchema,
+    reply: groupSchema,
+  },
+  listLogs: {
+    method: "GET",
+    path: "/logs",
+    summary: "List the events of the account's locks, newest first",
+    query: logFilterSchema.extend(pageQuerySchema.shape),
+    reply: pageSchema(accessEventSchema),
+  },
+  addGateway: {
+    method: "POST",
+    path: "/gateways",
+    summary: "Register a gateway by the SHA-256 of its token",
+    body: z.object({
+      id: idSchema,
+      hardware_id: hardwareIdSchema,
+      name: lockNameSchema,
+      token_hash: bytes32Schema,
+    }),
+    reply: gatewaySchema,
+  },
+  linkLocks: {
+    method: "POST",
+    path: "/gateways/:id/locks",
+    summary: "Link locks to a gateway, or unlink them",
+    body: z.object({ link: z.array(idSchema).max(2000), unlink: z.array(idSchema).max(2000) }),
+    reply: doneSchema,
+  },
+  removeGateway: {
+    method: "DELETE",
+    path: "/gateways/:id",
+    summary: "Remove a gateway and unlink its locks",
+    reply: doneSchema,
+  },
+  findRecipient: {
+    method: "POST",
+    path: "/locks/:id/recipient",
+    summary: "Fetch the public key of the account that a lock is to be transferred to",
+    body: z.object({ email: emailSchema }),
+    reply: z.object({ public_key: bytes32Schema }),
+  },
+  sendTransfer: {
+    method: "POST",
+    path: "/transfers",
+    summary: "Offer a lock to another account, with its keys sealed to that account",
+    body: z.object({
+      id: idSchema,
+      lock_id: idSchema,
+      to_email: emailSchema,
+      /** What `handover` is sealed to, and the newest key in it: both must still be current. */
+      to_public_key: bytes32Schema,
+      key_id: keyIdSchema,
+      handover: z.base64().min(1).max(65_536),
+    }),
+    reply: transferSchema,
+  },
+  acceptTransfer: {
+    method: "POST",
+    path: "/transfers/:id/accept",
+    summary: "Become the lock's owner",
+    reply: transferSchema,
+  },
+  declineTransfer: {
+    method: "POST",
+    path: "/transfers/:id/decline",
+    summary: "Decline a transfer",
+    reply: transferSchema,
+  },
+  cancelTransfer: {
+    method: "POST",
+    path: "/transfers/:id/cancel",
+    summary: "Take back a transfer",
+    reply: transferSchema,
+  },
+} satisfies Record<string, Route>;

@@ -1,0 +1,53 @@
+import { z } from "zod";
+import {
+  grantIntentSchema,
+  grantSchema,
+  keyIdSchema,
+  sealedMessageSchema,
+  sealedSecretSchema,
+} from "../entities";
+import { apiErrorSchema, pageQuerySchema, pageSchema, type Route } from "./route";
+
+export const GRANT_BATCH_LIMIT = 250;
+
+const grantSaveSchema = z.object({
+  grant: grantIntentSchema,
+  /** The admin key that sealed `frame`. If it is not the current one, the answer is `key_changed`. */
+  key_id: keyIdSchema,
+  /** Exactly `grant`, for the lock: the whole grant, or its delete. */
+  frame: sealedMessageSchema,
+  /** The grant key for the app user. It is kept only if `sealed_for` is the current label. */
+  sealed_key: z.object({ sealed_for: z.string().max(100), box: sealedSecretSchema }).nullable(),
+});
+export type GrantSave = z.infer<typeof grantSaveSchema>;
+
+export const grantRoutes = {
+  listGrants: {
+    method: "GET",
+    path: "/locks/:id/grants",
+    summary: "List a lock's grants",
+    query: pageQuerySchema,
+    reply: pageSchema(grantSchema),
+  },
+  saveGrant: {
+    method: "POST",
+    path: "/locks/:id/grants",
+    summary: "Create a grant or merge a change, and park its frame",
+    body: grantSaveSchema,
+    reply: grantSchema,
+  },
+  revokeGrant: {
+    method: "POST",
+    path: "/grants/:id/revoke",
+    summary: "Revoke a grant for good, and park its delete",
+    body: grantSaveSchema,
+    reply: grantSchema,
+  },
+  saveGrants: {
+    method: "POST",
+    path: "/grants",
+    summary: "Save or revoke many grants; each has its own result, in the same order",
+    body: z.object({ saves: z.array(grantSaveSchema).min(1).max(GRANT_BATCH_LIMIT) }),
+    reply: z.object({ results: z.array(z.union([grantSchema, apiErrorSchema])) }),
+  },
+} satisfies Record<string, Route>;

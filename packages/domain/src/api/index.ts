@@ -1,0 +1,21 @@
+import type { z } from "zod";
+import { accountRoutes } from "./accounts";
+import { fleetRoutes } from "./fleet";
+import { grantRoutes } from "./grants";
+import { lockRoutes } from "./locks";
+
+export { type Changes } from "./fleet";
+export { type GrantSave, GRANT_BATCH_LIMIT } from "./grants";
+export { REPORT_BATCH_LIMIT, UNLOCK_TIMEOUT_MESSAGE, UNLOCK_TIMEOUT_MS } from "./locks";
+export * from "./route";
+export * from "./socket";
+
+/** Every route under `/api`. The server registers them from here and the client calls them by name. */
+export const routes = { ...accountRoutes, ...lockRoutes, ...grantRoutes, ...fleetRoutes };
+
+export type RouteName = keyof typeof routes;
+type Part<Name extends RouteName, Key extends string> =
+  (typeof routes)[Name] extends Record<Key, infer Schema> ? z.output<Schema> : undefined;
+export type RouteBody<Name extends RouteName> = Part<Name, "body">;
+export type RouteQuery<Name extends RouteName> = Part<Name, "query">;
+export type RouteReply<Name extends RouteName> = Part<Name, "reply">;

@@ -1,0 +1,31 @@
+import { z } from "zod";
+
+export interface Route {
+  method: "GET" | "POST" | "PUT" | "PATCH" | "DELETE";
+  /** `:id` is always a UUID. */
+  path: string;
+  summary: string;
+  /** Needs no session. */
+  open?: true;
+  body?: z.ZodType;
+  query?: z.ZodType;
+  reply: z.ZodType;
+}
+
+/** The body of every refusal. `message` is a sentence for the user. */
+export const apiErrorSchema = z.object({ error: z.string(), message: z.string() });
+export type ApiError = z.infer<typeof apiErrorSchema>;
+
+export const doneSchema = z.object({});
+
+export const pageQuerySchema = z.object({
+  /** The `next` of the page before. */
+  after: z.string().max(200).optional(),
+  limit: z.coerce.number().int().min(1).max(1000).optional(),
+});
+
+export function pageSchema<Item extends z.ZodType>(
+  item: Item
+): z.ZodObject<{ items: z.ZodArray<Item>; next: z.ZodNullable<z.ZodString> }> {
+  return z.object({ items: z.array(item), next: z.string().nullable() });
+}

@@ -1,0 +1,52 @@
+import { z } from "zod";
+import { scheduleShape } from "../rules";
+import { counterSchema, idSchema, sealedMessageSchema, sealedSecretSchema } from "./fields";
+import { methodSchema } from "./grant";
+import { lockSchema } from "./lock";
+import { stampSchema } from "./stamp";
+
+/** A grant as its app user sees it. It says nothing of anyone else. */
+export const accessSchema = z.object({
+  /** The grant's id. */
+  id: idSchema,
+  lock_id: idSchema,
+  lock: lockSchema.pick({
+    name: true,
+    hardware_id: true,
+    time_zone: true,
+    toggle_mode: true,
+    online: true,
+    battery_pct: true,
+    battery_updated_at: true,
+    key_id: true,
+    cursor: true,
+  }),
+  /** The owner's display name, or else their address. */
+  owner_name: z.string(),
+  methods: z.array(methodSchema),
+  ...scheduleShape,
+  paused: z.boolean(),
+  revoked: z.boolean(),
+  synced: z.boolean(),
+  ble_stamp: stampSchema,
+  /** Null until the owner's app has sealed the current grant key, and once the grant is revoked. */
+  sealed_key: sealedSecretSchema.nullable(),
+  /** How many parked frames the lock has; 0 once the grant is revoked. */
+  frames_waiting: counterSchema,
+});
+export type Access = z.infer<typeof accessSchema>;
+
+export const parcelKindSchema = z.enum(["key", "wipe", "delete", "settings", "grant"]);
+export type ParcelKind = z.infer<typeof parcelKindSchema>;
+
+/** A sealed frame that waits on the server for anyone to carry it to the lock. */
+export const parkedFrameSchema = z.object({
+  id: z.string(),
+  kind: parcelKindSchema,
+  /** It changes the grant of the person who carries it. */
+  own: z.boolean(),
+  /** The lock refused it while its contents were this. */
+  tried: z.string().nullable(),
+  envelope: sealedMessageSchema,
+});
+export type ParkedFrame = z.infer<typeof parkedFrameSchema>;

@@ -1,0 +1,64 @@
+import { z } from "zod";
+import { DENIAL_REASONS } from "../rules";
+import { counterSchema, idSchema, instantSchema } from "./fields";
+
+export const eventMethodSchema = z.enum([
+  "pin",
+  "nfc",
+  "fingerprint",
+  "ble",
+  "remote",
+  "keypad_invalid",
+]);
+export type EventMethod = z.infer<typeof eventMethodSchema>;
+export const eventResultSchema = z.enum(["granted", "denied"]);
+export const denialReasonSchema = z.enum(DENIAL_REASONS);
+
+export const accessEventSchema = z.object({
+  id: idSchema,
+  lock_id: idSchema,
+  seq: counterSchema,
+  /** Null for an unknown credential, and for the owner's own `ble` and `remote` unlocks. */
+  grant_id: idSchema.nullable(),
+  person_id: idSchema.nullable(),
+  holder_name: z.string().nullable(),
+  slot: counterSchema.nullable(),
+  method: eventMethodSchema,
+  result: eventResultSchema,
+  reason: denialReasonSchema.nullable(),
+  occurred_at: instantSchema,
+  /** The lock had lost its clock, so `occurred_at` is only a lower bound. */
+  time_unsure: z.boolean(),
+  /** Events just before this one that the lock overwrote before anyone read them. */
+  lost_before: counterSchema,
+  source: z.enum(["ble_sync", "gateway"]),
+});
+export type AccessEvent = z.infer<typeof accessEventSchema>;
+
+export const logFilterSchema = z.object({
+  lock_id: idSchema.optional(),
+  person_id: idSchema.optional(),
+  method: eventMethodSchema.optional(),
+  result: eventResultSchema.optional(),
+  /** Included. */
+  from: z.coerce.number().pipe(instantSchema).optional(),
+  /** Excluded. */
+  to: z.coerce.number().pipe(instantSchema).optional(),
+});
+export type LogFilter = z.infer<typeof logFilterSchema>;
+
+export function matchesLogFilter(event: AccessEvent, filter: LogFilter): boolean {
+  const { from = 0, to = Infinity, ...exact } = filter;
+  return (
+    event.occurred_at >= from &&
+    event.occurred_at < to &&
+    (Object.keys(exact) as (keyof typeof exact)[]).every(
+      (key) => exact[key] === undefined || exact[key] === event[key]
+    )
+  );
+}
+
+/** The order of a log: by time, then by the lock's own sequence, then by id; all descending. */
+export function newestFirst(a: AccessEvent, b: AccessEvent): number {
+  return b.occurred_at - a.occurred_at || b.seq - a.seq || (a.id < b.id ? 1 : -1);
+}

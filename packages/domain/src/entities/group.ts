@@ -1,0 +1,24 @@
+import { z } from "zod";
+import { groupNameSchema } from "../rules";
+import { idSchema } from "./fields";
+import { mergeStamped, stampSchema } from "./stamp";
+
+export const groupIntentSchema = z.object({
+  id: idSchema,
+  name: groupNameSchema,
+  sort: z.int32(),
+  /** Final. Locks that name a deleted group are ungrouped. */
+  deleted: z.boolean(),
+  stamps: z.object({ name: stampSchema, sort: stampSchema }),
+});
+export type GroupIntent = z.infer<typeof groupIntentSchema>;
+
+export const groupSchema = groupIntentSchema.extend({ owner_id: idSchema });
+export type LockGroup = z.infer<typeof groupSchema>;
+
+export function mergeGroups<Ours extends GroupIntent>(ours: Ours, theirs: GroupIntent): Ours {
+  return {
+    ...mergeStamped(ours, theirs, { name: ["name"], sort: ["sort"] }),
+    deleted: ours.deleted || theirs.deleted,
+  };
+}

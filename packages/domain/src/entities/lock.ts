@@ -1,0 +1,125 @@
+import { z } from "zod";
+import { lockNameSchema, timeZoneSchema } from "../rules";
+import {
+  bytes32Schema,
+  counterSchema,
+  hardwareIdSchema,
+  idSchema,
+  instantSchema,
+  keyIdSchema,
+  sealedMessageSchema,
+  sealedSecretSchema,
+} from "./fields";
+import { receiptSchema } from "./receipt";
+import { covers, mergeStamped, proofSchema, stampSchema, type Version } from "./stamp";
+
+export const settingsStampsSchema = z.object({ toggle_mode: stampSchema, time_zone: stampSchema });
+
+/** What the owner wants. */
+export const lockIntentSchema = z.object({
+  name: lockNameSchema,
+  group_id: idSchema.nullable(),
+  toggle_mode: z.boolean(),
+  time_zone: timeZoneSchema,
+  /** A wipe has been ordered. Only pairing the lock again takes it back. */
+  removing: z.boolean(),
+  stamps: settingsStampsSchema.extend({ name: stampSchema, group_id: stampSchema }),
+  proofs: z.partialRecord(settingsStampsSchema.keyof(), proofSchema),
+});
+export type LockIntent = z.infer<typeof lockIntentSchema>;
+export type LockField = keyof LockIntent["stamps"];
+
+export const LOCK_COLUMNS: Record<LockField, readonly (keyof LockIntent)[]> = {
+  name: ["name"],
+  group_id: ["group_id"],
+  toggle_mode: ["toggle_mode"],
+  time_zone: ["time_zone"],
+};
+
+export const lockKeysSchema = z.object({
+  /** The lock's change counter when it was paired, which names the pairing. */
+  paired_rev: counterSchema,
+  /** Key changes within this pairing. */
+  key_changes: counterSchema,
+  key_id: keyIdSchema,
+  /** Null from the acceptance of a transfer until the new owner's app has changed the key. */
+  admin_key_enc: sealedSecretSchema.nullable(),
+  /** Earlier admin keys, which still open the PINs and proofs that were made under them. */
+  past_keys_enc: z.array(sealedSecretSchema).max(200),
+  /** Key changes that the lock has not confirmed, oldest first. */
+  key_frames: z.array(sealedMessageSchema),
+  /** The previous owner's keys, sealed to this account, while `admin_key_enc` is null. */
+  handover: z.base64().nullable(),
+  /** Keys that a previous owner held. */
+  inherited_key_ids: z.array(keyIdSchema),
+});
+export type LockKeys = z.infer<typeof lockKeysSchema>;
+
+/** What the lock last said of itself, in the report numbered `status_serial`. */
+export const lockStatusSchema = z.object({
+  status_serial: counterSchema,
+  /** The pairing and key that the lock is in; null in setup mode. */
+  door_pairing: counterSchema.nullable(),
+  door_key_id: keyIdSchema.nullable(),
+  battery_pct: z.int().min(0).max(100).nullable(),
+  battery_updated_at: instantSchema.nullable(),
+  last_seen_at: instantSchema.nullable(),
+  firmware: z.string(),
+  capacity: counterSchema,
+  slots_used: counterSchema,
+  clock_lost: z.boolean(),
+  lockout_until: instantSchema.nullable(),
+  contents: z.string(),
+  settings_held: settingsStampsSchema.nullable(),
+});
+export type LockStatus = z.infer<typeof lockStatusSchema>;
+
+/** Every change up to `rev`, and every event up to `seq`, has been read from the lock. */
+export const cursorSchema = z.object({ rev: counterSchema, seq: counterSchema });
+export type Cursor = z.infer<typeof cursorSchema>;
+
+export const lockSchema = z.object({
+  id: idSchema,
+  owner_id: idSchema,
+  hardware_id: hardwareIdSchema,
+  public_key: bytes32Schema,
+  ...lockIntentSchema.shape,
+  ...lockKeysSchema.shape,
+  ...lockStatusSchema.shape,
+  gateway_id: idSchema.nullable(),
+  online: z.boolean(),
+  cursor: cursorSchema,
+  /** What the lock holds, and has not deleted, for grants that the server has never been sent. */
+  unknown_entries: z.array(receiptSchema),
+  /** The server needs no settings frame: it has parked one that covers them, or the lock has them. */
+  settings_parked: z.boolean(),
+  /** The gateway has used up its retries on this lock. */
+  delivery_failed: z.boolean(),
+  created_at: instantSchema,
+});
+export type Lock = z.infer<typeof lockSchema>;
+export type LockPairing = Pick<Lock, "paired_rev" | "door_pairing">;
+
+/** The lock has been wiped, and perhaps paired by someone else, since this pairing. */
+export function isReset(lock: LockPairing): boolean {
+  return lock.door_pairing !== lock.paired_rev;
+}
+
+export function hasNewerKeys(lock: LockKeys, other: LockKeys): boolean {
+  return (lock.paired_rev - other.paired_rev || lock.key_changes - other.key_changes) > 0;
+}
+
+export function mergeLockIntents<Ours extends LockIntent>(ours: Ours, theirs: LockIntent): Ours {
+  return {
+    ...mergeStamped(ours, theirs, LOCK_COLUMNS),
+    removing: ours.removing || theirs.removing,
+  };
+}
+
+export function settingsVersion({ stamps }: LockIntent): Version {
+  return { stamps: { toggle_mode: stamps.toggle_mode, time_zone: stamps.time_zone } };
+}
+
+export function settingsOutstanding(lock: LockIntent & LockStatus): boolean {
+  return !lock.settings_held || !covers({ stamps: lock.settings_held }, settingsVersion(lock));
+}

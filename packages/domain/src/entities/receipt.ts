@@ -1,0 +1,48 @@
+import { z } from "zod";
+import { counterSchema, idSchema } from "./fields";
+import { covers, stampSchema, type Version } from "./stamp";
+
+export const doorStampsSchema = z.object({
+  pin: stampSchema,
+  schedule: stampSchema,
+  paused: stampSchema,
+  ble: stampSchema,
+});
+export type DoorStamps = z.infer<typeof doorStampsSchema>;
+export type DoorField = keyof DoorStamps;
+export const DOOR_FIELDS: readonly DoorField[] = doorStampsSchema.keyof().options;
+
+/** What a lock holds for one grant. Absent lists are empty and absent flags are false. */
+export const receiptSchema = z.object({
+  ok: z.boolean(),
+  err: z.enum(["duplicate", "slot_full"]).optional(),
+  /** Absent when the grant holds no slot: deleted, refused, or reclaimed after it expired. */
+  slot: counterSchema.optional(),
+  grant: idSchema,
+  /** The lock's change counter when this row last changed. It never falls, not even on a reset. */
+  rev: counterSchema,
+  deleted: z.boolean().optional(),
+  stamps: doorStampsSchema.optional(),
+  credentials: z.array(idSchema).optional(),
+  dropped: z.array(idSchema).optional(),
+  /** Named tags and fingers that the lock does not have, and that must be enrolled again. */
+  missing: z.array(idSchema).optional(),
+  /** Did not match the list that came with a key change, and opens nothing. */
+  suspended: z.boolean().optional(),
+  /** With `err`, in answer to a frame: the lock's `contents` at the time of the refusal. */
+  tried: z.string().max(40).optional(),
+});
+export type Receipt = z.infer<typeof receiptSchema>;
+
+/** Receipts arrive late, twice and out of order; the lock's counter says which one is current. */
+export function newerReceipt(known: Receipt | null, incoming: Receipt | null): Receipt | null {
+  if (!known || !incoming) return known ?? incoming;
+  if (incoming.rev !== known.rev) return incoming.rev > known.rev ? incoming : known;
+  return incoming.tried ? incoming : known;
+}
+
+/** Whether a frame carrying `version` could still change what the lock holds. */
+export function isOutstanding(version: Version, held: Receipt | null, expired: boolean): boolean {
+  if (!held || held.suspended || !covers(held, version)) return true;
+  return !held.deleted && !expired && (held.err !== undefined || held.slot === undefined);
+}

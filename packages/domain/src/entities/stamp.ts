@@ -1,0 +1,61 @@
+import { z } from "zod";
+
+/** Ten hex digits of counter, a dot, eight of device id: text order is stamp order. */
+export const stampSchema = z.string().regex(/^[0-9a-f]{10}\.[0-9a-f]{8}$/);
+export type Stamp = string;
+export const ZERO_STAMP: Stamp = "0000000000.00000000";
+
+/** The counter follows the clock, so the later of two offline edits wins, but never falls back. */
+export function nextStamp(seen: Stamp[], deviceId: string, now: number): Stamp {
+  const counter = Math.max(Math.floor(now / 1000), ...seen.map((stamp) => stampCounter(stamp) + 1));
+  return `${counter.toString(16).padStart(10, "0")}.${deviceId}`;
+}
+
+export function stampCounter(stamp: Stamp): number {
+  return parseInt(stamp.slice(0, 10), 16);
+}
+
+export interface Stamped<Field extends string> {
+  stamps: Record<Field, Stamp>;
+  /** The owner's MAC of a field's value and stamp, which travels with them. */
+  proofs?: Partial<Record<Field, string>>;
+}
+
+/** Takes each field from the side with the higher stamp. Phone, server and lock all merge by this. */
+export function mergeStamped<
+  Field extends string,
+  Theirs extends Stamped<Field>,
+  Ours extends Theirs,
+>(ours: Ours, theirs: Theirs, columns: Record<Field, readonly (keyof Theirs)[]>): Ours {
+  const merged: Theirs = { ...ours, stamps: { ...ours.stamps } };
+  for (const field of Object.keys(columns) as Field[]) {
+    if (theirs.stamps[field] <= ours.stamps[field]) continue;
+    merged.stamps[field] = theirs.stamps[field];
+    for (const column of columns[field]) merged[column] = theirs[column];
+    if (theirs.proofs?.[field]) merged.proofs = { ...merged.proofs, [field]: theirs.proofs[field] };
+  }
+  return merged as Ours;
+}
+
+export const proofSchema = z.string().regex(/^[0-9a-f]{16}\.[A-Za-z0-9+/]{22}==$/);
+
+/** Which state of a record something is: what a frame carries, or what a lock holds. */
+export interface Version {
+  deleted?: boolean;
+  stamps?: Record<string, Stamp>;
+  credentials?: string[];
+  dropped?: string[];
+}
+
+/** True when merging `older` into `newer` would change nothing. */
+export function covers(newer: Version, older: Version): boolean {
+  if (newer.deleted || older.deleted) return newer.deleted === true;
+  const dropped = newer.dropped ?? [];
+  return (
+    Object.entries(older.stamps ?? {}).every(
+      ([field, stamp]) => (newer.stamps?.[field] ?? ZERO_STAMP) >= stamp
+    ) &&
+    (older.dropped ?? []).every((id) => dropped.includes(id)) &&
+    (older.credentials ?? []).every((id) => newer.credentials?.includes(id) || dropped.includes(id))
+  );
+}

@@ -1,0 +1,4 @@
+export * from "./api";
+export * from "./entities";
+export * from "./importing";
+export * from "./rules";

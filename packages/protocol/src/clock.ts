@@ -1,0 +1,40 @@
+export interface Clock {
+  /** Milliseconds since 1970. It can jump. */
+  now(): number;
+  /** Milliseconds since some start. It never jumps. */
+  uptime(): number;
+  /** Returns a function that cancels the call. */
+  after(ms: number, run: () => void): () => void;
+}
+
+export const systemClock: Clock = {
+  now: () => Date.now(),
+  uptime: () => performance.now(),
+  after(ms, run) {
+    const timer = setTimeout(run, ms);
+    return () => clearTimeout(timer);
+  },
+};
+
+export function sleep(clock: Clock, ms: number): Promise<void> {
+  return new Promise((resolve) => clock.after(ms, resolve));
+}
+
+export function withDeadline<T>(
+  clock: Clock,
+  ms: number,
+  work: Promise<T>,
+  late: () => Error
+): Promise<T> {
+  return new Promise((resolve, reject) => {
+    const cancel = clock.after(ms, () => reject(late()));
+    work.then(resolve, reject).finally(cancel);
+  });
+}
+
+/** A first try is followed by this many retries before the work shows as failed. */
+export const MAX_RETRIES = 5;
+
+export function backoffMs(failures: number): number {
+  return Math.min(1000 * 2 ** (failures - 1), 30_000);
+}

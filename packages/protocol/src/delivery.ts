@@ -1,0 +1,119 @@
+import type { Cursor, ParcelKind, ParkedFrame } from "@smartlock/domain";
+import { fromBase64 } from "./bytes";
+import { ask, type Link } from "./link";
+import { MAX_MESSAGE_BYTES, type SyncReply } from "./messages";
+
+/** One frame on its way to a lock. Its id must change when its content does. */
+export type Parcel = Omit<ParkedFrame, "envelope">;
+
+/** Whoever stands at the lock: the owner's phone, the server behind a gateway, an app user's phone. */
+export interface Courier<P extends Parcel> {
+  /** The admin key that the parcels are sealed under, key changes aside. */
+  keyId: string;
+  cursor: Cursor;
+  /** Asked before every round trip, so a revocation made meanwhile goes next. Key changes in order. */
+  parcels(): P[] | Promise<P[]>;
+  pack(batch: P[]): Uint8Array[];
+  /** Keeps the reply's report. The results of `batch`'s envelopes come first in the reply. */
+  receive(reply: SyncReply, batch: P[]): Promise<void>;
+  /** An envelope that sets the clock, if the report just received calls for one. */
+  correctClock?(challenge: string): Uint8Array | null;
+}
+
+export const packParked = (batch: ParkedFrame[]): Uint8Array[] =>
+  batch.map(({ envelope }) => fromBase64(envelope));
+
+const RANK: Record<ParcelKind, number> = { key: 0, wipe: 1, delete: 2, settings: 4, grant: 5 };
+const OWN_RANK = 3;
+const rank = (parcel: Parcel): number =>
+  Math.min(RANK[parcel.kind], parcel.own ? OWN_RANK : Infinity);
+
+/** Batches start small and grow, so that a link which keeps dropping still makes progress. */
+const FIRST_BATCH = 8;
+const BATCH_GROWTH = 4;
+const LARGEST_BATCH = 128;
+const BATCH_BYTES = MAX_MESSAGE_BYTES - 2048;
+
+export function isDue(parcel: Parcel, contents: string | undefined): boolean {
+  return parcel.tried === null || (contents !== undefined && parcel.tried !== contents);
+}
+
+/** One visit to a lock, and the only delivery routine. It sends each parcel at most once. */
+export class Contact<P extends Parcel> {
+  private readonly sent = new Set<string>();
+  private batchSize = FIRST_BATCH;
+  private cursor: Cursor;
+  private last: SyncReply | null = null;
+  private clockSent = false;
+
+  constructor(
+    private readonly link: Link,
+    private readonly courier: Courier<P>
+  ) {
+    this.cursor = courier.cursor;
+  }
+
+  /** What must precede an unlock: key changes, deletes, and the carrier's own change. */
+  async deliverUrgent(): Promise<SyncReply> {
+    let batch = await this.nextBatch(OWN_RANK);
+    let reply: SyncReply;
+    do {
+      reply = await this.roundTrip(batch, [], false);
+      batch = await this.nextBatch(OWN_RANK);
+    } while (batch.length > 0);
+    return reply;
+  }
+
+  /** Sends envelopes that are never parked, such as an unlock. */
+  send(envelopes: Uint8Array[]): Promise<SyncReply> {
+    return this.roundTrip([], envelopes, true);
+  }
+
+  /** Delivers all that is due and reads all that is new. `yields` lets an unlock go first. */
+  async deliverAll(yields: () => boolean = () => false): Promise<void> {
+    while (!yields()) {
+      const batch = await this.nextBatch(Infinity);
+      const clock = this.clockCorrection();
+      const allRead = this.last && (!this.isOurs() || (this.last.cursor && !this.last.more));
+      if (batch.length === 0 && !clock && allRead) return;
+      await this.roundTrip(batch, clock ? [clock] : [], true);
+    }
+  }
+
+  private isOurs(): boolean {
+    return this.last?.key_id === this.courier.keyId;
+  }
+
+  private clockCorrection(): Uint8Array | null {
+    if (!this.last || !this.isOurs() || this.clockSent) return null;
+    const envelope = this.courier.correctClock?.(this.last.challenge) ?? null;
+    this.clockSent = envelope !== null;
+    return envelope;
+  }
+
+  private async nextBatch(lowestRank: number): Promise<P[]> {
+    // A lock under another key can read nothing but the key change that leads from it.
+    const limit = this.last && !this.isOurs() ? RANK.key : lowestRank;
+    return (await this.courier.parcels())
+      .filter((p) => rank(p) <= limit && !this.sent.has(p.id) && isDue(p, this.last?.contents))
+      .sort((a, b) => rank(a) - rank(b))
+      .slice(0, this.batchSize);
+  }
+
+  private async roundTrip(batch: P[], extra: Uint8Array[], read: boolean): Promise<SyncReply> {
+    const fitting = batch.slice(0, LARGEST_BATCH - extra.length);
+    const packed = fitting.length > 0 ? this.courier.pack(fitting) : [];
+    if (fitting.length > 1 && packed.reduce((sum, { length }) => sum + length, 0) > BATCH_BYTES) {
+      return this.roundTrip(fitting.slice(0, fitting.length >> 1), extra, read);
+    }
+    const envelopes = [...packed, ...extra];
+    const cursor = read ? this.cursor : null;
+    const reply = await ask(this.link, { t: "sync", envelopes, cursor }, "synced");
+    for (const { id } of fitting) this.sent.add(id);
+    if (batch.length > 0) this.batchSize = Math.min(this.batchSize * BATCH_GROWTH, LARGEST_BATCH);
+    this.last = reply;
+    await this.courier.receive(reply, fitting);
+    if (reply.cursor && this.isOurs()) this.cursor = reply.cursor;
+    return reply;
+  }
+}

@@ -1,0 +1,100 @@
+import { equalBytes } from "@noble/curves/utils.js";
+import aes from "aes-js";
+import { deflateSync, inflateSync } from "fflate";
+import { concatBytes, fromUtf8, ProtocolError, reading, toUtf8, type RandomBytes } from "./bytes";
+import { KEY_BYTES, mac, subkey, type Key } from "./keys";
+
+const FORMAT = 1;
+const IV_BYTES = 16;
+const MAC_BYTES = 32;
+const DEFLATED = 0x80;
+export const MAX_PLAINTEXT_BYTES = 131_072;
+
+/** Each purpose has its own subkeys and runs in one direction. Its code is its position, from 1. */
+const PURPOSES = [
+  "command",
+  "unlock",
+  "clock",
+  "report",
+  "answer",
+  "wifi",
+  "pin",
+  "lock-key",
+  "account-key",
+  "box",
+] as const;
+export type Purpose = (typeof PURPOSES)[number];
+
+export interface Sealing {
+  key: Key;
+  purpose: Purpose;
+  /** What the envelope belongs to, such as a lock. It is under the MAC but is not sent. */
+  scope: string;
+}
+
+export interface EnvelopeHeader {
+  purpose: Purpose;
+  /** Sent in the clear, so that the reader can pick the key. */
+  label: string;
+}
+
+export function aesCtr(key: Key, iv: Uint8Array, data: Uint8Array): Uint8Array {
+  return new aes.ModeOfOperation.ctr(key, new aes.Counter(iv.slice())).encrypt(data);
+}
+
+export function seal(
+  sealing: Sealing & { label?: string; deflate?: boolean },
+  plaintext: Uint8Array,
+  random: RandomBytes
+): Uint8Array {
+  const { purpose, deflate = false } = sealing;
+  const label = toUtf8(sealing.label ?? "");
+  const iv = random(IV_BYTES);
+  const body = concatBytes(
+    Uint8Array.of(FORMAT, (PURPOSES.indexOf(purpose) + 1) | (deflate ? DEFLATED : 0), label.length),
+    label,
+    iv,
+    aesCtr(cipherKey(sealing), iv, deflate ? deflateSync(plaintext) : plaintext)
+  );
+  return concatBytes(body, tag(sealing, body));
+}
+
+export function readHeader(envelope: Uint8Array): EnvelopeHeader {
+  const [format, code = 0, labelBytes = 0] = envelope;
+  const purpose = PURPOSES[(code & ~DEFLATED) - 1];
+  if (format !== FORMAT || !purpose || envelope.length < 3 + labelBytes + IV_BYTES + MAC_BYTES) {
+    throw new ProtocolError("Malformed envelope");
+  }
+  return { purpose, label: fromUtf8(envelope.subarray(3, 3 + labelBytes)) };
+}
+
+export function open(sealing: Sealing, envelope: Uint8Array): Uint8Array {
+  const body = envelope.subarray(0, -MAC_BYTES);
+  if (
+    readHeader(envelope).purpose !== sealing.purpose ||
+    !equalBytes(tag(sealing, body), envelope.subarray(-MAC_BYTES))
+  ) {
+    throw new ProtocolError("The envelope was altered, or sealed under another key");
+  }
+  const ivAt = 3 + body[2]!;
+  const iv = Uint8Array.from(body.subarray(ivAt, ivAt + IV_BYTES));
+  const plaintext = aesCtr(cipherKey(sealing), iv, body.subarray(ivAt + IV_BYTES));
+  if (!(body[1]! & DEFLATED)) return plaintext;
+  const inflated = reading("envelope", () =>
+    inflateSync(plaintext, { out: new Uint8Array(MAX_PLAINTEXT_BYTES + 1) })
+  );
+  if (inflated.length > MAX_PLAINTEXT_BYTES) throw new ProtocolError("The envelope is too large");
+  return inflated;
+}
+
+function cipherKey({ key, purpose }: Sealing): Key {
+  return subkey(key, purpose, 2 * KEY_BYTES).subarray(0, KEY_BYTES);
+}
+
+function tag({ key, purpose, scope }: Sealing, body: Uint8Array): Uint8Array {
+  const owner = toUtf8(scope);
+  return mac(
+    subkey(key, purpose, 2 * KEY_BYTES).subarray(KEY_BYTES),
+    concatBytes(Uint8Array.of(owner.length >> 8, owner.length), owner, body)
+  );
+}

@@ -1,0 +1,169 @@
+import {
+  bytes32Schema,
+  counterSchema,
+  CREDENTIAL_LIMITS,
+  credentialKindSchema,
+  denialReasonSchema,
+  doorStampsSchema,
+  idSchema,
+  instantSchema,
+  pinSchema,
+  scheduleShape,
+  settingsStampsSchema,
+  type Schedule,
+} from "@smartlock/domain";
+import { z } from "zod";
+import { fromUtf8, reading, toHex, toUtf8, type RandomBytes } from "./bytes";
+import { open, seal, type Sealing } from "./envelope";
+import { keyIdOf, mac, subkey, type Key } from "./keys";
+
+export const challengeSchema = z.string().regex(/^[0-9a-f]{16}$/);
+/** A challenge is good for one frame, within this much of the lock's uptime. */
+export const CHALLENGE_LIFETIME_MS = 15_000;
+export const ENROL_TIMEOUT_MS = 60_000;
+
+const credentialIds = z.array(idSchema).max(CREDENTIAL_LIMITS.ever);
+
+/** Absent fields are empty, unlimited or false. */
+const grantShape = {
+  /** A wish. The lock answers with the slot that it took. */
+  slot: counterSchema.optional(),
+  grant: idSchema,
+  from: instantSchema.optional(),
+  to: instantSchema.optional(),
+  weekly: scheduleShape.weekly_windows.optional(),
+  paused: z.boolean().optional(),
+  ble: z.boolean().optional(),
+  credentials: credentialIds.optional(),
+  dropped: credentialIds.optional(),
+  stamps: doorStampsSchema,
+};
+
+export const frameSchema = z.discriminatedUnion("op", [
+  z.object({ op: z.literal("add_pin"), code: pinSchema, ...grantShape }),
+  z.object({ op: z.literal("add_grant"), ...grantShape }),
+  z.object({ op: z.literal("delete_grant"), grant: idSchema }),
+  z.object({
+    op: z.literal("set_settings"),
+    toggle_mode: z.boolean(),
+    zone: z
+      .array(z.tuple([z.int(), z.int().min(-1080).max(1080)]))
+      .min(1)
+      .max(100),
+    stamps: settingsStampsSchema,
+  }),
+  /** Sealed under the key from the pairing exchange, which it makes the admin key. */
+  z.object({ op: z.literal("commit"), now: instantSchema }),
+  z.object({ op: z.literal("set_clock"), challenge: challengeSchema, now: instantSchema }),
+  z.object({
+    op: z.literal("unlock"),
+    challenge: challengeSchema,
+    /** The lock refuses once the challenge is older than this. */
+    within_ms: counterSchema,
+    via: z.enum(["ble", "remote"]),
+  }),
+  z.object({
+    op: z.literal("enrol"),
+    challenge: challengeSchema,
+    credential: idSchema,
+    kind: credentialKindSchema,
+  }),
+  z.object({ op: z.literal("cancel_enrol"), credential: idSchema }),
+  z.object({
+    op: z.literal("change_key"),
+    ephemeral: bytes32Schema,
+    /** The `grantDigest`, under the new key, of each grant that stays in force. */
+    accepted: z.array(z.string().regex(/^[0-9a-f]{16}$/)).max(1000),
+  }),
+  z.object({ op: z.literal("wipe") }),
+]);
+export type Frame = z.infer<typeof frameSchema>;
+export type FrameOf<Op extends Frame["op"]> = Extract<Frame, { op: Op }>;
+export type GrantFrame = FrameOf<"add_pin" | "add_grant">;
+
+/** Sealed under the key of the unlock, with purpose `answer` and the challenge as its scope. */
+export const unlockAnswerSchema = z.union([
+  /** `open` is false when toggle mode has just locked the door. */
+  z.object({ ok: z.literal(true), open: z.boolean() }),
+  z.object({ ok: z.literal(false), err: denialReasonSchema }),
+]);
+export type UnlockAnswer = z.infer<typeof unlockAnswerSchema>;
+
+/** Below this, deflating saves less than it costs. */
+const DEFLATE_FROM_BYTES = 400;
+
+export function sealJson(
+  sealing: Sealing & { label?: string },
+  value: unknown,
+  random: RandomBytes
+): Uint8Array {
+  const plaintext = toUtf8(JSON.stringify(value));
+  return seal({ ...sealing, deflate: plaintext.length >= DEFLATE_FROM_BYTES }, plaintext, random);
+}
+
+export function openJson<T>(sealing: Sealing, envelope: Uint8Array, schema: z.ZodType<T>): T {
+  return reading(sealing.purpose, () =>
+    schema.parse(JSON.parse(fromUtf8(open(sealing, envelope))))
+  );
+}
+
+export const MAX_FRAMES_PER_ENVELOPE = 128;
+/** The plaintext of every envelope to a lock. Its scope is the lock's hardware ID. */
+export const framesSchema = z.array(frameSchema).min(1).max(MAX_FRAMES_PER_ENVELOPE);
+
+export function sealCommands(
+  adminKey: Key,
+  hardwareId: string,
+  frames: Frame[],
+  random: RandomBytes
+): Uint8Array {
+  const label = keyIdOf(adminKey);
+  return sealJson({ key: adminKey, purpose: "command", scope: hardwareId, label }, frames, random);
+}
+
+/** The label of an app user's unlock, from which the lock derives their grant key. */
+export const unlockLabel = (grantId: string, bleStamp: string): string => `${grantId}/${bleStamp}`;
+
+export function frameSchedule({ from, to, weekly = [] }: GrantFrame): Schedule {
+  const dated = from === undefined && to === undefined ? "always" : "range";
+  return {
+    schedule_type: weekly.length > 0 ? "weekly" : dated,
+    valid_from: from ?? null,
+    valid_to: to ?? null,
+    weekly_windows: weekly,
+  };
+}
+
+export interface GrantContents {
+  grant: string;
+  code: string | null;
+  schedule: Schedule;
+  paused: boolean;
+  credentials: string[];
+  stamps: Record<"pin" | "schedule" | "paused", string>;
+}
+
+/** Covers values as well as stamps, because the old key could have put any value under a stamp. */
+export function grantDigest(newAdminKey: Key, contents: GrantContents): string {
+  const { grant, code, schedule, paused, credentials, stamps } = contents;
+  const text = JSON.stringify([
+    grant,
+    code,
+    schedule.valid_from,
+    schedule.valid_to,
+    schedule.weekly_windows.map(({ day, start, end }) => [day, start, end]),
+    paused,
+    [...credentials].sort(),
+    [stamps.pin, stamps.schedule, stamps.paused],
+  ]);
+  return toHex(mac(subkey(newAdminKey, "accepted"), toUtf8(text)).subarray(0, 8));
+}
+
+/** For a gateway, sealed under the key from its pairing exchange, with purpose `wifi`. */
+export const wifiSetupSchema = z.object({
+  ssid: z.string().min(1).max(32),
+  password: z.string().max(64),
+  server: z.url().max(300),
+  token: z.string().max(200),
+});
+export type WifiSetup = z.infer<typeof wifiSetupSchema>;

@@ -1,0 +1,123 @@
+import {
+  counterSchema,
+  cursorSchema,
+  denialReasonSchema,
+  eventMethodSchema,
+  eventResultSchema,
+  idSchema,
+  instantSchema,
+  keyIdSchema,
+  receiptSchema,
+  settingsStampsSchema,
+} from "@smartlock/domain";
+import { z } from "zod";
+import { concatBytes, ProtocolError, reading, toUtf8, type RandomBytes } from "./bytes";
+import { openJson, sealJson } from "./frames";
+import { sign, verify, type Key, type Verify } from "./keys";
+import { binarySchema, decodeMessage, encodeMessage } from "./messages";
+
+const SIGNATURE_BYTES = 64;
+
+const reportHeaderSchema = z.object({
+  /** Rises with every report, across restarts and resets. */
+  serial: counterSchema,
+  /** Null in setup mode: such a report is the receipt of a wipe. */
+  pairing: counterSchema.nullable(),
+  key_id: keyIdSchema.nullable(),
+});
+export type ReportHeader = z.infer<typeof reportHeaderSchema>;
+const signedPartSchema = reportHeaderSchema.extend({ body: binarySchema.nullable() });
+
+export const lockEventSchema = z.object({
+  seq: counterSchema,
+  at: instantSchema,
+  method: eventMethodSchema,
+  result: eventResultSchema,
+  grant: idSchema.optional(),
+  slot: counterSchema.optional(),
+  reason: denialReasonSchema.optional(),
+  unsure: z.boolean().optional(),
+});
+export type LockEvent = z.infer<typeof lockEventSchema>;
+
+const enrolmentSchema = z.object({
+  credential: idSchema,
+  state: z.enum(["waiting", "captured", "in_use", "timeout", "cancelled", "slot_full"]),
+  /** With `captured`: the tag's or finger's own slot. */
+  slot: counterSchema.optional(),
+  /** With `in_use`: the grant that has the tag or finger. */
+  grant: idSchema.optional(),
+});
+export type Enrolment = z.infer<typeof enrolmentSchema>;
+
+const reportBodySchema = z.object({
+  /** With `clock_lost`, the last time that the lock knew plus its uptime since. */
+  now: instantSchema,
+  clock_lost: z.boolean(),
+  battery_pct: z.int().min(0).max(100),
+  firmware: z.string().regex(/^[ -~]{1,40}$/),
+  capacity: counterSchema,
+  /** Slots of grants that have not expired. */
+  slots_used: counterSchema,
+  /** How much longer the keypad stays shut. */
+  lockout_ms: z.int32().min(0),
+  /** Changes whenever a refused grant might now fit. */
+  contents: z.string().regex(/^[ -~]{1,40}$/),
+  settings: settingsStampsSchema,
+  enrolment: enrolmentSchema.optional(),
+  /** One for each grant in the request, and for each that changed within `read`. */
+  receipts: z.array(receiptSchema),
+  events: z.array(lockEventSchema),
+  /** Events after `read.from` that were overwritten before the first of `events`. */
+  lost: counterSchema,
+  read: z.object({ from: cursorSchema, to: cursorSchema }).nullable(),
+});
+export type ReportBody = z.infer<typeof reportBodySchema>;
+
+export interface Report extends ReportHeader {
+  /** Null when the lock is in setup mode, or under a key other than the reader's. */
+  body: ReportBody | null;
+}
+
+function signedBytes(hardwareId: string, signedPart: Uint8Array): Uint8Array {
+  return concatBytes(toUtf8(`smartlock/1/report/${hardwareId}\n`), signedPart);
+}
+
+export function writeReport(
+  lock: { hardwareId: string; secret: Key },
+  header: ReportHeader,
+  sealed: { reportKey: Key; body: ReportBody } | null,
+  random: RandomBytes
+): Uint8Array {
+  const scope = lock.hardwareId;
+  const body =
+    sealed && sealJson({ key: sealed.reportKey, purpose: "report", scope }, sealed.body, random);
+  const signedPart = encodeMessage({ ...header, body });
+  return concatBytes(signedPart, sign(lock.secret, signedBytes(scope, signedPart)));
+}
+
+export interface ReportReader {
+  hardwareId: string;
+  publicKey: Uint8Array;
+  keyId: string;
+  reportKey: Key;
+}
+
+/** Throws a ProtocolError unless the lock signed it. */
+export function readReport(
+  reader: ReportReader,
+  bytes: Uint8Array,
+  isSigned: Verify = verify
+): Report {
+  const signedPart = bytes.subarray(0, -SIGNATURE_BYTES);
+  const { body, ...header } = decodeMessage(signedPart, signedPartSchema);
+  const message = signedBytes(reader.hardwareId, signedPart);
+  if (
+    !reading("report", () => isSigned(reader.publicKey, message, bytes.subarray(-SIGNATURE_BYTES)))
+  ) {
+    throw new ProtocolError("The report is not signed by this lock");
+  }
+  if (!body || header.key_id !== reader.keyId) return { ...header, body: null };
+  const sealing = { key: reader.reportKey, purpose: "report", scope: reader.hardwareId } as const;
+  return { ...header, body: openJson(sealing, body, reportBodySchema) };
+}

@@ -1,0 +1,78 @@
+import type { AccessEvent, Cursor, GrantIntent, LockStatus } from "@smartlock/domain";
+import { v5 } from "uuid";
+import type { LockEvent, Report, ReportBody } from "./report";
+
+/** A lock from which no report has been read yet. */
+export function blankStatus(pairedRev: number, keyId: string): LockStatus {
+  return {
+    status_serial: 0,
+    door_pairing: pairedRev,
+    door_key_id: keyId,
+    battery_pct: null,
+    battery_updated_at: null,
+    last_seen_at: null,
+    firmware: "",
+    capacity: 0,
+    slots_used: 0,
+    clock_lost: false,
+    lockout_until: null,
+    contents: "",
+    settings_held: null,
+  };
+}
+
+/** A late or replayed report changes nothing. `readAt` is when the carrier had it from the lock. */
+export function withStatus<T extends LockStatus>(lock: T, report: Report, readAt: number): T {
+  if (report.serial <= lock.status_serial) return lock;
+  const { body } = report;
+  return {
+    ...lock,
+    status_serial: report.serial,
+    door_pairing: report.pairing,
+    door_key_id: report.key_id,
+    last_seen_at: readAt,
+    ...(body && {
+      battery_pct: body.battery_pct,
+      battery_updated_at: readAt,
+      firmware: body.firmware,
+      capacity: body.capacity,
+      slots_used: body.slots_used,
+      clock_lost: body.clock_lost,
+      lockout_until: body.lockout_ms > 0 ? readAt + body.lockout_ms : null,
+      contents: body.contents,
+      settings_held: body.settings,
+    }),
+  };
+}
+
+/** A cursor moves only over a stretch that joins what was read before, so nothing is skipped. */
+export function advanceCursor(cursor: Cursor, read: ReportBody["read"]): Cursor {
+  if (!read) return cursor;
+  const advance = (key: keyof Cursor): number =>
+    read.from[key] <= cursor[key] ? Math.max(cursor[key], read.to[key]) : cursor[key];
+  return { rev: advance("rev"), seq: advance("seq") };
+}
+
+export function toAccessEvent(
+  lockId: string,
+  event: LockEvent,
+  holder: Pick<GrantIntent, "person_id" | "holder_name"> | undefined,
+  origin: Pick<AccessEvent, "source" | "lost_before">
+): AccessEvent {
+  return {
+    // Every carrier of an event arrives at the same id, so only true repeats are dropped.
+    id: v5(String(event.seq), lockId),
+    lock_id: lockId,
+    seq: event.seq,
+    grant_id: event.grant ?? null,
+    person_id: holder?.person_id ?? null,
+    holder_name: holder?.holder_name ?? null,
+    slot: event.slot ?? null,
+    method: event.method,
+    result: event.result,
+    reason: event.reason ?? null,
+    occurred_at: event.at,
+    time_unsure: event.unsure ?? false,
+    ...origin,
+  };
+}
