@@ -2,7 +2,7 @@ import { accept, contactSchema, pinSchema } from "../rules";
 import { quoted } from "../rules/refusal";
 import { refuseCell } from "./refuse";
 
-const NOTHING = /^(?:\p{Pd}*|n\/a|none|never|always|any ?time|no limit)$/iu;
+const NOTHING = /^(?:\p{Pd}*|n\/a|none|always|any ?time|no limit)$/iu;
 const FORMULA_ERROR = /^#(?:n\/a|(?:ref|value|name|num|null|div\/0|error|spill)[!?]|#{2,})$/i;
 const SCIENTIFIC = /^\d(?:[.,]\d+)?e\+?\d+$/i;
 const AS_TEXT = "Format the column as text and type it again.";
@@ -10,6 +10,10 @@ const AS_TEXT = "Format the column as text and type it again.";
 /** Whether a cell is one of the ways in which people write that there is no value or no limit. */
 export function meansNothing(cell: string): boolean {
   return NOTHING.test(cell);
+}
+
+export function meansNoEnd(cell: string): boolean {
+  return meansNothing(cell) || /^(?:never|permanent)$/i.test(cell);
 }
 
 export function checkForFormulaError(cell: string): void {
@@ -22,7 +26,8 @@ function withoutTextMark(cell: string): string {
 }
 
 function spreadsheetDamage(pin: string): string | null {
-  if (SCIENTIFIC.test(pin)) return "was shortened by the spreadsheet, and its last digits are lost";
+  if (SCIENTIFIC.test(pin))
+    return "was shortened by the spreadsheet, which can lose its last digits";
   if (/^\d{5}$/.test(pin))
     return "has 5 digits, so the spreadsheet probably dropped a leading zero";
   if (/^(?:19|20)\d\d-\d\d-\d\d$|^\d\d?([-/.])\d\d?\1\d{4}$/.test(pin)) {

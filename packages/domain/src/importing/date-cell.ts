@@ -21,7 +21,8 @@ const FIRST_SHORT_YEAR = 20;
 const MAX_DATE_LENGTH = 100;
 const TIME =
   /(?:[\s,]|t(?=\d))(?:([ap])m ?)?(\d\d?)(?:(?:[:.]| ?h ?)(\d\d)(?:[:.](\d\d)(?:[.,]\d+)?)?)?(?: ?([ap])\.? ?m\.?| ?uhr| ?h)? ?(z|(?:utc|gmt)(?:[+-][\d:]{2,5})?|[+-]\d\d(?::?\d\d)?)?$/;
-const HOLDS_A_DATE = /\d\D+\d|\d{8}/;
+const HOLDS_A_DATE = /\d\D+\d/;
+const NUMERIC_DATE = /\d{4}|\d( ?[-/.] ?)\d+\1\d/;
 
 function refuseDate(text: string, cause: string): never {
   refuseCell(`${quoted(text)} ${cause} Write dates like 2027-03-13 or 2027-03-13 15:00.`);
@@ -87,7 +88,10 @@ export function readDateCell(text: string): DateCell {
   if (words.some((word) => word !== monthWord && !isIdleWord(word))) {
     refuseDate(text, "is not a date that can be read.");
   }
-  if (numbers.length !== (month === null ? 3 : 2)) {
+  // Without this, "13 Mar 10:30" would pass for three numbers of a date.
+  const isWhole =
+    month === null ? numbers.length === 3 && NUMERIC_DATE.test(date) : numbers.length === 2;
+  if (!isWhole) {
     refuseDate(text, "is not a date with a day, a month and a year.");
   }
   const days = possibleDays(numbers, month);

@@ -12,7 +12,7 @@ import {
   type ScheduleDraft,
   type WeeklyWindow,
 } from "../rules";
-import { checkForFormulaError, meansNothing, readContact, readPin } from "./cells";
+import { checkForFormulaError, meansNoEnd, meansNothing, readContact, readPin } from "./cells";
 import { checkOtherColumns, locateColumns, type Column, type ColumnPositions } from "./columns";
 import { dateSettler, readDateCell, type DateCell } from "./date-cell";
 import { readTable, type TableRow } from "./table";
@@ -90,7 +90,8 @@ function readRow({ line, cells }: TableRow, sheet: Sheet): ImportRow {
     problems.add(outcome.message);
     return null;
   };
-  const limit = (column: Column): string => (meansNothing(cell(column)) ? "" : cell(column));
+  const limit = (column: Column, isOpen = meansNothing): string =>
+    isOpen(cell(column)) ? "" : cell(column);
 
   const groupText = foldName(cell("group")) === foldName(UNGROUPED) ? "" : cell("group");
   const nameText = fullName(cell);
@@ -103,7 +104,7 @@ function readRow({ line, cells }: TableRow, sheet: Sheet): ImportRow {
     pin: read(cell("pin"), readPin),
     schedule: {
       from: read(limit("from"), (text) => sheet.readDate(text, "00:00")),
-      to: read(limit("to"), (text) => sheet.readDate(text, "23:59")),
+      to: read(limit("to", meansNoEnd), (text) => sheet.readDate(text, "23:59")),
       weekly: read(limit("weekly"), sheet.readWeekly) ?? [],
     },
   };

@@ -5,6 +5,7 @@ export const PIN_LENGTH = { min: 6, max: 8 } as const;
 
 const WRONG_LENGTH = `A PIN needs ${PIN_LENGTH.min} to ${PIN_LENGTH.max} digits.`;
 const MAX_TYPED_LENGTH = 64;
+const FULL_WIDTH = /[０-９＃]/g;
 const MAX_DRAWS = 1000;
 // Bytes from 250 up would make the digits 0 to 5 more likely than the others.
 const UNBIASED_BYTES = 250;
@@ -22,10 +23,17 @@ function pinProblem(pin: string): string | null {
   return null;
 }
 
+function tidyPin(typed: string): string {
+  return typed
+    .replace(FULL_WIDTH, (character) => character.normalize("NFKC"))
+    .replace(/[\s\p{Pd}\p{Cf}]/gu, "")
+    .replace(/#$/, "");
+}
+
 export const pinSchema = z
   .string(WRONG_LENGTH)
   .max(MAX_TYPED_LENGTH, { error: WRONG_LENGTH, abort: true })
-  .overwrite((typed) => typed.replace(/[\s\p{Pd}]/gu, "").replace(/#$/, ""))
+  .overwrite(tidyPin)
   .superRefine((pin, context) => {
     const message = pinProblem(pin);
     if (message) context.addIssue({ code: "custom", message });
