@@ -70,6 +70,7 @@ module.exports = {
     doNotFollow: { path: LIBRARIES },
     exclude: { path: ["^(packages/[^/]+|mobile)/dist/", "^mobile/(\\.expo|android|ios)/"] },
     tsPreCompilationDeps: true,
+    tsConfig: { fileName: "tsconfig.imports.json" },
     skipAnalysisNotInRules: true,
     enhancedResolveOptions: {
       exportsFields: ["exports"],
