@@ -45,6 +45,7 @@ export const lockRoutes = {
       hardware_id: hardwareIdSchema,
       public_key: bytes32Schema,
       paired_rev: counterSchema,
+      key_changes: counterSchema,
       ...newKeyShape,
       created_at: instantSchema,
     }),

@@ -1,0 +1,87 @@
+import { createStore, type StoreApi } from "zustand/vanilla";
+import type {
+  AccountActions,
+  AuthActions,
+  GatewayActions,
+  GrantActions,
+  GroupActions,
+  LockActions,
+  LogActions,
+  PairingActions,
+  TransferActions,
+} from "./actions";
+import { createAccountActions } from "./account/accountActions";
+import { createAuthActions } from "./account/authActions";
+import { Sessions } from "./account/sessions";
+import { createPairingActions } from "./doors/pairingActions";
+import { createGatewayActions } from "./fleet/gatewayActions";
+import { createGroupActions } from "./fleet/groupActions";
+import { createLockActions } from "./fleet/lockActions";
+import { createLogActions } from "./fleet/logActions";
+import { createTransferActions } from "./fleet/transferActions";
+import { createGrantActions } from "./grants/grantActions";
+import type { ClientPorts } from "./ports";
+import { EMPTY_FLEET, type ClientState } from "./state";
+
+export interface ClientOptions {
+  /**
+   * True, the default, keeps a socket open, scans, and delivers by itself. With false, as on the
+   * command line, changes move only when `sync` is called.
+   */
+  background?: boolean;
+}
+
+export interface Client {
+  store: StoreApi<ClientState>;
+  /** Opens the stored session, if any. Resolves once all of it is loaded; call again after `unreadable`. */
+  start(): Promise<void>;
+  /** Ends all activity. Nothing is lost, since every change is stored before it is acted on. */
+  stop(): Promise<void>;
+  /**
+   * Tries once, now, to exchange everything with the server and the locks in range, or only with
+   * the locks named. It does not reject for being offline or out of range.
+   */
+  sync(lockIds?: string[]): Promise<void>;
+  /** Scanning stops in the background, and a return to the foreground syncs. */
+  setForeground(active: boolean): void;
+  /** The server's time where it is known, else the device's. */
+  now(): number;
+  auth: AuthActions;
+  account: AccountActions;
+  pairing: PairingActions;
+  locks: LockActions;
+  groups: GroupActions;
+  grants: GrantActions;
+  logs: LogActions;
+  gateways: GatewayActions;
+  transfers: TransferActions;
+}
+
+export function createClient(ports: ClientPorts, options: ClientOptions = {}): Client {
+  const store = createStore<ClientState>(() => ({
+    ...EMPTY_FLEET,
+    phase: "loading",
+    storageProblem: null,
+    expiredEmail: null,
+    radio: ports.radio?.state() ?? "unsupported",
+  }));
+  const sessions = new Sessions(ports, store, options.background ?? true);
+  const current = sessions.current;
+  return {
+    store,
+    start: () => sessions.resume(),
+    stop: () => sessions.close(),
+    sync: async (lockIds) => sessions.open?.sync(lockIds),
+    setForeground: (active) => sessions.setForeground(active),
+    now: () => sessions.open?.now() ?? ports.clock.now(),
+    auth: createAuthActions(ports, sessions),
+    account: createAccountActions(current),
+    pairing: createPairingActions(current),
+    locks: createLockActions(current),
+    groups: createGroupActions(current),
+    grants: createGrantActions(current),
+    logs: createLogActions(current),
+    gateways: createGatewayActions(current),
+    transfers: createTransferActions(current),
+  };
+}

@@ -1,0 +1,4 @@
+export * from "./actions";
+export * from "./client";
+export type * from "./ports";
+export * from "./state";
