@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
+import type { Demo } from "@/platform/server";
 import type { Look } from "@/themes";
 
 /** Choices that belong to this device and outlast a sign-out. Nothing here is secret. */
@@ -15,6 +16,13 @@ interface Preferences {
   collapsedGroupIds: string[];
   /** Ids of one-time offers and hints that the user has put away. */
   dismissed: string[];
+  bluetoothAsked: boolean;
+  notificationsAsked: boolean;
+  /** What the server last said of being a demo, for a start with no network. */
+  demo: Demo | null;
+  demoBluetoothOn: boolean;
+  /** Null until the demo's prompt is answered. */
+  demoBluetoothAllowed: boolean | null;
 }
 
 const defaults: Preferences = {
@@ -26,6 +34,11 @@ const defaults: Preferences = {
   sorts: {},
   collapsedGroupIds: [],
   dismissed: [],
+  bluetoothAsked: false,
+  notificationsAsked: false,
+  demo: null,
+  demoBluetoothOn: true,
+  demoBluetoothAllowed: null,
 };
 
 export const usePreferences = create<Preferences>()(

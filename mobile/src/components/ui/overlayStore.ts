@@ -39,7 +39,7 @@ export function showToast(message: string, options?: Partial<Omit<ToastNote, "me
   AccessibilityInfo.announceForAccessibility(message);
 }
 
-function ask(question: Question): Promise<boolean> {
+export function ask(question: Question): Promise<boolean> {
   useOverlays.getState().question?.answer(false);
   return new Promise((resolve) => {
     const answer = (confirmed: boolean): void => {

@@ -1,0 +1,15 @@
+// The root stack's routes. One that is in neither list would be open to all, so a test checks them.
+// The first of each list is where its users land.
+export const SIGNED_IN_ROUTES = [
+  "(tabs)",
+  "add-lock",
+  "attention",
+  "give-access",
+  "groups",
+  "import",
+  "lock/[id]",
+  "person/[id]",
+  "settings",
+];
+
+export const SIGNED_OUT_ROUTES = ["sign-in", "forgot-password"];

@@ -1,0 +1,124 @@
+import {
+  fromBase64,
+  LinkError,
+  MIN_PACKET_BYTES,
+  sleep,
+  toBase64,
+  withDeadline,
+  type Clock,
+  type Connection,
+  type ConnectionListener,
+} from "@smartlock/protocol";
+import type { BleError, BleManager, Subscription } from "react-native-ble-plx";
+import { FROM_DEVICE, SERVICE, TO_DEVICE } from "./profile";
+
+/** iOS would wait for ever. */
+const CONNECT_MS = 10_000;
+const TEARDOWN_MS = 2000;
+/** Android's catch-all GATT failure. A fresh try after a pause usually works. */
+const GATT_ERROR = 133;
+const TRIES = 3;
+const PAUSE_MS = 400;
+const WANTED_MTU = 517;
+const ATT_HEADER_BYTES = 3;
+const LONGEST_VALUE = 512;
+
+export interface Target {
+  manager: BleManager;
+  deviceId: string;
+  isAndroid: boolean;
+  clock: Clock;
+}
+
+export interface GattConnection extends Connection {
+  /** Ends it as the other side would, so that its listener is told. */
+  drop(): void;
+  /** Resolves once the system has let go of the device. */
+  released: Promise<void>;
+}
+
+const timedOut = (): LinkError => new LinkError("timeout");
+
+function disconnect({ manager, deviceId, clock }: Target): Promise<unknown> {
+  // It rejects when the device is already disconnected.
+  return withDeadline(clock, TEARDOWN_MS, manager.cancelDeviceConnection(deviceId), timedOut).catch(
+    () => {}
+  );
+}
+
+/** Resolves to the MTU. */
+async function negotiate({ manager, deviceId, isAndroid }: Target): Promise<number> {
+  await manager.connectToDevice(deviceId);
+  // A device may refuse a larger MTU, and then works at 23. iOS negotiates by itself.
+  if (isAndroid) await manager.requestMTUForDevice(deviceId, WANTED_MTU).catch(() => {});
+  // iOS may report 23 until discovery is over.
+  return (await manager.discoverAllServicesAndCharacteristicsForDevice(deviceId)).mtu;
+}
+
+async function negotiateWithRetries(target: Target): Promise<number> {
+  const { clock } = target;
+  const deadline = clock.uptime() + CONNECT_MS;
+  for (let tried = 1; ; tried++) {
+    try {
+      return await withDeadline(clock, deadline - clock.uptime(), negotiate(target), timedOut);
+    } catch (error) {
+      await disconnect(target);
+      if (error instanceof LinkError) throw error;
+      const status: number | null = (error as BleError).androidErrorCode;
+      if (status !== GATT_ERROR || tried === TRIES) throw new LinkError("dropped");
+      await sleep(clock, PAUSE_MS);
+    }
+  }
+}
+
+export async function openConnection(
+  target: Target,
+  listener: ConnectionListener
+): Promise<GattConnection> {
+  const { manager, deviceId } = target;
+  const mtu = await negotiateWithRetries(target);
+  const subscriptions: Subscription[] = [];
+  let open = true;
+  let release = (): void => {};
+  const released = new Promise<void>((resolve) => (release = resolve));
+
+  function close(): void {
+    if (!open) return;
+    open = false;
+    for (const subscription of subscriptions) subscription.remove();
+    void disconnect(target).then(release);
+  }
+
+  function drop(): void {
+    // Removing the monitor calls it back with OperationCancelled, which is no news.
+    if (!open) return;
+    close();
+    listener.closed();
+  }
+
+  // A monitor gives no sign of being ready, so it goes into the system's queue ahead of any write.
+  subscriptions.push(
+    manager.onDeviceDisconnected(deviceId, drop),
+    manager.monitorCharacteristicForDevice(deviceId, SERVICE, FROM_DEVICE, (error, notified) => {
+      if (error) drop();
+      else if (open && notified?.value) listener.packet(fromBase64(notified.value));
+    })
+  );
+
+  return {
+    packetBytes: Math.max(MIN_PACKET_BYTES, Math.min(mtu - ATT_HEADER_BYTES, LONGEST_VALUE)),
+    async write(packet) {
+      if (!open) throw new LinkError("dropped");
+      const value = toBase64(packet);
+      try {
+        await manager.writeCharacteristicWithResponseForDevice(deviceId, SERVICE, TO_DEVICE, value);
+      } catch {
+        drop();
+        throw new LinkError("dropped");
+      }
+    },
+    close,
+    drop,
+    released,
+  };
+}

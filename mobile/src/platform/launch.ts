@@ -1,0 +1,5 @@
+import { preventAutoHideAsync } from "expo-splash-screen";
+import { reportError, startCrashReports } from "./crashReports";
+
+startCrashReports();
+preventAutoHideAsync().catch(reportError);

@@ -1,0 +1,6 @@
+import { Share } from "react-native";
+
+/** False when the sheet was dismissed. Android cannot tell, and always gives true. */
+export async function shareMessage(message: string, _contact?: string | null): Promise<boolean> {
+  return (await Share.share({ message })).action === Share.sharedAction;
+}
