@@ -1,0 +1,87 @@
+import type { GrantView } from "@smartlock/client";
+import { useRouter } from "expo-router";
+import type { ReactElement } from "react";
+import { Button, Column, Row, Text } from "@/components/ui";
+import { useAction } from "@/hooks/useAction";
+import { useClient, useClientState } from "@/hooks/useClient";
+import { editorRoute } from "./editorRoute";
+import { useRevokeGrant } from "./useRevokeGrant";
+import { useShareGrants } from "./useShareGrants";
+import { formatMoment } from "./wording";
+
+const SMALL = { compact: true, grow: true } as const;
+
+/** The way back in for someone whose access is over, unless they have been given it anew. */
+function Renew({ grant }: { grant: GrantView }): ReactElement | null {
+  const router = useRouter();
+  const { id, lock_id: lockId, person_id: personId, revoked } = grant;
+  const renewed = useClientState(({ grants }) =>
+    grants.get(lockId)?.some((one) => one.person_id === personId && !one.revoked && !one.past)
+  );
+  if (renewed) return null;
+  return (
+    <Button
+      label={revoked ? "Give access again" : "Extend"}
+      icon={revoked ? "person-add-outline" : "calendar-outline"}
+      variant="tinted"
+      compact
+      onPress={() =>
+        router.push(editorRoute(lockId, revoked ? { person: personId } : { grant: id }))
+      }
+    />
+  );
+}
+
+export function GrantActions({ grant }: { grant: GrantView }): ReactElement {
+  const client = useClient();
+  const router = useRouter();
+  const share = useShareGrants();
+  const revoke = useRevokeGrant();
+  const pause = useAction(() => client.grants.edit([grant.id], { paused: !grant.paused }));
+  if (grant.revoked || grant.past) return <Renew grant={grant} />;
+
+  const hasPin = grant.methods.includes("pin");
+  return (
+    <Column gap="sm">
+      <Row wrap>
+        {hasPin && (
+          <Button
+            {...SMALL}
+            label="Share"
+            icon="share-outline"
+            variant={grant.shared_at ? "tinted" : "primary"}
+            onPress={() => void share.run([grant.id])}
+          />
+        )}
+        <Button
+          {...SMALL}
+          label="Edit"
+          icon="create-outline"
+          variant="tinted"
+          onPress={() => router.push(editorRoute(grant.lock_id, { grant: grant.id }))}
+        />
+      </Row>
+      <Row wrap>
+        <Button
+          {...SMALL}
+          label={grant.paused ? "Resume" : "Pause"}
+          icon={grant.paused ? "play-outline" : "pause-outline"}
+          variant="outline"
+          onPress={() => void pause.run()}
+        />
+        <Button
+          {...SMALL}
+          label="Revoke"
+          icon="trash-outline"
+          variant="danger"
+          onPress={() => void revoke.run(grant)}
+        />
+      </Row>
+      {hasPin && grant.shared_at !== null && (
+        <Text variant="caption" tone="muted">
+          {`Last shared ${formatMoment(grant.shared_at, client.now())}`}
+        </Text>
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,73 @@
+import type { GrantView } from "@smartlock/client";
+import { describeSchedule } from "@smartlock/domain";
+import { upperFirst } from "es-toolkit";
+import type { ReactElement } from "react";
+import { Badge, Expander, Icon, Row, Text } from "@/components/ui";
+import { useClientState } from "@/hooks/useClient";
+import { deviceTimeZone } from "@/platform/device";
+import { useTheme } from "@/themes";
+import { GrantActions } from "./GrantActions";
+import { GrantCredentials } from "./GrantCredentials";
+import { GrantLink } from "./GrantLink";
+import { GrantState } from "./GrantState";
+import { GrantStatusBadge } from "./GrantStatusBadge";
+import { METHODS } from "./methods";
+
+interface Props {
+  grant: GrantView;
+  open: boolean;
+  onToggle: (open: boolean) => void;
+  /** Whose name heads the card: the holder's in a lock's list, the lock's in a person's. */
+  titled?: "holder" | "lock";
+}
+
+function Summary({ grant }: { grant: GrantView }): ReactElement {
+  const { space } = useTheme();
+  return (
+    <Row wrap style={{ marginTop: space.xs }}>
+      <GrantStatusBadge status={grant.status} />
+      {grant.notices.length > 0 && <Badge label="Needs attention" icon="warning" tone="warning" />}
+      {grant.methods.map((method) => (
+        <Row key={method} gap="xs">
+          <Icon name={METHODS[method].icon} tone="muted" size={14} />
+          <Text variant="caption" tone="secondary">
+            {METHODS[method].label}
+          </Text>
+        </Row>
+      ))}
+    </Row>
+  );
+}
+
+export function GrantCard({
+  grant,
+  open,
+  onToggle,
+  titled = "holder",
+}: Props): ReactElement | null {
+  const lockName = useClientState(({ locks }) => locks.get(grant.lock_id)?.name);
+  const timeZone = useClientState(({ locks }) => locks.get(grant.lock_id)?.time_zone);
+  if (!lockName || !timeZone) return null;
+  const byHolder = titled === "holder";
+  return (
+    <Expander
+      title={byHolder ? grant.holder_name : lockName}
+      subtitle={upperFirst(describeSchedule(grant, timeZone, deviceTimeZone()))}
+      leading={
+        <Icon
+          name={byHolder ? "person-circle" : "lock-closed"}
+          tone={grant.past ? "muted" : "accent"}
+          size={byHolder ? 32 : 24}
+        />
+      }
+      summary={<Summary grant={grant} />}
+      open={open}
+      onToggle={onToggle}
+    >
+      <GrantState grant={grant} />
+      <GrantCredentials grant={grant} withContact={byHolder} />
+      <GrantActions grant={grant} />
+      <GrantLink grant={grant} to={byHolder ? "person" : "lock"} />
+    </Expander>
+  );
+}

@@ -1,0 +1,56 @@
+import type { GrantView } from "@smartlock/client";
+import { credentialKindSchema } from "@smartlock/domain";
+import type { ReactElement } from "react";
+import { copyText, IconButton, LabelledValue, SecretValue, Text } from "@/components/ui";
+import { useClient } from "@/hooks/useClient";
+import { METHODS } from "./methods";
+import { describeCredential } from "./wording";
+
+interface Props {
+  grant: GrantView;
+  withContact: boolean;
+}
+
+/** Mounted only while its card is open, so that a list decrypts no PINs. */
+export function GrantCredentials({ grant, withContact }: Props): ReactElement {
+  // The compiler would keep the PIN for as long as the id is the same, even once it is replaced.
+  "use no memo";
+  const pin = useClient().grants.pinOf(grant.id);
+  const { contact, invite_email: inviteEmail } = grant;
+  return (
+    <>
+      {pin && <SecretValue label="PIN" value={pin} />}
+      {credentialKindSchema.options
+        .filter((kind) => grant.methods.includes(kind))
+        .map((kind) => (
+          <LabelledValue key={kind} {...METHODS[kind]}>
+            {grant.credentials
+              .filter((credential) => credential.kind === kind && !credential.removed)
+              .map((credential) => (
+                <Text key={credential.id}>
+                  {credential.label}
+                  <Text variant="small" tone="muted">
+                    {` · ${describeCredential(grant, credential)}`}
+                  </Text>
+                </Text>
+              ))}
+          </LabelledValue>
+        ))}
+      {inviteEmail && <LabelledValue {...METHODS.ble} value={inviteEmail} />}
+      {withContact && contact && (
+        <LabelledValue
+          label="Contact"
+          icon={contact.includes("@") ? "mail-outline" : "call-outline"}
+          value={contact}
+          trailing={
+            <IconButton
+              icon="copy-outline"
+              label="Copy contact"
+              onPress={() => void copyText("Contact", contact)}
+            />
+          }
+        />
+      )}
+    </>
+  );
+}

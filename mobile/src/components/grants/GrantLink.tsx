@@ -1,0 +1,40 @@
+import { selectPeople, type GrantView } from "@smartlock/client";
+import { useRouter } from "expo-router";
+import type { ReactElement } from "react";
+import { Divider, ListRow } from "@/components/ui";
+import { useClientState } from "@/hooks/useClient";
+import { currentGrants } from "./form/startingValues";
+import { countOf } from "./wording";
+
+/** Leads from a lock's list to the person, and from a person's list to the lock. */
+export function GrantLink({
+  grant,
+  to,
+}: {
+  grant: GrantView;
+  to: "person" | "lock";
+}): ReactElement {
+  const router = useRouter();
+  const grants = useClientState((state) => state.grants);
+  const person = selectPeople(grants).find(({ id }) => id === grant.person_id);
+  const others = currentGrants(person).filter(({ lock_id }) => lock_id !== grant.lock_id).length;
+  return (
+    <>
+      <Divider />
+      {to === "lock" ? (
+        <ListRow
+          icon="lock-closed-outline"
+          label="Go to this lock"
+          onPress={() => router.push(`/lock/${grant.lock_id}`)}
+        />
+      ) : (
+        <ListRow
+          icon="link-outline"
+          label="This person's locks"
+          detail={others > 0 ? `Has access to ${countOf(others, "other lock")}` : "No other locks"}
+          onPress={() => router.push(`/person/${grant.person_id}`)}
+        />
+      )}
+    </>
+  );
+}

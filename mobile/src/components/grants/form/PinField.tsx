@@ -1,0 +1,84 @@
+import { PIN_LENGTH } from "@smartlock/domain";
+import { useState, type ReactElement } from "react";
+import { Button, IconButton, SecretValue } from "@/components/ui";
+import { useClient } from "@/hooks/useClient";
+import { FormTextField } from "./FormTextField";
+import { PinGeneratorDialog } from "./PinGeneratorDialog";
+import { familiarPin } from "./startingValues";
+import type { GrantForm } from "./useGrantForm";
+
+// The mask drops the rest silently. One digit too many gets through, so that a PIN that is too
+// long is refused, not saved cut short.
+const DIGITS = Array<RegExp>(PIN_LENGTH.max + 1).fill(/\d/);
+
+export function PinField({ form }: { form: GrantForm }): ReactElement {
+  const { grant, person, lockIds, values, baseline } = form;
+  const client = useClient();
+  const [replacing, setReplacing] = useState(false);
+  const [generating, setGenerating] = useState(false);
+  const hadPin = grant !== undefined && baseline.methods.includes("pin");
+  const kept = hadPin && values.pin === baseline.pin;
+  const taken = kept && grant.sync_error === "duplicate";
+
+  function hint(): string {
+    if (hadPin && !kept) return "The old PIN works until the lock has this one.";
+    if (!grant && person && familiarPin(client, person, lockIds) === values.pin) {
+      return `The PIN that ${person.name} already uses.`;
+    }
+    return `${PIN_LENGTH.min} to ${PIN_LENGTH.max} digits. At the door, end it with #.`;
+  }
+
+  if (kept && !taken && !replacing) {
+    return (
+      <>
+        {values.pin !== "" && <SecretValue label="PIN" value={values.pin} />}
+        <Button
+          label="Replace PIN"
+          icon="refresh"
+          variant="tinted"
+          compact
+          onPress={() => {
+            setReplacing(true);
+            form.change({ pin: client.grants.generatePin(lockIds, grant.pin_length ?? undefined) });
+          }}
+        />
+      </>
+    );
+  }
+
+  return (
+    <>
+      <FormTextField
+        form={form}
+        field="pin"
+        label="PIN"
+        hint={hint()}
+        error={taken ? "Someone else has this PIN at this lock. Choose another." : null}
+        value={values.pin}
+        onChangeText={(pin) => {
+          setReplacing(true);
+          form.change({ pin });
+        }}
+        mask={DIGITS}
+        code
+        keyboardType="number-pad"
+        selectTextOnFocus
+        trailing={
+          <IconButton
+            icon="dice-outline"
+            label="Generate a PIN"
+            tone="accent"
+            onPress={() => setGenerating(true)}
+          />
+        }
+      />
+      {generating && (
+        <PinGeneratorDialog
+          lockIds={lockIds}
+          onUse={(pin) => form.change({ pin })}
+          onClose={() => setGenerating(false)}
+        />
+      )}
+    </>
+  );
+}

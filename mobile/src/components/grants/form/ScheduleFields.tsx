@@ -1,0 +1,83 @@
+import { describeSchedule, isExpired, resolveSchedule } from "@smartlock/domain";
+import type { ReactElement } from "react";
+import { Banner, SegmentedControl, SwitchRow } from "@/components/ui";
+import { useClient } from "@/hooks/useClient";
+import { deviceTimeZone } from "@/platform/device";
+import { DateRangeFields } from "./DateRangeFields";
+import { ProblemLine } from "./ProblemLine";
+import {
+  scheduleErrors,
+  toDraft,
+  usesDates,
+  type ScheduleErrors,
+  type ScheduleValues,
+} from "./scheduleValues";
+import { WeeklyFields } from "./WeeklyFields";
+
+const TYPES = [
+  { value: "always", label: "Always" },
+  { value: "range", label: "Date range" },
+  { value: "weekly", label: "Weekly" },
+] as const;
+
+interface Props {
+  value: ScheduleValues;
+  onChange: (value: ScheduleValues) => void;
+  errors: ScheduleErrors;
+  /** The distinct zones of the locks. */
+  timeZones: string[];
+}
+
+function ReadBack({ value, timeZones }: Pick<Props, "value" | "timeZones">): ReactElement {
+  const client = useClient();
+  const [zone = deviceTimeZone()] = timeZones;
+  const [unfinished] = Object.values(scheduleErrors(value, [zone]));
+  if (unfinished) return <Banner tone="neutral" icon="time-outline" message={unfinished} />;
+  const schedule = resolveSchedule(toDraft(value), zone);
+  const words =
+    timeZones.length > 1 && value.type !== "always"
+      ? `${describeSchedule(schedule, zone)}, in each lock's own time`
+      : describeSchedule(schedule, zone, deviceTimeZone());
+  return isExpired(schedule, client.now()) ? (
+    <Banner tone="warning" title="This has already ended" message={`Valid ${words}.`} />
+  ) : (
+    <Banner icon="time-outline" message={`Valid ${words}.`} />
+  );
+}
+
+export function ScheduleFields({ value, onChange, errors, timeZones }: Props): ReactElement {
+  const change = (changes: Partial<ScheduleValues>): void => onChange({ ...value, ...changes });
+  return (
+    <>
+      <SegmentedControl
+        label="Schedule"
+        options={TYPES}
+        value={value.type}
+        // Dates that are already entered go on limiting the access, unless they are switched off.
+        onChange={(type) => change({ type, dated: Boolean(value.from.date || value.to.date) })}
+      />
+      {value.type === "weekly" && (
+        <>
+          <WeeklyFields hours={value.hours} onChange={(hours) => change({ hours })} />
+          <ProblemLine message={errors.weekly} />
+          <SwitchRow
+            label="Only between dates"
+            value={value.dated}
+            onChange={(dated) => change({ dated })}
+          />
+        </>
+      )}
+      {usesDates(value) && (
+        <DateRangeFields
+          value={value}
+          onChange={change}
+          errors={errors}
+          timeZone={timeZones[0] ?? deviceTimeZone()}
+        />
+      )}
+      {!(errors.from || errors.to || errors.weekly) && (
+        <ReadBack value={value} timeZones={timeZones} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,17 @@
+import type { Credential, Grant } from "@smartlock/domain";
+import { format, isSameDay, isSameYear } from "date-fns";
+
+export function countOf(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? "" : "s"}`;
+}
+
+/** A moment on the owner's own clock, with no more of the date than is needed. */
+export function formatMoment(instant: number, now: number): string {
+  if (isSameDay(instant, now)) return format(instant, "'today,' HH:mm");
+  return format(instant, isSameYear(instant, now) ? "EEE d MMM, HH:mm" : "d MMM yyyy, HH:mm");
+}
+
+export function describeCredential({ held }: Grant, { id, enrolled_at }: Credential): string {
+  if (held?.missing?.includes(id)) return "Does not work. Remove it and enrol it again.";
+  return `Enrolled ${format(enrolled_at, "d MMM yyyy")}`;
+}
