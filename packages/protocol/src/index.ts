@@ -1,3 +1,4 @@
+export * from "./advert";
 export * from "./box";
 export * from "./bytes";
 export * from "./chunking";
@@ -8,6 +9,7 @@ export * from "./frames";
 export * from "./keys";
 export * from "./link";
 export * from "./messages";
+export * from "./remoteRadio";
 export * from "./report";
 export * from "./reportEffects";
 export * from "./socket";
