@@ -1,0 +1,61 @@
+import { useState, type ReactElement } from "react";
+import { Button, Column, useToast } from "@/components/ui";
+import { useAction } from "@/hooks/useAction";
+import { useClient } from "@/hooks/useClient";
+import { confirmedPassword, mailedCode, MailedCodeField, NewPasswordFields } from "./AuthFields";
+import { AuthPage } from "./AuthPage";
+import { FormProblem } from "./FormProblem";
+
+interface Props {
+  email: string;
+  password: string;
+  onBack: () => void;
+}
+
+export function NewAccount({ email, password, onBack }: Props): ReactElement {
+  const { auth } = useClient();
+  const toast = useToast();
+  const [code, setCode] = useState("");
+  const [chosen, setChosen] = useState({ password, again: "" });
+
+  const create = useAction(
+    () => {
+      const typed = mailedCode(code);
+      return auth.signIn(email, confirmedPassword(chosen), typed);
+    },
+    { inline: true }
+  );
+  const resend = useAction(async () => {
+    await auth.signIn(email, password);
+    toast("A new code is on its way");
+  });
+
+  return (
+    <AuthPage
+      icon="mail"
+      title="Check your e-mail"
+      message={`${email.trim()} has no account yet. Enter the six-digit code that was just sent there.`}
+    >
+      <MailedCodeField value={code} onChange={setCode} error={create.error} />
+      <NewPasswordFields
+        label="Password"
+        value={chosen}
+        onChange={setChosen}
+        error={create.error}
+        onSubmit={create.run}
+      />
+      <FormProblem error={create.error} fields={["code", "password", "again"]} />
+      <Column gap="xs">
+        <Button label="Create account" busy={create.busy} onPress={create.run} />
+        <Button
+          label="Send a new code"
+          variant="quiet"
+          compact
+          busy={resend.busy}
+          onPress={resend.run}
+        />
+        <Button label="Use another address" variant="quiet" compact onPress={onBack} />
+      </Column>
+    </AuthPage>
+  );
+}

@@ -1,0 +1,34 @@
+import type { LockView } from "@smartlock/client";
+import type { ReactElement } from "react";
+import { ListRow, useConfirm, useToast } from "@/components/ui";
+import { useAction } from "@/hooks/useAction";
+import { useClient } from "@/hooks/useClient";
+
+export const KEY_CHANGE_EFFECT =
+  "First sign the lost device out in Settings. Its key works at the door until the lock syncs. PINs, tags and fingerprints keep working, and app users get new keys by themselves.";
+
+export function ChangeKeyRow({ lock }: { lock: LockView }): ReactElement {
+  const { locks } = useClient();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const waiting = lock.problems.find(({ kind }) => kind === "key_change");
+  const change = useAction(async () => {
+    const sure = await confirm({
+      title: `Change the key of ${lock.name}?`,
+      message: KEY_CHANGE_EFFECT,
+      confirmLabel: "Change key",
+    });
+    if (!sure) return;
+    await locks.changeKey(lock.id);
+    toast("New key saved. The lock takes it when it syncs.", { tone: "accent" });
+  });
+  return (
+    <ListRow
+      icon="key-outline"
+      label="Change key"
+      detail={waiting?.text ?? "After a phone is lost or stolen"}
+      disabled={change.busy}
+      onPress={change.run}
+    />
+  );
+}

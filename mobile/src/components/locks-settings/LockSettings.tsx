@@ -1,0 +1,45 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { PendingTransfer } from "@/components/transfers/PendingTransfer";
+import { Card, Divider, ListRow, Screen } from "@/components/ui";
+import { useClientState } from "@/hooks/useClient";
+import { ChangeKeyRow } from "./ChangeKeyRow";
+import { GatewayRow } from "./GatewayRow";
+import { RemoveLock } from "./RemoveLock";
+import { TimeZoneRow } from "./TimeZoneRow";
+
+/** The whole Settings tab of a lock. */
+export function LockSettings({ lockId }: { lockId: string }): ReactElement | null {
+  const lock = useClientState(({ locks }) => locks.get(lockId));
+  const transfer = useClientState(({ transfers }) => transfers.find((t) => t.lock_id === lockId));
+  if (!lock) return null;
+  return (
+    <Screen scroll>
+      {transfer && <PendingTransfer transfer={transfer} />}
+      {!lock.removing && (
+        <>
+          <Card>
+            <GatewayRow lock={lock} />
+            <Divider />
+            <TimeZoneRow lock={lock} />
+          </Card>
+          <Card>
+            {!transfer && (
+              <>
+                <ListRow
+                  icon="swap-horizontal"
+                  label="Transfer lock"
+                  detail="Hand it to another account"
+                  onPress={() => router.push(`/lock/${lockId}/transfer`)}
+                />
+                <Divider />
+              </>
+            )}
+            <ChangeKeyRow lock={lock} />
+          </Card>
+        </>
+      )}
+      <RemoveLock lock={lock} />
+    </Screen>
+  );
+}

@@ -1,0 +1,51 @@
+import type { LockView } from "@smartlock/client";
+import zoneNames from "@vvo/tzdb/time-zones-names.json";
+import { uniq } from "es-toolkit";
+import { useState, type ReactElement } from "react";
+import { ListRow, OptionPicker, useConfirm } from "@/components/ui";
+import { useAction } from "@/hooks/useAction";
+import { useClient } from "@/hooks/useClient";
+import { deviceTimeZone } from "@/platform/device";
+
+const spell = (zone: string): string => zone.replaceAll("_", " ");
+
+export function TimeZoneRow({ lock }: { lock: LockView }): ReactElement {
+  const { locks } = useClient();
+  const confirm = useConfirm();
+  const [picking, setPicking] = useState(false);
+  const change = useAction(async (zone: string) => {
+    if (zone === lock.time_zone) return;
+    const sure =
+      lock.people === 0 ||
+      (await confirm({
+        title: `Use ${spell(zone)} time?`,
+        message:
+          "Weekly hours follow the new zone. Start and end dates stay the same moments, so their clock times may read differently.",
+        confirmLabel: "Change zone",
+      }));
+    if (sure) await locks.setTimeZone(lock.id, zone);
+  });
+
+  return (
+    <>
+      <ListRow
+        icon="globe-outline"
+        label="Time zone"
+        detail={spell(lock.time_zone) + (lock.settings_waiting ? " · waiting for the lock" : "")}
+        onPress={() => setPicking(true)}
+      />
+      {picking && (
+        <OptionPicker
+          title="Time zone"
+          options={uniq([lock.time_zone, deviceTimeZone(), ...zoneNames, "UTC"]).map((zone) => ({
+            value: zone,
+            label: spell(zone),
+          }))}
+          value={lock.time_zone}
+          onChange={change.run}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </>
+  );
+}

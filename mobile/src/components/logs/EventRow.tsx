@@ -1,0 +1,51 @@
+import { describeDenial, type AccessEvent } from "@smartlock/domain";
+import type { ReactElement } from "react";
+import { Badge, Banner, Card, Column, IconBadge, Row, Text } from "@/components/ui";
+import { useClientState } from "@/hooks/useClient";
+import { countOf } from "@/utils/countOf";
+import { EVENT_METHODS, EVENT_RESULTS, eventPerson, eventTime } from "./eventWords";
+
+interface Props {
+  event: AccessEvent;
+  viewerZone: string;
+}
+
+export function EventRow({ event, viewerZone }: Props): ReactElement {
+  const [lockName, doorZone] = useClientState(({ locks }) => {
+    const lock = locks.get(event.lock_id);
+    return [lock?.name ?? "Removed lock", lock?.time_zone ?? viewerZone] as const;
+  });
+  const method = EVENT_METHODS[event.method];
+  const granted = event.result === "granted";
+  return (
+    <Column testID="event">
+      <Card>
+        <Row gap="md" align="flex-start">
+          <IconBadge icon={method.icon} tone={granted ? "accent" : "danger"} size={40} />
+          <Column grow gap="none">
+            <Row justify="space-between" align="flex-start">
+              <Text variant="strong">{eventPerson(event)}</Text>
+              <Badge label={EVENT_RESULTS[event.result]} tone={granted ? "success" : "danger"} />
+            </Row>
+            <Text variant="small" tone="secondary">{`${lockName} · ${method.label}`}</Text>
+            {event.reason && (
+              <Text variant="small" tone="danger">
+                {describeDenial(event.reason)}
+              </Text>
+            )}
+            <Text variant="small" tone={event.time_unsure ? "warning" : "muted"}>
+              {eventTime(event, doorZone, viewerZone)}
+            </Text>
+          </Column>
+        </Row>
+      </Card>
+      {event.lost_before > 0 && (
+        <Banner
+          tone="warning"
+          title={`${countOf(event.lost_before, "event")} lost`}
+          message={`The memory of ${lockName} filled up before it synced.`}
+        />
+      )}
+    </Column>
+  );
+}

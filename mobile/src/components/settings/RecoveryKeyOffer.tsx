@@ -1,0 +1,27 @@
+import { useState, type ReactElement } from "react";
+import { Banner } from "@/components/ui";
+import { useClientState } from "@/hooks/useClient";
+import { setPreferences, usePreferences } from "@/stores/preferences";
+import { RecoveryKeyDialog } from "./RecoveryKeyDialog";
+
+export function RecoveryKeyOffer(): ReactElement {
+  const offerId = useClientState(({ account }) => `recovery-key:${account?.id}`);
+  const wanted = useClientState(
+    ({ account, locks }) => locks.size > 0 && account?.has_recovery_key === false
+  );
+  const dismissed = usePreferences((preferences) => preferences.dismissed);
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      {wanted && !dismissed.includes(offerId) && (
+        <Banner
+          icon="shield-checkmark"
+          message="If you forget your password, a recovery key gets your locks back."
+          action={{ label: "Create recovery key", onPress: () => setOpen(true) }}
+          onDismiss={() => setPreferences({ dismissed: [...dismissed, offerId] })}
+        />
+      )}
+      {open && <RecoveryKeyDialog onClose={() => setOpen(false)} />}
+    </>
+  );
+}

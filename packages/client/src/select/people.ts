@@ -1,0 +1,152 @@
+import { compareNames, foldName } from "@smartlock/domain";
+import { countBy, deburr, groupBy, maxBy } from "es-toolkit";
+import MiniSearch from "minisearch";
+import type { ClientState, GrantStatusKind, GrantView } from "../state";
+
+export interface Person {
+  id: string;
+  name: string;
+  contact: string | null;
+  /** The app account of their newest grant that has one. */
+  invite_email: string | null;
+  /** On every lock, past ones included. */
+  grants: GrantView[];
+}
+
+function toPerson(id: string, grants: GrantView[]): Person {
+  // A rename reaches each grant on its own, so the latest naming wins. A revoked grant is not
+  // renamed, and may name an account that is no longer theirs.
+  const standing = grants.filter((grant) => !grant.revoked);
+  const known = standing.length > 0 ? standing : grants;
+  const named = known.reduce((a, b) => (b.stamps.holder > a.stamps.holder ? b : a));
+  const invited = known.filter((grant) => grant.invite_email !== null);
+  return {
+    id,
+    name: named.holder_name,
+    contact: named.contact,
+    invite_email: maxBy(invited, (grant) => grant.created_at)?.invite_email ?? null,
+    grants,
+  };
+}
+
+/** Everyone who has or had access, in natural order. Two people with one name stay two people. */
+export function selectPeople(grants: ClientState["grants"]): Person[] {
+  return Object.entries(groupBy([...grants.values()].flat(), (grant) => grant.person_id))
+    .map(([id, theirs]) => toPerson(id, theirs))
+    .sort((a, b) => compareNames(a.name, b.name) || (a.id < b.id ? -1 : 1));
+}
+
+export function selectPerson(grants: ClientState["grants"], id: string): Person | undefined {
+  const theirs = [...grants.values()].flat().filter((grant) => grant.person_id === id);
+  return theirs.length > 0 ? toPerson(id, theirs) : undefined;
+}
+
+/** Most urgent first. */
+const STATUS_ORDER: GrantStatusKind[] = [
+  "still_opens",
+  "failed",
+  "refused",
+  "unconfirmed",
+  "waiting",
+  "syncing",
+  "active",
+  "upcoming",
+  "paused",
+  "expired",
+  "removed",
+];
+
+export function statusRank(grant: GrantView): number {
+  return STATUS_ORDER.indexOf(grant.status.kind);
+}
+
+/** Whether the lock has yet to confirm that it holds what the owner wants. */
+export function awaitsLock(grant: GrantView): boolean {
+  return statusRank(grant) < STATUS_ORDER.indexOf("active");
+}
+
+/** How many of the grants are in each state, most urgent first. */
+export function countStatuses(grants: readonly GrantView[]): [GrantStatusKind, number][] {
+  const counts = countBy(grants, (grant) => grant.status.kind);
+  return STATUS_ORDER.filter((kind) => counts[kind]).map((kind) => [kind, counts[kind]]);
+}
+
+export type PeopleOrder = "name" | "attention" | "doors" | "newest" | "ending";
+
+const currentGrants = (person: Person): GrantView[] => person.grants.filter(({ past }) => !past);
+const least = (values: number[]): number =>
+  values.reduce((a, b) => Math.min(a, b), Number.MAX_SAFE_INTEGER);
+
+const ORDER_KEYS: Record<PeopleOrder, (person: Person) => number> = {
+  name: () => 0,
+  attention: (person) => least(person.grants.filter(awaitsLock).map(statusRank)),
+  doors: (person) => -currentGrants(person).length,
+  newest: (person) => least(person.grants.map((grant) => -grant.created_at)),
+  ending: (person) => least(currentGrants(person).flatMap((grant) => grant.valid_to ?? [])),
+};
+
+/** Ties keep the order that they came in. */
+export function sortPeople(people: Person[], order: PeopleOrder): Person[] {
+  return people
+    .map((person) => ({ person, key: ORDER_KEYS[order](person) }))
+    .sort((a, b) => a.key - b.key)
+    .map(({ person }) => person);
+}
+
+const fold = (text: string): string => deburr(foldName(text));
+const digitsOf = (text: string): string => text.replace(/\D/g, "");
+
+/**
+ * Finds people by any part of their name, contact or account, or of the name of a lock that they
+ * can open. Only when that finds nobody are typing errors in a name forgiven.
+ */
+export function searchPeople(
+  people: Person[],
+  locks: ClientState["locks"],
+  query: string
+): Person[] {
+  const wanted = fold(query);
+  if (!wanted) return people;
+  const words = wanted.split(" ");
+  const phone = /^[\d ()+./-]{4,}$/.test(wanted) ? digitsOf(wanted) : "";
+  const lockIds = new Set(
+    [...locks.values()].filter(({ name }) => fold(name).includes(wanted)).map(({ id }) => id)
+  );
+  const found = people.filter((person) => {
+    const text = searchTextOf(person);
+    return (
+      words.every((word) => text.includes(word)) ||
+      (phone !== "" && digitsOf(person.contact ?? "").includes(phone)) ||
+      person.grants.some((grant) => !grant.past && lockIds.has(grant.lock_id))
+    );
+  });
+  if (found.length > 0) return found;
+  const near = nameIndexOf(people).search(wanted, {
+    combineWith: "AND",
+    prefix: true,
+    fuzzy: (term) => (term.length < 4 || /\d/.test(term) ? false : term.length < 5 ? 1 : 2),
+  });
+  const nearIds = new Set(near.map(({ id }) => id));
+  return people.filter(({ id }) => nearIds.has(id));
+}
+
+// Both are asked for at each keystroke.
+const searchTexts = new WeakMap<Person, string>();
+const nameIndexes = new WeakMap<Person[], MiniSearch<Person>>();
+
+function searchTextOf(person: Person): string {
+  const text =
+    searchTexts.get(person) ?? fold([person.name, person.contact, person.invite_email].join(" "));
+  searchTexts.set(person, text);
+  return text;
+}
+
+function nameIndexOf(people: Person[]): MiniSearch<Person> {
+  let index = nameIndexes.get(people);
+  if (!index) {
+    index = new MiniSearch<Person>({ fields: ["name"], processTerm: fold });
+    index.addAll(people);
+    nameIndexes.set(people, index);
+  }
+  return index;
+}
