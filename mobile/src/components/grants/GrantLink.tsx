@@ -1,10 +1,10 @@
-import { selectPeople, type GrantView } from "@smartlock/client";
+import { selectPerson, type GrantView } from "@smartlock/client";
 import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
 import { Divider, ListRow } from "@/components/ui";
 import { useClientState } from "@/hooks/useClient";
+import { countOf } from "@/utils/countOf";
 import { currentGrants } from "./form/startingValues";
-import { countOf } from "./wording";
 
 /** Leads from a lock's list to the person, and from a person's list to the lock. */
 export function GrantLink({
@@ -16,7 +16,7 @@ export function GrantLink({
 }): ReactElement {
   const router = useRouter();
   const grants = useClientState((state) => state.grants);
-  const person = selectPeople(grants).find(({ id }) => id === grant.person_id);
+  const person = selectPerson(grants, grant.person_id);
   const others = currentGrants(person).filter(({ lock_id }) => lock_id !== grant.lock_id).length;
   return (
     <>

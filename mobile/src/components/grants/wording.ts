@@ -1,9 +1,6 @@
-import type { Credential, Grant } from "@smartlock/domain";
+import type { Credential, Grant, Lock } from "@smartlock/domain";
 import { format, isSameDay, isSameYear } from "date-fns";
-
-export function countOf(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? "" : "s"}`;
-}
+import { countOf } from "@/utils/countOf";
 
 /** A moment on the owner's own clock, with no more of the date than is needed. */
 export function formatMoment(instant: number, now: number): string {
@@ -14,4 +11,8 @@ export function formatMoment(instant: number, now: number): string {
 export function describeCredential({ held }: Grant, { id, enrolled_at }: Credential): string {
   if (held?.missing?.includes(id)) return "Does not work. Remove it and enrol it again.";
   return `Enrolled ${format(enrolled_at, "d MMM yyyy")}`;
+}
+
+export function describeSlots({ slots_used, capacity }: Lock): string {
+  return `${slots_used} of ${countOf(capacity, "slot")} used`;
 }

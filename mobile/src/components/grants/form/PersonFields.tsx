@@ -1,11 +1,12 @@
+import type { Person } from "@smartlock/client";
 import { foldName } from "@smartlock/domain";
 import { partition } from "es-toolkit";
 import { useState, type ReactElement } from "react";
 import { Button, Card, IconButton, ListRow, OptionPicker, Text } from "@/components/ui";
-import { countOf } from "../wording";
+import { countOf } from "@/utils/countOf";
 import { FormTextField } from "./FormTextField";
 import { ProblemLine } from "./ProblemLine";
-import { currentGrants, type Person } from "./startingValues";
+import { currentGrants } from "./startingValues";
 import type { GrantForm } from "./useGrantForm";
 
 const SUGGESTIONS = 3;

@@ -1,9 +1,14 @@
+import { format, setDay } from "date-fns";
 import { xor } from "es-toolkit";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { DAY_NAMES, MONDAY_FIRST } from "@smartlock/domain";
 import { Button, Card, Checkbox, Chip, IconButton, Row, Text, TimeField } from "@/components/ui";
 import { OFFICE_HOURS, type Hours } from "./scheduleValues";
+
+const WEEK = [1, 2, 3, 4, 5, 6, 0].map((day) => {
+  const date = setDay(new Date(), day);
+  return { day, label: format(date, "EEE"), spokenLabel: format(date, "EEEE") };
+});
 
 const ALL_DAY = { start: "00:00", end: "23:59" };
 
@@ -32,11 +37,11 @@ function TimeWindow({ title, value, onChange, onRemove }: WindowProps): ReactEle
           </Row>
         )}
         <Row wrap>
-          {MONDAY_FIRST.map((day) => (
+          {WEEK.map(({ day, ...names }) => (
             <Chip
               key={day}
-              label={DAY_NAMES[day].slice(0, 3)}
-              spokenLabel={DAY_NAMES[day]}
+              {...names}
+
               selected={days.includes(day)}
               onPress={() => onChange({ ...value, days: xor(days, [day]) })}
             />

@@ -116,7 +116,7 @@ export function draftOf(values: GrantValues): GrantDraft & { credentials: Creden
 }
 
 function differing<T extends object>(before: T, after: T): Partial<T> {
-  return pickBy(after, (value, key) => !isEqual(value, before[key]));
+  return pickBy(after, (value, key) => !isEqual(value, before[key as keyof T]));
 }
 
 /** Only what the user changed, so that another device's edit of the rest survives. */

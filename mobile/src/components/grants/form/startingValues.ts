@@ -1,7 +1,5 @@
-import { selectPeople, type Client, type GrantView } from "@smartlock/client";
+import { selectPerson, type Client, type GrantView, type Person } from "@smartlock/client";
 import { BLANK_VALUES, valuesOf, type GrantValues } from "./grantValues";
-
-export type Person = ReturnType<typeof selectPeople>[number];
 
 export function currentGrants(person: Person | undefined): GrantView[] {
   return person?.grants.filter(({ revoked, past }) => !revoked && !past) ?? [];
@@ -41,7 +39,7 @@ export function startingValues(client: Client, subject: FormSubject): GrantValue
   const { locks, grants } = client.store.getState();
   const lock = grant && locks.get(grant.lock_id);
   if (grant && lock) return valuesOf(grant, client.grants.pinOf(grant.id), lock.time_zone);
-  const person = personId ? selectPeople(grants).find(({ id }) => id === personId) : undefined;
+  const person = personId ? selectPerson(grants, personId) : undefined;
   const pin = person && familiarPin(client, person, lockIds);
   return {
     ...BLANK_VALUES,

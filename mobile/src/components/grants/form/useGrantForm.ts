@@ -1,4 +1,4 @@
-import { selectPeople, type GrantDraft, type GrantView } from "@smartlock/client";
+import { selectPeople, type GrantDraft, type GrantView, type Person } from "@smartlock/client";
 import { isExpired, PIN_LENGTH, resolveSchedule, type Refusal } from "@smartlock/domain";
 import { isEqual, uniq } from "es-toolkit";
 import { useState } from "react";
@@ -19,7 +19,6 @@ import {
   personValues,
   startingValues,
   type FormSubject,
-  type Person,
 } from "./startingValues";
 
 const FIELDS = Object.keys(FIELD_NAMES) as GrantFieldName[];

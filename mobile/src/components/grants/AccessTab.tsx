@@ -1,0 +1,165 @@
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import type { GrantView } from "@smartlock/client";
+import { useIsFocused, useRouter } from "expo-router";
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
+import { View } from "react-native";
+import {
+  Button,
+  Card,
+  Column,
+  Icon,
+  ListRow,
+  Loading,
+  Screen,
+  SearchField,
+  Section,
+  Text,
+  Touchable,
+} from "@/components/ui";
+import { useClientState } from "@/hooks/useClient";
+import { useTheme } from "@/themes";
+import { accessRows, type AccessRow } from "./accessRows";
+import { editorRoute } from "./editorRoute";
+import { GrantCard } from "./GrantCard";
+import { useSavedGrant } from "./savedGrant";
+import { SwipeToRevoke } from "./SwipeToRevoke";
+import { UnknownEntries } from "./UnknownEntries";
+import { describeSlots } from "./wording";
+
+const LONGEST_WITHOUT_SEARCH = 8;
+const NO_GRANTS: readonly GrantView[] = [];
+
+interface PastProps {
+  count: number;
+  open: boolean;
+  onPress: () => void;
+}
+
+function PastHeading({ count, open, onPress }: PastProps): ReactElement {
+  return (
+    <Touchable
+      aria-expanded={open}
+      onPress={onPress}
+      style={{ flexDirection: "row", alignItems: "center", justifyContent: "flex-start", gap: 8 }}
+    >
+      <Text variant="overline" tone="muted">{`Past access (${count})`}</Text>
+      <Icon name={open ? "chevron-up" : "chevron-down"} tone="muted" size={16} />
+    </Touchable>
+  );
+}
+
+interface Props {
+  lockId: string;
+  /** The lock's summary, which scrolls with the list. */
+  header?: ReactNode;
+}
+
+export function AccessTab({ lockId, header }: Props): ReactElement {
+  const { size, space } = useTheme();
+  const router = useRouter();
+  const focused = useIsFocused();
+  const list = useRef<FlashListRef<AccessRow>>(null);
+  const lock = useClientState(({ locks }) => locks.get(lockId));
+  const grants = useClientState((state) => state.grants.get(lockId) ?? NO_GRANTS);
+  const loaded = useClientState((state) => state.grantsLoaded);
+  const savedId = useSavedGrant((saved) => saved.grantId);
+  const [openId, setOpenId] = useState<string | null>(null);
+  const [shownSavedId, setShownSavedId] = useState<string | null>(null);
+  const [query, setQuery] = useState("");
+  const [showPast, setShowPast] = useState(false);
+
+  if (savedId !== shownSavedId) {
+    setShownSavedId(savedId);
+    const saved = grants.find(({ id }) => id === savedId);
+    if (saved) {
+      setOpenId(saved.id);
+      setQuery("");
+      setShowPast(showPast || saved.past);
+    }
+  }
+
+  const rows = loaded ? accessRows(grants, query, showPast) : [];
+  const savedAt = rows.findIndex(({ key }) => key === savedId);
+
+  useEffect(() => {
+    if (!focused || savedAt < 0) return;
+    // The list needs a frame to measure the open card.
+    const frame = requestAnimationFrame(() => {
+      void list.current?.scrollToIndex({ index: savedAt, viewOffset: -space.md });
+      useSavedGrant.setState({ grantId: null });
+    });
+    return () => cancelAnimationFrame(frame);
+  }, [focused, savedAt, space.md]);
+
+  function renderRow(row: AccessRow): ReactElement {
+    switch (row.kind) {
+      case "grant":
+        return (
+          // The key keeps a half-swiped card or a busy button from being recycled for another person.
+          <SwipeToRevoke key={row.key} grant={row.grant}>
+            <GrantCard
+              grant={row.grant}
+              open={row.key === openId}
+              onToggle={(open) => setOpenId(open ? row.key : null)}
+            />
+          </SwipeToRevoke>
+        );
+      case "past":
+        return (
+          <PastHeading count={row.count} open={row.open} onPress={() => setShowPast(!showPast)} />
+        );
+      case "no_match":
+        return <Text tone="muted">Nobody here matches. Try fewer letters.</Text>;
+      case "nobody":
+        return (
+          <Card>
+            <ListRow
+              icon="people-outline"
+              label="No people added"
+              detail="Add a person to give them a PIN, a tag, a fingerprint or Bluetooth access."
+            />
+          </Card>
+        );
+    }
+  }
+
+  const add = (
+    <Button label="Add person" icon="add" onPress={() => router.push(editorRoute(lockId))} />
+  );
+  const slots = lock && lock.capacity > 0 && (
+    <Text variant="caption" tone={lock.slots_used >= lock.capacity ? "warning" : "muted"}>
+      {describeSlots(lock)}
+    </Text>
+  );
+
+  return (
+    <Screen floating={loaded && !lock?.removing && add}>
+      <FlashList
+        ref={list}
+        data={rows}
+        extraData={openId}
+        keyExtractor={({ key }) => key}
+        getItemType={({ kind }) => kind}
+        renderItem={({ item }) => (
+          <View style={{ paddingBottom: space.md }}>{renderRow(item)}</View>
+        )}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        showsVerticalScrollIndicator={false}
+        contentContainerStyle={{ paddingBottom: size.fabClearance }}
+        ListEmptyComponent={<Loading label="Loading people…" />}
+        ListHeaderComponent={
+          <Column style={{ paddingBottom: space.md }}>
+            {header}
+            <Section title="People" action={slots}>
+              {(grants.length > LONGEST_WITHOUT_SEARCH || query !== "") && (
+                <SearchField label="Search people" value={query} onChangeText={setQuery} />
+              )}
+              {lock && <UnknownEntries lock={lock} />}
+            </Section>
+          </Column>
+        }
+      />
+    </Screen>
+  );
+}
