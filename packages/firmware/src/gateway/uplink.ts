@@ -1,0 +1,103 @@
+import type { FromServer } from "@smartlock/domain";
+import {
+  connectToServer,
+  fromBase64,
+  toBase64,
+  type Advert,
+  type Clock,
+  type OpenSocket,
+  type Radio,
+  type RandomBytes,
+  type ServerSocket,
+  type WifiSetup,
+} from "@smartlock/protocol";
+import { Relay } from "./relay";
+
+export interface UplinkPorts {
+  clock: Clock;
+  random: RandomBytes;
+  /** The gateway's own radio, towards locks. */
+  radio: Radio;
+  openSocket: OpenSocket;
+}
+
+/** A gateway's connection to the server: it relays messages, and tells of locks that have news. */
+export class Uplink {
+  private readonly socket: ServerSocket;
+  /** One for each connection, since a message's id means nothing on the next. */
+  private relay: Relay | null = null;
+  private stopWatching = (): void => {};
+
+  constructor(
+    private readonly ports: UplinkPorts,
+    { server, token }: WifiSetup,
+    onUnauthorised: () => void
+  ) {
+    this.socket = connectToServer({
+      server,
+      hello: { type: "gateway", token },
+      openSocket: ports.openSocket,
+      clock: ports.clock,
+      random: ports.random,
+      onMessage: (message) => this.receive(message),
+      onDrop: () => this.reset(),
+      onUnauthorised,
+    });
+  }
+
+  isConnected(): boolean {
+    return this.relay !== null;
+  }
+
+  close(): void {
+    this.socket.close();
+    this.reset();
+  }
+
+  private reset(): void {
+    this.stopWatching();
+    this.relay?.close();
+    this.relay = null;
+  }
+
+  private receive(message: FromServer): void {
+    const relay = (this.relay ??= new Relay(this.ports.radio, this.ports.clock));
+    if (message.type === "watch") this.watch(new Set(message.hardware_ids), relay);
+    if (message.type !== "relay") return;
+    const answer = (reply: Uint8Array | null): void => {
+      if (relay !== this.relay) return;
+      this.socket.send({ type: "relayed", id: message.id, data: reply && toBase64(reply) });
+    };
+    const request = decoded(message.data);
+    if (request) relay.send(message.hardware_id, request, answer);
+    else answer(null);
+  }
+
+  /** A fresh scan reports every lock in range, so nothing is kept about those not watched. */
+  private watch(watched: Set<string>, relay: Relay): void {
+    this.stopWatching();
+    const told = new Map<string, number>();
+    const found = ({ hardware_id, news }: Advert): void => {
+      if (!watched.has(hardware_id) || told.get(hardware_id) === news) return;
+      told.set(hardware_id, news);
+      // A reply carries the news that its own request made; after it, the server knows it is old.
+      relay.afterReplies(hardware_id, () => {
+        if (relay === this.relay) this.socket.send({ type: "news", hardware_id, news });
+      });
+    };
+    const scan = this.ports.radio.scan({ found, lost: (id) => void told.delete(id) });
+    this.stopWatching = () => {
+      watched.clear();
+      void scan.then((stop) => stop());
+    };
+  }
+}
+
+/** The socket's schema lets through base64 with stray padding bits, which the decoder refuses. */
+function decoded(data: string): Uint8Array | null {
+  try {
+    return fromBase64(data);
+  } catch {
+    return null;
+  }
+}

@@ -1,0 +1,174 @@
+import { idSchema, mergeStamped, stampSchema, type Receipt } from "@smartlock/domain";
+import {
+  framesSchema,
+  grantKeyOf,
+  openJson,
+  ProtocolError,
+  readHeader,
+  reportKeyOf,
+  sealJson,
+  type Frame,
+  type FrameOf,
+  type Key,
+  type Purpose,
+  type SyncReply,
+  type UnlockAnswer,
+} from "@smartlock/protocol";
+import { isEqual } from "es-toolkit";
+import { z } from "zod";
+import { changeKey, commit, wipe } from "./ownership";
+import type { LockParts } from "./parts";
+
+type Result = SyncReply["results"][number];
+
+const appUserSchema = z.tuple([idSchema, stampSchema]);
+type AppUser = z.infer<typeof appUserSchema>;
+
+/** Carries out the envelopes of one request, each under the key that is current by then. */
+export class EnvelopeHandler {
+  /** The last receipt for each grant that the request named. */
+  readonly receipts = new Map<string, Receipt>();
+  answer: Uint8Array | null = null;
+
+  constructor(private readonly parts: LockParts) {}
+
+  handle(envelope: Uint8Array): Result {
+    const run = this.read(envelope);
+    if (!run) return "unreadable";
+    return run() ? "ok" : "refused";
+  }
+
+  /** Reading changes nothing, so an envelope that is wrong anywhere has no effect at all. */
+  private read(envelope: Uint8Array): (() => boolean) | null {
+    try {
+      const { purpose, label } = readHeader(envelope);
+      const adminKey = this.parts.memory.adminKey();
+      if (!adminKey) return this.readCommit(envelope);
+      if (purpose === "unlock") return this.readUnlock(envelope, adminKey, label);
+      if (purpose === "clock") return this.readClock(envelope, adminKey);
+      const frames = this.commands(envelope, adminKey);
+      return frames && (() => this.runAll(frames));
+    } catch (error) {
+      if (error instanceof ProtocolError) return null;
+      throw error;
+    }
+  }
+
+  private open(envelope: Uint8Array, key: Key, purpose: Purpose): Frame[] {
+    return openJson({ key, purpose, scope: this.parts.ports.hardwareId }, envelope, framesSchema);
+  }
+
+  private commands(envelope: Uint8Array, key: Key): Frame[] | null {
+    const frames = this.open(envelope, key, "command");
+    return frames.some(({ op }) => op === "unlock") ? null : frames;
+  }
+
+  private readCommit(envelope: Uint8Array): (() => boolean) | null {
+    const key = this.parts.offer.key();
+    const [first, ...rest] = (key && this.commands(envelope, key)) ?? [];
+    if (!key || first?.op !== "commit") return null;
+    return () => {
+      commit(this.parts, key, first.now);
+      return this.runAll(rest);
+    };
+  }
+
+  private readClock(envelope: Uint8Array, adminKey: Key): (() => boolean) | null {
+    const [frame, ...rest] = this.open(envelope, reportKeyOf(adminKey), "clock");
+    if (frame?.op !== "set_clock" || rest.length > 0) return null;
+    const { time, memory } = this.parts;
+    return () => time.isLost() && frame.now >= memory.knownTime.get() && this.setClock(frame);
+  }
+
+  private readUnlock(envelope: Uint8Array, adminKey: Key, label: string): (() => boolean) | null {
+    const user = label === "" ? null : appUserSchema.safeParse(label.split("/")).data;
+    if (user === undefined) return null;
+    const key = user ? grantKeyOf(adminKey, ...user) : adminKey;
+    const [frame, ...rest] = this.open(envelope, key, "unlock");
+    if (frame?.op !== "unlock" || rest.length > 0) return null;
+    return () => {
+      const sealing = { key, purpose: "answer", scope: frame.challenge } as const;
+      this.answer = sealJson(sealing, this.unlock(frame, user), this.parts.ports.random);
+      return true;
+    };
+  }
+
+  private unlock(frame: FrameOf<"unlock">, user: AppUser | null): UnlockAnswer {
+    const { challenges, door, memory } = this.parts;
+    const challenge = challenges.spend(frame.challenge, frame.within_ms);
+    // Anyone can replay a recorded frame, so this is not logged: it could push real events out.
+    if (challenge === "unknown") return { ok: false, err: "too_late" };
+    const holder = user && (memory.slotted.get(user[0]) ?? { grant: user[0], slot: null });
+    const reason = challenge === "stale" ? "too_late" : user && door.appUserDenial(...user);
+    return door.decide(frame.via, holder ?? undefined, reason);
+  }
+
+  private runAll(frames: Frame[]): boolean {
+    let allDone = true;
+    for (const frame of frames) {
+      if (!this.run(frame)) allDone = false;
+      // What follows these was sealed under a key that is no longer the lock's.
+      if (frame.op === "change_key" || frame.op === "wipe") break;
+    }
+    return allDone;
+  }
+
+  private run(frame: Frame): boolean {
+    const { grants, credentials, challenges } = this.parts;
+    switch (frame.op) {
+      case "add_pin":
+      case "add_grant":
+        return this.note(grants.apply(frame));
+      case "delete_grant":
+        return this.note(grants.delete(frame.grant));
+      case "set_settings":
+        this.mergeSettings(frame);
+        return true;
+      case "set_clock":
+        return this.setClock(frame);
+      case "enrol":
+        return (
+          challenges.spend(frame.challenge) === "fresh" &&
+          credentials.begin(frame.credential, frame.kind)
+        );
+      case "cancel_enrol":
+        credentials.cancel(frame.credential);
+        return true;
+      case "change_key":
+        return changeKey(this.parts, frame);
+      case "wipe":
+        wipe(this.parts, "wiped");
+        return true;
+      // A repeated commit has no challenge, so it must not set the clock back.
+      case "commit":
+        return true;
+      case "unlock":
+        return false;
+    }
+  }
+
+  private note(receipt: Receipt): boolean {
+    this.receipts.set(receipt.grant, receipt);
+    return receipt.ok;
+  }
+
+  private setClock({ challenge, now }: FrameOf<"set_clock">): boolean {
+    if (this.parts.challenges.spend(challenge) !== "fresh") return false;
+    this.parts.time.set(now);
+    return true;
+  }
+
+  private mergeSettings({ toggle_mode, zone, stamps }: FrameOf<"set_settings">): void {
+    const { memory, door } = this.parts;
+    const held = memory.settings.get();
+    const merged = mergeStamped(
+      held,
+      { toggle_mode, zone, stamps },
+      { toggle_mode: ["toggle_mode"], time_zone: ["zone"] }
+    );
+    if (isEqual(merged, held)) return;
+    memory.settings.set(merged);
+    memory.next("rev");
+    if (!merged.toggle_mode) door.release();
+  }
+}

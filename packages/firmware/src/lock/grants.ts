@@ -1,0 +1,106 @@
+import { covers, type Receipt } from "@smartlock/domain";
+import type { GrantFrame } from "@smartlock/protocol";
+import { minBy } from "es-toolkit";
+import type { Credentials } from "./credentials";
+import type { LockMemory } from "./memory";
+import { frameRow, mergeIds, mergeRows } from "./merge";
+import { blankRow, isForgotten, NO_VALUES, receiptOf, type Row } from "./row";
+import { lowestFreeSlot } from "./slots";
+import type { LockTime } from "./time";
+
+/** The table of grants: merging frames into it, and sharing out its slots and PINs. */
+export class Grants {
+  constructor(
+    private readonly memory: LockMemory,
+    private readonly time: LockTime,
+    private readonly credentials: Credentials
+  ) {}
+
+  slotsUsed(): number {
+    return this.memory.slotted.size - this.expired().length;
+  }
+
+  contents(): string {
+    return `${this.memory.counters.get().rev}.${this.slotsUsed()}`;
+  }
+
+  holderOfPin(code: string): Row | undefined {
+    for (const row of this.memory.slotted.values()) if (row.code === code) return row;
+    return undefined;
+  }
+
+  apply(frame: GrantFrame): Receipt {
+    const { grant } = frame;
+    const receipt: Receipt = this.makeRoomFor(grant)
+      ? receiptOf(this.merge(this.rowOf(grant), frame))
+      : { ok: false, err: "slot_full", grant, rev: this.memory.counters.get().rev };
+    return receipt.err ? { ...receipt, tried: this.contents() } : receipt;
+  }
+
+  delete(grant: string): Receipt {
+    const tombstone = { ...blankRow(grant), deleted: true };
+    if (this.makeRoomFor(grant)) return receiptOf(this.save(this.rowOf(grant), tombstone));
+    // A full table stays full under this key, so the grant can never get in: no tombstone is needed.
+    return receiptOf({ ...tombstone, rev: this.memory.next("rev") });
+  }
+
+  private merge(held: Row, frame: GrantFrame): Row {
+    if (held.deleted) return held;
+    const sent = frameRow(frame);
+    let row: Row;
+    if (held.suspended) row = { ...sent, slot: held.slot };
+    else if (held.slot !== null) row = mergeRows(held, sent);
+    else if (covers(sent, held)) row = { ...sent, ...mergeIds(held, sent) };
+    else return held;
+
+    // An expired grant displaces nobody, or two of them would displace each other for ever.
+    const mayDisplace = !this.time.hasExpired(row.schedule);
+    row = this.withOwnPin(row, mayDisplace);
+    const slot = row.slot ?? this.takeSlot(frame.slot, mayDisplace);
+    if (slot !== null) return this.save(held, { ...row, slot });
+    const reclaimed = held.reclaimed && !mayDisplace;
+    return this.save(held, { ...row, ...NO_VALUES, err: "slot_full", reclaimed });
+  }
+
+  private withOwnPin(row: Row, mayDisplace: boolean): Row {
+    const rival = row.code === null ? undefined : this.holderOfPin(row.code);
+    if (!rival || rival.grant === row.grant) return row;
+    if (!mayDisplace || !this.time.hasExpired(rival.schedule)) {
+      return { ...row, code: null, err: "duplicate" };
+    }
+    this.reclaim(rival);
+    return row;
+  }
+
+  private takeSlot(wish: number | undefined, mayDisplace: boolean): number | null {
+    const free = lowestFreeSlot(this.memory.slotted.values(), this.memory.limits.slots, wish);
+    if (free !== null || !mayDisplace) return free;
+    const oldest = minBy(this.expired(), ({ schedule }) => schedule.valid_to!);
+    if (oldest) this.reclaim(oldest);
+    return oldest?.slot ?? null;
+  }
+
+  private reclaim(row: Row): void {
+    this.save(row, { ...row, ...NO_VALUES, err: null, reclaimed: true });
+  }
+
+  private expired(): Row[] {
+    return [...this.memory.slotted.values()].filter((row) => this.time.hasExpired(row.schedule));
+  }
+
+  private makeRoomFor(grant: string): boolean {
+    const { rows, limits } = this.memory;
+    if (rows.entries.has(grant) || rows.entries.size < limits.rows) return true;
+    const spare = [...rows.entries.values()].find(isForgotten);
+    if (spare) rows.set(spare.grant, undefined);
+    return spare !== undefined;
+  }
+
+  private rowOf(grant: string): Row {
+    return this.memory.rows.entries.get(grant) ?? blankRow(grant);
+  }
+
+  private save(before: Row, row: Row): Row {
+    return this.memory.putRow(this.credentials.reconcile(before, row));
+  }
+}

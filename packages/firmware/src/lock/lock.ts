@@ -1,0 +1,168 @@
+import type { CredentialKind } from "@smartlock/domain";
+import {
+  decodeMessage,
+  DeviceError,
+  encodeMessage,
+  ProtocolError,
+  requestSchema,
+  type Broadcast,
+  type Reply,
+  type Request,
+} from "@smartlock/protocol";
+import { errorReply } from "../device";
+import { StorageError } from "../flash";
+import { wipe } from "./ownership";
+import { assemble, type LockParts } from "./parts";
+import type { LockPorts } from "./ports";
+import { sync } from "./sync";
+
+/** Far more than the battery and clock can change in one run, so a restart always makes news. */
+const NEWS_PER_BOOT = 4099;
+
+/** What someone with the lock on a bench could see or measure. */
+export interface LockReadout {
+  paired: boolean;
+  setup: boolean;
+  open: boolean;
+  toggle_mode: boolean;
+  slots_used: number;
+  capacity: number;
+  now: number;
+  clock_lost: boolean;
+  lockout_ms: number;
+  enrolling: CredentialKind | null;
+}
+
+export class ReferenceLock {
+  private readonly parts: LockParts;
+  private reports = 0;
+  private condition = { text: "", changes: 0 };
+  private cancelTimer = (): void => {};
+
+  /** Throws a StorageError if the flash is damaged, newer, or cannot count this start. */
+  constructor(private readonly ports: LockPorts) {
+    this.parts = assemble(ports);
+    const { memory } = this.parts;
+    memory.journal.transact(() => memory.next("boots"));
+    this.watchLockout();
+  }
+
+  /** Null with a flat battery. */
+  advert(): Broadcast | null {
+    if (this.isFlat()) return null;
+    const setup = this.parts.memory.mode.get().name === "setup";
+    return { hardware_id: this.ports.hardwareId, kind: "lock", setup, news: this.news() };
+  }
+
+  /** One reassembled request, and its reply. Null with a flat battery. */
+  handle(message: Uint8Array): Uint8Array | null {
+    if (this.isFlat()) return null;
+    try {
+      const request = decodeMessage(message, requestSchema);
+      return encodeMessage(this.transact(() => this.answer(request)));
+    } catch (error) {
+      return encodeMessage(errorReply(error));
+    }
+  }
+
+  /** The digits typed before #. */
+  enterPin(code: string): boolean {
+    const granted = this.atDoor(() => this.parts.keypad.enter(code));
+    this.watchLockout();
+    return granted;
+  }
+
+  present(kind: CredentialKind, value: string): boolean {
+    return this.atDoor(() => this.parts.door.present(kind, value));
+  }
+
+  /** The inside button lets a wiped lock be paired. It does nothing to a paired one. */
+  pressButton(): void {
+    const { mode } = this.parts.memory;
+    if (mode.get().name === "wiped") this.transact(() => mode.set({ name: "setup" }));
+  }
+
+  factoryReset(): void {
+    this.transact(() => wipe(this.parts, "setup"));
+  }
+
+  readout(): LockReadout {
+    const { memory, time, door, grants, keypad, credentials } = this.parts;
+    return {
+      paired: memory.mode.get().name === "paired",
+      setup: memory.mode.get().name === "setup",
+      open: door.isOpen(),
+      toggle_mode: memory.settings.get().toggle_mode,
+      slots_used: grants.slotsUsed(),
+      capacity: memory.limits.slots,
+      now: time.now(),
+      clock_lost: time.isLost(),
+      lockout_ms: keypad.shutForMs(),
+      enrolling: credentials.awaitedKind(),
+    };
+  }
+
+  stop(): void {
+    this.cancelTimer();
+  }
+
+  private answer(request: Request): Reply {
+    const { memory, offer } = this.parts;
+    if (request.t === "sync") {
+      const serial = memory.counters.get().boots * 2 ** 32 + ++this.reports;
+      return sync(this.parts, request, { serial, news: () => this.news() });
+    }
+    if (request.t === "wifi") throw new ProtocolError("A lock has no Wi-Fi");
+    if (memory.mode.get().name !== "setup") throw new DeviceError("not_in_setup");
+    if (request.t === "pair") return offer.answer(request.ephemeral);
+    this.ports.beep();
+    return { t: "done" };
+  }
+
+  private transact<T>(work: () => T): T {
+    const { memory, time } = this.parts;
+    try {
+      return memory.journal.transact(() => {
+        const result = work();
+        if (memory.adminKey()) time.remember();
+        return result;
+      });
+    } finally {
+      this.ports.onChange();
+    }
+  }
+
+  /** What cannot be logged opens nothing; otherwise failing flash would allow uncounted guesses. */
+  private atDoor<T>(work: () => T): T | false {
+    if (this.isFlat() || !this.parts.memory.adminKey()) return false;
+    try {
+      return this.transact(work);
+    } catch (error) {
+      if (error instanceof StorageError) return false;
+      throw error;
+    }
+  }
+
+  private watchLockout(): void {
+    const { keypad } = this.parts;
+    const shutForMs = keypad.shutForMs();
+    this.cancelTimer();
+    if (shutForMs === 0) return;
+    this.cancelTimer = this.ports.clock.after(shutForMs, () => {
+      this.atDoor(() => keypad.settle());
+      this.watchLockout();
+    });
+  }
+
+  private news(): number {
+    const text = `${this.ports.batteryPct()} ${this.parts.time.isLost()}`;
+    if (text !== this.condition.text)
+      this.condition = { text, changes: this.condition.changes + 1 };
+    const { boots, rev, seq } = this.parts.memory.counters.get();
+    return (boots * NEWS_PER_BOOT + rev + seq + this.condition.changes) % 2 ** 16;
+  }
+
+  private isFlat(): boolean {
+    return this.ports.batteryPct() === 0;
+  }
+}

@@ -1,0 +1,71 @@
+import { ZERO_STAMP } from "@smartlock/domain";
+import {
+  acceptKey,
+  fromBase64,
+  grantDigest,
+  ProtocolError,
+  toBase64,
+  type FrameOf,
+  type Key,
+} from "@smartlock/protocol";
+import { FACTORY_SETTINGS, NO_TRIES } from "./memory";
+import type { LockParts } from "./parts";
+import { blankRow, isForgotten } from "./row";
+
+export function commit({ memory, time }: LockParts, adminKey: Key, now: number): void {
+  const { seq } = memory.counters.get();
+  memory.mode.set({ name: "paired", admin_key: toBase64(adminKey), rev: memory.next("rev"), seq });
+  time.set(now);
+}
+
+/** Returns false, and changes nothing, if the frame's public key is unusable. */
+export function changeKey(parts: LockParts, frame: FrameOf<"change_key">): boolean {
+  const { memory } = parts;
+  const mode = memory.mode.get();
+  const key = nextKey(parts, frame);
+  if (!key || mode.name !== "paired") return false;
+  memory.mode.set({ ...mode, admin_key: toBase64(key) });
+  memory.next("rev");
+  // The old key could have left stamps that nothing can beat, so none is trusted unless accepted.
+  memory.settings.set({ ...memory.settings.get(), stamps: FACTORY_SETTINGS.stamps });
+  const accepted = new Set(frame.accepted);
+  const isCrowded = memory.rows.entries.size > memory.limits.rows / 2;
+  for (const row of [...memory.rows.entries.values()]) {
+    if (row.slot !== null) {
+      const suspended = row.suspended || !accepted.has(grantDigest(key, row));
+      memory.putRow({ ...row, suspended, ble: false, stamps: { ...row.stamps, ble: ZERO_STAMP } });
+    } else if (isCrowded && (row.deleted || isForgotten(row))) {
+      memory.rows.set(row.grant, undefined);
+    } else if (!row.deleted) {
+      memory.putRow(blankRow(row.grant));
+    }
+  }
+  parts.credentials.dropUnclaimed();
+  parts.challenges.clear();
+  return true;
+}
+
+/** Leaves only the lock's own key and its counters. */
+export function wipe(parts: LockParts, mode: "wiped" | "setup"): void {
+  const { memory } = parts;
+  for (const table of [memory.rows, memory.enrolled, memory.events]) {
+    for (const id of [...table.entries.keys()]) table.set(id, undefined);
+  }
+  memory.mode.set({ name: mode });
+  memory.next("rev");
+  memory.settings.set(FACTORY_SETTINGS);
+  memory.tries.set(NO_TRIES);
+  parts.door.hold(false);
+  parts.credentials.dropUnclaimed();
+  parts.challenges.clear();
+  parts.offer.drop();
+}
+
+function nextKey({ memory }: LockParts, { ephemeral }: FrameOf<"change_key">): Key | null {
+  try {
+    return acceptKey(memory.secret, fromBase64(ephemeral), "key-change", memory.adminKey()!);
+  } catch (error) {
+    if (error instanceof ProtocolError) return null;
+    throw error;
+  }
+}

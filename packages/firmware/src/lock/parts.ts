@@ -1,0 +1,33 @@
+import { KeyOffer } from "../device";
+import { Challenges } from "./challenges";
+import { Credentials } from "./credentials";
+import { Door } from "./door";
+import { Grants } from "./grants";
+import { Keypad } from "./keypad";
+import { LockMemory } from "./memory";
+import type { LockPorts } from "./ports";
+import { LockTime } from "./time";
+
+export interface LockParts {
+  ports: LockPorts;
+  memory: LockMemory;
+  time: LockTime;
+  offer: KeyOffer;
+  challenges: Challenges;
+  credentials: Credentials;
+  grants: Grants;
+  door: Door;
+  keypad: Keypad;
+}
+
+export function assemble(ports: LockPorts): LockParts {
+  const memory = new LockMemory(ports);
+  const time = new LockTime(ports, memory);
+  const credentials = new Credentials(ports.clock, memory, time);
+  const grants = new Grants(memory, time, credentials);
+  const door = new Door(ports.clock, memory, time, credentials);
+  const keypad = new Keypad(ports.clock, memory, time, grants, door);
+  const offer = new KeyOffer(ports, memory.secret);
+  const challenges = new Challenges(ports);
+  return { ports, memory, time, offer, challenges, credentials, grants, door, keypad };
+}

@@ -1,0 +1,74 @@
+import {
+  ALWAYS,
+  counterSchema,
+  doorStampsSchema,
+  idSchema,
+  receiptSchema,
+  scheduleShape,
+  ZERO_STAMP,
+  type Receipt,
+} from "@smartlock/domain";
+import { z } from "zod";
+
+/** All that the lock knows of one grant. Without a slot it holds stamps and ids, and no values. */
+export const rowSchema = z.object({
+  grant: idSchema,
+  rev: counterSchema,
+  slot: counterSchema.nullable(),
+  stamps: doorStampsSchema,
+  code: z.string().nullable(),
+  schedule: z.object(scheduleShape),
+  paused: z.boolean(),
+  ble: z.boolean(),
+  /** Named and not dropped. */
+  credentials: z.array(idSchema),
+  dropped: z.array(idSchema),
+  missing: z.array(idSchema),
+  err: receiptSchema.shape.err.unwrap().nullable(),
+  deleted: z.boolean(),
+  suspended: z.boolean(),
+  /** Gave up its slot after it expired. */
+  reclaimed: z.boolean(),
+});
+export type Row = z.infer<typeof rowSchema>;
+
+export const NO_VALUES = { slot: null, code: null, schedule: ALWAYS, paused: false, ble: false };
+
+export function blankRow(grant: string): Row {
+  return {
+    grant,
+    rev: 0,
+    stamps: { pin: ZERO_STAMP, schedule: ZERO_STAMP, paused: ZERO_STAMP, ble: ZERO_STAMP },
+    ...NO_VALUES,
+    credentials: [],
+    dropped: [],
+    missing: [],
+    err: null,
+    deleted: false,
+    suspended: false,
+    reclaimed: false,
+  };
+}
+
+/** A row that a key change emptied. It is kept only so that readers learn of that. */
+export function isForgotten(row: Row): boolean {
+  return row.slot === null && !row.deleted && !row.reclaimed && row.err === null;
+}
+
+export function receiptOf(row: Row): Receipt {
+  const { grant, rev, err, slot, stamps, credentials, dropped, missing } = row;
+  if (row.deleted) return { ok: true, grant, rev, deleted: true };
+  // What differs from row to row comes together, which leaves deflate one long run to repeat.
+  return {
+    ok: err === null,
+    ...(err && { err }),
+    grant,
+    ...(slot !== null && { slot }),
+    rev,
+    stamps,
+    ...(credentials.length > 0 && { credentials }),
+    ...(dropped.length > 0 && { dropped }),
+    ...(missing.length > 0 && { missing }),
+    ...(row.suspended && { suspended: true }),
+  };
+}

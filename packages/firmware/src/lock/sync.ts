@@ -1,0 +1,92 @@
+import type { Cursor } from "@smartlock/domain";
+import {
+  keyIdOf,
+  MAX_MESSAGE_BYTES,
+  MAX_PLAINTEXT_BYTES,
+  reportKeyOf,
+  writeReport,
+  type ReportBody,
+  type Request,
+  type SyncReply,
+} from "@smartlock/protocol";
+import { EnvelopeHandler } from "./envelopes";
+import { readPage, type Page } from "./page";
+import type { LockParts } from "./parts";
+
+const FIRMWARE_VERSION = "1.0.0";
+
+/** These leave room for the status, and for the rest of a reply with a result for each envelope. */
+const PAGE_BYTES = MAX_PLAINTEXT_BYTES - 2048;
+const REPORT_BYTES = MAX_MESSAGE_BYTES - 2048;
+/** Someone is waiting at the door for this reply, so a long log must not hold it up. */
+const PAGE_BYTES_WITH_ANSWER = 4096;
+
+export interface Outgoing {
+  serial: number;
+  news(): number;
+}
+
+export function sync(
+  parts: LockParts,
+  request: Extract<Request, { t: "sync" }>,
+  outgoing: Outgoing
+): SyncReply {
+  const handler = new EnvelopeHandler(parts);
+  const results = request.envelopes.map((envelope) => handler.handle(envelope));
+  return {
+    t: "synced",
+    challenge: parts.challenges.issue(),
+    results,
+    contents: parts.grants.contents(),
+    news: outgoing.news(),
+    answer: handler.answer,
+    ...report(parts, handler, request.cursor, outgoing.serial),
+  };
+}
+
+function report(
+  parts: LockParts,
+  handler: EnvelopeHandler,
+  cursor: Cursor | null,
+  serial: number
+): Pick<SyncReply, "key_id" | "report" | "cursor" | "more"> {
+  const { memory, ports } = parts;
+  const signer = { hardwareId: ports.hardwareId, secret: memory.secret };
+  const mode = memory.mode.get();
+  const adminKey = memory.adminKey();
+  if (mode.name !== "paired" || !adminKey) {
+    const header = { serial, pairing: null, key_id: null };
+    const receipt = writeReport(signer, header, null, ports.random);
+    return { key_id: null, report: receipt, cursor: null, more: false };
+  }
+  const header = { serial, pairing: mode.rev, key_id: keyIdOf(adminKey) };
+  let limit = handler.answer ? PAGE_BYTES_WITH_ANSWER : PAGE_BYTES;
+  // How well a page deflates is known only afterwards.
+  for (;;) {
+    const page = readPage(memory, handler.receipts, cursor, limit);
+    const sealed = { reportKey: reportKeyOf(adminKey), body: bodyOf(parts, page) };
+    const signed = writeReport(signer, header, sealed, ports.random);
+    if (signed.length <= REPORT_BYTES) {
+      const readTo = page.body.read?.to ?? null;
+      return { key_id: header.key_id, report: signed, cursor: readTo, more: page.more };
+    }
+    limit = (0.9 * page.bytes * REPORT_BYTES) / signed.length;
+  }
+}
+
+function bodyOf(parts: LockParts, page: Page): ReportBody {
+  const { memory, time, grants } = parts;
+  return {
+    now: time.now(),
+    clock_lost: time.isLost(),
+    battery_pct: parts.ports.batteryPct(),
+    firmware: FIRMWARE_VERSION,
+    capacity: memory.limits.slots,
+    slots_used: grants.slotsUsed(),
+    lockout_ms: parts.keypad.shutForMs(),
+    contents: grants.contents(),
+    settings: memory.settings.get().stamps,
+    enrolment: parts.credentials.latest(),
+    ...page.body,
+  };
+}

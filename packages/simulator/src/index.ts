@@ -1,0 +1,3 @@
+export * from "./core";
+export { simulatorPlugin, type SimulatorPluginOptions } from "./http/plugin";
+export { openSimulatorStore } from "./sqliteStore";
