@@ -6,7 +6,6 @@ import {
   toHex,
   toUtf8,
   type OpenSocket,
-  type Radio,
 } from "@smartlock/protocol";
 import { Platform } from "react-native";
 import { setPreferences, usePreferences } from "@/stores/preferences";
@@ -32,28 +31,24 @@ async function isDemo(server: string): Promise<boolean> {
   return demo !== null;
 }
 
-async function openRadio(server: string): Promise<Radio | null> {
-  if (!(await isDemo(server))) return openBluetooth();
-  return withDemoControls(
-    createRemoteRadio({ url: `${server}/sim`, openSocket, clock: systemClock })
-  );
-}
-
 /** Not yet started. Each server has its own storage and keys, so none sees another's token. */
 export async function openClient(server: string): Promise<Client> {
   const scope = toHex(sha256(toUtf8(server))).slice(0, 12);
-  const [storage, secrets, radio] = await Promise.all([
+  const [storage, secrets, demo] = await Promise.all([
     openStorage(scope),
     openSecrets(scope),
-    openRadio(server),
+    isDemo(server),
   ]);
-  return createClient({
+  const simulator = demo
+    ? createRemoteRadio({ url: `${server}/sim`, openSocket, clock: systemClock })
+    : null;
+  const client = createClient({
     server,
     deviceName: deviceName(),
     timeZone: deviceTimeZone(),
     storage,
     secrets,
-    radio,
+    radio: simulator ? withDemoControls(simulator) : await openBluetooth(),
     clock: systemClock,
     random,
     scrypt,
@@ -61,4 +56,5 @@ export async function openClient(server: string): Promise<Client> {
     notify,
     onError: reportError,
   });
+  return { ...client, stop: () => client.stop().finally(() => simulator?.close()) };
 }

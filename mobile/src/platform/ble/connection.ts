@@ -2,6 +2,9 @@ import {
   fromBase64,
   LinkError,
   MIN_PACKET_BYTES,
+  REPLY_CHARACTERISTIC_UUID as REPLIES,
+  REQUEST_CHARACTERISTIC_UUID as REQUESTS,
+  SERVICE_UUID as SERVICE,
   sleep,
   toBase64,
   withDeadline,
@@ -10,7 +13,6 @@ import {
   type ConnectionListener,
 } from "@smartlock/protocol";
 import type { BleError, BleManager, Subscription } from "react-native-ble-plx";
-import { FROM_DEVICE, SERVICE, TO_DEVICE } from "./profile";
 
 /** iOS would wait for ever. */
 const CONNECT_MS = 10_000;
@@ -99,7 +101,7 @@ export async function openConnection(
   // A monitor gives no sign of being ready, so it goes into the system's queue ahead of any write.
   subscriptions.push(
     manager.onDeviceDisconnected(deviceId, drop),
-    manager.monitorCharacteristicForDevice(deviceId, SERVICE, FROM_DEVICE, (error, notified) => {
+    manager.monitorCharacteristicForDevice(deviceId, SERVICE, REPLIES, (error, notified) => {
       if (error) drop();
       else if (open && notified?.value) listener.packet(fromBase64(notified.value));
     })
@@ -111,7 +113,12 @@ export async function openConnection(
       if (!open) throw new LinkError("dropped");
       const value = toBase64(packet);
       try {
-        await manager.writeCharacteristicWithResponseForDevice(deviceId, SERVICE, TO_DEVICE, value);
+        await manager.writeCharacteristicWithoutResponseForDevice(
+          deviceId,
+          SERVICE,
+          REQUESTS,
+          value
+        );
       } catch {
         drop();
         throw new LinkError("dropped");

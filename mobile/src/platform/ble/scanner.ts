@@ -1,6 +1,13 @@
-import { sleep, type Advert, type Clock, type ScanListener } from "@smartlock/protocol";
+import {
+  decodeAdvert,
+  fromBase64,
+  SERVICE_UUID,
+  sleep,
+  type Advert,
+  type Clock,
+  type ScanListener,
+} from "@smartlock/protocol";
 import type { BleError, BleManager, Device, ScanOptions } from "react-native-ble-plx";
-import { readAdvert, SERVICE } from "./profile";
 
 /** Long enough to hear a device that advertises once a second. */
 const SETTLE_MS = 2500;
@@ -13,10 +20,12 @@ const START_WINDOW_MS = 31_000;
 const RESTART_AFTER_MS = 9 * 60_000;
 /** Signal strength jitters with every advert, and each report redraws a list. */
 const RSSI_STEP = 6;
+const FAINTEST_RSSI = -100;
 /** Without duplicates iOS reports a device once. Mode 2 is Android's low latency. */
 const OPTIONS: ScanOptions = { allowDuplicates: true, scanMode: 2 };
 
 interface Sighting {
+  /** The system's name for the device, which differs from phone to phone. */
   deviceId: string;
   advert: Advert;
   heardAt: number;
@@ -112,7 +121,7 @@ export class Scanner {
       this.surroundings.onError(error);
     };
     manager
-      .startDeviceScan([SERVICE], OPTIONS, (error, device) => {
+      .startDeviceScan([SERVICE_UUID], OPTIONS, (error, device) => {
         if (error) fail(error);
         else if (device && this.running === running) this.hear(device);
       })
@@ -125,9 +134,10 @@ export class Scanner {
     this.running = null;
   }
 
-  private hear({ id, manufacturerData, rssi }: Device): void {
-    // An advert can arrive before its scan response, and then names no device.
-    const advert = readAdvert(manufacturerData, rssi);
+  private hear({ id, localName, manufacturerData, rssi }: Device): void {
+    const fields = { localName, manufacturerData: fromBase64(manufacturerData ?? "") };
+    // iOS reports 127 when it has no reading.
+    const advert = decodeAdvert(fields, rssi !== null && rssi < 0 ? rssi : FAINTEST_RSSI);
     if (!advert) return;
     const known = this.sightings.get(advert.hardware_id)?.advert;
     const unchanged =
