@@ -1,0 +1,1 @@
+export { LocksHome as default } from "@/components/locks/LocksHome";

@@ -1,0 +1,1 @@
+export { AttentionList as default } from "@/components/locks/AttentionList";

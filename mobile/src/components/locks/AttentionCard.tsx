@@ -1,0 +1,57 @@
+import type { LockView } from "@smartlock/client";
+import { useRouter } from "expo-router";
+import type { ReactElement } from "react";
+import { Button, Card, Column, Icon, Row, Text } from "@/components/ui";
+import { Fact } from "./Fact";
+import { SyncProgress } from "./LockProblems";
+import { useRemedies } from "./useRemedies";
+import { problemReading, type Reading } from "./wording";
+
+/** Whether the owner has to walk to this door. */
+function reach({ in_range, online, delivery_failed, problems }: LockView): Reading {
+  if (in_range) return { icon: "bluetooth", label: "Nearby", tone: "accent" };
+  const needsHands = problems.some(({ kind }) => ["battery", "reset"].includes(kind));
+  return online && !delivery_failed && !needsHands
+    ? { icon: "wifi", label: "Online", tone: "success" }
+    : { icon: "walk", label: "Needs a visit", tone: "neutral" };
+}
+
+export function AttentionCard({ lock }: { lock: LockView }): ReactElement {
+  const router = useRouter();
+  const remedies = useRemedies(lock);
+  const remedy = lock.problems.map(({ kind }) => remedies[kind]).find(Boolean);
+  return (
+    <Card
+      onPress={() => router.push({ pathname: "/lock/[id]", params: { id: lock.id } })}
+      trailing={
+        remedy && (
+          <Button
+            {...remedy}
+            spokenLabel={`${remedy.label}: ${lock.name}`}
+            variant="tinted"
+            compact
+          />
+        )
+      }
+    >
+      <Column gap="sm">
+        <Row wrap justify="space-between" gap="xs">
+          <Text variant="subheading">{lock.name}</Text>
+          <Fact {...reach(lock)} />
+        </Row>
+        {lock.problems.map((problem) => {
+          const { icon, tone } = problemReading(problem);
+          return (
+            <Row key={problem.kind} align="flex-start">
+              <Icon name={icon} tone={tone} size={18} />
+              <Text variant="small" tone="secondary">
+                {problem.text}
+              </Text>
+            </Row>
+          );
+        })}
+        <SyncProgress lock={lock} />
+      </Column>
+    </Card>
+  );
+}

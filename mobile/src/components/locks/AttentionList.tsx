@@ -1,0 +1,162 @@
+import { FlashList } from "@shopify/flash-list";
+import { walkingList, type Concern, type LockView, type WalkingRound } from "@smartlock/client";
+import { UNGROUPED } from "@smartlock/domain";
+import { sumBy } from "es-toolkit";
+import { useMemo, useState, type ReactElement } from "react";
+import { View } from "react-native";
+
+import {
+  Banner,
+  Chip,
+  Column,
+  EmptyState,
+  Loading,
+  OptionPicker,
+  Row,
+  Screen,
+  Section,
+  Text,
+} from "@/components/ui";
+import { BluetoothNotice } from "@/components/unlock/BluetoothNotice";
+import { useAction } from "@/hooks/useAction";
+import { useClient, useClientState } from "@/hooks/useClient";
+import { useTheme } from "@/themes";
+import { AttentionCard } from "./AttentionCard";
+import { OfflineBanner } from "./OfflineBanner";
+import { countLocks } from "./wording";
+
+const EVERY_GROUP = "all";
+
+const TITLES: Record<Concern, string> = {
+  exposed: "Access not ended yet",
+  behind: "Changes not on the lock",
+  upkeep: "Upkeep",
+};
+
+type Line = { key: string } & (
+  | { type: "concern"; title: string; count: number }
+  | { type: "group"; name: string }
+  | { type: "lock"; lock: LockView }
+);
+
+function toLines(rounds: WalkingRound[], groupId: string | null): Line[] {
+  return rounds.flatMap(({ concern, stops: all }): Line[] => {
+    const stops = all.filter((stop) => groupId === EVERY_GROUP || stop.groupId === groupId);
+    if (stops.length === 0) return [];
+    const count = sumBy(stops, ({ locks }) => locks.length);
+    return [
+      { type: "concern", key: concern, title: TITLES[concern], count },
+      ...stops.flatMap(({ groupId, name, locks }): Line[] => [
+        { type: "group", key: `${concern} ${groupId}`, name },
+        ...locks.map((lock): Line => ({ type: "lock", key: lock.id, lock })),
+      ]),
+    ];
+  });
+}
+
+function AttentionLine({ line }: { line: Line }): ReactElement {
+  if (line.type === "lock") return <AttentionCard lock={line.lock} />;
+  if (line.type === "group") return <Section title={line.name} />;
+  return (
+    <Row justify="space-between" align="baseline">
+      <Text variant="subheading" role="heading" aria-level={2}>
+        {line.title}
+      </Text>
+      <Text variant="small" tone="muted" style={{ flexShrink: 0 }}>
+        {countLocks(line.count)}
+      </Text>
+    </Row>
+  );
+}
+
+function WalkingAdvice(): ReactElement {
+  const scanning = useClientState((state) => state.radio === "on");
+  return scanning ? (
+    <Banner
+      icon="walk"
+      message="Keep the app open as you walk. Each lock syncs by itself when you pass it."
+    />
+  ) : (
+    <BluetoothNotice purpose="to sync locks as you pass them" />
+  );
+}
+
+export function AttentionList(): ReactElement {
+  const { space } = useTheme();
+  const client = useClient();
+  const fleet = useClientState(({ locks, groups }) => ({ locks, groups }));
+  const loaded = useClientState((state) => state.grantsLoaded);
+  const [chosenId, setChosenId] = useState<string | null>(EVERY_GROUP);
+  const [choosing, setChoosing] = useState(false);
+  const refresh = useAction(() => client.sync());
+
+  const everywhere = { value: EVERY_GROUP, label: "All groups" };
+  const options = [
+    everywhere,
+    ...fleet.groups.map(({ id, name }) => ({ value: id, label: name })),
+    { value: null, label: UNGROUPED },
+  ];
+  const chosen = options.find(({ value }) => value === chosenId) ?? everywhere;
+  const filtered = chosen.value !== EVERY_GROUP;
+  const lines = useMemo(() => toLines(walkingList(fleet), chosen.value), [fleet, chosen.value]);
+
+  return (
+    <Screen back title="Needs attention">
+      <FlashList
+        data={lines}
+        keyExtractor={({ key }) => key}
+        getItemType={({ type }) => type}
+        renderItem={({ item }) => (
+          <View
+            style={item.type === "concern" ? { paddingTop: space.lg } : { paddingBottom: space.sm }}
+          >
+            <AttentionLine line={item} />
+          </View>
+        )}
+        ListHeaderComponent={
+          <Column>
+            <OfflineBanner />
+            {lines.length > 0 && <WalkingAdvice />}
+            {fleet.groups.length > 0 && (lines.length > 0 || filtered) && (
+              <Row>
+                <Chip
+                  menu
+                  icon="folder-outline"
+                  label={chosen.label}
+                  selected={filtered}
+                  onPress={() => setChoosing(true)}
+                />
+              </Row>
+            )}
+          </Column>
+        }
+        ListEmptyComponent={
+          loaded ? (
+            <EmptyState
+              icon="checkmark-circle-outline"
+              tone="success"
+              title={
+                filtered ? `Nothing needs attention in ${chosen.label}` : "Nothing needs attention"
+              }
+              message="Unconfirmed changes, lost clocks and low batteries are listed here."
+            />
+          ) : (
+            <Loading label="Checking your locks…" />
+          )
+        }
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshing={refresh.busy}
+        onRefresh={refresh.run}
+        contentContainerStyle={{ paddingBottom: space.xl }}
+      />
+      <OptionPicker
+        visible={choosing}
+        title="Show group"
+        options={options}
+        value={chosen.value}
+        onChange={setChosenId}
+        onClose={() => setChoosing(false)}
+      />
+    </Screen>
+  );
+}

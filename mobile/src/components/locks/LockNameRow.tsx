@@ -1,0 +1,59 @@
+import type { LockView } from "@smartlock/client";
+import { useState, type ReactElement } from "react";
+import { Button, Column, ListRow, Row, useLeaveGuard } from "@/components/ui";
+import { useAction } from "@/hooks/useAction";
+import { useClient } from "@/hooks/useClient";
+import { useTheme } from "@/themes";
+import { LockNameField } from "./LockNameField";
+
+/** The lock's name, which turns into its own field when tapped. */
+export function LockNameRow({ lock }: { lock: LockView }): ReactElement {
+  const [editing, setEditing] = useState(false);
+  return editing ? (
+    <NameEditor lock={lock} onDone={() => setEditing(false)} />
+  ) : (
+    <ListRow label="Name" value={lock.name} onPress={() => setEditing(true)} />
+  );
+}
+
+function NameEditor({ lock, onDone }: { lock: LockView; onDone: () => void }): ReactElement {
+  const { space } = useTheme();
+  const client = useClient();
+  const [name, setName] = useState(lock.name);
+  useLeaveGuard(name !== lock.name);
+  const save = useAction(
+    async () => {
+      await client.locks.rename(lock.id, name);
+      onDone();
+    },
+    { inline: true }
+  );
+
+  return (
+    <Column style={{ paddingBottom: space.sm }}>
+      <LockNameField
+        lockId={lock.id}
+        value={name}
+        error={save.error?.message}
+        autoFocus
+        selectTextOnFocus
+        onChangeText={(text) => {
+          setName(text);
+          save.clearError();
+        }}
+        onSubmitEditing={save.run}
+      />
+      <Row>
+        <Button label="Cancel" variant="outline" compact grow onPress={onDone} />
+        <Button
+          label="Save name"
+          variant="tinted"
+          compact
+          grow
+          busy={save.busy}
+          onPress={save.run}
+        />
+      </Row>
+    </Column>
+  );
+}

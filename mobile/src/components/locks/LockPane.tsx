@@ -1,0 +1,46 @@
+import { UNGROUPED } from "@smartlock/domain";
+import { useState, type ReactElement } from "react";
+import { AccessTab } from "@/components/grants/AccessTab";
+import { LockSettings } from "@/components/locks-settings/LockSettings";
+import { LockLogs } from "@/components/logs/LockLogs";
+import { EmptyState, Screen, SegmentedControl } from "@/components/ui";
+import { useClientState } from "@/hooks/useClient";
+import { LockSummary } from "./LockSummary";
+
+const PARTS = [
+  { value: "access", label: "Access" },
+  { value: "logs", label: "Logs" },
+  { value: "settings", label: "Settings" },
+] as const;
+
+/** Lock detail beside the list. Its tabs are on top, since the app's own are at the bottom. */
+export function LockPane({ lockId = "" }: { lockId?: string }): ReactElement {
+  const [part, setPart] = useState<(typeof PARTS)[number]["value"]>("access");
+  const name = useClientState(({ locks }) => locks.get(lockId)?.name);
+  const group = useClientState(({ locks }) => locks.get(lockId)?.group ?? UNGROUPED);
+
+  if (name === undefined) {
+    return (
+      <Screen>
+        <EmptyState
+          icon="lock-closed-outline"
+          title="Choose a lock"
+          message="Its access, logs and settings appear here."
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      key={lockId}
+      flush
+      title={name}
+      subtitle={group}
+      toolbar={<SegmentedControl label="Show" options={PARTS} value={part} onChange={setPart} />}
+    >
+      {part === "access" && <AccessTab lockId={lockId} header={<LockSummary lockId={lockId} />} />}
+      {part === "logs" && <LockLogs lockId={lockId} />}
+      {part === "settings" && <LockSettings lockId={lockId} />}
+    </Screen>
+  );
+}

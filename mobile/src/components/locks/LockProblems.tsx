@@ -1,0 +1,39 @@
+import type { LockView } from "@smartlock/client";
+import type { ReactElement } from "react";
+import { Banner, Column, ProgressBar, Text } from "@/components/ui";
+import { useRemedies } from "./useRemedies";
+import { problemReading } from "./wording";
+
+export function LockProblems({ lock }: { lock: LockView }): ReactElement {
+  const remedies = useRemedies(lock);
+  return (
+    <>
+      {lock.problems.map((problem) => {
+        const { icon, tone } = problemReading(problem);
+        return (
+          <Banner
+            key={problem.kind}
+            icon={icon}
+            tone={tone}
+            message={problem.text}
+            action={remedies[problem.kind]}
+          />
+        );
+      })}
+      <SyncProgress lock={lock} />
+    </>
+  );
+}
+
+export function SyncProgress({ lock: { progress } }: { lock: LockView }): ReactElement | null {
+  // A single change is there before a bar could be read.
+  if (!progress || progress.total < 2) return null;
+  return (
+    <Column gap="xs">
+      <Text variant="small" tone="secondary">
+        {`Sending changes to the lock: ${progress.done} of ${progress.total}`}
+      </Text>
+      <ProgressBar label="Sending changes" value={progress.done} max={progress.total} />
+    </Column>
+  );
+}

@@ -1,0 +1,94 @@
+import type { LockView } from "@smartlock/client";
+import { UNGROUPED } from "@smartlock/domain";
+import { useState, type ReactElement } from "react";
+import { GroupPicker } from "@/components/groups/GroupPicker";
+import { useMoveLocks } from "@/components/groups/useMoveLocks";
+import { JustPaired } from "@/components/pairing/JustPaired";
+import { Card, Column, Divider, ListRow, Row, SwitchRow, Text } from "@/components/ui";
+import { UnlockButton } from "@/components/unlock/UnlockButton";
+import { useAction } from "@/hooks/useAction";
+import { useClient, useClientState } from "@/hooks/useClient";
+import { Fact } from "./Fact";
+import { LockNameRow } from "./LockNameRow";
+import { LockProblems } from "./LockProblems";
+import { OfflineBanner } from "./OfflineBanner";
+import { batteryReading, gatewayReading } from "./wording";
+
+export function LockSummary({ lockId }: { lockId: string }): ReactElement | null {
+  const lock = useClientState(({ locks }) => locks.get(lockId));
+  if (!lock) return null;
+  return (
+    <Column>
+      <JustPaired lockId={lockId} />
+      <OfflineBanner />
+      <LockProblems lock={lock} />
+      <UnlockButton lockId={lockId} route={lock.unlock} />
+      <Card>
+        <Row wrap justify="space-between" align="flex-start" gap="md">
+          <Vital label="Battery">
+            <Fact {...batteryReading(lock)} />
+          </Vital>
+          <Vital label="Gateway">
+            <Fact {...gatewayReading(lock)} />
+          </Vital>
+          <Vital label="Firmware">
+            <Fact icon="hardware-chip-outline" label={lock.firmware} tone="neutral" />
+          </Vital>
+        </Row>
+        <Divider />
+        <Column gap="none">
+          <LockNameRow lock={lock} />
+          <GroupRow lock={lock} />
+          <ToggleModeRow lock={lock} />
+        </Column>
+      </Card>
+    </Column>
+  );
+}
+
+function Vital({ label, children }: { label: string; children: ReactElement }): ReactElement {
+  return (
+    <Column gap="xs">
+      <Text variant="overline" tone="muted">
+        {label}
+      </Text>
+      {children}
+    </Column>
+  );
+}
+
+function GroupRow({ lock }: { lock: LockView }): ReactElement {
+  const [picking, setPicking] = useState(false);
+  const move = useMoveLocks();
+  return (
+    <>
+      <ListRow label="Group" value={lock.group ?? UNGROUPED} onPress={() => setPicking(true)} />
+      {picking && (
+        <GroupPicker
+          title="Move to group"
+          value={lock.group_id}
+          onChange={(groupId) => groupId !== lock.group_id && void move([lock.id], groupId)}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function ToggleModeRow({ lock }: { lock: LockView }): ReactElement {
+  const client = useClient();
+  const change = useAction((on: boolean) => client.locks.setToggleMode(lock.id, on));
+  const waiting = lock.settings_held?.toggle_mode !== lock.stamps.toggle_mode;
+  const behaviour = lock.toggle_mode
+    ? "Each use opens the door or locks it again."
+    : "The door relocks after 5 seconds.";
+  return (
+    <SwitchRow
+      label="Toggle mode"
+      detail={waiting && lock.settings_waiting ? "Waiting for the lock to confirm." : behaviour}
+      value={lock.toggle_mode}
+      disabled={lock.removing}
+      onChange={change.run}
+    />
+  );
+}

@@ -1,0 +1,33 @@
+import { useRouter } from "expo-router";
+import { useState, type ReactElement } from "react";
+import { View } from "react-native";
+import { useClientState } from "@/hooks/useClient";
+import { useWideLayout } from "@/hooks/useWideLayout";
+import { useTheme } from "@/themes";
+import { LockList } from "./LockList";
+import { LockPane } from "./LockPane";
+
+const LIST_WIDTH = 380;
+
+/** The list of locks; on a tablet, with the chosen lock beside it. */
+export function LocksHome(): ReactElement {
+  const { colors } = useTheme();
+  const router = useRouter();
+  const [openId, setOpenId] = useState<string>();
+  const ownsLocks = useClientState(({ locks }) => locks.size > 0);
+  const split = useWideLayout() && ownsLocks;
+  const push = (id: string): void => router.push({ pathname: "/lock/[id]", params: { id } });
+
+  return (
+    <View style={{ flex: 1, flexDirection: "row" }}>
+      <View style={split ? { width: LIST_WIDTH } : { flex: 1 }}>
+        <LockList openId={split ? openId : undefined} onOpen={split ? setOpenId : push} />
+      </View>
+      {split && (
+        <View style={{ flex: 1, borderLeftWidth: 1, borderColor: colors.border }}>
+          <LockPane lockId={openId} />
+        </View>
+      )}
+    </View>
+  );
+}

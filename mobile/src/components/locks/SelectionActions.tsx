@@ -1,0 +1,39 @@
+import { useState, type ReactElement } from "react";
+import { GroupPicker } from "@/components/groups/GroupPicker";
+import { useMoveLocks } from "@/components/groups/useMoveLocks";
+import { startGiveAccess } from "@/components/people/startGiveAccess";
+import { Button, Row } from "@/components/ui";
+import type { LockSelection } from "./useLockSelection";
+
+export function SelectionActions({ selection }: { selection: LockSelection }): ReactElement {
+  const [moving, setMoving] = useState(false);
+  const move = useMoveLocks();
+  const { ids, end } = selection;
+  return (
+    <Row wrap>
+      <Button
+        label="Move to group"
+        variant="tinted"
+        grow
+        disabled={ids.length === 0}
+        onPress={() => setMoving(true)}
+      />
+      <Button
+        label="Give access"
+        grow
+        disabled={ids.length === 0}
+        onPress={() => {
+          startGiveAccess(ids);
+          end();
+        }}
+      />
+      {moving && (
+        <GroupPicker
+          title="Move to group"
+          onClose={() => setMoving(false)}
+          onChange={(groupId) => void move(ids, groupId).then((moved) => moved && end())}
+        />
+      )}
+    </Row>
+  );
+}

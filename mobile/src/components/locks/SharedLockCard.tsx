@@ -1,0 +1,35 @@
+import type { AccessView } from "@smartlock/client";
+import { useRouter } from "expo-router";
+import type { ReactElement } from "react";
+import { Badge, Card, Column, IconBadge, Row, Text } from "@/components/ui";
+import { Fact } from "./Fact";
+import { batteryReading } from "./wording";
+
+export function SharedLockCard({ access }: { access: AccessView }): ReactElement {
+  const router = useRouter();
+  const { name, battery_pct, online, toggle_mode } = access.lock;
+  const battery = batteryReading({ battery: access.battery, battery_pct });
+  return (
+    <Card onPress={() => router.navigate("/access")}>
+      <Row gap="md">
+        <IconBadge icon="key" />
+        <Column grow gap="xs">
+          <Column gap="none">
+            <Text variant="subheading">{name}</Text>
+            <Text variant="small" tone="muted">{`From ${access.owner_name}`}</Text>
+          </Column>
+          <Row wrap>
+            <Fact {...battery} />
+            {online ? (
+              <Fact icon="wifi" label="Online" tone="success" />
+            ) : (
+              <Fact icon="cloud-offline-outline" label="Offline" tone="neutral" />
+            )}
+            {battery.tone !== "neutral" && <Badge {...battery} label="Low battery" />}
+            {toggle_mode && <Badge icon="toggle" label="Toggle mode" tone="accent" />}
+          </Row>
+        </Column>
+      </Row>
+    </Card>
+  );
+}

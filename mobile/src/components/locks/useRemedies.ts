@@ -1,0 +1,19 @@
+import type { LockProblem, LockView } from "@smartlock/client";
+import { useRouter } from "expo-router";
+import type { Offer } from "@/components/ui/Banner";
+import { useAction } from "@/hooks/useAction";
+import { useClient } from "@/hooks/useClient";
+
+/** The button that helps with a problem, for those that need more than a walk to the door. */
+export function useRemedies(lock: LockView): Partial<Record<LockProblem["kind"], Offer>> {
+  const client = useClient();
+  const router = useRouter();
+  const retry = useAction(() => client.locks.retry(lock.id));
+  return {
+    failed: { label: "Retry", busy: retry.busy, onPress: retry.run },
+    reset: {
+      label: "Pair again",
+      onPress: () => router.push({ pathname: "/add-lock", params: { lock: lock.hardware_id } }),
+    },
+  };
+}

@@ -1,0 +1,60 @@
+import type { LockProblem, LockView } from "@smartlock/client";
+import type { IconName } from "@/components/ui";
+import type { Tone } from "@/themes";
+import { countOf } from "@/utils/countOf";
+
+export interface Reading {
+  icon: IconName;
+  label: string;
+  tone: Tone;
+}
+
+export function countLocks(count: number): string {
+  return countOf(count, "lock");
+}
+
+export function needAttention(count: number): string {
+  return `${countLocks(count)} ${count === 1 ? "needs" : "need"} attention`;
+}
+
+export function batteryReading({
+  battery,
+  battery_pct,
+}: Pick<LockView, "battery" | "battery_pct">): Reading {
+  if (battery === "unknown" || battery_pct === null) {
+    return { icon: "battery-dead-outline", label: "unknown", tone: "neutral" };
+  }
+  const label = `${battery_pct}%`;
+  if (battery === "ok") {
+    return { icon: battery_pct > 60 ? "battery-full" : "battery-half", label, tone: "neutral" };
+  }
+  return { icon: "battery-dead", label, tone: battery === "low" ? "warning" : "danger" };
+}
+
+export function gatewayReading({ gateway_id, online }: LockView): Reading {
+  if (online) return { icon: "wifi", label: "Online", tone: "success" };
+  return gateway_id
+    ? { icon: "cloud-offline-outline", label: "Offline", tone: "warning" }
+    : { icon: "cloud-offline-outline", label: "No gateway", tone: "neutral" };
+}
+
+const PROBLEMS: Record<LockProblem["kind"], [IconName, string]> = {
+  still_opens: ["alert-circle", "Still opens"],
+  key_change: ["key", "Old key still works"],
+  reset: ["refresh-circle", "Was reset"],
+  foreign_key: ["key", "Key not recognised"],
+  removing: ["trash", "Removing"],
+  failed: ["alert-circle", "Sync failed"],
+  refused: ["close-circle", "Change refused"],
+  unconfirmed: ["help-circle", "Unconfirmed"],
+  unknown_entries: ["help-circle", "Unknown access"],
+  waiting: ["hourglass", "Changes waiting"],
+  clock_lost: ["time", "Clock lost"],
+  battery: ["battery-dead", "Low battery"],
+  lockout: ["keypad", "Keypad blocked"],
+};
+
+export function problemReading({ kind, tone }: LockProblem): Reading {
+  const [icon, label] = PROBLEMS[kind];
+  return { icon, label, tone: tone === "good" ? "success" : tone };
+}

@@ -1,0 +1,111 @@
+import { lockByHardwareId } from "@smartlock/client";
+import { UNGROUPED } from "@smartlock/domain";
+import { useState, type ReactElement } from "react";
+import { GroupPicker } from "@/components/groups/GroupPicker";
+import { LockNameField } from "@/components/locks/LockNameField";
+import { Banner, Button, Field, Screen } from "@/components/ui";
+import { ValueButton } from "@/components/ui/SelectField";
+import { BluetoothNotice } from "@/components/unlock/BluetoothNotice";
+import { useClientState } from "@/hooks/useClient";
+import { NearbyLockCard } from "./NearbyLockCard";
+import { TimeZoneField } from "./TimeZoneField";
+import type { Pairing } from "./usePairing";
+
+interface Props {
+  hardwareId: string;
+  pairing: Pairing;
+  onChooseAnother: () => void;
+}
+
+export function NameStep({ hardwareId, pairing, onChooseAnother }: Props): ReactElement {
+  const { draft, edit, error, pair } = pairing;
+  const [picking, setPicking] = useState(false);
+  const pairable = useClientState(({ nearby }) => nearby.get(hardwareId)?.setup ?? false);
+  const knownId = useClientState(({ locks }) => lockByHardwareId(locks, hardwareId)?.id);
+  const group = useClientState(({ groups }) => groups.find(({ id }) => id === draft.groupId));
+  const failure = error && error.field !== "name" ? error.message : null;
+
+  return (
+    <Screen
+      back={onChooseAnother}
+      title="Add lock"
+      scroll
+      footer={
+        <Button label={failure ? "Try again" : "Pair lock"} disabled={!pairable} onPress={pair} />
+      }
+    >
+      <NearbyLockCard hardwareId={hardwareId} />
+      {!pairable && <Unreachable hardwareId={hardwareId} onChooseAnother={onChooseAnother} />}
+      {pairable && failure && <Banner tone="danger" title="Not paired yet" message={failure} />}
+      {pairable && knownId && (
+        <Banner
+          title="This lock has been reset"
+          message="Pairing it again brings back its people and their PINs. Tags and fingerprints must be enrolled again."
+        />
+      )}
+      <LockNameField
+        lockId={knownId}
+        value={draft.name}
+        placeholder="Such as Front door or Unit 12"
+        hint="People see this name in the message with their PIN."
+        error={error?.field === "name" ? error.message : null}
+        autoFocus={draft.name === ""}
+        selectTextOnFocus={pairing.suggested}
+        onChangeText={(name) => edit({ name })}
+      />
+      <Field label="Group (optional)">
+        <ValueButton
+          label="Group"
+          text={group?.name}
+          placeholder={UNGROUPED}
+          icon="chevron-down"
+          invalid={false}
+          onPress={() => setPicking(true)}
+        />
+      </Field>
+      <TimeZoneField value={draft.timeZone} onChange={(timeZone) => edit({ timeZone })} />
+      {picking && (
+        <GroupPicker
+          title="Group"
+          value={group?.id ?? null}
+          onChange={(groupId) => edit({ groupId })}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+/** Why the chosen lock cannot be paired at this moment. */
+function Unreachable({ hardwareId, onChooseAnother }: Omit<Props, "pairing">): ReactElement {
+  const scanning = useClientState(({ radio }) => radio === "on");
+  const inRange = useClientState(({ nearby }) => nearby.has(hardwareId));
+  const owned = useClientState(({ locks }) => lockByHardwareId(locks, hardwareId) !== undefined);
+  const begun = useClientState(({ unfinishedPairings }) =>
+    unfinishedPairings.some(({ hardware_id }) => hardware_id === hardwareId)
+  );
+  const another = { label: "Choose another lock", onPress: onChooseAnother };
+
+  if (!scanning) return <BluetoothNotice purpose="to pair this lock" />;
+  if (!inRange) {
+    return (
+      <Banner
+        tone="warning"
+        title={begun ? "The connection was lost" : "The lock is out of range"}
+        message="Move closer to it. What you have entered is kept."
+        action={another}
+      />
+    );
+  }
+  if (begun) {
+    return <Banner title="Checking with the lock…" message="Stay next to it for a moment." />;
+  }
+  return (
+    <Banner
+      tone="danger"
+      title={owned ? "This lock is already paired" : "Someone else has paired this lock"}
+      message="To pair it here, reset it and press the button on its inside."
+      action={another}
+    />
+  );
+}

@@ -1,0 +1,56 @@
+import { lockByHardwareId } from "@smartlock/client";
+import type { ReactElement } from "react";
+import { Badge, Button, Card, Column, Text, useToast } from "@/components/ui";
+import { useAction } from "@/hooks/useAction";
+import { useClient, useClientState } from "@/hooks/useClient";
+import { SignalBars } from "./SignalBars";
+
+interface Props {
+  hardwareId: string;
+  onPick?: (hardwareId: string) => void;
+}
+
+export function NearbyLockCard({ hardwareId, onPick }: Props): ReactElement {
+  const client = useClient();
+  const toast = useToast();
+  const advert = useClientState(({ nearby }) => nearby.get(hardwareId));
+  const ownName = useClientState(({ locks }) => lockByHardwareId(locks, hardwareId)?.name);
+  const identify = useAction(async () => {
+    await client.pairing.identify(hardwareId);
+    toast(`${hardwareId} is beeping`, { tone: "accent" });
+  });
+  const pairable = advert?.setup === true;
+
+  return (
+    <Card
+      onPress={pairable && onPick ? () => onPick(hardwareId) : undefined}
+      trailing={
+        pairable && (
+          <Button
+            label="Identify"
+            spokenLabel={`Identify ${hardwareId}`}
+            icon="volume-high-outline"
+            variant="quiet"
+            compact
+            busy={identify.busy}
+            onPress={identify.run}
+          />
+        )
+      }
+    >
+      <Column gap="xs">
+        <Text variant="subheading" tone={pairable ? "text" : "muted"}>
+          {hardwareId}
+        </Text>
+        {pairable ? (
+          <SignalBars rssi={advert.rssi} />
+        ) : (
+          <Text variant="small" tone="muted">
+            {advert ? "Already paired" : "Out of range"}
+          </Text>
+        )}
+        {ownName !== undefined && <Badge label={`Yours: ${ownName}`} tone="accent" />}
+      </Column>
+    </Card>
+  );
+}

@@ -1,0 +1,51 @@
+import type { PairingStep } from "@smartlock/client";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { Card, Column, Icon, IconBadge, Row, Screen, Spinner, Text } from "@/components/ui";
+import { useTheme } from "@/themes";
+
+const STEPS: Record<PairingStep, string> = {
+  connecting: "Connecting to the lock",
+  exchanging_keys: "Making its key",
+  saving_key: "Saving the key on this device",
+  confirming: "Confirming with the lock",
+};
+
+export function PairingProgress({ name, step }: { name: string; step: PairingStep }): ReactElement {
+  const { space } = useTheme();
+  const reached = Object.keys(STEPS).indexOf(step);
+  return (
+    <Screen back title="Add lock" scroll>
+      <Column align="center" style={{ paddingVertical: space.xl }}>
+        <IconBadge icon="bluetooth" size={96} />
+        <Text variant="heading" centered>{`Pairing ${name.trim()}`}</Text>
+        <Text tone="muted" centered>
+          Stay next to the lock.
+        </Text>
+      </Column>
+      <Card>
+        {Object.values(STEPS).map((label, place) => (
+          <Row key={label} gap="md" aria-live={place === reached ? "polite" : undefined}>
+            <View style={{ width: 24, height: 24, justifyContent: "center" }}>
+              {place === reached ? (
+                <Spinner label="In progress" />
+              ) : (
+                <Icon
+                  name={place < reached ? "checkmark-circle" : "ellipse-outline"}
+                  tone={place < reached ? "success" : "muted"}
+                  size={24}
+                />
+              )}
+            </View>
+            <Text
+              variant={place === reached ? "strong" : "body"}
+              tone={place > reached ? "muted" : "text"}
+            >
+              {label}
+            </Text>
+          </Row>
+        ))}
+      </Card>
+    </Screen>
+  );
+}

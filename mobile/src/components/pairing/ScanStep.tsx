@@ -1,0 +1,102 @@
+import { FlashList } from "@shopify/flash-list";
+import { useEffect, useState, type ReactElement } from "react";
+import { View } from "react-native";
+import { Button, Column, EmptyState, Loading, Row, Screen, Spinner, Text } from "@/components/ui";
+import { useTheme } from "@/themes";
+import { NearbyLockCard } from "./NearbyLockCard";
+import { UnfinishedPairings } from "./UnfinishedPairings";
+import { useBluetoothObstacle } from "./useBluetoothObstacle";
+import { useNearbyLocks } from "./useNearbyLocks";
+
+const PATIENCE_MS = 5000;
+
+interface Props {
+  onPick: (hardwareId: string) => void;
+}
+
+export function ScanStep({ onPick }: Props): ReactElement {
+  const obstacle = useBluetoothObstacle();
+  if (!obstacle) return <Scan onPick={onPick} />;
+  return (
+    <Screen back title="Add lock" scroll>
+      <EmptyState
+        icon="bluetooth"
+        tone="accent"
+        title={obstacle.title}
+        message={`The app needs Bluetooth to find the lock and pair with it. ${obstacle.advice}`}
+        action={obstacle.action}
+      />
+    </Screen>
+  );
+}
+
+function Scan({ onPick }: Props): ReactElement {
+  const { size, space } = useTheme();
+  const { hardwareIds, stale, resort } = useNearbyLocks();
+  if (hardwareIds.length === 0) return <NothingYet onPick={onPick} />;
+  return (
+    <Screen back title="Add lock">
+      <FlashList
+        data={hardwareIds}
+        keyExtractor={(hardwareId) => hardwareId}
+        renderItem={({ item }) => (
+          <View key={item} style={{ paddingBottom: space.md }}>
+            <NearbyLockCard hardwareId={item} onPick={onPick} />
+          </View>
+        )}
+        ListHeaderComponent={
+          <Column gap="xs">
+            <Text variant="heading">Choose your lock</Text>
+            <Text tone="secondary">
+              Match the hardware ID on its label, or tap Identify to make it beep.
+            </Text>
+            <Row style={{ minHeight: size.control }}>
+              <Spinner label="Scanning" />
+              <Text variant="small" tone="muted" style={{ flex: 1 }}>
+                Scanning…
+              </Text>
+              {stale && <Button label="Sort by signal" variant="quiet" compact onPress={resort} />}
+            </Row>
+          </Column>
+        }
+        ListFooterComponent={
+          <Column>
+            <UnfinishedPairings onPairAgain={onPick} />
+          </Column>
+        }
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingBottom: space.xl }}
+      />
+    </Screen>
+  );
+}
+
+function NothingYet({ onPick }: Props): ReactElement {
+  const [overdue, setOverdue] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setOverdue(true), PATIENCE_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <Screen back title="Add lock" scroll>
+      <UnfinishedPairings onPairAgain={onPick} />
+      {overdue ? (
+        <EmptyState
+          icon="search"
+          title="No new locks found"
+          message="Stand next to the lock and check its batteries. A lock that has been used before must be reset first; then press the button on its inside."
+        >
+          <Row>
+            <Spinner label="Scanning" />
+            <Text variant="small" tone="muted">
+              Still scanning…
+            </Text>
+          </Row>
+        </EmptyState>
+      ) : (
+        <Loading label="Looking for locks nearby…" />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,43 @@
+import type { UnfinishedPairing } from "@smartlock/client";
+import type { ReactElement } from "react";
+import { Banner } from "@/components/ui";
+import { useAction } from "@/hooks/useAction";
+import { useClient, useClientState } from "@/hooks/useClient";
+
+interface Props {
+  onPairAgain: (hardwareId: string) => void;
+}
+
+export function UnfinishedPairings({ onPairAgain }: Props): ReactElement {
+  const pairings = useClientState((state) => state.unfinishedPairings);
+  return (
+    <>
+      {pairings.map((pairing) => (
+        <Notice key={pairing.id} pairing={pairing} onPairAgain={onPairAgain} />
+      ))}
+    </>
+  );
+}
+
+function Notice({ pairing, onPairAgain }: Props & { pairing: UnfinishedPairing }): ReactElement {
+  const client = useClient();
+  const { id, name, hardware_id } = pairing;
+  const pairable = useClientState(({ nearby }) => nearby.get(hardware_id)?.setup ?? false);
+  const dismiss = useAction(() => client.pairing.dismiss(id));
+  const pairAgain = (): void => onPairAgain(hardware_id);
+
+  return (
+    <Banner
+      tone="warning"
+      icon="bluetooth"
+      title={`Pairing “${name}” did not finish`}
+      message={
+        pairable
+          ? `${hardware_id} is nearby and ready to be paired again.`
+          : `Stand next to ${hardware_id} with Bluetooth on, and the app will pick up where it stopped.`
+      }
+      action={pairable ? { label: "Pair again", onPress: pairAgain } : undefined}
+      onDismiss={dismiss.run}
+    />
+  );
+}

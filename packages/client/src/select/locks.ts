@@ -1,0 +1,98 @@
+import { compareNames, UNGROUPED } from "@smartlock/domain";
+import { groupBy } from "es-toolkit";
+import type { ClientState, GroupView, LockView } from "../state";
+import { urgency } from "./attention";
+
+/** Lower comes first; equals go by name. */
+const SORT_KEYS = {
+  name: () => 0,
+  attention: urgency,
+  battery: (lock) => (lock.battery === "unknown" ? 101 : (lock.battery_pct ?? 101)),
+  newest: (lock) => -lock.created_at,
+} satisfies Record<string, (lock: LockView) => number>;
+
+export type LockSort = keyof typeof SORT_KEYS;
+
+export interface LockSection {
+  /** Null for "Ungrouped". */
+  groupId: string | null;
+  name: string;
+  lockIds: readonly string[];
+  /** Locks with any problem, and those among them with a grave one. */
+  troubled: number;
+  grave: number;
+}
+
+type Fleet = Pick<ClientState, "locks" | "groups">;
+
+const isTroubled = (lock: LockView): boolean => lock.problems.length > 0;
+const isGrave = (lock: LockView): boolean => lock.problems.some(({ tone }) => tone === "danger");
+
+function keepsItsPlace(was: LockView, now: LockView, sort: LockSort): boolean {
+  return (
+    was.group_id === now.group_id &&
+    was.name === now.name &&
+    SORT_KEYS[sort](was) === SORT_KEYS[sort](now) &&
+    isTroubled(was) === isTroubled(now) &&
+    isGrave(was) === isGrave(now)
+  );
+}
+
+/** The groups whose members, order or counts differ between two versions of the fleet. */
+function disturbedGroups(was: Fleet["locks"], now: Fleet["locks"], sort: LockSort): Set<unknown> {
+  const disturbed = new Set<string | null>();
+  let kept = 0;
+  now.forEach((lock, id) => {
+    const earlier = was.get(id);
+    if (earlier) kept += 1;
+    if (earlier === lock || (earlier && keepsItsPlace(earlier, lock, sort))) return;
+    disturbed.add(lock.group_id).add((earlier ?? lock).group_id);
+  });
+  if (kept < was.size) was.forEach((lock, id) => now.has(id) || disturbed.add(lock.group_id));
+  return disturbed;
+}
+
+function buildSection(group: GroupView | null, locks: LockView[], sort: LockSort): LockSection {
+  const key = SORT_KEYS[sort];
+  return {
+    groupId: group?.id ?? null,
+    name: group?.name ?? UNGROUPED,
+    lockIds: locks
+      .sort((a, b) => key(a) - key(b) || compareNames(a.name, b.name) || (a.id < b.id ? -1 : 1))
+      .map(({ id }) => id),
+    troubled: locks.filter(isTroubled).length,
+    grave: locks.filter(isGrave).length,
+  };
+}
+
+/**
+ * Makes a selector of the locks by group, "Ungrouped" last. It holds ids only and returns the same
+ * sections until one is disturbed, so that a live update redraws one row and not the list.
+ */
+export function createLockOutline(sort: LockSort): (fleet: Fleet) => readonly LockSection[] {
+  let seen: Fleet = { locks: new Map(), groups: [] };
+  let sections: readonly LockSection[] = [];
+
+  return ({ locks, groups }) => {
+    if (locks === seen.locks && groups === seen.groups) return sections;
+    const disturbed = disturbedGroups(seen.locks, locks, sort);
+    const regrouped = groups !== seen.groups;
+    seen = { locks, groups };
+    if (disturbed.size === 0 && !regrouped) return sections;
+
+    const earlier = new Map(sections.map((section) => [section.groupId, section]));
+    const members = groupBy([...locks.values()], (lock) => lock.group_id ?? "");
+    sections = [...groups, ...(members[""] ? [null] : [])].map((group) => {
+      const id = group?.id ?? null;
+      const section = earlier.get(id);
+      const intact = section?.name === (group?.name ?? UNGROUPED) && !disturbed.has(id);
+      return section && intact ? section : buildSection(group, members[id ?? ""] ?? [], sort);
+    });
+    return sections;
+  };
+}
+
+export function lockByHardwareId(locks: Fleet["locks"], hardwareId: string): LockView | undefined {
+  for (const lock of locks.values()) if (lock.hardware_id === hardwareId) return lock;
+  return undefined;
+}
