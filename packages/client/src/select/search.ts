@@ -1,6 +1,6 @@
 import { compareNames, foldName, UNGROUPED } from "@smartlock/domain";
-import { deburr } from "es-toolkit";
-import MiniSearch, { type SearchOptions } from "minisearch";
+import { deburr, isEqual, memoize } from "es-toolkit";
+import MiniSearch from "minisearch";
 import type { ClientState, GrantView, LockView } from "../state";
 
 export interface LockMatch {
@@ -18,124 +18,121 @@ export interface LockSearchResult {
 type Fleet = Pick<ClientState, "locks" | "grants">;
 
 interface Entry {
-  id: string;
-  name: string;
-  group: string;
+  lock: LockView;
+  grants: readonly GrantView[] | undefined;
+  /** What is searched, as users wrote it: the name, the group, then the people. */
+  texts: string[];
+  /** Spaced words, as " unit 12 ", so that a word's beginning or the whole of it is a substring. */
+  words: { place: string; people: string[]; everyone: string };
   /** Without spaces and punctuation, for matching from the middle of a word. */
   bare: { name: string; group: string; hardwareId: string };
 }
 
+/** For each word of the query, the spellings that count as it, each with its leading space. */
+type Spellings = string[][];
+
 const LONGEST_QUERY = 80;
-const WORD = /\d+|[^\d\s\p{P}]+/gu;
+const RANKS = ["name", "group", "words", "beginnings", "person", "fragment"] as const;
 
 // Letters and digits part ways, so that "B12" and "b 12" find each other.
-const words = (text: string): string[] => deburr(foldName(text)).match(WORD) ?? [];
-const bare = (text: string): string => words(text).join("");
+const split = (text: string): string[] => deburr(foldName(text)).match(/\d+|[^\d\s\p{P}]+/gu) ?? [];
+const isNumber = (word: string): boolean => /^\d/.test(word);
 
-function wordIndex<Document>(fields: string[]): MiniSearch<Document> {
-  return new MiniSearch({ fields, tokenize: words, processTerm: (word) => word });
+function holds(spaced: string, spellings: Spellings): boolean {
+  return spellings.every((word) => word.some((spelling) => spaced.includes(spelling)));
 }
 
-/** A number is never taken for a typo: Unit 12 is not Unit 13. */
-function allowing(typos: number): SearchOptions {
-  return {
-    combineWith: "AND",
-    prefix: true,
-    fuzzy: (word) => (/\d/.test(word) || word.length < typos + 2 ? false : typos),
-  };
-}
-
+/**
+ * MiniSearch holds only the distinct words, to mend typos. Given the locks themselves it scores each
+ * one, which took ten times as long as this pass over them when a query matched most of the fleet.
+ */
 class LockIndex {
   private readonly entries = new Map<string, Entry>();
-  private readonly lockWords = wordIndex<Entry>(["name", "group"]);
-  /** Each name is indexed once, however many doors its holders have. */
-  private readonly doorsByPerson = new Map<string, Set<string>>();
-  private readonly personWords = wordIndex<{ id: string }>(["id"]);
-  private seen: Fleet = { locks: new Map(), grants: new Map() };
+  private inNameOrder: Entry[] = [];
+  private readonly vocabulary = new MiniSearch<{ id: string }>({ fields: ["id"] });
+  private seen: Partial<Fleet> = {};
   /** Rises whenever something searchable changes. */
   version = 0;
 
+  private readonly spaced = memoize((text: string): string => {
+    const words = split(text);
+    for (const id of words) {
+      if (!isNumber(id) && !this.vocabulary.has(id)) this.vocabulary.add({ id });
+    }
+    return ` ${words.join(" ")} `;
+  });
+
   catchUp({ locks, grants }: Fleet): void {
-    const { seen } = this;
+    if (locks === this.seen.locks && grants === this.seen.grants) return;
     this.seen = { locks, grants };
-    if (locks !== seen.locks) {
-      locks.forEach((lock, id) => lock === seen.locks.get(id) || this.setLock(id, lock));
-      if (this.entries.size > locks.size) {
-        seen.locks.forEach((_, id) => locks.has(id) || this.setLock(id, undefined));
-      }
+    const before = this.version;
+    locks.forEach((lock, id) => this.update(lock, grants.get(id)));
+    if (this.entries.size > locks.size) {
+      this.entries.forEach((_, id) => locks.has(id) || this.entries.delete(id));
+      this.version += 1;
     }
-    if (grants !== seen.grants) {
-      grants.forEach((now, id) => this.setPeople(id, seen.grants.get(id), now));
-      seen.grants.forEach((was, id) => grants.has(id) || this.setPeople(id, was, undefined));
-    }
+    if (this.version === before) return;
+    this.inNameOrder = [...this.entries.values()].sort(
+      ({ lock: a }, { lock: b }) => compareNames(a.name, b.name) || (a.id < b.id ? -1 : 1)
+    );
   }
 
-  private setLock(id: string, lock: LockView | undefined): void {
-    const was = this.entries.get(id);
-    const group = lock?.group ?? UNGROUPED;
-    if (was?.name === lock?.name && was?.group === group) return;
+  private update(lock: LockView, grants: Entry["grants"]): void {
+    const known = this.entries.get(lock.id);
+    if (known?.lock === lock && known.grants === grants) return;
+    const holders = grants?.filter(({ past }) => !past).map((grant) => grant.holder_name) ?? [];
+    const texts = [lock.name, lock.group ?? UNGROUPED, ...holders];
+    if (known && isEqual(known.texts, texts)) {
+      Object.assign(known, { lock, grants });
+      return;
+    }
+    const [name = "", group = "", ...people] = texts.map((text) => this.spaced(text));
     this.version += 1;
-    if (was) this.lockWords.remove(was);
-    this.entries.delete(id);
-    if (!lock) return;
-    const { name, hardware_id } = lock;
-    const stripped = { name: bare(name), group: bare(group), hardwareId: bare(hardware_id) };
-    const entry = { id, name, group, bare: stripped };
-    this.entries.set(id, entry);
-    this.lockWords.add(entry);
+    this.entries.set(lock.id, {
+      lock,
+      grants,
+      texts,
+      words: { place: name + group, people, everyone: people.join("") },
+      bare: {
+        name: name.replaceAll(" ", ""),
+        group: group.replaceAll(" ", ""),
+        hardwareId: split(lock.hardware_id).join(""),
+      },
+    });
   }
 
-  private setPeople(lockId: string, was?: readonly GrantView[], now?: readonly GrantView[]): void {
-    if (was === now) return;
-    const names = new Set(now?.filter(({ past }) => !past).map((grant) => grant.holder_name));
-    for (const { holder_name: name } of was ?? []) {
-      const doors = this.doorsByPerson.get(name);
-      if (names.has(name) || !doors?.delete(lockId)) continue;
-      this.version += 1;
-      if (doors.size > 0) continue;
-      this.doorsByPerson.delete(name);
-      this.personWords.remove({ id: name });
-    }
-    for (const name of names) {
-      const doors = this.doorsByPerson.get(name) ?? new Set();
-      if (doors.has(lockId)) continue;
-      this.version += 1;
-      if (doors.size === 0) this.personWords.add({ id: name });
-      this.doorsByPerson.set(name, doors.add(lockId));
-    }
+  /** A number is never taken for a typo: Unit 12 is not Unit 13. */
+  private spellings(word: string, typos: number): string[] {
+    if (typos === 0 || isNumber(word) || word.length < typos + 2) return [` ${word}`];
+    const similar = this.vocabulary.search(word, { fuzzy: typos });
+    return [` ${word}`, ...similar.map(({ id }) => ` ${id} `)];
   }
 
-  /** Best first: the lock's name, its group's, whole words, word beginnings, people, fragments. */
-  find(query: string, typos: number): LockMatch[] {
-    const typed = bare(query);
-    const found = new Map<string, { entry: Entry; rank: number; person?: string }>();
-    const offer = (id: string, rank: number, person?: string): void => {
-      const entry = this.entries.get(id);
-      if (!entry || found.has(id)) return;
-      const best = entry.bare.name.startsWith(typed) ? 0 : entry.bare.group === typed ? 1 : rank;
-      found.set(id, { entry, rank: best, person });
-    };
-
-    for (const { id, queryTerms, match } of this.lockWords.search(query, allowing(typos))) {
-      offer(id, queryTerms.every((word) => word in match) ? 2 : 3);
-    }
-    for (const { id: person } of this.personWords.search(query, allowing(typos))) {
-      this.doorsByPerson.get(person)?.forEach((id) => offer(id, 4, person));
-    }
+  find(words: string[], typos: number): LockMatch[] {
+    const typed = words.join("");
+    const whole = words.map((word) => [` ${word} `]);
+    const spellings = words.map((word) => this.spellings(word, typos));
     // One or two Latin letters are inside almost everything; in Chinese they are a whole word.
-    if (typos === 0 && !/^[a-z\d]{0,2}$/.test(typed)) {
-      this.entries.forEach(({ id, bare: { name, hardwareId } }) => {
-        if (name.includes(typed) || hardwareId.includes(typed)) offer(id, 5);
-      });
+    const telling = typos === 0 && !/^[a-z\d]{1,2}$/.test(typed);
+    const ranked = new Map(RANKS.map((rank) => [rank, [] as LockMatch[]]));
+
+    for (const { lock, texts, words, bare } of this.inNameOrder) {
+      let rank: (typeof RANKS)[number] | undefined;
+      let person: string | undefined;
+      if (bare.name.startsWith(typed)) rank = "name";
+      else if (bare.group === typed) rank = "group";
+      else if (holds(words.place, spellings)) {
+        rank = holds(words.place, whole) ? "words" : "beginnings";
+      } else if (holds(words.everyone, spellings)) {
+        person = texts.slice(2)[words.people.findIndex((name) => holds(name, spellings))];
+        if (person) rank = "person";
+      }
+      if (!rank && telling && (bare.name.includes(typed) || bare.hardwareId.includes(typed))) {
+        rank = "fragment";
+      }
+      if (rank) ranked.get(rank)?.push({ lockId: lock.id, person });
     }
-    return [...found.values()]
-      .sort(
-        (a, b) =>
-          a.rank - b.rank ||
-          compareNames(a.entry.name, b.entry.name) ||
-          (a.entry.id < b.entry.id ? -1 : 1)
-      )
-      .map(({ entry, person }) => ({ lockId: entry.id, person }));
+    return [...ranked.values()].flat();
   }
 }
 
@@ -148,8 +145,9 @@ export function createLockSearch(): (fleet: Fleet, query: string) => LockSearchR
   let last: { query: string; version: number; result: LockSearchResult } | null = null;
 
   function run(query: string): LockSearchResult {
-    for (const typos of [0, 1, 2]) {
-      const matches = index.find(query.slice(0, LONGEST_QUERY), typos);
+    const words = split(query.slice(0, LONGEST_QUERY));
+    for (const typos of words.length > 0 ? [0, 1, 2] : []) {
+      const matches = index.find(words, typos);
       if (matches.length > 0) return { matches, approximate: typos > 0 };
     }
     return { matches: [], approximate: false };
