@@ -1,0 +1,14 @@
+import type { Context } from "./context";
+import { HOUR_MS } from "./limits";
+import { deleteStaleCodes } from "./records/codes";
+import { deleteExpiredHandovers } from "./records/transfers";
+
+export function startHousekeeping({ background, store, limiter, clock }: Context): void {
+  async function tidy(): Promise<void> {
+    limiter.forgetPastWindows();
+    await deleteStaleCodes(store.db, clock.now());
+    await deleteExpiredHandovers(store.db, clock.now());
+  }
+  background.run(tidy);
+  background.every(HOUR_MS, tidy);
+}

@@ -1,0 +1,72 @@
+import { apiErrorSchema, idSchema, routes, type Route, type RouteName } from "@smartlock/domain";
+import type { FastifyInstance, FastifyRequest, FastifySchemaCompiler } from "fastify";
+import { z } from "zod";
+import { HttpError, invalid } from "../errors";
+import { SIZE_LIMITS } from "../limits";
+import { findSession, type Session } from "../records/sessions";
+import { handlers } from "../routes";
+import type { Services } from "../routes/handler";
+
+type AnyHandler = (services: Services, call: object) => Promise<unknown>;
+
+const paramsSchema = z.object({ id: idSchema });
+
+export function registerRoutes(app: FastifyInstance, services: Services): void {
+  const sessions = new WeakMap<FastifyRequest, Session>();
+
+  async function requireSession(request: FastifyRequest): Promise<void> {
+    const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? "")?.[1];
+    const session = token && (await findSession(services, token));
+    if (!session) throw new HttpError(401, "unauthorised", "You are signed out. Sign in again.");
+    sessions.set(request, session);
+  }
+
+  async function limitByAddress(request: FastifyRequest): Promise<void> {
+    services.limiter.spend("signIns", request.ip);
+  }
+
+  for (const [name, route] of Object.entries(routes) as [RouteName, Route][]) {
+    const handler = handlers[name] as AnyHandler;
+    app.route<{ Params: { id?: string } }>({
+      method: route.method,
+      url: `/api${route.path}`,
+      exposeHeadRoute: false,
+      bodyLimit: bodyLimit(name, route),
+      schema: {
+        operationId: name,
+        summary: route.summary,
+        security: route.open ? [] : [{ session: [] }],
+        ...(route.path.includes(":id") && { params: paramsSchema }),
+        ...(route.query && { querystring: route.query }),
+        ...(route.body && { body: route.body }),
+        response: { 200: route.reply, default: apiErrorSchema },
+      },
+      validatorCompiler,
+      // Replies are built field by field, so a second pass through their schemas would only cost.
+      serializerCompiler: () => (reply) => JSON.stringify(reply),
+      onRequest: route.open ? limitByAddress : requireSession,
+      handler(request, reply) {
+        const { body, query, params } = request;
+        const caller = route.open ? { address: request.ip } : sessions.get(request);
+        reply.header("cache-control", "no-store");
+        return handler(services, { body, query, id: params.id, caller });
+      },
+    });
+  }
+}
+
+function bodyLimit(name: RouteName, route: Route): number {
+  if (route.open) return SIZE_LIMITS.openBodyBytes;
+  return name === "saveGrants" ? SIZE_LIMITS.grantBatchBytes : SIZE_LIMITS.bodyBytes;
+}
+
+const validatorCompiler: FastifySchemaCompiler<unknown> =
+  ({ schema }) =>
+  (input: unknown) => {
+    const result = (schema as z.ZodType).safeParse(input);
+    if (result.success) return { value: result.data };
+    const { message, path } = result.error.issues[0]!;
+    // The rules write whole sentences for users; zod's own phrases need the field's name.
+    if (message.endsWith(".")) return { error: invalid(message) };
+    return { error: invalid(`${path.join(".") || "The request"} is not valid. ${message}.`) };
+  };

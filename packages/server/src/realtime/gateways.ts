@@ -1,0 +1,108 @@
+import { SOCKET_UNAUTHORISED, UNLOCK_TIMEOUT_MS } from "@smartlock/domain";
+import { backoffMs, hashSecret, randomId } from "@smartlock/protocol";
+import type { Context } from "../context";
+import { findGateway, type GatewayRow } from "../records/gateways";
+import type { UnlockOrder, UnlockReply } from "../storage/notices";
+import { GatewayLine } from "./gatewayLine";
+import { CLOSE, type Peer } from "./peer";
+import { markOffline, markOnline } from "./presence";
+
+/** The gateways whose sockets this process holds, and the way to those that others hold. */
+export class Gateways {
+  private readonly lines = new Map<string, GatewayLine>();
+  private readonly unlocks = new Map<string, (reply: UnlockReply | null) => void>();
+  private closing = false;
+
+  constructor(private readonly context: Context) {}
+
+  async admit(peer: Peer, token: string): Promise<void> {
+    const { store, random } = this.context;
+    const gateway = await findGateway(store.db, "token_hash", hashSecret(token));
+    if (!gateway) return peer.close(SOCKET_UNAUTHORISED);
+    if (!peer.isOpen) return;
+    const connectionId = randomId(random);
+    await markOnline(this.context, gateway, connectionId);
+
+    const line = new GatewayLine(this.context, peer, gateway, connectionId);
+    this.lines.get(gateway.id)?.peer.close(CLOSE.goingAway);
+    this.lines.set(gateway.id, line);
+    peer.onClose(() => {
+      if (this.lines.get(gateway.id) === line) this.lines.delete(gateway.id);
+      if (!this.closing) this.context.background.run(() => this.release(gateway, connectionId, 0));
+    });
+    peer.send({ type: "ready" });
+    await line.refresh();
+  }
+
+  async refresh(gateway: string): Promise<void> {
+    await this.lines.get(gateway)?.refresh();
+  }
+
+  async wake(gateway: string, lock: string): Promise<void> {
+    (await this.lines.get(gateway)?.runner(lock))?.wake();
+  }
+
+  /** After notices may have been missed. */
+  async recheck(): Promise<void> {
+    for (const line of [...this.lines.values()]) await line.refresh("all");
+  }
+
+  dropAll(): void {
+    for (const { peer } of [...this.lines.values()]) peer.close(CLOSE.goingAway);
+  }
+
+  /** At shutdown the gateways go offline in one write, and not one each. */
+  prepareToClose(): void {
+    this.closing = true;
+    for (const settle of this.unlocks.values()) settle(null);
+  }
+
+  /** Null when the lock has not answered in time. */
+  async unlock(order: UnlockOrder): Promise<UnlockReply | null> {
+    const { store, clock, random } = this.context;
+    const id = randomId(random);
+    let cancelTimer = (): void => {};
+    try {
+      return await new Promise<UnlockReply | null>((settle, fail) => {
+        this.unlocks.set(id, settle);
+        cancelTimer = clock.after(UNLOCK_TIMEOUT_MS, () => settle(null));
+        if (this.lines.has(order.gateway)) this.unlockHere(order).then(settle, fail);
+        else store.tellOtherProcesses({ type: "unlock", id, order }).catch(fail);
+      });
+    } finally {
+      cancelTimer();
+      this.unlocks.delete(id);
+    }
+  }
+
+  async unlockForOtherProcess(id: string, order: UnlockOrder): Promise<void> {
+    if (!this.lines.has(order.gateway)) return;
+    const reply = await this.unlockHere(order);
+    await this.context.store.tellOtherProcesses({ type: "unlocked", id, reply });
+  }
+
+  settleUnlock(id: string, reply: UnlockReply | null): void {
+    this.unlocks.get(id)?.(reply);
+  }
+
+  private async unlockHere(order: UnlockOrder): Promise<UnlockReply | null> {
+    const runner = await this.lines.get(order.gateway)?.runner(order.lock);
+    return runner?.unlock(order) ?? null;
+  }
+
+  /** Goes on trying while the database is away, or the gateway would show as online for ever. */
+  private async release(
+    gateway: GatewayRow,
+    connectionId: string,
+    failures: number
+  ): Promise<void> {
+    try {
+      await markOffline(this.context, gateway, connectionId);
+    } catch (error) {
+      this.context.background.after(backoffMs(failures + 1), () =>
+        this.release(gateway, connectionId, failures + 1)
+      );
+      throw error;
+    }
+  }
+}

@@ -1,0 +1,106 @@
+import { covers, heldBy, type ParkedFrame, type Receipt, type Version } from "@smartlock/domain";
+import { hashSecret } from "@smartlock/protocol";
+import { difference } from "es-toolkit";
+import type { Db, Tables } from "../storage/tables";
+import { inSlices, type Write } from "../storage/write";
+import { wakeGateway } from "./bumps";
+import type { LockRecord } from "./locks";
+
+/** A parked frame, read without its envelope, or one that is about to be parked. */
+export type Frame = Pick<Tables["frames"], "kind" | "grant_id"> & { version: Version } & (
+    { position: number } | { envelope: string }
+  );
+
+/** Of a record's frames, none covers another. A delete or a wipe covers everything. */
+export function park(parked: Frame[], frame: Frame): Frame[] {
+  if (parked.some(({ version }) => covers(version, frame.version))) return parked;
+  return [...parked.filter(({ version }) => !covers(frame.version, version)), frame];
+}
+
+function selectFrames(db: Db) {
+  return db.selectFrom("frames").select(["position", "kind", "grant_id", "version"]);
+}
+
+function fromRow<Row extends { version: string }>(
+  row: Row
+): Omit<Row, "version"> & { version: Version } {
+  return { ...row, version: JSON.parse(row.version) as Version };
+}
+
+export async function findGrantFrames(db: Db, grantIds: string[]): Promise<Frame[]> {
+  const rows = await inSlices(grantIds, (ids) => selectFrames(db).where("grant_id", "in", ids));
+  return rows.map(fromRow);
+}
+
+export async function findLockFrames(db: Db, lockId: string): Promise<Frame[]> {
+  const rows = await selectFrames(db)
+    .where("lock_id", "=", lockId)
+    .where("kind", "in", ["settings", "wipe"])
+    .execute();
+  return rows.map(fromRow);
+}
+
+/** Only locks that have frames are in the result. Key frames are in the lock's own record. */
+export async function countFrames(db: Db, lockIds: string[]): Promise<Map<string, number>> {
+  const rows = await inSlices(lockIds, (ids) =>
+    db
+      .selectFrom("frames")
+      .select((eb) => ["lock_id", eb.fn.countAll<number>().as("count")])
+      .where("lock_id", "in", ids)
+      .groupBy("lock_id")
+  );
+  return new Map(rows.map(({ lock_id, count }) => [lock_id, count]));
+}
+
+/** Stores the differences, and returns whether there were any. */
+export async function replaceFrames(
+  write: Write,
+  changes: { lock: LockRecord; before: Frame[]; after: Frame[] }[]
+): Promise<boolean> {
+  const dropped = changes
+    .flatMap(({ before, after }) => difference(before, after))
+    .flatMap((frame) => ("position" in frame ? [frame.position] : []));
+  const added = changes.flatMap(({ lock, after }) =>
+    after.flatMap((frame) => {
+      if (!("envelope" in frame)) return [];
+      wakeGateway(write, lock);
+      const version = JSON.stringify(frame.version);
+      return [{ ...frame, id: write.newId(), lock_id: lock.id, version }];
+    })
+  );
+  await inSlices(dropped, (slice) => write.db.deleteFrom("frames").where("position", "in", slice));
+  await inSlices(added, (slice) => write.db.insertInto("frames").values(slice));
+  return dropped.length + added.length > 0;
+}
+
+export async function dropAllFrames({ db }: Write, lockId: string): Promise<void> {
+  await db.deleteFrom("frames").where("lock_id", "=", lockId).execute();
+}
+
+/** What a carrier takes to the door: key changes in their order, then the rest as they came. */
+export async function listParcels(
+  db: Db,
+  lock: LockRecord,
+  ownGrantIds: string[]
+): Promise<ParkedFrame[]> {
+  const rows = await db
+    .selectFrom("frames")
+    .leftJoin("receipts", (join) =>
+      join
+        .onRef("receipts.grant_id", "=", "frames.grant_id")
+        .onRef("receipts.lock_id", "=", "frames.lock_id")
+    )
+    .select(["id", "kind", "frames.grant_id", "version", "envelope", "receipt"])
+    .where("frames.lock_id", "=", lock.id)
+    .orderBy("position")
+    .execute();
+  const keyChanges = lock.key_frames.map((envelope): ParkedFrame => {
+    return { id: hashSecret(envelope), kind: "key", own: false, tried: null, envelope };
+  });
+  const others = rows.map(fromRow).map(({ id, kind, grant_id, version, envelope, receipt }) => {
+    const held = heldBy(lock, JSON.parse(receipt ?? "null") as Receipt | null);
+    const tried = held?.err && covers(held, version) ? (held.tried ?? null) : null;
+    return { id, kind, own: grant_id !== null && ownGrantIds.includes(grant_id), tried, envelope };
+  });
+  return [...keyChanges, ...others];
+}

@@ -1,0 +1,25 @@
+import type { RouteName } from "@smartlock/domain";
+import { accountHandlers } from "./account";
+import { authHandlers } from "./auth";
+import { changeHandlers } from "./changes";
+import { doorHandlers } from "./door";
+import { gatewayHandlers } from "./gateways";
+import { grantHandlers } from "./grants";
+import { groupHandlers } from "./groups";
+import type { Handlers } from "./handler";
+import { lockHandlers } from "./locks";
+import { logHandlers } from "./logs";
+import { transferHandlers } from "./transfers";
+
+export const handlers: Handlers<RouteName> = {
+  ...authHandlers,
+  ...accountHandlers,
+  ...changeHandlers,
+  ...lockHandlers,
+  ...doorHandlers,
+  ...grantHandlers,
+  ...groupHandlers,
+  ...gatewayHandlers,
+  ...logHandlers,
+  ...transferHandlers,
+};

@@ -1,0 +1,46 @@
+import { chunk } from "es-toolkit";
+import { sql } from "kysely";
+import type { Db } from "./tables";
+
+export interface UnlockOrder {
+  gateway: string;
+  lock: string;
+  /** The caller's grants, whose waiting changes go first. */
+  own: string[];
+  envelope: string | null;
+}
+
+export interface UnlockReply {
+  challenge: string;
+  answer: string | null;
+}
+
+/** What one process tells all of them, itself included. Only an unlock is not also in the tables. */
+export type Notice =
+  | { type: "changed"; account: string }
+  | { type: "events"; account: string; lock: string; seqs: number[] | null }
+  | { type: "signed_out"; account: string }
+  | { type: "gateway"; gateway: string }
+  | { type: "work"; gateway: string; lock: string }
+  | { type: "unlock"; id: string; order: UnlockOrder }
+  | { type: "unlocked"; id: string; reply: UnlockReply | null };
+
+export interface NoticeMessage {
+  from: string;
+  notices: Notice[];
+}
+
+export const NOTICE_CHANNEL = "smartlock";
+/** NOTIFY takes under 8,000 bytes, and notices are ASCII. */
+const PAYLOAD_BYTES = 7500;
+
+export async function notifyOtherProcesses(db: Db, from: string, notices: Notice[]): Promise<void> {
+  const longest = notices.reduce(
+    (most, notice) => Math.max(most, JSON.stringify(notice).length),
+    1
+  );
+  for (const part of chunk(notices, Math.max(1, Math.floor(PAYLOAD_BYTES / (longest + 1))))) {
+    const message: NoticeMessage = { from, notices: part };
+    await sql`select pg_notify(${NOTICE_CHANNEL}, ${JSON.stringify(message)})`.execute(db);
+  }
+}

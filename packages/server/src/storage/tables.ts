@@ -1,0 +1,95 @@
+import type { AccessEvent, ParcelKind, Transfer } from "@smartlock/domain";
+import type { Generated, Kysely } from "kysely";
+
+/** Flags are 0 or 1, and records are JSON text, because those read the same on both engines. */
+type Flag = number;
+type Json = string;
+
+export type FeedKind = "account" | "lock" | "grant" | "group" | "gateway" | "transfer" | "access";
+
+export interface Tables {
+  schema_version: { version: number };
+  feed_epoch: { epoch: string };
+  feed_heads: { account_id: string; seq: number };
+  feed: { account_id: string; kind: FeedKind; record_id: string; seq: number };
+  accounts: {
+    id: string;
+    email: string;
+    display_name: string;
+    public_key: string;
+    secret_hash: string;
+    account_key_enc: string;
+    recovery_hash: string | null;
+    recovery_key_enc: string | null;
+    created_at: number;
+  };
+  sessions: {
+    id: string;
+    account_id: string;
+    token_hash: string;
+    name: string;
+    created_at: number;
+    last_seen_at: number;
+  };
+  codes: {
+    email: string;
+    code_hash: string | null;
+    expires_at: number;
+    tries: number;
+    wrong_guesses: number;
+    counted_since: number;
+  };
+  invites: { owner_id: string; email: string };
+  lock_groups: { id: string; owner_id: string; deleted: Flag; record: Json };
+  locks: {
+    id: string;
+    owner_id: string;
+    hardware_id: string;
+    group_id: string | null;
+    gateway_id: string | null;
+    report_key: string;
+    key_ids: Json;
+    record: Json;
+  };
+  tombstones: { kind: "lock" | "gateway"; id: string };
+  grants: {
+    id: string;
+    lock_id: string;
+    person_id: string;
+    holder_name: string;
+    invite_email: string | null;
+    revoked: Flag;
+    sealed_for: string | null;
+    sealed_key: string | null;
+    intent: Json;
+  };
+  receipts: { grant_id: string; lock_id: string; receipt: Json };
+  frames: {
+    position: Generated<number>;
+    id: string;
+    lock_id: string;
+    grant_id: string | null;
+    kind: Exclude<ParcelKind, "key">;
+    version: Json;
+    envelope: string;
+  };
+  events: Omit<AccessEvent, "holder_name" | "time_unsure"> & {
+    owner_id: string;
+    time_unsure: Flag;
+  };
+  gateways: {
+    id: string;
+    owner_id: string;
+    hardware_id: string;
+    name: string;
+    token_hash: string;
+    /** The process that holds its socket, and that socket; both null while it is offline. */
+    process_id: string | null;
+    connection_id: string | null;
+    last_seen_at: number | null;
+  };
+  processes: { id: string; seen_at: number };
+  transfers: Transfer & { to_id: string; key_id: string; handover: string | null };
+}
+
+export type Db = Kysely<Tables>;

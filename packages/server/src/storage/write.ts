@@ -1,0 +1,68 @@
+import { chunk } from "es-toolkit";
+import type { Notice } from "./notices";
+import type { Db, FeedKind, Tables } from "./tables";
+
+/** Keeps a statement well inside both engines' limits on parameters. */
+const ROWS_PER_STATEMENT = 1000;
+
+/** Runs a statement for each slice of `items`, and not at all when there are none. */
+export async function inSlices<Item, Row>(
+  items: readonly Item[],
+  statement: (slice: Item[]) => { execute(): Promise<Row[]> }
+): Promise<Row[]> {
+  const rows: Row[][] = [];
+  for (const slice of chunk(items, ROWS_PER_STATEMENT)) rows.push(await statement(slice).execute());
+  return rows.flat();
+}
+
+type FeedEntry = Pick<Tables["feed"], "kind" | "record_id">;
+
+/** One writing transaction, with the feed entries and notices that it owes. */
+export class Write {
+  private readonly bumps = new Map<string, Map<string, FeedEntry>>();
+  private readonly notices = new Map<string, Notice>();
+
+  constructor(
+    readonly db: Db,
+    readonly now: number,
+    readonly newId: () => string
+  ) {}
+
+  /** Puts a record at the end of an account's change feed. */
+  bump(accountId: string, kind: FeedKind, id: string): void {
+    const entries = this.bumps.get(accountId) ?? new Map<string, FeedEntry>();
+    this.bumps.set(accountId, entries.set(kind + id, { kind, record_id: id }));
+  }
+
+  notify(notice: Notice): void {
+    this.notices.set(JSON.stringify(notice), notice);
+  }
+
+  /** A head's row stays locked until the commit, so an account's entries commit in `seq` order. */
+  async finish(): Promise<Notice[]> {
+    const rows: Tables["feed"][] = [];
+    for (const account_id of [...this.bumps.keys()].sort()) {
+      const entries = this.bumps.get(account_id)!;
+      const head = await this.db
+        .updateTable("feed_heads")
+        .set((eb) => ({ seq: eb("seq", "+", entries.size) }))
+        .where("account_id", "=", account_id)
+        .returning("seq")
+        .executeTakeFirstOrThrow();
+      let seq = head.seq - entries.size;
+      for (const entry of entries.values()) rows.push({ account_id, ...entry, seq: ++seq });
+      this.notify({ type: "changed", account: account_id });
+    }
+    await inSlices(rows, (slice) =>
+      this.db
+        .insertInto("feed")
+        .values(slice)
+        .onConflict((conflict) =>
+          conflict
+            .columns(["account_id", "kind", "record_id"])
+            .doUpdateSet((eb) => ({ seq: eb.ref("excluded.seq") }))
+        )
+    );
+    return [...this.notices.values()];
+  }
+}
