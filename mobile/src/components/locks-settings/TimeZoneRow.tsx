@@ -1,11 +1,9 @@
 import type { LockView } from "@smartlock/client";
-import zoneNames from "@vvo/tzdb/time-zones-names.json";
-import { uniq } from "es-toolkit";
 import { useState, type ReactElement } from "react";
+import { timeZoneOptions } from "@/components/pairing/TimeZoneField";
 import { ListRow, OptionPicker, useConfirm } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
 import { useClient } from "@/hooks/useClient";
-import { deviceTimeZone } from "@/platform/device";
 
 const spell = (zone: string): string => zone.replaceAll("_", " ");
 
@@ -37,10 +35,7 @@ export function TimeZoneRow({ lock }: { lock: LockView }): ReactElement {
       {picking && (
         <OptionPicker
           title="Time zone"
-          options={uniq([lock.time_zone, deviceTimeZone(), ...zoneNames, "UTC"]).map((zone) => ({
-            value: zone,
-            label: spell(zone),
-          }))}
+          options={timeZoneOptions(lock.time_zone)}
           value={lock.time_zone}
           onChange={change.run}
           onClose={() => setPicking(false)}

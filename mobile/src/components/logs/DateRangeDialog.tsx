@@ -1,7 +1,8 @@
 import { parseDoorTime, Refusal, type LogFilter } from "@smartlock/domain";
 import { useState, type ReactElement } from "react";
-import { FormProblem, problemOf } from "@/components/auth/FormProblem";
-import { Button, DateField, Dialog } from "@/components/ui";
+import { problemOf } from "@/components/auth/FormProblem";
+import { FormDialog } from "@/components/settings/FormDialog";
+import { DateField } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
 
 /** Days such as "2027-03-13", both included. An empty one leaves that side open. */
@@ -37,16 +38,7 @@ export function DateRangeDialog({ value, onChange, onClose }: Props): ReactEleme
     { inline: true }
   );
   return (
-    <Dialog
-      title="Dates"
-      onClose={onClose}
-      actions={
-        <>
-          <Button label="Cancel" variant="outline" grow onPress={onClose} />
-          <Button label="Apply" grow onPress={apply.run} />
-        </>
-      }
-    >
+    <FormDialog title="Dates" submitLabel="Apply" submit={apply} fields={["to"]} onClose={onClose}>
       <DateField
         label="First day"
         optional
@@ -60,7 +52,6 @@ export function DateRangeDialog({ value, onChange, onClose }: Props): ReactEleme
         onChange={(to) => setRange({ ...range, to })}
         error={problemOf(apply.error, "to")}
       />
-      <FormProblem error={apply.error} fields={["to"]} />
-    </Dialog>
+    </FormDialog>
   );
 }

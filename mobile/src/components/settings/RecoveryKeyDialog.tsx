@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from "react";
-import { FormProblem } from "@/components/auth/FormProblem";
 import { Button, Card, copyText, Dialog, Row, Text } from "@/components/ui";
 import { APP_NAME } from "@/constants/app";
 import { useAction } from "@/hooks/useAction";
 import { useClient, useClientState } from "@/hooks/useClient";
 import { saveTextFile } from "@/platform/files";
+import { FormDialog } from "./FormDialog";
 
 export function RecoveryKeyDialog({ onClose }: { onClose: () => void }): ReactElement {
   const client = useClient();
@@ -23,29 +23,17 @@ export function RecoveryKeyDialog({ onClose }: { onClose: () => void }): ReactEl
 
   if (key === null) {
     return (
-      <Dialog
+      <FormDialog
         title="Recovery key"
         message={
           account?.has_recovery_key
             ? "The new key is shown once. Your present recovery key stops working."
             : "If you forget your password and lose your devices, only this key gets your locks back. It is shown once."
         }
-        onClose={() => create.busy || onClose()}
-        actions={
-          <>
-            <Button
-              label="Cancel"
-              variant="outline"
-              grow
-              disabled={create.busy}
-              onPress={onClose}
-            />
-            <Button label="Create key" grow busy={create.busy} onPress={create.run} />
-          </>
-        }
-      >
-        <FormProblem error={create.error} />
-      </Dialog>
+        submitLabel="Create key"
+        submit={create}
+        onClose={onClose}
+      />
     );
   }
   return (

@@ -1,5 +1,5 @@
-import { compareNames, foldName } from "@smartlock/domain";
-import { countBy, deburr, groupBy, maxBy } from "es-toolkit";
+import { compareNames, foldName, isExpired } from "@smartlock/domain";
+import { countBy, deburr, groupBy, maxBy, uniqBy } from "es-toolkit";
 import MiniSearch from "minisearch";
 import type { ClientState, GrantStatusKind, GrantView } from "../state";
 
@@ -69,6 +69,25 @@ export function awaitsLock(grant: GrantView): boolean {
 export function countStatuses(grants: readonly GrantView[]): [GrantStatusKind, number][] {
   const counts = countBy(grants, (grant) => grant.status.kind);
   return STATUS_ORDER.filter((kind) => counts[kind]).map((kind) => [kind, counts[kind]]);
+}
+
+/** The grants that an action "everywhere" is about. */
+export function standingGrants(person: Person): GrantView[] {
+  return person.grants.filter(({ revoked, past }) => !revoked && !past);
+}
+
+/**
+ * The grants that "Extend" may move: those still running, or else those that ended last. A door
+ * from an earlier stay must not open again because a later stay is extended.
+ */
+export function extensibleGrants(person: Person, now: number): GrantView[] {
+  const running = person.grants.filter((grant) => !grant.revoked && !isExpired(grant, now));
+  if (running.length > 0) return running;
+  const ended = (grant: GrantView): number =>
+    grant.revoked ? grant.changed_at : (grant.valid_to ?? 0);
+  const last = person.grants.reduce((latest, grant) => Math.max(latest, ended(grant)), 0);
+  const lastToEnd = person.grants.filter((grant) => !grant.revoked && grant.valid_to === last);
+  return uniqBy(lastToEnd, (grant) => grant.lock_id);
 }
 
 export type PeopleOrder = "name" | "attention" | "doors" | "newest" | "ending";

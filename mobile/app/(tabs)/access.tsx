@@ -1,0 +1,1 @@
+export { MyAccessScreen as default } from "@/components/access/MyAccessScreen";

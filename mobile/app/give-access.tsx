@@ -1,0 +1,1 @@
+export { GiveAccessScreen as default } from "@/components/people/GiveAccessScreen";

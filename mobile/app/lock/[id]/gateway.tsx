@@ -1,0 +1,1 @@
+export { GatewayLinkScreen as default } from "@/components/gateways/GatewayLinkScreen";

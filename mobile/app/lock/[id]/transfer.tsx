@@ -1,0 +1,1 @@
+export { TransferLockScreen as default } from "@/components/transfers/TransferLockScreen";

@@ -1,0 +1,31 @@
+import type { AccessView } from "@smartlock/client";
+import { describeSchedule } from "@smartlock/domain";
+import type { ReactElement } from "react";
+import { Badge, Card, Column, IconBadge, LabelledValue, Row, Text } from "@/components/ui";
+import { UnlockButton } from "@/components/unlock/UnlockButton";
+import { deviceTimeZone } from "@/platform/device";
+import { accessStanding } from "./accessStanding";
+
+export function AccessCard({ access, now }: { access: AccessView; now: number }): ReactElement {
+  const { lock, past } = access;
+  return (
+    <Card>
+      <Row gap="md">
+        <IconBadge icon={past ? "key-outline" : "key"} tone={past ? "neutral" : "accent"} />
+        <Column grow gap="xs">
+          <Text variant="subheading">{lock.name}</Text>
+          <Text variant="small" tone="secondary">{`From ${access.owner_name}`}</Text>
+          <Badge {...accessStanding(access, now)} />
+        </Column>
+      </Row>
+      {!access.revoked && (
+        <LabelledValue
+          icon="calendar-outline"
+          label="Valid"
+          value={describeSchedule(access, lock.time_zone, deviceTimeZone())}
+        />
+      )}
+      {!past && <UnlockButton lockId={access.lock_id} route={access.unlock} lockName={lock.name} />}
+    </Card>
+  );
+}

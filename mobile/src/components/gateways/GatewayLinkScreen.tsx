@@ -1,0 +1,32 @@
+import type { Gateway } from "@smartlock/domain";
+import { router, useLocalSearchParams } from "expo-router";
+import { useState, type ReactElement } from "react";
+import { LockGone } from "@/components/locks-settings/LockGone";
+import { Screen } from "@/components/ui";
+import { useClientState } from "@/hooks/useClient";
+import { GatewayChoices } from "./GatewayChoices";
+import { GatewayLocks } from "./GatewayLocks";
+import { NewGateway } from "./NewGateway";
+
+export function GatewayLinkScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const name = useClientState(({ locks }) => locks.get(id)?.name);
+  const [own, setOwn] = useState<Gateway | null>(null);
+  const [hardwareId, setHardwareId] = useState<string | null>(null);
+
+  function back(): void {
+    setOwn(null);
+    setHardwareId(null);
+  }
+  const done = (): void => (router.canGoBack() ? router.back() : router.replace(`/lock/${id}`));
+
+  if (name === undefined) return <LockGone title="Gateway link" />;
+  if (own) return <GatewayLocks gateway={own} lockId={id} onBack={back} onDone={done} />;
+  if (hardwareId)
+    return <NewGateway hardwareId={hardwareId} lockId={id} onBack={back} onDone={done} />;
+  return (
+    <Screen title="Gateway link" subtitle={name} back scroll>
+      <GatewayChoices onOwn={setOwn} onNew={setHardwareId} />
+    </Screen>
+  );
+}

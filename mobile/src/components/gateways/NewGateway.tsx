@@ -1,0 +1,104 @@
+import { useState, type ReactElement } from "react";
+import { FormProblem, problemOf } from "@/components/auth/FormProblem";
+import { LockChooser } from "@/components/people/LockChooser";
+import { ChosenLocks } from "@/components/people/ChosenLocks";
+import { Button, Column, Screen, TextField, useLeaveGuard, useToast } from "@/components/ui";
+import { useAction } from "@/hooks/useAction";
+import { useClient } from "@/hooks/useClient";
+import { countOf } from "@/utils/countOf";
+import { otherGatewayNote } from "./GatewayLocks";
+
+interface Props {
+  hardwareId: string;
+  lockId: string;
+  onBack: () => void;
+  onDone: () => void;
+}
+
+export function NewGateway({ hardwareId, lockId, onBack, onDone }: Props): ReactElement {
+  const { gateways } = useClient();
+  const toast = useToast();
+  const [ssid, setSsid] = useState("");
+  const [password, setPassword] = useState("");
+  const [name, setName] = useState("");
+  const [chosen, setChosen] = useState<ReadonlySet<string>>(new Set([lockId]));
+  const [choosing, setChoosing] = useState(false);
+  const typed = [ssid, password, name].some(Boolean);
+  const release = useLeaveGuard(typed);
+
+  const setUp = useAction(
+    async () => {
+      await gateways.setUp({
+        hardware_id: hardwareId,
+        name: name.trim() || undefined,
+        ssid,
+        password,
+        lock_ids: [...chosen],
+      });
+      toast(`Gateway linked to ${countOf(chosen.size, "lock")}`);
+      release();
+      onDone();
+    },
+    { inline: true }
+  );
+
+  if (choosing) {
+    return (
+      <Screen
+        title="Choose locks"
+        subtitle="Within reach of the gateway"
+        back={() => setChoosing(false)}
+        footer={<Button label="Done" onPress={() => setChoosing(false)} />}
+      >
+        <LockChooser chosen={chosen} onChange={setChosen} noteOf={otherGatewayNote} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title="Set up gateway"
+      subtitle={hardwareId}
+      // Leaving the route, unlike stepping back, asks before typed text is lost.
+      back={typed || onBack}
+      scroll
+      footer={
+        <>
+          <FormProblem error={setUp.error} fields={["ssid", "password", "name"]} />
+          <Button
+            label={setUp.busy ? "Connecting…" : "Link gateway"}
+            busy={setUp.busy}
+            onPress={setUp.run}
+          />
+        </>
+      }
+    >
+      <Column gap="lg">
+        <TextField
+          label="Wi-Fi network name"
+          value={ssid}
+          onChangeText={setSsid}
+          error={problemOf(setUp.error, "ssid")}
+          autoCapitalize="none"
+          autoCorrect={false}
+          autoComplete="off"
+        />
+        <TextField
+          label="Wi-Fi password"
+          hint="It goes encrypted to the gateway, and nowhere else."
+          value={password}
+          onChangeText={setPassword}
+          error={problemOf(setUp.error, "password")}
+          secret
+          autoComplete="off"
+        />
+        <TextField
+          label="Gateway name (optional)"
+          value={name}
+          onChangeText={setName}
+          error={problemOf(setUp.error, "name")}
+        />
+        <ChosenLocks lockIds={[...chosen]} onPress={() => setChoosing(true)} />
+      </Column>
+    </Screen>
+  );
+}

@@ -1,0 +1,119 @@
+import type { ClientState } from "@smartlock/client";
+import { router, useLocalSearchParams } from "expo-router";
+import { useState, type ReactElement } from "react";
+import { FormProblem, GrantFields } from "@/components/grants/form/GrantFields";
+import { useGrantForm } from "@/components/grants/form/useGrantForm";
+import { Button, EmptyState, Loading, Screen, useLeaveGuard } from "@/components/ui";
+import { asRefusal, useAction } from "@/hooks/useAction";
+import { useClient, useClientState } from "@/hooks/useClient";
+import { countOf } from "@/utils/countOf";
+import { AccessGiven, type Given } from "./AccessGiven";
+import { ChosenLocks } from "./ChosenLocks";
+import { LockChooser } from "./LockChooser";
+import { chosenLockIds } from "./startGiveAccess";
+
+const TITLE = "Give access";
+
+type Params = { choice?: string; locks?: string; group?: string; person?: string };
+
+function startingLocks({ choice, locks, group }: Params, state: ClientState): Set<string> {
+  const named = new Set([...chosenLockIds(choice), ...(locks?.split(",") ?? [])]);
+  return new Set(
+    [...state.locks.values()]
+      .filter((lock) => !lock.removing && (named.has(lock.id) || lock.group_id === group))
+      .map(({ id }) => id)
+  );
+}
+
+export function GiveAccessScreen(): ReactElement {
+  const loaded = useClientState((state) => state.grantsLoaded);
+  const hasLocks = useClientState(({ locks }) => locks.size > 0);
+  if (loaded && hasLocks) return <GiveAccessSteps />;
+  return (
+    <Screen title={TITLE} back>
+      {loaded ? (
+        <EmptyState
+          icon="lock-closed-outline"
+          title="No locks to give access to"
+          action={{ label: "Add a lock", onPress: () => router.replace("/add-lock") }}
+        />
+      ) : (
+        <Loading />
+      )}
+    </Screen>
+  );
+}
+
+function GiveAccessSteps(): ReactElement {
+  const client = useClient();
+  const params = useLocalSearchParams<Params>();
+  const [chosen, setChosen] = useState<ReadonlySet<string>>(() =>
+    startingLocks(params, client.store.getState())
+  );
+  const [choosing, setChoosing] = useState(chosen.size === 0);
+  const [given, setGiven] = useState<Given[] | null>(null);
+  const lockIds = useClientState(({ locks }) => [...chosen].filter((id) => locks.has(id)));
+  const form = useGrantForm({ lockIds, personId: params.person });
+  useLeaveGuard(form.dirty && given === null);
+
+  const theirs = new Set(
+    form.person?.grants.filter(({ revoked, past }) => !revoked && !past).map((g) => g.lock_id)
+  );
+  const save = useAction(async () => {
+    const draft = form.submit();
+    if (!draft) return;
+    await client.grants
+      .give(lockIds, draft)
+      .then(setGiven, (error) => form.refuse(asRefusal(error)));
+  });
+
+  if (given) return <AccessGiven given={given} />;
+  if (choosing) {
+    const any = lockIds.length > 0;
+    return (
+      <Screen
+        title={TITLE}
+        subtitle={
+          form.person ? `Choose locks for ${form.person.name}` : "Choose locks or whole groups"
+        }
+        back={form.dirty && any ? () => setChoosing(false) : true}
+        footer={
+          <Button
+            label={
+              any ? `Continue with ${countOf(lockIds.length, "lock")}` : "Choose at least one lock"
+            }
+            disabled={!any}
+            onPress={() => setChoosing(false)}
+          />
+        }
+      >
+        <LockChooser
+          chosen={chosen}
+          onChange={setChosen}
+          noteOf={({ id }) => (theirs.has(id) ? "Already has access" : undefined)}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title={TITLE}
+      back
+      scroll
+      footer={
+        <>
+          <FormProblem form={form} />
+          <Button
+            label={`Give access to ${countOf(lockIds.length, "lock")}`}
+            busy={save.busy}
+            disabled={lockIds.length === 0}
+            onPress={save.run}
+          />
+        </>
+      }
+    >
+      <ChosenLocks lockIds={lockIds} onPress={() => setChoosing(true)} />
+      <GrantFields form={form} />
+    </Screen>
+  );
+}

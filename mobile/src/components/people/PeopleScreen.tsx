@@ -1,0 +1,158 @@
+import { FlashList } from "@shopify/flash-list";
+import {
+  searchPeople,
+  selectPeople,
+  sortPeople,
+  type PeopleOrder,
+  type Person,
+} from "@smartlock/client";
+import { partition } from "es-toolkit";
+import { router } from "expo-router";
+import { useDeferredValue, useMemo, useState, type ReactElement } from "react";
+import { View } from "react-native";
+import { OfflineBanner } from "@/components/locks/OfflineBanner";
+import {
+  Button,
+  EmptyState,
+  Fab,
+  Loading,
+  OptionPicker,
+  Screen,
+  SearchField,
+  type Option,
+} from "@/components/ui";
+import { useAction } from "@/hooks/useAction";
+import { useClient, useClientState } from "@/hooks/useClient";
+import { setPreferences, usePreferences } from "@/stores/preferences";
+import { useTheme } from "@/themes";
+import { PastToggle } from "./PastToggle";
+import { PersonCard } from "./PersonCard";
+
+const ORDERS: Option<PeopleOrder>[] = [
+  { value: "name", label: "Name" },
+  { value: "attention", label: "Needs attention first" },
+  { value: "ending", label: "Ending soonest" },
+  { value: "doors", label: "Most locks" },
+  { value: "newest", label: "Newest access" },
+];
+
+const giveAccess = (): void => router.push("/give-access");
+
+export function PeopleScreen(): ReactElement {
+  const client = useClient();
+  const { size, space } = useTheme();
+  const grants = useDeferredValue(useClientState((state) => state.grants));
+  const locks = useClientState((state) => state.locks);
+  const loaded = useClientState(
+    (state) => state.grantsLoaded && (state.lastSyncAt !== null || state.connection === "offline")
+  );
+  const sorts = usePreferences((preferences) => preferences.sorts);
+  const order = ORDERS.find(({ value }) => value === sorts.people)?.value ?? "name";
+  const [query, setQuery] = useState("");
+  const [sorting, setSorting] = useState(false);
+  const [showPast, setShowPast] = useState(false);
+  const refresh = useAction(() => client.sync([]));
+
+  const wanted = useDeferredValue(query).trim();
+  const people = useMemo(() => sortPeople(selectPeople(grants), order), [grants, order]);
+  const [current, past] = partition(searchPeople(people, locks, wanted), (person) =>
+    person.grants.some((grant) => !grant.past)
+  );
+  const pastOpen = showPast || wanted !== "";
+  const rows: (Person | "past")[] =
+    past.length === 0 ? current : [...current, "past", ...(pastOpen ? past : [])];
+
+  function content(): ReactElement {
+    if (!loaded) return <Loading label="Loading people…" />;
+    if (locks.size === 0) {
+      return (
+        <EmptyState
+          icon="people-outline"
+          title="No people yet"
+          message="Add a lock first. Everyone you let in is then listed here."
+          action={{ label: "Add a lock", onPress: () => router.push("/add-lock") }}
+        />
+      );
+    }
+    if (people.length === 0) {
+      return (
+        <EmptyState
+          icon="people-outline"
+          title="No people yet"
+          message="Give someone one door or a whole site, with one PIN. Or import a list."
+        />
+      );
+    }
+    return (
+      <FlashList
+        data={rows}
+        keyExtractor={(row) => (row === "past" ? row : row.id)}
+        getItemType={(row) => typeof row}
+        renderItem={({ item }) => (
+          <View style={{ paddingBottom: item === "past" ? space.xs : space.md }}>
+            {item === "past" ? (
+              <PastToggle
+                label={`No access now · ${past.length}`}
+                open={pastOpen}
+                onToggle={setShowPast}
+              />
+            ) : (
+              <PersonCard person={item} />
+            )}
+          </View>
+        )}
+        refreshing={refresh.busy}
+        onRefresh={() => void refresh.run()}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingBottom: size.fabClearance }}
+        ListEmptyComponent={
+          <EmptyState
+            icon="search"
+            title="Nobody matches"
+            message="Search by name, contact or lock."
+          />
+        }
+      />
+    );
+  }
+
+  return (
+    <Screen
+      title="People"
+      actions={
+        locks.size > 0 && (
+          <Button
+            label="Import"
+            icon="document-text-outline"
+            variant="outline"
+            compact
+            onPress={() => router.push("/import")}
+          />
+        )
+      }
+      toolbar={
+        people.length > 0 && (
+          <SearchField
+            label="Search people"
+            value={query}
+            onChangeText={setQuery}
+            onSort={() => setSorting(true)}
+          />
+        )
+      }
+      floating={locks.size > 0 && <Fab label="Give access" onPress={giveAccess} />}
+    >
+      <OfflineBanner />
+      {content()}
+      <OptionPicker
+        visible={sorting}
+        title="Sort by"
+        options={ORDERS}
+        value={order}
+        onChange={(chosen) => setPreferences({ sorts: { ...sorts, people: chosen } })}
+        onClose={() => setSorting(false)}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,149 @@
+import { extensibleGrants, standingGrants, type GrantView, type Person } from "@smartlock/client";
+import { partition } from "es-toolkit";
+import { router } from "expo-router";
+import { useState, type ReactElement } from "react";
+import { useShareGrants } from "@/components/grants/useShareGrants";
+import { Button, Column, Row, useConfirm } from "@/components/ui";
+import { useAction } from "@/hooks/useAction";
+import { useClient } from "@/hooks/useClient";
+import { countOf } from "@/utils/countOf";
+import { ExtendDialog } from "./ExtendDialog";
+
+/** A change that has been saved for these grants, and that their locks have yet to confirm. */
+export interface Outcome {
+  title: string;
+  grantIds: string[];
+}
+
+const TILE = { compact: true, grow: true } as const;
+const idsOf = (grants: GrantView[]): string[] => grants.map(({ id }) => id);
+const locksOf = (grants: GrantView[]): string => countOf(grants.length, "lock");
+
+interface Props {
+  person: Person;
+  onOutcome: (outcome: Outcome) => void;
+}
+
+export function PersonActions({ person, onOutcome }: Props): ReactElement {
+  const client = useClient();
+  const confirm = useConfirm();
+  const share = useShareGrants();
+  const [extending, setExtending] = useState(false);
+  const standing = standingGrants(person);
+  const [paused, running] = partition(standing, (grant) => grant.paused);
+  const withPin = standing.filter(({ methods }) => methods.includes("pin"));
+  const extensible = extensibleGrants(person, client.now());
+
+  const setPaused = useAction(async (grants: GrantView[], pause: boolean) => {
+    await client.grants.edit(idsOf(grants), { paused: pause });
+    onOutcome({ title: pause ? "Pause everywhere" : "Resume everywhere", grantIds: idsOf(grants) });
+  });
+  const replacePin = useAction(async () => {
+    const sure = await confirm({
+      title: "Replace the PIN?",
+      message: `${person.name} gets one new PIN for ${locksOf(withPin)}. The old one works at each door until its lock syncs.`,
+      confirmLabel: "Replace PIN",
+    });
+    if (!sure) return;
+    const length = Math.max(...withPin.map(({ pin_length }) => pin_length ?? 0));
+    const pin = client.grants.generatePin(
+      withPin.map(({ lock_id }) => lock_id),
+      length
+    );
+    await client.grants.edit(idsOf(withPin), { pin });
+    onOutcome({ title: "New PIN", grantIds: idsOf(withPin) });
+  });
+  const revoke = useAction(async () => {
+    const sure = await confirm({
+      title: "Revoke everywhere?",
+      message: `${person.name} loses access to ${locksOf(standing)}, each as soon as it syncs. This cannot be undone.`,
+      confirmLabel: "Revoke",
+      danger: true,
+    });
+    if (!sure) return;
+    await client.grants.revoke(idsOf(standing));
+    onOutcome({ title: "Revoke everywhere", grantIds: idsOf(standing) });
+  });
+
+  return (
+    <Column gap="sm">
+      <Row wrap>
+        {withPin.length > 0 && (
+          <Button
+            {...TILE}
+            label="Share PIN"
+            icon="share-outline"
+            onPress={() => share.run(idsOf(withPin))}
+          />
+        )}
+        <Button
+          {...TILE}
+          label={standing.length > 0 ? "Add locks" : "Give access again"}
+          icon="add"
+          variant="tinted"
+          onPress={() => router.push({ pathname: "/give-access", params: { person: person.id } })}
+        />
+      </Row>
+      {(extensible.length > 0 || withPin.length > 0) && (
+        <Row wrap>
+          {extensible.length > 0 && (
+            <Button
+              {...TILE}
+              label={
+                extensible.some(({ valid_to }) => valid_to !== null) ? "Extend" : "Set end date"
+              }
+              icon="calendar-outline"
+              variant="outline"
+              onPress={() => setExtending(true)}
+            />
+          )}
+          {withPin.length > 0 && (
+            <Button
+              {...TILE}
+              label="New PIN"
+              icon="keypad-outline"
+              variant="outline"
+              onPress={replacePin.run}
+            />
+          )}
+        </Row>
+      )}
+      {standing.length > 0 && (
+        <Row wrap>
+          {running.length > 0 && (
+            <Button
+              {...TILE}
+              label="Pause all"
+              icon="pause-outline"
+              variant="outline"
+              onPress={() => setPaused.run(running, true)}
+            />
+          )}
+          {paused.length > 0 && (
+            <Button
+              {...TILE}
+              label="Resume all"
+              icon="play-outline"
+              variant="outline"
+              onPress={() => setPaused.run(paused, false)}
+            />
+          )}
+          <Button
+            {...TILE}
+            label="Revoke all"
+            icon="trash-outline"
+            variant="danger"
+            onPress={revoke.run}
+          />
+        </Row>
+      )}
+      {extending && (
+        <ExtendDialog
+          grants={extensible}
+          onSaved={(grantIds) => onOutcome({ title: "New end date", grantIds })}
+          onClose={() => setExtending(false)}
+        />
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,139 @@
+import { FlashList } from "@shopify/flash-list";
+import { awaitsLock, selectPerson, type GrantView } from "@smartlock/client";
+import { compareNames } from "@smartlock/domain";
+import { partition } from "es-toolkit";
+import { router, useLocalSearchParams } from "expo-router";
+import { useState, type ReactElement } from "react";
+import { View } from "react-native";
+import { GrantCard } from "@/components/grants/GrantCard";
+import { OfflineBanner } from "@/components/locks/OfflineBanner";
+import {
+  Banner,
+  Column,
+  Dialog,
+  EmptyState,
+  IconButton,
+  Loading,
+  Screen,
+  Section,
+} from "@/components/ui";
+import { useClientState } from "@/hooks/useClient";
+import { useTheme } from "@/themes";
+import { countOf } from "@/utils/countOf";
+import { DoorResults } from "./DoorResults";
+import { PastToggle } from "./PastToggle";
+import { waitingNotes } from "./peopleWords";
+import { PersonActions, type Outcome } from "./PersonActions";
+import { RenameDialog } from "./RenameDialog";
+
+export function PersonScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { space } = useTheme();
+  const locks = useClientState((state) => state.locks);
+  const grants = useClientState((state) => state.grants);
+  const loaded = useClientState((state) => state.grantsLoaded);
+  const [openId, setOpenId] = useState<string | null>(null);
+  const [showPast, setShowPast] = useState(false);
+  const [renaming, setRenaming] = useState(false);
+  const [outcome, setOutcome] = useState<Outcome | null>(null);
+  const person = selectPerson(grants, id);
+
+  if (!person) {
+    return (
+      <Screen title="Person" back>
+        {loaded ? (
+          <EmptyState
+            icon="person-outline"
+            title="This person is not on any of your locks"
+            action={{ label: "Go to People", onPress: () => router.dismissTo("/people") }}
+          />
+        ) : (
+          <Loading />
+        )}
+      </Screen>
+    );
+  }
+
+  const nameOf = (grant: GrantView): string => locks.get(grant.lock_id)?.name ?? "";
+  const [past, current] = partition(
+    [...person.grants].sort((a, b) => compareNames(nameOf(a), nameOf(b))),
+    (grant) => grant.past
+  );
+  const pastOpen = showPast || current.length === 0;
+  const rows: (GrantView | "past")[] =
+    past.length === 0 ? current : [...current, "past", ...(pastOpen ? past : [])];
+
+  const showWaiting = (): void =>
+    setOutcome({
+      title: "Doors still waiting",
+      grantIds: current.filter(awaitsLock).map((g) => g.id),
+    });
+
+  const header = (
+    <Column style={{ paddingBottom: space.md }}>
+      <OfflineBanner />
+      {waitingNotes(current, locks).map((note) => (
+        <Banner key={note.title} {...note} action={{ label: "Show doors", onPress: showWaiting }} />
+      ))}
+      <PersonActions person={person} onOutcome={setOutcome} />
+      {current.length > 0 && <Section title={countOf(current.length, "lock")} />}
+    </Column>
+  );
+
+  return (
+    <Screen
+      title={person.name}
+      subtitle={person.contact ?? person.invite_email ?? undefined}
+      back
+      actions={
+        person.grants.some(({ revoked }) => !revoked) && (
+          <IconButton
+            icon="create-outline"
+            label="Edit name and contact"
+            outlined
+            onPress={() => setRenaming(true)}
+          />
+        )
+      }
+    >
+      <FlashList
+        data={rows}
+        extraData={openId}
+        keyExtractor={(row) => (row === "past" ? row : row.id)}
+        getItemType={(row) => typeof row}
+        ListHeaderComponent={header}
+        maintainVisibleContentPosition={{ disabled: true }}
+        renderItem={({ item }) => (
+          <View style={{ paddingBottom: item === "past" ? space.xs : space.md }}>
+            {item === "past" ? (
+              <PastToggle
+                label={`Past access · ${past.length}`}
+                open={pastOpen}
+                onToggle={setShowPast}
+              />
+            ) : (
+              <GrantCard
+                grant={item}
+                titled="lock"
+                open={openId === item.id}
+                onToggle={(open) => setOpenId(open ? item.id : null)}
+              />
+            )}
+          </View>
+        )}
+      />
+      {renaming && <RenameDialog person={person} onClose={() => setRenaming(false)} />}
+      {outcome && (
+        <Dialog title={outcome.title} scroll={false} onClose={() => setOutcome(null)}>
+          <DoorResults
+            grantIds={outcome.grantIds}
+            onOpen={(grant) => {
+              setOutcome(null);
+              router.push(`/lock/${grant.lock_id}`);
+            }}
+          />
+        </Dialog>
+      )}
+    </Screen>
+  );
+}

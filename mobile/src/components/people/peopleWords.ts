@@ -1,0 +1,83 @@
+import {
+  awaitsLock,
+  countStatuses,
+  type ClientState,
+  type GrantStatusKind,
+  type GrantView,
+} from "@smartlock/client";
+import { compareNames } from "@smartlock/domain";
+import { uniq } from "es-toolkit";
+import type { Tone } from "@/themes";
+import { countOf } from "@/utils/countOf";
+
+/** "Unit 1, Unit 2 and 10 more". */
+export function nameLocks(lockIds: string[], locks: ClientState["locks"], most = 3): string {
+  const names = uniq(lockIds)
+    .flatMap((id) => locks.get(id)?.name ?? [])
+    .sort(compareNames);
+  const parts =
+    names.length > most + 1 ? [...names.slice(0, most), `${names.length - most} more`] : names;
+  return parts.length < 2 ? parts.join("") : `${parts.slice(0, -1).join(", ")} and ${parts.at(-1)}`;
+}
+
+const STATUS_WORDS: Record<GrantStatusKind, [string, Tone]> = {
+  still_opens: ["Still opens", "danger"],
+  failed: ["Sync failed", "danger"],
+  refused: ["Refused", "danger"],
+  unconfirmed: ["Unconfirmed", "warning"],
+  waiting: ["Waiting", "warning"],
+  syncing: ["Syncing", "neutral"],
+  active: ["Active", "success"],
+  upcoming: ["Starts later", "neutral"],
+  paused: ["Paused", "neutral"],
+  expired: ["Expired", "neutral"],
+  removed: ["Revoked", "neutral"],
+};
+
+/** One badge for each state that the grants are in. A count is added when they differ. */
+export function statusBadges(grants: GrantView[]): { label: string; tone: Tone }[] {
+  const counts = countStatuses(grants);
+  return counts.map(([kind, count]) => {
+    const [word, tone] = STATUS_WORDS[kind];
+    return { label: counts.length > 1 ? `${word} · ${count}` : word, tone };
+  });
+}
+
+const NAMED_DOORS = 5;
+
+export interface WaitingNote {
+  title: string;
+  message: string;
+  tone: Tone;
+}
+
+/** Names the doors that have not confirmed a change, those that still open first. */
+export function waitingNotes(grants: GrantView[], locks: ClientState["locks"]): WaitingNote[] {
+  const doors = (...kinds: GrantStatusKind[]): string[] =>
+    uniq(grants.filter(({ status }) => kinds.includes(status.kind)).map(({ lock_id }) => lock_id));
+  const note = (ids: string[], tone: Tone, title: string, advice: string): WaitingNote[] =>
+    ids.length === 0
+      ? []
+      : [{ tone, title, message: `${nameLocks(ids, locks, NAMED_DOORS)}. ${advice}` }];
+  const open = doors("still_opens");
+  const stuck = doors("failed", "refused", "unconfirmed");
+  const waiting = doors("waiting");
+  const advice = "A lock syncs when this phone is near it, or through its gateway.";
+  return [
+    ...note(open, "danger", `Still opens ${countOf(open.length, "door")}`, advice),
+    ...note(
+      stuck,
+      "danger",
+      `Not in place at ${countOf(stuck.length, "door")}`,
+      "Open a door’s entry to see why."
+    ),
+    ...note(waiting, "warning", `Waiting for ${countOf(waiting.length, "door")}`, advice),
+  ];
+}
+
+/** A door counts as confirmed once it has confirmed every one of these grants. */
+export function doorProgress(grants: GrantView[]): { confirmed: number; total: number } {
+  const count = (some: GrantView[]): number => new Set(some.map(({ lock_id }) => lock_id)).size;
+  const total = count(grants);
+  return { confirmed: total - count(grants.filter(awaitsLock)), total };
+}

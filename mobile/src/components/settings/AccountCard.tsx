@@ -1,0 +1,86 @@
+import { useState, type ReactElement } from "react";
+import { confirmedPassword, NewPasswordFields, NO_PASSWORD } from "@/components/auth/AuthFields";
+import { Expander, ListRow, TextField, useToast } from "@/components/ui";
+import { useAction } from "@/hooks/useAction";
+import { useClient, useClientState } from "@/hooks/useClient";
+import { FormDialog } from "./FormDialog";
+import { RecoveryKeyDialog } from "./RecoveryKeyDialog";
+
+export function AccountCard(): ReactElement {
+  const account = useClientState((state) => state.account);
+  const [editing, setEditing] = useState<"name" | "password" | "recovery" | null>(null);
+  const close = (): void => setEditing(null);
+  return (
+    <Expander icon="person-circle" title="Account" subtitle={account?.email}>
+      <ListRow
+        icon="person-outline"
+        label="Display name"
+        detail={account?.display_name || "Not set"}
+        onPress={() => setEditing("name")}
+      />
+      <ListRow
+        icon="lock-closed-outline"
+        label="Change password"
+        onPress={() => setEditing("password")}
+      />
+      <ListRow
+        icon="shield-checkmark-outline"
+        label="Recovery key"
+        detail={account?.has_recovery_key ? "Created" : "Not created yet"}
+        onPress={() => setEditing("recovery")}
+      />
+      {editing === "name" && <NameDialog present={account?.display_name ?? ""} onClose={close} />}
+      {editing === "password" && <PasswordDialog onClose={close} />}
+      {editing === "recovery" && <RecoveryKeyDialog onClose={close} />}
+    </Expander>
+  );
+}
+
+function NameDialog({ present, onClose }: { present: string; onClose: () => void }): ReactElement {
+  const { account } = useClient();
+  const [name, setName] = useState(present);
+  const save = useAction(() => account.setDisplayName(name).then(onClose), { inline: true });
+  return (
+    <FormDialog title="Display name" submit={save} onClose={onClose}>
+      <TextField
+        label="Your name"
+        hint="Shown to the people you invite."
+        value={name}
+        onChangeText={setName}
+        onSubmitEditing={() => save.run()}
+        autoComplete="name"
+        autoFocus
+      />
+    </FormDialog>
+  );
+}
+
+function PasswordDialog({ onClose }: { onClose: () => void }): ReactElement {
+  const { account } = useClient();
+  const toast = useToast();
+  const [chosen, setChosen] = useState(NO_PASSWORD);
+  const save = useAction(
+    async () => {
+      await account.changePassword(confirmedPassword(chosen));
+      onClose();
+      toast("Password changed");
+    },
+    { inline: true }
+  );
+  return (
+    <FormDialog
+      title="Change password"
+      message="Your other devices are signed out."
+      submit={save}
+      fields={["password", "again"]}
+      onClose={onClose}
+    >
+      <NewPasswordFields
+        value={chosen}
+        onChange={setChosen}
+        error={save.error}
+        onSubmit={save.run}
+      />
+    </FormDialog>
+  );
+}

@@ -1,0 +1,36 @@
+import type { ReactElement } from "react";
+import { ServerAddressRow } from "@/components/shell/ServerAddressRow";
+import { Expander, ListRow, Screen, SelectField } from "@/components/ui";
+import { APP_NAME, APP_VERSION } from "@/constants/app";
+import { setPreferences, usePreferences } from "@/stores/preferences";
+import { LOOKS } from "@/themes";
+import { AccountCard } from "./AccountCard";
+import { AppLockCard } from "./AppLockCard";
+import { DeviceList } from "./DeviceList";
+import { SignOutButton } from "./SignOutButton";
+
+export function SettingsScreen(): ReactElement {
+  const look = usePreferences((preferences) => preferences.look);
+  return (
+    <Screen title="Settings" back scroll>
+      <AccountCard />
+      <Expander icon="phone-portrait" title="Devices">
+        <DeviceList />
+      </Expander>
+      <AppLockCard />
+      <Expander icon="color-palette" title="Appearance">
+        <SelectField
+          label="Look"
+          options={LOOKS}
+          value={look}
+          onChange={(chosen) => setPreferences({ look: chosen })}
+        />
+      </Expander>
+      <Expander icon="information-circle" title="About">
+        <ListRow label={APP_NAME} detail={`Version ${APP_VERSION}`} />
+        <ServerAddressRow />
+      </Expander>
+      <SignOutButton />
+    </Screen>
+  );
+}
