@@ -1,3 +1,4 @@
+/* global __dirname */
 // These libraries ship only ES modules or untranspiled source.
 const TRANSPILED = [
   "(jest-)?react-native",
