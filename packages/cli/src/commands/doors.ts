@@ -1,0 +1,39 @@
+import type { Command } from "commander";
+import { findDoor } from "../device/find";
+import { onDevice, signedIn, type Run } from "../device/run";
+import { count } from "../output/terminal";
+
+async function syncAll({ print, state, sync }: Run): Promise<void> {
+  await sync();
+  const { connection, locks, unsent } = state();
+  const problems = [...locks.values()].flatMap((lock) =>
+    lock.problems.map(({ kind, text }) => ({ lock_id: lock.id, lock_name: lock.name, kind, text }))
+  );
+  const online = connection === "online";
+  const lines = [
+    online ? "Synced with the server." : "The server could not be reached.",
+    ...(unsent > 0 ? [`Not on the server yet: ${count(unsent, "change")}.`] : []),
+    ...problems.map(({ lock_name, text }) => `${lock_name}: ${text}`),
+  ];
+  await print.result({ online, unsent, problems }, lines.join("\n"));
+}
+
+async function unlock(run: Run, text: string): Promise<void> {
+  const { id, name } = findDoor(run, text);
+  const { via, open } = await run.client.locks.unlock(id);
+  const way = via === "ble" ? "over Bluetooth" : "through its gateway";
+  const done = open ? `Unlocked ${name} ${way}.` : `Locked ${name} ${way}: it is in toggle mode.`;
+  await run.print.result({ lock_id: id, lock_name: name, via, open }, done);
+  await run.client.sync([]);
+}
+
+export function addDoorCommands(program: Command): void {
+  program
+    .command("sync")
+    .description("exchange changes and events with the server and every lock in range")
+    .action((_options, command: Command) => onDevice(command, syncAll));
+  program
+    .command("unlock <lock>")
+    .description("open a lock over Bluetooth, or else through its gateway")
+    .action(signedIn(unlock));
+}

@@ -1,0 +1,51 @@
+import { parseWeekly, type ScheduleDraft } from "@smartlock/domain";
+import type { Command } from "commander";
+import type { Run } from "../device/run";
+
+/** `false` comes from a `--no-` option. */
+export interface GrantOptions {
+  name?: string;
+  contact?: string | false;
+  pin?: string | false;
+  ble?: string | false;
+  from?: string | false;
+  to?: string | false;
+  weekly?: string[] | false;
+}
+
+export function withGrantOptions(command: Command): Command {
+  return command
+    .option("--pin <code>", '6 to 8 digits, or "auto" to generate them')
+    .option("--ble <email>", "the account that may unlock with the app")
+    .option("--contact <contact>", "a phone number or an e-mail address")
+    .option("--from <time>", "when access starts, in door time, such as 2027-03-13T15:00")
+    .option("--to <time>", "when it ends; a date alone is the end of that day")
+    .option(
+      "--weekly <hours>",
+      'days and hours, such as "fri 22:00-06:00"; can be repeated',
+      (hours, earlier: string[] | false | undefined) => [...(earlier || []), hours]
+    );
+}
+
+/** Undefined leaves a field as it is, and null clears it. */
+export function given(option: string | false | undefined): string | null | undefined {
+  return option === false ? null : option;
+}
+
+export function chosenPin(
+  { client }: Run,
+  lockId: string,
+  { pin }: GrantOptions
+): string | null | undefined {
+  const generate = pin && pin.trim().toLowerCase() === "auto";
+  return generate ? client.grants.generatePin([lockId]) : given(pin);
+}
+
+/** Only the parts that the options name. */
+export function chosenSchedule({ from, to, weekly }: GrantOptions): Partial<ScheduleDraft> {
+  return {
+    ...(from !== undefined && { from: from || null }),
+    ...(to !== undefined && { to: to || null }),
+    ...(weekly !== undefined && { weekly: weekly ? weekly.flatMap(parseWeekly) : [] }),
+  };
+}

@@ -1,0 +1,119 @@
+import type { LockView } from "@smartlock/client";
+import { compareNames, foldName, Refusal, UNGROUPED } from "@smartlock/domain";
+import type { Advert } from "@smartlock/protocol";
+import { Argument, type Command } from "commander";
+import { findLock, grantedLocks } from "../device/find";
+import { signedIn, type Run } from "../device/run";
+import { advertFormat, lockFormat } from "../output/lockFormat";
+
+export function requireRadio({ state }: Run): void {
+  if (state().radio !== "unsupported") return;
+  throw new Refusal(
+    "no_bluetooth",
+    "Bluetooth is off. Set SMARTLOCK_RADIO to a simulator's URL, such as http://127.0.0.1:8787/sim."
+  );
+}
+
+export function scanFor(kind: Advert["kind"]): (run: Run) => Promise<void> {
+  return async (run) => {
+    requireRadio(run);
+    const found = [...run.state().nearby.values()]
+      .filter((advert) => advert.kind === kind && advert.setup)
+      .sort((a, b) => b.rssi - a.rssi);
+    await run.print.list(advertFormat, found, `No ${kind} in setup mode is in range.`);
+  };
+}
+
+async function list({ state, print }: Run): Promise<void> {
+  const own = [...state().locks.values()].sort((a, b) => compareNames(a.name, b.name));
+  const locks = [...own, ...grantedLocks(state())];
+  await print.list(lockFormat, locks, "No locks yet. Add your first lock.");
+}
+
+async function pair(
+  run: Run,
+  hardware_id: string,
+  { name, group, tz }: { name: string; group?: string; tz?: string }
+): Promise<void> {
+  requireRadio(run);
+  const grouped = group !== undefined && foldName(group) !== foldName(UNGROUPED);
+  const request = { hardware_id, name, group: grouped ? group : null, time_zone: tz };
+  const id = await run.client.pairing.pair(request);
+  await run.sync([id]);
+  await run.print.one(lockFormat, findLock(run, id));
+}
+
+/** A command that changes one lock. `reach` says whether the lock itself has to hear of it. */
+function changing<Args extends unknown[]>(
+  reach: "server" | "lock",
+  change: (run: Run, lock: LockView, ...args: Args) => Promise<void>
+): (this: Command, text: string, ...args: Args) => Promise<void> {
+  return signedIn(async (run, text: string, ...args: Args) => {
+    const lock = findLock(run, text);
+    await change(run, lock, ...args);
+    await run.sync(reach === "lock" ? [lock.id] : []);
+    const fresh = run.state().locks.get(lock.id);
+    if (fresh) return run.print.one(lockFormat, fresh);
+    const record = { ...lockFormat.record(lock), removed: true };
+    await run.print.result(record, `${lock.name} is no longer in this account.`);
+  });
+}
+
+async function move({ client, state }: Run, lock: LockView, group: string): Promise<void> {
+  const listed = state().groups.find(({ id }) => id === group);
+  const ungrouped = foldName(group) === foldName(UNGROUPED);
+  const groupId = ungrouped ? null : (listed?.id ?? (await client.groups.ensure(group)));
+  await client.locks.move([lock.id], groupId);
+}
+
+export function addLockCommands(program: Command): void {
+  const locks = program.command("locks").description("pair, name, group and remove locks");
+  locks
+    .command("scan")
+    .description("list the unpaired locks in range, nearest first")
+    .action(signedIn(scanFor("lock")));
+  locks
+    .command("list")
+    .description("list the locks that you own or are let into")
+    .action(signedIn(list));
+  locks
+    .command("pair <hardware-id>")
+    .description("pair a lock that is in setup mode")
+    .requiredOption("--name <name>", "1 to 40 characters")
+    .option("--group <group>", "made if it is new")
+    .option("--tz <zone>", "the door's time zone, such as Europe/Berlin (default: this computer's)")
+    .action(signedIn(pair));
+  locks
+    .command("rename <lock> <name>")
+    .description("give a lock a new name")
+    .action(changing("server", (run, { id }, name: string) => run.client.locks.rename(id, name)));
+  locks
+    .command("move <lock> <group>")
+    .description(`move a lock to a group, which is made if it is new, or to "${UNGROUPED}"`)
+    .action(changing("server", move));
+  locks
+    .command("toggle <lock>")
+    .addArgument(new Argument("<mode>").choices(["on", "off"]))
+    .description("on: each use flips the lock between open and locked; off: it relocks after 5 s")
+    .action(
+      changing("lock", (run, { id }, mode: string) =>
+        run.client.locks.setToggleMode(id, mode === "on")
+      )
+    );
+  locks
+    .command("retry <lock>")
+    .description("try a lock's failed changes again")
+    .action(changing("lock", (run, { id }) => run.client.locks.retry(id)));
+  locks
+    .command("change-key <lock>")
+    .description("retire a lock's admin key and Bluetooth keys, as after a lost phone")
+    .action(changing("lock", (run, { id }) => run.client.locks.changeKey(id)));
+  locks
+    .command("remove <lock>")
+    .description("wipe a lock; it stays listed until it confirms")
+    .action(changing("lock", (run, { id }) => run.client.locks.remove(id)));
+  locks
+    .command("forget <lock>")
+    .description("drop a lock without wiping it: its codes go on working")
+    .action(changing("server", (run, { id }) => run.client.locks.forget(id)));
+}

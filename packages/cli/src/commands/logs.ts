@@ -1,0 +1,118 @@
+import {
+  describeDenial,
+  eventMethodSchema,
+  eventResultSchema,
+  formatDoorTime,
+  parseDoorTime,
+  Refusal,
+  type AccessEvent,
+  type LogFilter,
+} from "@smartlock/domain";
+import { Option, type Command } from "commander";
+import { findLock, findPerson } from "../device/find";
+import { signedIn, type Run } from "../device/run";
+import type { Format } from "../output/printer";
+import { localZone, recordOf } from "../output/records";
+import { count } from "../output/terminal";
+import { wholeNumber } from "./wholeNumber";
+
+const PAGE_SIZE = 1000;
+
+interface LogOptions extends Pick<LogFilter, "method" | "result"> {
+  lock?: string;
+  person?: string;
+  from?: string;
+  to?: string;
+  limit?: number;
+}
+
+function personOf({ holder_name, grant_id, method, result }: AccessEvent): string | null {
+  const byOwner = !grant_id && result === "granted" && (method === "ble" || method === "remote");
+  return holder_name ?? (byOwner ? "Owner" : null);
+}
+
+function eventFormat({ state }: Run): Format<AccessEvent> {
+  return {
+    record: (event) => ({
+      ...recordOf(event, [
+        "id",
+        "lock_id",
+        "grant_id",
+        "person_id",
+        "holder_name",
+        "method",
+        "result",
+        "reason",
+        "occurred_at",
+        "time_unsure",
+        "source",
+        "seq",
+        "slot",
+        "lost_before",
+      ]),
+      lock_name: state().locks.get(event.lock_id)?.name ?? null,
+    }),
+    row(event) {
+      const lock = state().locks.get(event.lock_id);
+      const notes = [
+        event.reason && describeDenial(event.reason),
+        event.time_unsure && "Time unsure: the lock had lost its clock",
+        event.lost_before > 0 && `${count(event.lost_before, "event")} lost before this`,
+      ];
+      return {
+        "Door time": formatDoorTime(event.occurred_at, lock?.time_zone ?? localZone()),
+        Lock: lock?.name,
+        Person: personOf(event),
+        Method: event.method,
+        Result: event.result,
+        Notes: notes.filter(Boolean).join("; "),
+      };
+    },
+  };
+}
+
+function readFilter(run: Run, options: LogOptions): LogFilter {
+  const lock = options.lock === undefined ? undefined : findLock(run, options.lock);
+  const zone = lock?.time_zone ?? localZone();
+  return {
+    lock_id: lock?.id,
+    person_id: options.person === undefined ? undefined : findPerson(run, options.person),
+    method: options.method,
+    result: options.result,
+    from: options.from === undefined ? undefined : parseDoorTime(options.from, zone, "start"),
+    to: options.to === undefined ? undefined : parseDoorTime(options.to, zone, "end"),
+  };
+}
+
+async function* pages(run: Run, filter: LogFilter, limit: number): AsyncIterable<AccessEvent[]> {
+  let after: string | undefined;
+  let left = limit;
+  do {
+    const page = await run.client.logs.page(filter, after, Math.min(left, PAGE_SIZE));
+    if (page.cached && after) {
+      throw new Refusal("offline", "The server stopped answering, so this log is cut short.");
+    }
+    yield page.items.slice(0, left);
+    left -= page.items.length;
+    after = page.next ?? undefined;
+  } while (after && left > 0);
+}
+
+function showLogs(run: Run, options: LogOptions): Promise<void> {
+  const events = pages(run, readFilter(run, options), options.limit ?? Infinity);
+  return run.print.pages(eventFormat(run), events, "No activity recorded");
+}
+
+export function addLogCommand(program: Command): void {
+  program
+    .command("logs")
+    .description("list the events that the server has, newest first")
+    .option("--lock <lock>", "only this lock's")
+    .option("--person <name>", "only this person's, by name or person id")
+    .addOption(new Option("--method <method>").choices(eventMethodSchema.options))
+    .addOption(new Option("--result <result>").choices(eventResultSchema.options))
+    .option("--from <time>", "from this time: the door's with --lock, else this computer's")
+    .option("--to <time>", "up to this time; a date alone is the end of that day")
+    .option("--limit <count>", "at most this many (default: all)", wholeNumber(1, 1e9))
+    .action(signedIn(showLogs));
+}

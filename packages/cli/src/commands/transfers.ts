@@ -1,0 +1,71 @@
+import { foldName, Refusal, type Transfer } from "@smartlock/domain";
+import type { Command } from "commander";
+import { findLock } from "../device/find";
+import { signedIn, type Run } from "../device/run";
+import type { Format } from "../output/printer";
+import { recordOf } from "../output/records";
+import { note } from "../output/terminal";
+
+const transferFormat: Format<Transfer> = {
+  record: (transfer) =>
+    recordOf(transfer, [
+      "id",
+      "lock_id",
+      "lock_name",
+      "from_id",
+      "from_email",
+      "to_email",
+      "state",
+      "created_at",
+    ]),
+  row: (transfer) => ({
+    ID: transfer.id,
+    Lock: transfer.lock_name,
+    From: transfer.from_email,
+    To: transfer.to_email,
+    State: transfer.state,
+  }),
+};
+
+async function send(run: Run, lock: string, email: string): Promise<void> {
+  const transfer = await run.client.transfers.send(findLock(run, lock).id, email);
+  await run.print.one(transferFormat, transfer);
+}
+
+function list({ print, state }: Run): Promise<void> {
+  return print.list(transferFormat, state().transfers, "No transfer is waiting.");
+}
+
+function answer(
+  action: "accept" | "decline" | "cancel"
+): (this: Command, id: string) => Promise<void> {
+  return signedIn(async (run, text: string) => {
+    const id = foldName(text);
+    if (!run.state().transfers.some((transfer) => transfer.id === id)) {
+      throw new Refusal(
+        "not_found",
+        `No waiting transfer has the id "${text}". It may have been answered, or have expired.`
+      );
+    }
+    const transfer = await run.client.transfers[action](id);
+    if (action === "accept") {
+      await run.sync([transfer.lock_id]);
+      for (const problem of run.state().locks.get(transfer.lock_id)?.problems ?? []) {
+        note(problem.text);
+      }
+    }
+    await run.print.one(transferFormat, transfer);
+  });
+}
+
+export function addTransferCommands(program: Command): void {
+  const transfers = program.command("transfers").description("hand a lock to another account");
+  transfers
+    .command("send <lock> <email>")
+    .description("offer a lock to an account, for 7 days")
+    .action(signedIn(send));
+  transfers.command("list").description("list waiting transfers, both ways").action(signedIn(list));
+  transfers.command("accept <id>").description("become the lock's owner").action(answer("accept"));
+  transfers.command("decline <id>").description("turn an offer down").action(answer("decline"));
+  transfers.command("cancel <id>").description("take an offer back").action(answer("cancel"));
+}

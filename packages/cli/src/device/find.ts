@@ -1,0 +1,85 @@
+import {
+  lockFinder,
+  type AccessView,
+  type ClientState,
+  type GrantView,
+  type GroupView,
+  type LockView,
+} from "@smartlock/client";
+import { foldName, Refusal } from "@smartlock/domain";
+import { uniqBy } from "es-toolkit";
+import type { Run } from "./run";
+
+/** A lock that the account owns, or one that it has been let into. */
+interface Door {
+  id: string;
+  name: string;
+  hardware_id: string;
+  group: string | null;
+}
+
+/** The account's access to locks that others own, one for each lock. */
+export function grantedLocks({ access, locks }: ClientState): AccessView[] {
+  const others = access.filter(({ lock_id, past }) => !past && !locks.has(lock_id));
+  return uniqBy(others, ({ lock_id }) => lock_id);
+}
+
+export function findDoor({ state }: Run, text: string): Door {
+  const { access, locks } = state();
+  const asDoor = ({ lock_id, lock }: AccessView): Door => ({ ...lock, id: lock_id, group: null });
+  const current = [...locks.values(), ...grantedLocks(state()).map(asDoor)];
+  try {
+    return lockFinder(current)(text);
+  } catch (error) {
+    if (!(error instanceof Refusal) || error.code !== "not_found") throw error;
+    // Access that has ended is found too, so that the refusal can say that it has.
+    return lockFinder(uniqBy(access.map(asDoor), ({ id }) => id))(text);
+  }
+}
+
+export function findLock(run: Run, text: string): LockView {
+  const door = findDoor(run, text);
+  const lock = run.state().locks.get(door.id);
+  if (!lock) throw new Refusal("forbidden", `Only the owner of ${door.name} can do this.`);
+  return lock;
+}
+
+export function findGroup({ state }: Run, text: string): GroupView {
+  const key = foldName(text);
+  const group = state().groups.find(({ id, name }) => id === key || foldName(name) === key);
+  if (!group) throw new Refusal("not_found", `You have no group called "${text}".`);
+  return group;
+}
+
+export function findGrant({ client }: Run, id: string): GrantView {
+  const grant = client.grants.find(foldName(id));
+  if (grant) return grant;
+  throw new Refusal(
+    "not_found",
+    `You have no grant with the id "${id}". "smartlock grants list LOCK" shows the ids.`
+  );
+}
+
+export function allGrants({ state }: Run): GrantView[] {
+  return [...state().grants.values()].flat();
+}
+
+/** The id of the one person with this name or person id. */
+export function findPerson(run: Run, text: string): string {
+  const key = foldName(text);
+  const people = uniqBy(
+    allGrants(run).filter(
+      (grant) => grant.person_id === key || foldName(grant.holder_name) === key
+    ),
+    (grant) => grant.person_id
+  );
+  if (!people[0]) throw new Refusal("not_found", `Nobody called "${text}" has had access.`);
+  if (people.length === 1) return people[0].person_id;
+  const candidates = people.map(({ person_id, contact, lock_id }) => {
+    return `  ${person_id}  ${contact ?? run.state().locks.get(lock_id)?.name}`;
+  });
+  throw new Refusal(
+    "ambiguous",
+    [`${people.length} people are called "${text}". Use an id:`, ...candidates].join("\n")
+  );
+}

@@ -1,0 +1,58 @@
+import { createClient, type Client, type ClientOptions, type Scrypt } from "@smartlock/client";
+import { Refusal } from "@smartlock/domain";
+import { createRemoteRadio, systemClock, type OpenSocket } from "@smartlock/protocol";
+import { randomBytes, scrypt } from "node:crypto";
+import { hostname } from "node:os";
+import WebSocket from "ws";
+import { report } from "../output/terminal";
+import { openProfile } from "./profile";
+import type { DeviceSettings } from "./settings";
+
+interface Device {
+  client: Client;
+  close(): Promise<void>;
+}
+
+const openSocket: OpenSocket = (url) => new WebSocket(url);
+
+const nodeScrypt: Scrypt = (password, salt, { dkLen, ...cost }) =>
+  new Promise((resolve, reject) => {
+    const options = { ...cost, maxmem: 256 * cost.N * cost.r };
+    scrypt(password, salt, dkLen, options, (error, key) => (error ? reject(error) : resolve(key)));
+  });
+
+/** The phone's client on this computer, started, with whatever session its folder holds. */
+export async function openDevice(
+  { server, folder, radio: url }: DeviceSettings,
+  options: ClientOptions = { background: false }
+): Promise<Device> {
+  const profile = openProfile(folder);
+  const radio = url ? createRemoteRadio({ url, openSocket, clock: systemClock }) : null;
+  const client = createClient(
+    {
+      server,
+      deviceName: `Command line on ${hostname().slice(0, 40)}`,
+      timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+      storage: profile.storage,
+      secrets: profile.secrets,
+      radio,
+      clock: systemClock,
+      random: (length) => randomBytes(length),
+      scrypt: nodeScrypt,
+      openSocket,
+      onError: report,
+    },
+    options
+  );
+  async function close(): Promise<void> {
+    await client.stop();
+    radio?.close();
+    profile.close();
+  }
+
+  await client.start();
+  const { phase, storageProblem } = client.store.getState();
+  if (phase !== "unreadable") return { client, close };
+  await close();
+  throw new Refusal("unreadable", `${folder} cannot be read. ${storageProblem}`);
+}

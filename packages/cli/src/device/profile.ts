@@ -1,0 +1,85 @@
+import type { SecretStore, Storage } from "@smartlock/client";
+import { Refusal } from "@smartlock/domain";
+import Database from "better-sqlite3";
+import { closeSync, openSync } from "node:fs";
+import { join } from "node:path";
+import { claimFolder } from "../folderLock";
+import { note } from "../output/terminal";
+
+const WAIT_MS = 10 * 60_000;
+const QUIET_WAIT_MS = 3000;
+
+export interface Profile {
+  storage: Storage;
+  secrets: SecretStore;
+  close(): void;
+}
+
+function openEntries(file: string): Database.Database {
+  // SQLite would make the file readable by all, and gives its journal the same mode.
+  closeSync(openSync(file, "a", 0o600));
+  const database = new Database(file);
+  try {
+    database.pragma("journal_mode = WAL");
+    database.pragma("synchronous = FULL");
+    database.pragma("secure_delete = ON");
+    database.exec("CREATE TABLE IF NOT EXISTS entries (key TEXT PRIMARY KEY, value TEXT NOT NULL)");
+    return database;
+  } catch (error) {
+    database.close();
+    const cause = error instanceof Error ? error.message : error;
+    throw new Refusal("unreadable", `${file} cannot be read (${cause}). It was left as it is.`);
+  }
+}
+
+function storageOn(database: Database.Database): Storage {
+  const select = database
+    .prepare<[string, string], [string, string]>(
+      "SELECT key, value FROM entries WHERE key >= ? AND key < ?"
+    )
+    .raw();
+  const put = database.prepare("REPLACE INTO entries VALUES (?, ?)");
+  const remove = database.prepare("DELETE FROM entries WHERE key = ?");
+  const write = database.transaction((entries: [string, string | null][]) => {
+    for (const [key, value] of entries) {
+      if (value === null) remove.run(key);
+      else put.run(key, value);
+    }
+  });
+  return {
+    read: async (prefix) => select.all(prefix, `${prefix}\uffff`),
+    write: async (entries) => write(entries),
+  };
+}
+
+function secretsOn(storage: Storage): SecretStore {
+  return {
+    get: async (key) => new Map(await storage.read(key)).get(key) ?? null,
+    set: (key, value) => storage.write([[key, value]]),
+    remove: (key) => storage.write([[key, null]]),
+  };
+}
+
+/** Two processes would each send, and overwrite, the other's waiting work, so the second waits. */
+function claim(folder: string): () => void {
+  let release = claimFolder(folder, QUIET_WAIT_MS);
+  if (!release) note("Waiting for another smartlock command that is using this profile…");
+  release ??= claimFolder(folder, WAIT_MS);
+  if (release) return release;
+  throw new Refusal("busy", `Another smartlock command is still using ${folder}.`);
+}
+
+export function openProfile(folder: string): Profile {
+  const release = claim(folder);
+  const cache = openEntries(join(folder, "cache.db"));
+  const keys = openEntries(join(folder, "secrets.db"));
+  return {
+    storage: storageOn(cache),
+    secrets: secretsOn(storageOn(keys)),
+    close() {
+      cache.close();
+      keys.close();
+      release();
+    },
+  };
+}

@@ -1,0 +1,40 @@
+import { Refusal } from "@smartlock/domain";
+import { backupDatabase, consoleMailer, smtpMailer } from "@smartlock/server";
+import { isIPv6 } from "node:net";
+import { note } from "../output/terminal";
+import { causeOf, claimData, listen, openServer, shutDown, type Running } from "./listen";
+import { readDatabase, readMail, readTrustProxy } from "./settings";
+
+interface ServeOptions {
+  port: number;
+  host: string;
+  data: string;
+}
+
+export async function serve({ port, host, data }: ServeOptions): Promise<Running> {
+  const database = readDatabase(process.env, data);
+  const mail = readMail(process.env);
+  const trustProxy = readTrustProxy(process.env);
+  const release = "sqlite" in database ? claimData(data) : null;
+  const mailer = mail ? smtpMailer(mail.url, mail.from) : consoleMailer;
+  const server = await openServer({ database, mailer, trustProxy });
+  async function close(): Promise<void> {
+    await shutDown(server);
+    release?.();
+  }
+
+  try {
+    const url = `http://${isIPv6(host) ? `[${host}]` : host}:${await listen(server, host, port)}`;
+    if (!mail) note("SMTP_URL is not set, so mail is printed here and not sent.");
+    return { url, greeting: `Smart Lock Manager is at ${url}`, close };
+  } catch (error) {
+    await close();
+    throw error;
+  }
+}
+
+export async function backUp(data: string, file: string): Promise<void> {
+  await backupDatabase(readDatabase(process.env, data), file).catch((error: unknown) => {
+    throw new Refusal("backup", causeOf(error));
+  });
+}

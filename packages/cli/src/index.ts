@@ -1,0 +1,2 @@
+export { openDevice } from "./device/openDevice";
+export { startDemo } from "./hosting/demo";

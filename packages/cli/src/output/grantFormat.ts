@@ -1,0 +1,81 @@
+import type { AccessView, GrantView } from "@smartlock/client";
+import { describeSchedule, type Method } from "@smartlock/domain";
+import type { Run } from "../device/run";
+import type { Format } from "./printer";
+import { localZone, recordOf, scheduleRecord } from "./records";
+
+const METHOD_NAMES: Record<Method, string> = {
+  pin: "PIN",
+  nfc: "NFC",
+  fingerprint: "fingerprint",
+  ble: "Bluetooth",
+};
+
+export function grantFormat({ client, state }: Run): Format<GrantView> {
+  const viewerZone = localZone();
+  return {
+    record: (grant) => ({
+      ...recordOf(grant, [
+        "id",
+        "lock_id",
+        "person_id",
+        "holder_name",
+        "contact",
+        "account_id",
+        "invite_email",
+        "methods",
+        "state",
+        "paused",
+        "slot_no",
+        "synced",
+        "sync_error",
+        "shared_at",
+        "created_at",
+      ]),
+      ...scheduleRecord(grant),
+      lock_name: state().locks.get(grant.lock_id)?.name,
+      pin: client.grants.pinOf(grant.id),
+      status: grant.status.label,
+      status_detail: grant.status.detail,
+      notices: grant.notices.map(({ text }) => text),
+    }),
+    row(grant) {
+      const lock = state().locks.get(grant.lock_id);
+      const pin = client.grants.pinOf(grant.id);
+      return {
+        ID: grant.id,
+        Lock: lock?.name,
+        Name: grant.holder_name,
+        Methods: grant.methods
+          .map((method) => METHOD_NAMES[method] + (method === "pin" && pin ? ` ${pin}` : ""))
+          .join(", "),
+        Valid: lock && describeSchedule(grant, lock.time_zone, viewerZone),
+        Status: grant.status.label,
+        Notes: [grant.status.detail, ...grant.notices.map(({ text }) => text)]
+          .filter(Boolean)
+          .join(" "),
+      };
+    },
+  };
+}
+
+function accessState({ revoked, past, synced }: AccessView): string {
+  if (past) return revoked ? "revoked" : "expired";
+  return synced ? "active" : "pending_sync";
+}
+
+/** A grant as its app user sees it. */
+export const accessFormat: Format<AccessView> = {
+  record: (access) => ({
+    ...recordOf(access, ["id", "lock_id", "methods", "paused", "synced"]),
+    ...scheduleRecord(access),
+    lock_name: access.lock.name,
+    state: accessState(access),
+  }),
+  row: (access) => ({
+    Lock: access.lock.name,
+    Methods: access.methods.map((method) => METHOD_NAMES[method]).join(", "),
+    Valid: describeSchedule(access, access.lock.time_zone, localZone()),
+    State: accessState(access) + (access.paused ? ", paused" : ""),
+  }),
+};

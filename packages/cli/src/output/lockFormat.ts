@@ -1,0 +1,89 @@
+import type { AccessView, LockView } from "@smartlock/client";
+import { UNGROUPED, type BatteryLevel } from "@smartlock/domain";
+import type { Advert } from "@smartlock/protocol";
+import type { Format } from "./printer";
+import { recordOf } from "./records";
+
+function batteryText(level: BatteryLevel, pct: number | null): string {
+  if (level === "unknown") return level;
+  return level === "ok" ? `${pct}%` : `${pct}% (${level})`;
+}
+
+function ownRecord(lock: LockView): object {
+  return {
+    ...recordOf(lock, [
+      "id",
+      "owner_id",
+      "hardware_id",
+      "name",
+      "group_id",
+      "group",
+      "battery_pct",
+      "battery_updated_at",
+      "battery",
+      "firmware",
+      "toggle_mode",
+      "time_zone",
+      "settings_waiting",
+      "gateway_id",
+      "online",
+      "in_range",
+      "last_seen_at",
+      "capacity",
+      "slots_used",
+      "people",
+      "clock_lost",
+      "removing",
+      "created_at",
+    ]),
+    owned: true,
+    problems: lock.problems.map(({ kind, text }) => ({ kind, text })),
+  };
+}
+
+function grantedRecord({ lock_id, lock, battery, owner_name }: AccessView): object {
+  return {
+    id: lock_id,
+    ...recordOf(lock, [
+      "hardware_id",
+      "name",
+      "battery_pct",
+      "battery_updated_at",
+      "toggle_mode",
+      "time_zone",
+      "online",
+    ]),
+    battery,
+    group_id: null,
+    group: null,
+    owned: false,
+    owner_name,
+  };
+}
+
+function notes(item: LockView | AccessView): string {
+  if ("lock" in item) return `Owned by ${item.owner_name}`;
+  return item.problems.map(({ text }) => text).join("; ");
+}
+
+export const lockFormat: Format<LockView | AccessView> = {
+  record: (item) => ("lock" in item ? grantedRecord(item) : ownRecord(item)),
+  row(item) {
+    const [lock, own] = "lock" in item ? [item.lock, null] : [item, item];
+    return {
+      Name: lock.name,
+      Group: own && (own.group ?? UNGROUPED),
+      "Hardware ID": lock.hardware_id,
+      Battery: batteryText(item.battery, lock.battery_pct),
+      Gateway: lock.online ? "online" : own?.gateway_id ? "offline" : "none",
+      Toggle: (lock.toggle_mode ? "on" : "off") + (own?.settings_waiting ? " (unconfirmed)" : ""),
+      People: own?.people,
+      Notes: notes(item),
+    };
+  },
+};
+
+export const advertFormat: Format<Advert> = {
+  record: (advert) => recordOf(advert, ["hardware_id", "rssi"]),
+  row: ({ hardware_id, rssi }) => ({ "Hardware ID": hardware_id, Signal: `${rssi} dBm` }),
+};

@@ -1,0 +1,75 @@
+import stringWidth from "string-width";
+import { note, printable, say } from "./terminal";
+
+type Cell = string | number | null | undefined;
+
+/** How one kind of thing is shown: as a JSON record, and as a table row by heading. */
+export interface Format<Item> {
+  record(item: Item): object;
+  row(item: Item): Record<string, Cell>;
+}
+
+export interface Printer {
+  json: boolean;
+  /** One record, or else this text. */
+  result(record: object, text: string): Promise<void>;
+  one<Item>(format: Format<Item>, item: Item): Promise<void>;
+  list<Item>(format: Format<Item>, items: readonly Item[], whenEmpty: string): Promise<void>;
+  /** Prints page by page, so that a long list is never held whole. */
+  pages<Item>(
+    format: Format<Item>,
+    pages: AsyncIterable<readonly Item[]> | (readonly Item[])[],
+    whenEmpty: string
+  ): Promise<void>;
+}
+
+function cellText(cell: Cell): string {
+  return printable(String(cell ?? "")).replaceAll("\n", " ");
+}
+
+/** Lays out batch after batch under one heading. A column only ever widens. */
+function tableWriter(): (rows: Record<string, Cell>[]) => string {
+  const widths: number[] = [];
+  return (rows) => {
+    const heading = widths.length === 0 ? [Object.keys(rows[0] ?? {})] : [];
+    const lines = [...heading, ...rows.map((row) => Object.values(row).map(cellText))];
+    for (const cells of lines) {
+      cells.forEach((cell, at) => (widths[at] = Math.max(widths[at] ?? 0, stringWidth(cell))));
+    }
+    const pad = (cell: string, at: number): string =>
+      cell + " ".repeat((widths[at] ?? 0) - stringWidth(cell));
+    return lines.map((cells) => cells.map(pad).join("  ").trimEnd()).join("\n");
+  };
+}
+
+function fields(row: Record<string, Cell>): string {
+  const filled = Object.entries(row).filter(([, cell]) => cellText(cell) !== "");
+  const width = Math.max(...filled.map(([label]) => label.length));
+  return filled.map(([label, cell]) => `${label.padEnd(width)}  ${cellText(cell)}`).join("\n");
+}
+
+export function createPrinter(json: boolean): Printer {
+  const printer: Printer = {
+    json,
+    result: (record, text) => say(json ? JSON.stringify(record, null, 2) : text),
+    one: (format, item) => printer.result(format.record(item), fields(format.row(item))),
+    list: (format, items, whenEmpty) => printer.pages(format, [items], whenEmpty),
+    async pages(format, pages, whenEmpty) {
+      const table = tableWriter();
+      let started = false;
+      for await (const items of pages) {
+        if (items.length === 0) continue;
+        if (json) {
+          const records = items.map((item) => JSON.stringify(format.record(item)));
+          await say((started ? "," : "[") + records.join("\n,"));
+        } else {
+          await say(table(items.map(format.row)));
+        }
+        started = true;
+      }
+      if (json) await say(started ? "]" : "[]");
+      else if (!started) note(whenEmpty);
+    },
+  };
+  return printer;
+}

@@ -1,0 +1,46 @@
+import { Command } from "commander";
+import { version } from "../package.json";
+import { addAccountCommands } from "./commands/account";
+import { addDoorCommands } from "./commands/doors";
+import { addGatewayCommands } from "./commands/gateways";
+import { addGrantCommands } from "./commands/grants";
+import { addGroupCommands } from "./commands/groups";
+import { addHostingCommands } from "./commands/hosting";
+import { addLockCommands } from "./commands/locks";
+import { addLogCommand } from "./commands/logs";
+import { addTransferCommands } from "./commands/transfers";
+import { printable } from "./output/terminal";
+
+const SETTINGS_HELP = `
+Settings for managing locks:
+  SMARTLOCK_SERVER         the server's address (default: http://127.0.0.1:8787)
+  SMARTLOCK_PROFILE        the folder of this device (default: ~/.config/smartlock)
+  SMARTLOCK_PASSWORD       the account's password, in place of a prompt
+  SMARTLOCK_RADIO          a simulator's URL to use as Bluetooth (default: off)
+  SMARTLOCK_WIFI_PASSWORD  for "gateways link", in place of a prompt
+
+A change is saved, delivered if it can be, and exits 0 even if it is left waiting.
+A refusal exits 1. LOCK is a name, an id or a hardware ID.`;
+
+export function createProgram(): Command {
+  const program = new Command("smartlock")
+    .description("Manage a fleet of Bluetooth locks.")
+    .version(version)
+    .option("--json", "print records as JSON")
+    .configureHelp({ showGlobalOptions: true })
+    .configureOutput({ outputError: (message, write) => write(printable(message)) })
+    .showHelpAfterError("Add --help to see how the command is used.")
+    .addHelpText("after", SETTINGS_HELP);
+
+  addHostingCommands(program.commandsGroup("Running a server:"));
+  program.commandsGroup("Managing locks:");
+  addAccountCommands(program);
+  addLockCommands(program);
+  addGroupCommands(program);
+  addGrantCommands(program);
+  addTransferCommands(program);
+  addGatewayCommands(program);
+  addDoorCommands(program);
+  addLogCommand(program);
+  return program.helpCommand(false);
+}

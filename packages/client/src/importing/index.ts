@@ -1,0 +1,3 @@
+export { personKey } from "./ledger";
+export { lockFinder } from "./lockFinder";
+export * from "./planImport";

@@ -1,0 +1,47 @@
+import { foldName, Refusal } from "@smartlock/domain";
+import { uniq } from "es-toolkit";
+import type { LockView } from "../state";
+import { append } from "./ledger";
+
+const CANDIDATES_SHOWN = 5;
+
+type Named = Pick<LockView, "id" | "name" | "hardware_id" | "group">;
+
+function indexBy<Lock>(locks: Lock[], key: (lock: Lock) => string): Map<string, Lock[]> {
+  const index = new Map<string, Lock[]>();
+  for (const lock of locks) append(index, foldName(key(lock)), lock);
+  return index;
+}
+
+function listCandidates(locks: Named[]): string {
+  const shown = locks
+    .slice(0, CANDIDATES_SHOWN)
+    .map((lock) => `${lock.hardware_id}${lock.group ? ` in ${lock.group}` : ""}`);
+  const more = locks.length - shown.length;
+  return shown.join(", ") + (more > 0 ? ` and ${more} more` : "");
+}
+
+/** Finds the one lock that a name, id or hardware ID means, in any letter case, or refuses. */
+export function lockFinder<Lock extends Named>(
+  all: Iterable<Lock>
+): (text: string, group?: string | null) => Lock {
+  const locks = [...all];
+  const indexes = (["id", "name", "hardware_id"] as const).map((field) =>
+    indexBy(locks, (lock) => lock[field])
+  );
+  return (text, group = null) => {
+    const key = foldName(text);
+    const named = uniq(indexes.flatMap((index) => index.get(key) ?? []));
+    if (named.length === 0) throw new Refusal("not_found", `You have no lock called "${text}".`);
+    const found = group
+      ? named.filter((lock) => foldName(lock.group ?? "") === foldName(group))
+      : named;
+    const [only] = found;
+    if (!only) throw new Refusal("not_found", `The lock "${text}" is not in the group "${group}".`);
+    if (found.length === 1) return only;
+    throw new Refusal(
+      "ambiguous",
+      `${found.length} locks are called "${text}": ${listCandidates(found)}. Use the hardware ID.`
+    );
+  };
+}

@@ -1,0 +1,42 @@
+// Runs before anything is installed, so it uses Node alone.
+import { spawnSync } from "node:child_process";
+import { existsSync, readFileSync } from "node:fs";
+import { join } from "node:path";
+import { ROOT, run } from "./run.mjs";
+
+function readJson(...path) {
+  const file = join(ROOT, ...path);
+  return existsSync(file) ? JSON.parse(readFileSync(file, "utf8")) : null;
+}
+
+function matchesLockFile() {
+  return Object.entries(readJson("package-lock.json").packages).every(([path, wanted]) => {
+    if (wanted.optional || !path.includes("node_modules/")) return true;
+    const found = readJson(path, "package.json");
+    return found !== null && (wanted.link || found.version === wanted.version);
+  });
+}
+
+/** Without install scripts: the one that matters is the next step, which can then overlap the build. */
+export async function install() {
+  if (matchesLockFile()) return;
+  console.error("… installing packages");
+  const verb = existsSync(join(ROOT, "node_modules")) ? "install" : "ci";
+  await run(`npm ${verb} --include=dev --ignore-scripts --no-audit --no-fund`);
+}
+
+function sqliteWorks() {
+  const probe = 'require("better-sqlite3")(":memory:")';
+  return spawnSync(process.execPath, ["-e", probe], { cwd: ROOT }).status === 0;
+}
+
+export const sqliteStep = {
+  name: "SQLite driver",
+  isDone: sqliteWorks,
+  async work() {
+    const output = await run("npm rebuild better-sqlite3 --foreground-scripts", {
+      env: { JOBS: "max" },
+    });
+    if (!sqliteWorks()) throw new Error(`${output}\nbetter-sqlite3 was not built.`);
+  },
+};

@@ -1,0 +1,28 @@
+import { afterAll, onTestFinished } from "vitest";
+import { closeBrowser, launchApp, type App, type AppOptions } from "./harnessBrowser";
+import { startTestDemo, type TestDemo } from "./harnessDemo";
+
+export { PASSWORD, startTestDemo, type TestDemo } from "./harnessDemo";
+export type { App };
+
+afterAll(closeBrowser);
+
+/** A demo for this test alone, with no accounts or devices unless `empty` is false. */
+export async function openDemo(options?: { empty?: boolean }): Promise<TestDemo> {
+  const demo = await startTestDemo(options);
+  onTestFinished(demo.close);
+  return demo;
+}
+
+/** The app on a new device for this test, which fails if the page throws. */
+export async function openApp(demo: TestDemo, options?: AppOptions): Promise<App> {
+  const app = await launchApp(demo, options);
+  onTestFinished(async ({ task }) => {
+    if (task.result?.state === "fail") {
+      console.error(`The screen when it failed:\n${await app.page.locator("body").ariaSnapshot()}`);
+      await app.screenshot(`failed-${task.id}`);
+    }
+    await app.close();
+  }, 30_000);
+  return app;
+}
