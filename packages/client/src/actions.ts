@@ -148,6 +148,8 @@ export interface GrantActions {
   revoke(grantIds: string[]): Promise<void>;
   /** Accepts the changed account key behind a `key_changed` notice. */
   trustInvitee(grantId: string): Promise<void>;
+  /** For one new person with several drafts. */
+  newPersonId(): string;
   find(grantId: string): GrantView | undefined;
   /** Decrypts on demand. Null if the grant has no PIN. */
   pinOf(grantId: string): string | null;

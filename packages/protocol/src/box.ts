@@ -2,16 +2,17 @@ import { concatBytes, type RandomBytes } from "./bytes";
 import { open, seal } from "./envelope";
 import { acceptKey, KEY_BYTES, offerKey, type Key } from "./keys";
 
-/** Seals bytes to an account's public key: an ephemeral X25519 key, then an envelope. */
-export function sealBox(
-  publicKey: Uint8Array,
-  scope: string,
-  plaintext: Uint8Array,
-  random: RandomBytes
-): Uint8Array {
+export type BoxSealer = (scope: string, plaintext: Uint8Array) => Uint8Array;
+
+/**
+ * Seals bytes to an account's public key: an ephemeral X25519 key, then an envelope. One exchange
+ * serves many boxes, since a cleaner's 200 doors would otherwise cost 200 of them.
+ */
+export function boxSealer(publicKey: Uint8Array, random: RandomBytes): BoxSealer {
   const { ephemeral, agree } = offerKey(random);
   const key = agree(publicKey, "box", ephemeral);
-  return concatBytes(ephemeral, seal({ key, purpose: "box", scope }, plaintext, random));
+  return (scope, plaintext) =>
+    concatBytes(ephemeral, seal({ key, purpose: "box", scope }, plaintext, random));
 }
 
 export function openBox(secret: Key, scope: string, box: Uint8Array): Uint8Array {

@@ -48,7 +48,8 @@ export class Contact<P extends Parcel> {
 
   constructor(
     private readonly link: Link,
-    private readonly courier: Courier<P>
+    private readonly courier: Courier<P>,
+    private readonly onReceived?: (reply: SyncReply, batch: P[]) => void
   ) {
     this.cursor = courier.cursor;
   }
@@ -113,6 +114,7 @@ export class Contact<P extends Parcel> {
     if (batch.length > 0) this.batchSize = Math.min(this.batchSize * BATCH_GROWTH, LARGEST_BATCH);
     this.last = reply;
     await this.courier.receive(reply, fitting);
+    this.onReceived?.(reply, fitting);
     if (reply.cursor && this.isOurs()) this.cursor = reply.cursor;
     return reply;
   }

@@ -31,7 +31,7 @@ const grantShape = {
   grant: idSchema,
   from: instantSchema.optional(),
   to: instantSchema.optional(),
-  weekly: scheduleShape.weekly_windows.optional(),
+  weekly: scheduleShape.weekly_windows.min(1).optional(),
   paused: z.boolean().optional(),
   ble: z.boolean().optional(),
   credentials: credentialIds.optional(),

@@ -1,0 +1,133 @@
+import {
+  accept,
+  groupNameSchema,
+  hardwareIdSchema,
+  lockNameSchema,
+  Refusal,
+  timeZoneSchema,
+} from "@smartlock/domain";
+import {
+  ask,
+  DeviceError,
+  keyIdOf,
+  offerKey,
+  readReport,
+  sealCommands,
+  toBase64,
+  type Link,
+} from "@smartlock/protocol";
+import type { Session } from "../account/session";
+import type { PairingActions, PairingRequest } from "../actions";
+import { reportReader } from "../keys/keyring";
+import type { PairingCandidate } from "../storage/tables";
+import { finishPairings, knownLock, pairedIntent, settlePairings } from "./finishPairing";
+import { explainLinkProblem, isLinkProblem } from "./linkProblems";
+import { settingsFrame } from "./wantedFrames";
+
+async function exchangeAndCommit(
+  session: Session,
+  link: Link,
+  request: PairingRequest
+): Promise<string> {
+  const { hardware_id, onStep } = request;
+  const { keyring, ports } = session;
+  onStep?.("exchanging_keys");
+  const status = await ask(link, { t: "sync", envelopes: [], cursor: null }, "synced");
+  const finished = await settlePairings(session, hardware_id, status.report);
+  if (finished) return finished;
+  const { ephemeral, agree } = offerKey(ports.random);
+  const offer = await ask(link, { t: "pair", ephemeral }, "offer");
+  const key = agree(offer.public_key, "pairing", offer.salt);
+  const identity = { hardware_id, public_key: toBase64(offer.public_key) };
+  const { serial } = readReport(reportReader(identity, key), status.report);
+
+  onStep?.("saving_key");
+  const known = knownLock(session, identity.public_key);
+  const candidate: PairingCandidate = {
+    id: keyIdOf(key),
+    ...identity,
+    admin_key_enc: keyring.wrap(identity, key),
+    name: request.name,
+    group: request.group ?? null,
+    time_zone:
+      request.time_zone ?? known?.time_zone ?? accept(timeZoneSchema, ports.timeZone, "time_zone"),
+    stamp: session.stampAfter(...Object.values(known?.stamps ?? {})),
+    serial,
+    dismissed: false,
+    created_at: session.now(),
+  };
+  // Stored before the lock hears of it, so that no crash leaves the lock with a key that nobody has.
+  await session.db.transact((tx) => tx.put("pairing", candidate));
+
+  onStep?.("confirming");
+  const now = session.now();
+  const settings = settingsFrame(pairedIntent(candidate, key, known), now);
+  const commit = sealCommands(key, hardware_id, [{ op: "commit", now }, settings], ports.random);
+  const reply = await ask(link, { t: "sync", envelopes: [commit], cursor: null }, "synced");
+  const lockId = await settlePairings(session, hardware_id, reply.report);
+  if (lockId) return lockId;
+  if (reply.key_id !== null) throw new DeviceError("not_in_setup");
+  throw new Refusal("interrupted", "Another phone started to pair this lock. Try again.");
+}
+
+async function pair(session: Session, typed: PairingRequest): Promise<string> {
+  const request: PairingRequest = {
+    ...typed,
+    hardware_id: accept(hardwareIdSchema, typed.hardware_id.trim(), "hardware_id"),
+    name: accept(lockNameSchema, typed.name, "name"),
+    group: typed.group?.trim() ? accept(groupNameSchema, typed.group, "group") : null,
+    time_zone: typed.time_zone ? accept(timeZoneSchema, typed.time_zone, "time_zone") : undefined,
+  };
+  const { visits } = session.doors;
+  const id = request.hardware_id;
+  let committing = false;
+  const onStep: PairingRequest["onStep"] = (step) => {
+    committing = step === "confirming";
+    typed.onStep?.(step);
+  };
+  try {
+    onStep("connecting");
+    return await visits.forUser(id, (link) =>
+      exchangeAndCommit(session, link, { ...request, onStep })
+    );
+  } catch (error) {
+    if (!committing || !isLinkProblem(error) || error instanceof DeviceError) {
+      throw explainLinkProblem(error, "lock");
+    }
+    const lockId = await visits
+      .forUser(id, (link) => finishPairings(session, id, link))
+      .catch(() => null);
+    if (lockId) return lockId;
+    throw new Refusal(
+      "interrupted",
+      "The connection was lost before the lock confirmed. Its key is safe on this device: move closer and try again."
+    );
+  }
+}
+
+export function createPairingActions(current: () => Session): PairingActions {
+  return {
+    requestBluetooth: async () => current().ports.radio?.requestPermission() ?? "unsupported",
+
+    async identify(hardwareId) {
+      try {
+        await current().doors.visits.forUser(hardwareId, (link) =>
+          ask(link, { t: "identify" }, "done")
+        );
+      } catch (error) {
+        throw explainLinkProblem(error, "lock");
+      }
+    },
+
+    pair: async (request) => pair(current(), request),
+
+    dismiss: async (pairingId) =>
+      current().db.transact((tx) => {
+        const hardwareId = tx.get("pairing", pairingId)?.hardware_id;
+        for (const candidate of current().db.tables.pairing.all()) {
+          if (candidate.hardware_id === hardwareId)
+            tx.put("pairing", { ...candidate, dismissed: true });
+        }
+      }),
+  };
+}

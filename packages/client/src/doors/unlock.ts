@@ -1,0 +1,163 @@
+import {
+  describeDenial,
+  isExpired,
+  Refusal,
+  UNLOCK_TIMEOUT_MESSAGE,
+  UNLOCK_TIMEOUT_MS,
+  type Access,
+} from "@smartlock/domain";
+import {
+  fromBase64,
+  openJson,
+  sealJson,
+  toBase64,
+  unlockAnswerSchema,
+  unlockLabel,
+  withDeadline,
+  type Courier,
+  type Key,
+  type Parcel,
+} from "@smartlock/protocol";
+import type { Session } from "../account/session";
+import type { UnlockResult } from "../actions";
+import { unlessForged } from "../keys/keyring";
+import { accessBlock, unlockRoute } from "../views/unlockRoute";
+import { GuestCourier } from "./guestCourier";
+import { isLinkProblem } from "./linkProblems";
+import { OwnerCourier } from "./ownerCourier";
+
+/** The lock must open this long before the deadline, so that its answer can still arrive. */
+const ANSWER_MARGIN_MS = 1000;
+
+interface Opener {
+  hardwareId: string;
+  gateway: { linked: boolean; online: boolean };
+  key: Key;
+  label: string;
+  courier(): Courier<Parcel>;
+}
+
+function currentAccess(session: Session, lockId: string): Access {
+  const lapsed = (access: Access): number =>
+    Number(access.revoked) * 2 + Number(isExpired(access, session.now()));
+  const [access] = session.db.tables.access.ofLock(lockId).sort((a, b) => lapsed(a) - lapsed(b));
+  if (!access) throw new Refusal("not_found", "You have no access to this lock.");
+  return access;
+}
+
+function openerOf(session: Session, lockId: string): Opener {
+  const lock = session.db.tables.lock.get(lockId);
+  if (lock) {
+    return {
+      hardwareId: lock.hardware_id,
+      gateway: { linked: lock.gateway_id !== null, online: lock.online },
+      key: session.keyring.adminKey(lock),
+      label: "",
+      courier: () => new OwnerCourier(session, lock),
+    };
+  }
+  const access = currentAccess(session, lockId);
+  const key = session.keyring.openGrantKey(access);
+  const block = accessBlock(access, session.server.connection);
+  if (block || !key)
+    throw new Refusal("denied", block ?? "This device cannot read your key to this lock.");
+  return {
+    hardwareId: access.lock.hardware_id,
+    gateway: { linked: access.lock.online, online: access.lock.online },
+    key,
+    label: unlockLabel(access.id, access.ble_stamp),
+    courier: () => new GuestCourier(session, access),
+  };
+}
+
+/** One try at one door. Whether to open is the lock's decision, and only its sealed answer counts. */
+class Attempt {
+  private readonly deadline: number;
+  /** Once the unlock has left, no other way is tried: in toggle mode a second one would lock again. */
+  sent = false;
+
+  constructor(
+    private readonly session: Session,
+    private readonly lockId: string,
+    private readonly opener: Opener
+  ) {
+    this.deadline = session.ports.clock.uptime() + UNLOCK_TIMEOUT_MS;
+  }
+
+  /** Resolves on the lock's answer, and goes on to deliver the rest over the same connection. */
+  overBluetooth(): Promise<UnlockResult> {
+    const { session, lockId, opener } = this;
+    return new Promise((resolve, reject) => {
+      const visit = session.doors
+        .of(lockId)
+        .attend(opener.hardwareId, opener.courier(), async (contact, yields) => {
+          const { challenge } = await contact.deliverUrgent();
+          const { answer } = await contact.send([this.seal(challenge, "ble")]);
+          Promise.resolve()
+            .then(() => this.read(challenge, answer, "ble"))
+            .then(resolve, reject);
+          await contact.deliverAll(yields);
+        });
+      visit.catch(reject);
+    });
+  }
+
+  async throughGateway(): Promise<UnlockResult> {
+    const { api } = this.session;
+    const { challenge } = await api("remoteUnlock", { id: this.lockId, body: {} });
+    const envelope = toBase64(this.seal(challenge, "remote"));
+    const { answer } = await api("remoteUnlock", { id: this.lockId, body: { envelope } });
+    return this.read(challenge, answer === null ? null : fromBase64(answer), "remote");
+  }
+
+  private seal(challenge: string, via: UnlockResult["via"]): Uint8Array {
+    const { clock, random } = this.session.ports;
+    const within_ms = Math.floor(this.deadline - ANSWER_MARGIN_MS - clock.uptime());
+    if (within_ms <= 0) throw noResponse();
+    const { key, label, hardwareId: scope } = this.opener;
+    this.sent = true;
+    return sealJson(
+      { key, purpose: "unlock", scope, label },
+      [{ op: "unlock", challenge, within_ms, via }],
+      random
+    );
+  }
+
+  private read(
+    challenge: string,
+    sealed: Uint8Array | null,
+    via: UnlockResult["via"]
+  ): UnlockResult {
+    const sealing = { key: this.opener.key, purpose: "answer", scope: challenge } as const;
+    const answer =
+      sealed && unlessForged(null, () => openJson(sealing, sealed, unlockAnswerSchema));
+    if (!answer) {
+      const message =
+        "The lock did not accept this device's key. Go online to refresh it, then try again.";
+      throw new Refusal("denied", message);
+    }
+    if (answer.ok) return { via, open: answer.open };
+    throw answer.err === "too_late"
+      ? noResponse()
+      : new Refusal("denied", describeDenial(answer.err));
+  }
+}
+
+const noResponse = (): Refusal => new Refusal("no_response", UNLOCK_TIMEOUT_MESSAGE);
+
+export async function unlock(session: Session, lockId: string): Promise<UnlockResult> {
+  if (!session.setup.background) await session.doors.nearby.scan();
+  const opener = openerOf(session, lockId);
+  const route = unlockRoute(session, opener.hardwareId, opener.gateway);
+  if (!route.via) throw new Refusal("unreachable", route.reason);
+  const attempt = new Attempt(session, lockId, opener);
+  const opening =
+    route.via === "remote"
+      ? attempt.throughGateway()
+      : attempt.overBluetooth().catch((error: unknown) => {
+          if (!isLinkProblem(error)) throw error;
+          if (attempt.sent || !opener.gateway.online) throw noResponse();
+          return attempt.throughGateway();
+        });
+  return withDeadline(session.ports.clock, UNLOCK_TIMEOUT_MS, opening, noResponse);
+}

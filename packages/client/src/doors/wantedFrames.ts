@@ -1,0 +1,42 @@
+import {
+  grantVersion,
+  zoneTable,
+  type GrantRecord,
+  type Lock,
+  type LockIntent,
+} from "@smartlock/domain";
+import type { Frame } from "@smartlock/protocol";
+import type { Keyring } from "../keys/keyring";
+
+/** Undefined fields stay out of the JSON, which keeps frames short. */
+const unlessEmpty = <T>(list: T[] | undefined): T[] | undefined =>
+  list?.length ? list : undefined;
+
+export function grantFrame(keyring: Keyring, lock: Lock, grant: GrantRecord): Frame {
+  if (grant.revoked) return { op: "delete_grant", grant: grant.id };
+  const { credentials, dropped } = grantVersion(grant);
+  const { pin, schedule, paused, ble } = grant.stamps;
+  const code = keyring.openPin(lock, grant);
+  return {
+    ...(code === null ? { op: "add_grant" } : { op: "add_pin", code }),
+    slot: grant.held?.slot,
+    grant: grant.id,
+    from: grant.valid_from ?? undefined,
+    to: grant.valid_to ?? undefined,
+    weekly: unlessEmpty(grant.weekly_windows),
+    paused: grant.paused || undefined,
+    ble: grant.invite_email !== null || undefined,
+    credentials: unlessEmpty(credentials),
+    dropped: unlessEmpty(dropped),
+    stamps: { pin, schedule, paused, ble },
+  };
+}
+
+export function settingsFrame(lock: LockIntent, now: number): Frame {
+  return {
+    op: "set_settings",
+    toggle_mode: lock.toggle_mode,
+    zone: zoneTable(lock.time_zone, now),
+    stamps: { toggle_mode: lock.stamps.toggle_mode, time_zone: lock.stamps.time_zone },
+  };
+}

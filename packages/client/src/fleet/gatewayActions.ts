@@ -1,0 +1,82 @@
+import { accept, hardwareIdSchema, lockNameSchema, Refusal } from "@smartlock/domain";
+import {
+  ask,
+  hashSecret,
+  KEY_BYTES,
+  offerKey,
+  sealJson,
+  toBase64,
+  toUtf8,
+} from "@smartlock/protocol";
+import type { Session } from "../account/session";
+import type { GatewayActions, GatewaySetup } from "../actions";
+import { explainLinkProblem } from "../doors/linkProblems";
+
+const MAX_SSID_BYTES = 32;
+const MAX_WIFI_PASSWORD_LENGTH = 64;
+
+function checkWifi({ ssid, password }: GatewaySetup): void {
+  if (ssid === "" || toUtf8(ssid).length > MAX_SSID_BYTES) {
+    throw new Refusal(
+      "invalid",
+      `A Wi-Fi network's name has 1 to ${MAX_SSID_BYTES} characters.`,
+      "ssid"
+    );
+  }
+  if (password.length > MAX_WIFI_PASSWORD_LENGTH) {
+    throw new Refusal(
+      "invalid",
+      `A Wi-Fi password has at most ${MAX_WIFI_PASSWORD_LENGTH} characters.`,
+      "password"
+    );
+  }
+}
+
+async function setUp(session: Session, setup: GatewaySetup): Promise<string> {
+  const { api, ports, server } = session;
+  const hardware_id = accept(hardwareIdSchema, setup.hardware_id.trim(), "hardware_id");
+  const name = accept(lockNameSchema, setup.name?.trim() || `Gateway ${hardware_id}`, "name");
+  checkWifi(setup);
+  for (const lockId of setup.lock_ids) session.ownedLock(lockId);
+  const isNew = !session.db.tables.gateway
+    .all()
+    .some((gateway) => gateway.hardware_id === hardware_id);
+  const id = session.newId();
+  const token = toBase64(ports.random(KEY_BYTES));
+  const wifi = { ssid: setup.ssid, password: setup.password, server: ports.server, token };
+  let registered = false;
+  try {
+    await session.doors.visits.forUser(hardware_id, async (link) => {
+      const { ephemeral, agree } = offerKey(ports.random);
+      const offer = await ask(link, { t: "pair", ephemeral }, "offer");
+      const key = agree(offer.public_key, "pairing", offer.salt);
+      // The server must know the token before the gateway tries it.
+      await api("addGateway", { body: { id, hardware_id, name, token_hash: hashSecret(token) } });
+      registered = true;
+      const envelope = sealJson({ key, purpose: "wifi", scope: hardware_id }, wifi, ports.random);
+      await ask(link, { t: "wifi", envelope }, "done");
+    });
+  } catch (error) {
+    // A gateway whose token is refused returns to setup mode, so a lost reply strands nothing.
+    if (registered && isNew) await api("removeGateway", { id }).catch(() => null);
+    throw explainLinkProblem(error, "gateway");
+  }
+  await server.online(() => api("linkLocks", { id, body: { link: setup.lock_ids, unlink: [] } }));
+  return id;
+}
+
+export function createGatewayActions(current: () => Session): GatewayActions {
+  async function relink(id: string, link: string[], unlink: string[]): Promise<void> {
+    const { api, server } = current();
+    await server.online(() => api("linkLocks", { id, body: { link, unlink } }));
+  }
+  return {
+    setUp: async (setup) => setUp(current(), setup),
+    link: (id, lockIds) => relink(id, lockIds, []),
+    unlink: (id, lockIds) => relink(id, [], lockIds),
+    async remove(id) {
+      const { api, server } = current();
+      await server.online(() => api("removeGateway", { id }));
+    },
+  };
+}

@@ -1,0 +1,49 @@
+import { describeSchedule, pinMessage, Refusal } from "@smartlock/domain";
+import { groupBy } from "es-toolkit";
+import type { Session } from "../account/session";
+import type { ShareMessage } from "../actions";
+import type { GrantView } from "../state";
+
+const NAMES_IN_WARNING = 3;
+
+function listOf(names: string[]): string {
+  return names.length > 1
+    ? `${names.slice(0, -1).join(", ")} and ${names.at(-1)}`
+    : (names[0] ?? "");
+}
+
+export function shareMessage(session: Session, grants: GrantView[]): ShareMessage {
+  const codes = grants.flatMap((grant) => {
+    const lock = session.ownedLock(grant.lock_id);
+    const code = grant.revoked ? null : session.keyring.openPin(lock, grant);
+    const window = describeSchedule(grant, lock.time_zone, session.ports.timeZone);
+    return code ? [{ grant, lockName: lock.name, code, window }] : [];
+  });
+  if (codes.length === 0) throw new Refusal("no_pin", "There is no PIN to share.");
+  const text = Object.values(groupBy(codes, ({ code, window }) => `${code} ${window}`))
+    .map((same) =>
+      pinMessage({ ...same[0]!, lockName: listOf(same.map(({ lockName }) => lockName)) })
+    )
+    .join("\n");
+
+  const idle = codes.filter(
+    ({ grant }) => grant.status.kind !== "active" && grant.status.kind !== "upcoming"
+  );
+  if (idle.length === 0) return { text, warning: null };
+  if (codes.length === 1) return { text, warning: whyIdle(idle[0]!.grant) };
+  const names = idle.slice(0, NAMES_IN_WARNING).map(({ lockName }) => lockName);
+  if (idle.length > names.length) names.push(`${idle.length - names.length} more`);
+  return { text, warning: `This code does not work yet at ${listOf(names)}.` };
+}
+
+function whyIdle({ status, state, paused, held, stamps }: GrantView): string {
+  if (state === "expired") return "This code has expired.";
+  if (paused) return "This code is paused.";
+  const onLock =
+    held?.slot !== undefined && !held.err && !held.suspended && held.stamps?.pin === stamps.pin;
+  if (status.kind === "refused" || status.kind === "unconfirmed")
+    return `This code does not work yet. ${status.detail}`;
+  return onLock
+    ? "The lock has not confirmed the latest change, so this code may not work at the times in the message yet."
+    : "This code does not work yet. The lock has not confirmed it.";
+}

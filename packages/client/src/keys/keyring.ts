@@ -1,0 +1,163 @@
+import { Refusal, type Access, type GrantIntent, type Lock } from "@smartlock/domain";
+import {
+  boxSealer,
+  concatBytes,
+  fromBase64,
+  fromUtf8,
+  grantKeyOf,
+  KEY_BYTES,
+  keyIdOf,
+  open,
+  openBox,
+  ProtocolError,
+  readHeader,
+  reportKeyOf,
+  seal,
+  toBase64,
+  toUtf8,
+  type BoxSealer,
+  type Key,
+  type RandomBytes,
+  type ReportReader,
+  type Sealing,
+} from "@smartlock/protocol";
+import { chunk, memoize, uniqBy } from "es-toolkit";
+import { identityOf } from "./accountKeys";
+
+/** Keys are bound to the lock's own identity, so the server cannot swap that for another. */
+export type LockIdentity = Pick<Lock, "hardware_id" | "public_key">;
+export const scopeOf = (lock: LockIdentity): string => `${lock.hardware_id}/${lock.public_key}`;
+
+/** Opens and seals all that the account key guards. Nothing is decrypted until it is needed. */
+export class Keyring {
+  private readonly opened = new Map<string, Key[]>();
+  private readonly pins = new Map<string, string>();
+  private readonly sealerFor: (publicKey: string) => BoxSealer;
+
+  constructor(
+    readonly accountKey: Key,
+    private readonly random: RandomBytes
+  ) {
+    this.sealerFor = memoize((publicKey: string) => boxSealer(fromBase64(publicKey), random));
+  }
+
+  /** Every admin key that the lock has had and that this account can read. */
+  keysOf(lock: Lock): Key[] {
+    const wrapped = [lock.admin_key_enc ?? [], lock.past_keys_enc].flat();
+    const own = wrapped.flatMap((text) => this.once(lock, text, () => [this.unwrap(lock, text)]));
+    const { handover } = lock;
+    const inherited = handover
+      ? this.once(lock, handover, () => this.openHandover(lock, handover))
+      : [];
+    return uniqBy([...own, ...inherited], keyIdOf);
+  }
+
+  keyById(lock: Lock, keyId: string | null): Key | undefined {
+    return this.keysOf(lock).find((key) => keyIdOf(key) === keyId);
+  }
+
+  /** The current key, unless a previous owner knows it too. */
+  usableKey(lock: Lock): Key | undefined {
+    return lock.admin_key_enc ? this.keyById(lock, lock.key_id) : undefined;
+  }
+
+  adminKey(lock: Lock): Key {
+    const key = this.usableKey(lock);
+    if (key) return key;
+    throw lock.admin_key_enc
+      ? new Refusal(
+          "no_key",
+          `This account cannot read the key of ${lock.name}. Reset it and pair it again.`
+        )
+      : new Refusal("no_key", `The transfer of ${lock.name} finishes once this device is online.`);
+  }
+
+  wrap(lock: LockIdentity, adminKey: Key): string {
+    return toBase64(seal(this.wrapping(lock), adminKey, this.random));
+  }
+
+  /** All of the lock's keys, as `past_keys_enc` holds them once a new one has come. */
+  retire(lock: Lock): string[] {
+    return this.keysOf(lock).map((key) => this.wrap(lock, key));
+  }
+
+  unwrap(lock: LockIdentity, adminKeyEnc: string): Key {
+    return open(this.wrapping(lock), fromBase64(adminKeyEnc));
+  }
+
+  sealPin(lock: Lock, grantId: string, pin: string): string {
+    const sealing = { ...pinSealing(this.adminKey(lock), grantId), label: lock.key_id };
+    return toBase64(seal(sealing, toUtf8(pin), this.random));
+  }
+
+  openPin(lock: Lock, grant: GrantIntent): string | null {
+    const { code_enc: codeEnc } = grant;
+    if (!codeEnc) return null;
+    const pin =
+      this.pins.get(grant.id + codeEnc) ??
+      unlessForged(null, () => {
+        const key = this.keyById(lock, pinKeyId(codeEnc));
+        return key ? fromUtf8(open(pinSealing(key, grant.id), fromBase64(codeEnc))) : null;
+      });
+    if (pin) this.pins.set(grant.id + codeEnc, pin);
+    return pin;
+  }
+
+  sealGrantKey(lock: Lock, grant: GrantIntent, publicKey: string): string {
+    const key = grantKeyOf(this.adminKey(lock), grant.id, grant.stamps.ble);
+    return toBase64(this.sealerFor(publicKey)(grant.id, key));
+  }
+
+  openGrantKey({ id, sealed_key: box }: Access): Key | null {
+    return box
+      ? unlessForged(null, () => openBox(identityOf(this.accountKey), id, fromBase64(box)))
+      : null;
+  }
+
+  sealHandover(lock: Lock, publicKey: string): string {
+    return toBase64(this.sealerFor(publicKey)(scopeOf(lock), concatBytes(...this.keysOf(lock))));
+  }
+
+  private openHandover(lock: Lock, handover: string): Key[] {
+    const bytes = openBox(identityOf(this.accountKey), scopeOf(lock), fromBase64(handover));
+    return chunk([...bytes], KEY_BYTES).map((key) => Uint8Array.from(key));
+  }
+
+  private wrapping(lock: LockIdentity): Sealing {
+    return { key: this.accountKey, purpose: "lock-key", scope: scopeOf(lock) };
+  }
+
+  private once(lock: Lock, sealed: string, read: () => Key[]): Key[] {
+    const name = scopeOf(lock) + sealed;
+    const keys = this.opened.get(name) ?? unlessForged([], read);
+    this.opened.set(name, keys);
+    return keys;
+  }
+}
+
+/** The id of the admin key that a PIN was stored under. */
+export function pinKeyId(codeEnc: string): string | null {
+  return unlessForged(null, () => readHeader(fromBase64(codeEnc)).label);
+}
+
+export function reportReader(lock: LockIdentity, adminKey: Key): ReportReader {
+  return {
+    hardwareId: lock.hardware_id,
+    publicKey: fromBase64(lock.public_key),
+    keyId: keyIdOf(adminKey),
+    reportKey: reportKeyOf(adminKey),
+  };
+}
+
+function pinSealing(adminKey: Key, grantId: string): Sealing {
+  return { key: adminKey, purpose: "pin", scope: grantId };
+}
+
+export function unlessForged<T>(otherwise: T, read: () => T): T {
+  try {
+    return read();
+  } catch (error) {
+    if (error instanceof ProtocolError) return otherwise;
+    throw error;
+  }
+}

@@ -1,0 +1,74 @@
+/**
+ * The owner's app seals whatever is wanted into frames for the lock. If it took the server's word for
+ * what is wanted, a stolen session could have it open the door. So each field that reaches the lock
+ * carries a MAC under the admin key, and a field without one is never sent.
+ */
+import {
+  DOOR_FIELDS,
+  ZERO_STAMP,
+  type DoorField,
+  type GrantIntent,
+  type Lock,
+  type LockIntent,
+} from "@smartlock/domain";
+import { keyIdOf, mac, subkey, toBase64, toUtf8, type Key } from "@smartlock/protocol";
+import type { Keyring } from "./keyring";
+
+export const SETTINGS_FIELDS = ["toggle_mode", "time_zone"] as const;
+export type SettingsField = (typeof SETTINGS_FIELDS)[number];
+
+const GRANT_VALUES: Record<DoorField, (grant: GrantIntent) => unknown> = {
+  pin: (grant) => grant.code_enc,
+  schedule: (grant) => [
+    grant.valid_from,
+    grant.valid_to,
+    grant.weekly_windows.map(({ day, start, end }) => [day, start, end]),
+  ],
+  paused: (grant) => grant.paused,
+  ble: (grant) => grant.invite_email,
+};
+
+function proofOf(key: Key, claim: unknown[]): string {
+  const tag = mac(subkey(key, "proof"), toUtf8(JSON.stringify(claim)));
+  return `${keyIdOf(key)}.${toBase64(tag.subarray(0, 16))}`;
+}
+
+export function proveGrantField(key: Key, grant: GrantIntent, field: DoorField): string {
+  return proofOf(key, [grant.id, field, grant.stamps[field], GRANT_VALUES[field](grant)]);
+}
+
+export function proveSetting(
+  key: Key,
+  lock: Omit<LockIntent, "proofs">,
+  field: SettingsField
+): string {
+  return proofOf(key, ["settings", field, lock.stamps[field], lock[field]]);
+}
+
+function holds(keys: Key[], proof: string | undefined, prove: (key: Key) => string): boolean {
+  const key = keys.find((key) => proof?.startsWith(keyIdOf(key)));
+  return key !== undefined && prove(key) === proof;
+}
+
+const provenGrants = new WeakSet<GrantIntent>();
+
+export function isGrantProven(keyring: Keyring, lock: Lock, grant: GrantIntent): boolean {
+  // A revocation can only shut a door.
+  if (grant.revoked || provenGrants.has(grant)) return true;
+  const keys = keyring.keysOf(lock);
+  const proven = DOOR_FIELDS.every((field) =>
+    grant.stamps[field] === ZERO_STAMP
+      ? !GRANT_VALUES[field](grant)
+      : holds(keys, grant.proofs[field], (key) => proveGrantField(key, grant, field))
+  );
+  if (proven) provenGrants.add(grant);
+  return proven;
+}
+
+export function isSettingProven(keyring: Keyring, lock: Lock, field: SettingsField): boolean {
+  return holds(keyring.keysOf(lock), lock.proofs[field], (key) => proveSetting(key, lock, field));
+}
+
+export function areSettingsProven(keyring: Keyring, lock: Lock): boolean {
+  return SETTINGS_FIELDS.every((field) => isSettingProven(keyring, lock, field));
+}

@@ -1,0 +1,83 @@
+import {
+  covers,
+  grantVersion,
+  isReset,
+  mergeGrants,
+  newerReceipt,
+  sealingLabel,
+  type Grant,
+  type GrantIntent,
+  type GrantRecord,
+  type GrantSave,
+  type Lock,
+  type Receipt,
+} from "@smartlock/domain";
+import { omit } from "es-toolkit";
+import type { Session } from "../account/session";
+import { isGrantProven } from "../keys/proofs";
+import type { Transaction } from "../storage/database";
+
+/** A delete is final, whichever of the owner's devices made it. */
+export function withReceipt(grant: GrantRecord, receipt: Receipt | null): GrantRecord {
+  const held = newerReceipt(grant.held, receipt);
+  return { ...grant, held, revoked: grant.revoked || held?.deleted === true };
+}
+
+/** The label of the grant key that the app user should have but does not, if their key is trusted. */
+export function missingSeal(
+  lock: Lock,
+  grant: GrantRecord,
+  pinnedKey: string | undefined
+): string | null {
+  const key = grant.account_public_key;
+  if (grant.revoked || !key || key !== pinnedKey) return null;
+  const label = sealingLabel(lock.key_id, grant.stamps.ble, key);
+  return label === grant.sealed_for ? null : label;
+}
+
+function includes(newer: GrantIntent, older: GrantIntent): boolean {
+  return (
+    newer.stamps.holder >= older.stamps.holder && covers(grantVersion(newer), grantVersion(older))
+  );
+}
+
+/**
+ * Merges the server's copy in, and decides whether this device now owes the server something: a change
+ * that it lacks, a frame to park, or a grant key. `sent` is the upload that this copy answers.
+ */
+export function mergeServerGrant(
+  session: Session,
+  tx: Transaction,
+  reply: Grant,
+  sent?: { opId: string; save: GrantSave }
+): void {
+  const lock = tx.get("lock", reply.lock_id);
+  if (!lock) return;
+  const theirs: GrantRecord = omit(reply, ["methods", "state", "slot_no", "synced"]);
+  const entry = tx.entry("grant", theirs.id);
+  const seenAtDoor = lock.unknown_entries.find(({ grant }) => grant === theirs.id) ?? null;
+  const intent = entry ? mergeGrants(entry.record, theirs) : { ...theirs, held: seenAtDoor };
+  const sameInvitee = intent.invite_email === theirs.invite_email;
+  const grant: GrantRecord = {
+    ...withReceipt(intent, theirs.held),
+    account_id: sameInvitee ? theirs.account_id : null,
+    account_public_key: sameInvitee ? theirs.account_public_key : null,
+    sealed_for: theirs.sealed_for,
+    parked: theirs.parked,
+  };
+
+  const { invite_email: email, account_public_key: publicKey } = grant;
+  if (email && publicKey && !tx.get("invitee", email)) {
+    tx.put("invitee", { id: email, public_key: publicKey });
+  }
+  if (entry?.op && entry.op.id !== sent?.opId) return tx.put("grant", grant);
+
+  const seal = missingSeal(lock, grant, email ? tx.get("invitee", email)?.public_key : undefined);
+  const needsSeal = seal !== null && seal !== sent?.save.sealed_key?.sealed_for;
+  const needsFrame = !grant.parked && !(sent && includes(sent.save.grant, grant));
+  const canSupply = (): boolean =>
+    !isReset(lock) && !lock.removing && isGrantProven(session.keyring, lock, grant);
+  const owed = !includes(theirs, grant) || ((needsSeal || needsFrame) && canSupply());
+  if (owed) tx.save("grant", grant);
+  else tx.put("grant", grant, null);
+}

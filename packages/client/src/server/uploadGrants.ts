@@ -1,0 +1,93 @@
+import {
+  GRANT_BATCH_LIMIT,
+  grantIntentSchema,
+  type ApiError,
+  type Grant,
+  type GrantRecord,
+  type GrantSave,
+} from "@smartlock/domain";
+import { sealCommands, toBase64 } from "@smartlock/protocol";
+import { chunk, partition, pick } from "es-toolkit";
+import type { Session } from "../account/session";
+import { grantFrame } from "../doors/wantedFrames";
+import { isGrantProven } from "../keys/proofs";
+import type { Pending } from "../storage/table";
+import { ServerRefusal } from "./api";
+import { mergeServerGrant, missingSeal } from "./mergeGrant";
+import type { Retries } from "./retries";
+
+const INTENT_FIELDS = grantIntentSchema.keyof().options;
+
+function canUpload({ db, keyring }: Session, grant: GrantRecord): boolean {
+  const entry = db.tables.lock.entry(grant.lock_id);
+  if (!entry || entry.op?.op === "pair" || !keyring.usableKey(entry.record)) return false;
+  return isGrantProven(keyring, entry.record, grant);
+}
+
+function toSave(session: Session, grant: GrantRecord): GrantSave {
+  const { keyring, db, ports } = session;
+  const lock = session.ownedLock(grant.lock_id);
+  const frames = [grantFrame(keyring, lock, grant)];
+  const pinnedKey = db.tables.invitee.get(grant.invite_email ?? "")?.public_key;
+  const label = missingSeal(lock, grant, pinnedKey);
+  return {
+    grant: pick(grant, INTENT_FIELDS),
+    key_id: lock.key_id,
+    frame: toBase64(sealCommands(keyring.adminKey(lock), lock.hardware_id, frames, ports.random)),
+    sealed_key:
+      label && pinnedKey
+        ? { sealed_for: label, box: keyring.sealGrantKey(lock, grant, pinnedKey) }
+        : null,
+  };
+}
+
+async function send({ api }: Session, saves: GrantSave[]): Promise<(Grant | ServerRefusal)[]> {
+  const refusalOf = ({ error, message }: ApiError): ServerRefusal =>
+    new ServerRefusal(400, error, message);
+  try {
+    if (saves.length > 1) {
+      const { results } = await api("saveGrants", { body: { saves } });
+      return results.map((result) => ("error" in result ? refusalOf(result) : result));
+    }
+    const body = saves[0]!;
+    const { id, lock_id, revoked } = body.grant;
+    return [
+      await (revoked ? api("revokeGrant", { id, body }) : api("saveGrant", { id: lock_id, body })),
+    ];
+  } catch (error) {
+    if (error instanceof ServerRefusal) return saves.map(() => error);
+    throw error;
+  }
+}
+
+/** Uploads the revocations first, and returns the refusals that it met. */
+export async function uploadGrants(session: Session, retries: Retries): Promise<ServerRefusal[]> {
+  const { grant: grants } = session.db.tables;
+  const due = grants.pending().filter((entry) => retries.isDue(entry));
+  const refusals: ServerRefusal[] = [];
+  for (const planned of chunk(
+    partition(due, ({ record }) => record.revoked).flat(),
+    GRANT_BATCH_LIMIT
+  )) {
+    // Earlier batches took time, in which these may have changed or gone.
+    const batch = planned
+      .map(({ record }) => grants.entry(record.id))
+      .filter(
+        (entry): entry is Pending<GrantRecord> => !!entry?.op && canUpload(session, entry.record)
+      );
+    if (batch.length === 0) continue;
+    const saves = batch.map(({ record }) => toSave(session, record));
+    const results = await send(session, saves);
+    await session.db.transact((tx) =>
+      batch.forEach((entry, index) => {
+        const result = results[index]!;
+        if (!(result instanceof ServerRefusal)) {
+          return mergeServerGrant(session, tx, result, { opId: entry.op.id, save: saves[index]! });
+        }
+        refusals.push(result);
+        retries.failed(tx, "grant", entry, result);
+      })
+    );
+  }
+  return refusals;
+}

@@ -1,0 +1,150 @@
+import { Refusal } from "@smartlock/domain";
+import { isEqual } from "es-toolkit";
+import pLimit from "p-limit";
+import type { Storage } from "../ports";
+import { parseStored } from "./format";
+import { Table, type Keyed } from "./table";
+import { FIRST_TABLES, LATER_TABLES } from "./tables";
+import type { Entry, PendingOp, TableName, Tables } from "./tables";
+
+export interface Change {
+  table: TableName;
+  /** The record as it now is, or as it last was. */
+  record: Keyed;
+  entry: Entry<Keyed> | null;
+}
+
+/** Reads see the transaction's own writes. */
+export interface Transaction {
+  entry<T extends TableName>(table: T, id: string): Entry<Tables[T]> | undefined;
+  get<T extends TableName>(table: T, id: string): Tables[T] | undefined;
+  /** Leaves the record's PendingOp as it is, unless one (or null) is given. */
+  put<T extends TableName>(table: T, record: Tables[T], op?: PendingOp | null): void;
+  /** Puts the record, and marks it as owed to the server. */
+  save<T extends TableName>(table: T, record: Tables[T], op?: PendingOp["op"]): void;
+  remove(table: TableName, id: string): void;
+}
+
+/**
+ * One account's records, in memory and in storage. A record and its PendingOp share a storage key,
+ * so neither is ever kept without the other. Memory changes only after storage has.
+ */
+export class Database {
+  readonly tables = Object.fromEntries(
+    [...FIRST_TABLES, ...LATER_TABLES].map((name) => [name, new Table()])
+  ) as { [T in TableName]: Table<Tables[T]> };
+  /** How many PendingOps have been made since the start. */
+  saves = 0;
+  private readonly inTurn = pLimit(1);
+  private closed = false;
+
+  constructor(
+    private readonly storage: Storage,
+    private readonly accountId: string,
+    private readonly newId: () => string,
+    private readonly onChange: (changes: Change[]) => void
+  ) {}
+
+  /** Transactions wait for it. If it fails, none ever runs, so nothing unread is overwritten. */
+  load(names: TableName[], before?: () => Promise<void>): Promise<void> {
+    return this.inTurn(async () => {
+      try {
+        await before?.();
+        await Promise.all(names.map((name) => this.loadTable(name)));
+      } catch (error) {
+        this.closed = true;
+        throw error;
+      }
+    });
+  }
+
+  transact<Result>(work: (tx: Transaction) => Result): Promise<Result> {
+    return this.inTurn(async () => {
+      if (this.closed) throw new Refusal("signed_out", "Sign in to continue.");
+      const writes = new Map<string, Change>();
+      const result = work(this.begin(writes));
+      const changes = [...writes].filter(
+        ([, { table, record, entry }]) =>
+          !isEqual(entry, this.table(table).entry(record.id) ?? null)
+      );
+      if (changes.length === 0) return result;
+      await this.storage
+        .write(changes.map(([key, { entry }]) => [key, entry && JSON.stringify(entry)]))
+        .catch(() => {
+          throw new Refusal(
+            "storage",
+            "This device could not save. Free some space and try again."
+          );
+        });
+      for (const [, { table, record, entry }] of changes) this.table(table).set(record.id, entry);
+      this.onChange(changes.map(([, change]) => change));
+      return result;
+    });
+  }
+
+  get unsent(): number {
+    return Object.values(this.tables).reduce((sum, table) => sum + table.pendingCount, 0);
+  }
+
+  close(): Promise<void> {
+    return this.inTurn(() => {
+      this.closed = true;
+    });
+  }
+
+  /** After `close`. The profile goes first, so that a half-erased cache is fetched again in full. */
+  async erase(keep: TableName[]): Promise<void> {
+    for (const name of [...FIRST_TABLES, ...LATER_TABLES].filter((name) => !keep.includes(name))) {
+      const keys = this.table(name)
+        .all()
+        .map(({ id }) => this.key(name, id));
+      if (keys.length > 0) await this.storage.write(keys.map((key) => [key, null]));
+    }
+  }
+
+  private table(name: TableName): Table<Keyed> {
+    return this.tables[name] as Table<Keyed>;
+  }
+
+  private key(table: TableName, id: string): string {
+    return `${this.accountId}/${table}/${encodeURIComponent(id)}`;
+  }
+
+  private async loadTable(name: TableName): Promise<void> {
+    for (const [, text] of await this.storage.read(this.key(name, ""))) {
+      const entry = parseStored(name, text, asEntry);
+      this.table(name).set(entry.record.id, entry);
+    }
+  }
+
+  private begin(writes: Map<string, Change>): Transaction {
+    const tx: Transaction = {
+      entry: <T extends TableName>(table: T, id: string) => {
+        const written = writes.get(this.key(table, id));
+        const entry = written ? (written.entry ?? undefined) : this.table(table).entry(id);
+        return entry as Entry<Tables[T]> | undefined;
+      },
+      get: (table, id) => tx.entry(table, id)?.record,
+      put: (table, record, op = tx.entry(table, record.id)?.op ?? null) => {
+        writes.set(this.key(table, record.id), { table, record, entry: { record, op } });
+      },
+      // A pairing that the server has not heard of stays a pairing, whatever is edited after it.
+      save: (table, record, op = tx.entry(table, record.id)?.op?.op ?? "save") => {
+        this.saves++;
+        tx.put(table, record, { id: this.newId(), op, attempts: 0, error: null });
+      },
+      remove: (table, id) => {
+        const record = tx.get(table, id);
+        if (record) writes.set(this.key(table, id), { table, record, entry: null });
+      },
+    };
+    return tx;
+  }
+}
+
+function asEntry(value: unknown): Entry<Keyed> {
+  const entry = value as Entry<Keyed>;
+  if (typeof entry.record.id !== "string" || entry.op === undefined)
+    throw new TypeError("No record");
+  return entry;
+}

@@ -1,0 +1,92 @@
+import { heldBy, presentGrant, type GrantRecord, type Lock } from "@smartlock/domain";
+import { MAX_RETRIES } from "@smartlock/protocol";
+import type { Session } from "../account/session";
+import { pinKeyId } from "../keys/keyring";
+import { isGrantProven } from "../keys/proofs";
+import { hasFailed } from "../server/retries";
+import type { GrantNotice, GrantView } from "../state";
+import type { PendingOp } from "../storage/tables";
+import { grantStatus, refusalOf, type GrantSituation } from "./grantStatus";
+
+/** Some way of delivering to this lock has used up its retries. */
+export function deliveryHasFailed(session: Session, lock: Lock): boolean {
+  const { op } = session.db.tables.lock.entry(lock.id) ?? {};
+  return (
+    lock.delivery_failed ||
+    session.noteOf(lock.id).failures > MAX_RETRIES ||
+    (op?.op === "pair" && hasFailed(op))
+  );
+}
+
+export function grantView(
+  session: Session,
+  lock: Lock,
+  record: GrantRecord,
+  now: number
+): GrantView {
+  const grant = presentGrant(record, lock, now);
+  const op = session.db.tables.grant.entry(record.id)?.op ?? null;
+  const situation: GrantSituation = {
+    grant,
+    lock,
+    held: heldBy(lock, record.held),
+    proven: grant.synced || isGrantProven(session.keyring, lock, record),
+    failed: hasFailed(op) || deliveryHasFailed(session, lock),
+    progress: session.doors.progressOf(lock.id),
+    uploaded: op === null,
+    now,
+  };
+  const status = grantStatus(situation);
+  const past = status.kind === "removed" || status.kind === "expired";
+  return {
+    ...grant,
+    status,
+    past,
+    notices: past || grant.revoked ? [] : noticesOf(session, situation, op),
+    sync_error: refusalOf(situation) ?? (status.canRetry ? "failed" : null),
+  };
+}
+
+function noticesOf(
+  session: Session,
+  { grant, lock, held }: GrantSituation,
+  op: PendingOp | null
+): GrantNotice[] {
+  const notices: GrantNotice[] = [];
+  const { invite_email: email, account_public_key: publicKey, code_enc: codeEnc } = grant;
+  if (email && !publicKey) {
+    const text = op
+      ? `The invitation to ${email} goes out once this device is online.`
+      : `Bluetooth works once ${email} has signed up and this app has been online since.`;
+    notices.push({ kind: "invitee_unregistered", text });
+  }
+  const pinnedKey = session.db.tables.invitee.get(email ?? "")?.public_key;
+  if (publicKey && pinnedKey && publicKey !== pinnedKey) {
+    const text = `The account ${email} has new keys, as after a password reset. Check with them before you trust it.`;
+    notices.push({ kind: "key_changed", text });
+  }
+  const missing = grant.credentials.filter(
+    ({ id, removed }) => !removed && held?.missing?.includes(id)
+  );
+  if (missing.length > 0) {
+    const labels = missing.map(({ label }) => label).join(", ");
+    notices.push({
+      kind: "enrol_again",
+      text: `The lock no longer has ${labels}. Enrol again at the lock.`,
+    });
+  }
+  if (
+    codeEnc &&
+    lock.inherited_key_ids.length > 0 &&
+    lock.inherited_key_ids.includes(pinKeyId(codeEnc) ?? "")
+  ) {
+    notices.push({ kind: "inherited_pin", text: "The previous owner knows this PIN." });
+  }
+  if (op?.error && hasFailed(op)) {
+    notices.push({
+      kind: "not_uploaded",
+      text: `Saved on this device, but not on the server. ${op.error}`,
+    });
+  }
+  return notices;
+}

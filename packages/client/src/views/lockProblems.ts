@@ -1,0 +1,103 @@
+import { isReset } from "@smartlock/domain";
+import type { Session } from "../account/session";
+import { hasFailed } from "../server/retries";
+import { PROBLEM_KINDS } from "../state";
+import type { GrantStatusKind, GrantView, LockProblem, LockView, Tone } from "../state";
+import { STORAGE_FULL, SYNC_FAILED } from "./grantStatus";
+import { deliveryHasFailed } from "./grantView";
+
+const NAMES_SHOWN = 3;
+
+function namesOf(grants: GrantView[]): string {
+  const names = grants.slice(0, NAMES_SHOWN).map(({ holder_name }) => holder_name);
+  const others = grants.length - names.length;
+  return names.join(", ") + (others > 0 ? ` and ${others} more` : "");
+}
+
+const count = (n: number, one: string, many: string): string => `${n} ${n === 1 ? one : many}`;
+
+export function lockProblems(
+  session: Session,
+  lock: LockView,
+  grants: readonly GrantView[],
+  now: number
+): LockProblem[] {
+  const problems: LockProblem[] = [];
+  const add = (kind: LockProblem["kind"], tone: Tone, text: string): number =>
+    problems.push({ kind, tone, text });
+  const having = (...kinds: GrantStatusKind[]): GrantView[] =>
+    grants.filter(({ status }) => kinds.includes(status.kind));
+  if (isReset(lock)) {
+    return [
+      {
+        kind: "reset",
+        tone: "danger",
+        text: "This lock was reset. Pair it again to restore its access.",
+      },
+    ];
+  }
+
+  const stillOpen = having("still_opens");
+  if (stillOpen.length > 0)
+    add(
+      "still_opens",
+      "danger",
+      `${namesOf(stillOpen)} can still open the door until the lock syncs`
+    );
+  const keyBehind = lock.door_key_id !== lock.key_id || !lock.admin_key_enc;
+  if (keyBehind && lock.inherited_key_ids.includes(lock.door_key_id ?? "")) {
+    add("key_change", "danger", "Previous owner's key works at the door until the lock syncs");
+  } else if (keyBehind && session.keyring.keyById(lock, lock.door_key_id)) {
+    add("key_change", "danger", "The old key works at the door until the lock syncs");
+  } else if (keyBehind) {
+    const text =
+      "The lock has a key that this device lacks. If going online does not help, reset it and pair it again.";
+    add("foreign_key", "danger", text);
+  }
+  if (lock.removing)
+    add("removing", "warning", "Removing. Its codes work until the lock confirms the wipe.");
+
+  const { lock: locks, grant: records } = session.db.tables;
+  const ownWork = lock.settings_waiting || lock.removing || keyBehind;
+  const failed =
+    grants.some(({ id, status }) => status.canRetry || hasFailed(records.entry(id)?.op)) ||
+    hasFailed(locks.entry(lock.id)?.op) ||
+    (ownWork && deliveryHasFailed(session, lock));
+  if (failed) add("failed", "danger", SYNC_FAILED);
+
+  const refused = having("refused");
+  if (refused.length > 0) {
+    const cause = refused.some(({ sync_error }) => sync_error === "slot_full")
+      ? STORAGE_FULL
+      : "PIN already in use";
+    add("refused", "danger", `${cause}: ${namesOf(refused)}`);
+  }
+  const toCheck = grants.filter(
+    ({ status, notices, synced }) =>
+      (status.kind === "unconfirmed" && !(synced && lock.clock_lost)) ||
+      notices.some(({ kind }) => kind === "enrol_again" || kind === "key_changed")
+  );
+  if (toCheck.length > 0) add("unconfirmed", "warning", `Check the access of ${namesOf(toCheck)}`);
+  const unknown = lock.unknown_entries.length;
+  if (unknown > 0)
+    add(
+      "unknown_entries",
+      "warning",
+      `${count(unknown, "unknown entry", "unknown entries")} on the lock`
+    );
+  const waiting = having("waiting", "syncing").length + Number(lock.settings_waiting && !failed);
+  if (waiting > 0)
+    add("waiting", "warning", `${count(waiting, "change", "changes")} waiting to sync`);
+  if (lock.clock_lost)
+    add("clock_lost", "danger", "Clock lost. Only permanent access opens until the lock syncs.");
+  if (lock.battery === "low" || lock.battery === "critical") {
+    add(
+      "battery",
+      lock.battery === "low" ? "warning" : "danger",
+      `Low battery: ${lock.battery_pct}%`
+    );
+  }
+  if ((lock.lockout_until ?? 0) > now)
+    add("lockout", "warning", "Keypad shut after too many wrong tries");
+  return problems.sort((a, b) => PROBLEM_KINDS.indexOf(a.kind) - PROBLEM_KINDS.indexOf(b.kind));
+}

@@ -1,0 +1,233 @@
+import { BATTERY_STALE_MS, compareNames, isTransferOpen, type Lock } from "@smartlock/domain";
+import { isEqual, uniqBy } from "es-toolkit";
+import type { StoreApi } from "zustand/vanilla";
+import type { Session } from "../account/session";
+import type { AccessView, ClientState, GrantView, LockView } from "../state";
+import type { TableName } from "../storage/tables";
+import { accessView } from "./accessView";
+import { BatteryNotices } from "./batteryNotices";
+import { grantView } from "./grantView";
+import { foldGroups, type FoldedGroups } from "./groupViews";
+import { isGone, lockView } from "./lockView";
+
+const MINUTE_MS = 60_000;
+
+const reuse = <T>(before: T | undefined, after: T): T => (isEqual(before, after) ? before! : after);
+
+/** Keeps the identity of each unchanged item, and of the list if none changed. */
+function reuseList<T extends { id: string }>(before: readonly T[] = [], after: T[]): readonly T[] {
+  const known = new Map(before.map((item) => [item.id, item]));
+  const items = after.map((item) => reuse(known.get(item.id), item));
+  return items.length === before.length && items.every((item, i) => item === before[i])
+    ? before
+    : items;
+}
+
+/** Turns records into what the screens show. It redraws only the locks that something touched. */
+export class Publisher {
+  private readonly dirty = new Set<string>();
+  private readonly byHardware = new Map<string, Set<string>>();
+  /** When time alone next changes a lock's view. */
+  private readonly changesAt = new Map<string, number>();
+  private readonly battery: BatteryNotices;
+  private groups: FoldedGroups = foldGroups([]);
+  private nearbyChanged = false;
+  private scheduled = false;
+  private wakeAt = Infinity;
+  private cancelTimer = (): void => {};
+
+  constructor(
+    private readonly session: Session,
+    private readonly store: StoreApi<ClientState>
+  ) {
+    this.battery = new BatteryNotices(session);
+  }
+
+  get state(): ClientState {
+    return this.store.getState();
+  }
+
+  stop(): void {
+    this.cancelTimer();
+  }
+
+  lockIdsAt(hardwareId: string): string[] {
+    return [...(this.byHardware.get(hardwareId) ?? [])];
+  }
+
+  /** For changes that come in bursts, such as adverts: they are published together. */
+  invalidate(lockIds: string[], also?: { nearby: true }): void {
+    for (const id of lockIds) this.dirty.add(id);
+    this.nearbyChanged ||= !!also;
+    if (this.scheduled) return;
+    this.scheduled = true;
+    void Promise.resolve().then(() => this.flush());
+  }
+
+  flush(): void {
+    if (this.scheduled) this.publish();
+  }
+
+  publishChanges(tables: Set<TableName>, lockIds: Set<string>): void {
+    if (tables.has("group") || tables.has("invitee")) return this.publishAll();
+    for (const id of lockIds) this.dirty.add(id);
+    this.publish();
+  }
+
+  publishAll(patch?: Partial<ClientState>): void {
+    const { lock, group, access } = this.session.db.tables;
+    this.groups = foldGroups(group.all());
+    for (const id of [...this.state.locks.keys(), ...lock.all().map(({ id }) => id)])
+      this.dirty.add(id);
+    for (const { lock_id } of access.all()) this.dirty.add(lock_id);
+    this.publish(patch);
+  }
+
+  private publish(patch: Partial<ClientState> = {}): void {
+    const { session } = this;
+    this.scheduled = false;
+    if (session.closed) return;
+    const before = { ...this.state, ...patch };
+    const { gateway, transfer, pairing } = session.db.tables;
+    const now = session.now();
+    const unfinished = pairing.all().filter(({ dismissed }) => !dismissed);
+    const next: ClientState = {
+      ...before,
+      ...this.redrawLocks(before, now),
+      access: this.redrawAccess(before.access, now),
+      account: reuse(before.account, session.profile.account),
+      connection: session.server.connection,
+      lastSyncAt: session.profile.synced_at,
+      radio: session.ports.radio?.state() ?? "unsupported",
+      nearby: this.nearbyChanged ? new Map(session.doors.nearby.adverts) : before.nearby,
+      groups: reuseList(before.groups, this.groups.views),
+      gateways: reuseList(before.gateways, gateway.all()),
+      transfers: reuseList(
+        before.transfers,
+        transfer.all().filter((item) => isTransferOpen(item, now))
+      ),
+      unfinishedPairings: reuseList(
+        before.unfinishedPairings,
+        uniqBy(unfinished, (item) => item.hardware_id).map(({ id, hardware_id, name }) => ({
+          id,
+          hardware_id,
+          name,
+        }))
+      ),
+      unsent: session.db.unsent,
+    };
+    this.dirty.clear();
+    this.nearbyChanged = false;
+    this.wakeBy(now - (now % MINUTE_MS) + MINUTE_MS, now);
+    this.store.setState(next);
+  }
+
+  private redrawLocks(before: ClientState, now: number): Pick<ClientState, "locks" | "grants"> {
+    const { session } = this;
+    const locks = new CopyOnWrite<LockView>(before.locks);
+    const grants = new CopyOnWrite<readonly GrantView[]>(before.grants);
+    for (const id of this.dirty) {
+      const lock = session.db.tables.lock.get(id);
+      if (!lock || isGone(lock)) {
+        locks.set(id, undefined);
+        grants.set(id, undefined);
+        this.changesAt.delete(id);
+        continue;
+      }
+      const views = before.grantsLoaded
+        ? reuseList(before.grants.get(id), this.grantViews(lock, now))
+        : null;
+      const group = this.groups.byId.get(lock.group_id ?? "");
+      const view = reuse(
+        before.locks.get(id),
+        lockView(session, lock, { group, grants: views, now })
+      );
+      locks.set(id, view);
+      if (views) grants.set(id, views);
+      this.index(lock.hardware_id, id);
+      this.watchTime(lock, views ?? [], now);
+      this.battery.check(view);
+    }
+    return { locks: locks.map, grants: grants.map };
+  }
+
+  private grantViews(lock: Lock, now: number): GrantView[] {
+    return this.session.db.tables.grant
+      .ofLock(lock.id)
+      .map((grant) => grantView(this.session, lock, grant, now))
+      .sort((a, b) => compareNames(a.holder_name, b.holder_name) || a.created_at - b.created_at);
+  }
+
+  private redrawAccess(before: readonly AccessView[], now: number): readonly AccessView[] {
+    const redrawn = [...this.dirty].flatMap((id) => this.session.db.tables.access.ofLock(id));
+    const kept = before.filter(({ lock_id }) => !this.dirty.has(lock_id));
+    if (redrawn.length === 0 && kept.length === before.length) return before;
+    for (const { lock, lock_id } of redrawn) this.index(lock.hardware_id, lock_id);
+    const views = [...kept, ...redrawn.map((access) => accessView(this.session, access, now))];
+    return reuseList(
+      before,
+      views.sort((a, b) => compareNames(a.lock.name, b.lock.name) || (a.id < b.id ? -1 : 1))
+    );
+  }
+
+  private index(hardwareId: string, lockId: string): void {
+    this.byHardware.set(
+      hardwareId,
+      (this.byHardware.get(hardwareId) ?? new Set<string>()).add(lockId)
+    );
+  }
+
+  private watchTime(lock: Lock, grants: readonly GrantView[], now: number): void {
+    const moments = grants.flatMap(({ valid_from, valid_to }) => [valid_from, valid_to]);
+    moments.push(
+      lock.lockout_until,
+      lock.battery_updated_at && lock.battery_updated_at + BATTERY_STALE_MS + 1
+    );
+    const next = moments.reduce<number>(
+      (min, at) => (at !== null && at > now ? Math.min(min, at) : min),
+      Infinity
+    );
+    this.changesAt.set(lock.id, next);
+    this.wakeBy(next, now);
+  }
+
+  private wakeBy(moment: number, now: number): void {
+    if (moment >= this.wakeAt || !this.session.setup.background) return;
+    this.cancelTimer();
+    this.wakeAt = moment;
+    this.cancelTimer = this.session.ports.clock.after(Math.min(moment - now, MINUTE_MS), () =>
+      this.tick()
+    );
+  }
+
+  private tick(): void {
+    const now = this.session.now();
+    this.wakeAt = Infinity;
+    for (const [id, moment] of this.changesAt) {
+      if (moment <= now) this.dirty.add(id);
+      else this.wakeBy(moment, now);
+    }
+    for (const { lock_id } of this.state.access) this.dirty.add(lock_id);
+    for (const lock of this.state.locks.values()) this.battery.check(lock);
+    this.publish();
+    this.session.doors.checkIn();
+  }
+}
+
+/** Copies the map at its first change, so that an unchanged one keeps its identity. */
+class CopyOnWrite<Value> {
+  private copy: Map<string, Value> | null = null;
+
+  constructor(private readonly original: ReadonlyMap<string, Value>) {}
+
+  get map(): ReadonlyMap<string, Value> {
+    return this.copy ?? this.original;
+  }
+
+  set(key: string, value: Value | undefined): void {
+    if (this.map.get(key) === value) return;
+    this.copy ??= new Map(this.original);
+    if (value === undefined) this.copy.delete(key);
+    else this.copy.set(key, value);
+  }
+}

@@ -1,0 +1,29 @@
+import { describeDenial, type Access } from "@smartlock/domain";
+import type { Session } from "../account/session";
+import { bluetoothProblem } from "../doors/visits";
+import type { ClientState, UnlockRoute } from "../state";
+
+export const noRoute = (reason: string): UnlockRoute => ({ via: null, reason });
+
+export function unlockRoute(
+  session: Session,
+  hardwareId: string,
+  gateway: { linked: boolean; online: boolean }
+): UnlockRoute {
+  const problem = bluetoothProblem(session.ports);
+  if (!problem && session.doors.nearby.adverts.has(hardwareId)) return { via: "ble", reason: null };
+  const offline = session.server.connection === "offline";
+  if (gateway.online && !offline) return { via: "remote", reason: null };
+  const remote = offline ? "this device is offline" : "the gateway is offline";
+  return noRoute(
+    `${problem ?? "Out of Bluetooth range"} and ${gateway.linked ? remote : "no gateway is available"}.`
+  );
+}
+
+/** Why an app user cannot even ask the lock. A pause that was seen offline may have ended since. */
+export function accessBlock(access: Access, connection: ClientState["connection"]): string | null {
+  if (access.revoked) return describeDenial("revoked");
+  if (access.paused && connection === "online") return describeDenial("paused");
+  if (access.sealed_key) return null;
+  return `Waiting for ${access.owner_name} to open the app, which sends you the key.`;
+}
