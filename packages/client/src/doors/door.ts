@@ -18,6 +18,10 @@ import { OwnerCourier } from "./ownerCourier";
 /** A lock that stays in range with no news is still asked for its battery this often. */
 const CHECK_IN_MS = 86_400_000;
 
+interface PhoneCourier extends Courier<Parcel> {
+  parcels(): Parcel[];
+}
+
 /** This phone's dealings with one lock: when to contact it, and how that has been going. */
 export class Door {
   progress: LockView["progress"] = null;
@@ -111,7 +115,7 @@ export class Door {
     return known && this.session.doors.nearby.adverts.get(known.hardware_id);
   }
 
-  private courier(): (Courier<Parcel> & { parcels(): Parcel[] }) | null {
+  private courier(): PhoneCourier | null {
     const { session, lockId } = this;
     const lock = session.db.tables.lock.get(lockId);
     if (lock) return session.keyring.usableKey(lock) ? new OwnerCourier(session, lock) : null;
@@ -119,7 +123,7 @@ export class Door {
     return access ? new GuestCourier(session, access) : null;
   }
 
-  private due(courier: { parcels(): Parcel[] } | null): Parcel[] {
+  private due(courier: PhoneCourier | null): Parcel[] {
     return courier?.parcels().filter((parcel) => isDue(parcel, this.contents)) ?? [];
   }
 
