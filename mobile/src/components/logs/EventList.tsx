@@ -86,7 +86,7 @@ export function EventList({ lockId }: { lockId?: string }): ReactElement {
       )}
       // A live event must show at the top, not wait above it.
       maintainVisibleContentPosition={{ disabled: true }}
-      onEndReached={() => void (cached || feed.more())}
+      onEndReached={() => void feed.more()}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
       ListFooterComponent={footer}

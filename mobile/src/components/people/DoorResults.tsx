@@ -87,9 +87,11 @@ export function DoorResults(props: Props): ReactElement {
       initialNumToRender={15}
       windowSize={5}
       renderItem={({ item: grant }) => {
+        const { status } = grant;
         const detail = [
           withHolders ? grant.holder_name : locks.get(grant.lock_id)?.group,
           untouched.has(grant.id) && "Already had access, left as it is",
+          ["refused", "unconfirmed"].includes(status.kind) && status.detail,
         ]
           .filter(Boolean)
           .join(" · ");
@@ -105,7 +107,11 @@ export function DoorResults(props: Props): ReactElement {
                 )}
               </Column>
               <Row style={{ maxWidth: "100%" }}>
-                <GrantStatusBadge status={grant.status} />
+                <GrantStatusBadge
+                  status={
+                    status.kind === "still_opens" ? { ...status, label: "Still opens" } : status
+                  }
+                />
               </Row>
             </Row>
           </Touchable>

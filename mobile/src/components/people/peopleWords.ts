@@ -25,13 +25,13 @@ const STATUS_WORDS: Record<GrantStatusKind, [string, Tone]> = {
   failed: ["Sync failed", "danger"],
   refused: ["Refused", "danger"],
   unconfirmed: ["Unconfirmed", "warning"],
-  waiting: ["Waiting", "warning"],
+  waiting: ["Pending sync", "warning"],
   syncing: ["Syncing", "neutral"],
   active: ["Active", "success"],
-  upcoming: ["Starts later", "neutral"],
+  upcoming: ["Starts later", "success"],
   paused: ["Paused", "neutral"],
   expired: ["Expired", "neutral"],
-  removed: ["Revoked", "neutral"],
+  removed: ["Removed", "neutral"],
 };
 
 /** One badge for each state that the grants are in. A count is added when they differ. */
@@ -69,7 +69,7 @@ export function waitingNotes(grants: GrantView[], locks: ClientState["locks"]): 
       stuck,
       "danger",
       `Not in place at ${countOf(stuck.length, "door")}`,
-      "Open a door’s entry to see why."
+      "Each needs something from you."
     ),
     ...note(waiting, "warning", `Waiting for ${countOf(waiting.length, "door")}`, advice),
   ];

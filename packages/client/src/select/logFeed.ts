@@ -61,11 +61,13 @@ export class LogFeed {
     try {
       const { items, next, cached } = await this.client.logs.page(this.filter, after);
       if (request !== this.request) return;
-      // The device's recent events do not continue an older page: the cursor is kept for later.
-      if (after && cached) return this.store.setState({ cached, loading: false });
       const events = after ? [...this.store.getState().events, ...items] : items;
-      this.store.setState({ events: join(events, request.arrived, next), next, cached });
-      this.store.setState({ loading: false });
+      this.store.setState({
+        events: join(events, request.arrived, next),
+        next,
+        cached,
+        loading: false,
+      });
     } catch (error) {
       if (request === this.request) this.store.setState({ error, loading: false });
     }
