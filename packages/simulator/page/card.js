@@ -1,5 +1,7 @@
 import { act, toast } from "./control.js";
 
+const VALUE_OF = { checkbox: "checked", text: "value" };
+
 /** A copy of a template, with the elements that have a `data-part` by that name. */
 export function fromTemplate(id) {
   const element = document.getElementById(id).content.firstElementChild.cloneNode(true);
@@ -25,7 +27,7 @@ export function deviceCard(kind, hardwareId, actions = {}) {
   for (const input of inputs) {
     input.addEventListener("input", () => beingChanged.add(input));
     input.addEventListener("change", async () => {
-      const value = input.type === "checkbox" ? input.checked : input.valueAsNumber;
+      const value = input[VALUE_OF[input.type] ?? "valueAsNumber"];
       await act("PATCH", path, { [input.name]: value });
       beingChanged.delete(input);
     });
@@ -43,7 +45,7 @@ export function deviceCard(kind, hardwareId, actions = {}) {
   function show(device) {
     element.classList.toggle("beeping", device.beeping);
     for (const input of inputs.filter((input) => !beingChanged.has(input))) {
-      input[input.type === "checkbox" ? "checked" : "value"] = device[input.name];
+      input[VALUE_OF[input.type] ?? "value"] = device[input.name];
     }
   }
   return { element, parts, path, show };

@@ -15,7 +15,10 @@
         <h1>Simulator</h1>
         <p class="muted">The doors, gateways and mail that the demo works with.</p>
       </div>
-      <a class="button" href="/" target="_blank">Open the app</a>
+      <nav>
+        <a class="button narrow" href="#mail-title">Mail and gateways</a>
+        <a class="button" href="/" target="_blank">Open the app</a>
+      </nav>
     </header>
     <p id="offline" class="problem" role="alert" hidden>
       The simulator is not answering, so this page is out of date. It tries again by itself.
@@ -24,7 +27,12 @@
       <section aria-labelledby="locks-title">
         <div class="bar">
           <h2 id="locks-title">Locks <span id="lock-count" class="muted"></span></h2>
-          <input id="filter" type="search" aria-label="Find a device" placeholder="Hardware ID" />
+          <input
+            id="filter"
+            type="search"
+            aria-label="Find a device"
+            placeholder="Door sign or hardware ID"
+          />
           <select id="state" aria-label="Which locks to show">
             <option value="all">All locks</option>
             <option value="setup">Ready to pair</option>
@@ -60,7 +68,7 @@
     <template id="lock-template">
       <article class="card lock">
         <header>
-          <h3 data-part="name"></h3>
+          <h3 data-part="name" dir="auto"></h3>
           <span class="badge" data-part="mode"></span>
         </header>
         <div class="door">
@@ -77,7 +85,7 @@
             <strong data-part="bolt" role="status"></strong>
             <span class="battery" aria-hidden="true"><span data-part="charge"></span></span>
             <span data-part="battery"></span>
-            <span class="muted" data-part="slots"></span>
+            <span class="muted" data-part="slots"></span><span class="muted" data-part="id"></span>
             <span class="warning" data-part="notes"></span>
           </div>
         </div>
@@ -90,7 +98,8 @@
           <label class="field">
             Battery <input type="range" name="battery_pct" min="0" max="100" />
           </label>
-          <label class="field">Tag UID <input data-part="uid" value="04A2245B" /></label>
+          <label class="field">Door sign <input name="label" maxlength="80" /></label
+          ><label class="field">Tag UID <input data-part="uid" value="04A2245B" /></label>
           <label class="field">Finger name <input data-part="finger" value="right-thumb" /></label>
           <label class="field">
             Set its clock (your time) <input type="datetime-local" data-part="clock" />
@@ -131,7 +140,7 @@
       <article class="card mail">
         <h3 data-part="subject" dir="auto"></h3>
         <p class="muted" data-part="to"></p>
-        <p data-part="text" dir="auto"></p>
+        <p class="text" data-part="text" dir="auto"></p>
       </article>
     </template>
   </body>

@@ -89,6 +89,7 @@
   flex-direction: column;
   gap: 4px;
   padding: 24px 0 0 16px;
+  overflow-wrap: anywhere;
   border-left: 4px solid var(--border);
   font-size: 12px;
 }

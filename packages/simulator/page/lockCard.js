@@ -73,6 +73,8 @@ export function lockCard(first) {
     lock = next;
     card.show(lock);
     element.classList.toggle("open", lock.open);
+    write(parts.name, lock.label || lock.hardware_id);
+    write(parts.id, lock.label && lock.hardware_id);
     write(parts.mode, ...modeOf(lock));
     write(parts.bolt, lock.open ? "Open" : "Locked");
     write(parts.charge, "", lock.battery_pct < 20 ? "danger" : "");

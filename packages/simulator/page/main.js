@@ -51,7 +51,8 @@ function showEmpty(kind, all, shown, advice) {
 function render() {
   if (!latest) return;
   const wanted = byId("filter").value.trim().toLowerCase();
-  const matches = (device) => idOf(device).toLowerCase().includes(wanted);
+  const matches = (device) =>
+    `${idOf(device)} ${device.label ?? ""}`.toLowerCase().includes(wanted);
 
   const locks = latest.locks.filter(matches).filter(STATES[byId("state").value]).reverse();
   // A lock that beeps is being looked for, so it shows even from beyond the limit.
@@ -103,6 +104,7 @@ byId("more").addEventListener("click", () => {
   limit += LOCKS_AT_A_TIME;
   render();
 });
+byId("filter").value = new URLSearchParams(location.search).get("find") ?? "";
 world.addEventListener("changed", refresh);
 document.addEventListener("visibilitychange", refresh);
 refresh();

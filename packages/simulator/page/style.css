@@ -94,6 +94,9 @@ main,
   grid-template-columns: minmax(0, 1fr);
 }
 @media (min-width: 760px) {
+  nav .narrow {
+    display: none;
+  }
   main {
     grid-template-columns: minmax(0, 1fr) 320px;
   }
@@ -112,6 +115,9 @@ main,
   max-height: 50vh;
   overflow-y: auto;
   border-radius: 16px;
+}
+#filter {
+  flex: 0 1 240px;
 }
 #more {
   width: 100%;
@@ -221,8 +227,10 @@ summary {
 }
 .mail {
   padding-bottom: 16px;
-  white-space: pre-line;
   overflow-wrap: anywhere;
+}
+.mail .text {
+  white-space: pre-line;
 }
 .mail .muted {
   margin-bottom: 8px;

@@ -15,6 +15,8 @@ export const LOCKS_AREA = "locks";
 
 /** The lock's surroundings and hardware, which are not in its flash. */
 export const lockStateSchema = z.object({
+  /** The sign on its door. A lock does not know the name that the app gives it. */
+  label: z.string().max(80).default(""),
   capacity: z.int().min(1).max(1000),
   in_range: z.boolean(),
   gateway_range: z.boolean(),
@@ -28,6 +30,7 @@ export type LockState = z.infer<typeof lockStateSchema>;
 export const lockChangesSchema = z
   .strictObject({
     ...lockStateSchema.omit({ capacity: true, clock_offset: true }).shape,
+    label: lockStateSchema.shape.label.unwrap(),
     clock: z
       .union(
         [z.number(), z.iso.datetime({ offset: true }).transform(Date.parse)],

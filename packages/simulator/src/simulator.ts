@@ -13,6 +13,7 @@ import { usualRssi, type World } from "./world";
 export const newGatewaySchema = z.strictObject({ hardware_id: hardwareIdSchema.optional() });
 export const newLockSchema = newGatewaySchema.extend({
   capacity: lockStateSchema.shape.capacity.optional(),
+  label: lockStateSchema.shape.label,
 });
 
 export interface SimulatorOptions extends Pick<World, "clock" | "random" | "openSocket"> {
@@ -51,9 +52,10 @@ export class Simulator {
 
   /** A new lock in setup mode, in range of phones and gateways. */
   addLock(options: z.input<typeof newLockSchema> = {}): SimulatedLock {
-    const { hardware_id, capacity = LOCK_LIMITS.slots } = newLockSchema.parse(options);
+    const { hardware_id, label, capacity = LOCK_LIMITS.slots } = newLockSchema.parse(options);
     const id = this.freeId("SL", hardware_id);
     const state = {
+      label,
       capacity,
       in_range: true,
       gateway_range: true,

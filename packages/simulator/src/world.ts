@@ -12,7 +12,7 @@ export interface World {
   air: Air;
 }
 
-const BEEP_MS = 3000;
+const BEEP_MS = 6000;
 
 export class Buzzer {
   beeps = 0;

@@ -104,6 +104,21 @@ test.each([
   }
 );
 
+test("a page from another site is refused, and one on this machine is not", async () => {
+  const { url, simulator } = await serve();
+  const from = (origin) => fetch(`${url}/locks`, { method: "POST", headers: { origin } });
+  expect((await from("https://example.com")).status).toBe(403);
+  expect((await from("null")).status).toBe(403);
+  expect((await from("http://localhost:8081")).status).toBe(200);
+  expect(simulator.locks()).toHaveLength(1);
+});
+
+test("a change leaves the door's sign as it was", async () => {
+  const { call } = await serve();
+  await call("POST", "/locks", { hardware_id: "SL-1", label: "Storage A" });
+  expect((await call("PATCH", "/locks/SL-1", { rssi: -60 })).body.label).toBe("Storage A");
+});
+
 test("a malformed message ends only its own radio socket", async () => {
   const { call, url } = await serve();
   const socket = openSocket(`${url.replace("http", "ws")}/radio`);

@@ -24,6 +24,15 @@ export class Grants {
     return `${this.memory.counters.get().rev}.${this.slotsUsed()}`;
   }
 
+  /** The next expiry, while a refused grant is waiting for what it might free. */
+  awaitedExpiry(): number | null {
+    if (this.memory.refused.size === 0 || this.time.isLost()) return null;
+    const ends = [...this.memory.slotted.values()]
+      .filter(({ schedule }) => !this.time.hasExpired(schedule))
+      .flatMap(({ schedule }) => schedule.valid_to ?? []);
+    return ends.length > 0 ? Math.min(...ends) : null;
+  }
+
   holderOfPin(code: string): Row | undefined {
     for (const row of this.memory.slotted.values()) if (row.code === code) return row;
     return undefined;

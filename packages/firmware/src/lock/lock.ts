@@ -18,6 +18,8 @@ import { sync } from "./sync";
 
 /** Far more than the battery and clock can change in one run, so a restart always makes news. */
 const NEWS_PER_BOOT = 4099;
+/** Timers count in 32 bits, and the calendar clock may be set meanwhile. */
+const LONGEST_ALARM_MS = 3_600_000;
 
 /** What someone with the lock on a bench could see or measure. */
 export interface LockReadout {
@@ -44,7 +46,7 @@ export class ReferenceLock {
     this.parts = assemble(ports);
     const { memory } = this.parts;
     memory.journal.transact(() => memory.next("boots"));
-    this.watchLockout();
+    this.setAlarm();
   }
 
   /** Null with a flat battery. */
@@ -67,9 +69,7 @@ export class ReferenceLock {
 
   /** The digits typed before #. */
   enterPin(code: string): boolean {
-    const granted = this.atDoor(() => this.parts.keypad.enter(code));
-    this.watchLockout();
-    return granted;
+    return this.atDoor(() => this.parts.keypad.enter(code));
   }
 
   present(kind: CredentialKind, value: string): boolean {
@@ -128,6 +128,7 @@ export class ReferenceLock {
         return result;
       });
     } finally {
+      this.setAlarm();
       this.ports.onChange();
     }
   }
@@ -143,23 +144,26 @@ export class ReferenceLock {
     }
   }
 
-  private watchLockout(): void {
-    const { keypad } = this.parts;
-    const shutForMs = keypad.shutForMs();
+  /** The lock sleeps, except for the end of a lockout and an expiry that is news. */
+  private setAlarm(): void {
+    const { keypad, grants, time } = this.parts;
+    const untilExpiry = (grants.awaitedExpiry() ?? Infinity) - time.now();
+    const waitMs = Math.min(keypad.shutForMs() || Infinity, untilExpiry);
     this.cancelTimer();
-    if (shutForMs === 0) return;
-    this.cancelTimer = this.ports.clock.after(shutForMs, () => {
+    if (waitMs === Infinity) return;
+    this.cancelTimer = this.ports.clock.after(Math.min(waitMs, LONGEST_ALARM_MS), () => {
       this.atDoor(() => keypad.settle());
-      this.watchLockout();
+      this.setAlarm();
     });
   }
 
   private news(): number {
-    const text = `${this.ports.batteryPct()} ${this.parts.time.isLost()}`;
-    if (text !== this.condition.text)
-      this.condition = { text, changes: this.condition.changes + 1 };
-    const { boots, rev, seq } = this.parts.memory.counters.get();
-    return (boots * NEWS_PER_BOOT + rev + seq + this.condition.changes) % 2 ** 16;
+    const { time, grants, memory } = this.parts;
+    const text = [this.ports.batteryPct(), time.isLost(), grants.awaitedExpiry()].join();
+    const changes = this.condition.changes + Number(text !== this.condition.text);
+    this.condition = { text, changes };
+    const { boots, rev, seq } = memory.counters.get();
+    return (boots * NEWS_PER_BOOT + rev + seq + changes) % 2 ** 16;
   }
 
   private isFlat(): boolean {

@@ -91,6 +91,8 @@ export class LockMemory {
   readonly rows: Table<Row>;
   /** The rows that hold a slot, so that no search grows with the table. */
   readonly slotted = new Map<string, Row>();
+  /** The grants that wait for a slot or for their PIN. */
+  readonly refused = new Set<string>();
   readonly enrolled: Table<Enrolled>;
   readonly events: Table<LockEvent>;
   private decodedKey: { text: string; key: Key } | null = null;
@@ -110,6 +112,8 @@ export class LockMemory {
     this.rows = journal.table(ROWS, rowSchema, (grant, row) => {
       if (row && row.slot !== null) this.slotted.set(grant, row);
       else this.slotted.delete(grant);
+      if (row?.err) this.refused.add(grant);
+      else this.refused.delete(grant);
     });
     this.enrolled = journal.table(ENROLLED, enrolledSchema);
     this.events = journal.table("event/", lockEventSchema);

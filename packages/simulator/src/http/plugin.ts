@@ -15,6 +15,7 @@ export interface SimulatorPluginOptions {
 }
 
 const BODY_BYTES = 4096;
+const LOOPBACK = ["localhost", "127.0.0.1", "[::1]"];
 
 /** Register it with the prefix `/sim`, on an app that has @fastify/websocket. */
 export async function simulatorPlugin(
@@ -31,6 +32,10 @@ export async function simulatorPlugin(
     async (_request: unknown, body: string) => (body === "" ? {} : JSON.parse(body))
   );
 
+  app.addHook("onRequest", async ({ headers, hostname }, reply) => {
+    if (isOwnOrigin(headers.origin, hostname)) return;
+    return reply.code(403).send({ error: "forbidden", message: "Other sites cannot use this." });
+  });
   app.setErrorHandler((error: FastifyError, request, reply) => {
     const [status, code, message] = explain(error);
     if (status === 500) request.log.error(error);
@@ -47,6 +52,12 @@ export async function simulatorPlugin(
     await page.register(fastifyStatic, { root, prefix: "/page/", decorateReply });
     page.get("/", (_request, reply) => reply.sendFile("index.html", root));
   });
+}
+
+/** Nobody signs in here, so a page from elsewhere must not work the doors through the browser. */
+function isOwnOrigin(origin: string | undefined, hostname: string): boolean {
+  if (origin === undefined) return true;
+  return URL.canParse(origin) && [hostname, ...LOOPBACK].includes(new URL(origin).hostname);
 }
 
 function explain(error: FastifyError): [status: number, code: string, message: string] {
