@@ -1,4 +1,4 @@
-import type { GrantView } from "@smartlock/client";
+import type { GrantNotice, GrantView } from "@smartlock/client";
 import { describeSchedule } from "@smartlock/domain";
 import { upperFirst } from "es-toolkit";
 import type { ReactElement } from "react";
@@ -13,6 +13,14 @@ import { GrantState } from "./GrantState";
 import { GrantStatusBadge } from "./GrantStatusBadge";
 import { METHODS } from "./methods";
 
+const NOTICE_LABELS: Record<GrantNotice["kind"], string> = {
+  invitee_unregistered: "No account yet",
+  key_changed: "Account changed",
+  enrol_again: "Enrol again",
+  inherited_pin: "Previous owner knows the PIN",
+  not_uploaded: "Only on this device",
+};
+
 interface Props {
   grant: GrantView;
   open: boolean;
@@ -26,7 +34,9 @@ function Summary({ grant }: { grant: GrantView }): ReactElement {
   return (
     <Row wrap style={{ marginTop: space.xs }}>
       <GrantStatusBadge status={grant.status} />
-      {grant.notices.length > 0 && <Badge label="Needs attention" icon="warning" tone="warning" />}
+      {grant.notices.map(({ kind }) => (
+        <Badge key={kind} label={NOTICE_LABELS[kind]} icon="warning" tone="warning" />
+      ))}
       {grant.methods.map((method) => (
         <Row key={method} gap="xs">
           <Icon name={METHODS[method].icon} tone="muted" size={14} />
@@ -60,7 +70,16 @@ export function GrantCard({
           size={byHolder ? 32 : 24}
         />
       }
-      summary={<Summary grant={grant} />}
+      summary={
+        <>
+          <Summary grant={grant} />
+          {!open && grant.status.tone === "danger" && grant.status.detail && (
+            <Text variant="small" tone="danger">
+              {grant.status.detail}
+            </Text>
+          )}
+        </>
+      }
       open={open}
       onToggle={onToggle}
     >

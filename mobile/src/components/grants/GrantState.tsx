@@ -28,15 +28,16 @@ export function GrantState({ grant }: { grant: GrantView }): ReactElement {
   });
 
   const edit = (): void => router.push(editorRoute(grant.lock_id, { grant: grant.id }));
+  const retrying = { label: "Retry", busy: retry.busy, onPress: () => void retry.run() };
   const offers: Partial<Record<GrantNotice["kind"], Offer>> = {
     key_changed: { label: "Trust this account", onPress: () => void trust.run() },
     enrol_again: { label: "Enrol again", onPress: edit },
     inherited_pin: { label: "Replace PIN", onPress: edit },
+    not_uploaded: status.canRetry ? undefined : retrying,
   };
 
   function remedy(): Offer {
-    if (status.canRetry)
-      return { label: "Retry", busy: retry.busy, onPress: () => void retry.run() };
+    if (status.canRetry) return retrying;
     if (grant.sync_error === "duplicate") return { label: "Choose another PIN", onPress: edit };
     return undefined;
   }

@@ -12,8 +12,8 @@ export function useRevokeGrant(): Action<[grant: GrantView]> {
 
   async function announce(grantId: string, lockName: string): Promise<void> {
     const grant = await awaitLock(client, grantId);
-    if (grant?.synced) toast(`${grant.holder_name} can no longer open ${lockName}`);
-    else if (grant) toast(`Revoked. ${grant.status.label}.`, { tone: "warning" });
+    if (grant?.past) toast(`${grant.holder_name} can no longer open ${lockName}`);
+    else if (grant) toast(grant.status.detail ?? grant.status.label, { tone: "warning" });
   }
 
   return useAction(async (grant: GrantView) => {
