@@ -98,7 +98,7 @@ export class GatewayLine {
         }
         return;
       default:
-        this.peer.close(SOCKET_UNAUTHORISED);
+        this.peer.close(CLOSE.badMessage);
     }
   }
 

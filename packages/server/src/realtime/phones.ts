@@ -2,7 +2,7 @@ import { SOCKET_UNAUTHORISED, type FromServer } from "@smartlock/domain";
 import type { Context } from "../context";
 import { findEvents } from "../records/events";
 import { findSession } from "../records/sessions";
-import type { Peer } from "./peer";
+import { CLOSE, type Peer } from "./peer";
 
 /** The first change is announced at once, and those that follow this closely are announced as one. */
 const NUDGE_INTERVAL_MS = 50;
@@ -28,7 +28,7 @@ export class Phones {
     });
     peer.onMessage = (message) => {
       if (message.type === "ping") peer.send({ type: "pong" });
-      else peer.close(SOCKET_UNAUTHORISED);
+      else peer.close(CLOSE.badMessage);
     };
     peer.send({ type: "ready" });
     // A sign-out between the first look and the socket's listing would have gone unheard.

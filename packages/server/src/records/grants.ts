@@ -17,7 +17,7 @@ import type { Db, Tables } from "../storage/tables";
 import { inSlices, type Write } from "../storage/write";
 import { bumpAccess } from "./bumps";
 import { findGrantFrames, replaceFrames, type Frame } from "./frames";
-import type { LockRecord } from "./locks";
+import { awaitsKeyChange, type LockRecord } from "./locks";
 
 export interface StoredGrant {
   intent: GrantIntent;
@@ -84,7 +84,8 @@ export function currentSealedKey(grant: StoredGrant, lock: LockRecord): StoredGr
 }
 
 function isNeeded(version: Version, grant: StoredGrant, lock: LockRecord, now: number): boolean {
-  return isOutstanding(version, heldBy(lock, grant.held), isExpired(grant.intent, now));
+  const held = awaitsKeyChange(lock) && !grant.held?.deleted ? null : heldBy(lock, grant.held);
+  return isOutstanding(version, held, isExpired(grant.intent, now));
 }
 
 /** Applies what the lock holds: its delete is final, and frames that can change nothing go. */

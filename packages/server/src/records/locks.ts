@@ -58,6 +58,14 @@ export function presentLock({ record, online, groupDeleted }: StoredLock): Lock 
   };
 }
 
+/**
+ * The lock has yet to take the newest key. When it does it forgets its Bluetooth and settings
+ * stamps, so what it holds now is no reason to leave a frame unparked.
+ */
+export function awaitsKeyChange(lock: LockRecord): boolean {
+  return lock.door_key_id !== lock.key_id;
+}
+
 export function changeLock(lock: StoredLock, change: Partial<LockRecord>): StoredLock {
   return { ...lock, record: { ...lock.record, ...change } };
 }

@@ -4,7 +4,7 @@ import { DAY_MS } from "../limits";
 import { inSlices, type Write } from "../storage/write";
 import { bumpAccess, bumpGrants, refreshGateway, wakeGateway } from "./bumps";
 import { countFrames, findLockFrames, park, replaceFrames, type Frame } from "./frames";
-import { changeLock, toLockRow, type LockRecord, type StoredLock } from "./locks";
+import { awaitsKeyChange, changeLock, toLockRow, type LockRecord, type StoredLock } from "./locks";
 import { bury } from "./tombstones";
 import { cancelTransfers } from "./transfers";
 
@@ -87,7 +87,7 @@ async function settleFrames(
   offered: Frame | undefined
 ): Promise<{ after: StoredLock; framesChanged: boolean }> {
   const { record } = lock;
-  const held = record.settings_held;
+  const held = awaitsKeyChange(record) ? null : record.settings_held;
   const isNeeded = ({ kind, version }: Frame): boolean =>
     kind === "wipe" || (!record.removing && !(held && covers({ stamps: held }, version)));
   const parked = await findLockFrames(write.db, record.id);
@@ -96,11 +96,11 @@ async function settleFrames(
     { lock: record, before: parked, after: frames },
   ]);
 
-  const key_frames = record.door_key_id === record.key_id ? [] : record.key_frames;
+  const key_frames = awaitsKeyChange(record) ? record.key_frames : [];
   const wanted = record.removing ? { deleted: true } : settingsVersion(record);
   const settings_parked =
     frames.some(({ version }) => covers(version, wanted)) ||
-    (!record.removing && !settingsOutstanding(record));
+    (!record.removing && !settingsOutstanding({ ...record, settings_held: held }));
   const delivery_failed =
     record.delivery_failed &&
     (key_frames.length > 0 || (await countFrames(write.db, [record.id])).size > 0);
@@ -112,7 +112,7 @@ async function settleFrames(
 
 /** What `held`, `parked` and `sealed_for` of every grant on the lock rest on. */
 function groundOfGrants(lock: LockRecord): unknown {
-  return [lock.owner_id, lock.paired_rev, isReset(lock), lock.key_id];
+  return [lock.owner_id, lock.paired_rev, isReset(lock), lock.key_id, awaitsKeyChange(lock)];
 }
 
 function shownToAppUsers(lock: LockRecord): unknown {

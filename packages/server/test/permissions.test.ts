@@ -1,0 +1,144 @@
+import { routes, toServerSchema } from "@smartlock/domain";
+import { describe, expect, it } from "vitest";
+import { ENGINES, eventually } from "./support/backend";
+import { addGateway, Door } from "./support/door";
+import { busySite } from "./support/site";
+
+const OWNER_ONLY = { owner: "ok" };
+/** These name no record: each account reaches only its own. */
+const OWN_RECORDS = { signedIn: "ok" };
+const open = (outcome) => ({ signedIn: outcome, signedOut: outcome });
+
+/** Unless listed, the signed-in get 404, and a gateway's token and nobody get 401. */
+const OUTCOMES = {
+  signIn: open("403 wrong_password"),
+  recover: open("403 wrong_recovery_key"),
+  requestReset: open("ok"),
+  reset: open("403 code_expired"),
+  signOut: OWN_RECORDS,
+  editAccount: OWN_RECORDS,
+  setPassword: OWN_RECORDS,
+  setRecoveryKey: OWN_RECORDS,
+  listDevices: OWN_RECORDS,
+  listLocks: OWN_RECORDS,
+  listGroups: OWN_RECORDS,
+  changes: OWN_RECORDS,
+  signOutDevice: OWNER_ONLY,
+  getLock: OWNER_ONLY,
+  pairLock: OWNER_ONLY,
+  editLock: OWNER_ONLY,
+  forgetLock: OWNER_ONLY,
+  changeLockKey: OWNER_ONLY,
+  retryDelivery: OWNER_ONLY,
+  listFrames: { owner: "ok", appUser: "ok" },
+  uploadReports: { owner: "ok", appUser: "ok", revokedUser: "ok" },
+  remoteUnlock: {
+    owner: "409 gateway_offline",
+    appUser: "409 gateway_offline",
+    revokedUser: "403 revoked",
+  },
+  listGrants: OWNER_ONLY,
+  saveGrant: OWNER_ONLY,
+  revokeGrant: OWNER_ONLY,
+  saveGrants: OWNER_ONLY,
+  saveGroup: OWNER_ONLY,
+  listLogs: OWNER_ONLY,
+  addGateway: OWNER_ONLY,
+  linkLocks: OWNER_ONLY,
+  removeGateway: OWNER_ONLY,
+  findRecipient: OWNER_ONLY,
+  sendTransfer: OWNER_ONLY,
+  acceptTransfer: { recipient: "ok" },
+  declineTransfer: { recipient: "ok" },
+  cancelTransfer: OWNER_ONLY,
+};
+
+/** What each message gets from a socket that has not said who it is, a phone's and a gateway's. */
+const SOCKET_OUTCOMES = {
+  phone: { message: { token: "unknown" }, nobody: 4401, phone: 1008, gateway: 1008 },
+  gateway: { message: { token: "unknown" }, nobody: 4401, phone: 1008, gateway: 1008 },
+  ping: { message: {}, nobody: 4401, phone: null, gateway: null },
+  relayed: { message: { id: 1, data: null }, nobody: 4401, phone: 1008, gateway: null },
+  news: { message: { hardware_id: "L-0", news: 1 }, nobody: 4401, phone: 1008, gateway: null },
+};
+
+describe.each(ENGINES)("who may do what on %s", (engine) => {
+  it.each(Object.keys(routes))("%s", async (name) => {
+    const { backend, users, door, grant, group, gateway, device, requests } =
+      await busySite(engine);
+    const rule = OUTCOMES[name];
+    expect(rule, "every route needs an entry").toBeDefined();
+    const callers = { ...users, gateway: backend.caller(gateway.token), nobody: backend.nobody };
+    const expected = (role) =>
+      rule[role] ??
+      (role in users ? (rule.signedIn ?? "404 not_found") : (rule.signedOut ?? "401 unauthorised"));
+
+    // The refused go first, while there is still something for them to reach.
+    const roles = Object.keys(callers).sort(
+      (a, b) => (expected(a) === "ok") - (expected(b) === "ok")
+    );
+    for (const role of roles) {
+      const before = await backend.dump();
+      const { outcome, data } = await callers[role].attempt(name, requests[name]);
+      const itemError = data.results?.[0].error;
+      expect(itemError ? `404 ${itemError}` : outcome, role).toBe(expected(role));
+      if (expected(role) !== "ok") expect(await backend.dump(), role).toEqual(before);
+      if (role === "owner" || name === "acceptTransfer") continue;
+      const ownersOnly = [grant.code_enc, grant.person_id, group.id, gateway.id, device.id];
+      for (const secret of [...ownersOnly, door.keyFields().report_key]) {
+        expect(JSON.stringify(data), role).not.toContain(secret);
+      }
+    }
+  });
+
+  it.each(toServerSchema.options.map(({ shape }) => shape.type.value))(
+    "socket message %s",
+    async (type) => {
+      const { backend, users, gateway } = await busySite(engine);
+      const { message, ...closes } = SOCKET_OUTCOMES[type];
+      const sockets = [
+        [backend.openSocket(), closes.nobody],
+        [await backend.connect("gateway", gateway.token), closes.gateway],
+      ];
+      for (const { token } of Object.values(users)) {
+        sockets.push([await backend.connect("phone", token), closes.phone]);
+      }
+      for (const [socket, code] of sockets) {
+        socket.send({ type, ...message });
+        await eventually(() => expect(socket.closedWith).toBe(code));
+      }
+    }
+  );
+
+  it("takes neither kind of token for the other", async () => {
+    const { backend, users, gateway } = await busySite(engine);
+    const hellos = { phone: gateway.token, gateway: users.owner.token };
+    for (const [type, token] of Object.entries(hellos)) {
+      const socket = backend.openSocket();
+      socket.send({ type, token });
+      await eventually(() => expect(socket).toMatchObject({ closedWith: 4401, received: [] }));
+    }
+  });
+
+  it("gives a stranger's gateway no way to someone else's lock", async () => {
+    const { backend, users, door, gateway } = await busySite(engine);
+    const theirs = await addGateway(users.stranger, []);
+    const links = (link, unlink) => ({ id: theirs.id, body: { link, unlink } });
+    expect(await users.stranger.outcome("linkLocks", links([door.id], []))).toBe("404 not_found");
+    await users.stranger.call("linkLocks", links([], [door.id]));
+    const socket = await theirs.connect(backend);
+    socket.send({ type: "news", hardware_id: door.hardwareId, news: 1 });
+    await door.give();
+    expect((await door.record()).gateway_id).toBe(gateway.id);
+    expect(socket.all("relay")).toEqual([]);
+  });
+
+  it("is not moved by a stranger's deleted group that has the id of a lock's group", async () => {
+    const { backend, users, group } = await busySite(engine);
+    await users.owner.call("saveGroup", { body: { ...group, deleted: true } });
+    const door = new Door(backend, users.stranger);
+    door.intent.group_id = group.id;
+    await door.pair();
+    expect((await door.record()).group_id).toBe(group.id);
+  });
+});

@@ -1,0 +1,87 @@
+import { execFileSync } from "node:child_process";
+import { copyFileSync, readFileSync, statSync } from "node:fs";
+import { join } from "node:path";
+import Sqlite from "better-sqlite3";
+import { describe, expect, it } from "vitest";
+import { backupDatabase } from "../src";
+import { ENGINES, freshDatabase, runOnPostgres, startBackend, tempFolder } from "./support/backend";
+import { Door } from "./support/door";
+
+async function restore(engine, file) {
+  const database = await freshDatabase(engine);
+  if (engine === "sqlite") copyFileSync(file, database.sqlite);
+  else execFileSync("pg_restore", ["--no-owner", `--dbname=${database.postgres}`, file]);
+  return startBackend(engine, { database });
+}
+
+describe.each(ENGINES)("storage on %s", (engine) => {
+  it("keeps everything, the feed's epoch too, across a restart", async () => {
+    const backend = await startBackend(engine);
+    const owner = await backend.signUp();
+    await (await Door.paired(backend, owner)).give({ pin: "482915" });
+    const everything = await owner.news();
+    await backend.server.close();
+    const restarted = await startBackend(engine, { database: backend.database });
+    const query = { since: 0 };
+    expect(await restarted.caller(owner.token).call("changes", { query })).toEqual(everything);
+  });
+
+  it("restores a backup made while running, under a new epoch each time", async () => {
+    const backend = await startBackend(engine);
+    const owner = await backend.signUp();
+    const door = await Door.paired(backend, owner);
+    const grant = await door.give({ pin: "482915" });
+    const { epoch, cursor } = await owner.news();
+    const file = join(tempFolder(), "backup");
+    await backupDatabase(backend.database, file);
+    await door.give();
+    expect(statSync(file).mode & 0o077).toBe(0);
+    await expect(backupDatabase(backend.database, file)).rejects.toThrow("already exists");
+
+    const epochs = new Set([epoch]);
+    for (let i = 0; i < 2; i++) {
+      door.owner = (await restore(engine, file)).caller(owner.token);
+      const changes = await door.owner.call("changes", { query: { since: cursor, epoch } });
+      expect(changes.grants).toEqual([grant]);
+      epochs.add(changes.epoch);
+    }
+    expect(epochs.size).toBe(3);
+    await door.give();
+    await door.visit();
+    expect(door.lock.enterPin("482915")).toBe(true);
+  });
+
+  it("refuses a database from a newer release, and leaves it alone", async () => {
+    const { server, db, database, dump } = await startBackend(engine);
+    await server.close();
+    await db.updateTable("schema_version").set({ version: 99 }).execute();
+    const before = await dump();
+    await expect(startBackend(engine, { database })).rejects.toThrow("from a newer release");
+    expect(await dump()).toEqual(before);
+  });
+
+  it("opens the saved sample of format 1", async () => {
+    const database = await freshDatabase(engine);
+    const sample = readFileSync(new URL("samples/format-1.sql", import.meta.url), "utf8");
+    if (engine === "sqlite") new Sqlite(database.sqlite).exec(sample).close();
+    else {
+      const script = sample.replace("integer primary key autoincrement", "bigserial primary key");
+      await runOnPostgres(database.postgres, script);
+    }
+    const { nobody, caller } = await startBackend(engine, { database });
+    const secret = Buffer.alloc(32).toString("base64");
+    const body = { email: "owner@example.com", secret, device_name: "Phone" };
+    const owner = caller((await nobody.call("signIn", { body })).token);
+    const changes = await owner.call("changes", { query: { since: 0 } });
+    expect(changes).toMatchObject({
+      locks: [{ name: "Storage A", battery_pct: 90 }],
+      groups: [{ name: "Site 1" }],
+      gateways: [{ name: "Hall", online: false }],
+      transfers: [{ lock_name: "Storage A" }, { lock_name: "Storage A" }],
+    });
+    const states = changes.grants.map(({ state }) => state);
+    expect(states.sort()).toEqual(["active", "pending_sync", "revoked"]);
+    expect((await owner.call("listFrames", changes.locks[0])).frames).toHaveLength(1);
+    expect((await owner.call("listLogs")).items).toMatchObject([{ holder_name: "Ada" }]);
+  });
+});

@@ -1,0 +1,175 @@
+import { randomBytes, randomUUID } from "node:crypto";
+import { EventEmitter } from "node:events";
+import { mkdtempSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import { setTimeout as pause } from "node:timers/promises";
+import { apiErrorSchema, fromServerSchema, routes } from "@smartlock/domain";
+import { createClock } from "@sinonjs/fake-timers";
+import { sql } from "kysely";
+import pg from "pg";
+import { expect, onTestFinished, vi } from "vitest";
+import { createServer } from "../../src";
+import { openEngine } from "../../src/storage/engine";
+
+export const POSTGRES_URL = process.env.TEST_DATABASE_URL;
+export const ENGINES = POSTGRES_URL ? ["sqlite", "postgres"] : ["sqlite"];
+export const START = Date.UTC(2027, 2, 1);
+export const DAY = 86_400_000;
+
+export const bytes32 = () => randomBytes(32).toString("base64");
+export const eventually = (check) => vi.waitFor(check, { timeout: 20_000, interval: 5 });
+
+export function tempFolder() {
+  const folder = mkdtempSync(join(tmpdir(), "smartlock-server-"));
+  onTestFinished(() => rmSync(folder, { recursive: true, force: true }));
+  return folder;
+}
+
+export async function runOnPostgres(url, statement) {
+  const client = new pg.Client(url);
+  await client.connect();
+  return client.query(statement).finally(() => client.end());
+}
+
+export async function freshDatabase(engine) {
+  if (engine === "sqlite") return { sqlite: join(tempFolder(), "smartlock.db") };
+  const name = `test_${randomBytes(8).toString("hex")}`;
+  await runOnPostgres(POSTGRES_URL, `create database ${name}`);
+  onTestFinished(() => runOnPostgres(POSTGRES_URL, `drop database ${name} with (force)`));
+  return { postgres: Object.assign(new URL(POSTGRES_URL), { pathname: name }).href };
+}
+
+export function testClock() {
+  const timers = createClock(0);
+  let wallOffset = START;
+  return {
+    now: () => wallOffset + timers.now,
+    uptime: () => timers.now,
+    after(ms, run) {
+      const timer = timers.setTimeout(run, ms);
+      return () => timers.clearTimeout(timer);
+    },
+    tick: (ms) => timers.tick(ms),
+    /** Moves the date, and fires no timer. */
+    jump: (ms) => (wallOffset += ms),
+  };
+}
+
+/** A server on its own database. Every reply is checked against the API table's schema. */
+export async function startBackend(engine, options = {}) {
+  const { database = await freshDatabase(engine), clock = testClock(), mails = [] } = options;
+  const mailer = { send: async (mail) => void mails.push(mail) };
+  const server = await createServer({ mailer, ...options, database, clock });
+  onTestFinished(() => server.close());
+  const inspector = openEngine(database, server.app.log);
+  onTestFinished(() => inspector.close());
+  const sockets = new Set();
+
+  async function attempt(token, name, { id, body, query, headers } = {}) {
+    const route = routes[name];
+    const response = await server.app.inject({
+      method: route.method,
+      url: `/api${route.path.replace(":id", id)}`,
+      query,
+      payload: body,
+      headers: { ...headers, ...(token && { authorization: `Bearer ${token}` }) },
+    });
+    const [status, data] = [response.statusCode, response.json()];
+    // Parsing strips unknown fields, so this also fails if a reply says more than it should.
+    expect((status === 200 ? route.reply : apiErrorSchema).parse(data)).toEqual(data);
+    return { status, data, outcome: status === 200 ? "ok" : `${status} ${data.error}` };
+  }
+
+  function caller(token) {
+    return {
+      token,
+      attempt: (name, request) => attempt(token, name, request),
+      outcome: async (name, request) => (await attempt(token, name, request)).outcome,
+      async call(name, request) {
+        const { status, data } = await attempt(token, name, request);
+        if (status !== 200) throw new Error(`${name}: ${status} ${data.error}: ${data.message}`);
+        return data;
+      },
+    };
+  }
+
+  const nobody = caller(null);
+  const codeFor = (email) => /\d{6}/.exec(mails.findLast(({ to }) => to === email).text)[0];
+
+  async function signUp(email = `${randomUUID()}@example.com`) {
+    const credentials = { email, secret: bytes32(), device_name: "Phone" };
+    await nobody.call("signIn", { body: credentials });
+    const keys = { public_key: bytes32(), account_key_enc: bytes32() };
+    const body = { ...credentials, keys, code: codeFor(email) };
+    const { token, account } = await nobody.call("signIn", { body });
+    const user = { ...caller(token), ...account, credentials, keys, cursor: 0 };
+    /** What has changed since this was last called. */
+    user.news = async () => {
+      const changes = await user.call("changes", { query: { since: user.cursor } });
+      user.cursor = changes.cursor;
+      return changes;
+    };
+    return user;
+  }
+
+  function openSocket(onMessage = () => {}) {
+    const events = new EventEmitter();
+    const socket = {
+      received: [],
+      closedWith: null,
+      pings: true,
+      send: (message) => void events.emit("message", JSON.stringify(message)),
+      sendText: (text) => void events.emit("message", text),
+      close: () => void events.emit("close"),
+      all: (type) => socket.received.filter((message) => message.type === type),
+    };
+    sockets.add(socket);
+    server.acceptSocket({
+      on: (event, listener) => events.on(event, listener),
+      close: (code) => (socket.closedWith = code),
+      send(text) {
+        const message = fromServerSchema.parse(JSON.parse(text));
+        socket.received.push(message);
+        queueMicrotask(() => onMessage(message, socket));
+      },
+    });
+    return socket;
+  }
+
+  async function connect(type, token, onMessage) {
+    const socket = openSocket(onMessage);
+    socket.send({ type, token });
+    await eventually(() =>
+      expect(socket.all(type === "phone" ? "ready" : "watch")).toHaveLength(1)
+    );
+    return socket;
+  }
+
+  /** Lets virtual time pass in steps, with heartbeats, until the check holds. */
+  function passTimeUntil(check, stepMs = 1000) {
+    return eventually(async () => {
+      for (const socket of sockets) if (socket.pings) socket.send({ type: "ping" });
+      clock.tick(stepMs);
+      await pause(5);
+      return check();
+    });
+  }
+
+  const tables = await inspector.db.introspection.getTables();
+
+  /** Every row of every table, as text. */
+  async function dump(...except) {
+    const names = tables.map(({ name }) => name).filter((name) => !except.includes(name));
+    const reads = names.map(async (name) => {
+      const { rows } = await sql`select * from ${sql.table(name)}`.execute(inspector.db);
+      return [name, rows.map((row) => JSON.stringify(row)).sort()];
+    });
+    return Object.fromEntries(await Promise.all(reads));
+  }
+
+  return {
+    ...{ server, database, clock, mails, db: inspector.db },
+    ...{ nobody, caller, signUp, codeFor, openSocket, connect, passTimeUntil, dump },
+  };
+}

@@ -1,0 +1,88 @@
+import { randomUUID } from "node:crypto";
+import { bytes32, eventually, startBackend } from "./backend";
+import { addGateway, Door, groupBody } from "./door";
+import { expect } from "vitest";
+
+/** One lock, with someone in every role towards it. */
+export async function busySite(engine, options) {
+  const backend = await startBackend(engine, { rateLimits: false, ...options });
+  const users = {};
+  for (const role of [
+    "previousOwner",
+    "owner",
+    "appUser",
+    "revokedUser",
+    "recipient",
+    "stranger",
+  ]) {
+    users[role] = await backend.signUp(`${role.toLowerCase()}@example.com`);
+  }
+  const { previousOwner, owner, appUser, revokedUser, recipient } = users;
+  const door = await Door.paired(backend, previousOwner);
+  const sale = await previousOwner.call("sendTransfer", { body: door.transferBody(owner) });
+  await owner.call("acceptTransfer", sale);
+  door.owner = owner;
+  await owner.call("changeLockKey", { id: door.id, body: door.keyChangeBody() });
+
+  const grant = await door.give({ invite_email: appUser.email, pin: "482915" }, appUser);
+  await door.revoke(await door.give({ invite_email: revokedUser.email }, revokedUser));
+  await door.edit();
+  await door.visit();
+  door.lock.enterPin("482915");
+  await door.visit();
+  const group = await owner.call("saveGroup", { body: groupBody() });
+  const gateway = await addGateway(owner, [door]);
+  const transfer = await owner.call("sendTransfer", { body: door.transferBody(recipient) });
+  await backend.nobody.call("signIn", { body: { ...owner.credentials, device_name: "Tablet" } });
+  const device = (await owner.call("listDevices")).find(({ current }) => !current);
+  const invites = () => backend.mails.filter(({ subject }) => /access/.test(subject));
+  await eventually(() => expect(invites()).toHaveLength(2));
+
+  const { id, key } = door;
+  const keyChange = door.keyChangeBody();
+  door.key = key;
+  const wrapped = { secret: bytes32(), account_key_enc: bytes32() };
+  const keys = { public_key: bytes32(), account_key_enc: bytes32() };
+  const guess = { ...owner.credentials, secret: bytes32() };
+
+  /** A well-formed request for every route, about the owner's records where it names any. */
+  const requests = {
+    signIn: { body: guess },
+    recover: { body: guess },
+    requestReset: { body: { email: "nobody@example.com" } },
+    reset: { body: { ...guess, code: "000000", keys } },
+    signOut: {},
+    editAccount: { body: { display_name: "Ada" } },
+    setPassword: { body: wrapped },
+    setRecoveryKey: { body: wrapped },
+    listDevices: {},
+    signOutDevice: { id: device.id },
+    listLocks: { query: { limit: 10, after: "00000000-0000-0000-0000-000000000000" } },
+    getLock: { id },
+    pairLock: { body: door.pairing },
+    editLock: { id, body: door.editBody() },
+    forgetLock: { id },
+    changeLockKey: { id, body: keyChange },
+    retryDelivery: { id },
+    listFrames: { id },
+    uploadReports: { id, body: door.reportsBody([(await door.sync()).report]) },
+    remoteUnlock: { id, body: {} },
+    listGrants: { id, query: { limit: 10 } },
+    saveGrant: { id, body: door.saveBody(door.draft({ contact: "555 0100" })) },
+    revokeGrant: { id: grant.id, body: door.saveBody({ ...grant, revoked: true }) },
+    saveGrants: { body: { saves: [door.saveBody(door.draft())] } },
+    changes: { query: { since: 0, epoch: "another" } },
+    listGroups: {},
+    saveGroup: { body: { ...group, deleted: true } },
+    listLogs: { query: { lock_id: id, from: 0, method: "pin", after: `9_9_${randomUUID()}` } },
+    addGateway: { body: { ...gateway.body, name: "Porch" } },
+    linkLocks: { id: gateway.id, body: { link: [id], unlink: [] } },
+    removeGateway: { id: gateway.id },
+    findRecipient: { id, body: { email: recipient.email } },
+    sendTransfer: { body: { ...door.transferBody(recipient), id: transfer.id } },
+    acceptTransfer: { id: transfer.id },
+    declineTransfer: { id: transfer.id },
+    cancelTransfer: { id: transfer.id },
+  };
+  return { backend, users, door, grant, group, gateway, transfer, device, requests };
+}
