@@ -137,7 +137,8 @@ test("a cleaner's phone carries their own access and a revocation to a lock with
       return grants.map(({ parked, revoked, sealed_for }) => parked && (revoked || !!sealed_for));
     })
     .toEqual([true, true]);
-  await app.page.close();
+  const accessTab = app.page.url();
+  await app.page.goto("about:blank");
 
   await demo.sim.setLock(hardware_id, { in_range: true });
   expect(await keypad("482915")).toBe(true);
@@ -148,12 +149,11 @@ test("a cleaner's phone carries their own access and a revocation to a lock with
   await phone.see("Unlocked over Bluetooth");
   expect(await keypad("482915")).toBe(false);
 
-  const later = await openApp(demo, { bluetooth: "unasked" });
-  await later.signIn();
-  await later.press(/^Storage A/);
-  await cardText(later, "Marta Silva").toContain("Active");
-  await later.role("button", "Past access (1)").waitFor();
-  await later.role("tab", /Logs/).click();
-  await later.page.getByText("Marta Silva").last().waitFor();
-  expect(await later.accessProblems()).toEqual([]);
+  await demo.sim.setLock(hardware_id, { in_range: false });
+  await app.page.goto(accessTab);
+  await cardText(app, "Marta Silva").toContain("Active");
+  await app.role("button", "Past access (1)").waitFor();
+  await app.role("tab", /Logs/).click();
+  await app.page.getByTestId("event").filter({ hasText: "Marta Silva" }).waitFor();
+  expect(await app.accessProblems()).toEqual([]);
 });

@@ -1,6 +1,8 @@
 import { expect } from "vitest";
 import { openApp, openDemo, type App } from "./harness";
 
+const SCROLL_AFTER_SAVE_MS = 600;
+
 const startingWith = (name: string) => new RegExp(`^${name}`);
 
 /** The owner, signed in, on the Access tab of a lock "Storage A" that `prepare` may fill first. */
@@ -52,6 +54,7 @@ export const answer = (app: App, dialog: string, button: string) =>
   app.role("dialog", dialog).getByRole("button", { name: button, exact: true }).click();
 
 export async function swipeLeft(app: App, name: string) {
+  await app.page.waitForTimeout(SCROLL_AFTER_SAVE_MS);
   await card(app, name).evaluate((element) => element.scrollIntoView({ block: "center" }));
   const { x, y, width } = await card(app, name).boundingBox();
   await app.page.mouse.move(x + width - 20, y + 24);

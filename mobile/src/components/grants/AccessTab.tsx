@@ -3,6 +3,7 @@ import type { GrantView } from "@smartlock/client";
 import { useIsFocused, useRouter } from "expo-router";
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
 import {
   Button,
   Card,
@@ -36,11 +37,12 @@ interface PastProps {
 }
 
 function PastHeading({ count, open, onPress }: PastProps): ReactElement {
+  const { space } = useTheme();
   return (
     <Touchable
       aria-expanded={open}
       onPress={onPress}
-      style={{ flexDirection: "row", alignItems: "center", justifyContent: "flex-start", gap: 8 }}
+      style={{ flexDirection: "row", alignItems: "center", gap: space.sm }}
     >
       <Text variant="overline" tone="muted">{`Past access (${count})`}</Text>
       <Icon name={open ? "chevron-up" : "chevron-down"} tone="muted" size={16} />
@@ -55,7 +57,8 @@ interface Props {
 }
 
 export function AccessTab({ lockId, header }: Props): ReactElement {
-  const { size, space } = useTheme();
+  const { motion, radius, shadow, size, space } = useTheme();
+  const animated = !useReducedMotion();
   const router = useRouter();
   const focused = useIsFocused();
   const list = useRef<FlashListRef<AccessRow>>(null);
@@ -83,13 +86,13 @@ export function AccessTab({ lockId, header }: Props): ReactElement {
 
   useEffect(() => {
     if (!focused || savedAt < 0) return;
-    // The list needs a frame to measure the open card.
-    const frame = requestAnimationFrame(() => {
-      void list.current?.scrollToIndex({ index: savedAt, viewOffset: -space.md });
+    // The list has no true sizes until its screen has slid back into view.
+    const timer = setTimeout(() => {
+      void list.current?.scrollToIndex({ index: savedAt, viewOffset: -space.md, animated });
       useSavedGrant.setState({ grantId: null });
-    });
-    return () => cancelAnimationFrame(frame);
-  }, [focused, savedAt, space.md]);
+    }, motion.calm);
+    return () => clearTimeout(timer);
+  }, [animated, focused, motion.calm, savedAt, space.md]);
 
   function renderRow(row: AccessRow): ReactElement {
     switch (row.kind) {
@@ -124,7 +127,9 @@ export function AccessTab({ lockId, header }: Props): ReactElement {
   }
 
   const add = (
-    <Button label="Add person" icon="add" onPress={() => router.push(editorRoute(lockId))} />
+    <View style={{ borderRadius: radius.control, boxShadow: shadow.raised }}>
+      <Button label="Add person" icon="add" onPress={() => router.push(editorRoute(lockId))} />
+    </View>
   );
   const slots = lock && lock.capacity > 0 && (
     <Text variant="caption" tone={lock.slots_used >= lock.capacity ? "warning" : "muted"}>
@@ -134,32 +139,35 @@ export function AccessTab({ lockId, header }: Props): ReactElement {
 
   return (
     <Screen floating={loaded && !lock?.removing && add}>
-      <FlashList
-        ref={list}
-        data={rows}
-        extraData={openId}
-        keyExtractor={({ key }) => key}
-        getItemType={({ kind }) => kind}
-        renderItem={({ item }) => (
-          <View style={{ paddingBottom: space.md }}>{renderRow(item)}</View>
-        )}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        showsVerticalScrollIndicator={false}
-        contentContainerStyle={{ paddingBottom: size.fabClearance }}
-        ListEmptyComponent={<Loading label="Loading people…" />}
-        ListHeaderComponent={
-          <Column style={{ paddingBottom: space.md }}>
-            {header}
-            <Section title="People" action={slots}>
-              {(grants.length > LONGEST_WITHOUT_SEARCH || query !== "") && (
-                <SearchField label="Search people" value={query} onChangeText={setQuery} />
-              )}
-              {lock && <UnknownEntries lock={lock} />}
-            </Section>
-          </Column>
-        }
-      />
+      {/* The list scrolls up to the header, not only to the margin under it. */}
+      <View style={{ flex: 1, marginTop: -space.lg }}>
+        <FlashList
+          ref={list}
+          data={rows}
+          extraData={openId}
+          keyExtractor={({ key }) => key}
+          getItemType={({ kind }) => kind}
+          renderItem={({ item }) => (
+            <View style={{ paddingBottom: space.md }}>{renderRow(item)}</View>
+          )}
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
+          showsVerticalScrollIndicator={false}
+          contentContainerStyle={{ paddingBottom: size.fabClearance }}
+          ListEmptyComponent={<Loading label="Loading people…" />}
+          ListHeaderComponent={
+            <Column style={{ paddingTop: space.lg, paddingBottom: space.md }}>
+              {header}
+              <Section title="People" action={slots}>
+                {(grants.length > LONGEST_WITHOUT_SEARCH || query !== "") && (
+                  <SearchField label="Search people" value={query} onChangeText={setQuery} />
+                )}
+                {lock && <UnknownEntries lock={lock} />}
+              </Section>
+            </Column>
+          }
+        />
+      </View>
     </Screen>
   );
 }

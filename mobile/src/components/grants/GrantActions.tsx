@@ -1,6 +1,7 @@
 import type { GrantView } from "@smartlock/client";
 import { useRouter } from "expo-router";
-import type { ReactElement } from "react";
+import type { ComponentProps, ReactElement } from "react";
+import { View } from "react-native";
 import { Button, Column, Row, Text } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
 import { useClient, useClientState } from "@/hooks/useClient";
@@ -9,7 +10,14 @@ import { useRevokeGrant } from "./useRevokeGrant";
 import { useShareGrants } from "./useShareGrants";
 import { formatMoment } from "./wording";
 
-const SMALL = { compact: true, grow: true } as const;
+/** Half of a row whatever its label, so that the buttons form a grid. */
+function Cell(button: ComponentProps<typeof Button>): ReactElement {
+  return (
+    <View style={{ flexGrow: 1, flexBasis: 112 }}>
+      <Button compact {...button} />
+    </View>
+  );
+}
 
 /** The way back in for someone whose access is over, unless they have been given it anew. */
 function Renew({ grant }: { grant: GrantView }): ReactElement | null {
@@ -45,16 +53,14 @@ export function GrantActions({ grant }: { grant: GrantView }): ReactElement {
     <Column gap="sm">
       <Row wrap>
         {hasPin && (
-          <Button
-            {...SMALL}
+          <Cell
             label="Share"
             icon="share-outline"
             variant={grant.shared_at ? "tinted" : "primary"}
             onPress={() => void share.run([grant.id])}
           />
         )}
-        <Button
-          {...SMALL}
+        <Cell
           label="Edit"
           icon="create-outline"
           variant="tinted"
@@ -62,15 +68,13 @@ export function GrantActions({ grant }: { grant: GrantView }): ReactElement {
         />
       </Row>
       <Row wrap>
-        <Button
-          {...SMALL}
+        <Cell
           label={grant.paused ? "Resume" : "Pause"}
           icon={grant.paused ? "play-outline" : "pause-outline"}
           variant="outline"
           onPress={() => void pause.run()}
         />
-        <Button
-          {...SMALL}
+        <Cell
           label="Revoke"
           icon="trash-outline"
           variant="danger"

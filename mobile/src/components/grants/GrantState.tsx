@@ -42,7 +42,7 @@ export function GrantState({ grant }: { grant: GrantView }): ReactElement {
     return undefined;
   }
 
-  const since = status.since && `Waiting since ${formatMoment(status.since, client.now())}.`;
+  const since = status.since && `Since ${formatMoment(status.since, client.now())}.`;
   const message = [status.detail, since].filter(Boolean).join(" ");
   const offer = remedy();
 

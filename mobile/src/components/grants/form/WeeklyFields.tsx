@@ -1,14 +1,8 @@
-import { format, setDay } from "date-fns";
-import { xor } from "es-toolkit";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { Button, Card, Checkbox, Chip, IconButton, Row, Text, TimeField } from "@/components/ui";
+import { Button, Card, Checkbox, IconButton, Row, Text, TimeField } from "@/components/ui";
+import { DayPicker } from "./DayPicker";
 import { OFFICE_HOURS, type Hours } from "./scheduleValues";
-
-const WEEK = [1, 2, 3, 4, 5, 6, 0].map((day) => {
-  const date = setDay(new Date(), day);
-  return { day, label: format(date, "EEE"), spokenLabel: format(date, "EEEE") };
-});
 
 const ALL_DAY = { start: "00:00", end: "23:59" };
 
@@ -36,17 +30,7 @@ function TimeWindow({ title, value, onChange, onRemove }: WindowProps): ReactEle
             />
           </Row>
         )}
-        <Row wrap>
-          {WEEK.map(({ day, ...names }) => (
-            <Chip
-              key={day}
-              {...names}
-
-              selected={days.includes(day)}
-              onPress={() => onChange({ ...value, days: xor(days, [day]) })}
-            />
-          ))}
-        </Row>
+        <DayPicker days={days} onChange={(chosen) => onChange({ ...value, days: chosen })} />
         {!allDay && (
           <Row wrap align="flex-start">
             <View style={{ flexGrow: 1, flexBasis: 132 }}>
