@@ -35,9 +35,11 @@ export function AttentionCard({ lock }: { lock: LockView }): ReactElement {
       }
     >
       <Column gap="sm">
-        <Row wrap justify="space-between" gap="xs">
-          <Text variant="subheading">{lock.name}</Text>
-          <Fact {...reach(lock)} />
+        <Row align="flex-start">
+          <Text variant="subheading" style={{ flex: 1, minWidth: 0 }}>
+            {lock.name}
+          </Text>
+          {!remedy && <Fact {...reach(lock)} />}
         </Row>
         {lock.problems.map((problem) => {
           const { icon, tone } = problemReading(problem);
@@ -50,6 +52,7 @@ export function AttentionCard({ lock }: { lock: LockView }): ReactElement {
             </Row>
           );
         })}
+        {remedy && <Fact {...reach(lock)} />}
         <SyncProgress lock={lock} />
       </Column>
     </Card>

@@ -5,19 +5,25 @@ import type { ReactElement } from "react";
 import { Chip, Icon, Row, Text, Touchable } from "@/components/ui";
 import { useClientState } from "@/hooks/useClient";
 import { useTheme } from "@/themes";
+import type { LockSelection } from "./useLockSelection";
 import { needAttention } from "./wording";
 
 interface Props {
   sections: readonly LockSection[];
-  onSelect: () => void;
+  selection: LockSelection;
 }
 
-export function FleetShortcuts({ sections, onSelect }: Props): ReactElement {
+export function FleetShortcuts({ sections, selection }: Props): ReactElement {
   const router = useRouter();
   return (
     <>
       <Row wrap>
-        <Chip label="Select" icon="checkmark-circle-outline" onPress={onSelect} />
+        <Chip
+          label="Select"
+          icon="checkmark-circle-outline"
+          selected={selection.active}
+          onPress={selection.active ? selection.end : () => selection.toggle([])}
+        />
         <Chip label="Groups" icon="folder-outline" onPress={() => router.push("/groups")} />
         <Chip
           label="Import"

@@ -30,7 +30,9 @@ export function GroupHeading({ section, open, onToggle, selection }: Props): Rea
         style={{ flex: 1, flexDirection: "row", alignItems: "center", gap: space.sm }}
       >
         <Icon name={open ? "chevron-down" : "chevron-forward"} size={18} />
-        <Text variant="strong">{name}</Text>
+        <Text variant="strong" style={{ minWidth: 0 }}>
+          {name}
+        </Text>
         <Text variant="small" tone="muted" style={{ flexShrink: 0 }}>
           {countLocks(lockIds.length)}
         </Text>

@@ -30,7 +30,7 @@ export function LockCard({
   onPress,
   onLongPress,
 }: Props): ReactElement | null {
-  const { space } = useTheme();
+  const { size, space } = useTheme();
   const lock = useClientState((state) => state.locks.get(lockId));
   if (!lock) return null;
 
@@ -39,8 +39,8 @@ export function LockCard({
   const links = [gatewayReading(lock), ...(lock.in_range ? [NEARBY] : [])];
   const problems = uniqBy(lock.problems, ({ kind }) => kind).map(problemReading);
   const badges = lock.toggle_mode ? [...problems, TOGGLE_MODE] : problems;
-  const reason = person && `${person} has access`;
-  const spoken = [lock.name, group, reason, `battery ${battery.label}`]
+
+  const spoken = [lock.name, group, person, `battery ${battery.label}`]
     .concat([...links, ...badges].map(({ label }) => label))
     .filter(Boolean)
     .join(", ");
@@ -54,34 +54,45 @@ export function LockCard({
       onLongPress={() => onLongPress(lockId)}
     >
       <Row gap="md">
-        <IconBadge icon="lock-closed" tone={problems[0]?.tone === "danger" ? "danger" : "accent"} />
-        <Column grow gap="xs">
-          <Column gap="none">
-            <Text variant="subheading">{lock.name}</Text>
-            <Text variant="small" tone="muted">
-              {reason ? `${group} · ${reason}` : group}
+        {selected === undefined ? (
+          <IconBadge
+            icon="lock-closed"
+            tone={problems[0]?.tone === "danger" ? "danger" : "accent"}
+          />
+        ) : (
+          // In the badge's own room, so that no row changes shape as selecting starts.
+          <Row justify="center" style={{ width: size.iconBadge, height: size.iconBadge }}>
+            <Icon
+              name={selected ? "checkmark-circle" : "ellipse-outline"}
+              tone={selected ? "accent" : "muted"}
+              size={32}
+            />
+          </Row>
+        )}
+        <Column grow gap="none">
+          <Row align="flex-start">
+            <Text variant="subheading" style={{ flex: 1, minWidth: 0 }}>
+              {lock.name}
             </Text>
-          </Column>
+            <Fact {...battery} />
+          </Row>
           <Row wrap gap="none" style={{ columnGap: space.md }}>
-            {[battery, ...links].map((fact) => (
+            <Text variant="small" tone="muted" style={{ maxWidth: "100%" }}>
+              {group}
+            </Text>
+            {links.map((fact) => (
               <Fact key={fact.label} {...fact} />
             ))}
           </Row>
+          {person ? <Fact icon="person" label={person} tone="accent" /> : null}
           {badges.length > 0 && (
-            <Row wrap gap="xs">
+            <Row wrap gap="xs" style={{ marginTop: space.xs }}>
               {badges.map((badge) => (
                 <Badge key={badge.label} {...badge} />
               ))}
             </Row>
           )}
         </Column>
-        {selected !== undefined && (
-          <Icon
-            name={selected ? "checkmark-circle" : "ellipse-outline"}
-            tone={selected ? "accent" : "muted"}
-            size={24}
-          />
-        )}
       </Row>
     </Card>
   );

@@ -125,9 +125,7 @@ export function LockList({ openId, onOpen }: Props): ReactElement {
   ) : (
     <>
       <FleetNotices />
-      {sections.length > 0 && (
-        <FleetShortcuts sections={sections} onSelect={() => selection.toggle([])} />
-      )}
+      {sections.length > 0 && <FleetShortcuts sections={sections} selection={selection} />}
     </>
   );
 
@@ -142,7 +140,7 @@ export function LockList({ openId, onOpen }: Props): ReactElement {
               label="Search locks"
               value={typed}
               onChangeText={setTyped}
-              onSort={() => setSorting(true)}
+              onSort={found ? undefined : () => setSorting(true)}
             />
           )}
           <OfflineBanner />
@@ -170,7 +168,7 @@ export function LockList({ openId, onOpen }: Props): ReactElement {
         onRefresh={refresh.run}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        contentContainerStyle={{ paddingBottom: size.fabClearance }}
+        contentContainerStyle={{ flexGrow: 1, paddingBottom: size.fabClearance }}
       />
       <OptionPicker
         visible={sorting}

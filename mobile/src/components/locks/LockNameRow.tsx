@@ -1,6 +1,6 @@
 import type { LockView } from "@smartlock/client";
 import { useState, type ReactElement } from "react";
-import { Button, Column, ListRow, Row, useLeaveGuard } from "@/components/ui";
+import { Column, IconButton, ListRow, useLeaveGuard } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
 import { useClient } from "@/hooks/useClient";
 import { useTheme } from "@/themes";
@@ -42,18 +42,18 @@ function NameEditor({ lock, onDone }: { lock: LockView; onDone: () => void }): R
           save.clearError();
         }}
         onSubmitEditing={save.run}
+        trailing={
+          <>
+            <IconButton icon="close" label="Cancel" onPress={onDone} />
+            <IconButton
+              icon="checkmark-circle"
+              label="Save name"
+              tone="accent"
+              onPress={save.run}
+            />
+          </>
+        }
       />
-      <Row>
-        <Button label="Cancel" variant="outline" compact grow onPress={onDone} />
-        <Button
-          label="Save name"
-          variant="tinted"
-          compact
-          grow
-          busy={save.busy}
-          onPress={save.run}
-        />
-      </Row>
     </Column>
   );
 }

@@ -78,14 +78,17 @@ function GroupRow({ lock }: { lock: LockView }): ReactElement {
 function ToggleModeRow({ lock }: { lock: LockView }): ReactElement {
   const client = useClient();
   const change = useAction((on: boolean) => client.locks.setToggleMode(lock.id, on));
-  const waiting = lock.settings_held?.toggle_mode !== lock.stamps.toggle_mode;
+  const waiting =
+    lock.settings_waiting && lock.settings_held?.toggle_mode !== lock.stamps.toggle_mode;
   const behaviour = lock.toggle_mode
     ? "Each use opens the door or locks it again."
     : "The door relocks after 5 seconds.";
   return (
     <SwitchRow
       label="Toggle mode"
-      detail={waiting && lock.settings_waiting ? "Waiting for the lock to confirm." : behaviour}
+      detail={
+        waiting ? "Waiting for the lock to confirm. Until then it works as before." : behaviour
+      }
       value={lock.toggle_mode}
       disabled={lock.removing}
       onChange={change.run}

@@ -13,13 +13,19 @@ export function SharedLockCard({ access }: { access: AccessView }): ReactElement
     <Card onPress={() => router.navigate("/access")}>
       <Row gap="md">
         <IconBadge icon="key" />
-        <Column grow gap="xs">
-          <Column gap="none">
-            <Text variant="subheading">{name}</Text>
-            <Text variant="small" tone="muted">{`From ${access.owner_name}`}</Text>
-          </Column>
-          <Row wrap>
+        <Column grow gap="none">
+          <Row align="flex-start">
+            <Text variant="subheading" style={{ flex: 1, minWidth: 0 }}>
+              {name}
+            </Text>
             <Fact {...battery} />
+          </Row>
+          <Row wrap>
+            <Text
+              variant="small"
+              tone="muted"
+              style={{ maxWidth: "100%" }}
+            >{`From ${access.owner_name}`}</Text>
             {online ? (
               <Fact icon="wifi" label="Online" tone="success" />
             ) : (

@@ -1,6 +1,6 @@
 import { lockByHardwareId } from "@smartlock/client";
 import type { ReactElement } from "react";
-import { Badge, Button, Card, Column, Text, useToast } from "@/components/ui";
+import { Badge, Button, Card, Column, Icon, Row, Text, useToast } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
 import { useClient, useClientState } from "@/hooks/useClient";
 import { SignalBars } from "./SignalBars";
@@ -39,9 +39,12 @@ export function NearbyLockCard({ hardwareId, onPick }: Props): ReactElement {
       }
     >
       <Column gap="xs">
-        <Text variant="subheading" tone={pairable ? "text" : "muted"}>
-          {hardwareId}
-        </Text>
+        <Row gap="xs">
+          <Text variant="subheading" tone={pairable ? "text" : "muted"} style={{ minWidth: 0 }}>
+            {hardwareId}
+          </Text>
+          {pairable && onPick && <Icon name="chevron-forward" tone="muted" size={18} />}
+        </Row>
         {pairable ? (
           <SignalBars rssi={advert.rssi} />
         ) : (

@@ -23,7 +23,7 @@ export function useBluetoothObstacle(): Obstacle | null {
     case "permission_needed":
       return {
         title: "Allow Bluetooth",
-        advice: "Your location is never used or stored.",
+        advice: "It does not use your location.",
         action: { label: "Allow Bluetooth", onPress: request.run },
       };
     case "permission_denied":
