@@ -30,7 +30,7 @@ const syncReplySchema = z.object({
   /** Null in setup mode. */
   key_id: keyIdSchema.nullable(),
   challenge: challengeSchema,
-  /** One for each envelope. `refused`: a grant in it got `duplicate` or `slot_full`. */
+  /** One for each envelope. `refused`: it opened, but some frame in it was not carried out. */
   results: z.array(z.enum(["ok", "refused", "unreadable"])),
   /** Where reading got to, and whether there is more. */
   cursor: cursorSchema.nullable(),

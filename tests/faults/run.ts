@@ -1,0 +1,63 @@
+/** `npm run faults`: runs many histories on every core, and prints the seed of each failure. */
+import { fork } from "node:child_process";
+import { once } from "node:events";
+import { availableParallelism } from "node:os";
+import { fileURLToPath } from "node:url";
+import { Command } from "commander";
+import { build } from "esbuild";
+import { HISTORIES_PER_WORLD } from "./history";
+
+const { histories, from, seed, jobs } = new Command("npm run faults --")
+  .option("--histories <count>", "how many to run", Number, 100_000)
+  .option("--from <seed>", "the first seed", Number, 0)
+  .option("--seed <seed>", "repeat one history", Number)
+  .option("--jobs <count>", "how many processes", Number, availableParallelism())
+  .parse()
+  .opts();
+
+const here = (path) => fileURLToPath(new URL(path, import.meta.url));
+const worker = here(`../../node_modules/.cache/faults/worker-${process.pid}.mjs`);
+const substitutes = {
+  name: "substitutes",
+  setup(bundler) {
+    bundler.onResolve({ filter: /^[^./]/ }, ({ path, importer }) => {
+      if (path.endsWith("/ed25519.js") && importer.includes("packages"))
+        return { path: here("nativeCurves.ts") };
+      return path.startsWith("@smartlock/") ? null : { external: true };
+    });
+  },
+};
+await build({
+  entryPoints: [here("worker.ts")],
+  outfile: worker,
+  bundle: true,
+  format: "esm",
+  platform: "node",
+  plugins: [substitutes],
+});
+
+const first = (seed ?? from) - ((seed ?? from) % HISTORIES_PER_WORLD);
+const last = seed ?? first + histories - 1;
+const startedAt = performance.now();
+let [next, passed, failed] = [first, 0, 0];
+
+async function work() {
+  const child = fork(worker, { execArgv: ["--max-semi-space-size=64"] });
+  child.on("exit", (code) => code && process.exit(code));
+  while (next <= last) {
+    const count = Math.min(HISTORIES_PER_WORLD, last - next + 1);
+    next += count;
+    child.send(next - 1);
+    const [{ failure }] = await once(child, "message");
+    if (failure)
+      console.error(`${failure}\n`, failed++ ? "" : "Repeat it with: npm run faults -- --seed N\n");
+    else if ((passed += count) % 5000 === 0) console.log(`${passed} histories`);
+  }
+  child.disconnect();
+}
+
+await Promise.all(Array.from({ length: jobs }, work));
+console.log(
+  `${passed} passed, ${failed} failed, in ${Math.round((performance.now() - startedAt) / 1000)} s`
+);
+process.exitCode = failed > 0 ? 1 : 0;
