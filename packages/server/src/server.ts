@@ -1,5 +1,4 @@
 import { randomBytes } from "node:crypto";
-import { SOCKET_PATH } from "@smartlock/domain";
 import { systemClock, type Clock, type RandomBytes } from "@smartlock/protocol";
 import { once } from "es-toolkit";
 import type { FastifyInstance } from "fastify";
@@ -8,6 +7,7 @@ import type { Context } from "./context";
 import { startHousekeeping } from "./housekeeping";
 import { createApp, type AppOptions } from "./http/app";
 import { registerRoutes } from "./http/register";
+import { serveSockets } from "./http/sockets";
 import { serveWebApp } from "./http/webApp";
 import { RateLimiter, type RateLimits } from "./limits";
 import type { Mailer } from "./mail";
@@ -58,15 +58,14 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   }
   startHousekeeping(context);
 
+  await serveSockets(app, hub);
   registerRoutes(app, { ...context, hub });
   app.get("/api/health", { schema: { summary: "Answers 200 when ready" } }, async () => {
     await engine.db.selectFrom("schema_version").select("version").execute();
     return { status: "ok", demo };
   });
-  app.get(SOCKET_PATH, { websocket: true, schema: { hide: true } }, (socket) => hub.accept(socket));
   await serveWebApp(app, options.webRoot);
 
-  app.addHook("preClose", async () => hub.hangUp());
   app.addHook("onClose", async () => {
     await background.stop();
     await hub.stop().catch((err: unknown) => app.log.error({ err }, "Gateways were left online"));

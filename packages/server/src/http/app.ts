@@ -1,10 +1,9 @@
-import helmet from "@fastify/helmet";
 import swagger from "@fastify/swagger";
-import websocket from "@fastify/websocket";
 import Fastify, { type FastifyInstance, type FastifyServerOptions } from "fastify";
 import { jsonSchemaTransform } from "fastify-type-provider-zod";
 import { SIZE_LIMITS } from "../limits";
 import { acceptJsonBodies } from "./body";
+import { addSecurityHeaders } from "./headers";
 import { sendError } from "./sendError";
 
 export interface AppOptions {
@@ -26,20 +25,8 @@ export async function createApp({ trustProxy, logger }: AppOptions): Promise<Fas
   });
   app.setErrorHandler(sendError);
   acceptJsonBodies(app);
+  addSecurityHeaders(app);
 
-  await app.register(helmet, {
-    contentSecurityPolicy: {
-      directives: {
-        "img-src": ["'self'", "data:", "blob:"],
-        "connect-src": ["'self'", "ws:", "wss:", "data:", "blob:"],
-        "worker-src": ["'self'", "blob:"],
-        // The demo is served over plain HTTP on loopback.
-        "upgrade-insecure-requests": null,
-      },
-    },
-    strictTransportSecurity: { includeSubDomains: false },
-  });
-  await app.register(websocket, { options: { maxPayload: SIZE_LIMITS.socketMessageBytes } });
   await app.register(swagger, {
     openapi: {
       openapi: "3.1.0",

@@ -45,10 +45,9 @@ export function registerRoutes(app: FastifyInstance, services: Services): void {
       // Replies are built field by field, so a second pass through their schemas would only cost.
       serializerCompiler: () => (reply) => JSON.stringify(reply),
       onRequest: route.open ? limitByAddress : requireSession,
-      handler(request, reply) {
+      handler(request) {
         const { body, query, params } = request;
         const caller = route.open ? { address: request.ip } : sessions.get(request);
-        reply.header("cache-control", "no-store");
         return handler(services, { body, query, id: params.id, caller });
       },
     });

@@ -1,0 +1,16 @@
+import websocket from "@fastify/websocket";
+import { SOCKET_PATH } from "@smartlock/domain";
+import type { FastifyInstance } from "fastify";
+import { SIZE_LIMITS } from "../limits";
+import type { Hub } from "../realtime/hub";
+
+/** Shutdown waits this long for a peer that does not answer the closing handshake. */
+const CLOSE_TIMEOUT_MS = 2000;
+
+export async function serveSockets(app: FastifyInstance, hub: Hub): Promise<void> {
+  // Before the plugin's own hook, which would close the sockets without a reason.
+  app.addHook("preClose", async () => hub.hangUp());
+  const options = { maxPayload: SIZE_LIMITS.socketMessageBytes, closeTimeout: CLOSE_TIMEOUT_MS };
+  await app.register(websocket, { options });
+  app.get(SOCKET_PATH, { websocket: true, schema: { hide: true } }, (socket) => hub.accept(socket));
+}
