@@ -226,6 +226,7 @@ test("bad input is refused with its cause, and stores nothing", async () => {
   for (const [words, cause] of Object.entries(refusals)) {
     expect(await owner.refusal(words), words).toMatch(cause);
   }
+  expect(await owner.refusal(`${add} --pin auto --to`, "")).toMatch(/--to.*empty/);
   expect(await owner.json("grants list", one.id)).toEqual([]);
 });
 

@@ -1,5 +1,5 @@
 import { parseWeekly, type ScheduleDraft } from "@smartlock/domain";
-import type { Command } from "commander";
+import { InvalidArgumentError, type Command } from "commander";
 import type { Run } from "../device/run";
 
 /** `false` comes from a `--no-` option. */
@@ -13,13 +13,19 @@ export interface GrantOptions {
   weekly?: string[] | false;
 }
 
+/** A script's unset variable must not turn into access that never ends. */
+function filled(text: string): string {
+  if (text.trim() === "") throw new InvalidArgumentError("It is empty.");
+  return text;
+}
+
 export function withGrantOptions(command: Command): Command {
   return command
-    .option("--pin <code>", '6 to 8 digits, or "auto" to generate them')
-    .option("--ble <email>", "the account that may unlock with the app")
+    .option("--pin <code>", '6 to 8 digits, or "auto" to generate them', filled)
+    .option("--ble <email>", "the account that may unlock with the app", filled)
     .option("--contact <contact>", "a phone number or an e-mail address")
-    .option("--from <time>", "when access starts, in door time, such as 2027-03-13T15:00")
-    .option("--to <time>", "when it ends; a date alone is the end of that day")
+    .option("--from <time>", "when access starts, in door time, such as 2027-03-13T15:00", filled)
+    .option("--to <time>", "when it ends; a date alone is the end of that day", filled)
     .option(
       "--weekly <hours>",
       'days and hours, such as "fri 22:00-06:00"; can be repeated',
@@ -44,8 +50,8 @@ export function chosenPin(
 /** Only the parts that the options name. */
 export function chosenSchedule({ from, to, weekly }: GrantOptions): Partial<ScheduleDraft> {
   return {
-    ...(from !== undefined && { from: from || null }),
-    ...(to !== undefined && { to: to || null }),
+    ...(from !== undefined && { from: given(from) }),
+    ...(to !== undefined && { to: given(to) }),
     ...(weekly !== undefined && { weekly: weekly ? weekly.flatMap(parseWeekly) : [] }),
   };
 }

@@ -50,7 +50,7 @@ async function installLocks(client: Client, simulator: Simulator): Promise<void>
   const state = client.store.getState;
   const paired = new Set([...state().locks.values()].map((lock) => lock.hardware_id));
   for (const { battery_pct, ...lock } of LOCKS) {
-    placeLock(simulator, lock.hardware_id).set({ battery_pct });
+    placeLock(simulator, lock.hardware_id).set({ battery_pct, label: lock.name });
     if (!paired.has(lock.hardware_id)) await client.pairing.pair(lock);
   }
   placeLock(simulator, UNPAIRED_LOCK);

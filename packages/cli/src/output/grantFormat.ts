@@ -46,6 +46,7 @@ export function grantFormat({ client, state }: Run): Format<GrantView> {
         ID: grant.id,
         Lock: lock?.name,
         Name: grant.holder_name,
+        Contact: grant.contact,
         Methods: grant.methods
           .map((method) => METHOD_NAMES[method] + (method === "pin" && pin ? ` ${pin}` : ""))
           .join(", "),
