@@ -68,6 +68,7 @@ function Connected({ server, onRetry, children }: Props): ReactElement {
 function SessionGate({ onRetry, children }: Omit<Props, "server">): ReactNode {
   const client = useClient();
   const phase = useClientState((state) => state.phase);
+  const storageProblem = useClientState((state) => state.storageProblem);
   const accountId = useClientState((state) => state.account?.id ?? null);
 
   useEffect(() => {
@@ -86,7 +87,8 @@ function SessionGate({ onRetry, children }: Omit<Props, "server">): ReactNode {
   }, [phase]);
 
   if (phase === "loading") return <Starting />;
-  return phase === "unreadable" ? <StartFailure onRetry={onRetry} /> : children;
+  if (phase !== "unreadable") return children;
+  return <StartFailure storageProblem={storageProblem} onRetry={onRetry} />;
 }
 
 function Starting(): ReactElement {

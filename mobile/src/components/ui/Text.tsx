@@ -30,7 +30,7 @@ export function Text({
       {...rest}
       style={[
         base,
-        { color: inkColor(theme, tone), flexShrink: 1 },
+        { color: inkColor(theme, tone), flexShrink: 1, minWidth: 0 },
         centered && { textAlign: "center" },
         style,
       ]}
