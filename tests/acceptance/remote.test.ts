@@ -77,12 +77,12 @@ test("check 10: an accepted transfer moves the lock, and its PINs go on working"
   await ann.press("Send request");
   await ann.press("Transfer");
   await ann.see("Transfer pending");
-  await ann.press("Back");
 
   await bea.see("Take over Storage A?");
   expect(await bea.accessProblems()).toEqual([]);
   await bea.press("Accept Storage A");
   await bea.role("button", /^Storage A/).waitFor();
+  await ann.press("Go to Locks");
   await ann.see("No locks yet. Add your first lock.");
   expect(await demo.sim.keypad(lock.hardware_id, "482915")).toBe(true);
 });
@@ -162,4 +162,19 @@ test("an invited app user opens the door from My access, until they are revoked"
   await owner.client.grants.revoke(grantIds);
   await owner.client.sync();
   await app.role("button", "Unlock Storage A").waitFor({ state: "hidden" });
+});
+
+test("the log pages back to the events that a full lock lost, and says how many", async () => {
+  const { demo, owner, lock } = await oneLock();
+  await owner.givePin([lock.id], "Dana", "482915");
+  for (let i = 0; i < 1020; i++) await demo.sim.keypad(lock.hardware_id, "482915");
+  const app = await signedIn(demo);
+  await app.role("tab", /Logs/).click();
+  await events(app).first().hover();
+  await expect
+    .poll(async () => {
+      await app.page.mouse.wheel(0, 1_000_000);
+      return app.text("20 events lost").count();
+    })
+    .toBe(1);
 });

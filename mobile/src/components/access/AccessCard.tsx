@@ -1,5 +1,6 @@
 import type { AccessView } from "@smartlock/client";
 import { describeSchedule } from "@smartlock/domain";
+import { upperFirst } from "es-toolkit";
 import type { ReactElement } from "react";
 import { Badge, Card, Column, IconBadge, LabelledValue, Row, Text } from "@/components/ui";
 import { UnlockButton } from "@/components/unlock/UnlockButton";
@@ -22,7 +23,7 @@ export function AccessCard({ access, now }: { access: AccessView; now: number })
         <LabelledValue
           icon="calendar-outline"
           label="Valid"
-          value={describeSchedule(access, lock.time_zone, deviceTimeZone())}
+          value={upperFirst(describeSchedule(access, lock.time_zone, deviceTimeZone()))}
         />
       )}
       {!past && <UnlockButton lockId={access.lock_id} route={access.unlock} lockName={lock.name} />}

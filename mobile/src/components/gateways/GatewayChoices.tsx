@@ -65,7 +65,7 @@ export function GatewayChoices({ onOwn, onNew }: Props): ReactElement {
           <Row gap="md">
             <Spinner label="Scanning" />
             <Text variant="small" tone="muted">
-              Scanning. Plug the gateway in and stay close to it.
+              Scanning. Plug the gateway in nearby.
             </Text>
           </Row>
         )}

@@ -1,4 +1,5 @@
 import type { LockView } from "@smartlock/client";
+import { router, usePathname } from "expo-router";
 import type { ReactElement } from "react";
 import { Banner, Button, useConfirm, useToast } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
@@ -8,6 +9,7 @@ export function RemoveLock({ lock }: { lock: LockView }): ReactElement {
   const { locks } = useClient();
   const confirm = useConfirm();
   const toast = useToast();
+  const besideList = usePathname() === "/";
 
   const remove = useAction(async () => {
     const sure = await confirm({
@@ -30,6 +32,7 @@ export function RemoveLock({ lock }: { lock: LockView }): ReactElement {
     if (!sure) return;
     await locks.forget(lock.id);
     toast(`${lock.name} was forgotten`);
+    if (!besideList) router.dismissTo("/");
   });
 
   if (lock.removing) {

@@ -1,5 +1,6 @@
 import { awaitsLock, statusRank, type GrantView } from "@smartlock/client";
 import { compareNames } from "@smartlock/domain";
+import { partition } from "es-toolkit";
 import { router } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
 import { FlatList } from "react-native";
@@ -15,10 +16,11 @@ import {
   Touchable,
 } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
-import { useClient, useClientState } from "@/hooks/useClient";
+import { useClient } from "@/hooks/useClient";
 import { useTheme } from "@/themes";
 import { countOf } from "@/utils/countOf";
 import { doorProgress, waitingNotes } from "./peopleWords";
+import { usePacedFleet } from "./usePacedFleet";
 
 interface Props {
   grantIds: string[];
@@ -37,16 +39,17 @@ export function DoorResults(props: Props): ReactElement {
   const { onOpen = (grant) => router.push(`/lock/${grant.lock_id}`) } = props;
   const client = useClient();
   const { space } = useTheme();
-  const locks = useClientState((state) => state.locks);
-  const all = useClientState((state) => state.grants);
+  const { locks, grants: all } = usePacedFleet();
   const wanted = new Set(grantIds);
   const untouched = new Set(untouchedIds);
   const nameOf = (grant: GrantView): string => locks.get(grant.lock_id)?.name ?? "";
-  const rank = (grant: GrantView): number => (awaitsLock(grant) ? statusRank(grant) : 99);
-  const grants = [...all.values()]
-    .flat()
-    .filter(({ id }) => wanted.has(id))
-    .sort((a, b) => rank(a) - rank(b) || compareNames(nameOf(a), nameOf(b)));
+  const [waiting, settled] = partition(
+    [...locks.values()]
+      .sort((a, b) => compareNames(a.name, b.name))
+      .flatMap((lock) => all.get(lock.id)?.filter(({ id }) => wanted.has(id)) ?? []),
+    awaitsLock
+  );
+  const grants = [...waiting.sort((a, b) => statusRank(a) - statusRank(b)), ...settled];
   const { confirmed, total } = doorProgress(grants);
   const failed = new Set(grants.filter(({ status }) => status.canRetry).map((g) => g.lock_id));
   const retry = useAction(() => Promise.all([...failed].map((id) => client.locks.retry(id))));

@@ -39,7 +39,7 @@ export function LockChooser({ chosen, onChange, noteOf }: Props): ReactElement {
   function draw(row: ChoiceRow): ReactElement {
     if (row.kind === "lock") {
       return (
-        <Column style={{ paddingHorizontal: space.xxl, paddingBottom: space.xs }}>
+        <Column style={{ paddingLeft: space.xxl + space.lg, paddingBottom: space.xs }}>
           <Checkbox
             label={row.lock.name}
             detail={noteOf?.(row.lock)}
@@ -55,8 +55,9 @@ export function LockChooser({ chosen, onChange, noteOf }: Props): ReactElement {
       <Row
         style={{
           marginBottom: space.sm,
+          paddingVertical: space.xs,
           paddingLeft: space.md,
-          padding: space.xs,
+          paddingRight: space.xs,
           borderRadius: radius.card,
           borderWidth: 1,
           borderColor: picked > 0 ? colors.accent : colors.border,

@@ -27,6 +27,7 @@ import { setPreferences, usePreferences } from "@/stores/preferences";
 import { useTheme } from "@/themes";
 import { PastToggle } from "./PastToggle";
 import { PersonCard } from "./PersonCard";
+import { usePacedFleet } from "./usePacedFleet";
 
 const ORDERS: Option<PeopleOrder>[] = [
   { value: "name", label: "Name" },
@@ -41,10 +42,9 @@ const giveAccess = (): void => router.push("/give-access");
 export function PeopleScreen(): ReactElement {
   const client = useClient();
   const { size, space } = useTheme();
-  const grants = useDeferredValue(useClientState((state) => state.grants));
-  const locks = useClientState((state) => state.locks);
-  const loaded = useClientState(
-    (state) => state.grantsLoaded && (state.lastSyncAt !== null || state.connection === "offline")
+  const { locks, grants, grantsLoaded } = usePacedFleet();
+  const fetched = useClientState(
+    (state) => state.lastSyncAt !== null || state.connection === "offline"
   );
   const sorts = usePreferences((preferences) => preferences.sorts);
   const order = ORDERS.find(({ value }) => value === sorts.people)?.value ?? "name";
@@ -63,7 +63,7 @@ export function PeopleScreen(): ReactElement {
     past.length === 0 ? current : [...current, "past", ...(pastOpen ? past : [])];
 
   function content(): ReactElement {
-    if (!loaded) return <Loading label="Loading people…" />;
+    if (!grantsLoaded || !fetched) return <Loading label="Loading people…" />;
     if (locks.size === 0) {
       return (
         <EmptyState

@@ -1,9 +1,10 @@
 import { extensibleGrants, standingGrants, type GrantView, type Person } from "@smartlock/client";
-import { partition } from "es-toolkit";
+import { compact, partition } from "es-toolkit";
 import { router } from "expo-router";
-import { useState, type ReactElement } from "react";
+import { useState, type ComponentProps, type ReactElement } from "react";
+import { View } from "react-native";
 import { useShareGrants } from "@/components/grants/useShareGrants";
-import { Button, Column, Row, useConfirm } from "@/components/ui";
+import { Button, Row, useConfirm } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
 import { useClient } from "@/hooks/useClient";
 import { countOf } from "@/utils/countOf";
@@ -15,7 +16,6 @@ export interface Outcome {
   grantIds: string[];
 }
 
-const TILE = { compact: true, grow: true } as const;
 const idsOf = (grants: GrantView[]): string[] => grants.map(({ id }) => id);
 const locksOf = (grants: GrantView[]): string => countOf(grants.length, "lock");
 
@@ -35,8 +35,15 @@ export function PersonActions({ person, onOutcome }: Props): ReactElement {
   const extensible = extensibleGrants(person, client.now());
 
   const setPaused = useAction(async (grants: GrantView[], pause: boolean) => {
+    const verb = pause ? "Pause" : "Resume";
+    const sure = await confirm({
+      title: `${verb} everywhere?`,
+      message: `${person.name} ${pause ? "cannot" : "can again"} open ${locksOf(grants)}, each as soon as it syncs.`,
+      confirmLabel: verb,
+    });
+    if (!sure) return;
     await client.grants.edit(idsOf(grants), { paused: pause });
-    onOutcome({ title: pause ? "Pause everywhere" : "Resume everywhere", grantIds: idsOf(grants) });
+    onOutcome({ title: `${verb} everywhere`, grantIds: idsOf(grants) });
   });
   const replacePin = useAction(async () => {
     const sure = await confirm({
@@ -65,78 +72,53 @@ export function PersonActions({ person, onOutcome }: Props): ReactElement {
     onOutcome({ title: "Revoke everywhere", grantIds: idsOf(standing) });
   });
 
+  const hasEnd = extensible.some(({ valid_to }) => valid_to !== null);
+  const tiles: (ComponentProps<typeof Button> | false)[] = [
+    withPin.length > 0 && {
+      label: "Share PIN",
+      icon: "share-outline",
+      variant: "primary",
+      onPress: () => share.run(idsOf(withPin)),
+    },
+    {
+      label: standing.length > 0 ? "Add locks" : "Give access",
+      icon: "add",
+      variant: "tinted",
+      onPress: () => router.push({ pathname: "/give-access", params: { person: person.id } }),
+    },
+    extensible.length > 0 && {
+      label: hasEnd ? "Extend" : "Set end date",
+      icon: "calendar-outline",
+      onPress: () => setExtending(true),
+    },
+    withPin.length > 0 && { label: "New PIN", icon: "keypad-outline", onPress: replacePin.run },
+    running.length > 0 && {
+      label: "Pause all",
+      icon: "pause-outline",
+      onPress: () => setPaused.run(running, true),
+    },
+    paused.length > 0 && {
+      label: "Resume all",
+      icon: "play-outline",
+      onPress: () => setPaused.run(paused, false),
+    },
+    standing.length > 0 && {
+      label: "Revoke all",
+      icon: "trash-outline",
+      variant: "danger",
+      onPress: revoke.run,
+    },
+  ];
+
   return (
-    <Column gap="sm">
-      <Row wrap>
-        {withPin.length > 0 && (
-          <Button
-            {...TILE}
-            label="Share PIN"
-            icon="share-outline"
-            onPress={() => share.run(idsOf(withPin))}
-          />
-        )}
-        <Button
-          {...TILE}
-          label={standing.length > 0 ? "Add locks" : "Give access again"}
-          icon="add"
-          variant="tinted"
-          onPress={() => router.push({ pathname: "/give-access", params: { person: person.id } })}
-        />
+    <>
+      <Row wrap align="stretch">
+        {compact(tiles).map((tile) => (
+          <View key={tile.label} style={{ flexBasis: "40%", flexGrow: 1 }}>
+            <Button variant="outline" compact grow {...tile} />
+          </View>
+        ))}
       </Row>
-      {(extensible.length > 0 || withPin.length > 0) && (
-        <Row wrap>
-          {extensible.length > 0 && (
-            <Button
-              {...TILE}
-              label={
-                extensible.some(({ valid_to }) => valid_to !== null) ? "Extend" : "Set end date"
-              }
-              icon="calendar-outline"
-              variant="outline"
-              onPress={() => setExtending(true)}
-            />
-          )}
-          {withPin.length > 0 && (
-            <Button
-              {...TILE}
-              label="New PIN"
-              icon="keypad-outline"
-              variant="outline"
-              onPress={replacePin.run}
-            />
-          )}
-        </Row>
-      )}
-      {standing.length > 0 && (
-        <Row wrap>
-          {running.length > 0 && (
-            <Button
-              {...TILE}
-              label="Pause all"
-              icon="pause-outline"
-              variant="outline"
-              onPress={() => setPaused.run(running, true)}
-            />
-          )}
-          {paused.length > 0 && (
-            <Button
-              {...TILE}
-              label="Resume all"
-              icon="play-outline"
-              variant="outline"
-              onPress={() => setPaused.run(paused, false)}
-            />
-          )}
-          <Button
-            {...TILE}
-            label="Revoke all"
-            icon="trash-outline"
-            variant="danger"
-            onPress={revoke.run}
-          />
-        </Row>
-      )}
       {extending && (
         <ExtendDialog
           grants={extensible}
@@ -144,6 +126,6 @@ export function PersonActions({ person, onOutcome }: Props): ReactElement {
           onClose={() => setExtending(false)}
         />
       )}
-    </Column>
+    </>
   );
 }

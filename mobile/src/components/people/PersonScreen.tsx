@@ -9,10 +9,12 @@ import { GrantCard } from "@/components/grants/GrantCard";
 import { OfflineBanner } from "@/components/locks/OfflineBanner";
 import {
   Banner,
+  Card,
   Column,
   Dialog,
   EmptyState,
   IconButton,
+  LabelledValue,
   Loading,
   Screen,
   Section,
@@ -75,6 +77,20 @@ export function PersonScreen(): ReactElement {
       {waitingNotes(current, locks).map((note) => (
         <Banner key={note.title} {...note} action={{ label: "Show doors", onPress: showWaiting }} />
       ))}
+      {(person.contact || person.invite_email) && (
+        <Card>
+          {person.contact && (
+            <LabelledValue icon="chatbubble-outline" label="Contact" value={person.contact} />
+          )}
+          {person.invite_email && (
+            <LabelledValue
+              icon="phone-portrait-outline"
+              label="App account"
+              value={person.invite_email}
+            />
+          )}
+        </Card>
+      )}
       <PersonActions person={person} onOutcome={setOutcome} />
       {current.length > 0 && <Section title={countOf(current.length, "lock")} />}
     </Column>
@@ -83,7 +99,7 @@ export function PersonScreen(): ReactElement {
   return (
     <Screen
       title={person.name}
-      subtitle={person.contact ?? person.invite_email ?? undefined}
+
       back
       actions={
         person.grants.some(({ revoked }) => !revoked) && (

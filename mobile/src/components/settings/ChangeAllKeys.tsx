@@ -71,7 +71,7 @@ export function ChangeAllKeys(): ReactElement | null {
       {waiting > 0 ? (
         <Banner
           tone="warning"
-          message={`The old key still works at ${countOf(waiting, "lock")}, until each one syncs.`}
+          message={`The old key still works at ${countOf(waiting, "lock")}. A lock takes its new key when it syncs.`}
           action={{ label: "Show which", onPress: () => router.push("/attention") }}
         />
       ) : (

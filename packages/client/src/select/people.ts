@@ -37,7 +37,7 @@ export function selectPeople(grants: ClientState["grants"]): Person[] {
 }
 
 export function selectPerson(grants: ClientState["grants"], id: string): Person | undefined {
-  const theirs = [...grants.values()].flat().filter((grant) => grant.person_id === id);
+  const theirs = [...grants.values()].flatMap((some) => some.filter((g) => g.person_id === id));
   return theirs.length > 0 ? toPerson(id, theirs) : undefined;
 }
 

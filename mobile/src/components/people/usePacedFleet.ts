@@ -1,0 +1,46 @@
+import type { ClientState } from "@smartlock/client";
+import { sumBy } from "es-toolkit";
+import { useFocusEffect } from "expo-router";
+import { useCallback, useState } from "react";
+import { useClient } from "@/hooks/useClient";
+
+const PAUSE_MS_PER_GRANT = 0.1;
+
+type Fleet = Pick<ClientState, "locks" | "grants" | "grantsLoaded">;
+
+/**
+ * The fleet, for a screen that goes through every grant. A large sync changes it many times a
+ * second, so updates are spaced by its size (two seconds at 20,000 grants), and stop while the
+ * screen is covered.
+ */
+export function usePacedFleet(): Fleet {
+  const { store } = useClient();
+  const [fleet, setFleet] = useState<Fleet>(store.getState);
+
+  useFocusEffect(
+    useCallback(() => {
+      let pause: ReturnType<typeof setTimeout> | undefined;
+      let shown: Fleet | undefined;
+      function update(): void {
+        const { locks, grants, grantsLoaded } = store.getState();
+        pause = undefined;
+        if (
+          locks === shown?.locks &&
+          grants === shown.grants &&
+          grantsLoaded === shown.grantsLoaded
+        )
+          return;
+        setFleet((shown = { locks, grants, grantsLoaded }));
+        const count = sumBy([...grants.values()], ({ length }) => length);
+        pause = setTimeout(update, count * PAUSE_MS_PER_GRANT);
+      }
+      const unsubscribe = store.subscribe(() => pause === undefined && update());
+      update();
+      return () => {
+        unsubscribe();
+        clearTimeout(pause);
+      };
+    }, [store])
+  );
+  return fleet;
+}
