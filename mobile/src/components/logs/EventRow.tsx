@@ -1,5 +1,6 @@
 import { describeDenial, type AccessEvent } from "@smartlock/domain";
 import type { ReactElement } from "react";
+import { doorName } from "@/components/people/doorName";
 import { Badge, Banner, Card, Column, IconBadge, Row, Text } from "@/components/ui";
 import { useClientState } from "@/hooks/useClient";
 import { countOf } from "@/utils/countOf";
@@ -12,8 +13,8 @@ interface Props {
 
 export function EventRow({ event, viewerZone }: Props): ReactElement {
   const [lockName, doorZone] = useClientState(({ locks }) => {
-    const lock = locks.get(event.lock_id);
-    return [lock?.name ?? "Removed lock", lock?.time_zone ?? viewerZone] as const;
+    const zone = locks.get(event.lock_id)?.time_zone ?? viewerZone;
+    return [doorName(event.lock_id, locks) ?? "Removed lock", zone] as const;
   });
   const method = EVENT_METHODS[event.method];
   const granted = event.result === "granted";

@@ -92,7 +92,8 @@ export function DoorResults(props: Props): ReactElement {
       renderItem={({ item: grant }) => {
         const { status } = grant;
         const detail = [
-          withHolders ? grant.holder_name : locks.get(grant.lock_id)?.group,
+          withHolders && grant.holder_name,
+          locks.get(grant.lock_id)?.group,
           untouched.has(grant.id) && "Already had access, left as it is",
           ["refused", "unconfirmed"].includes(status.kind) && status.detail,
         ]
@@ -101,7 +102,7 @@ export function DoorResults(props: Props): ReactElement {
         return (
           <Touchable onPress={() => onOpen(grant)} style={{ paddingVertical: space.md }}>
             <Row wrap justify="space-between">
-              <Column gap="none" style={{ flexShrink: 1 }}>
+              <Column gap="none" style={{ flexGrow: 1, flexBasis: "45%" }}>
                 <Text variant="strong">{nameOf(grant)}</Text>
                 {detail !== "" && (
                   <Text variant="small" tone="muted">

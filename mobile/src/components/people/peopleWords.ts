@@ -9,11 +9,12 @@ import { compareNames } from "@smartlock/domain";
 import { uniq } from "es-toolkit";
 import type { Tone } from "@/themes";
 import { countOf } from "@/utils/countOf";
+import { doorName } from "./doorName";
 
 /** "Unit 1, Unit 2 and 10 more". */
 export function nameLocks(lockIds: string[], locks: ClientState["locks"], most = 3): string {
   const names = uniq(lockIds)
-    .flatMap((id) => locks.get(id)?.name ?? [])
+    .flatMap((id) => doorName(id, locks) ?? [])
     .sort(compareNames);
   const parts =
     names.length > most + 1 ? [...names.slice(0, most), `${names.length - most} more`] : names;

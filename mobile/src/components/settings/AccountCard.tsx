@@ -70,7 +70,7 @@ function PasswordDialog({ onClose }: { onClose: () => void }): ReactElement {
   return (
     <FormDialog
       title="Change password"
-      message="Your other devices are signed out."
+      message="Your other devices will be signed out."
       submit={save}
       fields={["password", "again"]}
       onClose={onClose}

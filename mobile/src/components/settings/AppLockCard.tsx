@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { Platform } from "react-native";
-import { Expander, SelectField, SwitchRow } from "@/components/ui";
+import { Expander, ListRow, SelectField, SwitchRow } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
 import { APP_LOCK_DELAYS, useAppLock } from "@/hooks/useAppLock";
 import { setPreferences, usePreferences } from "@/stores/preferences";
@@ -11,17 +11,16 @@ export function AppLockCard(): ReactElement {
   const capturable = usePreferences((preferences) => preferences.allowScreenCapture);
   return (
     <Expander icon="shield-checkmark" title="Privacy">
-      <SwitchRow
-        label="App lock"
-        detail={
-          appLock.available
-            ? "Ask for your face, fingerprint or passcode"
-            : "Needs a phone or tablet with a screen lock"
-        }
-        value={appLock.enabled}
-        disabled={!appLock.available}
-        onChange={toggle.run}
-      />
+      {appLock.available ? (
+        <SwitchRow
+          label="App lock"
+          detail="Ask for your face, fingerprint or passcode"
+          value={appLock.enabled}
+          onChange={toggle.run}
+        />
+      ) : (
+        <ListRow label="App lock" detail="Needs a phone or tablet with a screen lock" value="Off" />
+      )}
       {appLock.enabled && (
         <SelectField
           label="Lock the app"
