@@ -15,6 +15,14 @@ export class Dice {
     return items[this.below(items.length || 1)];
   }
 
+  sample(items, count) {
+    const left = [...items];
+    return Array.from(
+      { length: Math.min(count, left.length) },
+      () => left.splice(this.below(left.length), 1)[0]
+    );
+  }
+
   /** Takes `{ name: [weight, value] }`, and returns a name with its value. */
   weighted(table) {
     const entries = Object.entries(table);

@@ -1,8 +1,9 @@
 import { Refusal } from "@smartlock/domain";
+import { ALWAYS } from "../support/phone";
 import { seededRandom, World } from "../support/world";
 import { Dice } from "./dice";
 import { Oracle } from "./oracle";
-import { radioFault, STEPS } from "./steps";
+import { radioFault, replayFrames, replayRequests, STEPS } from "./steps";
 
 const STEP_COUNTS = [8, 8, 12, 16, 32];
 const CAPACITY = 3;
@@ -48,6 +49,10 @@ class History {
       phone.radio.setState("on");
       await this.revive(phone);
     }
+    await this.world.settle(3000);
+    this.check();
+    replayFrames(this);
+    replayRequests(this);
     await this.world.settle(3000);
     this.check();
     this.oracle.checkConverged(owners, CAPACITY);
@@ -98,6 +103,16 @@ class History {
         if (repeatable) this.requests.push(config);
         return adapter(config);
       };
+    }
+    const person = { holder_name: "Someone", contact: null, schedule: ALWAYS };
+    const drafts = [
+      { ...person, pin: "482915", invite_email: null },
+      { ...person, pin: "591837", invite_email: dice.chance(0.7) ? this.guest.email : null },
+    ];
+    await owner.act(({ grants }) =>
+      grants.create(drafts.map((draft) => ({ lock_id: this.lock.id, draft })))
+    );
+    for (const phone of this.phones) {
       if (dice.chance(0.5)) phone.radio.setState("off");
       if (dice.chance(0.3)) phone.setOnline(false);
     }

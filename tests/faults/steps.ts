@@ -4,6 +4,8 @@ import { toDoorTime, UNLOCK_TIMEOUT_MS } from "@smartlock/domain";
 const DAY = 86_400_000;
 /** Few, so that two devices often pick the same one. */
 const PINS = ["482915", "591837", "730164", "8264019", "90417352"];
+/** A request no longer than this carries no envelope, so replaying it tests nothing. */
+const BARE_REQUEST_BYTES = 60;
 const RADIO_FAULTS = ["drop_request", "drop_reply", "disconnect", "disconnect_after", "repeat"];
 
 function someSchedule({ dice, world }) {
@@ -36,10 +38,27 @@ const edit = (changes) =>
   onGrant((history, grants, grant) => grants.edit([grant.id], changes(history, grant)));
 const onPhone = (act) => (history) => act(history, history.dice.pick(history.phones));
 
+/** Someone who has listened to the radio all along plays some of it back, in any order. */
+export function replayFrames({ dice, overheard, lock, world, oracle }) {
+  for (const heard of dice.sample(overheard, 12)) {
+    const logged = oracle.events.length;
+    lock.door.handle(heard.message);
+    const opened = oracle.events.slice(logged).some(({ result }) => result === "granted");
+    assert.ok(
+      !opened || world.clock.now() - heard.at <= UNLOCK_TIMEOUT_MS,
+      "An old frame opened the door"
+    );
+  }
+}
+
+export function replayRequests({ dice, requests, world, start }) {
+  for (const config of dice.sample(requests, 4)) start(world.api.adapter(config).catch(() => null));
+}
+
 /** What people do. */
 const USES = {
   give: [
-    14,
+    9,
     byOwner(async (history, phone) => {
       const { dice, lock } = history;
       const draft = {
@@ -79,9 +98,9 @@ const USES = {
     byOwner(({ dice, lock }, { client }) => client.locks.setToggleMode(lock.id, dice.chance(0.5))),
   ],
   retry: [1, byOwner(({ lock }, { client }) => client.locks.retry(lock.id))],
-  changeKey: [1, byOwner(({ lock }, { client }) => client.locks.changeKey(lock.id))],
+  changeKey: [2, byOwner(({ lock }, { client }) => client.locks.changeKey(lock.id))],
   transfer: [
-    2,
+    6,
     byOwner(async (history, phone) => {
       const { recipient, lock, oracle } = history;
       if (!recipient || phone === recipient) return;
@@ -91,7 +110,7 @@ const USES = {
     }),
   ],
   accept: [
-    4,
+    10,
     ({ offer, recipient, start }) =>
       offer && !recipient.isDead && start(recipient.client.transfers.accept(offer.id)),
   ],
@@ -159,27 +178,8 @@ const FAULTS = {
   batterySwap: [1, ({ lock }) => lock.door.batterySwap()],
   restartLock: [1, ({ lock }) => lock.door.restart()],
   flash: [2, (history) => (history.failingFlashWrites = history.dice.pick([1, 3]))],
-  replayFrame: [
-    5,
-    ({ dice, overheard, lock, world, oracle }) => {
-      const heard = dice.pick(overheard);
-      if (!heard) return;
-      const logged = oracle.events.length;
-      lock.door.handle(heard.message);
-      const opened = oracle.events.slice(logged).some(({ result }) => result === "granted");
-      assert.ok(
-        !opened || world.clock.now() - heard.at <= UNLOCK_TIMEOUT_MS,
-        "An old frame opened the door"
-      );
-    },
-  ],
-  replayRequest: [
-    3,
-    ({ dice, requests, world, start }) => {
-      const config = dice.pick(requests);
-      if (config) start(world.api.adapter(config).catch(() => null));
-    },
-  ],
+  replayFrames: [5, replayFrames],
+  replayRequests: [4, replayRequests],
 };
 
 export const STEPS = { ...USES, ...FAULTS };
@@ -187,7 +187,8 @@ export const STEPS = { ...USES, ...FAULTS };
 export function radioFault(history) {
   return ({ message }) => {
     const { dice, world } = history;
-    history.overheard.push({ message, at: world.clock.now() });
+    if (message.length > BARE_REQUEST_BYTES)
+      history.overheard.push({ message, at: world.clock.now() });
     if (!dice.chance(history.noise)) return null;
     return dice.chance(0.25)
       ? { delay_ms: dice.pick([200, 4000, 12_000]) }
