@@ -1,7 +1,7 @@
-import { FlashList } from "@shopify/flash-list";
 import { partition } from "es-toolkit";
 import { useEffect, useState, type ReactElement } from "react";
 import { View } from "react-native";
+import { FlashList } from "@/components/lists/FlashList";
 import { OfflineBanner } from "@/components/locks/OfflineBanner";
 import { EmptyState, Loading, Screen } from "@/components/ui";
 import { BluetoothNotice } from "@/components/unlock/BluetoothNotice";

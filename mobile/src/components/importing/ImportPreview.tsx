@@ -1,7 +1,7 @@
-import { FlashList } from "@shopify/flash-list";
 import type { ImportPlan, PlannedRow } from "@smartlock/client";
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
+import { FlashList } from "@/components/lists/FlashList";
 import { Chip, Row, Text } from "@/components/ui";
 import { useTheme } from "@/themes";
 import { PlannedRowCard } from "./PlannedRowCard";

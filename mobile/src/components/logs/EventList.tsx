@@ -1,8 +1,8 @@
-import { FlashList } from "@shopify/flash-list";
 import { OFFLINE_BANNER } from "@smartlock/client";
 import type { LogFilter } from "@smartlock/domain";
 import { useMemo, useState, type ReactElement } from "react";
 import { View } from "react-native";
+import { FlashList } from "@/components/lists/FlashList";
 import { Banner, Button, Column, EmptyState, Loading, Spinner } from "@/components/ui";
 import { asRefusal } from "@/hooks/useAction";
 import { useClientState } from "@/hooks/useClient";

@@ -1,7 +1,7 @@
-import { FlashList } from "@shopify/flash-list";
 import type { LockView } from "@smartlock/client";
 import { xor } from "es-toolkit";
 import { useDeferredValue, useState, type ReactElement } from "react";
+import { FlashList } from "@/components/lists/FlashList";
 import { Checkbox, Column, EmptyState, IconButton, Row, SearchField } from "@/components/ui";
 import { useClientState } from "@/hooks/useClient";
 import { useTheme } from "@/themes";
@@ -87,6 +87,7 @@ export function LockChooser({ chosen, onChange, noteOf }: Props): ReactElement {
     <Column grow>
       <SearchField label="Search locks" value={query} onChangeText={setQuery} />
       <FlashList
+        key={wanted}
         data={rows}
         extraData={chosen}
         keyExtractor={({ id }) => id}

@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import {
   searchPeople,
   selectPeople,
@@ -10,6 +9,7 @@ import { partition } from "es-toolkit";
 import { router } from "expo-router";
 import { useDeferredValue, useMemo, useState, type ReactElement } from "react";
 import { View } from "react-native";
+import { FlashList } from "@/components/lists/FlashList";
 import { OfflineBanner } from "@/components/locks/OfflineBanner";
 import {
   Button,
@@ -85,6 +85,8 @@ export function PeopleScreen(): ReactElement {
     }
     return (
       <FlashList
+        // A new search or order starts at the top.
+        key={`${order} ${wanted}`}
         data={rows}
         keyExtractor={(row) => (row === "past" ? row : row.id)}
         getItemType={(row) => typeof row}

@@ -1,10 +1,10 @@
-import { FlashList } from "@shopify/flash-list";
 import { awaitsLock, selectPerson, type GrantView } from "@smartlock/client";
 import { compareNames } from "@smartlock/domain";
 import { partition } from "es-toolkit";
 import { router, useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
+import { FlashList } from "@/components/lists/FlashList";
 import { GrantCard } from "@/components/grants/GrantCard";
 import { OfflineBanner } from "@/components/locks/OfflineBanner";
 import {

@@ -1,0 +1,2 @@
+// Screens take FlashList from here, since the web's needs a repair.
+export { FlashList } from "@shopify/flash-list";
