@@ -35,6 +35,9 @@ async function exchangeAndCommit(
   const status = await ask(link, { t: "sync", envelopes: [], cursor: null }, "synced");
   const finished = await settlePairings(session, hardware_id, status.report);
   if (finished) return finished;
+  const owned = session.db.tables.lock.all().find(({ key_id }) => key_id === status.key_id);
+  if (owned)
+    throw new Refusal("taken", `This lock is already in your account, as "${owned.name}".`);
   const { ephemeral, agree } = offerKey(ports.random);
   const offer = await ask(link, { t: "pair", ephemeral }, "offer");
   const key = agree(offer.public_key, "pairing", offer.salt);
@@ -80,6 +83,7 @@ async function pair(session: Session, typed: PairingRequest): Promise<string> {
   };
   const { visits } = session.doors;
   const id = request.hardware_id;
+  const keysBefore = new Set(session.db.tables.lock.all().map(({ key_id }) => key_id));
   let committing = false;
   const onStep: PairingRequest["onStep"] = (step) => {
     committing = step === "confirming";
@@ -94,10 +98,12 @@ async function pair(session: Session, typed: PairingRequest): Promise<string> {
     if (!committing || !isLinkProblem(error) || error instanceof DeviceError) {
       throw explainLinkProblem(error, "lock");
     }
-    const lockId = await visits
-      .forUser(id, (link) => finishPairings(session, id, link))
-      .catch(() => null);
-    if (lockId) return lockId;
+    await visits.forUser(id, (link) => finishPairings(session, id, link)).catch(() => null);
+    // The lock's changed advert may have had the pairing finished in the background first.
+    const paired = session.db.tables.lock
+      .all()
+      .find(({ hardware_id, key_id }) => hardware_id === id && !keysBefore.has(key_id));
+    if (paired) return paired.id;
     throw new Refusal(
       "interrupted",
       "The connection was lost before the lock confirmed. Its key is safe on this device: move closer and try again."

@@ -21,6 +21,7 @@ import {
 import type { Session } from "../account/session";
 import type { UnlockResult } from "../actions";
 import { unlessForged } from "../keys/keyring";
+import { isRefusal } from "../server/api";
 import { accessBlock, unlockRoute } from "../views/unlockRoute";
 import { GuestCourier } from "./guestCourier";
 import { isLinkProblem } from "./linkProblems";
@@ -70,6 +71,21 @@ function openerOf(session: Session, lockId: string): Opener {
   };
 }
 
+/** A report that cannot be stored must not keep the door shut. The lock has it for the next reader. */
+function despiteFullStorage(courier: Courier<Parcel>): Courier<Parcel> {
+  return {
+    keyId: courier.keyId,
+    cursor: courier.cursor,
+    parcels: () => courier.parcels(),
+    pack: (batch) => courier.pack(batch),
+    correctClock: (challenge) => courier.correctClock?.(challenge) ?? null,
+    receive: (reply, batch) =>
+      courier.receive(reply, batch).catch((error: unknown) => {
+        if (!isRefusal(error, "storage")) throw error;
+      }),
+  };
+}
+
 /** One try at one door. Whether to open is the lock's decision, and only its sealed answer counts. */
 class Attempt {
   private readonly deadline: number;
@@ -90,14 +106,18 @@ class Attempt {
     return new Promise((resolve, reject) => {
       const visit = session.doors
         .of(lockId)
-        .attend(opener.hardwareId, opener.courier(), async (contact, yields) => {
-          const { challenge } = await contact.deliverUrgent();
-          const { answer } = await contact.send([this.seal(challenge, "ble")]);
-          Promise.resolve()
-            .then(() => this.read(challenge, answer, "ble"))
-            .then(resolve, reject);
-          await contact.deliverAll(yields);
-        });
+        .attend(
+          opener.hardwareId,
+          despiteFullStorage(opener.courier()),
+          async (contact, yields) => {
+            const { challenge } = await contact.deliverUrgent();
+            const { answer } = await contact.send([this.seal(challenge, "ble")]);
+            Promise.resolve()
+              .then(() => this.read(challenge, answer, "ble"))
+              .then(resolve, reject);
+            await contact.deliverAll(yields);
+          }
+        );
       visit.catch(reject);
     });
   }

@@ -107,7 +107,16 @@ export function createLockActions(current: () => Session): LockActions {
 
     async changeKey(lockId) {
       const session = current();
-      await session.server.online(() => changeKey(session, lockId));
+      await session.server.online(async () => {
+        // Begun offline, it would retire the app users' keys with no way to send them new ones.
+        if (session.server.connection !== "online") {
+          throw new Refusal(
+            "offline",
+            "Changing a lock's key needs the server. Go online and try again."
+          );
+        }
+        await changeKey(session, lockId);
+      });
     },
   };
 }

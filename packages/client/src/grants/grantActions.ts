@@ -47,17 +47,34 @@ class Issuer {
 
   issue(lockId: string, { person_id, credentials, ...changes }: GrantDraft): GrantRecord {
     const { session, pins } = this;
-    const other = this.existing(lockId, { ...changes, person_id });
-    if (other) {
-      const message = `${other.holder_name} already has access to ${session.ownedLock(lockId).name}. Edit that instead.`;
-      throw new Refusal("already_has_access", message);
-    }
+    this.refuseSecond(lockId, { ...changes, person_id });
     const blank = { ...blankGrant(session, lockId, ""), ...(person_id && { person_id }) };
     const context = { pins, alsoStamp: ["holder" as const, "schedule" as const] };
     const grant = editGrant(session, blank, { ...changes, add_credentials: credentials }, context);
     this.tx.save("grant", grant);
     this.note(this.holdersOf(lockId), grant);
     return grant;
+  }
+
+  /** An edit that revives a grant, or names another account, must not make a second current one. */
+  checkEdit(before: GrantRecord, grant: GrantRecord): void {
+    const now = this.session.now();
+    if (isExpired(grant, now)) return;
+    if (isExpired(before, now)) this.refuseSecond(grant.lock_id, grant);
+    else if (grant.invite_email !== before.invite_email) {
+      this.refuseSecond(grant.lock_id, { invite_email: grant.invite_email });
+    } else return;
+    this.note(this.holdersOf(grant.lock_id), grant);
+  }
+
+  private refuseSecond(
+    lockId: string,
+    holder: Pick<GrantDraft, "person_id" | "invite_email">
+  ): void {
+    const other = this.existing(lockId, holder);
+    if (!other) return;
+    const message = `${other.holder_name} already has access to ${this.session.ownedLock(lockId).name}. Edit that instead.`;
+    throw new Refusal("already_has_access", message);
   }
 
   private holdersOf(lockId: string): Map<string, GrantRecord> {
@@ -105,6 +122,7 @@ export function createGrantActions(current: () => Session): GrantActions {
     edit: (grantIds, changes) =>
       change((session, tx) => {
         const pins = new PinIndex(session, new Set(grantIds));
+        const issuer = new Issuer(session, tx);
         for (const before of grantIds.map((id) => recordOf(session, id))) {
           if (before.revoked)
             throw new Refusal("revoked", "Revoked access cannot be changed. Give access again.");
@@ -115,6 +133,7 @@ export function createGrantActions(current: () => Session): GrantActions {
             );
           }
           const grant = editGrant(session, before, changes, { pins });
+          issuer.checkEdit(before, grant);
           if (!isEqual(grant, before)) tx.save("grant", grant);
         }
       }),

@@ -18,6 +18,8 @@ export interface GrantSituation {
   lock: Lock;
   held: Receipt | null;
   proven: boolean;
+  /** The lock is under a key that this device lacks, so what it holds now cannot be read. */
+  foreignKey: boolean;
   failed: boolean;
   progress: LockView["progress"];
   /** The server has the latest change, so others can carry it. */
@@ -50,6 +52,10 @@ export function grantStatus(situation: GrantSituation): GrantStatus {
       "Unconfirmed",
       "The lock was reset. Pair it again to restore this access."
     );
+  }
+  if (situation.foreignKey && !grant.revoked) {
+    const detail = "The lock has a key that this device lacks, so this access cannot be checked.";
+    return status("unconfirmed", "danger", "Unconfirmed", detail);
   }
   if (grant.synced) return confirmedStatus(situation);
   if (grant.revoked) return behind(situation, "Revoked", true);
@@ -145,6 +151,9 @@ function behind(situation: GrantSituation, label: string | null, stillOpens: boo
 
 function meanwhile({ grant, held }: GrantSituation): string {
   if (held?.slot === undefined || !held.stamps) return "Does not open the door yet";
+  if (grant.credentials.some(({ id, removed }) => removed && held.credentials?.includes(id))) {
+    return "A removed tag or finger still opens the door until the lock syncs";
+  }
   const hadPin = held.stamps.pin !== ZERO_STAMP && held.err !== "duplicate";
   return hadPin && held.stamps.pin !== grant.stamps.pin
     ? "The old PIN applies until the lock syncs"

@@ -31,6 +31,8 @@ export function grantView(
     lock,
     held: heldBy(lock, record.held),
     proven: grant.synced || isGrantProven(session.keyring, lock, record),
+    foreignKey:
+      lock.door_key_id !== lock.key_id && !session.keyring.keyById(lock, lock.door_key_id),
     failed: hasFailed(op) || deliveryHasFailed(session, lock),
     progress: session.doors.progressOf(lock.id),
     uploaded: op === null,

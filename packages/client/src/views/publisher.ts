@@ -208,8 +208,8 @@ export class Publisher {
       else this.wakeBy(moment, now);
     }
     for (const { lock_id } of this.state.access) this.dirty.add(lock_id);
-    for (const lock of this.state.locks.values()) this.battery.check(lock);
     this.publish();
+    for (const lock of this.state.locks.values()) this.battery.check(lock);
     this.session.doors.checkIn();
   }
 }

@@ -1,0 +1,148 @@
+import { mkdtempSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import { backupDatabase } from "@smartlock/server";
+import { createApiFake } from "@smartlock/server/fake";
+import { describe, expect, it, onTestFinished } from "vitest";
+import { PASSWORD } from "../support/phone";
+import { scene } from "../support/scene";
+import { edit, goOnline, HOUR, remotePhone, revoke, unlock, walkUp } from "./steps";
+
+async function awayFromLock(options) {
+  const setting = await scene(options);
+  setting.owner.radio.setState("off");
+  return setting;
+}
+
+describe("waiting work", () => {
+  it("is retried five times against a failing server, then kept and shown as failed", async () => {
+    const { world, owner, lock } = await awayFromLock();
+    let uploads = 0;
+    world.tap = ({ text }) => text.startsWith(`/locks/${lock.id}/grants`) && uploads++;
+    owner.network.switches.fail = "server_error";
+    const id = await owner.give(lock, "Ada", { pin: "482915" });
+    await world.settle(300_000);
+    expect(uploads).toBe(6);
+    expect(owner.grant(id).status).toMatchObject({ label: "Sync failed – retry", canRetry: true });
+
+    owner.setOnline(true);
+    await owner.act(({ locks }) => locks.retry(lock.id));
+    expect(owner.grant(id).status.kind).toBe("waiting");
+    expect(owner.state.unsent).toBe(0);
+  });
+
+  it("uses no retries while offline and out of range, and outlasts a killed app", async () => {
+    const { world, owner, lock, door } = await awayFromLock();
+    owner.setOnline(false);
+    const id = await owner.give(lock, "Ada", { pin: "482915" });
+    await world.settle(HOUR / 6);
+    expect(owner.grant(id).status.kind).toBe("waiting");
+    await owner.launch();
+    await world.settle();
+    expect(owner.state).toMatchObject({ connection: "offline", unsent: 1 });
+    await goOnline(world, owner);
+    owner.kill();
+    await world.phone();
+    expect(door.keypad("482915")).toBe(true);
+  });
+
+  it("is stored once when the server's replies are lost", async () => {
+    const { world, owner, lock } = await awayFromLock();
+    owner.network.switches.fail = "lose_reply";
+    await owner.give(lock, "Ada", { pin: "482915" });
+    await world.settle(10_000);
+    await goOnline(world, owner);
+    expect((await remotePhone(world)).state.grants.get(lock.id)).toHaveLength(1);
+    expect(owner.state.unsent).toBe(0);
+  });
+
+  it("is refused, and not shown as saved, when the device cannot store it", async () => {
+    const { owner, lock, door } = await scene();
+    owner.storageFault = () => "fail";
+    await expect(owner.give(lock, "Ada", { pin: "482915" })).rejects.toThrow("could not save");
+    expect(owner.state.grants.get(lock.id)).toEqual([]);
+    expect(door.keypad("482915")).toBe(false);
+  });
+
+  it("survives a 401 for that account, and reaches no other", async () => {
+    const { world, owner, lock, door } = await awayFromLock();
+    await remotePhone(world, "other@example.com");
+    owner.network.switches.unauthorised = true;
+    const id = await owner.give(lock, "Ada", { pin: "482915" });
+    expect(owner.state).toMatchObject({ phase: "signed_out", expiredEmail: owner.email });
+
+    owner.network.switches.unauthorised = false;
+    const traffic = [];
+    world.tap = ({ text }) => traffic.push(text);
+    await owner.act(({ auth }) => auth.signIn("other@example.com", PASSWORD));
+    await walkUp(world, owner);
+    expect(owner.state).toMatchObject({ locks: new Map(), unsent: 0 });
+    expect(traffic.join()).not.toContain(id);
+    await owner.act(({ auth }) => auth.signOut());
+
+    await owner.signIn();
+    expect(door.keypad("482915")).toBe(true);
+  });
+});
+
+describe("signing out", () => {
+  it("leaves no names, token or key behind, and ends the session on the server", async () => {
+    const { world, owner, lock } = await scene();
+    await owner.give(lock, "Ada Lovelace", { pin: "482915" });
+    const tablet = await remotePhone(world);
+    await owner.act(({ auth }) => auth.signOut());
+    expect(owner.secrets.size).toBe(0);
+    expect([...owner.stored.values()].join()).not.toMatch(/Lovelace|Storage A/);
+    expect(await tablet.act(({ account }) => account.devices())).toHaveLength(1);
+  });
+
+  it("keeps an unsent revocation for the next sign-in", async () => {
+    const { world, owner, lock, door } = await scene();
+    const id = await owner.give(lock, "Ada", { pin: "482915" });
+    owner.radio.setState("off");
+    owner.setOnline(false);
+    await revoke(owner, id);
+    await owner.act(({ auth }) => auth.signOut());
+    owner.setOnline(true);
+    await owner.signIn();
+    await world.phone();
+    expect(door.keypad("482915")).toBe(false);
+  });
+});
+
+it("gives a server restored from a backup all that happened since", async () => {
+  const folder = mkdtempSync(join(tmpdir(), "smartlock-"));
+  onTestFinished(() => rmSync(folder, { recursive: true }));
+  const database = { sqlite: join(folder, "live.db") };
+  const { world, owner, lock, door } = await scene({ server: { database } });
+  const guest = await world.phone("guest@example.com");
+  const ada = await owner.give(lock, "Ada", { pin: "482915" });
+  const ben = await owner.give(lock, "Ben", { pin: "591837", invite_email: guest.email });
+  const backup = { sqlite: join(folder, "backup.db") };
+  await backupDatabase(database, backup.sqlite);
+
+  await revoke(owner, ada);
+  await owner.act(({ locks }) => locks.changeKey(lock.id));
+  await edit(owner, ben, { pin: "606061" });
+  const later = await owner.pair("Storage B", { group: "Site 1" });
+  door.keypad("606061");
+  await world.settle();
+  for (const phone of [owner, guest]) phone.kill();
+  await world.run(world.api.server.close());
+  const { clock, random } = world;
+  world.api = await createApiFake({ clock, random, mailer: world.sim.mail, database: backup });
+  for (const phone of [owner, guest]) {
+    phone.network = world.api.connect();
+    await phone.launch();
+  }
+  await world.settle(10_000);
+
+  const tablet = await remotePhone(world);
+  expect(tablet.lock(later).group).toBe("Site 1");
+  expect(tablet.grant(ada).status.kind).toBe("removed");
+  expect(tablet.client.grants.pinOf(ben)).toBe("606061");
+  expect(tablet.lock(lock).problems).toEqual([]);
+  expect(await tablet.logs()).toMatchObject([{ holder_name: "Ben" }]);
+  expect(await unlock(guest, lock)).toMatchObject({ open: true });
+  expect(door.keypad("482915")).toBe(false);
+});
