@@ -137,6 +137,9 @@ test("a full lock says so in the editor, and saving again makes no second grant"
   expect(await card(app, "Omar Haddad").count()).toBe(1);
 
   await swipeLeft(app, "Dana Weiss");
+  await answer(app, "Revoke access?", "Cancel");
+  expect(await card(app, "Dana Weiss").getAttribute("aria-expanded")).toBe("false");
+  await swipeLeft(app, "Dana Weiss");
   await answer(app, "Revoke access?", "Revoke");
   await cardText(app, "Omar Haddad").toContain("Active");
   expect(await keypad("591837")).toBe(true);

@@ -1,9 +1,8 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import type { GrantView } from "@smartlock/client";
-import { useIsFocused, useRouter } from "expo-router";
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
+import { useRouter } from "expo-router";
+import { useRef, useState, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
-import { useReducedMotion } from "react-native-reanimated";
 import {
   Button,
   Card,
@@ -25,6 +24,7 @@ import { GrantCard } from "./GrantCard";
 import { useSavedGrant } from "./savedGrant";
 import { SwipeToRevoke } from "./SwipeToRevoke";
 import { UnknownEntries } from "./UnknownEntries";
+import { useRevealRow } from "./useRevealRow";
 import { describeSlots } from "./wording";
 
 const LONGEST_WITHOUT_SEARCH = 8;
@@ -57,42 +57,35 @@ interface Props {
 }
 
 export function AccessTab({ lockId, header }: Props): ReactElement {
-  const { motion, radius, shadow, size, space } = useTheme();
-  const animated = !useReducedMotion();
+  const { radius, shadow, size, space } = useTheme();
   const router = useRouter();
-  const focused = useIsFocused();
   const list = useRef<FlashListRef<AccessRow>>(null);
   const lock = useClientState(({ locks }) => locks.get(lockId));
   const grants = useClientState((state) => state.grants.get(lockId) ?? NO_GRANTS);
   const loaded = useClientState((state) => state.grantsLoaded);
-  const savedId = useSavedGrant((saved) => saved.grantId);
+  const lastSave = useSavedGrant();
   const [openId, setOpenId] = useState<string | null>(null);
-  const [shownSavedId, setShownSavedId] = useState<string | null>(null);
+  const [shownSave, setShownSave] = useState(lastSave);
   const [query, setQuery] = useState("");
   const [showPast, setShowPast] = useState(false);
+  const rows = loaded ? accessRows(grants, query, showPast) : [];
+  const reveal = useRevealRow(list, rows);
 
-  if (savedId !== shownSavedId) {
-    setShownSavedId(savedId);
-    const saved = grants.find(({ id }) => id === savedId);
+  if (lastSave !== shownSave) {
+    setShownSave(lastSave);
+    const saved = grants.find(({ id }) => id === lastSave.grantId);
     if (saved) {
       setOpenId(saved.id);
+      reveal({ key: saved.id, returning: true });
       setQuery("");
       setShowPast(showPast || saved.past);
     }
   }
 
-  const rows = loaded ? accessRows(grants, query, showPast) : [];
-  const savedAt = rows.findIndex(({ key }) => key === savedId);
-
-  useEffect(() => {
-    if (!focused || savedAt < 0) return;
-    // The list has no true sizes until its screen has slid back into view.
-    const timer = setTimeout(() => {
-      void list.current?.scrollToIndex({ index: savedAt, viewOffset: -space.md, animated });
-      useSavedGrant.setState({ grantId: null });
-    }, motion.calm);
-    return () => clearTimeout(timer);
-  }, [animated, focused, motion.calm, savedAt, space.md]);
+  function toggle(key: string, open: boolean): void {
+    setOpenId(open ? key : null);
+    reveal(open ? { key, returning: false } : null);
+  }
 
   function renderRow(row: AccessRow): ReactElement {
     switch (row.kind) {
@@ -103,7 +96,7 @@ export function AccessTab({ lockId, header }: Props): ReactElement {
             <GrantCard
               grant={row.grant}
               open={row.key === openId}
-              onToggle={(open) => setOpenId(open ? row.key : null)}
+              onToggle={(open) => toggle(row.key, open)}
             />
           </SwipeToRevoke>
         );

@@ -28,11 +28,10 @@ function Renew({ grant }: { grant: GrantView }): ReactElement | null {
   );
   if (renewed) return null;
   return (
-    <Button
+    <Cell
       label={revoked ? "Give access again" : "Extend"}
       icon={revoked ? "person-add-outline" : "calendar-outline"}
       variant="tinted"
-      compact
       onPress={() =>
         router.push(editorRoute(lockId, revoked ? { person: personId } : { grant: id }))
       }
@@ -46,7 +45,23 @@ export function GrantActions({ grant }: { grant: GrantView }): ReactElement {
   const share = useShareGrants();
   const revoke = useRevokeGrant();
   const pause = useAction(() => client.grants.edit([grant.id], { paused: !grant.paused }));
-  if (grant.revoked || grant.past) return <Renew grant={grant} />;
+  const revokeButton = (
+    <Cell
+      label="Revoke"
+      icon="trash-outline"
+      variant="danger"
+      onPress={() => void revoke.run(grant)}
+    />
+  );
+  if (grant.revoked || grant.past) {
+    // Expired access keeps its PIN reserved until it is revoked.
+    return (
+      <Row wrap>
+        <Renew grant={grant} />
+        {!grant.revoked && revokeButton}
+      </Row>
+    );
+  }
 
   const hasPin = grant.methods.includes("pin");
   return (
@@ -74,12 +89,7 @@ export function GrantActions({ grant }: { grant: GrantView }): ReactElement {
           variant="outline"
           onPress={() => void pause.run()}
         />
-        <Cell
-          label="Revoke"
-          icon="trash-outline"
-          variant="danger"
-          onPress={() => void revoke.run(grant)}
-        />
+        {revokeButton}
       </Row>
       {hasPin && grant.shared_at !== null && (
         <Text variant="caption" tone="muted">

@@ -1,6 +1,6 @@
 import type { LockView } from "@smartlock/client";
 import type { ReactElement } from "react";
-import { Banner, Button, Column, EmptyState, Loading, Screen } from "@/components/ui";
+import { Banner, Button, Column, EmptyState, Loading, Screen, Text } from "@/components/ui";
 import { useClientState } from "@/hooks/useClient";
 import { FormProblem, GrantFields } from "./form/GrantFields";
 import { useGrantEditor, type EditorSubject } from "./useGrantEditor";
@@ -40,6 +40,11 @@ function EditorForm({ lock, ...subject }: EditorSubject & { lock: LockView }): R
       <Column style={{ pointerEvents: saving ? "none" : "auto" }}>
         <GrantFields form={form} />
       </Column>
+      {lock.capacity > 0 && !full && (
+        <Text variant="caption" tone="muted" centered>
+          {describeSlots(lock)}
+        </Text>
+      )}
     </Screen>
   );
 }

@@ -1,12 +1,31 @@
 import type { GrantView } from "@smartlock/client";
-import { useRef, useState, type PropsWithChildren, type ReactElement } from "react";
-import { View } from "react-native";
+import { useRef, type PropsWithChildren, type ReactElement } from "react";
+import { Platform, View } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
 import { Column, Icon, Text } from "@/components/ui";
 import { useTheme } from "@/themes";
 import { useRevokeGrant } from "./useRevokeGrant";
 
 const REVEALED_WIDTH = 112;
+const DRAG_FROM_PX = 10;
+
+/** In a browser, the release that ends a drag also clicks the button on which it began. */
+function ignoreClickAfterDrag(view: View | null): () => void {
+  const element = view as HTMLElement | null;
+  const listening = new AbortController();
+  const options = { capture: true, signal: listening.signal };
+  let startX = 0;
+  element?.addEventListener("pointerdown", ({ clientX }) => (startX = clientX), options);
+  element?.addEventListener(
+    "click",
+    (click) => {
+      const byPointer = click.detail > 0;
+      if (byPointer && Math.abs(click.clientX - startX) > DRAG_FROM_PX) click.stopPropagation();
+    },
+    options
+  );
+  return () => listening.abort();
+}
 
 function Underlay(): ReactElement {
   const { radius, space, tones } = useTheme();
@@ -16,9 +35,12 @@ function Underlay(): ReactElement {
       <Column
         grow
         align="center"
-        justify="center"
         gap="xs"
-        style={{ borderRadius: radius.card, backgroundColor: tones.danger.tint }}
+        style={{
+          paddingTop: space.xl,
+          borderRadius: radius.card,
+          backgroundColor: tones.danger.tint,
+        }}
       >
         <Icon name="trash-outline" tone="danger" size={24} />
         <Text variant="label" tone="danger">
@@ -36,7 +58,6 @@ export function SwipeToRevoke({
 }: PropsWithChildren<{ grant: GrantView }>): ReactElement {
   const row = useRef<SwipeableMethods>(null);
   const revoke = useRevokeGrant();
-  const [dragged, setDragged] = useState(false);
 
   async function ask(): Promise<void> {
     await revoke.run(grant);
@@ -49,12 +70,9 @@ export function SwipeToRevoke({
       enabled={!grant.revoked && !grant.past}
       overshootRight={false}
       renderRightActions={() => <Underlay />}
-      onSwipeableOpenStartDrag={() => setDragged(true)}
       onSwipeableWillOpen={() => void ask()}
-      onSwipeableClose={() => setDragged(false)}
     >
-      {/* In a browser, the release that ends a drag would also count as a press on the card. */}
-      <View style={{ pointerEvents: dragged ? "none" : "auto" }}>{children}</View>
+      <View ref={Platform.OS === "web" ? ignoreClickAfterDrag : undefined}>{children}</View>
     </Swipeable>
   );
 }

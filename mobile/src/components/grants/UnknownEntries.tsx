@@ -5,10 +5,6 @@ import { Button, Card, ListRow, Text, useConfirm, useToast } from "@/components/
 import { useAction } from "@/hooks/useAction";
 import { useClient } from "@/hooks/useClient";
 
-function nameOf({ slot }: Receipt): string {
-  return slot === undefined ? "Unknown entry" : `Unknown entry in slot ${slot}`;
-}
-
 export function UnknownEntries({ lock }: { lock: LockView }): ReactElement | null {
   const client = useClient();
   const confirm = useConfirm();
@@ -23,7 +19,7 @@ export function UnknownEntries({ lock }: { lock: LockView }): ReactElement | nul
     });
     if (!sure) return;
     await client.locks.removeUnknownEntry(lock.id, entry.grant);
-    toast("The entry goes when the lock syncs", { tone: "neutral" });
+    if (!lock.in_range) toast("It may open the door until the lock syncs.", { tone: "warning" });
   });
 
   if (lock.unknown_entries.length === 0) return null;
@@ -38,11 +34,12 @@ export function UnknownEntries({ lock }: { lock: LockView }): ReactElement | nul
           key={entry.grant}
           icon="help-circle"
           tone="warning"
-          label={nameOf(entry)}
+          label="Unknown entry"
+          detail={entry.slot === undefined ? undefined : `Slot ${entry.slot}`}
           trailing={
             <Button
               label="Remove"
-              spokenLabel={`Remove ${nameOf(entry).toLowerCase()}`}
+              spokenLabel={`Remove unknown entry ${entry.slot ?? ""}`.trim()}
               variant="danger"
               compact
               onPress={() => void remove.run(entry)}

@@ -1,4 +1,4 @@
 import { create } from "zustand";
 
-/** The grant that the editor last saved. Its lock's list opens it, scrolls to it and clears this. */
+/** The grant that the editor last saved, as a new object each time. Its lock's list opens it. */
 export const useSavedGrant = create<{ grantId: string | null }>(() => ({ grantId: null }));
