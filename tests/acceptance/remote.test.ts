@@ -83,7 +83,8 @@ test("check 10: an accepted transfer moves the lock, and its PINs go on working"
   await bea.press("Accept Storage A");
   await bea.role("button", /^Storage A/).waitFor();
   await ann.press("Go to Locks");
-  await ann.see("No locks yet. Add your first lock.");
+  await ann.role("heading", "Locks").waitFor();
+  expect(await ann.role("button", /^Storage A/).count()).toBe(0);
   expect(await demo.sim.keypad(lock.hardware_id, "482915")).toBe(true);
 });
 
