@@ -1,8 +1,9 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import type { FlashListRef } from "@shopify/flash-list";
 import type { GrantView } from "@smartlock/client";
 import { useRouter } from "expo-router";
 import { useRef, useState, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
+import { FlashList } from "@/components/lists/FlashList";
 import {
   Button,
   Card,
