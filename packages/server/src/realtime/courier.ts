@@ -11,6 +11,7 @@ import type { Context } from "../context";
 import { listParcels } from "../records/frames";
 import { findLock, type StoredLock } from "../records/locks";
 import { ingestReports, provenReport } from "../records/reports";
+import type { Db } from "../storage/tables";
 
 /** The server's part in one contact with a lock through its gateway. */
 export class GatewayCourier implements Courier<ParkedFrame> {
@@ -19,6 +20,8 @@ export class GatewayCourier implements Courier<ParkedFrame> {
   lastReply: SyncReply | null = null;
   /** The parcels that were sent, each with the refusal that it had before. */
   readonly sent = new Map<string, string | null>();
+  /** The parked frames, as last read. */
+  waiting: ParkedFrame[] = [];
   private lastSerial = -1;
 
   constructor(
@@ -33,30 +36,29 @@ export class GatewayCourier implements Courier<ParkedFrame> {
     return this.lock.record.key_id;
   }
 
-  parcels(): Promise<ParkedFrame[]> {
-    const { id, gateway_id } = this.lock.record;
-    return this.context.store.read(async (db) => {
-      const lock = await findLock(db, id);
-      if (lock?.record.gateway_id !== gateway_id) return [];
-      this.lock = lock;
-      return listParcels(db, lock.record, this.ownGrantIds);
-    });
+  async parcels(): Promise<ParkedFrame[]> {
+    const { db } = this.context.store;
+    const lock = await this.stillLinked(db);
+    this.lock = lock ?? this.lock;
+    this.waiting = lock ? await listParcels(db, lock.record, this.ownGrantIds) : [];
+    return this.waiting;
   }
 
   async receive(reply: SyncReply, batch: ParkedFrame[]): Promise<void> {
-    const { id, gateway_id } = this.lock.record;
-    this.lock = await this.context.store.writeAtLock(id, async (write) => {
-      const lock = await findLock(write.db, id);
-      if (lock?.record.gateway_id !== gateway_id) throw new LinkError("dropped");
-      const report = provenReport(lock, reply.report);
-      // Without this, a gateway that repeats one reply with `more` would keep the contact going.
-      if (!report || report.serial <= this.lastSerial) {
-        throw new ProtocolError("The reply holds no fresh report from this lock");
-      }
-      const stored = await ingestReports(write, lock, [{ report, readAt: write.now }], "gateway");
-      this.lastSerial = report.serial;
-      return stored;
+    const { lock, lastSerial } = this;
+    const report = provenReport(lock, reply.report);
+    // Without this, a gateway that repeats one reply with `more` would keep the contact going.
+    if (!report || report.serial <= lastSerial) {
+      throw new ProtocolError("The reply holds no fresh report from this lock");
+    }
+    const stored = await this.context.store.shared.write(lock.record.owner_id, async (write) => {
+      const current = await this.stillLinked(write.db);
+      if (current?.record.key_id !== lock.record.key_id) return null;
+      return ingestReports(write, current, [{ report, readAt: write.now }], "gateway");
     });
+    if (!stored) throw new LinkError("dropped");
+    this.lock = stored;
+    this.lastSerial = report.serial;
     this.lastReply = reply;
     for (const parcel of batch) this.sent.set(parcel.id, parcel.tried);
   }
@@ -70,5 +72,11 @@ export class GatewayCourier implements Courier<ParkedFrame> {
       [{ op: "set_clock", challenge, now: clock.now() }],
       random
     );
+  }
+
+  private async stillLinked(db: Db): Promise<StoredLock | null> {
+    const { id, gateway_id } = this.lock.record;
+    const lock = await findLock(db, id);
+    return lock?.record.gateway_id === gateway_id ? lock : null;
   }
 }

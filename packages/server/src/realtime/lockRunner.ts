@@ -162,7 +162,7 @@ export class LockRunner {
     this.repliedNews = reply.news;
 
     // A reset lock can take nothing until it is paired again; that is waiting, and no failure.
-    const parcels = isReset(courier.lock.record) ? [] : await courier.parcels();
+    const parcels = isReset(courier.lock.record) ? [] : courier.waiting;
     const due = parcels.filter((parcel) => isDue(parcel, reply.contents));
     if (due.length > 0) {
       const isStuck = ({ id, tried }: ParkedFrame): boolean => courier.sent.get(id) === tried;

@@ -11,7 +11,7 @@ export function markOnline(
   { id, owner_id }: GatewayRow,
   connectionId: string
 ): Promise<void> {
-  return store.write(owner_id, async (write) => {
+  return store.shared.write(owner_id, async (write) => {
     const before = await findGateway(write.db, "id", id);
     if (!before) return;
     await write.db
@@ -30,7 +30,7 @@ export function markOffline(
   { id, owner_id }: GatewayRow,
   connectionId: string
 ): Promise<void> {
-  return store.write(owner_id, async (write) => {
+  return store.shared.write(owner_id, async (write) => {
     const gone = await write.db
       .updateTable("gateways")
       .set({ process_id: null, connection_id: null, last_seen_at: write.now })

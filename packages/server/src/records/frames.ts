@@ -1,6 +1,8 @@
 import { covers, heldBy, type ParkedFrame, type Receipt, type Version } from "@smartlock/domain";
 import { hashSecret } from "@smartlock/protocol";
 import { difference } from "es-toolkit";
+import { sql } from "kysely";
+import { prepared } from "../storage/prepared";
 import type { Db, Tables } from "../storage/tables";
 import { inSlices, type Write } from "../storage/write";
 import { wakeGateway } from "./bumps";
@@ -32,12 +34,14 @@ export async function findGrantFrames(db: Db, grantIds: string[]): Promise<Frame
   return rows.map(fromRow);
 }
 
-export async function findLockFrames(db: Db, lockId: string): Promise<Frame[]> {
-  const rows = await selectFrames(db)
+const lockFrames = prepared((db, lockId) =>
+  selectFrames(db)
     .where("lock_id", "=", lockId)
-    .where("kind", "in", ["settings", "wipe"])
-    .execute();
-  return rows.map(fromRow);
+    .where("kind", "in", sql<Frame["kind"]>`('settings', 'wipe')`)
+);
+
+export async function findLockFrames(db: Db, lockId: string): Promise<Frame[]> {
+  return (await lockFrames(db, lockId)).map(fromRow);
 }
 
 /** Only locks that have frames are in the result. Key frames are in the lock's own record. */
@@ -77,13 +81,8 @@ export async function dropAllFrames({ db }: Write, lockId: string): Promise<void
   await db.deleteFrom("frames").where("lock_id", "=", lockId).execute();
 }
 
-/** What a carrier takes to the door: key changes in their order, then the rest as they came. */
-export async function listParcels(
-  db: Db,
-  lock: LockRecord,
-  ownGrantIds: string[]
-): Promise<ParkedFrame[]> {
-  const rows = await db
+const framesWithReceipts = prepared((db, lockId) =>
+  db
     .selectFrom("frames")
     .leftJoin("receipts", (join) =>
       join
@@ -91,9 +90,17 @@ export async function listParcels(
         .onRef("receipts.lock_id", "=", "frames.lock_id")
     )
     .select(["id", "kind", "frames.grant_id", "version", "envelope", "receipt"])
-    .where("frames.lock_id", "=", lock.id)
+    .where("frames.lock_id", "=", lockId)
     .orderBy("position")
-    .execute();
+);
+
+/** What a carrier takes to the door: key changes in their order, then the rest as they came. */
+export async function listParcels(
+  db: Db,
+  lock: LockRecord,
+  ownGrantIds: string[]
+): Promise<ParkedFrame[]> {
+  const rows = await framesWithReceipts(db, lock.id);
   const keyChanges = lock.key_frames.map((envelope): ParkedFrame => {
     return { id: hashSecret(envelope), kind: "key", own: false, tried: null, envelope };
   });

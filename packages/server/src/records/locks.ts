@@ -1,6 +1,6 @@
 import { heldBy, type Lock } from "@smartlock/domain";
 import { notFound } from "../errors";
-import { preparedLookup } from "../storage/prepared";
+import { prepared } from "../storage/prepared";
 import type { Db, Tables } from "../storage/tables";
 import { inSlices } from "../storage/write";
 
@@ -70,10 +70,10 @@ export function changeLock(lock: StoredLock, change: Partial<LockRecord>): Store
   return { ...lock, record: { ...lock.record, ...change } };
 }
 
-const lockById = preparedLookup((db, id) => selectLocks(db).where("locks.id", "=", id));
+const lockById = prepared((db, id) => selectLocks(db).where("locks.id", "=", id));
 
 export async function findLock(db: Db, id: string): Promise<StoredLock | undefined> {
-  const row = await lockById(db, id);
+  const [row] = await lockById(db, id);
   return row && fromRow(row);
 }
 

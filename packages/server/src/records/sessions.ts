@@ -1,7 +1,7 @@
 import { hashSecret, toHex } from "@smartlock/protocol";
 import type { Context } from "../context";
 import { MINUTE_MS } from "../limits";
-import { preparedLookup } from "../storage/prepared";
+import { prepared } from "../storage/prepared";
 import type { Write } from "../storage/write";
 
 export interface Session {
@@ -12,7 +12,7 @@ export interface Session {
 
 const LAST_SEEN_PRECISION_MS = 10 * MINUTE_MS;
 
-const sessionByHash = preparedLookup((db, tokenHash) =>
+const sessionByHash = prepared((db, tokenHash) =>
   db
     .selectFrom("sessions")
     .innerJoin("accounts", "accounts.id", "sessions.account_id")
@@ -22,7 +22,7 @@ const sessionByHash = preparedLookup((db, tokenHash) =>
 
 export async function findSession(context: Context, token: string): Promise<Session | undefined> {
   const { db } = context.store;
-  const session = await sessionByHash(db, hashSecret(token));
+  const [session] = await sessionByHash(db, hashSecret(token));
   const now = context.clock.now();
   if (session && now - session.last_seen_at > LAST_SEEN_PRECISION_MS) {
     context.background.run(() =>

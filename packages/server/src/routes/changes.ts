@@ -6,26 +6,43 @@ import { presentGateway } from "../records/gateways";
 import { findGrants, presentStoredGrant } from "../records/grants";
 import { findLocks, presentLock } from "../records/locks";
 import { presentTransfer } from "../records/transfers";
+import { prepared } from "../storage/prepared";
 import type { Db, FeedKind } from "../storage/tables";
 import { inSlices } from "../storage/write";
 import type { Handlers } from "./handler";
 
+type Records = Omit<Changes, "epoch" | "cursor" | "more" | "now">;
+
 const FEED_PAGE_SIZE = 1000;
+const NO_RECORDS: Records = {
+  account: null,
+  locks: [],
+  grants: [],
+  groups: [],
+  gateways: [],
+  transfers: [],
+  access: [],
+  removed: [],
+};
+
+const feedHead = prepared((db, accountId) =>
+  db.selectFrom("feed_heads").select("seq").where("account_id", "=", accountId)
+);
 
 export const changeHandlers: Handlers<"changes"> = {
-  changes: ({ store, epoch, clock }, { query, caller: { account_id } }) =>
-    store.read(async (db) => {
-      const head = await db
-        .selectFrom("feed_heads")
-        .select("seq")
-        .where("account_id", "=", account_id)
-        .executeTakeFirstOrThrow();
-      const isOurCursor = (query.epoch ?? epoch) === epoch && query.since <= head.seq;
+  async changes({ store, epoch, clock }, { query, caller: { account_id } }) {
+    const [head] = await feedHead(store.db, account_id);
+    const isOurCursor = (query.epoch ?? epoch) === epoch && query.since <= head!.seq;
+    const since = isOurCursor ? query.since : 0;
+    const now = clock.now();
+    if (since === head!.seq) return { epoch, now, cursor: since, more: false, ...NO_RECORDS };
+
+    return store.read(async (db) => {
       const entries = await db
         .selectFrom("feed")
         .select(["kind", "record_id", "seq"])
         .where("account_id", "=", account_id)
-        .where("seq", ">", isOurCursor ? query.since : 0)
+        .where("seq", ">", since)
         .orderBy("seq")
         .limit(FEED_PAGE_SIZE + 1)
         .execute();
@@ -33,10 +50,10 @@ export const changeHandlers: Handlers<"changes"> = {
       const page = entries.slice(0, FEED_PAGE_SIZE);
       const idsOf = (kind: FeedKind): string[] =>
         page.filter((entry) => entry.kind === kind).map(({ record_id }) => record_id);
-      const now = clock.now();
-      const cursor = more ? page.at(-1)!.seq : head.seq;
-      return { epoch, cursor, more, now, ...(await readRecords(db, account_id, idsOf, now)) };
-    }),
+      const cursor = page.at(-1)?.seq ?? head!.seq;
+      return { epoch, now, cursor, more, ...(await readRecords(db, account_id, idsOf, now)) };
+    });
+  },
 };
 
 /** The feed holds only ids. A record that is gone, or is now someone else's, counts as removed. */
@@ -45,7 +62,7 @@ async function readRecords(
   accountId: string,
   idsOf: (kind: FeedKind) => string[],
   now: number
-): Promise<Omit<Changes, "epoch" | "cursor" | "more" | "now">> {
+): Promise<Records> {
   const storedGrants = [...(await findGrants(db, idsOf("grant"))).values()];
   const lockIds = [...idsOf("lock"), ...storedGrants.map(({ intent }) => intent.lock_id)];
   const storedLocks = await findLocks(db, lockIds);

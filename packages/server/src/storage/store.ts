@@ -3,6 +3,7 @@ import type pg from "pg";
 import type { Engine } from "./engine";
 import { holdEverything, holdShare, holdSubject } from "./mutex";
 import { notifyOtherProcesses, type Notice } from "./notices";
+import { SharedCommits } from "./sharedCommits";
 import type { Db } from "./tables";
 import { Write } from "./write";
 
@@ -15,6 +16,8 @@ export class Store {
   readonly db: Db;
   readonly postgres: pg.ClientConfig | null;
   readonly processId: string;
+  /** For what gateways cause, which comes in bursts. */
+  readonly shared = new SharedCommits((subject, work) => this.write(subject, work));
   /** Receives every process's notices, after the commit that caused them. */
   hear: (notices: Notice[]) => void = () => {};
 
