@@ -1,8 +1,16 @@
 import { describe, expect, it } from "vitest";
 import { PASSWORD } from "../support/phone";
 import { scene } from "../support/scene";
-import { adminKeyOf, command, opensWith, pinFrame, problemsOf } from "./steps";
-import { remotePhone, unlock, walkUp } from "./steps";
+import {
+  adminKeyOf,
+  command,
+  opensWith,
+  pinFrame,
+  problemsOf,
+  remotePhone,
+  unlock,
+  walkUp,
+} from "./steps";
 
 const NEW_PASSWORD = "another good password";
 

@@ -1,3 +1,4 @@
+import { decodeMessage, requestSchema } from "@smartlock/protocol";
 import { describe, expect, it } from "vitest";
 import { scene } from "../support/scene";
 import {
@@ -43,6 +44,23 @@ describe("replayed frames", () => {
     await revoke(owner, await owner.give(lock, "Ben", { pin: "591837" }));
     replay(door, always);
     expect(door.keypad("482915")).toBe(false);
+  });
+
+  it("do not restore an earlier PIN or end a pause", async () => {
+    const { owner, lock, door } = await scene();
+    const recorded = record(owner.radio);
+    const ada = await owner.give(lock, "Ada", { pin: "482915" });
+    const ben = await owner.give(lock, "Ben", { pin: "606061" });
+    const old = [...recorded];
+    await edit(owner, ada, { pin: "591837" });
+    await edit(owner, ben, { paused: true });
+    owner.kill();
+    replay(door, old);
+    expect(["482915", "591837", "606061"].map((pin) => door.keypad(pin))).toEqual([
+      false,
+      true,
+      false,
+    ]);
   });
 
   it("do not unlock twice, and write nothing", async () => {
@@ -169,6 +187,16 @@ describe("reading back", () => {
     await world.settle();
     expect(owner.grant(id).state).toBe("active");
     expect(problemsOf(owner, lock)).toEqual([]);
+  });
+
+  it("sends a lock in sync one request, with no frames in it", async () => {
+    const { owner, lock } = await scene({ phone: { background: false } });
+    for (let i = 0; i < 20; i++) await owner.give(lock, `P${i}`, { pin: String(703_000 + i * 7) });
+    await owner.act((client) => client.sync());
+    const recorded = record(owner.radio);
+    await owner.act((client) => client.sync());
+    const requests = recorded.map((message) => decodeMessage(message, requestSchema));
+    expect(requests).toMatchObject([{ t: "sync", envelopes: [] }]);
   });
 
   it("recognises an unknown entry once the device that made it is online", async () => {

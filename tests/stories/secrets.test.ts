@@ -6,8 +6,18 @@ import { fromBase64, reportKeyOf } from "@smartlock/protocol";
 import { expect, it, onTestFinished } from "vitest";
 import { PASSWORD } from "../support/phone";
 import { scene } from "../support/scene";
-import { adminKeyOf, apiWith, edit, keyringOf, opensWith, remotePhone, revoke } from "./steps";
-import { sessionOf, unlock, walkUp } from "./steps";
+import {
+  adminKeyOf,
+  apiWith,
+  edit,
+  keyringOf,
+  opensWith,
+  remotePhone,
+  revoke,
+  sessionOf,
+  unlock,
+  walkUp,
+} from "./steps";
 
 /** Raw, hex, and the part of its base64 that does not depend on what is around it. */
 function spellings(secret) {

@@ -1,8 +1,24 @@
 import { describe, expect, it } from "vitest";
 import { scene } from "../support/scene";
-import { adminKeyOf, apiWith, command, DAY, edit, enrol, keyringOf, noticesOf } from "./steps";
-import { opensWith, pinFrame, problemsOf, record, remotePhone, revoke } from "./steps";
-import { sessionOf, unlock, walkUp } from "./steps";
+import {
+  adminKeyOf,
+  apiWith,
+  command,
+  DAY,
+  edit,
+  enrol,
+  keyringOf,
+  noticesOf,
+  opensWith,
+  pinFrame,
+  problemsOf,
+  record,
+  remotePhone,
+  revoke,
+  sessionOf,
+  unlock,
+  walkUp,
+} from "./steps";
 
 const STRAY = "00000000-0000-4000-8000-000000000004";
 
