@@ -12,4 +12,5 @@ export * from "./messages";
 export * from "./remoteRadio";
 export * from "./report";
 export * from "./reportEffects";
+export * from "./rewrapping";
 export * from "./socket";

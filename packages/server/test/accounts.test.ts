@@ -82,7 +82,11 @@ describe.each(ENGINES)("accounts on %s", (engine) => {
       await backend.connect("phone", tablet.token),
     ];
     expect((await ada.call("listDevices")).filter(({ current }) => !current)).toHaveLength(1);
-    const body = { secret: bytes32(), account_key_enc: bytes32() };
+    const { body } = ada.rewrap("setPassword");
+    expect(await backend.caller(tablet.token).outcome("setPassword", { body })).toBe(
+      "403 forbidden"
+    );
+    expect(await ada.outcome("setRecoveryKey", { body })).toBe("403 forbidden");
     await ada.call("setPassword", { body });
     await eventually(() => expect(dropped.closedWith).toBe(4401));
     expect(kept.closedWith).toBe(null);
@@ -98,7 +102,7 @@ describe.each(ENGINES)("accounts on %s", (engine) => {
     const ada = await backend.signUp();
     const recover = (secret) =>
       backend.nobody.attempt("recover", { body: { ...ada.credentials, secret } });
-    const body = { secret: bytes32(), account_key_enc: bytes32() };
+    const { body } = ada.rewrap("setRecoveryKey");
     expect((await recover(body.secret)).outcome).toBe("403 wrong_recovery_key");
     expect(await ada.call("setRecoveryKey", { body })).toMatchObject({ has_recovery_key: true });
     expect((await recover(ada.credentials.secret)).outcome).toBe("403 wrong_recovery_key");

@@ -7,6 +7,8 @@ import { busySite } from "./support/site";
 const OWNER_ONLY = { owner: "ok" };
 /** These name no record: each account reaches only its own. */
 const OWN_RECORDS = { signedIn: "ok" };
+/** The request is signed with the owner's key. */
+const KEY_HOLDER_ONLY = { owner: "ok", signedIn: "403 forbidden" };
 const open = (outcome) => ({ signedIn: outcome, signedOut: outcome });
 
 /** Unless listed, the signed-in get 404, and a gateway's token and nobody get 401. */
@@ -17,8 +19,8 @@ const OUTCOMES = {
   reset: open("403 code_expired"),
   signOut: OWN_RECORDS,
   editAccount: OWN_RECORDS,
-  setPassword: OWN_RECORDS,
-  setRecoveryKey: OWN_RECORDS,
+  setPassword: KEY_HOLDER_ONLY,
+  setRecoveryKey: KEY_HOLDER_ONLY,
   listDevices: OWN_RECORDS,
   listLocks: OWN_RECORDS,
   listGroups: OWN_RECORDS,

@@ -1,20 +1,7 @@
 import { accept, personNameSchema, type Account } from "@smartlock/domain";
 import type { AccountActions } from "../actions";
-import {
-  newRecoveryKey,
-  passwordWrapper,
-  recoveryWrapper,
-  type Wrapper,
-} from "../keys/accountKeys";
+import { newRecoveryKey, passwordWrapper, recoveryWrapper, rewrap } from "../keys/accountKeys";
 import type { Session } from "./session";
-
-function wrappedBy(
-  session: Session,
-  wrapper: Wrapper
-): { secret: string; account_key_enc: string } {
-  const account_key_enc = wrapper.wrap(session.keyring.accountKey, session.ports.random);
-  return { secret: wrapper.secret, account_key_enc };
-}
 
 function keep(session: Session, account: Account): Promise<void> {
   return session.db.transact((tx) => tx.put("profile", { ...session.profile, account }));
@@ -32,14 +19,22 @@ export function createAccountActions(current: () => Session): AccountActions {
       const session = current();
       const { email } = session.profile.account;
       const wrapper = await passwordWrapper(session.ports.scrypt, email, newPassword);
-      await session.api("setPassword", { body: wrappedBy(session, wrapper) });
+      await session.api(
+        "setPassword",
+        rewrap("setPassword", wrapper, session.setup, session.ports.random)
+      );
     },
 
     async createRecoveryKey() {
       const session = current();
       const recoveryKey = newRecoveryKey(session.ports.random);
-      const body = wrappedBy(session, recoveryWrapper(recoveryKey));
-      const account = await session.api("setRecoveryKey", { body });
+      const request = rewrap(
+        "setRecoveryKey",
+        recoveryWrapper(recoveryKey),
+        session.setup,
+        session.ports.random
+      );
+      const account = await session.api("setRecoveryKey", request);
       // The server has it now, so the user must see it even if this device cannot note that.
       await keep(session, account).catch(() => null);
       return recoveryKey;

@@ -5,6 +5,7 @@ import {
   newAccountKeys,
   passwordWrapper,
   recoveryWrapper,
+  rewrap,
   type Wrapper,
 } from "../keys/accountKeys";
 import type { ClientPorts } from "../ports";
@@ -45,9 +46,9 @@ export function createAuthActions(ports: ClientPorts, sessions: Sessions): AuthA
       const recovery = recoveryWrapper(recoveryKey);
       const wrapper = await passwordWrapper(ports.scrypt, email, newPassword);
       const reply = await api("recover", { body: { email, secret: recovery.secret, device_name } });
-      const account_key_enc = wrapper.wrap(recovery.unwrap(reply.account_key_enc), ports.random);
+      const holder = { token: reply.token, accountKey: recovery.unwrap(reply.account_key_enc) };
       const signedIn = createApi(ports, { token: reply.token, onUnauthorised: () => {} });
-      await signedIn("setPassword", { body: { secret: wrapper.secret, account_key_enc } });
+      await signedIn("setPassword", rewrap("setPassword", wrapper, holder, ports.random));
       await enter(reply, recovery);
     },
 

@@ -1,16 +1,20 @@
-import { Refusal } from "@smartlock/domain";
+import { Refusal, type RouteBody } from "@smartlock/domain";
 import {
   derive,
   fromBase64,
+  hashSecret,
   KEY_BYTES,
   open,
   publicKeyOf,
+  rewrapClaim,
   seal,
+  sign,
   subkey,
   toBase64,
   toUtf8,
   type Key,
   type RandomBytes,
+  type RewrapRoute,
 } from "@smartlock/protocol";
 import { base32crockford } from "@scure/base";
 import { MIN_PASSWORD_LENGTH } from "../actions";
@@ -75,4 +79,16 @@ export function newAccountKeys(
     public_key: toBase64(publicKeyOf(identityOf(accountKey))),
     account_key_enc: wrapper.wrap(accountKey, random),
   };
+}
+
+/** The request that gives the server a newly wrapped copy of the account key. */
+export function rewrap(
+  route: RewrapRoute,
+  wrapper: Wrapper,
+  { token, accountKey }: { token: string; accountKey: Key },
+  random: RandomBytes
+): { body: RouteBody<RewrapRoute> } {
+  const wrapped = { secret: wrapper.secret, account_key_enc: wrapper.wrap(accountKey, random) };
+  const signature = sign(identityOf(accountKey), rewrapClaim(route, hashSecret(token), wrapped));
+  return { body: { ...wrapped, signature: toBase64(signature) } };
 }

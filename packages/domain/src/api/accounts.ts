@@ -10,7 +10,12 @@ import { doneSchema, type Route } from "./route";
 
 const codeSchema = z.string().regex(/^\d{6}$/, "The code has six digits.");
 /** A secret derived from the password or recovery key, and the account key wrapped by the same. */
-const wrappedKeySchema = z.object({ secret: bytes32Schema, account_key_enc: sealedSecretSchema });
+const wrappedKeySchema = z.object({
+  secret: bytes32Schema,
+  account_key_enc: sealedSecretSchema,
+  /** Of the `rewrapClaim`, by the account's key pair. */
+  signature: z.base64().length(88),
+});
 const newKeysSchema = z.object({ public_key: bytes32Schema, account_key_enc: sealedSecretSchema });
 const credentialsSchema = z.object({
   email: emailSchema,

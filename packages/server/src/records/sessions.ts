@@ -8,6 +8,7 @@ export interface Session {
   id: string;
   account_id: string;
   email: string;
+  token_hash: string;
 }
 
 const LAST_SEEN_PRECISION_MS = 10 * MINUTE_MS;
@@ -16,7 +17,7 @@ const sessionByHash = prepared((db, tokenHash) =>
   db
     .selectFrom("sessions")
     .innerJoin("accounts", "accounts.id", "sessions.account_id")
-    .select(["sessions.id", "account_id", "email", "last_seen_at"])
+    .select(["sessions.id", "account_id", "email", "token_hash", "last_seen_at"])
     .where("token_hash", "=", tokenHash)
 );
 

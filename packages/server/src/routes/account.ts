@@ -1,9 +1,12 @@
-import { hashSecret } from "@smartlock/protocol";
-import { notFound } from "../errors";
+import type { RouteBody } from "@smartlock/domain";
+import { fromBase64, hashSecret, rewrapClaim, verify, type RewrapRoute } from "@smartlock/protocol";
+import { attempt } from "es-toolkit";
+import { HttpError, notFound } from "../errors";
 import { bumpAccess } from "../records/bumps";
 import { loadAccount, presentAccount, updateAccount } from "../records/accounts";
 import { lockIdsBy } from "../records/locks";
-import { endSessions } from "../records/sessions";
+import { endSessions, type Session } from "../records/sessions";
+import type { Db } from "../storage/tables";
 import type { Handlers } from "./handler";
 
 export const accountHandlers: Handlers<
@@ -18,16 +21,22 @@ export const accountHandlers: Handlers<
       return presentAccount(await updateAccount(write.db, account_id, { display_name }));
     }),
 
-  setPassword: ({ store }, { body: { secret, account_key_enc }, caller: { id, account_id } }) =>
-    store.write(account_id, async (write) => {
-      const change = { secret_hash: hashSecret(secret), account_key_enc };
-      await updateAccount(write.db, account_id, change);
-      await endSessions(write, account_id, { except: id });
+  setPassword: ({ store }, { body, caller }) =>
+    store.write(caller.account_id, async (write) => {
+      await requireAccountKey(write.db, caller, "setPassword", body);
+      const change = {
+        secret_hash: hashSecret(body.secret),
+        account_key_enc: body.account_key_enc,
+      };
+      await updateAccount(write.db, caller.account_id, change);
+      await endSessions(write, caller.account_id, { except: caller.id });
       return {};
     }),
 
-  setRecoveryKey: ({ store }, { body, caller: { account_id } }) =>
-    store.write(account_id, async (write) => {
+  setRecoveryKey: ({ store }, { body, caller }) =>
+    store.write(caller.account_id, async (write) => {
+      const { account_id } = caller;
+      await requireAccountKey(write.db, caller, "setRecoveryKey", body);
       const { recovery_hash } = await loadAccount(write.db, account_id);
       if (recovery_hash === null) write.bump(account_id, "account", account_id);
       const account = await updateAccount(write.db, account_id, {
@@ -54,3 +63,18 @@ export const accountHandlers: Handlers<
       return {};
     }),
 };
+
+async function requireAccountKey(
+  db: Db,
+  caller: Session,
+  route: RewrapRoute,
+  body: RouteBody<RewrapRoute>
+): Promise<void> {
+  const { public_key } = await loadAccount(db, caller.account_id);
+  const claim = rewrapClaim(route, caller.token_hash, body);
+  const [, isSigned] = attempt(() =>
+    verify(fromBase64(public_key), claim, fromBase64(body.signature))
+  );
+  if (!isSigned)
+    throw new HttpError(403, "forbidden", "This device does not hold the account's key.");
+}

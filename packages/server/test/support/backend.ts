@@ -5,6 +5,7 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { setTimeout as pause } from "node:timers/promises";
 import { apiErrorSchema, fromServerSchema, routes } from "@smartlock/domain";
+import { hashSecret, publicKeyOf, rewrapClaim, sign, toBase64 } from "@smartlock/protocol";
 import { createClock } from "@sinonjs/fake-timers";
 import { sql } from "kysely";
 import pg from "pg";
@@ -100,10 +101,15 @@ export async function startBackend(engine, options = {}) {
   async function signUp(email = `${randomUUID()}@example.com`) {
     const credentials = { email, secret: bytes32(), device_name: "Phone" };
     await nobody.call("signIn", { body: credentials });
-    const keys = { public_key: bytes32(), account_key_enc: bytes32() };
+    const identity = randomBytes(32);
+    const keys = { public_key: toBase64(publicKeyOf(identity)), account_key_enc: bytes32() };
     const body = { ...credentials, keys, code: codeFor(email) };
     const { token, account } = await nobody.call("signIn", { body });
     const user = { ...caller(token), ...account, credentials, keys, cursor: 0 };
+    user.rewrap = (route, wrapped = { secret: bytes32(), account_key_enc: bytes32() }) => {
+      const signature = toBase64(sign(identity, rewrapClaim(route, hashSecret(token), wrapped)));
+      return { body: { ...wrapped, signature } };
+    };
     /** What has changed since this was last called. */
     user.news = async () => {
       const changes = await user.call("changes", { query: { since: user.cursor } });

@@ -41,7 +41,6 @@ export async function busySite(engine, options) {
   const { id, key } = door;
   const keyChange = door.keyChangeBody();
   door.key = key;
-  const wrapped = { secret: bytes32(), account_key_enc: bytes32() };
   const keys = { public_key: bytes32(), account_key_enc: bytes32() };
   const guess = { ...owner.credentials, secret: bytes32() };
 
@@ -53,8 +52,8 @@ export async function busySite(engine, options) {
     reset: { body: { ...guess, code: "000000", keys } },
     signOut: {},
     editAccount: { body: { display_name: "Ada" } },
-    setPassword: { body: wrapped },
-    setRecoveryKey: { body: wrapped },
+    setPassword: owner.rewrap("setPassword"),
+    setRecoveryKey: owner.rewrap("setRecoveryKey"),
     listDevices: {},
     signOutDevice: { id: device.id },
     listLocks: { query: { limit: 10, after: "00000000-0000-0000-0000-000000000000" } },
