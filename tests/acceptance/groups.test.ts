@@ -40,6 +40,7 @@ test("names and groups changed with the server down reach the owner's other phon
   await app.role("heading", "Main gate").waitFor();
   await app.role("switch", "Toggle mode").click();
   await app.see("Waiting for the lock to confirm.");
+  await app.role("tab", "Settings").click();
   await app.press("Back");
 
   await app.role("button", /^Shed/).click({ delay: 700 });

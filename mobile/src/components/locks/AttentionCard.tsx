@@ -10,6 +10,8 @@ import { problemReading, type Reading } from "./wording";
 /** Whether the owner has to walk to this door. */
 function reach({ in_range, online, delivery_failed, problems }: LockView): Reading {
   if (in_range) return { icon: "bluetooth", label: "Nearby", tone: "accent" };
+  if (problems[0]?.kind === "lockout")
+    return { icon: "time-outline", label: "Ends by itself", tone: "neutral" };
   const needsHands = problems.some(({ kind }) => ["battery", "reset"].includes(kind));
   return online && !delivery_failed && !needsHands
     ? { icon: "wifi", label: "Online", tone: "success" }

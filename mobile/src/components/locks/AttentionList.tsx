@@ -147,7 +147,7 @@ export function AttentionList(): ReactElement {
         maintainVisibleContentPosition={{ disabled: true }}
         refreshing={refresh.busy}
         onRefresh={refresh.run}
-        contentContainerStyle={{ paddingBottom: space.xl }}
+        contentContainerStyle={{ flexGrow: 1, paddingBottom: space.xl }}
       />
       <OptionPicker
         visible={choosing}

@@ -1,10 +1,10 @@
-import { UNGROUPED } from "@smartlock/domain";
-
+import { useNavigation, useRouter } from "expo-router";
 import type { ReactElement } from "react";
 import { LockGone } from "@/components/locks-settings/LockGone";
 import { BottomTabs, type TabSpec } from "@/components/shell/BottomTabs";
 import { Loading, Screen } from "@/components/ui";
 import { useClientState } from "@/hooks/useClient";
+import { useLockTitle } from "./useLockTitle";
 
 const TABS: TabSpec[] = [
   { name: "index", title: "Access", icon: "people-outline", activeIcon: "people" },
@@ -13,13 +13,17 @@ const TABS: TabSpec[] = [
 ];
 
 export function LockDetail({ lockId }: { lockId: string }): ReactElement {
-  const name = useClientState(({ locks }) => locks.get(lockId)?.name);
-  const group = useClientState(({ locks }) => locks.get(lockId)?.group ?? UNGROUPED);
+  const navigation = useNavigation();
+  const router = useRouter();
+  const heading = useLockTitle(lockId);
   const fetching = useClientState((state) => !state.lastSyncAt && state.connection !== "offline");
 
-  if (name !== undefined) {
+  // The router's own "back" would only return to the first tab.
+  const leave = (): void => (navigation.canGoBack() ? navigation.goBack() : router.replace("/"));
+
+  if (heading) {
     return (
-      <Screen flush back title={name} subtitle={group}>
+      <Screen flush back={leave} {...heading}>
         <BottomTabs tabs={TABS} params={{ id: lockId }} />
       </Screen>
     );

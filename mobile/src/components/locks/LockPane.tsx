@@ -1,11 +1,10 @@
-import { UNGROUPED } from "@smartlock/domain";
 import { useState, type ReactElement } from "react";
 import { AccessTab } from "@/components/grants/AccessTab";
 import { LockSettings } from "@/components/locks-settings/LockSettings";
 import { LockLogs } from "@/components/logs/LockLogs";
 import { EmptyState, Screen, SegmentedControl } from "@/components/ui";
-import { useClientState } from "@/hooks/useClient";
 import { LockSummary } from "./LockSummary";
+import { useLockTitle } from "./useLockTitle";
 
 const PARTS = [
   { value: "access", label: "Access" },
@@ -16,10 +15,9 @@ const PARTS = [
 /** Lock detail beside the list. Its tabs are on top, since the app's own are at the bottom. */
 export function LockPane({ lockId = "" }: { lockId?: string }): ReactElement {
   const [part, setPart] = useState<(typeof PARTS)[number]["value"]>("access");
-  const name = useClientState(({ locks }) => locks.get(lockId)?.name);
-  const group = useClientState(({ locks }) => locks.get(lockId)?.group ?? UNGROUPED);
+  const heading = useLockTitle(lockId);
 
-  if (name === undefined) {
+  if (!heading) {
     return (
       <Screen>
         <EmptyState
@@ -34,8 +32,7 @@ export function LockPane({ lockId = "" }: { lockId?: string }): ReactElement {
     <Screen
       key={lockId}
       flush
-      title={name}
-      subtitle={group}
+      {...heading}
       toolbar={<SegmentedControl label="Show" options={PARTS} value={part} onChange={setPart} />}
     >
       {part === "access" && <AccessTab lockId={lockId} header={<LockSummary lockId={lockId} />} />}

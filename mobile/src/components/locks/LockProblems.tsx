@@ -6,9 +6,11 @@ import { problemReading } from "./wording";
 
 export function LockProblems({ lock }: { lock: LockView }): ReactElement {
   const remedies = useRemedies(lock);
+  // A waiting change says so on its own row. A banner would flash, and move that row, at each save.
+  const problems = lock.problems.filter(({ kind }) => kind !== "waiting");
   return (
     <>
-      {lock.problems.map((problem) => {
+      {problems.map((problem) => {
         const { icon, tone } = problemReading(problem);
         return (
           <Banner

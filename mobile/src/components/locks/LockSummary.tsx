@@ -24,7 +24,7 @@ export function LockSummary({ lockId }: { lockId: string }): ReactElement | null
       <LockProblems lock={lock} />
       <UnlockButton lockId={lockId} route={lock.unlock} />
       <Card>
-        <Row wrap justify="space-between" align="flex-start" gap="md">
+        <Row wrap justify="space-between" align="flex-start" gap="xs">
           <Vital label="Battery">
             <Fact {...batteryReading(lock)} />
           </Vital>
