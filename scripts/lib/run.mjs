@@ -5,6 +5,9 @@ import { fileURLToPath } from "node:url";
 
 export const ROOT = fileURLToPath(new URL("../..", import.meta.url));
 
+/** Test steps also wait on timers and sockets, so three keep two cores busy. */
+const STEPS_AT_ONCE = 3;
+
 /** Runs a command line with the project's tools on PATH. Its output is returned, or thrown. */
 export async function run(commandLine, { cwd = ROOT, env = {} } = {}) {
   const PATH = [join(ROOT, "node_modules/.bin"), process.env.PATH].join(delimiter);
@@ -24,7 +27,7 @@ export async function run(commandLine, { cwd = ROOT, env = {} } = {}) {
 }
 
 /**
- * Runs steps `{name, needs, work}` in order, two at a time, each once those that it needs have
+ * Runs steps `{name, needs, work}` in order, a few at a time, each once those that it needs have
  * passed. A step with `isDone()` true is passed over. Sets the exit code if any fails.
  */
 export async function runSteps(steps) {
@@ -49,7 +52,7 @@ export async function runSteps(steps) {
 
   for (;;) {
     const next = [...waiting].find(({ needs = [] }) => needs.every((name) => passed.has(name)));
-    if (next && running.size < 2) {
+    if (next && running.size < STEPS_AT_ONCE) {
       waiting.delete(next);
       const job = perform(next).then(() => running.delete(job));
       running.add(job);
