@@ -14,6 +14,7 @@ import {
 } from "@smartlock/domain";
 import { z } from "zod";
 import { fromUtf8, reading, toHex, toUtf8, type RandomBytes } from "./bytes";
+import { byColumn, inEitherForm } from "./columns";
 import { open, seal, type Sealing } from "./envelope";
 import { keyIdOf, mac, subkey, type Key } from "./keys";
 
@@ -109,7 +110,7 @@ export function openJson<T>(sealing: Sealing, envelope: Uint8Array, schema: z.Zo
 
 export const MAX_FRAMES_PER_ENVELOPE = 128;
 /** The plaintext of every envelope to a lock. Its scope is the lock's hardware ID. */
-export const framesSchema = z.array(frameSchema).min(1).max(MAX_FRAMES_PER_ENVELOPE);
+export const framesSchema = inEitherForm(z.array(frameSchema).min(1).max(MAX_FRAMES_PER_ENVELOPE));
 
 export function sealCommands(
   adminKey: Key,
@@ -118,7 +119,11 @@ export function sealCommands(
   random: RandomBytes
 ): Uint8Array {
   const label = keyIdOf(adminKey);
-  return sealJson({ key: adminKey, purpose: "command", scope: hardwareId, label }, frames, random);
+  return sealJson(
+    { key: adminKey, purpose: "command", scope: hardwareId, label },
+    byColumn(frames),
+    random
+  );
 }
 
 /** The label of an app user's unlock, from which the lock derives their grant key. */

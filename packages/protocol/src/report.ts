@@ -12,6 +12,7 @@ import {
 } from "@smartlock/domain";
 import { z } from "zod";
 import { concatBytes, ProtocolError, reading, toUtf8, type RandomBytes } from "./bytes";
+import { byColumn, inEitherForm } from "./columns";
 import { openJson, sealJson } from "./frames";
 import { sign, verify, type Key, type Verify } from "./keys";
 import { binarySchema, decodeMessage, encodeMessage } from "./messages";
@@ -66,7 +67,7 @@ const reportBodySchema = z.object({
   settings: settingsStampsSchema,
   enrolment: enrolmentSchema.optional(),
   /** One for each grant in the request, and for each that changed within `read`. */
-  receipts: z.array(receiptSchema),
+  receipts: inEitherForm(z.array(receiptSchema)),
   events: z.array(lockEventSchema),
   /** Events after `read.from` that were overwritten before the first of `events`. */
   lost: counterSchema,
@@ -91,7 +92,12 @@ export function writeReport(
 ): Uint8Array {
   const scope = lock.hardwareId;
   const body =
-    sealed && sealJson({ key: sealed.reportKey, purpose: "report", scope }, sealed.body, random);
+    sealed &&
+    sealJson(
+      { key: sealed.reportKey, purpose: "report", scope },
+      { ...sealed.body, receipts: byColumn(sealed.body.receipts) },
+      random
+    );
   const signedPart = encodeMessage({ ...header, body });
   return concatBytes(signedPart, sign(lock.secret, signedBytes(scope, signedPart)));
 }
