@@ -1,4 +1,10 @@
-import { createClient, type Client, type ClientOptions, type Scrypt } from "@smartlock/client";
+import {
+  createClient,
+  type Client,
+  type ClientOptions,
+  type ClientPorts,
+  type Scrypt,
+} from "@smartlock/client";
 import { Refusal } from "@smartlock/domain";
 import { createRemoteRadio, systemClock, type OpenSocket } from "@smartlock/protocol";
 import { randomBytes, scrypt } from "node:crypto";
@@ -21,6 +27,19 @@ const nodeScrypt: Scrypt = (password, salt, { dkLen, ...cost }) =>
     scrypt(password, salt, dkLen, options, (error, key) => (error ? reject(error) : resolve(key)));
   });
 
+export function nodePorts(server: string): Omit<ClientPorts, "storage" | "secrets" | "radio"> {
+  return {
+    server,
+    deviceName: `Command line on ${hostname().slice(0, 40)}`,
+    timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+    clock: systemClock,
+    random: (length) => randomBytes(length),
+    scrypt: nodeScrypt,
+    openSocket,
+    onError: report,
+  };
+}
+
 /** The phone's client on this computer, started, with whatever session its folder holds. */
 export async function openDevice(
   { server, folder, radio: url }: DeviceSettings,
@@ -28,22 +47,8 @@ export async function openDevice(
 ): Promise<Device> {
   const profile = openProfile(folder);
   const radio = url ? createRemoteRadio({ url, openSocket, clock: systemClock }) : null;
-  const client = createClient(
-    {
-      server,
-      deviceName: `Command line on ${hostname().slice(0, 40)}`,
-      timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
-      storage: profile.storage,
-      secrets: profile.secrets,
-      radio,
-      clock: systemClock,
-      random: (length) => randomBytes(length),
-      scrypt: nodeScrypt,
-      openSocket,
-      onError: report,
-    },
-    options
-  );
+  const { storage, secrets } = profile;
+  const client = createClient({ ...nodePorts(server), storage, secrets, radio }, options);
   async function close(): Promise<void> {
     await client.stop();
     radio?.close();
