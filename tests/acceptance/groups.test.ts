@@ -32,7 +32,7 @@ test("names and groups changed with the server down reach the owner's other phon
   await app.see("Offline – showing last sync");
 
   await app.press(/^Gate, North/);
-  await app.press("Name Gate");
+  await app.press("Rename");
   await app.fill("Name", "shed");
   await app.see("Another lock in “North” already has this name.");
   await app.fill("Name", "  Main gate ");

@@ -1,6 +1,7 @@
 import { decodeMessage, requestSchema } from "@smartlock/protocol";
 import { expect, test, vi } from "vitest";
 import { openApp, openDemo, type App, type TestDemo } from "./harness";
+import { atStorageA } from "./pinsScreens";
 
 async function openAddLock(demo: TestDemo, options = {}) {
   const app = await openApp(demo, options);
@@ -155,8 +156,17 @@ test("a reset lock is recognised, and pairing it again restores its name and PIN
   await app.see("This lock has been reset");
   await app.press("Pair lock");
   await app.role("heading", "Unit 7").waitFor();
-  await app.role("button", "Group North").waitFor();
-  await expect
-    .poll(() => demo.sim.keypad(lock.hardware_id, "482915"), { interval: 1000 })
-    .toBe(true);
+  await app.role("button", "Group: North").waitFor();
+  await expect.poll(() => demo.sim.lock(lock.hardware_id)).toMatchObject({ slots_used: 1 });
+  expect(await demo.sim.keypad(lock.hardware_id, "482915")).toBe(true);
+});
+
+test("pairing again from the lock's page returns to it, and one Back leaves it", async () => {
+  const { app, demo, hardware_id } = await atStorageA();
+  await demo.sim.call("POST", `/locks/${hardware_id}/factory-reset`, {});
+  await app.press("Pair again");
+  await app.press("Pair lock");
+  await app.see("The lock is paired and ready.");
+  await app.press("Back");
+  await app.role("heading", "Locks").waitFor();
 });

@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { walkingList, type Concern, type LockView, type WalkingRound } from "@smartlock/client";
 import { UNGROUPED } from "@smartlock/domain";
 import { sumBy } from "es-toolkit";
@@ -17,6 +16,7 @@ import {
   Section,
   Text,
 } from "@/components/ui";
+import { FlashList } from "@/components/lists/FlashList";
 import { BluetoothNotice } from "@/components/unlock/BluetoothNotice";
 import { useAction } from "@/hooks/useAction";
 import { useClient, useClientState } from "@/hooks/useClient";

@@ -1,18 +1,16 @@
 import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
 import { UnfinishedPairings } from "@/components/pairing/UnfinishedPairings";
-import { RecoveryKeyOffer } from "@/components/settings/RecoveryKeyOffer";
-import { IncomingTransfers } from "@/components/transfers/IncomingTransfers";
+import { OpenTransfers } from "@/components/transfers/OpenTransfers";
 
 export function FleetNotices(): ReactElement {
   const router = useRouter();
   return (
     <>
-      <IncomingTransfers />
+      <OpenTransfers />
       <UnfinishedPairings
         onPairAgain={(lock) => router.push({ pathname: "/add-lock", params: { lock } })}
       />
-      <RecoveryKeyOffer />
     </>
   );
 }

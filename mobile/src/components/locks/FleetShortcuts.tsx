@@ -15,24 +15,21 @@ interface Props {
 
 export function FleetShortcuts({ sections, selection }: Props): ReactElement {
   const router = useRouter();
+  const hasLocks = sections.some(({ lockIds }) => lockIds.length > 0);
   return (
     <>
       <Row wrap>
-        <Chip
-          label="Select"
-          icon="checkmark-circle-outline"
-          selected={selection.active}
-          onPress={selection.active ? selection.end : () => selection.toggle([])}
-        />
+        {hasLocks && (
+          <Chip
+            label="Select"
+            icon="checkmark-circle-outline"
+            selected={selection.active}
+            onPress={selection.active ? selection.end : () => selection.toggle([])}
+          />
+        )}
         <Chip label="Groups" icon="folder-outline" onPress={() => router.push("/groups")} />
-        <Chip
-          label="Import"
-          spokenLabel="Import people"
-          icon="download-outline"
-          onPress={() => router.push("/import")}
-        />
       </Row>
-      <AttentionLink sections={sections} />
+      {hasLocks && <AttentionLink sections={sections} />}
     </>
   );
 }

@@ -70,10 +70,8 @@ export function LockCard({
           </Row>
         )}
         <Column grow gap="none">
-          <Row align="flex-start">
-            <Text variant="subheading" style={{ flex: 1, minWidth: 0 }}>
-              {lock.name}
-            </Text>
+          <Row wrap justify="space-between" gap="none" style={{ columnGap: space.sm }}>
+            <Text variant="subheading">{lock.name}</Text>
             <Fact {...battery} />
           </Row>
           <Row wrap gap="none" style={{ columnGap: space.md }}>

@@ -1,8 +1,10 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import type { FlashListRef } from "@shopify/flash-list";
 import { sumBy } from "es-toolkit";
 import { useRouter } from "expo-router";
 import { useDeferredValue, useEffect, useRef, useState, type ReactElement } from "react";
 import { View } from "react-native";
+import { FlashList } from "@/components/lists/FlashList";
+import { RecoveryKeyOffer } from "@/components/settings/RecoveryKeyOffer";
 import {
   Button,
   Column,
@@ -96,7 +98,7 @@ export function LockList({ openId, onOpen }: Props): ReactElement {
     </>
   ) : (
     <>
-      {sections.length > 1 && !found && (
+      {total > 0 && sections.length > 1 && !found && (
         <IconButton
           icon={groups.allClosed ? "chevron-expand" : "chevron-collapse"}
           label={groups.allClosed ? "Expand all groups" : "Collapse all groups"}
@@ -162,6 +164,7 @@ export function LockList({ openId, onOpen }: Props): ReactElement {
           </View>
         )}
         ListHeaderComponent={<Column style={{ paddingBottom: space.sm }}>{listHeader}</Column>}
+        ListFooterComponent={found ? null : <RecoveryKeyOffer />}
         ListEmptyComponent={<NoLocks searching={found !== null} />}
         maintainVisibleContentPosition={{ disabled: true }}
         refreshing={refresh.busy}

@@ -4,12 +4,12 @@ import { useState, type ReactElement } from "react";
 import { GroupPicker } from "@/components/groups/GroupPicker";
 import { useMoveLocks } from "@/components/groups/useMoveLocks";
 import { JustPaired } from "@/components/pairing/JustPaired";
-import { Card, Column, Divider, ListRow, Row, SwitchRow, Text } from "@/components/ui";
+import { Card, Chip, Column, Row, SwitchRow, Text } from "@/components/ui";
 import { UnlockButton } from "@/components/unlock/UnlockButton";
 import { useAction } from "@/hooks/useAction";
 import { useClient, useClientState } from "@/hooks/useClient";
 import { Fact } from "./Fact";
-import { LockNameRow } from "./LockNameRow";
+import { LockNameEditor } from "./LockNameEditor";
 import { LockProblems } from "./LockProblems";
 import { OfflineBanner } from "./OfflineBanner";
 import { batteryReading, gatewayReading } from "./wording";
@@ -18,7 +18,7 @@ export function LockSummary({ lockId }: { lockId: string }): ReactElement | null
   const lock = useClientState(({ locks }) => locks.get(lockId));
   if (!lock) return null;
   return (
-    <Column>
+    <Column gap="sm">
       <JustPaired lockId={lockId} />
       <OfflineBanner />
       <LockProblems lock={lock} />
@@ -35,10 +35,8 @@ export function LockSummary({ lockId }: { lockId: string }): ReactElement | null
             <Fact icon="hardware-chip-outline" label={lock.firmware} tone="neutral" />
           </Vital>
         </Row>
-        <Divider />
-        <Column gap="none">
-          <LockNameRow lock={lock} />
-          <GroupRow lock={lock} />
+        <Column gap="xs">
+          <NameAndGroup lock={lock} />
           <ToggleModeRow lock={lock} />
         </Column>
       </Card>
@@ -57,12 +55,22 @@ function Vital({ label, children }: { label: string; children: ReactElement }): 
   );
 }
 
-function GroupRow({ lock }: { lock: LockView }): ReactElement {
+function NameAndGroup({ lock }: { lock: LockView }): ReactElement {
+  const [renaming, setRenaming] = useState(false);
   const [picking, setPicking] = useState(false);
   const move = useMoveLocks();
+  const group = lock.group ?? UNGROUPED;
+  if (renaming) return <LockNameEditor lock={lock} onDone={() => setRenaming(false)} />;
   return (
-    <>
-      <ListRow label="Group" value={lock.group ?? UNGROUPED} onPress={() => setPicking(true)} />
+    <Row wrap>
+      <Chip label="Rename" icon="pencil" onPress={() => setRenaming(true)} />
+      <Chip
+        menu
+        icon="folder-outline"
+        label={group}
+        spokenLabel={`Group: ${group}`}
+        onPress={() => setPicking(true)}
+      />
       {picking && (
         <GroupPicker
           title="Move to group"
@@ -71,7 +79,7 @@ function GroupRow({ lock }: { lock: LockView }): ReactElement {
           onClose={() => setPicking(false)}
         />
       )}
-    </>
+    </Row>
   );
 }
 

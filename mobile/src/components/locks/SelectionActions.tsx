@@ -1,8 +1,10 @@
+import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { GroupPicker } from "@/components/groups/GroupPicker";
 import { useMoveLocks } from "@/components/groups/useMoveLocks";
 import { startGiveAccess } from "@/components/people/startGiveAccess";
 import { Button, Row } from "@/components/ui";
+import { keepChoice } from "./lockChoice";
 import type { LockSelection } from "./useLockSelection";
 
 export function SelectionActions({ selection }: { selection: LockSelection }): ReactElement {
@@ -12,14 +14,26 @@ export function SelectionActions({ selection }: { selection: LockSelection }): R
   return (
     <Row wrap>
       <Button
-        label="Move to group"
+        label="Move"
+        spokenLabel="Move to group"
         variant="tinted"
-        grow
+        compact
         disabled={ids.length === 0}
         onPress={() => setMoving(true)}
       />
       <Button
+        label="Transfer"
+        variant="tinted"
+        compact
+        disabled={ids.length === 0}
+        onPress={() => {
+          router.push({ pathname: "/transfer", params: { choice: keepChoice(ids) } });
+          end();
+        }}
+      />
+      <Button
         label="Give access"
+        compact
         grow
         disabled={ids.length === 0}
         onPress={() => {

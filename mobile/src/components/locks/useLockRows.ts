@@ -84,7 +84,7 @@ export function useLockRows(query: string): LockRows {
   const rows = useMemo(() => {
     const owned =
       found?.matches.map((match): LockRow => ({ type: "lock", key: match.lockId, ...match })) ??
-      groupedRows(sections, closed);
+      (sections.some(({ lockIds }) => lockIds.length > 0) ? groupedRows(sections, closed) : []);
     return owned.concat(sharedRows(foreign, query));
   }, [found, sections, closed, foreign, query]);
 

@@ -1,7 +1,7 @@
-import { FlashList } from "@shopify/flash-list";
 import { useEffect, useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { Button, Column, EmptyState, Loading, Row, Screen, Spinner, Text } from "@/components/ui";
+import { FlashList } from "@/components/lists/FlashList";
 import { useTheme } from "@/themes";
 import { NearbyLockCard } from "./NearbyLockCard";
 import { UnfinishedPairings } from "./UnfinishedPairings";

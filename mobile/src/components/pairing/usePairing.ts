@@ -80,7 +80,8 @@ export function usePairing(hardwareId: string): Pairing {
   useEffect(() => {
     if (!pairedId) return;
     usePairingRun.setState({ lastLockId: pairedId, offering: true });
-    router.replace({ pathname: "/lock/[id]", params: { id: pairedId } });
+    // "Pair again" starts on the lock's own page, which must not end up in the stack twice.
+    router.dismissTo({ pathname: "/lock/[id]", params: { id: pairedId } });
   }, [pairedId, router]);
 
   return {

@@ -1,22 +1,18 @@
 import type { LockView } from "@smartlock/client";
 import { useState, type ReactElement } from "react";
-import { Column, IconButton, ListRow, useLeaveGuard } from "@/components/ui";
+import { Column, IconButton, useLeaveGuard } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
 import { useClient } from "@/hooks/useClient";
 import { useTheme } from "@/themes";
 import { LockNameField } from "./LockNameField";
 
-/** The lock's name, which turns into its own field when tapped. */
-export function LockNameRow({ lock }: { lock: LockView }): ReactElement {
-  const [editing, setEditing] = useState(false);
-  return editing ? (
-    <NameEditor lock={lock} onDone={() => setEditing(false)} />
-  ) : (
-    <ListRow label="Name" value={lock.name} onPress={() => setEditing(true)} />
-  );
-}
-
-function NameEditor({ lock, onDone }: { lock: LockView; onDone: () => void }): ReactElement {
+export function LockNameEditor({
+  lock,
+  onDone,
+}: {
+  lock: LockView;
+  onDone: () => void;
+}): ReactElement {
   const { space } = useTheme();
   const client = useClient();
   const [name, setName] = useState(lock.name);
