@@ -63,7 +63,7 @@ export class Session {
     );
     this.views.publishAll({ phase: "ready", expiredEmail: null, storageProblem: null });
     await loaded;
-    this.views.publishAll({ grantsLoaded: true });
+    await this.views.publishGrants();
     this.server.start();
     this.doors.start();
   }

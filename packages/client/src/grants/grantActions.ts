@@ -4,6 +4,7 @@ import type { Session } from "../account/session";
 import type { GrantActions, GrantDraft } from "../actions";
 import { enrol } from "../doors/enrol";
 import { isGrantProven } from "../keys/proofs";
+import { mapInSlices } from "../slices";
 import type { GrantView } from "../state";
 import type { Transaction } from "../storage/database";
 import { blankGrant, editGrant, touched } from "./editGrant";
@@ -94,7 +95,9 @@ class Issuer {
 }
 
 export function createGrantActions(current: () => Session): GrantActions {
-  const change = async <T>(work: (session: Session, tx: Transaction) => T): Promise<T> => {
+  const change = async <T>(
+    work: (session: Session, tx: Transaction) => T | Promise<T>
+  ): Promise<T> => {
     const session = current();
     return session.db.transact((tx) => work(session, tx));
   };
@@ -102,14 +105,18 @@ export function createGrantActions(current: () => Session): GrantActions {
     create: (items) =>
       change((session, tx) => {
         const issuer = new Issuer(session, tx);
-        return items.map(({ lock_id, draft }) => issuer.issue(lock_id, draft).id);
+        return mapInSlices(
+          session.ports.clock,
+          items,
+          ({ lock_id, draft }) => issuer.issue(lock_id, draft).id
+        );
       }),
 
     give: (lockIds, draft) =>
       change((session, tx) => {
         const issuer = new Issuer(session, tx);
         const person = { ...draft, person_id: draft.person_id ?? session.newId() };
-        return lockIds.map((lock_id) => {
+        return mapInSlices(session.ports.clock, lockIds, (lock_id) => {
           const existing = issuer.existing(lock_id, person);
           return {
             lock_id,

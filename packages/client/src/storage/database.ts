@@ -1,5 +1,5 @@
 import { Refusal } from "@smartlock/domain";
-import { isEqual } from "es-toolkit";
+import { dequal } from "dequal/lite";
 import pLimit from "p-limit";
 import type { Storage } from "../ports";
 import { parseStored } from "./format";
@@ -58,14 +58,14 @@ export class Database {
     });
   }
 
-  transact<Result>(work: (tx: Transaction) => Result): Promise<Result> {
+  /** Other transactions wait for `work`, so it may pause to let the screen draw but for nothing else. */
+  transact<Result>(work: (tx: Transaction) => Result | Promise<Result>): Promise<Result> {
     return this.inTurn(async () => {
       if (this.closed) throw new Refusal("signed_out", "Sign in to continue.");
       const writes = new Map<string, Change>();
-      const result = work(this.begin(writes));
+      const result = await work(this.begin(writes));
       const changes = [...writes].filter(
-        ([, { table, record, entry }]) =>
-          !isEqual(entry, this.table(table).entry(record.id) ?? null)
+        ([, { table, record, entry }]) => !dequal(entry, this.table(table).entry(record.id) ?? null)
       );
       if (changes.length === 0) return result;
       await this.storage

@@ -1,27 +1,18 @@
 import { BATTERY_STALE_MS, compareNames, isTransferOpen, type Lock } from "@smartlock/domain";
-import { isEqual, uniqBy } from "es-toolkit";
+import { uniqBy } from "es-toolkit";
 import type { StoreApi } from "zustand/vanilla";
 import type { Session } from "../account/session";
+import { mapInSlices } from "../slices";
 import type { AccessView, ClientState, GrantView, LockView } from "../state";
 import type { TableName } from "../storage/tables";
 import { accessView } from "./accessView";
 import { BatteryNotices } from "./batteryNotices";
-import { grantView } from "./grantView";
+import { firstAfter, GrantLists } from "./grantLists";
 import { foldGroups, type FoldedGroups } from "./groupViews";
 import { isGone, lockView } from "./lockView";
+import { CopyOnWrite, reuse, reuseList } from "./reuse";
 
 const MINUTE_MS = 60_000;
-
-const reuse = <T>(before: T | undefined, after: T): T => (isEqual(before, after) ? before! : after);
-
-/** Keeps the identity of each unchanged item, and of the list if none changed. */
-function reuseList<T extends { id: string }>(before: readonly T[] = [], after: T[]): readonly T[] {
-  const known = new Map(before.map((item) => [item.id, item]));
-  const items = after.map((item) => reuse(known.get(item.id), item));
-  return items.length === before.length && items.every((item, i) => item === before[i])
-    ? before
-    : items;
-}
 
 /** Turns records into what the screens show. It redraws only the locks that something touched. */
 export class Publisher {
@@ -30,6 +21,7 @@ export class Publisher {
   /** When time alone next changes a lock's view. */
   private readonly changesAt = new Map<string, number>();
   private readonly battery: BatteryNotices;
+  private readonly grantLists: GrantLists;
   private groups: FoldedGroups = foldGroups([]);
   private nearbyChanged = false;
   private scheduled = false;
@@ -41,6 +33,7 @@ export class Publisher {
     private readonly store: StoreApi<ClientState>
   ) {
     this.battery = new BatteryNotices(session);
+    this.grantLists = new GrantLists(session);
   }
 
   get state(): ClientState {
@@ -57,7 +50,7 @@ export class Publisher {
 
   /** For changes that come in bursts, such as adverts: they are published together. */
   invalidate(lockIds: string[], also?: { nearby: true }): void {
-    for (const id of lockIds) this.dirty.add(id);
+    for (const id of lockIds) this.touch(id);
     this.nearbyChanged ||= !!also;
     if (this.scheduled) return;
     this.scheduled = true;
@@ -69,11 +62,26 @@ export class Publisher {
   }
 
   publishChanges(tables: Set<TableName>, lockIds: Set<string>): void {
-    if (tables.has("group") || tables.has("invitee")) return this.publishAll();
-    for (const id of lockIds) this.dirty.add(id);
+    const { grant } = this.session.db.tables;
+    for (const id of lockIds) this.touch(id);
+    if (tables.has("group")) this.regroup();
+    if (tables.has("invitee")) {
+      for (const { invite_email, lock_id } of grant.all()) if (invite_email) this.touch(lock_id);
+    }
     this.publish();
   }
 
+  /** Works out every grant's status once the grants are loaded, without holding up the screen. */
+  async publishGrants(): Promise<void> {
+    const { session } = this;
+    await mapInSlices(session.ports.clock, session.db.tables.lock.all(), ({ id }) => {
+      const lock = session.db.tables.lock.get(id);
+      if (lock) this.grantLists.of(lock, session.now());
+    });
+    this.publishAll({ grantsLoaded: true });
+  }
+
+  /** For a change of the connection, the radio or the time. */
   publishAll(patch?: Partial<ClientState>): void {
     const { lock, group, access } = this.session.db.tables;
     this.groups = foldGroups(group.all());
@@ -81,6 +89,21 @@ export class Publisher {
       this.dirty.add(id);
     for (const { lock_id } of access.all()) this.dirty.add(lock_id);
     this.publish(patch);
+  }
+
+  private touch(lockId: string): void {
+    this.dirty.add(lockId);
+    this.grantLists.forget(lockId);
+  }
+
+  private regroup(): void {
+    const { lock, group } = this.session.db.tables;
+    const before = this.groups.byId;
+    this.groups = foldGroups(group.all());
+    for (const { id, group_id } of lock.all()) {
+      const [was, is] = [before.get(group_id ?? ""), this.groups.byId.get(group_id ?? "")];
+      if (was?.id !== is?.id || was?.name !== is?.name) this.dirty.add(id);
+    }
   }
 
   private publish(patch: Partial<ClientState> = {}): void {
@@ -134,9 +157,10 @@ export class Publisher {
         this.changesAt.delete(id);
         continue;
       }
-      const views = before.grantsLoaded
-        ? reuseList(before.grants.get(id), this.grantViews(lock, now))
+      const list = before.grantsLoaded
+        ? this.grantLists.of(lock, now, before.grants.get(id))
         : null;
+      const views = list?.views ?? null;
       const group = this.groups.byId.get(lock.group_id ?? "");
       const view = reuse(
         before.locks.get(id),
@@ -145,17 +169,10 @@ export class Publisher {
       locks.set(id, view);
       if (views) grants.set(id, views);
       this.index(lock.hardware_id, id);
-      this.watchTime(lock, views ?? [], now);
+      this.watchTime(lock, list?.until ?? null, now);
       this.battery.check(view);
     }
     return { locks: locks.map, grants: grants.map };
-  }
-
-  private grantViews(lock: Lock, now: number): GrantView[] {
-    return this.session.db.tables.grant
-      .ofLock(lock.id)
-      .map((grant) => grantView(this.session, lock, grant, now))
-      .sort((a, b) => compareNames(a.holder_name, b.holder_name) || a.created_at - b.created_at);
   }
 
   private redrawAccess(before: readonly AccessView[], now: number): readonly AccessView[] {
@@ -177,16 +194,9 @@ export class Publisher {
     );
   }
 
-  private watchTime(lock: Lock, grants: readonly GrantView[], now: number): void {
-    const moments = grants.flatMap(({ valid_from, valid_to }) => [valid_from, valid_to]);
-    moments.push(
-      lock.lockout_until,
-      lock.battery_updated_at && lock.battery_updated_at + BATTERY_STALE_MS + 1
-    );
-    const next = moments.reduce<number>(
-      (min, at) => (at !== null && at > now ? Math.min(min, at) : min),
-      Infinity
-    );
+  private watchTime(lock: Lock, grantsUntil: number | null, now: number): void {
+    const batteryStale = lock.battery_updated_at && lock.battery_updated_at + BATTERY_STALE_MS + 1;
+    const next = firstAfter(now, [grantsUntil, lock.lockout_until, batteryStale]);
     this.changesAt.set(lock.id, next);
     this.wakeBy(next, now);
   }
@@ -211,23 +221,5 @@ export class Publisher {
     this.publish();
     for (const lock of this.state.locks.values()) this.battery.check(lock);
     this.session.doors.checkIn();
-  }
-}
-
-/** Copies the map at its first change, so that an unchanged one keeps its identity. */
-class CopyOnWrite<Value> {
-  private copy: Map<string, Value> | null = null;
-
-  constructor(private readonly original: ReadonlyMap<string, Value>) {}
-
-  get map(): ReadonlyMap<string, Value> {
-    return this.copy ?? this.original;
-  }
-
-  set(key: string, value: Value | undefined): void {
-    if (this.map.get(key) === value) return;
-    this.copy ??= new Map(this.original);
-    if (value === undefined) this.copy.delete(key);
-    else this.copy.set(key, value);
   }
 }

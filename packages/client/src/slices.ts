@@ -1,0 +1,21 @@
+import { sleep, type Clock } from "@smartlock/protocol";
+
+const SLICE_MS = 40;
+
+/** Like `map`, but long work lets the screen draw and answer between slices. */
+export async function mapInSlices<Item, Result>(
+  clock: Clock,
+  items: readonly Item[],
+  work: (item: Item) => Result
+): Promise<Result[]> {
+  const results: Result[] = [];
+  let sliceStart = clock.uptime();
+  for (const item of items) {
+    if (clock.uptime() - sliceStart > SLICE_MS) {
+      await sleep(clock, 0);
+      sliceStart = clock.uptime();
+    }
+    results.push(work(item));
+  }
+  return results;
+}

@@ -1,0 +1,43 @@
+import { compareNames, type Lock } from "@smartlock/domain";
+import type { Session } from "../account/session";
+import type { GrantView } from "../state";
+import { grantView } from "./grantView";
+import { reuseList } from "./reuse";
+
+export interface GrantList {
+  views: readonly GrantView[];
+  drawnAt: number;
+  /** When time alone next changes a view. */
+  until: number;
+}
+
+export function firstAfter(now: number, moments: (number | null)[]): number {
+  return moments.reduce<number>(
+    (first, at) => (at !== null && at > now ? Math.min(first, at) : first),
+    Infinity
+  );
+}
+
+/** Each lock's grants as the screens show them, kept until a record or the time makes them stale. */
+export class GrantLists {
+  private readonly lists = new Map<string, GrantList>();
+
+  constructor(private readonly session: Session) {}
+
+  forget(lockId: string): void {
+    this.lists.delete(lockId);
+  }
+
+  of(lock: Lock, now: number, shown?: readonly GrantView[]): GrantList {
+    const known = this.lists.get(lock.id);
+    if (known && known.drawnAt <= now && now < known.until) return known;
+    const views = this.session.db.tables.grant
+      .ofLock(lock.id)
+      .map((grant) => grantView(this.session, lock, grant, now))
+      .sort((a, b) => compareNames(a.holder_name, b.holder_name) || a.created_at - b.created_at);
+    const moments = views.flatMap(({ valid_from, valid_to }) => [valid_from, valid_to]);
+    const list = { views: reuseList(shown, views), drawnAt: now, until: firstAfter(now, moments) };
+    this.lists.set(lock.id, list);
+    return list;
+  }
+}

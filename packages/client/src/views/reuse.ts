@@ -1,0 +1,34 @@
+import { dequal } from "dequal/lite";
+
+export const reuse = <T>(before: T | undefined, after: T): T =>
+  dequal(before, after) ? before! : after;
+
+/** Keeps the identity of each unchanged item, and of the list if none changed. */
+export function reuseList<T extends { id: string }>(
+  before: readonly T[] = [],
+  after: T[]
+): readonly T[] {
+  const known = new Map(before.map((item) => [item.id, item]));
+  const items = after.map((item) => reuse(known.get(item.id), item));
+  return items.length === before.length && items.every((item, i) => item === before[i])
+    ? before
+    : items;
+}
+
+/** Copies the map at its first change, so that an unchanged one keeps its identity. */
+export class CopyOnWrite<Value> {
+  private copy: Map<string, Value> | null = null;
+
+  constructor(private readonly original: ReadonlyMap<string, Value>) {}
+
+  get map(): ReadonlyMap<string, Value> {
+    return this.copy ?? this.original;
+  }
+
+  set(key: string, value: Value | undefined): void {
+    if (this.map.get(key) === value) return;
+    this.copy ??= new Map(this.original);
+    if (value === undefined) this.copy.delete(key);
+    else this.copy.set(key, value);
+  }
+}
