@@ -28,9 +28,9 @@ export default function RootLayout(): ReactElement {
             <AppLockGate>
               <DataProvider>
                 <DemoBar>
-                  <PageSurfaces />
                   <Routes />
                 </DemoBar>
+                <PageSurfaces />
               </DataProvider>
               <OverlayHost />
             </AppLockGate>

@@ -10,6 +10,7 @@ export const SIGNED_IN_ROUTES = [
   "lock/[id]",
   "person/[id]",
   "settings",
+  "transfer",
 ];
 
 export const SIGNED_OUT_ROUTES = ["sign-in", "forgot-password"];

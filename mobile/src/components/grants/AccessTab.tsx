@@ -8,6 +8,7 @@ import {
   Button,
   Card,
   Column,
+  Fab,
   Icon,
   ListRow,
   Loading,
@@ -120,9 +121,13 @@ export function AccessTab({ lockId, header }: Props): ReactElement {
     }
   }
 
-  const add = (
+  const addPerson = (): void => router.push(editorRoute(lockId));
+  // The wide button would cover those of an open card.
+  const add = rows.some(({ key }) => key === openId) ? (
+    <Fab label="Add person" icon="person-add" onPress={addPerson} />
+  ) : (
     <View style={{ borderRadius: radius.control, boxShadow: shadow.raised }}>
-      <Button label="Add person" icon="add" onPress={() => router.push(editorRoute(lockId))} />
+      <Button label="Add person" icon="add" onPress={addPerson} />
     </View>
   );
   const slots = lock && lock.capacity > 0 && (

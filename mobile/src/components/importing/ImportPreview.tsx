@@ -40,6 +40,8 @@ export function ImportPreview({ plan }: { plan: ImportPlan }): ReactElement {
         ))}
       </Row>
       <FlashList
+        // Its rows hold no control, so the list itself takes the keyboard's focus to scroll.
+        tabIndex={0}
         key={only}
         data={views.find(({ label }) => label === only)?.rows ?? all}
         keyExtractor={({ line }) => String(line)}

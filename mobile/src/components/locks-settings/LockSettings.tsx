@@ -15,7 +15,7 @@ export function LockSettings({ lockId }: { lockId: string }): ReactElement | nul
   if (!lock) return null;
   return (
     <Screen scroll>
-      {transfer && <PendingTransfer transfer={transfer} />}
+      {transfer && <PendingTransfer offers={[transfer]} />}
       {!lock.removing && (
         <>
           <Card>

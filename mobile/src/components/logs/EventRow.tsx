@@ -24,7 +24,7 @@ export function EventRow({ event, viewerZone }: Props): ReactElement {
         <Row gap="md" align="flex-start">
           <IconBadge icon={method.icon} tone={granted ? "accent" : "danger"} size={40} />
           <Column grow gap="none">
-            <Row justify="space-between" align="flex-start">
+            <Row wrap justify="space-between" align="flex-start" gap="xs">
               <Text variant="strong">{eventPerson(event)}</Text>
               <Badge label={EVENT_RESULTS[event.result]} tone={granted ? "success" : "danger"} />
             </Row>

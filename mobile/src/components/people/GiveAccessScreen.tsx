@@ -4,13 +4,13 @@ import { useState, type ReactElement } from "react";
 import { FormProblem, GrantFields } from "@/components/grants/form/GrantFields";
 import { useGrantForm } from "@/components/grants/form/useGrantForm";
 import { Button, EmptyState, Loading, Screen, useLeaveGuard } from "@/components/ui";
+import { chosenLockIds } from "@/components/locks/lockChoice";
 import { asRefusal, useAction } from "@/hooks/useAction";
 import { useClient, useClientState } from "@/hooks/useClient";
 import { countOf } from "@/utils/countOf";
 import { AccessGiven, type Given } from "./AccessGiven";
 import { ChosenLocks } from "./ChosenLocks";
 import { LockChooser } from "./LockChooser";
-import { chosenLockIds } from "./startGiveAccess";
 
 const TITLE = "Give access";
 

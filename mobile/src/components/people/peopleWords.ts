@@ -12,13 +12,18 @@ import { countOf } from "@/utils/countOf";
 import { doorName } from "./doorName";
 
 /** "Unit 1, Unit 2 and 10 more". */
-export function nameLocks(lockIds: string[], locks: ClientState["locks"], most = 3): string {
-  const names = uniq(lockIds)
-    .flatMap((id) => doorName(id, locks) ?? [])
-    .sort(compareNames);
+export function listNames(unsorted: string[], most = 3): string {
+  const names = [...unsorted].sort(compareNames);
   const parts =
     names.length > most + 1 ? [...names.slice(0, most), `${names.length - most} more`] : names;
   return parts.length < 2 ? parts.join("") : `${parts.slice(0, -1).join(", ")} and ${parts.at(-1)}`;
+}
+
+export function nameLocks(lockIds: string[], locks: ClientState["locks"], most?: number): string {
+  return listNames(
+    uniq(lockIds).flatMap((id) => doorName(id, locks) ?? []),
+    most
+  );
 }
 
 const STATUS_WORDS: Record<GrantStatusKind, [string, Tone]> = {
@@ -70,7 +75,7 @@ export function waitingNotes(grants: GrantView[], locks: ClientState["locks"]): 
       stuck,
       "danger",
       `Not in place at ${countOf(stuck.length, "door")}`,
-      "Each needs something from you."
+      `${stuck.length > 1 ? "Each" : "It"} needs something from you.`
     ),
     ...note(waiting, "warning", `Waiting for ${countOf(waiting.length, "door")}`, advice),
   ];

@@ -1,36 +1,60 @@
-import type { ReactElement } from "react";
+import { useEffect, type ReactElement } from "react";
 import { View } from "react-native";
 import { Banner } from "@/components/ui";
 import { usePageSurfaces } from "@/platform/pageSurfaces";
 import { useTheme } from "@/themes";
 import { ShareDialog } from "./ShareDialog";
 
+const NOTICE_SHOWN_MS = 8000;
+
+function dismiss(): void {
+  usePageSurfaces.setState({ notices: [] });
+}
+
 /** The web's share sheet and notifications. On a phone nothing ever fills them. */
 export function PageSurfaces(): ReactElement {
   const { sharing, notices } = usePageSurfaces();
-  const { colors, size, space } = useTheme();
+  const { colors, radius, shadow, size, space } = useTheme();
   const [first, ...others] = notices;
   const more = `${others.length} more ${others.length === 1 ? "lock is" : "locks are"} low too.`;
+
+  // It lies over the page and passes, as a phone's does. The lock's badge stays.
+  useEffect(() => {
+    if (notices.length === 0) return;
+    const timer = setTimeout(dismiss, NOTICE_SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [notices]);
+
   return (
     <>
       {first && (
-        <View style={{ alignItems: "center", backgroundColor: colors.page }}>
+        <View
+          style={{
+            position: "absolute",
+            top: 0,
+            left: 0,
+            right: 0,
+            alignItems: "center",
+            padding: space.xs,
+            pointerEvents: "box-none",
+          }}
+        >
           <View
             role="region"
             aria-label="Notification"
             style={{
               width: "100%",
-              maxWidth: size.content,
-              paddingHorizontal: space.gutter,
-              paddingTop: space.sm,
+              maxWidth: size.dialog,
+              borderRadius: radius.control,
+              backgroundColor: colors.card,
+              boxShadow: shadow.raised,
             }}
           >
             <Banner
               tone="warning"
               icon="notifications"
-              title={first.title}
               message={others.length > 0 ? `${first.body} ${more}` : first.body}
-              onDismiss={() => usePageSurfaces.setState({ notices: [] })}
+              onDismiss={dismiss}
             />
           </View>
         </View>

@@ -1,9 +1,11 @@
 import { Refusal } from "@smartlock/domain";
 import type { ReactElement } from "react";
-import { EmptyState, Screen } from "@/components/ui";
+import { EmptyState, Screen, Text } from "@/components/ui";
 
 const UNREADABLE = "What is saved on this device could not be read.";
 const KEPT = "Nothing has been overwritten, and your locks keep working.";
+const LAST_RESORT =
+  "If this goes on, sign in on another device. Clearing this app’s data also lets it start, but loses any change or new lock that has not reached the server.";
 
 interface Props {
   error?: unknown;
@@ -23,7 +25,13 @@ export function StartFailure({ error, storageProblem, onRetry }: Props): ReactEl
           error instanceof Refusal ? error.message : `${storageProblem ?? UNREADABLE} ${KEPT}`
         }
         action={{ label: "Try again", onPress: onRetry }}
-      />
+      >
+        {!(error instanceof Refusal) && (
+          <Text variant="small" tone="muted" centered>
+            {LAST_RESORT}
+          </Text>
+        )}
+      </EmptyState>
     </Screen>
   );
 }

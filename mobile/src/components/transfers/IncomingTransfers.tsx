@@ -1,66 +1,83 @@
-import type { Transfer } from "@smartlock/domain";
-import type { ReactElement } from "react";
-import { Banner, Button, Column, useConfirm, useToast } from "@/components/ui";
+import { compareNames, type Transfer } from "@smartlock/domain";
+import { useState, type ReactElement } from "react";
+import { listNames } from "@/components/people/peopleWords";
+import { Banner, Button, useConfirm, useToast } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
-import { useClient, useClientState } from "@/hooks/useClient";
-import { transferDeadline } from "./transferWords";
+import { useClient } from "@/hooks/useClient";
+import { firstDeadline, transferSubject } from "./transferWords";
 
-export function IncomingTransfers(): ReactElement | null {
-  const incoming = useClientState(({ transfers, account }) =>
-    transfers.filter((transfer) => transfer.to_email === account?.email)
-  );
-  if (incoming.length === 0) return null;
+/** Everything that one sender offers, answered together unless the user asks otherwise. */
+export function IncomingTransfers({ offers }: { offers: Transfer[] }): ReactElement {
+  const [apart, setApart] = useState(false);
+  if (!apart) return <Offer offers={offers} onSplit={() => setApart(true)} />;
   return (
-    <Column>
-      {incoming.map((transfer) => (
-        <Offer key={transfer.id} transfer={transfer} />
-      ))}
-    </Column>
+    <>
+      {[...offers]
+        .sort((a, b) => compareNames(a.lock_name, b.lock_name))
+        .map((offer) => (
+          <Offer key={offer.id} offers={[offer]} />
+        ))}
+    </>
   );
 }
 
-function Offer({ transfer }: { transfer: Transfer }): ReactElement {
+function Offer({ offers, onSplit }: { offers: Transfer[]; onSplit?: () => void }): ReactElement {
   const { transfers } = useClient();
   const confirm = useConfirm();
   const toast = useToast();
-  const { id, lock_name: name, from_email: sender } = transfer;
+  const many = offers.length > 1;
+  const subject = transferSubject(offers);
+  const sender = offers[0]?.from_email;
 
   const accept = useAction(async () => {
-    await transfers.accept(id);
-    toast(`${name} is now yours`);
+    for (const { id } of offers) await transfers.accept(id);
+    toast(`${subject} ${many ? "are" : "is"} now yours`);
   });
   const decline = useAction(async () => {
     const sure = await confirm({
-      title: `Decline ${name}?`,
-      message: `The lock stays with ${sender}.`,
+      title: `Decline ${subject}?`,
+      message: `${many ? "The locks stay" : "The lock stays"} with ${sender}.`,
       confirmLabel: "Decline",
       danger: true,
     });
-    if (sure) await transfers.decline(id);
+    if (sure) for (const { id } of offers) await transfers.decline(id);
   });
+  const busy = accept.busy || decline.busy;
+  const what = many
+    ? `${listNames(offers.map(({ lock_name }) => lock_name))} to you, with their people and logs`
+    : "this lock to you, with its people and its log";
 
   return (
     <Banner
       icon="swap-horizontal"
-      title={`Take over ${name}?`}
-      message={`${sender} wants to transfer this lock to you, with its people and its log. Answer by ${transferDeadline(transfer)}.`}
+      title={`Take over ${subject}?`}
+      message={`${sender} wants to transfer ${what}. Answer by ${firstDeadline(offers)}.`}
     >
       <Button
         label="Accept"
-        spokenLabel={`Accept ${name}`}
+        spokenLabel={`Accept ${subject}`}
         compact
         busy={accept.busy}
-        disabled={decline.busy}
+        disabled={busy}
         onPress={accept.run}
       />
       <Button
         label="Decline"
-        spokenLabel={`Decline ${name}`}
+        spokenLabel={`Decline ${subject}`}
         variant="outline"
         compact
-        disabled={accept.busy || decline.busy}
+        disabled={busy}
         onPress={decline.run}
       />
+      {many && onSplit && (
+        <Button
+          label="Answer one by one"
+          variant="quiet"
+          compact
+          disabled={busy}
+          onPress={onSplit}
+        />
+      )}
     </Banner>
   );
 }

@@ -1,44 +1,62 @@
-import { accept, emailSchema } from "@smartlock/domain";
+import { accept, emailSchema, Refusal } from "@smartlock/domain";
 import { router, useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { EmailField } from "@/components/auth/AuthFields";
-import { FormProblem } from "@/components/auth/FormProblem";
+import { FormProblem, problemOf } from "@/components/auth/FormProblem";
 import { LockGone } from "@/components/locks-settings/LockGone";
-import {
-  Button,
-  Card,
-  ListRow,
-  Screen,
-  Section,
-  useConfirm,
-  useLeaveGuard,
-  useToast,
-} from "@/components/ui";
-import { useAction } from "@/hooks/useAction";
+import { chosenLockIds } from "@/components/locks/lockChoice";
+import { nameLocks } from "@/components/people/peopleWords";
+import { Banner, Button, Screen, useConfirm, useLeaveGuard, useToast } from "@/components/ui";
+import { asRefusal, useAction } from "@/hooks/useAction";
 import { useClient, useClientState } from "@/hooks/useClient";
-import { PendingTransfer } from "./PendingTransfer";
+import { countOf } from "@/utils/countOf";
+import { TransferTerms } from "./TransferTerms";
 
 export function TransferLockScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
+  return <TransferForm lockIds={[id]} />;
+}
+
+export function TransferChosenScreen(): ReactElement {
+  const { choice } = useLocalSearchParams<{ choice?: string }>();
+  return <TransferForm lockIds={chosenLockIds(choice)} />;
+}
+
+function TransferForm({ lockIds }: { lockIds: string[] }): ReactElement {
   const { transfers } = useClient();
   const confirm = useConfirm();
   const toast = useToast();
-  const name = useClientState(({ locks }) => locks.get(id)?.name);
-  const pending = useClientState((state) => state.transfers.find(({ lock_id }) => lock_id === id));
+  const locks = useClientState((state) => state.locks);
+  const open = useClientState((state) => state.transfers);
   const [email, setEmail] = useState("");
-  const release = useLeaveGuard(email !== "" && name !== undefined);
+
+  const owned = lockIds.filter((id) => locks.has(id));
+  const offered = new Set(open.map(({ lock_id }) => lock_id));
+  // Sending again after a failure goes on with the rest.
+  const unsent = owned.filter((id) => !offered.has(id));
+  const sent = owned.filter((id) => offered.has(id));
+  const release = useLeaveGuard(email !== "" && unsent.length > 0);
+
+  function blame(lockId: string, error: unknown): never {
+    const refusal = asRefusal(error);
+    if (owned.length === 1 || problemOf(refusal, "email")) throw refusal;
+    throw new Refusal(refusal.code, `Stopped at ${nameLocks([lockId], locks)}. ${refusal.message}`);
+  }
 
   const send = useAction(
     async () => {
       const recipient = accept(emailSchema, email, "email");
+      const many = unsent.length > 1;
       const sure = await confirm({
-        title: `Transfer ${name}?`,
-        message: `Once ${recipient} accepts, the lock is theirs and you cannot take it back.`,
+        title: `Transfer ${many ? countOf(unsent.length, "lock") : nameLocks(unsent, locks)}?`,
+        message: many
+          ? `Once ${recipient} accepts, the locks are theirs and you cannot take them back.`
+          : `Once ${recipient} accepts, the lock is theirs and you cannot take it back.`,
         confirmLabel: "Transfer",
         danger: true,
       });
       if (!sure) return;
-      await transfers.send(id, recipient);
+      for (const id of unsent) await transfers.send(id, recipient).catch((e) => blame(id, e));
       toast("Transfer request sent");
       release();
       if (router.canGoBack()) router.back();
@@ -46,15 +64,15 @@ export function TransferLockScreen(): ReactElement {
     { inline: true }
   );
 
-  if (name === undefined) return <LockGone title="Transfer lock" />;
+  if (owned.length === 0) return <LockGone title="Transfer lock" />;
   return (
     <Screen
-      title="Transfer lock"
-      subtitle={name}
+      title={owned.length > 1 ? `Transfer ${countOf(owned.length, "lock")}` : "Transfer lock"}
+      subtitle={nameLocks(owned, locks)}
       back
       scroll
       footer={
-        !pending && (
+        unsent.length > 0 && (
           <>
             <FormProblem error={send.error} fields={["email"]} />
             <Button label="Send request" busy={send.busy} onPress={send.run} />
@@ -62,9 +80,7 @@ export function TransferLockScreen(): ReactElement {
         )
       }
     >
-      {pending ? (
-        <PendingTransfer transfer={pending} />
-      ) : (
+      {unsent.length > 0 && (
         <EmailField
           label="Recipient’s e-mail"
           value={email}
@@ -73,25 +89,18 @@ export function TransferLockScreen(): ReactElement {
           onSubmit={send.run}
         />
       )}
-      <Section title="What happens">
-        <Card>
-          <ListRow
-            icon="time-outline"
-            label="They have 7 days to accept"
-            detail="They need an account. Until they accept, you can cancel."
-          />
-          <ListRow
-            icon="people-outline"
-            label="People keep their access"
-            detail="PINs, tags, fingerprints and the log go with the lock."
-          />
-          <ListRow
-            icon="exit-outline"
-            label="You lose yours"
-            detail="The lock also leaves its group and its gateway."
-          />
-        </Card>
-      </Section>
+      {sent.length > 0 && (
+        <Banner
+          icon="swap-horizontal"
+          title={
+            owned.length > 1
+              ? `${sent.length} of ${owned.length} already offered`
+              : "Already offered"
+          }
+          message={`${nameLocks(sent, locks)}. You can cancel an offer on the Locks screen.`}
+        />
+      )}
+      <TransferTerms />
     </Screen>
   );
 }

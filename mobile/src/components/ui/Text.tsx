@@ -30,7 +30,8 @@ export function Text({
       {...rest}
       style={[
         base,
-        { color: inkColor(theme, tone), flexShrink: 1, minWidth: 0 },
+        // A sentence that starts with an Arabic or Hebrew name is still English.
+        { color: inkColor(theme, tone), flexShrink: 1, minWidth: 0, writingDirection: "ltr" },
         centered && { textAlign: "center" },
         style,
       ]}

@@ -25,7 +25,7 @@ export function PinField({ form }: { form: GrantForm }): ReactElement {
     if (!grant && person && familiarPin(client, person, lockIds) === values.pin) {
       return `The PIN that ${person.name} already uses.`;
     }
-    return `${PIN_LENGTH.min} to ${PIN_LENGTH.max} digits. At the door, end it with #.`;
+    return `${PIN_LENGTH.min} to ${PIN_LENGTH.max} digits. At the door, end it with\u00a0#.`;
   }
 
   if (kept && !taken && !replacing) {

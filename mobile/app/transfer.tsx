@@ -1,0 +1,1 @@
+export { TransferChosenScreen as default } from "@/components/transfers/TransferLockScreen";
