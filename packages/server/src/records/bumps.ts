@@ -1,7 +1,26 @@
 import type { Lock } from "@smartlock/domain";
-import { inSlices, type Write } from "../storage/write";
+import { sql } from "kysely";
+import { preparedSlices } from "../storage/prepared";
+import type { Db } from "../storage/tables";
+import type { Write } from "../storage/write";
 
 type LinkedLock = Pick<Lock, "id" | "gateway_id">;
+
+function selectAppUsersGrants(db: Db, lockIds: string[]) {
+  return db
+    .selectFrom("grants")
+    .innerJoin("accounts", "accounts.email", "grants.invite_email")
+    .select(["grants.id", "accounts.id as account_id"])
+    .where("lock_id", "in", lockIds)
+    .where("invite_email", "is not", null);
+}
+
+const appUsersGrants = {
+  all: preparedSlices(selectAppUsersGrants),
+  unrevoked: preparedSlices((db, ids) =>
+    selectAppUsersGrants(db, ids).where("revoked", "=", sql.lit(0))
+  ),
+};
 
 /** Tells the app users of these locks. A revoked one needs no news of batteries or frames. */
 export async function bumpAccess(
@@ -9,15 +28,7 @@ export async function bumpAccess(
   lockIds: string[],
   whose: "all" | "unrevoked"
 ): Promise<void> {
-  const grants = await inSlices(lockIds, (ids) =>
-    write.db
-      .selectFrom("grants")
-      .innerJoin("accounts", "accounts.email", "grants.invite_email")
-      .select(["grants.id", "accounts.id as account_id"])
-      .where("lock_id", "in", ids)
-      .where("invite_email", "is not", null)
-      .$if(whose === "unrevoked", (query) => query.where("revoked", "=", 0))
-  );
+  const grants = await appUsersGrants[whose](write.db, lockIds);
   for (const { id, account_id } of grants) write.bump(account_id, "access", id);
 }
 

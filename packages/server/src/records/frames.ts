@@ -2,7 +2,7 @@ import { covers, heldBy, type ParkedFrame, type Receipt, type Version } from "@s
 import { hashSecret } from "@smartlock/protocol";
 import { difference } from "es-toolkit";
 import { sql } from "kysely";
-import { prepared } from "../storage/prepared";
+import { prepared, preparedSlices } from "../storage/prepared";
 import type { Db, Tables } from "../storage/tables";
 import { inSlices, type Write } from "../storage/write";
 import { wakeGateway } from "./bumps";
@@ -29,8 +29,10 @@ function fromRow<Row extends { version: string }>(
   return { ...row, version: JSON.parse(row.version) as Version };
 }
 
+const framesOfGrants = preparedSlices((db, ids) => selectFrames(db).where("grant_id", "in", ids));
+
 export async function findGrantFrames(db: Db, grantIds: string[]): Promise<Frame[]> {
-  const rows = await inSlices(grantIds, (ids) => selectFrames(db).where("grant_id", "in", ids));
+  const rows = await framesOfGrants(db, grantIds);
   return rows.map(fromRow);
 }
 
@@ -44,17 +46,23 @@ export async function findLockFrames(db: Db, lockId: string): Promise<Frame[]> {
   return (await lockFrames(db, lockId)).map(fromRow);
 }
 
+const frameCounts = preparedSlices((db, ids) =>
+  db
+    .selectFrom("frames")
+    .select((eb) => ["lock_id", eb.fn.countAll<number>().as("count")])
+    .where("lock_id", "in", ids)
+    .groupBy("lock_id")
+);
+
 /** Only locks that have frames are in the result. Key frames are in the lock's own record. */
 export async function countFrames(db: Db, lockIds: string[]): Promise<Map<string, number>> {
-  const rows = await inSlices(lockIds, (ids) =>
-    db
-      .selectFrom("frames")
-      .select((eb) => ["lock_id", eb.fn.countAll<number>().as("count")])
-      .where("lock_id", "in", ids)
-      .groupBy("lock_id")
-  );
+  const rows = await frameCounts(db, lockIds);
   return new Map(rows.map(({ lock_id, count }) => [lock_id, count]));
 }
+
+const dropFrames = preparedSlices((db, slice: number[]) =>
+  db.deleteFrom("frames").where("position", "in", slice)
+);
 
 /** Stores the differences, and returns whether there were any. */
 export async function replaceFrames(
@@ -72,7 +80,7 @@ export async function replaceFrames(
       return [{ ...frame, id: write.newId(), lock_id: lock.id, version }];
     })
   );
-  await inSlices(dropped, (slice) => write.db.deleteFrom("frames").where("position", "in", slice));
+  await dropFrames(write.db, dropped);
   await inSlices(added, (slice) => write.db.insertInto("frames").values(slice));
   return dropped.length + added.length > 0;
 }

@@ -13,6 +13,7 @@ import {
   type Version,
 } from "@smartlock/domain";
 import { groupBy, isEqual } from "es-toolkit";
+import { preparedSlices } from "../storage/prepared";
 import type { Db, Tables } from "../storage/tables";
 import { inSlices, type Write } from "../storage/write";
 import { bumpAccess } from "./bumps";
@@ -34,20 +35,22 @@ export interface GrantChange {
   after: StoredGrant;
 }
 
+const grantsById = preparedSlices((db, slice) =>
+  db
+    .selectFrom("grants")
+    .leftJoin("receipts", (join) =>
+      join
+        .onRef("receipts.grant_id", "=", "grants.id")
+        .onRef("receipts.lock_id", "=", "grants.lock_id")
+    )
+    .leftJoin("accounts", "accounts.email", "grants.invite_email")
+    .select(["grants.id", "intent", "sealed_for", "sealed_key", "receipt"])
+    .select(["accounts.id as account_id", "public_key"])
+    .where("grants.id", "in", slice)
+);
+
 export async function findGrants(db: Db, ids: string[]): Promise<Map<string, StoredGrant>> {
-  const rows = await inSlices([...new Set(ids)], (slice) =>
-    db
-      .selectFrom("grants")
-      .leftJoin("receipts", (join) =>
-        join
-          .onRef("receipts.grant_id", "=", "grants.id")
-          .onRef("receipts.lock_id", "=", "grants.lock_id")
-      )
-      .leftJoin("accounts", "accounts.email", "grants.invite_email")
-      .select(["grants.id", "intent", "sealed_for", "sealed_key", "receipt"])
-      .select(["accounts.id as account_id", "public_key"])
-      .where("grants.id", "in", slice)
-  );
+  const rows = await grantsById(db, [...new Set(ids)]);
   const found = rows.map(({ id }) => id);
   const frames = groupBy(await findGrantFrames(db, found), (frame) => frame.grant_id!);
   return new Map(

@@ -51,8 +51,9 @@ export function toLockRow({ record, reportKey, keyIds }: StoredLock): Tables["lo
 
 export function presentLock({ record, online, groupDeleted }: StoredLock): Lock {
   return {
-    ...record,
+    // First, because V8 is slow to add a field to a copy.
     online,
+    ...record,
     group_id: groupDeleted ? null : record.group_id,
     unknown_entries: record.unknown_entries.filter((receipt) => heldBy(record, receipt)),
   };

@@ -1,21 +1,35 @@
 import { newerReceipt, type Receipt } from "@smartlock/domain";
 import { isEqual } from "es-toolkit";
-import type { Db } from "../storage/tables";
-import { inSlices, type Write } from "../storage/write";
+import { preparedSlices } from "../storage/prepared";
+import type { Db, Tables } from "../storage/tables";
+import type { Write } from "../storage/write";
 import { findGrants, settleGrant, storeGrants } from "./grants";
 import type { LockRecord } from "./locks";
 
 export const receiptKey = (lockId: string, grantId: string): string => `${lockId} ${grantId}`;
 
+const receiptsOfGrants = preparedSlices((db, ids) =>
+  db.selectFrom("receipts").selectAll().where("grant_id", "in", ids)
+);
+
 /** By `receiptKey`. A lock's receipt is kept even for a grant that the server has not been sent. */
 export async function findReceipts(db: Db, grantIds: string[]): Promise<Map<string, Receipt>> {
-  const rows = await inSlices(grantIds, (ids) =>
-    db.selectFrom("receipts").selectAll().where("grant_id", "in", ids)
-  );
+  const rows = await receiptsOfGrants(db, grantIds);
   return new Map(
     rows.map((row) => [receiptKey(row.lock_id, row.grant_id), JSON.parse(row.receipt) as Receipt])
   );
 }
+
+const putReceipts = preparedSlices((db, slice: Tables["receipts"][]) =>
+  db
+    .insertInto("receipts")
+    .values(slice)
+    .onConflict((conflict) =>
+      conflict
+        .columns(["grant_id", "lock_id"])
+        .doUpdateSet((eb) => ({ receipt: eb.ref("excluded.receipt") }))
+    )
+);
 
 /** Keeps the newest receipts, settles their grants, and returns the lock's unknown entries. */
 export async function applyReceipts(
@@ -35,16 +49,7 @@ export async function applyReceipts(
   const rows = [...newest.values()]
     .filter((receipt) => !isEqual(receipt, known(receipt.grant)))
     .map((held) => ({ grant_id: held.grant, lock_id: lock.id, receipt: JSON.stringify(held) }));
-  await inSlices(rows, (slice) =>
-    write.db
-      .insertInto("receipts")
-      .values(slice)
-      .onConflict((conflict) =>
-        conflict
-          .columns(["grant_id", "lock_id"])
-          .doUpdateSet((eb) => ({ receipt: eb.ref("excluded.receipt") }))
-      )
-  );
+  await putReceipts(write.db, rows);
 
   const grants = await findGrants(write.db, ids);
   const unknown = new Map(lock.unknown_entries.map((receipt) => [receipt.grant, receipt]));

@@ -1,7 +1,9 @@
 import { covers, isReset, settingsOutstanding, settingsVersion } from "@smartlock/domain";
 import { isEqual } from "es-toolkit";
 import { DAY_MS } from "../limits";
-import { inSlices, type Write } from "../storage/write";
+import { preparedSlices } from "../storage/prepared";
+import type { Tables } from "../storage/tables";
+import type { Write } from "../storage/write";
 import { bumpAccess, bumpGrants, refreshGateway, wakeGateway } from "./bumps";
 import { countFrames, findLockFrames, park, replaceFrames, type Frame } from "./frames";
 import { awaitsKeyChange, changeLock, toLockRow, type LockRecord, type StoredLock } from "./locks";
@@ -39,23 +41,25 @@ export async function saveLock(
   return after;
 }
 
+const putLocks = preparedSlices((db, rows: Tables["locks"][]) =>
+  db
+    .insertInto("locks")
+    .values(rows)
+    .onConflict((conflict) =>
+      conflict.column("id").doUpdateSet((eb) => ({
+        owner_id: eb.ref("excluded.owner_id"),
+        group_id: eb.ref("excluded.group_id"),
+        gateway_id: eb.ref("excluded.gateway_id"),
+        report_key: eb.ref("excluded.report_key"),
+        key_ids: eb.ref("excluded.key_ids"),
+        record: eb.ref("excluded.record"),
+      }))
+    )
+);
+
 /** Inserts or replaces rows and tells their owners; it works out nothing. */
 export async function writeLocks(write: Write, locks: StoredLock[]): Promise<void> {
-  await inSlices(locks.map(toLockRow), (rows) =>
-    write.db
-      .insertInto("locks")
-      .values(rows)
-      .onConflict((conflict) =>
-        conflict.column("id").doUpdateSet((eb) => ({
-          owner_id: eb.ref("excluded.owner_id"),
-          group_id: eb.ref("excluded.group_id"),
-          gateway_id: eb.ref("excluded.gateway_id"),
-          report_key: eb.ref("excluded.report_key"),
-          key_ids: eb.ref("excluded.key_ids"),
-          record: eb.ref("excluded.record"),
-        }))
-      )
-  );
+  await putLocks(write.db, locks.map(toLockRow));
   for (const { record } of locks) write.bump(record.owner_id, "lock", record.id);
 }
 
