@@ -2,7 +2,7 @@ import type { FlashListRef } from "@shopify/flash-list";
 import { sumBy } from "es-toolkit";
 import { useRouter } from "expo-router";
 import { useDeferredValue, useEffect, useRef, useState, type ReactElement } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { FlashList } from "@/components/lists/FlashList";
 import { RecoveryKeyOffer } from "@/components/settings/RecoveryKeyOffer";
 import {
@@ -40,6 +40,8 @@ interface Props {
 export function LockList({ openId, onOpen }: Props): ReactElement {
   const { size, space } = useTheme();
   const router = useRouter();
+  // With large text, a worded button leaves the title too little room.
+  const largeText = useWindowDimensions().fontScale > 1.15;
   const client = useClient();
   const list = useRef<FlashListRef<LockRow>>(null);
   const [typed, setTyped] = useState("");
@@ -85,6 +87,7 @@ export function LockList({ openId, onOpen }: Props): ReactElement {
     }
   }
 
+  const openSettings = (): void => router.push("/settings");
   const actions = selection.active ? (
     <>
       <Button
@@ -106,13 +109,17 @@ export function LockList({ openId, onOpen }: Props): ReactElement {
           onPress={groups.toggleAllGroups}
         />
       )}
-      <Button
-        label="Settings"
-        icon="settings-outline"
-        variant="outline"
-        compact
-        onPress={() => router.push("/settings")}
-      />
+      {largeText ? (
+        <IconButton icon="settings-outline" label="Settings" outlined onPress={openSettings} />
+      ) : (
+        <Button
+          label="Settings"
+          icon="settings-outline"
+          variant="outline"
+          compact
+          onPress={openSettings}
+        />
+      )}
     </>
   );
 

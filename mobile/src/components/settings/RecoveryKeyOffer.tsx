@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from "react";
-import { Banner } from "@/components/ui";
+import { Banner, Button } from "@/components/ui";
 import { useClientState } from "@/hooks/useClient";
 import { setPreferences, usePreferences } from "@/stores/preferences";
 import { RecoveryKeyDialog } from "./RecoveryKeyDialog";
@@ -18,8 +18,14 @@ export function RecoveryKeyOffer(): ReactElement {
           icon="shield-checkmark"
           message="If you forget your password, a recovery key gets your locks back."
           action={{ label: "Create recovery key", onPress: () => setOpen(true) }}
-          onDismiss={() => setPreferences({ dismissed: [...dismissed, offerId] })}
-        />
+        >
+          <Button
+            label="No thanks"
+            variant="quiet"
+            compact
+            onPress={() => setPreferences({ dismissed: [...dismissed, offerId] })}
+          />
+        </Banner>
       )}
       {open && <RecoveryKeyDialog onClose={() => setOpen(false)} />}
     </>
