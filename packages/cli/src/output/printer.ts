@@ -27,6 +27,10 @@ function cellText(cell: Cell): string {
   return printable(String(cell ?? "")).replaceAll("\n", " ");
 }
 
+/** Each of these takes one column. `stringWidth` is slow on any text that is not ASCII. */
+const LATIN = /^[ -~\u00c0-\u017f\u2013]*$/;
+const widthOf = (cell: string): number => (LATIN.test(cell) ? cell.length : stringWidth(cell));
+
 /** Lays out batch after batch under one heading. A column only ever widens. */
 function tableWriter(): (rows: Record<string, Cell>[]) => string {
   const widths: number[] = [];
@@ -34,10 +38,10 @@ function tableWriter(): (rows: Record<string, Cell>[]) => string {
     const heading = widths.length === 0 ? [Object.keys(rows[0] ?? {})] : [];
     const lines = [...heading, ...rows.map((row) => Object.values(row).map(cellText))];
     for (const cells of lines) {
-      cells.forEach((cell, at) => (widths[at] = Math.max(widths[at] ?? 0, stringWidth(cell))));
+      cells.forEach((cell, at) => (widths[at] = Math.max(widths[at] ?? 0, widthOf(cell))));
     }
     const pad = (cell: string, at: number): string =>
-      cell + " ".repeat((widths[at] ?? 0) - stringWidth(cell));
+      cell + " ".repeat((widths[at] ?? 0) - widthOf(cell));
     return lines.map((cells) => cells.map(pad).join("  ").trimEnd()).join("\n");
   };
 }

@@ -29,11 +29,17 @@ function toPerson(id: string, grants: GrantView[]): Person {
   };
 }
 
+const peopleOf = new WeakMap<ClientState["grants"], Person[]>();
+
 /** Everyone who has or had access, in natural order. Two people with one name stay two people. */
 export function selectPeople(grants: ClientState["grants"]): Person[] {
-  return Object.entries(groupBy([...grants.values()].flat(), (grant) => grant.person_id))
+  const known = peopleOf.get(grants);
+  if (known) return known;
+  const people = Object.entries(groupBy([...grants.values()].flat(), (grant) => grant.person_id))
     .map(([id, theirs]) => toPerson(id, theirs))
     .sort((a, b) => compareNames(a.name, b.name) || (a.id < b.id ? -1 : 1));
+  peopleOf.set(grants, people);
+  return people;
 }
 
 export function selectPerson(grants: ClientState["grants"], id: string): Person | undefined {

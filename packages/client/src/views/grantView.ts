@@ -40,13 +40,12 @@ export function grantView(
   };
   const status = grantStatus(situation);
   const past = status.kind === "removed" || status.kind === "expired";
-  return {
-    ...grant,
+  return Object.assign(grant, {
     status,
     past,
     notices: past || grant.revoked ? [] : noticesOf(session, situation, op),
-    sync_error: refusalOf(situation) ?? (status.canRetry ? "failed" : null),
-  };
+    sync_error: refusalOf(situation) ?? (status.canRetry ? ("failed" as const) : null),
+  });
 }
 
 function noticesOf(
