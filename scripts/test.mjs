@@ -1,10 +1,8 @@
 // Installs, builds, and runs every check. --release adds the phone bundles and the installed package.
-import { existsSync } from "node:fs";
-import { join } from "node:path";
 import { commandStep, webStep } from "./lib/buildSteps.mjs";
 import { ensureChrome } from "./lib/chrome.mjs";
 import { install, sqliteStep } from "./lib/install.mjs";
-import { ROOT, run, runSteps } from "./lib/run.mjs";
+import { run, runSteps } from "./lib/run.mjs";
 
 const TOTALS = /^\s*(?:Test Files|Test Suites:|Tests:?) .*$/gm;
 
@@ -38,5 +36,5 @@ await runSteps([
   check("lint", "eslint ."),
   check("formatting", "prettier --check ."),
   check("import rules", "depcruise packages mobile"),
-  ...(existsSync(join(ROOT, "knip.json")) ? [check("unused code", "knip")] : []),
+  check("unused code", "knip"),
 ]);

@@ -2,7 +2,7 @@ import { afterAll, onTestFinished } from "vitest";
 import { closeBrowser, launchApp, type App, type AppOptions } from "./harnessBrowser";
 import { startTestDemo, type TestDemo } from "./harnessDemo";
 
-export { PASSWORD, startTestDemo, type TestDemo } from "./harnessDemo";
+export { PASSWORD, type TestDemo } from "./harnessDemo";
 export type { App };
 
 afterAll(closeBrowser);

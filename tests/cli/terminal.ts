@@ -23,7 +23,7 @@ afterAll(async () => {
 export const newFolder = () => mkdtempSync(join(scratch, "folder-"));
 
 /** Starts `smartlock` with these settings and no others. */
-export function launch(args: string[], settings = {}) {
+function launch(args: string[], settings = {}) {
   const child = spawn(process.execPath, [join(build, "smartlock.js"), ...args], {
     cwd: scratch,
     env: { PATH: process.env.PATH, HOME: scratch, TZ: "UTC", ...settings },

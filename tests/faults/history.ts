@@ -158,7 +158,7 @@ class History {
 /** Starting a server takes longer than a history, so this many in a row share one. */
 export const HISTORIES_PER_WORLD = 25;
 
-export class HistoryFailure extends Error {
+class HistoryFailure extends Error {
   constructor(seed, trace, cause) {
     super(`Seed ${seed} failed after: ${trace.join(" ")}\n${cause.stack}`);
   }

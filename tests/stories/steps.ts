@@ -65,7 +65,7 @@ export const keyringOf = (world, phone) =>
 export const adminKeyOf = (world, phone, lock) =>
   keyringOf(world, phone).adminKey(phone.lock(lock));
 
-export function sendEnvelopes(door, envelopes) {
+function sendEnvelopes(door, envelopes) {
   const reply = door.handle(encodeMessage({ t: "sync", envelopes, cursor: null }));
   return decodeMessage(reply, replySchema);
 }

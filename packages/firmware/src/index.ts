@@ -1,5 +1,5 @@
 export type { DevicePorts } from "./device";
-export { StorageError, type Flash, type FlashBatch } from "./flash";
+export { type Flash, type FlashBatch } from "./flash";
 export { ReferenceGateway, type GatewayPorts } from "./gateway/gateway";
 export { ReferenceLock, type LockReadout } from "./lock/lock";
 export { isAccessEntry } from "./lock/memory";

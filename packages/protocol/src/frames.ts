@@ -108,7 +108,7 @@ export function openJson<T>(sealing: Sealing, envelope: Uint8Array, schema: z.Zo
   );
 }
 
-export const MAX_FRAMES_PER_ENVELOPE = 128;
+const MAX_FRAMES_PER_ENVELOPE = 128;
 /** The plaintext of every envelope to a lock. Its scope is the lock's hardware ID. */
 export const framesSchema = inEitherForm(z.array(frameSchema).min(1).max(MAX_FRAMES_PER_ENVELOPE));
 

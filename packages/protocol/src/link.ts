@@ -71,7 +71,7 @@ export interface Link {
 }
 
 /** Counted from the last packet either way, so a long message on a slow link is not cut off. */
-export const LINK_SILENCE_MS = 10_000;
+const LINK_SILENCE_MS = 10_000;
 
 /** Exchanges run one at a time. Any failure closes the link, so no reply meets the wrong request. */
 export async function openLink(radio: Radio, hardwareId: string, clock: Clock): Promise<Link> {

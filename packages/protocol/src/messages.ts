@@ -5,7 +5,7 @@ import { ProtocolError, reading } from "./bytes";
 import { challengeSchema } from "./frames";
 
 export const MAX_MESSAGE_BYTES = 16_384;
-export const MAX_ENVELOPES = 128;
+const MAX_ENVELOPES = 128;
 
 export const binarySchema = z.custom<Uint8Array>(ArrayBuffer.isView);
 const keySchema = binarySchema.refine(({ length }) => length === 32);

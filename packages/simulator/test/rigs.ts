@@ -17,7 +17,7 @@ import { WebSocket, WebSocketServer } from "ws";
 import { until } from "../../../tests/support/linkContract";
 import { Simulator, simulatorPlugin } from "../src";
 
-export const random = (length) => new Uint8Array(randomBytes(length));
+const random = (length) => new Uint8Array(randomBytes(length));
 export const openSocket = (url) => new WebSocket(url);
 export const createSimulator = (options) =>
   new Simulator({ clock: systemClock, random, openSocket, ...options });

@@ -6,7 +6,6 @@ export { Checkbox } from "./Checkbox";
 export { Chip } from "./Chip";
 export { DateField, DateTimeField, TimeField } from "./ClockFields";
 export { Dialog } from "./Dialog";
-export { Entrance } from "./Entrance";
 export { Expander } from "./Expander";
 export { Fab } from "./Fab";
 export { Field } from "./Field";

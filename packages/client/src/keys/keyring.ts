@@ -26,7 +26,7 @@ import { identityOf } from "./accountKeys";
 
 /** Keys are bound to the lock's own identity, so the server cannot swap that for another. */
 export type LockIdentity = Pick<Lock, "hardware_id" | "public_key">;
-export const scopeOf = (lock: LockIdentity): string => `${lock.hardware_id}/${lock.public_key}`;
+const scopeOf = (lock: LockIdentity): string => `${lock.hardware_id}/${lock.public_key}`;
 
 /** Opens and seals all that the account key guards. Nothing is decrypted until it is needed. */
 export class Keyring {

@@ -11,7 +11,7 @@ import type { GrantStatus, GrantStatusKind, LockView, Tone } from "../state";
 
 export const STORAGE_FULL = "Lock storage full";
 export const SYNC_FAILED = "Sync failed – retry";
-export const STILL_OPENS = "Still opens the door until the lock syncs";
+const STILL_OPENS = "Still opens the door until the lock syncs";
 
 export interface GrantSituation {
   grant: Grant;

@@ -22,8 +22,7 @@ export const methodSchema = z.enum(["pin", "nfc", "fingerprint", "ble"]);
 export type Method = z.infer<typeof methodSchema>;
 export const credentialKindSchema = methodSchema.extract(["nfc", "fingerprint"]);
 export type CredentialKind = z.infer<typeof credentialKindSchema>;
-export const grantStateSchema = z.enum(["pending_sync", "active", "expired", "revoked"]);
-export type GrantState = z.infer<typeof grantStateSchema>;
+const grantStateSchema = z.enum(["pending_sync", "active", "expired", "revoked"]);
 
 /** Tags and fingers in use on one grant, and all that it may ever have named. */
 export const CREDENTIAL_LIMITS = { live: 10, ever: 100 } as const;
@@ -139,13 +138,13 @@ export function presentGrant(grant: GrantRecord, lock: LockPairing, now: number)
   const expired = isExpired(grant, now);
   const synced = held !== null && !isOutstanding(version, held, expired) && covers(version, held);
   const inForce = synced ? "active" : "pending_sync";
-  return {
-    ...grant,
+  // Several times quicker than a spread of this many fields, which shows at 20,000 grants.
+  return Object.assign({}, grant, {
     methods: grantMethods(grant),
     state: grant.revoked ? "revoked" : expired ? "expired" : inForce,
     slot_no: held?.slot ?? null,
     synced,
-  };
+  } as const);
 }
 
 /** Names the one grant key that is current, and the account key that it must be sealed to. */

@@ -29,7 +29,7 @@ export const lockIntentSchema = z.object({
 export type LockIntent = z.infer<typeof lockIntentSchema>;
 export type LockField = keyof LockIntent["stamps"];
 
-export const LOCK_COLUMNS: Record<LockField, readonly (keyof LockIntent)[]> = {
+const LOCK_COLUMNS: Record<LockField, readonly (keyof LockIntent)[]> = {
   name: ["name"],
   group_id: ["group_id"],
   toggle_mode: ["toggle_mode"],

@@ -11,7 +11,7 @@ export function nextStamp(seen: Stamp[], deviceId: string, now: number): Stamp {
   return `${counter.toString(16).padStart(10, "0")}.${deviceId}`;
 }
 
-export function stampCounter(stamp: Stamp): number {
+function stampCounter(stamp: Stamp): number {
   return parseInt(stamp.slice(0, 10), 16);
 }
 

@@ -26,7 +26,7 @@ export const ALWAYS: Schedule = {
   weekly_windows: [],
 };
 
-export const MAX_WEEKLY_WINDOWS = 42;
+const MAX_WEEKLY_WINDOWS = 42;
 
 const DAY_MINUTES = 24 * 60;
 const END_OF_DAY = "23:59";

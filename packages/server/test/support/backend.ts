@@ -13,9 +13,9 @@ import { expect, onTestFinished, vi } from "vitest";
 import { createServer } from "../../src";
 import { openEngine } from "../../src/storage/engine";
 
-export const POSTGRES_URL = process.env.TEST_DATABASE_URL;
+const POSTGRES_URL = process.env.TEST_DATABASE_URL;
 export const ENGINES = POSTGRES_URL ? ["sqlite", "postgres"] : ["sqlite"];
-export const START = Date.UTC(2027, 2, 1);
+const START = Date.UTC(2027, 2, 1);
 export const DAY = 86_400_000;
 
 export const bytes32 = () => randomBytes(32).toString("base64");
