@@ -36,10 +36,14 @@ test("a second tab waits for the first, and gets none of its keys", async () => 
 test("a session ended elsewhere leads from any screen to Sign-in", async () => {
   const { app, owner, lock } = await signedInWithLock();
   await app.page.goto(`/lock/${lock.id}`);
-  await app.role("heading", "Storage A").waitFor();
+  await owner.givePin([lock.id], "Dana", "482915");
+  await app.text("Dana").first().click();
+  await app.press(/^Share/);
+  await app.see("482915");
 
   await owner.client.account.changePassword("another long password");
   await app.role("button", "Sign in").waitFor();
+  await app.gone("482915");
   expect(await app.page.getByText("Storage A").count()).toBe(0);
 });
 

@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement } from "react";
 import { View } from "react-native";
 import { Banner } from "@/components/ui";
+import { useClientState } from "@/hooks/useClient";
 import { usePageSurfaces } from "@/platform/pageSurfaces";
 import { useTheme } from "@/themes";
 import { ShareDialog } from "./ShareDialog";
@@ -24,6 +25,12 @@ export function PageSurfaces(): ReactElement {
     const timer = setTimeout(dismiss, NOTICE_SHOWN_MS);
     return () => clearTimeout(timer);
   }, [notices]);
+
+  // A PIN must not stay on the screen of a session that has ended.
+  const signedOut = useClientState((state) => state.phase === "signed_out");
+  useEffect(() => {
+    if (signedOut) usePageSurfaces.setState({ sharing: null, notices: [] });
+  }, [signedOut]);
 
   return (
     <>
