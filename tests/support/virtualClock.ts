@@ -9,7 +9,7 @@ export class VirtualClock {
 
   constructor(private readonly start: number) {}
 
-  now = () => this.start + this.elapsed;
+  now = () => Math.floor(this.start + this.elapsed);
   uptime = () => this.elapsed;
 
   after = (ms, run) => {
