@@ -144,3 +144,16 @@ test("a full lock says so in the editor, and saving again makes no second grant"
   await cardText(app, "Omar Haddad").toContain("Active");
   expect(await keypad("591837")).toBe(true);
 });
+
+test("the editor shares a PIN only once it is saved", async () => {
+  const { app, keypad } = await atStorageA();
+  await beginPerson(app, "Dana Weiss", "111111");
+  await app.press("Save and share");
+  await app.see("all digits the same");
+  await typePin(app, "482915");
+  await app.press("Save and share");
+  await app.see("Your access code for Storage A: 482915. Valid always.");
+  expect(await keypad("482915")).toBe(true);
+  await answer(app, "Share", "Close");
+  await cardText(app, "Dana Weiss").toContain("Active");
+});

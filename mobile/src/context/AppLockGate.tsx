@@ -16,11 +16,11 @@ async function mayOpen(): Promise<boolean> {
 /** Covers the app without unmounting it, so that a half-filled form is still there afterwards. */
 export function AppLockGate({ children }: PropsWithChildren): ReactElement {
   const [locked, setLocked] = useState(() => usePreferences.getState().appLock);
-  const allowScreenCapture = usePreferences((preferences) => preferences.allowScreenCapture);
+  const screenshotsPermitted = usePreferences((preferences) => preferences.screenshotsPermitted);
 
   useEffect(() => {
-    setScreenCaptureAllowed(allowScreenCapture).catch(reportError);
-  }, [allowScreenCapture]);
+    setScreenCaptureAllowed(screenshotsPermitted).catch(reportError);
+  }, [screenshotsPermitted]);
 
   useEffect(() => {
     let leftAt: number | null = null;

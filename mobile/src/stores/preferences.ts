@@ -9,7 +9,7 @@ interface Preferences {
   look: Look;
   appLock: boolean;
   appLockAfterSeconds: number;
-  allowScreenCapture: boolean;
+  screenshotsPermitted: boolean;
   serverAddress: string | null;
   /** The chosen order of each list, by the list's name. */
   sorts: Record<string, string>;
@@ -29,7 +29,7 @@ const defaults: Preferences = {
   look: "system",
   appLock: false,
   appLockAfterSeconds: 60,
-  allowScreenCapture: false,
+  screenshotsPermitted: false,
   serverAddress: null,
   sorts: {},
   collapsedGroupIds: [],

@@ -1,6 +1,6 @@
 import type { LockView } from "@smartlock/client";
 import type { ReactElement } from "react";
-import { Banner, Button, Column, EmptyState, Loading, Screen, Text } from "@/components/ui";
+import { Banner, Button, Column, EmptyState, Loading, Row, Screen, Text } from "@/components/ui";
 import { useClientState } from "@/hooks/useClient";
 import { FormProblem, GrantFields } from "./form/GrantFields";
 import { useGrantEditor, type EditorSubject } from "./useGrantEditor";
@@ -10,6 +10,7 @@ const titleOf = ({ grantId }: EditorSubject): string => (grantId ? "Edit access"
 
 function EditorForm({ lock, ...subject }: EditorSubject & { lock: LockView }): ReactElement {
   const { form, refused, saving, save } = useGrantEditor(subject);
+  const stuck = refused && !form.dirty;
   const full = !form.grant && lock.capacity > 0 && lock.slots_used >= lock.capacity;
   return (
     <Screen
@@ -19,7 +20,7 @@ function EditorForm({ lock, ...subject }: EditorSubject & { lock: LockView }): R
       subtitle={lock.name}
       footer={
         <>
-          {refused && !form.dirty && (
+          {stuck && (
             <Banner
               tone="danger"
               title={refused.status.label}
@@ -27,7 +28,23 @@ function EditorForm({ lock, ...subject }: EditorSubject & { lock: LockView }): R
             />
           )}
           <FormProblem form={form} />
-          <Button label={refused && !form.dirty ? "Done" : "Save"} busy={saving} onPress={save} />
+          <Row wrap>
+            {form.values.methods.includes("pin") && !stuck && (
+              <Button
+                label="Save and share"
+                variant="tinted"
+                grow
+                disabled={saving}
+                onPress={() => save({ andShare: true })}
+              />
+            )}
+            <Button
+              label={stuck ? "Done" : "Save"}
+              grow
+              busy={saving}
+              onPress={() => save({ andShare: false })}
+            />
+          </Row>
         </>
       }
     >

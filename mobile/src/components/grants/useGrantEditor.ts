@@ -11,6 +11,7 @@ import { changesBetween } from "./form/grantValues";
 import { currentGrants } from "./form/startingValues";
 import { useGrantForm, type GrantForm } from "./form/useGrantForm";
 import { useSavedGrant } from "./savedGrant";
+import { useShareGrants } from "./useShareGrants";
 
 export interface EditorSubject {
   lockId: string;
@@ -23,7 +24,8 @@ interface GrantEditorState {
   /** The saved grant, while the lock turns it down. */
   refused: GrantView | undefined;
   saving: boolean;
-  save(): void;
+  /** Only a saved PIN is shared, so that no message carries a code that was never given. */
+  save(options: { andShare: boolean }): void;
 }
 
 function isRefused(grant: GrantView | undefined): boolean {
@@ -41,6 +43,7 @@ export function useGrantEditor(subject: EditorSubject): GrantEditorState {
     grants.get(lockId)?.find(({ id }) => id === grantId)
   );
   const form = useGrantForm({ lockIds: [lockId], grant, personId });
+  const share = useShareGrants();
   const release = useLeaveGuard(form.dirty);
 
   async function edit(id: string, changes: GrantChanges): Promise<void> {
@@ -57,7 +60,7 @@ export function useGrantEditor(subject: EditorSubject): GrantEditorState {
     return grantId;
   }
 
-  const save = useAction(async (draft: GrantDraft) => {
+  const save = useAction(async (draft: GrantDraft, andShare: boolean) => {
     const id = await store(draft).catch((error: unknown) => form.refuse(asRefusal(error)));
     if (!id) return;
     setGrantId(id);
@@ -66,6 +69,7 @@ export function useGrantEditor(subject: EditorSubject): GrantEditorState {
       const answered = await awaitLock(client, id);
       if (isRefused(answered) || !navigation.isFocused()) return;
     }
+    if (andShare) await share.run([id]);
     useSavedGrant.setState({ grantId: id });
     release();
     if (router.canGoBack()) router.back();
@@ -76,11 +80,11 @@ export function useGrantEditor(subject: EditorSubject): GrantEditorState {
     form,
     refused: isRefused(grant) && !save.busy ? grant : undefined,
     saving: save.busy,
-    save() {
+    save({ andShare }) {
       const draft = form.submit();
       if (!draft) return;
       Keyboard.dismiss();
-      void save.run(draft);
+      void save.run(draft, andShare);
     },
   };
 }

@@ -8,7 +8,7 @@ import { setPreferences, usePreferences } from "@/stores/preferences";
 export function AppLockCard(): ReactElement {
   const appLock = useAppLock();
   const toggle = useAction(appLock.setEnabled);
-  const capturable = usePreferences((preferences) => preferences.allowScreenCapture);
+  const capturable = usePreferences((preferences) => preferences.screenshotsPermitted);
   return (
     <Expander icon="shield-checkmark" title="Privacy">
       {appLock.available ? (
@@ -34,7 +34,7 @@ export function AppLockCard(): ReactElement {
           label="Allow screenshots"
           detail="They can show PINs"
           value={capturable}
-          onChange={(allowed) => setPreferences({ allowScreenCapture: allowed })}
+          onChange={(allowed) => setPreferences({ screenshotsPermitted: allowed })}
         />
       )}
     </Expander>
