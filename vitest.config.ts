@@ -2,7 +2,9 @@ import { defineConfig } from "vitest/config";
 
 export default defineConfig({
   test: {
-    testTimeout: 30_000,
+    // Loading the server anew for each file would take longer than most files' tests.
+    isolate: false,
+    testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 30_000 } },
     projects: [
@@ -10,13 +12,21 @@ export default defineConfig({
         extends: true,
         test: {
           name: "node",
+          maxWorkers: "100%",
+          sequence: { groupOrder: 0 },
           include: ["packages/*/test/**/*.test.ts", "tests/**/*.test.ts"],
           exclude: ["tests/acceptance/**"],
         },
       },
       {
         extends: true,
-        test: { name: "browser", include: ["tests/acceptance/**/*.test.ts"], testTimeout: 120_000 },
+        test: {
+          name: "browser",
+          isolate: true,
+          sequence: { groupOrder: 1 },
+          include: ["tests/acceptance/**/*.test.ts"],
+          testTimeout: 120_000,
+        },
       },
     ],
   },
