@@ -19,9 +19,7 @@ async function picture(
   const app = await launchApp(demo, options);
   await app.press("Try the demo");
   await app.see("Front door");
-  await app.see("Low battery");
-  const dismiss = app.role("button", /^Dismiss/);
-  while ((await dismiss.count()) > 0) await dismiss.first().click();
+  await app.role("region", "Notification").getByRole("button").click();
   await arrange(app);
   await app.screenshot(name);
   await app.close();
