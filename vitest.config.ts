@@ -2,8 +2,6 @@ import { defineConfig } from "vitest/config";
 
 export default defineConfig({
   test: {
-    // Loading the server anew for each file would take longer than most files' tests.
-    isolate: false,
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 30_000 } },
@@ -22,7 +20,6 @@ export default defineConfig({
         extends: true,
         test: {
           name: "browser",
-          isolate: true,
           sequence: { groupOrder: 1 },
           include: ["tests/acceptance/**/*.test.ts"],
           testTimeout: 120_000,
