@@ -18,12 +18,21 @@ export function deliveryHasFailed(session: Session, lock: Lock): boolean {
   );
 }
 
+/** Once the lock has deleted a grant, neither the lock nor the time can change how it shows. */
+const deletedViews = new WeakMap<GrantRecord, GrantView>();
+
 export function grantView(
   session: Session,
   lock: Lock,
   record: GrantRecord,
   now: number
 ): GrantView {
+  const view = deletedViews.get(record) ?? drawGrant(session, lock, record, now);
+  if (record.revoked && record.held?.deleted) deletedViews.set(record, view);
+  return view;
+}
+
+function drawGrant(session: Session, lock: Lock, record: GrantRecord, now: number): GrantView {
   const grant = presentGrant(record, lock, now);
   const op = session.db.tables.grant.entry(record.id)?.op ?? null;
   const situation: GrantSituation = {
