@@ -7,7 +7,9 @@ export { bytesToHex as toHex, concatBytes, hexToBytes as fromHex } from "@noble/
 export type RandomBytes = (length: number) => Uint8Array;
 
 export const toBase64: (bytes: Uint8Array) => string = base64.encode;
-export const fromBase64: (text: string) => Uint8Array = base64.decode;
+/** The schemas let through base64 with stray padding bits, which is a ProtocolError here. */
+export const fromBase64 = (text: string): Uint8Array =>
+  reading("base64", () => base64.decode(text));
 
 const encoder = new TextEncoder();
 const decoder = new TextDecoder();

@@ -11,8 +11,8 @@ import {
 } from "@smartlock/domain";
 import type { Frame, Parcel } from "@smartlock/protocol";
 import type { Session } from "../account/session";
-import { areSettingsProven, isGrantProven } from "../keys/proofs";
-import { grantFrame, settingsFrame } from "./wantedFrames";
+import { isGrantProven } from "../keys/proofs";
+import { canSendSettings, grantFrame, settingsFrame } from "./wantedFrames";
 
 /** A frame to seal when its turn comes, or a key change that is sealed already. */
 export type OwnerParcel = Parcel & ({ frame(): Frame } | { envelope: string });
@@ -31,7 +31,7 @@ export function ownerParcels(session: Session, lock: Lock): OwnerParcel[] {
     return [...parcels, { ...PLAIN, id: "wipe", kind: "wipe", frame: () => ({ op: "wipe" }) }];
   }
   const now = session.now();
-  if (settingsOutstanding(lock) && areSettingsProven(keyring, lock)) {
+  if (settingsOutstanding(lock) && canSendSettings(keyring, lock)) {
     const id = JSON.stringify(settingsVersion(lock));
     parcels.push({ ...PLAIN, id, kind: "settings", frame: () => settingsFrame(lock, now) });
   }

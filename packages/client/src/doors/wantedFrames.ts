@@ -1,5 +1,6 @@
 import {
   grantVersion,
+  isKnownZone,
   zoneTable,
   type GrantRecord,
   type Lock,
@@ -7,6 +8,7 @@ import {
 } from "@smartlock/domain";
 import type { Frame } from "@smartlock/protocol";
 import type { Keyring } from "../keys/keyring";
+import { isSettingProven, SETTINGS_FIELDS } from "../keys/proofs";
 
 /** Undefined fields stay out of the JSON, which keeps frames short. */
 const unlessEmpty = <T>(list: T[] | undefined): T[] | undefined =>
@@ -30,6 +32,14 @@ export function grantFrame(keyring: Keyring, lock: Lock, grant: GrantRecord): Fr
     dropped: unlessEmpty(dropped),
     stamps: { pin, schedule, paused, ble },
   };
+}
+
+/** If not, the frame is left to another of the owner's devices, and the grants still go. */
+export function canSendSettings(keyring: Keyring, lock: Lock): boolean {
+  return (
+    isKnownZone(lock.time_zone) &&
+    SETTINGS_FIELDS.every((field) => isSettingProven(keyring, lock, field))
+  );
 }
 
 export function settingsFrame(lock: LockIntent, now: number): Frame {

@@ -1,6 +1,7 @@
 import {
   accept,
   ALWAYS,
+  amendSchedule,
   contactSchema,
   CREDENTIAL_LIMITS,
   credentialSchema,
@@ -11,8 +12,6 @@ import {
   mergeGrants,
   personNameSchema,
   Refusal,
-  resolveSchedule,
-  toScheduleDraft,
   ZERO_STAMP,
   type GrantField,
   type GrantRecord,
@@ -110,9 +109,7 @@ function withValues(
     }
   }
   if (changes.schedule) {
-    const current = toScheduleDraft(before, lock.time_zone);
-    const { from = current.from, to = current.to, weekly = current.weekly } = changes.schedule;
-    Object.assign(grant, resolveSchedule({ from, to, weekly }, lock.time_zone));
+    Object.assign(grant, amendSchedule(before, changes.schedule, lock.time_zone));
   }
   const added = (changes.add_credentials ?? []).map((item) =>
     accept(credentialSchema, item, "credentials")

@@ -103,9 +103,10 @@ export class Keyring {
     return pin;
   }
 
-  sealGrantKey(lock: Lock, grant: GrantIntent, publicKey: string): string {
+  /** Null if the invitee signed up with a public key that nothing can be sealed to. */
+  sealGrantKey(lock: Lock, grant: GrantIntent, publicKey: string): string | null {
     const key = grantKeyOf(this.adminKey(lock), grant.id, grant.stamps.ble);
-    return toBase64(this.sealerFor(publicKey)(grant.id, key));
+    return unlessForged(null, () => toBase64(this.sealerFor(publicKey)(grant.id, key)));
   }
 
   openGrantKey({ id, sealed_key: box }: Access): Key | null {

@@ -68,7 +68,3 @@ export function isGrantProven(keyring: Keyring, lock: Lock, grant: GrantIntent):
 export function isSettingProven(keyring: Keyring, lock: Lock, field: SettingsField): boolean {
   return holds(keyring.keysOf(lock), lock.proofs[field], (key) => proveSetting(key, lock, field));
 }
-
-export function areSettingsProven(keyring: Keyring, lock: Lock): boolean {
-  return SETTINGS_FIELDS.every((field) => isSettingProven(keyring, lock, field));
-}

@@ -11,6 +11,7 @@ import axios, { type AxiosResponse } from "axios";
 import type { ClientPorts } from "../ports";
 
 const TIMEOUT_MS = 30_000;
+const PASSING_CODES = ["key_changed", "server_error"];
 
 export interface ApiRequest<Name extends RouteName> {
   id?: string;
@@ -33,9 +34,9 @@ export class ServerRefusal extends Refusal {
     super(code, message);
   }
 
-  /** The same request may well succeed later. */
+  /** The same request may well succeed later. A proxy's page, whatever its status, is no verdict. */
   get passing(): boolean {
-    return this.status >= 500 || this.status === 429 || this.code === "key_changed";
+    return this.status >= 500 || this.status === 429 || PASSING_CODES.includes(this.code);
   }
 }
 

@@ -35,6 +35,12 @@ export function missingSeal(
   return label === grant.sealed_for ? null : label;
 }
 
+export interface GrantUpload {
+  save: GrantSave;
+  /** The label of the grant key that was due with it, whether or not that could be sealed. */
+  seal: string | null;
+}
+
 function includes(newer: GrantIntent, older: GrantIntent): boolean {
   return (
     newer.stamps.holder >= older.stamps.holder && covers(grantVersion(newer), grantVersion(older))
@@ -49,7 +55,7 @@ export function mergeServerGrant(
   session: Session,
   tx: Transaction,
   reply: Grant,
-  sent?: { opId: string; save: GrantSave }
+  sent?: GrantUpload & { opId: string }
 ): void {
   const lock = tx.get("lock", reply.lock_id);
   if (!lock) return;
@@ -73,7 +79,7 @@ export function mergeServerGrant(
   if (entry?.op && entry.op.id !== sent?.opId) return tx.put("grant", grant);
 
   const seal = missingSeal(lock, grant, email ? tx.get("invitee", email)?.public_key : undefined);
-  const needsSeal = seal !== null && seal !== sent?.save.sealed_key?.sealed_for;
+  const needsSeal = seal !== null && seal !== sent?.seal;
   const needsFrame = !grant.parked && !(sent && includes(sent.save.grant, grant));
   const canSupply = (): boolean =>
     !isReset(lock) && !lock.removing && isGrantProven(session.keyring, lock, grant);

@@ -15,7 +15,7 @@ import {
 } from "@smartlock/domain";
 import { pick, union } from "es-toolkit";
 import type { Session } from "../account/session";
-import { areSettingsProven } from "../keys/proofs";
+import { canSendSettings } from "../doors/wantedFrames";
 import type { Transaction } from "../storage/database";
 
 const KEY_FIELDS = lockKeysSchema.keyof().options;
@@ -72,7 +72,7 @@ export function mergeServerLock(
     !justSent &&
     !lock.removing &&
     !isReset(lock) &&
-    areSettingsProven(session.keyring, lock);
+    canSendSettings(session.keyring, lock);
   const serverBehind = !covers(theirs, lock) || lock.removing !== theirs.removing;
   if (needsFrame || (serverBehind && !sent)) tx.save("lock", lock, "save");
   else tx.put("lock", lock, null);

@@ -9,8 +9,7 @@ import {
 import { reportKeyOf, sealCommands, toBase64, type Frame } from "@smartlock/protocol";
 import { chunk, groupBy, pick } from "es-toolkit";
 import type { Session } from "../account/session";
-import { settingsFrame } from "../doors/wantedFrames";
-import { areSettingsProven } from "../keys/proofs";
+import { canSendSettings, settingsFrame } from "../doors/wantedFrames";
 import type { Keyed, Pending } from "../storage/table";
 import type { StoredReport, TableName } from "../storage/tables";
 import { ServerRefusal } from "./api";
@@ -82,7 +81,7 @@ async function uploadGroup(
 function frameToPark(session: Session, lock: Lock): Frame | null {
   if (lock.removing) return { op: "wipe" };
   const needed = settingsOutstanding(lock) || !lock.settings_parked;
-  return needed && areSettingsProven(session.keyring, lock)
+  return needed && canSendSettings(session.keyring, lock)
     ? settingsFrame(lock, session.now())
     : null;
 }

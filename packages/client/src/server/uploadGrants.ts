@@ -13,7 +13,7 @@ import { grantFrame } from "../doors/wantedFrames";
 import { isGrantProven } from "../keys/proofs";
 import type { Pending } from "../storage/table";
 import { ServerRefusal } from "./api";
-import { mergeServerGrant, missingSeal } from "./mergeGrant";
+import { mergeServerGrant, missingSeal, type GrantUpload } from "./mergeGrant";
 import type { Retries } from "./retries";
 
 const INTENT_FIELDS = grantIntentSchema.keyof().options;
@@ -24,21 +24,21 @@ function canUpload({ db, keyring }: Session, grant: GrantRecord): boolean {
   return isGrantProven(keyring, entry.record, grant);
 }
 
-function toSave(session: Session, grant: GrantRecord): GrantSave {
+function toUpload(session: Session, grant: GrantRecord): GrantUpload {
   const { keyring, db, ports } = session;
   const lock = session.ownedLock(grant.lock_id);
   const frames = [grantFrame(keyring, lock, grant)];
   const pinnedKey = db.tables.invitee.get(grant.invite_email ?? "")?.public_key;
-  const label = missingSeal(lock, grant, pinnedKey);
-  return {
+  const seal = missingSeal(lock, grant, pinnedKey);
+  const frame = sealCommands(keyring.adminKey(lock), lock.hardware_id, frames, ports.random);
+  const box = seal && pinnedKey && keyring.sealGrantKey(lock, grant, pinnedKey);
+  const save = {
     grant: pick(grant, INTENT_FIELDS),
     key_id: lock.key_id,
-    frame: toBase64(sealCommands(keyring.adminKey(lock), lock.hardware_id, frames, ports.random)),
-    sealed_key:
-      label && pinnedKey
-        ? { sealed_for: label, box: keyring.sealGrantKey(lock, grant, pinnedKey) }
-        : null,
+    frame: toBase64(frame),
+    sealed_key: seal && box ? { sealed_for: seal, box } : null,
   };
+  return { save, seal };
 }
 
 async function send({ api }: Session, saves: GrantSave[]): Promise<(Grant | ServerRefusal)[]> {
@@ -76,13 +76,14 @@ export async function uploadGrants(session: Session, retries: Retries): Promise<
         (entry): entry is Pending<GrantRecord> => !!entry?.op && canUpload(session, entry.record)
       );
     if (batch.length === 0) continue;
-    const saves = batch.map(({ record }) => toSave(session, record));
+    const uploads = batch.map(({ record }) => toUpload(session, record));
+    const saves = uploads.map(({ save }) => save);
     const results = await send(session, saves);
     await session.db.transact((tx) =>
       batch.forEach((entry, index) => {
         const result = results[index]!;
         if (!(result instanceof ServerRefusal)) {
-          return mergeServerGrant(session, tx, result, { opId: entry.op.id, save: saves[index]! });
+          return mergeServerGrant(session, tx, result, { ...uploads[index]!, opId: entry.op.id });
         }
         refusals.push(result);
         retries.failed(tx, "grant", entry, result);

@@ -3,6 +3,7 @@ import {
   checkSchedule,
   describeDenial,
   isExpired,
+  isKnownZone,
   zoneTable,
   type Access,
 } from "@smartlock/domain";
@@ -13,9 +14,9 @@ import { accessBlock, noRoute, unlockRoute } from "./unlockRoute";
 export function accessView(session: Session, access: Access, now: number): AccessView {
   const { lock } = access;
   const { connection } = session.server;
-  // Offline, the times may have changed since they were fetched, so the lock is left to decide.
-  const denial =
-    connection === "offline" ? null : checkSchedule(access, now, zoneTable(lock.time_zone, now));
+  // The lock is left to decide if the times may have changed since, or cannot be worked out here.
+  const canTell = connection !== "offline" && isKnownZone(lock.time_zone);
+  const denial = canTell ? checkSchedule(access, now, zoneTable(lock.time_zone, now)) : null;
   const block = accessBlock(access, connection) ?? (denial && describeDenial(denial));
   return {
     ...access,

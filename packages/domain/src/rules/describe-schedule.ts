@@ -2,7 +2,7 @@ import { groupBy, uniq } from "es-toolkit";
 import { shortDayName } from "./calendar";
 import { formatDoorTime } from "./door-time";
 import type { Schedule, WeeklyWindow } from "./schedule";
-import { isSameZone } from "./zone";
+import { isKnownZone, isSameZone } from "./zone";
 
 const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
 
@@ -61,5 +61,6 @@ export function describeSchedule(
     .join(", ");
   if (!text) return "always";
   if (viewerZone === undefined || isSameZone(timeZone, viewerZone)) return text;
-  return `${text} (${timeZone} time)`;
+  const isAllUtc = !isKnownZone(timeZone) && schedule.weekly_windows.length === 0;
+  return isAllUtc ? text : `${text} (${timeZone} time)`;
 }

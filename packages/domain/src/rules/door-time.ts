@@ -1,6 +1,6 @@
 import { DAY_MS, MINUTE_MS, shortDayName, shortMonthName } from "./calendar";
 import { quoted, Refusal } from "./refusal";
-import { instantsOf, jumpOver, wallClock } from "./zone";
+import { instantsOf, isKnownZone, jumpOver, wallClock } from "./zone";
 
 type Edge = "start" | "end";
 
@@ -67,6 +67,7 @@ export function toDoorTime(instant: number, timeZone: string, edge: Edge = "star
 
 /** "Sat 13 Mar 2027, 15:00". As an end, midnight is written as 23:59 of the day that it closes. */
 export function formatDoorTime(instant: number, timeZone: string, edge: Edge = "start"): string {
+  if (!isKnownZone(timeZone)) return `${formatDoorTime(instant, "UTC", edge)} UTC`;
   const clock = readingAt(instant, timeZone, edge);
   const date = `${clock.getUTCDate()} ${shortMonthName(clock.getUTCMonth())} ${clock.getUTCFullYear()}`;
   return `${shortDayName(clock.getUTCDay())} ${date}, ${clock.toISOString().slice(11, 16)}`;

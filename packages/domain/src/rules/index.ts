@@ -9,4 +9,11 @@ export * from "./pin";
 export { accept, Refusal } from "./refusal";
 export * from "./schedule";
 export * from "./schedule-draft";
-export { isSameZone, offsetAt, timeZoneSchema, zoneTable, type ZoneTable } from "./zone";
+export {
+  isKnownZone,
+  isSameZone,
+  offsetAt,
+  timeZoneSchema,
+  zoneTable,
+  type ZoneTable,
+} from "./zone";

@@ -1,7 +1,7 @@
 import { uniqBy } from "es-toolkit";
 import { parseDoorTime, toDoorTime } from "./door-time";
 import { Refusal } from "./refusal";
-import { scheduleSchema, type Schedule, type WeeklyWindow } from "./schedule";
+import { ALWAYS, scheduleSchema, type Schedule, type WeeklyWindow } from "./schedule";
 
 /** A schedule as a form holds it: door-time text, which fits locks in any zone. */
 export interface ScheduleDraft {
@@ -10,8 +10,8 @@ export interface ScheduleDraft {
   weekly: WeeklyWindow[];
 }
 
-function resolveDate(draft: ScheduleDraft, field: "from" | "to", timeZone: string): number | null {
-  const text = draft[field]?.trim();
+function resolveDate(typed: string | null, field: "from" | "to", timeZone: string): number | null {
+  const text = typed?.trim();
   if (!text) return null;
   try {
     return parseDoorTime(text, timeZone, field === "from" ? "start" : "end");
@@ -22,14 +22,25 @@ function resolveDate(draft: ScheduleDraft, field: "from" | "to", timeZone: strin
 
 /** The schedule that a draft means at one door. A refusal's field is "from", "to" or "weekly". */
 export function resolveSchedule(draft: ScheduleDraft, timeZone: string): Schedule {
-  const from = resolveDate(draft, "from", timeZone);
-  const to = resolveDate(draft, "to", timeZone);
+  return amendSchedule(ALWAYS, draft, timeZone);
+}
+
+/** The same, but parts left out stay exactly as they are: door-time text cannot name every instant. */
+export function amendSchedule(
+  before: Schedule,
+  draft: Partial<ScheduleDraft>,
+  timeZone: string
+): Schedule {
+  const from =
+    draft.from === undefined ? before.valid_from : resolveDate(draft.from, "from", timeZone);
+  const to = draft.to === undefined ? before.valid_to : resolveDate(draft.to, "to", timeZone);
+  const weekly = draft.weekly ?? before.weekly_windows;
   const hasDates = from !== null || to !== null;
   const result = scheduleSchema.safeParse({
-    schedule_type: draft.weekly.length > 0 ? "weekly" : hasDates ? "range" : "always",
+    schedule_type: weekly.length > 0 ? "weekly" : hasDates ? "range" : "always",
     valid_from: from,
     valid_to: to,
-    weekly_windows: uniqBy(draft.weekly, ({ day, start, end }) => `${day} ${start} ${end}`),
+    weekly_windows: uniqBy(weekly, ({ day, start, end }) => `${day} ${start} ${end}`),
   });
   if (result.success) return result.data;
   const issue = result.error.issues[0];

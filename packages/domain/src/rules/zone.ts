@@ -44,13 +44,18 @@ function respell(timeZone: string): string {
   return canonical?.toLowerCase() === timeZone.toLowerCase() ? canonical : timeZone;
 }
 
+/** False too for a zone that is newer than this device's data, which the server may still know. */
+export function isKnownZone(timeZone: string): boolean {
+  return canonicalName(timeZone) !== null;
+}
+
 const NOT_A_ZONE = "This time zone is not known. Use a name such as Europe/Berlin.";
 
 export const timeZoneSchema = z
   .string(NOT_A_ZONE)
   .trim()
   .overwrite(respell)
-  .refine((timeZone) => canonicalName(timeZone) !== null, NOT_A_ZONE);
+  .refine(isKnownZone, NOT_A_ZONE);
 
 export function isSameZone(a: string, b: string): boolean {
   return a === b || (canonicalName(a) ?? a) === (canonicalName(b) ?? b);
@@ -94,7 +99,7 @@ function yearTable(timeZone: string, year: number): ZoneTable {
   });
 }
 
-/** The table that a lock is sent: twelve years from the start of last year. Do not change it. */
+/** The table that a lock is sent: twelve years from the start of last year. Callers share it. */
 export function zoneTable(timeZone: string, now: number): ZoneTable {
   const firstYear = new Date(now).getUTCFullYear() - 1;
   return remember(lockTables, `${timeZone} ${firstYear}`, () =>
