@@ -1,3 +1,3 @@
 export { IMPORT_LIMITS } from "./limits";
-export { readImportFile, type ImportRow } from "./read-import-file";
+export { readImportFile, type ImportRow } from "./readImportFile";
 export { importTemplate } from "./template";

@@ -1,14 +1,14 @@
 export * from "./battery";
 export * from "./denial";
-export * from "./describe-schedule";
-export * from "./door-time";
-export * from "./name-order";
+export * from "./describeSchedule";
+export * from "./doorTime";
+export * from "./nameOrder";
 export * from "./names";
-export * from "./parse-weekly";
+export * from "./parseWeekly";
 export * from "./pin";
 export { accept, Refusal } from "./refusal";
 export * from "./schedule";
-export * from "./schedule-draft";
+export * from "./scheduleDraft";
 export {
   isKnownZone,
   isSameZone,

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { MINUTE_MS } from "./calendar";
-import { DOOR_YEARS } from "./door-time";
+import { DOOR_YEARS } from "./doorTime";
 import { offsetAt, type ZoneTable } from "./zone";
 
 /** Day 0 is Sunday. The start is included and the end is not; an earlier end is on the next day. */

@@ -1,6 +1,6 @@
 import { hourOfDay, shortMonthName, twoDigits } from "../rules/calendar";
 import { quoted } from "../rules/refusal";
-import { isIdleWord, monthNamed, plainText } from "./date-words";
+import { isIdleWord, monthNamed, plainText } from "./dateWords";
 import { refuseCell } from "./refuse";
 
 type DateOrder = "dmy" | "mdy" | "ymd";

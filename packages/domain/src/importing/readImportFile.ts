@@ -14,7 +14,7 @@ import {
 } from "../rules";
 import { checkForFormulaError, meansNoEnd, meansNothing, readContact, readPin } from "./cells";
 import { checkOtherColumns, locateColumns, type Column, type ColumnPositions } from "./columns";
-import { dateSettler, readDateCell, type DateCell } from "./date-cell";
+import { dateSettler, readDateCell, type DateCell } from "./dateCell";
 import { readTable, type TableRow } from "./table";
 
 export interface ImportRow {

@@ -1,5 +1,5 @@
 import { uniqBy } from "es-toolkit";
-import { parseDoorTime, toDoorTime } from "./door-time";
+import { parseDoorTime, toDoorTime } from "./doorTime";
 import { Refusal } from "./refusal";
 import { ALWAYS, scheduleSchema, type Schedule, type WeeklyWindow } from "./schedule";
 

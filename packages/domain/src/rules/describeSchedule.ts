@@ -1,6 +1,6 @@
 import { groupBy, uniq } from "es-toolkit";
 import { shortDayName } from "./calendar";
-import { formatDoorTime } from "./door-time";
+import { formatDoorTime } from "./doorTime";
 import type { Schedule, WeeklyWindow } from "./schedule";
 import { isKnownZone, isSameZone } from "./zone";
 
