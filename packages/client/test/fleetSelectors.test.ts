@@ -2,7 +2,7 @@ import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import { walkingList } from "../src/select/attention";
 import { createLockOutline } from "../src/select/locks";
-import { createLockSearch } from "../src/select/search";
+import { createLockSearch } from "../src/select/searchLocks";
 
 const groups = [
   { id: "north", name: "North", owner_id: "me", sort: 0 },

@@ -1,11 +1,6 @@
 import { describe, expect, it } from "vitest";
-import {
-  countStatuses,
-  extensibleGrants,
-  searchPeople,
-  selectPeople,
-  sortPeople,
-} from "../src/select/people";
+import { countStatuses, extensibleGrants, selectPeople, sortPeople } from "../src/select/people";
+import { searchPeople } from "../src/select/searchPeople";
 
 const NOW = 1000;
 

@@ -1,5 +1,5 @@
 import { hardwareIdSchema } from "@smartlock/domain";
-import type { Advert } from "./link";
+import type { Advert } from "./radio";
 
 /** The one GATT service of a lock or gateway. */
 export const SERVICE_UUID = "5a1c0001-752d-44fe-9e4e-edc6dbb82b05";

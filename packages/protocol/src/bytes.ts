@@ -1,5 +1,6 @@
 import { base64 } from "@scure/base";
 import { v4 } from "uuid";
+import { reading } from "./errors";
 
 export { bytesToHex as toHex, concatBytes, hexToBytes as fromHex } from "@noble/hashes/utils.js";
 
@@ -17,19 +18,3 @@ export const toUtf8 = (text: string): Uint8Array => encoder.encode(text);
 export const fromUtf8 = (bytes: Uint8Array): string => decoder.decode(bytes);
 
 export const randomId = (random: RandomBytes): string => v4({ random: random(16) });
-
-/** Bytes that are not what the protocol says: cut short, altered, or under another key. */
-export class ProtocolError extends Error {
-  override name = "ProtocolError";
-}
-
-/** Runs a reader of foreign bytes, so that every way of being malformed is one kind of error. */
-export function reading<T>(what: string, read: () => T): T {
-  try {
-    return read();
-  } catch (cause) {
-    throw cause instanceof ProtocolError
-      ? cause
-      : new ProtocolError(`Malformed ${what}`, { cause });
-  }
-}

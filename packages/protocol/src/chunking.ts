@@ -1,4 +1,5 @@
-import { concatBytes, ProtocolError } from "./bytes";
+import { concatBytes } from "./bytes";
+import { ProtocolError } from "./errors";
 import { MAX_MESSAGE_BYTES } from "./messages";
 
 /** What an MTU of 23 leaves for a value. */

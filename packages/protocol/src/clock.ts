@@ -31,10 +31,3 @@ export function withDeadline<T>(
     work.then(resolve, reject).finally(cancel);
   });
 }
-
-/** A first try is followed by this many retries before the work shows as failed. */
-export const MAX_RETRIES = 5;
-
-export function backoffMs(failures: number): number {
-  return Math.min(1000 * 2 ** (failures - 1), 30_000);
-}

@@ -1,7 +1,9 @@
 import { equalBytes } from "@noble/curves/utils.js";
 import aes from "aes-js";
 import { deflateSync, inflateSync } from "fflate";
-import { concatBytes, fromUtf8, ProtocolError, reading, toUtf8, type RandomBytes } from "./bytes";
+import type { z } from "zod";
+import { concatBytes, fromUtf8, toUtf8, type RandomBytes } from "./bytes";
+import { ProtocolError, reading } from "./errors";
 import { KEY_BYTES, mac, subkey, type Key } from "./keys";
 
 const FORMAT = 1;
@@ -85,6 +87,24 @@ export function open(sealing: Sealing, envelope: Uint8Array): Uint8Array {
   );
   if (inflated.length > MAX_PLAINTEXT_BYTES) throw new ProtocolError("The envelope is too large");
   return inflated;
+}
+
+/** Below this, deflating saves less than it costs. */
+const DEFLATE_FROM_BYTES = 400;
+
+export function sealJson(
+  sealing: Sealing & { label?: string },
+  value: unknown,
+  random: RandomBytes
+): Uint8Array {
+  const plaintext = toUtf8(JSON.stringify(value));
+  return seal({ ...sealing, deflate: plaintext.length >= DEFLATE_FROM_BYTES }, plaintext, random);
+}
+
+export function openJson<T>(sealing: Sealing, envelope: Uint8Array, schema: z.ZodType<T>): T {
+  return reading(sealing.purpose, () =>
+    schema.parse(JSON.parse(fromUtf8(open(sealing, envelope))))
+  );
 }
 
 function cipherKey({ key, purpose }: Sealing): Key {

@@ -13,15 +13,17 @@ import {
   type Schedule,
 } from "@smartlock/domain";
 import { z } from "zod";
-import { fromUtf8, reading, toHex, toUtf8, type RandomBytes } from "./bytes";
+import type { RandomBytes } from "./bytes";
 import { byColumn, inEitherForm } from "./columns";
-import { open, seal, type Sealing } from "./envelope";
-import { keyIdOf, mac, subkey, type Key } from "./keys";
+import { sealJson } from "./envelope";
+import { keyIdOf, type Key } from "./keys";
 
 export const challengeSchema = z.string().regex(/^[0-9a-f]{16}$/);
 /** A challenge is good for one frame, within this much of the lock's uptime. */
 export const CHALLENGE_LIFETIME_MS = 15_000;
 export const ENROL_TIMEOUT_MS = 60_000;
+/** More than a lock has slots for, and few enough for one message. */
+export const MAX_ACCEPTED_GRANTS = 1000;
 
 const credentialIds = z.array(idSchema).max(CREDENTIAL_LIMITS.ever);
 
@@ -74,7 +76,7 @@ export const frameSchema = z.discriminatedUnion("op", [
     op: z.literal("change_key"),
     ephemeral: bytes32Schema,
     /** The `grantDigest`, under the new key, of each grant that stays in force. */
-    accepted: z.array(z.string().regex(/^[0-9a-f]{16}$/)).max(1000),
+    accepted: z.array(z.string().regex(/^[0-9a-f]{16}$/)).max(MAX_ACCEPTED_GRANTS),
   }),
   z.object({ op: z.literal("wipe") }),
 ]);
@@ -89,24 +91,6 @@ export const unlockAnswerSchema = z.union([
   z.object({ ok: z.literal(false), err: denialReasonSchema }),
 ]);
 export type UnlockAnswer = z.infer<typeof unlockAnswerSchema>;
-
-/** Below this, deflating saves less than it costs. */
-const DEFLATE_FROM_BYTES = 400;
-
-export function sealJson(
-  sealing: Sealing & { label?: string },
-  value: unknown,
-  random: RandomBytes
-): Uint8Array {
-  const plaintext = toUtf8(JSON.stringify(value));
-  return seal({ ...sealing, deflate: plaintext.length >= DEFLATE_FROM_BYTES }, plaintext, random);
-}
-
-export function openJson<T>(sealing: Sealing, envelope: Uint8Array, schema: z.ZodType<T>): T {
-  return reading(sealing.purpose, () =>
-    schema.parse(JSON.parse(fromUtf8(open(sealing, envelope))))
-  );
-}
 
 const MAX_FRAMES_PER_ENVELOPE = 128;
 /** The plaintext of every envelope to a lock. Its scope is the lock's hardware ID. */
@@ -138,37 +122,3 @@ export function frameSchedule({ from, to, weekly = [] }: GrantFrame): Schedule {
     weekly_windows: weekly,
   };
 }
-
-export interface GrantContents {
-  grant: string;
-  code: string | null;
-  schedule: Schedule;
-  paused: boolean;
-  credentials: string[];
-  stamps: Record<"pin" | "schedule" | "paused", string>;
-}
-
-/** Covers values as well as stamps, because the old key could have put any value under a stamp. */
-export function grantDigest(newAdminKey: Key, contents: GrantContents): string {
-  const { grant, code, schedule, paused, credentials, stamps } = contents;
-  const text = JSON.stringify([
-    grant,
-    code,
-    schedule.valid_from,
-    schedule.valid_to,
-    schedule.weekly_windows.map(({ day, start, end }) => [day, start, end]),
-    paused,
-    [...credentials].sort(),
-    [stamps.pin, stamps.schedule, stamps.paused],
-  ]);
-  return toHex(mac(subkey(newAdminKey, "accepted"), toUtf8(text)).subarray(0, 8));
-}
-
-/** For a gateway, sealed under the key from its pairing exchange, with purpose `wifi`. */
-export const wifiSetupSchema = z.object({
-  ssid: z.string().min(1).max(32),
-  password: z.string().max(64),
-  server: z.url().max(300),
-  token: z.string().max(200),
-});
-export type WifiSetup = z.infer<typeof wifiSetupSchema>;

@@ -3,7 +3,8 @@ import { ed25519, x25519 } from "@noble/curves/ed25519.js";
 import { hkdf } from "@noble/hashes/hkdf.js";
 import { hmac } from "@noble/hashes/hmac.js";
 import { sha256 } from "@noble/hashes/sha2.js";
-import { reading, toBase64, toHex, toUtf8, type RandomBytes } from "./bytes";
+import { toBase64, toHex, toUtf8, type RandomBytes } from "./bytes";
+import { reading } from "./errors";
 
 export type Key = Uint8Array;
 export const KEY_BYTES = 32;

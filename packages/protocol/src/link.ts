@@ -1,7 +1,9 @@
 import pLimit from "p-limit";
-import { ProtocolError } from "./bytes";
+import type { RandomBytes } from "./bytes";
 import { Reassembler, toPackets } from "./chunking";
 import type { Clock } from "./clock";
+import { ProtocolError } from "./errors";
+import { offerKey, type Key } from "./keys";
 import {
   decodeMessage,
   DeviceError,
@@ -10,51 +12,7 @@ import {
   type Reply,
   type Request,
 } from "./messages";
-
-export type RadioState = "on" | "off" | "permission_needed" | "permission_denied" | "unsupported";
-
-export interface Advert {
-  hardware_id: string;
-  kind: "lock" | "gateway";
-  setup: boolean;
-  /** 16 bits that change whenever the lock has something new to report. */
-  news: number;
-  rssi: number;
-}
-
-export interface ScanListener {
-  /** A device came into range, or its advert changed. */
-  found(advert: Advert): void;
-  lost(hardwareId: string): void;
-}
-
-export interface ConnectionListener {
-  packet(packet: Uint8Array): void;
-  /** The other side or the radio ended the connection. */
-  closed(): void;
-}
-
-export interface Connection {
-  /** The MTU less 3. */
-  packetBytes: number;
-  write(packet: Uint8Array): Promise<void>;
-  close(): void;
-}
-
-export interface Radio {
-  /** Never prompts. */
-  state(): RadioState;
-  onState(listener: (state: RadioState) => void): () => void;
-  /** Prompts if it may, and resolves once the state is known. */
-  requestPermission(): Promise<RadioState>;
-  /**
-   * Resolves, to a function that stops it, once the devices now in range have been reported. While
-   * the state is not `on`, every device is lost; the scan goes on by itself when it is again.
-   */
-  scan(listener: ScanListener): Promise<() => void>;
-  /** Rejects with a LinkError, within its own deadline. */
-  connect(hardwareId: string, listener: ConnectionListener): Promise<Connection>;
-}
+import type { Connection, Radio } from "./radio";
 
 /** `out_of_range` is waiting, not failure; the others are a device that should have answered. */
 export class LinkError extends Error {
@@ -62,6 +20,11 @@ export class LinkError extends Error {
   constructor(readonly code: "out_of_range" | "dropped" | "timeout") {
     super(`The link failed: ${code}`);
   }
+}
+
+/** The link or the device failed, and not this program. */
+export function isLinkProblem(error: unknown): boolean {
+  return [LinkError, DeviceError, ProtocolError].some((kind) => error instanceof kind);
 }
 
 /** One message to a device and its reply: over a radio, or relayed by a gateway. */
@@ -145,4 +108,14 @@ export async function ask<Kind extends Reply["t"]>(
   if (reply.t === "error") throw new DeviceError(reply.err);
   if (reply.t !== expected) throw new ProtocolError(`Expected ${expected}, got ${reply.t}`);
   return reply as Extract<Reply, { t: Kind }>;
+}
+
+/** The phone's half of a pairing exchange, with a lock or a gateway in setup mode. */
+export async function agreeOnKey(
+  link: Link,
+  random: RandomBytes
+): Promise<{ key: Key; publicKey: Uint8Array }> {
+  const { ephemeral, agree } = offerKey(random);
+  const offer = await ask(link, { t: "pair", ephemeral }, "offer");
+  return { key: agree(offer.public_key, "pairing", offer.salt), publicKey: offer.public_key };
 }

@@ -1,7 +1,7 @@
 import { decode, encode } from "@msgpack/msgpack";
 import { counterSchema, cursorSchema, keyIdSchema } from "@smartlock/domain";
 import { z } from "zod";
-import { ProtocolError, reading } from "./bytes";
+import { ProtocolError, reading } from "./errors";
 import { challengeSchema } from "./frames";
 
 export const MAX_MESSAGE_BYTES = 16_384;

@@ -1,15 +1,11 @@
 import { counterSchema, hardwareIdSchema } from "@smartlock/domain";
+import { attempt } from "es-toolkit";
 import { z } from "zod";
 import { fromBase64, toBase64 } from "./bytes";
-import { backoffMs, type Clock } from "./clock";
-import {
-  LinkError,
-  type Advert,
-  type Connection,
-  type ConnectionListener,
-  type Radio,
-  type ScanListener,
-} from "./link";
+import type { Clock } from "./clock";
+import { LinkError } from "./link";
+import type { Advert, Connection, ConnectionListener, Radio, ScanListener } from "./radio";
+import { backoffMs } from "./retry";
 import type { OpenSocket, Socket } from "./socket";
 
 export const RADIO_SOCKET_PATH = "/radio";
@@ -79,8 +75,8 @@ export function createRemoteRadio(options: RemoteRadioOptions): Radio & { close(
   let lastId = 0;
   let cancelTimer = (): void => {};
   /** Settles when the latest attempt has brought the devices in range, or has failed. */
-  let attempt: Promise<void> | null = null;
-  let endAttempt = (): void => {};
+  let dialling: Promise<void> | null = null;
+  let endDialling = (): void => {};
 
   function send(message: z.infer<typeof toSimulatorSchema>): void {
     if (isUp) socket?.send(JSON.stringify(message));
@@ -102,7 +98,7 @@ export function createRemoteRadio(options: RemoteRadioOptions): Radio & { close(
       [isUp, failures] = [true, 0];
       cancelTimer();
       report(message.found, message.lost);
-      return endAttempt();
+      return endDialling();
     }
     const channel = channels.get(message.id);
     if (message.type === "connected") channel?.connected();
@@ -115,7 +111,7 @@ export function createRemoteRadio(options: RemoteRadioOptions): Radio & { close(
     [socket, isUp] = [null, false];
     cancelTimer();
     old?.close();
-    endAttempt();
+    endDialling();
   }
 
   function loseAll(): void {
@@ -137,11 +133,11 @@ export function createRemoteRadio(options: RemoteRadioOptions): Radio & { close(
     opened.addEventListener("close", () => opened === socket && redial());
     opened.addEventListener("message", ({ data }) => {
       if (opened !== socket) return;
-      const message = parse(data);
+      const [, message] = attempt(() => fromSimulatorSchema.parse(JSON.parse(String(data))));
       if (message) receive(message);
       else redial();
     });
-    return (attempt = new Promise((resolve) => (endAttempt = resolve)));
+    return (dialling = new Promise((resolve) => (endDialling = resolve)));
   }
 
   function openChannel(hardwareId: string, listener: ConnectionListener): Promise<Connection> {
@@ -182,7 +178,7 @@ export function createRemoteRadio(options: RemoteRadioOptions): Radio & { close(
     onState: () => () => {},
     requestPermission: async () => "on",
     async scan(listener) {
-      await (attempt ?? dial());
+      await (dialling ?? dial());
       // Wrapped, so that one listener can serve two scans.
       const scan: ScanListener = {
         found: (advert) => listener.found(advert),
@@ -193,22 +189,14 @@ export function createRemoteRadio(options: RemoteRadioOptions): Radio & { close(
       return () => void scans.delete(scan);
     },
     async connect(hardwareId, listener) {
-      await (attempt ?? dial());
+      await (dialling ?? dial());
       if (!isUp) throw new LinkError("out_of_range");
       return openChannel(hardwareId, listener);
     },
     close() {
-      attempt = Promise.resolve();
+      dialling = Promise.resolve();
       hangUp();
       loseAll();
     },
   };
-}
-
-function parse(data: unknown): FromSimulator | null {
-  try {
-    return fromSimulatorSchema.parse(JSON.parse(String(data)));
-  } catch {
-    return null;
-  }
 }

@@ -11,9 +11,10 @@ import {
   settingsStampsSchema,
 } from "@smartlock/domain";
 import { z } from "zod";
-import { concatBytes, ProtocolError, reading, toUtf8, type RandomBytes } from "./bytes";
+import { concatBytes, toUtf8, type RandomBytes } from "./bytes";
 import { byColumn, inEitherForm } from "./columns";
-import { openJson, sealJson } from "./frames";
+import { ProtocolError, reading } from "./errors";
+import { openJson, sealJson } from "./envelope";
 import { sign, verify, type Key, type Verify } from "./keys";
 import { binarySchema, decodeMessage, encodeMessage } from "./messages";
 

@@ -1,4 +1,4 @@
-import type { AccessEvent, Cursor, GrantIntent, LockStatus } from "@smartlock/domain";
+import type { AccessEvent, Cursor, GrantIntent, LockPairing, LockStatus } from "@smartlock/domain";
 import { v5 } from "uuid";
 import type { LockEvent, Report, ReportBody } from "./report";
 
@@ -19,6 +19,11 @@ export function blankStatus(pairedRev: number, keyId: string): LockStatus {
     contents: "",
     settings_held: null,
   };
+}
+
+/** The lock has been paired again since, so the report is about what went before. */
+export function isFromEarlierPairing(report: Report, lock: LockPairing): boolean {
+  return report.pairing !== null && report.pairing < lock.paired_rev;
 }
 
 /** A late or replayed report changes nothing. `readAt` is when the carrier had it from the lock. */

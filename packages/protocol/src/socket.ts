@@ -7,8 +7,10 @@ import {
   type FromServer,
   type ToServer,
 } from "@smartlock/domain";
+import { attempt } from "es-toolkit";
 import type { RandomBytes } from "./bytes";
-import { backoffMs, type Clock } from "./clock";
+import type { Clock } from "./clock";
+import { backoffMs } from "./retry";
 
 /** The part of WebSocket that browsers, React Native and `ws` share. */
 export interface Socket {
@@ -90,7 +92,8 @@ export function connectToServer(options: ServerSocketOptions): ServerSocket {
     socket.addEventListener("message", ({ data }) => {
       if (socket !== current) return;
       heardAt = clock.uptime();
-      const message = parse(data);
+      // A newer server may send kinds of message that this side does not know.
+      const [, message] = attempt(() => fromServerSchema.parse(JSON.parse(String(data))));
       if (message?.type === "ready") failures = 0;
       if (message) options.onMessage(message);
     });
@@ -104,13 +107,4 @@ export function connectToServer(options: ServerSocketOptions): ServerSocket {
 
   connect();
   return { send, close };
-}
-
-/** A newer server may send kinds of message that this side does not know. */
-function parse(data: unknown): FromServer | null {
-  try {
-    return fromServerSchema.parse(JSON.parse(String(data)));
-  } catch {
-    return null;
-  }
 }

@@ -1,7 +1,7 @@
 import type { Clock, RandomBytes } from "@smartlock/protocol";
 import type { FastifyBaseLogger } from "fastify";
 import type { Background } from "./background";
-import type { RateLimiter } from "./limits";
+import type { RateLimiter } from "./rateLimiter";
 import type { Mailer } from "./mail";
 import type { Store } from "./storage/store";
 

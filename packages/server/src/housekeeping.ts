@@ -1,5 +1,5 @@
+import { HOUR_MS } from "@smartlock/domain";
 import type { Context } from "./context";
-import { HOUR_MS } from "./limits";
 import { deleteStaleCodes } from "./records/codes";
 import { deleteExpiredHandovers } from "./records/transfers";
 

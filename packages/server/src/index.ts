@@ -1,4 +1,4 @@
-export type { RateLimits } from "./limits";
+export type { RateLimits } from "./rateLimiter";
 export { consoleMailer, smtpMailer, type Mail, type Mailer } from "./mail";
 export type { PeerSocket } from "./realtime/peer";
 export { createServer, type Server, type ServerOptions } from "./server";

@@ -9,7 +9,7 @@ import { createApp, type AppOptions } from "./http/app";
 import { registerRoutes } from "./http/register";
 import { serveSockets } from "./http/sockets";
 import { serveWebApp } from "./http/webApp";
-import { RateLimiter, type RateLimits } from "./limits";
+import { RateLimiter, type RateLimits } from "./rateLimiter";
 import type { Mailer } from "./mail";
 import { Hub } from "./realtime/hub";
 import type { PeerSocket } from "./realtime/peer";

@@ -2,14 +2,14 @@ import type { Advert } from "@smartlock/protocol";
 import { isEqual } from "es-toolkit";
 
 /** Phones and gateways each have their own range. */
-export type Listener = "phone" | "gateway";
+export type RadioKind = "phone" | "gateway";
 
 /** A device as radios meet it. */
 export interface Station {
   readonly hardwareId: string;
   readonly traffic: { round_trips: number; bytes: number };
-  /** Null when that kind of listener cannot hear it. */
-  advertFor(listener: Listener): Advert | null;
+  /** Null when that kind of radio cannot hear it. */
+  advertFor(kind: RadioKind): Advert | null;
   handle(message: Uint8Array): Uint8Array | null | Promise<Uint8Array>;
 }
 
@@ -19,7 +19,7 @@ export interface Receiver {
   disconnect(hardwareId: string): void;
 }
 
-interface Presence extends Record<Listener, Advert | null> {
+interface Presence extends Record<RadioKind, Advert | null> {
   station: Station;
 }
 

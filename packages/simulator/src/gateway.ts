@@ -1,7 +1,8 @@
 import { ReferenceGateway } from "@smartlock/firmware";
 import type { Advert, Socket } from "@smartlock/protocol";
+import { isUndefined, omitBy } from "es-toolkit";
 import { z } from "zod";
-import type { Listener, Station } from "./air";
+import type { RadioKind, Station } from "./air";
 import { createRadio, type SimulatedRadio } from "./radio";
 import { flashIn } from "./store";
 import { Buzzer, usualRssi, type World } from "./world";
@@ -49,11 +50,7 @@ export class SimulatedGateway implements Station {
   }
 
   set(changes: z.input<typeof gatewayChangesSchema>): void {
-    const given = Object.entries(gatewayChangesSchema.parse(changes));
-    const state = {
-      ...this.state,
-      ...Object.fromEntries(given.filter(([, value]) => value !== undefined)),
-    };
+    const state = { ...this.state, ...omitBy(gatewayChangesSchema.parse(changes), isUndefined) };
     this.world.store.write(GATEWAYS_AREA, [[this.hardwareId, JSON.stringify(state)]]);
     this.state = state;
     this.firmware.setNetwork(state.online);
@@ -75,8 +72,8 @@ export class SimulatedGateway implements Station {
     return { hardware_id: this.hardwareId, ...this.firmware.readout(), online, delay_ms, beeping };
   }
 
-  advertFor(listener: Listener): Advert | null {
-    if (listener === "gateway") return null;
+  advertFor(kind: RadioKind): Advert | null {
+    if (kind === "gateway") return null;
     return { ...this.firmware.advert(), rssi: usualRssi(this.hardwareId) };
   }
 

@@ -6,8 +6,9 @@ import {
   type LockReadout,
 } from "@smartlock/firmware";
 import type { Advert } from "@smartlock/protocol";
+import { isUndefined, omitBy } from "es-toolkit";
 import { z } from "zod";
-import type { Listener, Station } from "./air";
+import type { RadioKind, Station } from "./air";
 import { flashIn } from "./store";
 import { Buzzer, type World } from "./world";
 
@@ -82,9 +83,8 @@ export class SimulatedLock implements Station {
   /** `clock` is the lock's present time, in milliseconds or as an ISO instant. */
   set(changes: z.input<typeof lockChangesSchema>): void {
     const { clock, ...rest } = lockChangesSchema.parse(changes);
-    const given = Object.entries(rest).filter(([, value]) => value !== undefined);
     this.update({
-      ...Object.fromEntries(given),
+      ...omitBy(rest, isUndefined),
       ...(clock !== undefined && { clock_offset: clock - this.world.clock.now() }),
     });
     this.world.air.announce(this);
@@ -125,10 +125,10 @@ export class SimulatedLock implements Station {
     };
   }
 
-  advertFor(listener: Listener): Advert | null {
+  advertFor(kind: RadioKind): Advert | null {
     const { in_range, gateway_range, rssi } = this.state;
     const advert = this.firmware.advert();
-    return advert && (listener === "phone" ? in_range : gateway_range) ? { ...advert, rssi } : null;
+    return advert && (kind === "phone" ? in_range : gateway_range) ? { ...advert, rssi } : null;
   }
 
   /** Hands the lock one message, as any passer-by with a radio could. */

@@ -8,7 +8,7 @@ import {
   type RadioState,
   type ScanListener,
 } from "@smartlock/protocol";
-import type { Air, Listener } from "./air";
+import type { Air, RadioKind } from "./air";
 import { SimulatedConnection, type RadioHooks } from "./connection";
 
 /** What an MTU of 185 leaves for a value. */
@@ -32,7 +32,7 @@ export interface SimulatedRadio extends Radio, RadioHooks {
 export function createRadio(
   air: Air,
   clock: Clock,
-  kind: Listener,
+  kind: RadioKind,
   options: RadioOptions = {}
 ): SimulatedRadio {
   const { packetBytes = USUAL_PACKET_BYTES } = options;

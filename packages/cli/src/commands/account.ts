@@ -1,9 +1,9 @@
-import { accept, emailSchema, Refusal } from "@smartlock/domain";
+import { accept, count, emailSchema, Refusal } from "@smartlock/domain";
 import type { Command } from "commander";
 import { onDevice } from "../device/run";
 import { readSecret } from "../device/secretInput";
 import { recordOf } from "../output/records";
-import { count, note } from "../output/terminal";
+import { note } from "../output/terminal";
 
 const EXIT_CODE_SENT = 3;
 

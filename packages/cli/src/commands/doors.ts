@@ -1,7 +1,7 @@
+import { count } from "@smartlock/domain";
 import type { Command } from "commander";
 import { findDoor } from "../device/find";
 import { onDevice, signedIn, type Run } from "../device/run";
-import { count } from "../output/terminal";
 
 async function syncAll({ print, state, sync }: Run): Promise<void> {
   await sync();

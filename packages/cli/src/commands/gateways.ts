@@ -5,7 +5,7 @@ import { signedIn, type Run } from "../device/run";
 import { readSecret } from "../device/secretInput";
 import type { Format } from "../output/printer";
 import { recordOf } from "../output/records";
-import { requireRadio, scanFor } from "./locks";
+import { requireRadio, scanFor } from "./scan";
 
 interface LinkOptions {
   ssid?: string;

@@ -6,7 +6,13 @@ import {
   type LockView,
   type PlannedRow,
 } from "@smartlock/client";
-import { describeSchedule, IMPORT_LIMITS, Refusal, resolveSchedule } from "@smartlock/domain";
+import {
+  count,
+  describeSchedule,
+  IMPORT_LIMITS,
+  Refusal,
+  resolveSchedule,
+} from "@smartlock/domain";
 import type { Command } from "commander";
 import { uniq } from "es-toolkit";
 import { createReadStream } from "node:fs";
@@ -16,7 +22,7 @@ import { signedIn, type Run } from "../device/run";
 import { grantFormat } from "../output/grantFormat";
 import type { Format } from "../output/printer";
 import { localZone, scheduleRecord } from "../output/records";
-import { count, note } from "../output/terminal";
+import { causeOf, note } from "../output/terminal";
 
 interface PlannedGrant {
   row: PlannedRow;
@@ -50,8 +56,7 @@ async function readCapped(file: string): Promise<Uint8Array> {
   try {
     return await buffer(createReadStream(file, { end: IMPORT_LIMITS.bytes }));
   } catch (error) {
-    const cause = error instanceof Error ? error.message : error;
-    throw new Refusal("unreadable", `${file} cannot be read (${cause}).`);
+    throw new Refusal("unreadable", `${file} cannot be read (${causeOf(error)}).`);
   }
 }
 

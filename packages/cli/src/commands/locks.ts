@@ -1,28 +1,10 @@
 import type { LockView } from "@smartlock/client";
-import { compareNames, foldName, Refusal, UNGROUPED } from "@smartlock/domain";
-import type { Advert } from "@smartlock/protocol";
+import { compareNames, isUngrouped, UNGROUPED } from "@smartlock/domain";
 import { Argument, type Command } from "commander";
 import { findLock, grantedLocks } from "../device/find";
 import { signedIn, type Run } from "../device/run";
-import { advertFormat, lockFormat } from "../output/lockFormat";
-
-export function requireRadio({ state }: Run): void {
-  if (state().radio !== "unsupported") return;
-  throw new Refusal(
-    "no_bluetooth",
-    "Bluetooth is off. Set SMARTLOCK_RADIO to a simulator's URL, such as http://127.0.0.1:8787/sim."
-  );
-}
-
-export function scanFor(kind: Advert["kind"]): (run: Run) => Promise<void> {
-  return async (run) => {
-    requireRadio(run);
-    const found = [...run.state().nearby.values()]
-      .filter((advert) => advert.kind === kind && advert.setup)
-      .sort((a, b) => b.rssi - a.rssi);
-    await run.print.list(advertFormat, found, `No ${kind} in setup mode is in range.`);
-  };
-}
+import { lockFormat } from "../output/lockFormat";
+import { requireRadio, scanFor } from "./scan";
 
 async function list({ state, print }: Run): Promise<void> {
   const own = [...state().locks.values()].sort((a, b) => compareNames(a.name, b.name));
@@ -36,7 +18,7 @@ async function pair(
   { name, group, tz }: { name: string; group?: string; tz?: string }
 ): Promise<void> {
   requireRadio(run);
-  const grouped = group !== undefined && foldName(group) !== foldName(UNGROUPED);
+  const grouped = group !== undefined && !isUngrouped(group);
   const request = { hardware_id, name, group: grouped ? group : null, time_zone: tz };
   const id = await run.client.pairing.pair(request);
   await run.sync([id]);
@@ -61,8 +43,7 @@ function changing<Args extends unknown[]>(
 
 async function move({ client, state }: Run, lock: LockView, group: string): Promise<void> {
   const listed = state().groups.find(({ id }) => id === group);
-  const ungrouped = foldName(group) === foldName(UNGROUPED);
-  const groupId = ungrouped ? null : (listed?.id ?? (await client.groups.ensure(group)));
+  const groupId = isUngrouped(group) ? null : (listed?.id ?? (await client.groups.ensure(group)));
   await client.locks.move([lock.id], groupId);
 }
 

@@ -1,10 +1,11 @@
 import {
+  count,
   describeDenial,
   eventMethodSchema,
   eventResultSchema,
   formatDoorTime,
+  isOwnersUnlock,
   parseDoorTime,
-  Refusal,
   type AccessEvent,
   type LogFilter,
 } from "@smartlock/domain";
@@ -13,7 +14,6 @@ import { findLock, findPerson } from "../device/find";
 import { signedIn, type Run } from "../device/run";
 import type { Format } from "../output/printer";
 import { localZone, recordOf } from "../output/records";
-import { count } from "../output/terminal";
 import { wholeNumber } from "./wholeNumber";
 
 const PAGE_SIZE = 1000;
@@ -24,11 +24,6 @@ interface LogOptions extends Pick<LogFilter, "method" | "result"> {
   from?: string;
   to?: string;
   limit?: number;
-}
-
-function personOf({ holder_name, grant_id, method, result }: AccessEvent): string | null {
-  const byOwner = !grant_id && result === "granted" && (method === "ble" || method === "remote");
-  return holder_name ?? (byOwner ? "Owner" : null);
 }
 
 function eventFormat({ state }: Run): Format<AccessEvent> {
@@ -62,7 +57,7 @@ function eventFormat({ state }: Run): Format<AccessEvent> {
       return {
         "Door time": formatDoorTime(event.occurred_at, lock?.time_zone ?? localZone()),
         Lock: lock?.name,
-        Person: personOf(event),
+        Person: event.holder_name ?? (isOwnersUnlock(event) ? "Owner" : null),
         Method: event.method,
         Result: event.result,
         Notes: notes.filter(Boolean).join("; "),
@@ -89,9 +84,6 @@ async function* pages(run: Run, filter: LogFilter, limit: number): AsyncIterable
   let left = limit;
   do {
     const page = await run.client.logs.page(filter, after, Math.min(left, PAGE_SIZE));
-    if (page.cached && after) {
-      throw new Refusal("offline", "The server stopped answering, so this log is cut short.");
-    }
     yield page.items.slice(0, left);
     left -= page.items.length;
     after = page.next ?? undefined;

@@ -10,6 +10,7 @@ import { createRemoteRadio, systemClock, type OpenSocket } from "@smartlock/prot
 import { randomBytes, scrypt } from "node:crypto";
 import { hostname } from "node:os";
 import WebSocket from "ws";
+import { localZone } from "../output/records";
 import { report } from "../output/terminal";
 import { openProfile } from "./profile";
 import type { DeviceSettings } from "./settings";
@@ -31,7 +32,7 @@ export function nodePorts(server: string): Omit<ClientPorts, "storage" | "secret
   return {
     server,
     deviceName: `Command line on ${hostname().slice(0, 40)}`,
-    timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+    timeZone: localZone(),
     clock: systemClock,
     random: (length) => randomBytes(length),
     scrypt: nodeScrypt,

@@ -4,7 +4,7 @@ import Database from "better-sqlite3";
 import { closeSync, openSync } from "node:fs";
 import { join } from "node:path";
 import { claimFolder } from "../folderLock";
-import { note } from "../output/terminal";
+import { causeOf, note } from "../output/terminal";
 
 const WAIT_MS = 10 * 60_000;
 const QUIET_WAIT_MS = 3000;
@@ -27,8 +27,10 @@ function openEntries(file: string): Database.Database {
     return database;
   } catch (error) {
     database.close();
-    const cause = error instanceof Error ? error.message : error;
-    throw new Refusal("unreadable", `${file} cannot be read (${cause}). It was left as it is.`);
+    throw new Refusal(
+      "unreadable",
+      `${file} cannot be read (${causeOf(error)}). It was left as it is.`
+    );
   }
 }
 

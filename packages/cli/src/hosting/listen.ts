@@ -2,6 +2,7 @@ import { Refusal } from "@smartlock/domain";
 import { createServer, type Server, type ServerOptions } from "@smartlock/server";
 import type { AddressInfo } from "node:net";
 import { claimFolder } from "../folderLock";
+import { causeOf } from "../output/terminal";
 import { findWebRoot } from "./assets";
 import { readLogLevel } from "./settings";
 
@@ -26,11 +27,6 @@ export function claimData(folder: string): () => void {
   const release = claimFolder(folder, GRACE_MS);
   if (release) return release;
   throw new Refusal("busy", `Another smartlock is using ${folder}. Choose another with --data.`);
-}
-
-export function causeOf(error: unknown): string {
-  if (error instanceof AggregateError) return causeOf(error.errors[0]);
-  return error instanceof Error ? error.message : String(error);
 }
 
 export async function openServer(options: ServerOptions): Promise<Server> {

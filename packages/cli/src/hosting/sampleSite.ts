@@ -1,4 +1,5 @@
 import { applyImport, planImport, type Client, type GrantView } from "@smartlock/client";
+import { DAY_MS } from "@smartlock/domain";
 import { toUtf8 } from "@smartlock/protocol";
 import type { SimulatedLock, Simulator } from "@smartlock/simulator";
 import { rmSync } from "node:fs";
@@ -7,7 +8,6 @@ import { openDevice } from "../device/openDevice";
 
 export const SAMPLE_SIGN_IN = { email: "demo@example.com", password: "demo-password" };
 
-const DAY_MS = 86_400_000;
 const GATEWAY = "GW-1001";
 const UNPAIRED_LOCK = "SL-1007";
 const LOCKS = [

@@ -1,8 +1,8 @@
 import { Refusal } from "@smartlock/domain";
 import { backupDatabase, consoleMailer, smtpMailer } from "@smartlock/server";
 import { isIPv6 } from "node:net";
-import { note } from "../output/terminal";
-import { causeOf, claimData, listen, openServer, shutDown, type Running } from "./listen";
+import { causeOf, note } from "../output/terminal";
+import { claimData, listen, openServer, shutDown, type Running } from "./listen";
 import { readDatabase, readMail, readTrustProxy } from "./settings";
 
 interface ServeOptions {

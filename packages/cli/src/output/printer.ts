@@ -10,7 +10,6 @@ export interface Format<Item> {
 }
 
 export interface Printer {
-  json: boolean;
   /** One record, or else this text. */
   result(record: object, text: string): Promise<void>;
   one<Item>(format: Format<Item>, item: Item): Promise<void>;
@@ -54,7 +53,6 @@ function fields(row: Record<string, Cell>): string {
 
 export function createPrinter(json: boolean): Printer {
   const printer: Printer = {
-    json,
     result: (record, text) => say(json ? JSON.stringify(record, null, 2) : text),
     one: (format, item) => printer.result(format.record(item), fields(format.row(item))),
     list: (format, items, whenEmpty) => printer.pages(format, [items], whenEmpty),

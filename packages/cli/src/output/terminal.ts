@@ -29,6 +29,7 @@ export function report(error: unknown): void {
   note(explained ? error.message : (error.stack ?? error.message));
 }
 
-export function count(amount: number, noun: string): string {
-  return `${amount} ${noun}${amount === 1 ? "" : "s"}`;
+export function causeOf(error: unknown): string {
+  if (error instanceof AggregateError) return causeOf(error.errors[0]);
+  return error instanceof Error ? error.message : String(error);
 }

@@ -1,4 +1,10 @@
-import { accept, emailSchema, personNameSchema, Refusal, type RouteReply } from "@smartlock/domain";
+import {
+  accept,
+  emailSchema,
+  mailedCodeSchema,
+  personNameSchema,
+  type RouteReply,
+} from "@smartlock/domain";
 import { withDeadline } from "@smartlock/protocol";
 import type { AuthActions } from "../actions";
 import {
@@ -16,9 +22,7 @@ import type { Sessions } from "./sessions";
 const SIGN_OUT_WAIT_MS = 5000;
 
 function acceptCode(typed: string): string {
-  const code = typed.replace(/[\s-]/g, "");
-  if (!/^\d{6}$/.test(code)) throw new Refusal("invalid", "The code has six digits.", "code");
-  return code;
+  return accept(mailedCodeSchema, typed.replace(/[\s-]/g, ""), "code");
 }
 
 export function createAuthActions(ports: ClientPorts, sessions: Sessions): AuthActions {

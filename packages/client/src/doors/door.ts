@@ -1,8 +1,9 @@
-import { Refusal } from "@smartlock/domain";
+import { DAY_MS, Refusal } from "@smartlock/domain";
 import {
   backoffMs,
   Contact,
   isDue,
+  isLinkProblem,
   MAX_RETRIES,
   type Advert,
   type Courier,
@@ -12,11 +13,11 @@ import {
 import type { Session } from "../account/session";
 import type { LockView } from "../state";
 import { GuestCourier } from "./guestCourier";
-import { isLinkProblem, isOutOfRange } from "./linkProblems";
+import { isOutOfRange } from "./linkProblems";
 import { OwnerCourier } from "./ownerCourier";
 
 /** A lock that stays in range with no news is still asked for its battery this often. */
-const CHECK_IN_MS = 86_400_000;
+const CHECK_IN_MS = DAY_MS;
 
 interface PhoneCourier extends Courier<Parcel> {
   parcels(): Parcel[];

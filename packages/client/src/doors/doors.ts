@@ -1,9 +1,8 @@
-import type { Advert } from "@smartlock/protocol";
+import { isLinkProblem, type Advert } from "@smartlock/protocol";
 import type { Session } from "../account/session";
 import type { LockView } from "../state";
 import { Door } from "./door";
 import { finishPairings } from "./finishPairing";
-import { isLinkProblem } from "./linkProblems";
 import { Nearby } from "./nearby";
 import { Visits } from "./visits";
 

@@ -1,19 +1,20 @@
-import { ZERO_STAMP, type Lock, type LockIntent } from "@smartlock/domain";
+import { SETTINGS_FIELDS, ZERO_STAMP, type Lock, type LockIntent } from "@smartlock/domain";
 import {
   ask,
   blankStatus,
   readReport,
+  unlessForged,
   type Key,
   type Link,
   type Report,
 } from "@smartlock/protocol";
 import type { Session } from "../account/session";
 import { ensureGroup } from "../fleet/groupActions";
-import { reportReader, unlessForged } from "../keys/keyring";
+import { reportReader } from "../keys/keyring";
 import { proveSetting } from "../keys/proofs";
 import type { Transaction } from "../storage/database";
 import type { PairingCandidate } from "../storage/tables";
-import { recordReport } from "./ownerCourier";
+import { recordReport } from "./storedReports";
 
 /** The record that this same physical lock had before it was reset. */
 export function knownLock(session: Session, publicKey: string): Lock | undefined {
@@ -42,8 +43,8 @@ export function pairedIntent(
       group_id: known?.stamps.group_id ?? ZERO_STAMP,
     },
   };
-  const toggle_mode = proveSetting(key, intent, "toggle_mode");
-  return { ...intent, proofs: { toggle_mode, time_zone: proveSetting(key, intent, "time_zone") } };
+  const proofs = SETTINGS_FIELDS.map((field) => [field, proveSetting(key, intent, field)]);
+  return { ...intent, proofs: Object.fromEntries(proofs) };
 }
 
 function pairedLock(

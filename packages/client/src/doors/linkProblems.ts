@@ -1,12 +1,22 @@
 import { Refusal } from "@smartlock/domain";
-import { DeviceError, LinkError, ProtocolError, type DeviceErrorCode } from "@smartlock/protocol";
+import { DeviceError, isLinkProblem, LinkError, type DeviceErrorCode } from "@smartlock/protocol";
+import type { ClientPorts } from "../ports";
+
+const BLUETOOTH_PROBLEMS = {
+  off: "Bluetooth is off",
+  permission_needed: "Bluetooth is not allowed yet",
+  permission_denied: "Bluetooth is not allowed",
+  unsupported: "Bluetooth is not available",
+} as const;
+
+/** Why Bluetooth cannot be used, with no full stop; null if it can. */
+export function bluetoothProblem({ radio }: ClientPorts): string | null {
+  const state = radio?.state() ?? "unsupported";
+  return state === "on" ? null : BLUETOOTH_PROBLEMS[state];
+}
 
 export function isOutOfRange(error: unknown): boolean {
   return error instanceof LinkError && error.code === "out_of_range";
-}
-
-export function isLinkProblem(error: unknown): boolean {
-  return [LinkError, DeviceError, ProtocolError].some((kind) => error instanceof kind);
 }
 
 function deviceRefusal(code: DeviceErrorCode, device: string): Refusal {

@@ -3,31 +3,18 @@ import {
   fromBase64,
   readReport,
   sealCommands,
-  withStatus,
   type Courier,
   type Frame,
   type Key,
   type Report,
   type SyncReply,
 } from "@smartlock/protocol";
-import { isEqual, omit } from "es-toolkit";
 import type { Session } from "../account/session";
 import { reportReader } from "../keys/keyring";
-import { withReceipt } from "../server/mergeGrant";
-import { mergeUnknownEntries } from "../server/mergeLock";
-import type { Transaction } from "../storage/database";
 import { ownerParcels, type OwnerParcel } from "./ownerParcels";
-import { keepReport, readingCursor } from "./storedReports";
+import { readingCursor, recordReport } from "./storedReports";
 
 const CLOCK_DRIFT_MS = 30_000;
-/** A report that says nothing new is still kept this often, so that the battery reading stays fresh. */
-const QUIET_REPORT_MS = 3_600_000;
-const EVERY_REPORT = [
-  "status_serial",
-  "last_seen_at",
-  "battery_updated_at",
-  "lockout_until",
-] as const;
 
 /** The owner's phone at the door. It seals what is wanted, and reads the lock's reports itself. */
 export class OwnerCourier implements Courier<OwnerParcel> {
@@ -82,35 +69,4 @@ export class OwnerCourier implements Courier<OwnerParcel> {
       ? this.seal([{ op: "set_clock", challenge, now: this.session.now() }])
       : null;
   }
-}
-
-export function recordReport(
-  session: Session,
-  tx: Transaction,
-  lockId: string,
-  report: Report,
-  bytes: Uint8Array
-): void {
-  const before = tx.get("lock", lockId);
-  // Paired again meanwhile: this report is about what went before.
-  if (!before || (report.pairing !== null && report.pairing < before.paired_rev)) return;
-  const now = session.now();
-  const lock = withStatus(before, report, now);
-  const { receipts = [], events = [], read = null } = report.body ?? {};
-  const isNews =
-    receipts.length + events.length > 0 ||
-    !isEqual(read?.from, read?.to) ||
-    !isEqual(omit(before, EVERY_REPORT), omit(lock, EVERY_REPORT)) ||
-    (before.lockout_until === null) !== (lock.lockout_until === null) ||
-    now - (before.last_seen_at ?? 0) > QUIET_REPORT_MS;
-  if (!isNews) return;
-
-  const unknown = receipts.filter((receipt) => {
-    const grant = tx.get("grant", receipt.grant);
-    if (grant?.lock_id !== lockId) return true;
-    tx.put("grant", withReceipt(grant, receipt));
-    return false;
-  });
-  tx.put("lock", { ...lock, unknown_entries: mergeUnknownEntries(lock.unknown_entries, unknown) });
-  keepReport(session, tx, lockId, bytes, read);
 }

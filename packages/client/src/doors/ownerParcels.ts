@@ -1,10 +1,10 @@
 import {
-  covers,
   grantVersion,
   heldBy,
   isExpired,
   isOutstanding,
   isReset,
+  refusedAt,
   settingsOutstanding,
   settingsVersion,
   type Lock,
@@ -45,7 +45,7 @@ export function ownerParcels(session: Session, lock: Lock): OwnerParcel[] {
       id: JSON.stringify([grant.id, version, held?.err ? null : held?.rev]),
       kind: grant.revoked ? "delete" : "grant",
       own: false,
-      tried: held?.err && covers(held, version) ? (held.tried ?? null) : null,
+      tried: refusedAt(held, version),
       frame: () => grantFrame(keyring, lock, grant),
     });
   }

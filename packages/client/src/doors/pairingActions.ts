@@ -7,10 +7,11 @@ import {
   timeZoneSchema,
 } from "@smartlock/domain";
 import {
+  agreeOnKey,
   ask,
   DeviceError,
+  isLinkProblem,
   keyIdOf,
-  offerKey,
   readReport,
   sealCommands,
   toBase64,
@@ -21,7 +22,7 @@ import type { PairingActions, PairingRequest } from "../actions";
 import { reportReader } from "../keys/keyring";
 import type { PairingCandidate } from "../storage/tables";
 import { finishPairings, knownLock, pairedIntent, settlePairings } from "./finishPairing";
-import { explainLinkProblem, isLinkProblem } from "./linkProblems";
+import { explainLinkProblem } from "./linkProblems";
 import { settingsFrame } from "./wantedFrames";
 
 async function exchangeAndCommit(
@@ -38,10 +39,8 @@ async function exchangeAndCommit(
   const owned = session.db.tables.lock.all().find(({ key_id }) => key_id === status.key_id);
   if (owned)
     throw new Refusal("taken", `This lock is already in your account, as "${owned.name}".`);
-  const { ephemeral, agree } = offerKey(ports.random);
-  const offer = await ask(link, { t: "pair", ephemeral }, "offer");
-  const key = agree(offer.public_key, "pairing", offer.salt);
-  const identity = { hardware_id, public_key: toBase64(offer.public_key) };
+  const { key, publicKey } = await agreeOnKey(link, ports.random);
+  const identity = { hardware_id, public_key: toBase64(publicKey) };
   const { serial } = readReport(reportReader(identity, key), status.report);
 
   onStep?.("saving_key");

@@ -1,7 +1,26 @@
-import type { Cursor } from "@smartlock/domain";
-import { advanceCursor, toBase64, type ReportBody } from "@smartlock/protocol";
+import { HOUR_MS, type Cursor } from "@smartlock/domain";
+import {
+  advanceCursor,
+  isFromEarlierPairing,
+  toBase64,
+  withStatus,
+  type Report,
+  type ReportBody,
+} from "@smartlock/protocol";
+import { isEqual, omit } from "es-toolkit";
 import type { Session } from "../account/session";
+import { withReceipt } from "../server/mergeGrant";
+import { mergeUnknownEntries } from "../server/mergeLock";
 import type { Transaction } from "../storage/database";
+
+/** A report that says nothing new is still kept this often, so that the battery reading stays fresh. */
+const QUIET_REPORT_MS = HOUR_MS;
+const EVERY_REPORT = [
+  "status_serial",
+  "last_seen_at",
+  "battery_updated_at",
+  "lockout_until",
+] as const;
 
 export function keepReport(
   session: Session,
@@ -34,4 +53,35 @@ export function readingCursor(session: Session, lockId: string, fetched: Cursor)
       rev: Math.max(fetched.rev, uploaded.rev),
       seq: Math.max(fetched.seq, uploaded.seq),
     });
+}
+
+/** Applies a report that the owner's phone has read, and keeps it for the server if it is news. */
+export function recordReport(
+  session: Session,
+  tx: Transaction,
+  lockId: string,
+  report: Report,
+  bytes: Uint8Array
+): void {
+  const before = tx.get("lock", lockId);
+  if (!before || isFromEarlierPairing(report, before)) return;
+  const now = session.now();
+  const lock = withStatus(before, report, now);
+  const { receipts = [], events = [], read = null } = report.body ?? {};
+  const isNews =
+    receipts.length + events.length > 0 ||
+    !isEqual(read?.from, read?.to) ||
+    !isEqual(omit(before, EVERY_REPORT), omit(lock, EVERY_REPORT)) ||
+    (before.lockout_until === null) !== (lock.lockout_until === null) ||
+    now - (before.last_seen_at ?? 0) > QUIET_REPORT_MS;
+  if (!isNews) return;
+
+  const unknown = receipts.filter((receipt) => {
+    const grant = tx.get("grant", receipt.grant);
+    if (grant?.lock_id !== lockId) return true;
+    tx.put("grant", withReceipt(grant, receipt));
+    return false;
+  });
+  tx.put("lock", { ...lock, unknown_entries: mergeUnknownEntries(lock.unknown_entries, unknown) });
+  keepReport(session, tx, lockId, bytes, read);
 }

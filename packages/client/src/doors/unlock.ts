@@ -5,12 +5,15 @@ import {
   UNLOCK_TIMEOUT_MESSAGE,
   UNLOCK_TIMEOUT_MS,
   type Access,
+  type Lock,
 } from "@smartlock/domain";
 import {
   fromBase64,
+  isLinkProblem,
   openJson,
   sealJson,
   toBase64,
+  unlessForged,
   unlockAnswerSchema,
   unlockLabel,
   withDeadline,
@@ -20,19 +23,16 @@ import {
 } from "@smartlock/protocol";
 import type { Session } from "../account/session";
 import type { UnlockResult } from "../actions";
-import { unlessForged } from "../keys/keyring";
 import { isRefusal } from "../server/api";
 import { accessBlock, unlockRoute } from "../views/unlockRoute";
 import { GuestCourier } from "./guestCourier";
-import { isLinkProblem } from "./linkProblems";
 import { OwnerCourier } from "./ownerCourier";
 
 /** The lock must open this long before the deadline, so that its answer can still arrive. */
 const ANSWER_MARGIN_MS = 1000;
 
 interface Opener {
-  hardwareId: string;
-  gateway: { linked: boolean; online: boolean };
+  lock: Lock | Access["lock"];
   key: Key;
   label: string;
   courier(): Courier<Parcel>;
@@ -50,8 +50,7 @@ function openerOf(session: Session, lockId: string): Opener {
   const lock = session.db.tables.lock.get(lockId);
   if (lock) {
     return {
-      hardwareId: lock.hardware_id,
-      gateway: { linked: lock.gateway_id !== null, online: lock.online },
+      lock,
       key: session.keyring.adminKey(lock),
       label: "",
       courier: () => new OwnerCourier(session, lock),
@@ -63,8 +62,7 @@ function openerOf(session: Session, lockId: string): Opener {
   if (block || !key)
     throw new Refusal("denied", block ?? "This device cannot read your key to this lock.");
   return {
-    hardwareId: access.lock.hardware_id,
-    gateway: { linked: access.lock.online, online: access.lock.online },
+    lock: access.lock,
     key,
     label: unlockLabel(access.id, access.ble_stamp),
     courier: () => new GuestCourier(session, access),
@@ -107,7 +105,7 @@ class Attempt {
       const visit = session.doors
         .of(lockId)
         .attend(
-          opener.hardwareId,
+          opener.lock.hardware_id,
           despiteFullStorage(opener.courier()),
           async (contact, yields) => {
             const { challenge } = await contact.deliverUrgent();
@@ -134,10 +132,10 @@ class Attempt {
     const { clock, random } = this.session.ports;
     const within_ms = Math.floor(this.deadline - ANSWER_MARGIN_MS - clock.uptime());
     if (within_ms <= 0) throw noResponse();
-    const { key, label, hardwareId: scope } = this.opener;
+    const { key, label, lock } = this.opener;
     this.sent = true;
     return sealJson(
-      { key, purpose: "unlock", scope, label },
+      { key, purpose: "unlock", scope: lock.hardware_id, label },
       [{ op: "unlock", challenge, within_ms, via }],
       random
     );
@@ -168,7 +166,7 @@ const noResponse = (): Refusal => new Refusal("no_response", UNLOCK_TIMEOUT_MESS
 export async function unlock(session: Session, lockId: string): Promise<UnlockResult> {
   if (!session.setup.background) await session.doors.nearby.scan();
   const opener = openerOf(session, lockId);
-  const route = unlockRoute(session, opener.hardwareId, opener.gateway);
+  const route = unlockRoute(session, opener.lock);
   if (!route.via) throw new Refusal("unreachable", route.reason);
   const attempt = new Attempt(session, lockId, opener);
   const opening =
@@ -176,7 +174,7 @@ export async function unlock(session: Session, lockId: string): Promise<UnlockRe
       ? attempt.throughGateway()
       : attempt.overBluetooth().catch((error: unknown) => {
           if (!isLinkProblem(error)) throw error;
-          if (attempt.sent || !opener.gateway.online) throw noResponse();
+          if (attempt.sent || !opener.lock.online) throw noResponse();
           return attempt.throughGateway();
         });
   return withDeadline(session.ports.clock, UNLOCK_TIMEOUT_MS, opening, noResponse);

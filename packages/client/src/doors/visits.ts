@@ -2,22 +2,10 @@ import { Refusal } from "@smartlock/domain";
 import { LinkError, openLink, type Link } from "@smartlock/protocol";
 import pLimit, { type LimitFunction } from "p-limit";
 import type { ClientPorts } from "../ports";
+import { bluetoothProblem } from "./linkProblems";
 
 /** Phones keep only a few Bluetooth connections, and the user's own action needs one of them. */
 const BACKGROUND_CONNECTIONS = 3;
-
-const BLUETOOTH_PROBLEMS = {
-  off: "Bluetooth is off",
-  permission_needed: "Bluetooth is not allowed yet",
-  permission_denied: "Bluetooth is not allowed",
-  unsupported: "Bluetooth is not available",
-} as const;
-
-/** Why Bluetooth cannot be used, with no full stop; null if it can. */
-export function bluetoothProblem({ radio }: ClientPorts): string | null {
-  const state = radio?.state() ?? "unsupported";
-  return state === "on" ? null : BLUETOOTH_PROBLEMS[state];
-}
 
 /** `yields` turns true when the user is waiting for the same device. */
 export type Visit<T> = (link: Link, yields: () => boolean) => Promise<T>;

@@ -1,14 +1,16 @@
 import {
   grantVersion,
   isKnownZone,
+  SETTINGS_FIELDS,
   zoneTable,
   type GrantRecord,
   type Lock,
   type LockIntent,
 } from "@smartlock/domain";
 import type { Frame } from "@smartlock/protocol";
+import { pick } from "es-toolkit";
 import type { Keyring } from "../keys/keyring";
-import { isSettingProven, SETTINGS_FIELDS } from "../keys/proofs";
+import { isSettingProven } from "../keys/proofs";
 
 /** Undefined fields stay out of the JSON, which keeps frames short. */
 const unlessEmpty = <T>(list: T[] | undefined): T[] | undefined =>
@@ -47,6 +49,6 @@ export function settingsFrame(lock: LockIntent, now: number): Frame {
     op: "set_settings",
     toggle_mode: lock.toggle_mode,
     zone: zoneTable(lock.time_zone, now),
-    stamps: { toggle_mode: lock.stamps.toggle_mode, time_zone: lock.stamps.time_zone },
+    stamps: pick(lock.stamps, SETTINGS_FIELDS),
   };
 }

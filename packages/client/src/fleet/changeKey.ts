@@ -1,8 +1,16 @@
-import { grantVersion, isExpired, Refusal, type GrantRecord, type Lock } from "@smartlock/domain";
+import {
+  grantVersion,
+  isExpired,
+  Refusal,
+  SETTINGS_FIELDS,
+  type GrantRecord,
+  type Lock,
+} from "@smartlock/domain";
 import {
   fromBase64,
   grantDigest,
   keyIdOf,
+  MAX_ACCEPTED_GRANTS,
   offerKey,
   reportKeyOf,
   sealCommands,
@@ -11,12 +19,9 @@ import {
 } from "@smartlock/protocol";
 import type { Session } from "../account/session";
 import { restamp } from "../grants/editGrant";
-import { isGrantProven, isSettingProven, SETTINGS_FIELDS } from "../keys/proofs";
+import { isGrantProven, isSettingProven } from "../keys/proofs";
 import { mergeServerLock } from "../server/mergeLock";
 import { withLockField } from "./editLock";
-
-/** More than a lock has slots for, and few enough for one message. */
-const MAX_ACCEPTED = 1000;
 
 function grantsInForce(session: Session, lock: Lock): GrantRecord[] {
   const onLock = (grant: GrantRecord): number => Number(grant.held?.slot !== undefined);
@@ -25,7 +30,7 @@ function grantsInForce(session: Session, lock: Lock): GrantRecord[] {
     .filter((grant) => !grant.revoked && (onLock(grant) || !isExpired(grant, session.now())))
     .filter((grant) => isGrantProven(session.keyring, lock, grant))
     .sort((a, b) => onLock(b) - onLock(a))
-    .slice(0, MAX_ACCEPTED);
+    .slice(0, MAX_ACCEPTED_GRANTS);
 }
 
 /**

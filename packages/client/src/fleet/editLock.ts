@@ -1,4 +1,4 @@
-import type { Lock, LockField } from "@smartlock/domain";
+import { SETTINGS_FIELDS, type Lock, type LockField } from "@smartlock/domain";
 import type { Key } from "@smartlock/protocol";
 import type { Session } from "../account/session";
 import { proveSetting } from "../keys/proofs";
@@ -11,14 +11,10 @@ export function withLockField<Field extends LockField>(
   value: Lock[Field],
   key?: Key
 ): Lock {
-  const name: LockField = field;
-  const isSetting = name === "toggle_mode" || name === "time_zone";
-  const stamp = session.stampAfter(
-    lock.stamps[field],
-    isSetting ? lock.settings_held?.[name] : undefined
-  );
+  const setting = SETTINGS_FIELDS.find((name) => name === field);
+  const stamp = session.stampAfter(lock.stamps[field], setting && lock.settings_held?.[setting]);
   const edited = { ...lock, [field]: value, stamps: { ...lock.stamps, [field]: stamp } };
-  if (!isSetting) return edited;
-  const proof = proveSetting(key ?? session.keyring.adminKey(lock), edited, name);
-  return { ...edited, proofs: { ...lock.proofs, [name]: proof } };
+  if (!setting) return edited;
+  const proof = proveSetting(key ?? session.keyring.adminKey(lock), edited, setting);
+  return { ...edited, proofs: { ...lock.proofs, [setting]: proof } };
 }

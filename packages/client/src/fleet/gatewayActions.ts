@@ -1,32 +1,30 @@
 import { accept, hardwareIdSchema, lockNameSchema, Refusal } from "@smartlock/domain";
 import {
+  agreeOnKey,
   ask,
   hashSecret,
   KEY_BYTES,
-  offerKey,
   sealJson,
   toBase64,
   toUtf8,
+  WIFI_LIMITS,
 } from "@smartlock/protocol";
 import type { Session } from "../account/session";
 import type { GatewayActions, GatewaySetup } from "../actions";
 import { explainLinkProblem } from "../doors/linkProblems";
 
-const MAX_SSID_BYTES = 32;
-const MAX_WIFI_PASSWORD_LENGTH = 64;
-
 function checkWifi({ ssid, password }: GatewaySetup): void {
-  if (ssid === "" || toUtf8(ssid).length > MAX_SSID_BYTES) {
+  if (ssid === "" || toUtf8(ssid).length > WIFI_LIMITS.ssid) {
     throw new Refusal(
       "invalid",
-      `A Wi-Fi network's name has 1 to ${MAX_SSID_BYTES} characters.`,
+      `A Wi-Fi network's name has 1 to ${WIFI_LIMITS.ssid} characters.`,
       "ssid"
     );
   }
-  if (password.length > MAX_WIFI_PASSWORD_LENGTH) {
+  if (password.length > WIFI_LIMITS.password) {
     throw new Refusal(
       "invalid",
-      `A Wi-Fi password has at most ${MAX_WIFI_PASSWORD_LENGTH} characters.`,
+      `A Wi-Fi password has at most ${WIFI_LIMITS.password} characters.`,
       "password"
     );
   }
@@ -47,9 +45,7 @@ async function setUp(session: Session, setup: GatewaySetup): Promise<string> {
   let registered = false;
   try {
     await session.doors.visits.forUser(hardware_id, async (link) => {
-      const { ephemeral, agree } = offerKey(ports.random);
-      const offer = await ask(link, { t: "pair", ephemeral }, "offer");
-      const key = agree(offer.public_key, "pairing", offer.salt);
+      const { key } = await agreeOnKey(link, ports.random);
       // The server must know the token before the gateway tries it.
       await api("addGateway", { body: { id, hardware_id, name, token_hash: hashSecret(token) } });
       registered = true;

@@ -1,5 +1,6 @@
 import { accept, foldName, groupNameSchema, Refusal, type LockGroup } from "@smartlock/domain";
 import type { Session } from "../account/session";
+import { transacting } from "../account/transacting";
 import type { GroupActions } from "../actions";
 import type { GroupView } from "../state";
 import type { Transaction } from "../storage/database";
@@ -55,10 +56,7 @@ function saveField<Field extends "name" | "sort">(
 }
 
 export function createGroupActions(current: () => Session): GroupActions {
-  const change = async <T>(work: (session: Session, tx: Transaction) => T): Promise<T> => {
-    const session = current();
-    return session.db.transact((tx) => work(session, tx));
-  };
+  const change = transacting(current);
   return {
     create: (typed) =>
       change((session, tx) => {

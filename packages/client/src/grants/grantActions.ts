@@ -1,13 +1,14 @@
-import { generatePin, isExpired, Refusal, type GrantRecord } from "@smartlock/domain";
+import { generatePin, Refusal, type GrantRecord } from "@smartlock/domain";
 import { isEqual } from "es-toolkit";
 import type { Session } from "../account/session";
-import type { GrantActions, GrantDraft } from "../actions";
+import { transacting } from "../account/transacting";
+import type { GrantActions } from "../actions";
 import { enrol } from "../doors/enrol";
 import { isGrantProven } from "../keys/proofs";
 import { mapInSlices } from "../slices";
 import type { GrantView } from "../state";
-import type { Transaction } from "../storage/database";
-import { blankGrant, editGrant, touched } from "./editGrant";
+import { editGrant, touched } from "./editGrant";
+import { Issuer } from "./issuer";
 import { PinIndex } from "./pins";
 import { shareMessage } from "./shareMessage";
 
@@ -22,85 +23,8 @@ function viewOf(session: Session, grantId: string): GrantView | undefined {
   return session.views.state.grants.get(lockId ?? "")?.find(({ id }) => id === grantId);
 }
 
-/** Adds grants within one transaction, keeping track of who and which PINs each lock then has. */
-class Issuer {
-  private readonly pins: PinIndex;
-  private readonly holders = new Map<string, Map<string, GrantRecord>>();
-
-  constructor(
-    private readonly session: Session,
-    private readonly tx: Transaction
-  ) {
-    this.pins = new PinIndex(session);
-  }
-
-  /** The current grant on this lock of this person, or of their app account. */
-  existing(
-    lockId: string,
-    draft: Pick<GrantDraft, "person_id" | "invite_email">
-  ): GrantRecord | undefined {
-    const holders = this.holdersOf(lockId);
-    return (
-      holders.get(draft.person_id ?? "") ??
-      holders.get(draft.invite_email?.trim().toLowerCase() ?? "")
-    );
-  }
-
-  issue(lockId: string, { person_id, credentials, ...changes }: GrantDraft): GrantRecord {
-    const { session, pins } = this;
-    this.refuseSecond(lockId, { ...changes, person_id });
-    const blank = { ...blankGrant(session, lockId, ""), ...(person_id && { person_id }) };
-    const context = { pins, alsoStamp: ["holder" as const, "schedule" as const] };
-    const grant = editGrant(session, blank, { ...changes, add_credentials: credentials }, context);
-    this.tx.save("grant", grant);
-    this.note(this.holdersOf(lockId), grant);
-    return grant;
-  }
-
-  /** An edit that revives a grant, or names another account, must not make a second current one. */
-  checkEdit(before: GrantRecord, grant: GrantRecord): void {
-    const now = this.session.now();
-    if (isExpired(grant, now)) return;
-    if (isExpired(before, now)) this.refuseSecond(grant.lock_id, grant);
-    else if (grant.invite_email !== before.invite_email) {
-      this.refuseSecond(grant.lock_id, { invite_email: grant.invite_email });
-    } else return;
-    this.note(this.holdersOf(grant.lock_id), grant);
-  }
-
-  private refuseSecond(
-    lockId: string,
-    holder: Pick<GrantDraft, "person_id" | "invite_email">
-  ): void {
-    const other = this.existing(lockId, holder);
-    if (!other) return;
-    const message = `${other.holder_name} already has access to ${this.session.ownedLock(lockId).name}. Edit that instead.`;
-    throw new Refusal("already_has_access", message);
-  }
-
-  private holdersOf(lockId: string): Map<string, GrantRecord> {
-    const known = this.holders.get(lockId);
-    if (known) return known;
-    const holders = new Map<string, GrantRecord>();
-    for (const grant of this.session.db.tables.grant.ofLock(lockId)) this.note(holders, grant);
-    this.holders.set(lockId, holders);
-    return holders;
-  }
-
-  private note(holders: Map<string, GrantRecord>, grant: GrantRecord): void {
-    if (grant.revoked || isExpired(grant, this.session.now())) return;
-    holders.set(grant.person_id, grant);
-    if (grant.invite_email) holders.set(grant.invite_email, grant);
-  }
-}
-
 export function createGrantActions(current: () => Session): GrantActions {
-  const change = async <T>(
-    work: (session: Session, tx: Transaction) => T | Promise<T>
-  ): Promise<T> => {
-    const session = current();
-    return session.db.transact((tx) => work(session, tx));
-  };
+  const change = transacting(current);
   return {
     create: (items) =>
       change((session, tx) => {

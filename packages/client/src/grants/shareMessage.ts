@@ -1,16 +1,10 @@
-import { describeSchedule, pinMessage, Refusal } from "@smartlock/domain";
+import { describeSchedule, listWithAnd, pinMessage, Refusal } from "@smartlock/domain";
 import { groupBy } from "es-toolkit";
 import type { Session } from "../account/session";
 import type { ShareMessage } from "../actions";
 import type { GrantView } from "../state";
 
 const NAMES_IN_WARNING = 3;
-
-function listOf(names: string[]): string {
-  return names.length > 1
-    ? `${names.slice(0, -1).join(", ")} and ${names.at(-1)}`
-    : (names[0] ?? "");
-}
 
 export function shareMessage(session: Session, grants: GrantView[]): ShareMessage {
   const codes = grants.flatMap((grant) => {
@@ -22,7 +16,7 @@ export function shareMessage(session: Session, grants: GrantView[]): ShareMessag
   if (codes.length === 0) throw new Refusal("no_pin", "There is no PIN to share.");
   const text = Object.values(groupBy(codes, ({ code, window }) => `${code} ${window}`))
     .map((same) =>
-      pinMessage({ ...same[0]!, lockName: listOf(same.map(({ lockName }) => lockName)) })
+      pinMessage({ ...same[0]!, lockName: listWithAnd(same.map(({ lockName }) => lockName)) })
     )
     .join("\n");
 
@@ -33,7 +27,7 @@ export function shareMessage(session: Session, grants: GrantView[]): ShareMessag
   if (codes.length === 1) return { text, warning: whyIdle(idle[0]!.grant) };
   const names = idle.slice(0, NAMES_IN_WARNING).map(({ lockName }) => lockName);
   if (idle.length > names.length) names.push(`${idle.length - names.length} more`);
-  return { text, warning: `This code does not work yet at ${listOf(names)}.` };
+  return { text, warning: `This code does not work yet at ${listWithAnd(names)}.` };
 }
 
 function whyIdle({ status, state, paused, held, stamps }: GrantView): string {

@@ -1,5 +1,6 @@
 import {
   describeSchedule,
+  firstFew,
   isExpired,
   Refusal,
   resolveSchedule,
@@ -90,8 +91,10 @@ function checkNamesakes(ledger: Ledger, row: ImportRow, check: RowCheck): string
 }
 
 function nameLocks(locks: LockView[]): string {
-  const others = locks.length - 1;
-  return `${locks[0]?.name}${others > 0 ? ` and ${others} more` : ""}`;
+  return firstFew(
+    locks.map(({ name }) => name),
+    1
+  );
 }
 
 function enter(

@@ -1,4 +1,4 @@
-import { foldName, Refusal } from "@smartlock/domain";
+import { firstFew, foldName, Refusal } from "@smartlock/domain";
 import { uniq } from "es-toolkit";
 import type { LockView } from "../state";
 import { append } from "./ledger";
@@ -14,11 +14,8 @@ function indexBy<Lock>(locks: Lock[], key: (lock: Lock) => string): Map<string, 
 }
 
 function listCandidates(locks: Named[]): string {
-  const shown = locks
-    .slice(0, CANDIDATES_SHOWN)
-    .map((lock) => `${lock.hardware_id}${lock.group ? ` in ${lock.group}` : ""}`);
-  const more = locks.length - shown.length;
-  return shown.join(", ") + (more > 0 ? ` and ${more} more` : "");
+  const described = locks.map((lock) => lock.hardware_id + (lock.group ? ` in ${lock.group}` : ""));
+  return firstFew(described, CANDIDATES_SHOWN);
 }
 
 /** Finds the one lock that a name, id or hardware ID means, in any letter case, or refuses. */

@@ -9,12 +9,12 @@ import {
   keyIdOf,
   open,
   openBox,
-  ProtocolError,
   readHeader,
   reportKeyOf,
   seal,
   toBase64,
   toUtf8,
+  unlessForged,
   type BoxSealer,
   type Key,
   type RandomBytes,
@@ -152,13 +152,4 @@ export function reportReader(lock: LockIdentity, adminKey: Key): ReportReader {
 
 function pinSealing(adminKey: Key, grantId: string): Sealing {
   return { key: adminKey, purpose: "pin", scope: grantId };
-}
-
-export function unlessForged<T>(otherwise: T, read: () => T): T {
-  try {
-    return read();
-  } catch (error) {
-    if (error instanceof ProtocolError) return otherwise;
-    throw error;
-  }
 }

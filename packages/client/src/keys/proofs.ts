@@ -10,12 +10,10 @@ import {
   type GrantIntent,
   type Lock,
   type LockIntent,
+  type SettingsField,
 } from "@smartlock/domain";
 import { keyIdOf, mac, subkey, toBase64, toUtf8, type Key } from "@smartlock/protocol";
 import type { Keyring } from "./keyring";
-
-export const SETTINGS_FIELDS = ["toggle_mode", "time_zone"] as const;
-export type SettingsField = (typeof SETTINGS_FIELDS)[number];
 
 const GRANT_VALUES: Record<DoorField, (grant: GrantIntent) => unknown> = {
   pin: (grant) => grant.code_enc,

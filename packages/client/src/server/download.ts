@@ -2,9 +2,10 @@ import type { Changes } from "@smartlock/domain";
 import type { Session } from "../account/session";
 import type { Transaction } from "../storage/database";
 import { ServerRefusal } from "./api";
+import { mergeServerGroup } from "./mergeGroup";
 import { eachInParallel } from "./parallel";
 import { mergeServerGrant } from "./mergeGrant";
-import { dropLock, mergeServerGroup, mergeServerLock } from "./mergeLock";
+import { dropLock, mergeServerLock } from "./mergeLock";
 
 /** Smaller differences from the server's time are the request's own delay. */
 const CLOCK_TOLERANCE_MS = 2000;

@@ -2,14 +2,13 @@ import {
   covers,
   hasNewerKeys,
   isReset,
+  lockIntentSchema,
   lockKeysSchema,
   lockStatusSchema,
-  mergeGroups,
   mergeLockIntents,
   newerReceipt,
   settingsVersion,
   type Lock,
-  type LockGroup,
   type LockIntent,
   type Receipt,
 } from "@smartlock/domain";
@@ -18,6 +17,7 @@ import type { Session } from "../account/session";
 import { canSendSettings } from "../doors/wantedFrames";
 import type { Transaction } from "../storage/database";
 
+const INTENT_FIELDS = lockIntentSchema.keyof().options;
 const KEY_FIELDS = lockKeysSchema.keyof().options;
 const STATUS_FIELDS = lockStatusSchema.keyof().options;
 
@@ -40,7 +40,7 @@ function mergeLocks(ours: Lock, theirs: Lock, hasUnsentReports: boolean): Lock {
     replaced.key_id === keys.key_id ? [] : [replaced.admin_key_enc ?? [], replaced.past_keys_enc];
   return {
     ...theirs,
-    ...pick(intent, ["name", "group_id", "toggle_mode", "time_zone", "stamps", "proofs"]),
+    ...pick(intent, INTENT_FIELDS),
     ...pick(keys, KEY_FIELDS),
     ...pick(status, STATUS_FIELDS),
     past_keys_enc: oursNewer ? union(keys.past_keys_enc, retired.flat()) : keys.past_keys_enc,
@@ -76,12 +76,6 @@ export function mergeServerLock(
   const serverBehind = !covers(theirs, lock) || lock.removing !== theirs.removing;
   if (needsFrame || (serverBehind && !sent)) tx.save("lock", lock, "save");
   else tx.put("lock", lock, null);
-}
-
-export function mergeServerGroup(tx: Transaction, theirs: LockGroup, sentOpId?: string): void {
-  const entry = tx.entry("group", theirs.id);
-  const group = entry ? mergeGroups(entry.record, theirs) : theirs;
-  tx.put("group", group, entry?.op?.id === sentOpId ? null : undefined);
 }
 
 /** Drops a lock that the account no longer owns, with all that belongs to it. */

@@ -22,8 +22,6 @@ export function accessView(session: Session, access: Access, now: number): Acces
     ...access,
     battery: batteryLevel(lock.battery_pct, lock.battery_updated_at, now),
     past: access.revoked || isExpired(access, now),
-    unlock: block
-      ? noRoute(block)
-      : unlockRoute(session, lock.hardware_id, { linked: lock.online, online: lock.online }),
+    unlock: block ? noRoute(block) : unlockRoute(session, lock),
   };
 }

@@ -1,4 +1,4 @@
-import { isReset } from "@smartlock/domain";
+import { count, firstFew, isReset } from "@smartlock/domain";
 import type { Session } from "../account/session";
 import { hasFailed } from "../server/retries";
 import { PROBLEM_KINDS } from "../state";
@@ -9,12 +9,11 @@ import { deliveryHasFailed } from "./grantView";
 const NAMES_SHOWN = 3;
 
 function namesOf(grants: GrantView[]): string {
-  const names = grants.slice(0, NAMES_SHOWN).map(({ holder_name }) => holder_name);
-  const others = grants.length - names.length;
-  return names.join(", ") + (others > 0 ? ` and ${others} more` : "");
+  return firstFew(
+    grants.map(({ holder_name }) => holder_name),
+    NAMES_SHOWN
+  );
 }
-
-const count = (n: number, one: string, many: string): string => `${n} ${n === 1 ? one : many}`;
 
 export function lockProblems(
   session: Session,
@@ -86,8 +85,7 @@ export function lockProblems(
       `${count(unknown, "unknown entry", "unknown entries")} on the lock`
     );
   const waiting = having("waiting", "syncing").length + Number(lock.settings_waiting && !failed);
-  if (waiting > 0)
-    add("waiting", "warning", `${count(waiting, "change", "changes")} waiting to sync`);
+  if (waiting > 0) add("waiting", "warning", `${count(waiting, "change")} waiting to sync`);
   if (lock.clock_lost)
     add("clock_lost", "danger", "Clock lost. Only permanent access opens until the lock syncs.");
   if (lock.battery === "low" || lock.battery === "critical") {

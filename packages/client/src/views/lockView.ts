@@ -10,7 +10,6 @@ export function lockView(
   context: { group: GroupView | undefined; grants: readonly GrantView[] | null; now: number }
 ): LockView {
   const { group, grants, now } = context;
-  const gateway = { linked: lock.gateway_id !== null, online: lock.online };
   // A spread followed by new fields takes four times as long, and a start draws every lock.
   const view: LockView = Object.assign({}, lock, {
     group_id: group?.id ?? null,
@@ -25,7 +24,7 @@ export function lockView(
     in_range: session.doors.nearby.adverts.has(lock.hardware_id),
     unlock: isReset(lock)
       ? noRoute("The lock was reset. Pair it again.")
-      : unlockRoute(session, lock.hardware_id, gateway),
+      : unlockRoute(session, lock),
     progress: session.doors.progressOf(lock.id),
     settings_waiting: settingsOutstanding(lock),
     people: grants?.filter(({ past }) => !past).length ?? 0,

@@ -1,4 +1,10 @@
-import { BATTERY_STALE_MS, compareNames, isTransferOpen, type Lock } from "@smartlock/domain";
+import {
+  BATTERY_STALE_MS,
+  compareNames,
+  isTransferOpen,
+  MINUTE_MS,
+  type Lock,
+} from "@smartlock/domain";
 import { uniqBy } from "es-toolkit";
 import type { StoreApi } from "zustand/vanilla";
 import type { Session } from "../account/session";
@@ -11,8 +17,6 @@ import { firstAfter, GrantLists } from "./grantLists";
 import { foldGroups, type FoldedGroups } from "./groupViews";
 import { isGone, lockView } from "./lockView";
 import { CopyOnWrite, reuse, reuseList } from "./reuse";
-
-const MINUTE_MS = 60_000;
 
 /** Turns records into what the screens show. It redraws only the locks that something touched. */
 export class Publisher {

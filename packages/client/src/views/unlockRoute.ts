@@ -1,22 +1,21 @@
-import { describeDenial, type Access } from "@smartlock/domain";
+import { describeDenial, type Access, type Lock } from "@smartlock/domain";
 import type { Session } from "../account/session";
-import { bluetoothProblem } from "../doors/visits";
+import { bluetoothProblem } from "../doors/linkProblems";
 import type { ClientState, UnlockRoute } from "../state";
 
 export const noRoute = (reason: string): UnlockRoute => ({ via: null, reason });
 
-export function unlockRoute(
-  session: Session,
-  hardwareId: string,
-  gateway: { linked: boolean; online: boolean }
-): UnlockRoute {
+export function unlockRoute(session: Session, lock: Lock | Access["lock"]): UnlockRoute {
   const problem = bluetoothProblem(session.ports);
-  if (!problem && session.doors.nearby.adverts.has(hardwareId)) return { via: "ble", reason: null };
+  if (!problem && session.doors.nearby.adverts.has(lock.hardware_id))
+    return { via: "ble", reason: null };
   const offline = session.server.connection === "offline";
-  if (gateway.online && !offline) return { via: "remote", reason: null };
+  if (lock.online && !offline) return { via: "remote", reason: null };
+  // An app user knows of a gateway only while it is online.
+  const hasGateway = "gateway_id" in lock ? lock.gateway_id !== null : lock.online;
   const remote = offline ? "this device is offline" : "the gateway is offline";
   return noRoute(
-    `${problem ?? "Out of Bluetooth range"} and ${gateway.linked ? remote : "no gateway is available"}.`
+    `${problem ?? "Out of Bluetooth range"} and ${hasGateway ? remote : "no gateway is available"}.`
   );
 }
 

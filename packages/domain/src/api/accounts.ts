@@ -8,7 +8,7 @@ import {
 import { emailSchema, personNameSchema } from "../rules";
 import { doneSchema, type Route } from "./route";
 
-const codeSchema = z.string().regex(/^\d{6}$/, "The code has six digits.");
+export const mailedCodeSchema = z.string().regex(/^\d{6}$/, "The code has six digits.");
 /** A secret derived from the password or recovery key, and the account key wrapped by the same. */
 const wrappedKeySchema = z.object({
   secret: bytes32Schema,
@@ -35,7 +35,10 @@ export const accountRoutes = {
     path: "/auth/signin",
     summary: "Sign in. An unknown address is mailed a code; with it and keys, it gets a profile",
     open: true,
-    body: credentialsSchema.extend({ code: codeSchema.optional(), keys: newKeysSchema.optional() }),
+    body: credentialsSchema.extend({
+      code: mailedCodeSchema.optional(),
+      keys: newKeysSchema.optional(),
+    }),
     reply: z.union([signedInSchema, z.object({ status: z.literal("code_sent") })]),
   },
   recover: {
@@ -59,7 +62,7 @@ export const accountRoutes = {
     path: "/auth/reset",
     summary: "Give an account that owns no locks a new password and keys, and sign its devices out",
     open: true,
-    body: credentialsSchema.extend({ code: codeSchema, keys: newKeysSchema }),
+    body: credentialsSchema.extend({ code: mailedCodeSchema, keys: newKeysSchema }),
     reply: signedInSchema,
   },
   signOut: {

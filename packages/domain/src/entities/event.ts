@@ -35,6 +35,11 @@ export const accessEventSchema = z.object({
 });
 export type AccessEvent = z.infer<typeof accessEventSchema>;
 
+/** The owner's own key belongs to no grant, so such an event names nobody. */
+export function isOwnersUnlock({ grant_id, method, result }: AccessEvent): boolean {
+  return grant_id === null && result === "granted" && (method === "ble" || method === "remote");
+}
+
 export const logFilterSchema = z.object({
   lock_id: idSchema.optional(),
   person_id: idSchema.optional(),

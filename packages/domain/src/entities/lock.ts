@@ -1,3 +1,4 @@
+import { pick } from "es-toolkit";
 import { z } from "zod";
 import { lockNameSchema, timeZoneSchema } from "../rules";
 import {
@@ -13,7 +14,14 @@ import {
 import { receiptSchema } from "./receipt";
 import { covers, mergeStamped, proofSchema, stampSchema, type Version } from "./stamp";
 
+/** How long the door stays open, unless the lock is in toggle mode. */
+export const RELOCK_MS = 5000;
+export const MAX_PAST_KEYS = 200;
+
+/** The settings are the fields that the lock itself must hear of. */
 export const settingsStampsSchema = z.object({ toggle_mode: stampSchema, time_zone: stampSchema });
+export type SettingsField = keyof z.infer<typeof settingsStampsSchema>;
+export const SETTINGS_FIELDS: readonly SettingsField[] = settingsStampsSchema.keyof().options;
 
 /** What the owner wants. */
 export const lockIntentSchema = z.object({
@@ -45,7 +53,7 @@ export const lockKeysSchema = z.object({
   /** Null from the acceptance of a transfer until the new owner's app has changed the key. */
   admin_key_enc: sealedSecretSchema.nullable(),
   /** Earlier admin keys, which still open the PINs and proofs that were made under them. */
-  past_keys_enc: z.array(sealedSecretSchema).max(200),
+  past_keys_enc: z.array(sealedSecretSchema).max(MAX_PAST_KEYS),
   /** Key changes that the lock has not confirmed, oldest first. */
   key_frames: z.array(sealedMessageSchema),
   /** The previous owner's keys, sealed to this account, while `admin_key_enc` is null. */
@@ -117,7 +125,7 @@ export function mergeLockIntents<Ours extends LockIntent>(ours: Ours, theirs: Lo
 }
 
 export function settingsVersion({ stamps }: LockIntent): Version {
-  return { stamps: { toggle_mode: stamps.toggle_mode, time_zone: stamps.time_zone } };
+  return { stamps: pick(stamps, SETTINGS_FIELDS) };
 }
 
 export function settingsOutstanding(lock: LockIntent & LockStatus): boolean {

@@ -46,3 +46,8 @@ export function isOutstanding(version: Version, held: Receipt | null, expired: b
   if (!held || held.suspended || !covers(held, version)) return true;
   return !held.deleted && !expired && (held.err !== undefined || held.slot === undefined);
 }
+
+/** The lock's `contents` when it refused this version, or null if it has not. */
+export function refusedAt(held: Receipt | null, version: Version): string | null {
+  return held?.err && covers(held, version) ? (held.tried ?? null) : null;
+}

@@ -1,7 +1,8 @@
 import { z } from "zod";
+import { DAY_MS } from "../rules";
 import { idSchema, instantSchema } from "./fields";
 
-export const TRANSFER_LIFETIME_MS = 7 * 86_400_000;
+export const TRANSFER_LIFETIME_MS = 7 * DAY_MS;
 
 export const transferSchema = z.object({
   id: idSchema,

@@ -1,14 +1,13 @@
 import { memoize } from "es-toolkit";
 import {
   accept,
-  foldName,
   groupNameSchema,
+  isUngrouped,
   lockNameSchema,
   parseWeekly,
   personNameSchema,
   Refusal,
   resolveSchedule,
-  UNGROUPED,
   type ScheduleDraft,
   type WeeklyWindow,
 } from "../rules";
@@ -93,7 +92,7 @@ function readRow({ line, cells }: TableRow, sheet: Sheet): ImportRow {
   const limit = (column: Column, isOpen = meansNothing): string =>
     isOpen(cell(column)) ? "" : cell(column);
 
-  const groupText = foldName(cell("group")) === foldName(UNGROUPED) ? "" : cell("group");
+  const groupText = isUngrouped(cell("group")) ? "" : cell("group");
   const nameText = fullName(cell);
   const row = {
     line,

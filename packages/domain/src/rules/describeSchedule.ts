@@ -2,14 +2,10 @@ import { groupBy, uniq } from "es-toolkit";
 import { shortDayName } from "./calendar";
 import { formatDoorTime } from "./doorTime";
 import type { Schedule, WeeklyWindow } from "./schedule";
+import { listWithAnd } from "./words";
 import { isKnownZone, isSameZone } from "./zone";
 
 const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
-
-function listWithAnd(items: string[]): string {
-  if (items.length < 2) return items.join("");
-  return `${items.slice(0, -1).join(", ")} and ${items[items.length - 1]}`;
-}
 
 function describeHours({ start, end }: WeeklyWindow): string {
   if (start === "00:00" && end === "23:59") return "all day";

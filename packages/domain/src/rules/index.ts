@@ -1,4 +1,5 @@
 export * from "./battery";
+export { DAY_MS, HOUR_MS, MINUTE_MS } from "./calendar";
 export * from "./denial";
 export * from "./describeSchedule";
 export * from "./doorTime";
@@ -9,6 +10,7 @@ export * from "./pin";
 export { accept, Refusal } from "./refusal";
 export * from "./schedule";
 export * from "./scheduleDraft";
+export * from "./words";
 export {
   isKnownZone,
   isSameZone,

@@ -1,21 +1,15 @@
+import { Memo } from "./memo";
 import { foldName, lockNameSchema } from "./names";
 
 // Intl.Collator crosses into native code for every comparison on Hermes, so names are compared by
 // a key that is worked out once for each.
-const MAX_SORT_KEYS = 50_000;
-const sortKeys = new Map<string, string>();
+const sortKeys = new Memo<string>(50_000);
 
 function sortKey(name: string): string {
-  let key = sortKeys.get(name);
-  if (key === undefined) {
-    key = foldName(name)
-      .normalize("NFKD")
-      .replace(/[\u0300-\u036f]/g, "")
-      .replace(/0*(\d+)/g, (_, digits: string) => String(digits.length).padStart(3, "0") + digits);
-    if (sortKeys.size >= MAX_SORT_KEYS) sortKeys.clear();
-    sortKeys.set(name, key);
-  }
-  return key;
+  return foldName(name)
+    .normalize("NFKD")
+    .replace(/[\u0300-\u036f]/g, "")
+    .replace(/0*(\d+)/g, (_, digits: string) => String(digits.length).padStart(3, "0") + digits);
 }
 
 function compareText(a: string, b: string): number {
@@ -24,7 +18,7 @@ function compareText(a: string, b: string): number {
 
 /** Natural order, whatever the case and accents: "Unit 2" comes before "unit 10". */
 export function compareNames(a: string, b: string): number {
-  return compareText(sortKey(a), sortKey(b)) || compareText(a, b);
+  return compareText(sortKeys.get(a, sortKey), sortKeys.get(b, sortKey)) || compareText(a, b);
 }
 
 const ENDS_IN_LETTER = /^(|.*[\d #./_-])([a-z])$/i;

@@ -2,6 +2,8 @@ import { countGraphemes } from "unicode-segmenter/grapheme";
 import { z } from "zod";
 
 export const UNGROUPED = "Ungrouped";
+/** In characters as people count them. */
+export const NAME_LIMITS = { lock: 40, group: 30, person: 60, label: 40 } as const;
 
 // Room for the longest emoji sequences, but not for an endless pile of accents on one letter.
 const CODE_UNITS_PER_CHARACTER = 16;
@@ -33,6 +35,10 @@ export function foldName(text: string): string {
   return tidy(text.replace(IGNORABLE, "").toLowerCase().toUpperCase().toLowerCase());
 }
 
+export function isUngrouped(groupName: string): boolean {
+  return foldName(groupName) === foldName(UNGROUPED);
+}
+
 // These schemas clean with overwrite, not transform, so that they also encode and have a JSON Schema.
 function nameSchema(subject: string, maxCharacters: number): z.ZodString {
   const maxCodeUnits = maxCharacters * CODE_UNITS_PER_CHARACTER;
@@ -53,11 +59,11 @@ function nameSchema(subject: string, maxCharacters: number): z.ZodString {
     );
 }
 
-export const lockNameSchema = nameSchema("lock name", 40);
-export const personNameSchema = nameSchema("name", 60);
-export const labelSchema = nameSchema("label", 40);
-export const groupNameSchema = nameSchema("group name", 30).refine(
-  (name) => foldName(name) !== foldName(UNGROUPED),
+export const lockNameSchema = nameSchema("lock name", NAME_LIMITS.lock);
+export const personNameSchema = nameSchema("name", NAME_LIMITS.person);
+export const labelSchema = nameSchema("label", NAME_LIMITS.label);
+export const groupNameSchema = nameSchema("group name", NAME_LIMITS.group).refine(
+  (name) => !isUngrouped(name),
   `"${UNGROUPED}" is where locks without a group are listed. Choose another name.`
 );
 

@@ -36,7 +36,7 @@ const NOT_AN_INSTANT = `Choose a date no later than the year ${DOOR_YEARS.last}.
 
 const timeOfDaySchema = z.string(NOT_A_TIME).regex(/^([01]\d|2[0-3]):[0-5]\d$/, NOT_A_TIME);
 
-const instantSchema = z
+const boundSchema = z
   .int(NOT_AN_INSTANT)
   .min(0, NOT_AN_INSTANT)
   .max(Date.UTC(DOOR_YEARS.last + 1, 0, 2), NOT_AN_INSTANT);
@@ -54,8 +54,8 @@ const windowSchema = z
 
 export const scheduleShape = {
   schedule_type: z.enum(["always", "range", "weekly"], "Choose always, a date range or weekly."),
-  valid_from: instantSchema.nullable(),
-  valid_to: instantSchema.nullable(),
+  valid_from: boundSchema.nullable(),
+  valid_to: boundSchema.nullable(),
   weekly_windows: z
     .array(windowSchema)
     .max(MAX_WEEKLY_WINDOWS, `A week can have at most ${MAX_WEEKLY_WINDOWS} time windows.`),
@@ -92,7 +92,7 @@ function minutesOf(time: string): number {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 }
 
-function covers(window: WeeklyWindow, day: number, minute: number): boolean {
+function isWithin(window: WeeklyWindow, day: number, minute: number): boolean {
   const start = minutesOf(window.start);
   const end = window.end === END_OF_DAY ? DAY_MINUTES : minutesOf(window.end);
   const sinceItsMidnight = ((day - window.day + 7) % 7) * DAY_MINUTES + minute;
@@ -114,6 +114,8 @@ export function checkSchedule(
   if (schedule.schedule_type !== "weekly") return null;
   const clock = new Date(instant + offsetAt(table, instant) * MINUTE_MS);
   const minute = clock.getUTCHours() * 60 + clock.getUTCMinutes();
-  const open = schedule.weekly_windows.some((window) => covers(window, clock.getUTCDay(), minute));
+  const open = schedule.weekly_windows.some((window) =>
+    isWithin(window, clock.getUTCDay(), minute)
+  );
   return open ? null : "outside_hours";
 }

@@ -1,6 +1,7 @@
 import { tzOffset } from "@date-fns/tz";
 import { z } from "zod";
 import { DAY_MS, MINUTE_MS } from "./calendar";
+import { Memo } from "./memo";
 import { quoted, Refusal } from "./refusal";
 
 /** A zone's UTC offsets, ascending. The first row also covers everything earlier. */
@@ -9,27 +10,18 @@ export type ZoneTable = [fromSeconds: number, offsetMinutes: number][];
 const TABLE_YEARS = 12;
 // No zone keeps an offset for less than a week, so no pair of changes hides between two probes.
 const PROBE_MINUTES = 6 * 24 * 60;
-const MAX_MEMO_SIZE = 5000;
+const MEMO_SIZE = 5000;
 const ZONE_NAME = /^[a-z][\w+/-]{1,63}$/i;
 // Intl accepts these, but takes BST for Bangladesh, and EST for a zone with no summer time.
 const ABBREVIATION = /^(?!GMT|[CEW]ET)[a-z]{2}t$/i;
 
-const canonicalNames = new Map<string, string | null>();
-const yearTables = new Map<string, ZoneTable>();
-const lockTables = new Map<string, ZoneTable>();
-
-function remember<T>(memo: Map<string, T>, key: string, compute: () => T): T {
-  const known = memo.get(key);
-  if (known !== undefined) return known;
-  if (memo.size >= MAX_MEMO_SIZE) memo.clear();
-  const value = compute();
-  memo.set(key, value);
-  return value;
-}
+const canonicalNames = new Memo<string | null>(MEMO_SIZE);
+const yearTables = new Memo<ZoneTable>(MEMO_SIZE);
+const lockTables = new Memo<ZoneTable>(MEMO_SIZE);
 
 function canonicalName(timeZone: string): string | null {
   if (!ZONE_NAME.test(timeZone) || ABBREVIATION.test(timeZone)) return null;
-  return remember(canonicalNames, timeZone.toLowerCase(), () => {
+  return canonicalNames.get(timeZone.toLowerCase(), () => {
     try {
       return new Intl.DateTimeFormat("en-US", { timeZone }).resolvedOptions().timeZone;
     } catch {
@@ -84,7 +76,7 @@ function findChange(timeZone: string, offset: number, from: number, to: number):
 
 // Intl is slow on phones, so it is asked about a zone one year at a time and only once.
 function yearTable(timeZone: string, year: number): ZoneTable {
-  return remember(yearTables, `${timeZone} ${year}`, () => {
+  return yearTables.get(`${timeZone} ${year}`, () => {
     const first = Date.UTC(year, 0, 1) / MINUTE_MS;
     const last = Date.UTC(year + 1, 0, 1) / MINUTE_MS - 1;
     let offset = readOffset(timeZone, first);
@@ -102,7 +94,7 @@ function yearTable(timeZone: string, year: number): ZoneTable {
 /** The table that a lock is sent: twelve years from the start of last year. Callers share it. */
 export function zoneTable(timeZone: string, now: number): ZoneTable {
   const firstYear = new Date(now).getUTCFullYear() - 1;
-  return remember(lockTables, `${timeZone} ${firstYear}`, () =>
+  return lockTables.get(`${timeZone} ${firstYear}`, () =>
     Array.from({ length: TABLE_YEARS }, (_, i) => yearTable(timeZone, firstYear + i))
       .flat()
       .filter(([, offset], i, rows) => offset !== rows[i - 1]?.[1])

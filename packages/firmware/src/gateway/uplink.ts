@@ -3,6 +3,7 @@ import {
   connectToServer,
   fromBase64,
   toBase64,
+  unlessForged,
   type Advert,
   type Clock,
   type OpenSocket,
@@ -68,7 +69,7 @@ export class Uplink {
       if (relay !== this.relay) return;
       this.socket.send({ type: "relayed", id: message.id, data: reply && toBase64(reply) });
     };
-    const request = decoded(message.data);
+    const request = unlessForged(null, () => fromBase64(message.data));
     if (request) relay.send(message.hardware_id, request, answer);
     else answer(null);
   }
@@ -90,14 +91,5 @@ export class Uplink {
       watched.clear();
       void scan.then((stop) => stop());
     };
-  }
-}
-
-/** The socket's schema lets through base64 with stray padding bits, which the decoder refuses. */
-function decoded(data: string): Uint8Array | null {
-  try {
-    return fromBase64(data);
-  } catch {
-    return null;
   }
 }

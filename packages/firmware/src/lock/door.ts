@@ -1,5 +1,6 @@
 import {
   checkSchedule,
+  RELOCK_MS,
   type CredentialKind,
   type DenialReason,
   type EventMethod,
@@ -11,8 +12,6 @@ import type { Credentials } from "./credentials";
 import type { LockMemory } from "./memory";
 import type { Row } from "./row";
 import type { LockTime } from "./time";
-
-const RELOCK_MS = 5000;
 
 type Holder = Pick<Row, "grant" | "slot">;
 

@@ -3,10 +3,10 @@ import {
   framesSchema,
   grantKeyOf,
   openJson,
-  ProtocolError,
   readHeader,
   reportKeyOf,
   sealJson,
+  unlessForged,
   type Frame,
   type FrameOf,
   type Key,
@@ -33,25 +33,20 @@ export class EnvelopeHandler {
   constructor(private readonly parts: LockParts) {}
 
   handle(envelope: Uint8Array): Result {
-    const run = this.read(envelope);
+    const run = unlessForged(null, () => this.read(envelope));
     if (!run) return "unreadable";
     return run() ? "ok" : "refused";
   }
 
   /** Reading changes nothing, so an envelope that is wrong anywhere has no effect at all. */
   private read(envelope: Uint8Array): (() => boolean) | null {
-    try {
-      const { purpose, label } = readHeader(envelope);
-      const adminKey = this.parts.memory.adminKey();
-      if (!adminKey) return this.readCommit(envelope);
-      if (purpose === "unlock") return this.readUnlock(envelope, adminKey, label);
-      if (purpose === "clock") return this.readClock(envelope, adminKey);
-      const frames = this.commands(envelope, adminKey);
-      return frames && (() => this.runAll(frames));
-    } catch (error) {
-      if (error instanceof ProtocolError) return null;
-      throw error;
-    }
+    const { purpose, label } = readHeader(envelope);
+    const adminKey = this.parts.memory.adminKey();
+    if (!adminKey) return this.readCommit(envelope);
+    if (purpose === "unlock") return this.readUnlock(envelope, adminKey, label);
+    if (purpose === "clock") return this.readClock(envelope, adminKey);
+    const frames = this.commands(envelope, adminKey);
+    return frames && (() => this.runAll(frames));
   }
 
   private open(envelope: Uint8Array, key: Key, purpose: Purpose): Frame[] {

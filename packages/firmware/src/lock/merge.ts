@@ -1,6 +1,6 @@
 import { CREDENTIAL_LIMITS, mergeStamped, type DoorField } from "@smartlock/domain";
 import { frameSchedule, type GrantFrame } from "@smartlock/protocol";
-import { difference, union } from "es-toolkit";
+import { difference, uniq } from "es-toolkit";
 import { blankRow, type Row } from "./row";
 
 const ROW_COLUMNS: Record<DoorField, readonly (keyof Row)[]> = {
@@ -15,7 +15,7 @@ const MAX_IDS = 2 * CREDENTIAL_LIMITS.ever;
 
 /** The row that a frame describes, before it has a slot. */
 export function frameRow(frame: GrantFrame): Row {
-  const dropped = union(frame.dropped ?? [], []).sort();
+  const dropped = uniq(frame.dropped ?? []).sort();
   return {
     ...blankRow(frame.grant),
     stamps: frame.stamps,
@@ -23,7 +23,7 @@ export function frameRow(frame: GrantFrame): Row {
     schedule: frameSchedule(frame),
     paused: frame.paused ?? false,
     ble: frame.ble ?? false,
-    credentials: difference(union(frame.credentials ?? [], []), dropped).sort(),
+    credentials: difference(uniq(frame.credentials ?? []), dropped).sort(),
     dropped,
   };
 }
@@ -31,7 +31,7 @@ export function frameRow(frame: GrantFrame): Row {
 /** The ids of both rows. A drop is final, and an id that finds no room is left out. */
 export function mergeIds(held: Row, sent: Row): Pick<Row, "credentials" | "dropped"> {
   const all = [held.credentials, held.dropped, sent.dropped, sent.credentials].flat();
-  const kept = [...new Set(all)].slice(0, MAX_IDS).sort();
+  const kept = uniq(all).slice(0, MAX_IDS).sort();
   const dropped = new Set([...held.dropped, ...sent.dropped]);
   return {
     credentials: kept.filter((id) => !dropped.has(id)),

@@ -3,8 +3,8 @@ import {
   acceptKey,
   fromBase64,
   grantDigest,
-  ProtocolError,
   toBase64,
+  unlessForged,
   type FrameOf,
   type Key,
 } from "@smartlock/protocol";
@@ -22,7 +22,9 @@ export function commit({ memory, time }: LockParts, adminKey: Key, now: number):
 export function changeKey(parts: LockParts, frame: FrameOf<"change_key">): boolean {
   const { memory } = parts;
   const mode = memory.mode.get();
-  const key = nextKey(parts, frame);
+  const key = unlessForged(null, () =>
+    acceptKey(memory.secret, fromBase64(frame.ephemeral), "key-change", memory.adminKey()!)
+  );
   if (!key || mode.name !== "paired") return false;
   memory.mode.set({ ...mode, admin_key: toBase64(key) });
   memory.next("rev");
@@ -59,13 +61,4 @@ export function wipe(parts: LockParts, mode: "wiped" | "setup"): void {
   parts.credentials.dropUnclaimed();
   parts.challenges.clear();
   parts.offer.drop();
-}
-
-function nextKey({ memory }: LockParts, { ephemeral }: FrameOf<"change_key">): Key | null {
-  try {
-    return acceptKey(memory.secret, fromBase64(ephemeral), "key-change", memory.adminKey()!);
-  } catch (error) {
-    if (error instanceof ProtocolError) return null;
-    throw error;
-  }
 }

@@ -1,9 +1,8 @@
-import { SOCKET_UNAUTHORISED, UNLOCK_TIMEOUT_MS, type ToServer } from "@smartlock/domain";
+import { DAY_MS, SOCKET_UNAUTHORISED, UNLOCK_TIMEOUT_MS, type ToServer } from "@smartlock/domain";
 import { LinkError, toBase64, withDeadline, type Link } from "@smartlock/protocol";
 import { isEqual, uniq } from "es-toolkit";
 import { Mutex } from "es-toolkit/promise";
 import type { Context } from "../context";
-import { DAY_MS } from "../limits";
 import { countFrames } from "../records/frames";
 import { findGateway, type GatewayRow } from "../records/gateways";
 import { findLocks, lockIdsBy } from "../records/locks";

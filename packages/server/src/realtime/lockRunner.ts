@@ -1,17 +1,14 @@
-import { isReset, type ParkedFrame } from "@smartlock/domain";
+import { isReset, MINUTE_MS, type ParkedFrame } from "@smartlock/domain";
 import {
   backoffMs,
   Contact,
-  DeviceError,
   isDue,
-  LinkError,
+  isLinkProblem,
   MAX_RETRIES,
-  ProtocolError,
   toBase64,
   type Link,
 } from "@smartlock/protocol";
 import type { Context } from "../context";
-import { MINUTE_MS } from "../limits";
 import { listParcels } from "../records/frames";
 import { changeLock, findLock, type LockRecord } from "../records/locks";
 import { saveLock } from "../records/saveLock";
@@ -90,7 +87,7 @@ export class LockRunner {
       this.wanted ||= more || this.failures > 0 || courier.lock.record.clock_lost;
       return { challenge, answer: answer && toBase64(answer) };
     } catch (error) {
-      if (isLockFailure(error)) return null;
+      if (isLinkProblem(error)) return null;
       throw error;
     } finally {
       this.unlocks--;
@@ -141,7 +138,7 @@ export class LockRunner {
   }
 
   private failed(err: unknown): false {
-    if (!isLockFailure(err)) this.context.log.error({ err }, "A delivery failed");
+    if (!isLinkProblem(err)) this.context.log.error({ err }, "A delivery failed");
     return false;
   }
 
@@ -203,10 +200,4 @@ export class LockRunner {
       return parcels;
     });
   }
-}
-
-function isLockFailure(error: unknown): boolean {
-  return (
-    error instanceof LinkError || error instanceof ProtocolError || error instanceof DeviceError
-  );
 }

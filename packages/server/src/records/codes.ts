@@ -1,7 +1,7 @@
+import { DAY_MS, MINUTE_MS } from "@smartlock/domain";
 import { hashSecret, toHex } from "@smartlock/protocol";
 import type { Context } from "../context";
 import { HttpError, tooMany } from "../errors";
-import { DAY_MS, MINUTE_MS } from "../limits";
 import type { Db } from "../storage/tables";
 import type { Write } from "../storage/write";
 

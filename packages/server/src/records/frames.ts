@@ -1,4 +1,11 @@
-import { covers, heldBy, type ParkedFrame, type Receipt, type Version } from "@smartlock/domain";
+import {
+  covers,
+  heldBy,
+  refusedAt,
+  type ParkedFrame,
+  type Receipt,
+  type Version,
+} from "@smartlock/domain";
 import { hashSecret } from "@smartlock/protocol";
 import { difference } from "es-toolkit";
 import { sql } from "kysely";
@@ -9,12 +16,12 @@ import { wakeGateway } from "./bumps";
 import type { LockRecord } from "./locks";
 
 /** A parked frame, read without its envelope, or one that is about to be parked. */
-export type Frame = Pick<Tables["frames"], "kind" | "grant_id"> & { version: Version } & (
+export type StoredFrame = Pick<Tables["frames"], "kind" | "grant_id"> & { version: Version } & (
     { position: number } | { envelope: string }
   );
 
 /** Of a record's frames, none covers another. A delete or a wipe covers everything. */
-export function park(parked: Frame[], frame: Frame): Frame[] {
+export function park(parked: StoredFrame[], frame: StoredFrame): StoredFrame[] {
   if (parked.some(({ version }) => covers(version, frame.version))) return parked;
   return [...parked.filter(({ version }) => !covers(frame.version, version)), frame];
 }
@@ -31,7 +38,7 @@ function fromRow<Row extends { version: string }>(
 
 const framesOfGrants = preparedSlices((db, ids) => selectFrames(db).where("grant_id", "in", ids));
 
-export async function findGrantFrames(db: Db, grantIds: string[]): Promise<Frame[]> {
+export async function findGrantFrames(db: Db, grantIds: string[]): Promise<StoredFrame[]> {
   const rows = await framesOfGrants(db, grantIds);
   return rows.map(fromRow);
 }
@@ -39,10 +46,10 @@ export async function findGrantFrames(db: Db, grantIds: string[]): Promise<Frame
 const lockFrames = prepared((db, lockId) =>
   selectFrames(db)
     .where("lock_id", "=", lockId)
-    .where("kind", "in", sql<Frame["kind"]>`('settings', 'wipe')`)
+    .where("kind", "in", sql<StoredFrame["kind"]>`('settings', 'wipe')`)
 );
 
-export async function findLockFrames(db: Db, lockId: string): Promise<Frame[]> {
+export async function findLockFrames(db: Db, lockId: string): Promise<StoredFrame[]> {
   return (await lockFrames(db, lockId)).map(fromRow);
 }
 
@@ -67,7 +74,7 @@ const dropFrames = preparedSlices((db, slice: number[]) =>
 /** Stores the differences, and returns whether there were any. */
 export async function replaceFrames(
   write: Write,
-  changes: { lock: LockRecord; before: Frame[]; after: Frame[] }[]
+  changes: { lock: LockRecord; before: StoredFrame[]; after: StoredFrame[] }[]
 ): Promise<boolean> {
   const dropped = changes
     .flatMap(({ before, after }) => difference(before, after))
@@ -114,7 +121,7 @@ export async function listParcels(
   });
   const others = rows.map(fromRow).map(({ id, kind, grant_id, version, envelope, receipt }) => {
     const held = heldBy(lock, JSON.parse(receipt ?? "null") as Receipt | null);
-    const tried = held?.err && covers(held, version) ? (held.tried ?? null) : null;
+    const tried = refusedAt(held, version);
     return { id, kind, own: grant_id !== null && ownGrantIds.includes(grant_id), tried, envelope };
   });
   return [...keyChanges, ...others];

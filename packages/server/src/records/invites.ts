@@ -2,7 +2,7 @@ import { uniq } from "es-toolkit";
 import type { Context } from "../context";
 import { inSlices, type Write } from "../storage/write";
 import { loadAccount } from "./accounts";
-import type { GrantChange } from "./grants";
+import type { GrantChange } from "./storeGrants";
 
 /** Returns the addresses to mail: each owner invites an address once, whatever the number of locks. */
 export async function recordInvites(

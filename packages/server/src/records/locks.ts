@@ -1,4 +1,5 @@
 import { heldBy, type Lock } from "@smartlock/domain";
+import { uniq } from "es-toolkit";
 import { notFound } from "../errors";
 import { prepared } from "../storage/prepared";
 import type { Db, Tables } from "../storage/tables";
@@ -85,9 +86,7 @@ export async function ownedLock(db: Db, id: string, ownerId: string): Promise<St
 }
 
 export async function findLocks(db: Db, ids: string[]): Promise<Map<string, StoredLock>> {
-  const rows = await inSlices([...new Set(ids)], (slice) =>
-    selectLocks(db).where("locks.id", "in", slice)
-  );
+  const rows = await inSlices(uniq(ids), (slice) => selectLocks(db).where("locks.id", "in", slice));
   return new Map(rows.map(fromRow).map((lock) => [lock.record.id, lock]));
 }
 

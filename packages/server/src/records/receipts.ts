@@ -1,10 +1,11 @@
 import { newerReceipt, type Receipt } from "@smartlock/domain";
-import { isEqual } from "es-toolkit";
+import { isEqual, uniq } from "es-toolkit";
 import { preparedSlices } from "../storage/prepared";
 import type { Db, Tables } from "../storage/tables";
 import type { Write } from "../storage/write";
-import { findGrants, settleGrant, storeGrants } from "./grants";
+import { findGrants, settleGrant } from "./grants";
 import type { LockRecord } from "./locks";
+import { storeGrants } from "./storeGrants";
 
 export const receiptKey = (lockId: string, grantId: string): string => `${lockId} ${grantId}`;
 
@@ -37,7 +38,7 @@ export async function applyReceipts(
   lock: LockRecord,
   receipts: Receipt[]
 ): Promise<Receipt[]> {
-  const ids = [...new Set(receipts.map(({ grant }) => grant))];
+  const ids = uniq(receipts.map(({ grant }) => grant));
   const stored = await findReceipts(write.db, ids);
   const known = (id: string): Receipt | null => stored.get(receiptKey(lock.id, id)) ?? null;
   const newest = new Map<string, Receipt>();

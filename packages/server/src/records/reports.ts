@@ -2,8 +2,9 @@ import { createPublicKey, verify } from "node:crypto";
 import type { AccessEvent } from "@smartlock/domain";
 import {
   advanceCursor,
-  ProtocolError,
+  isFromEarlierPairing,
   readReport,
+  unlessForged,
   withStatus,
   type Report,
   type Verify,
@@ -34,13 +35,8 @@ export function provenReport({ record, reportKey }: StoredLock, bytes: Uint8Arra
     keyId: record.key_id,
     reportKey: Buffer.from(reportKey, "base64"),
   };
-  try {
-    const report = readReport(reader, bytes, verifyNatively);
-    return report.pairing !== null && report.pairing < record.paired_rev ? null : report;
-  } catch (error) {
-    if (error instanceof ProtocolError) return null;
-    throw error;
-  }
+  const report = unlessForged(null, () => readReport(reader, bytes, verifyNatively));
+  return report && isFromEarlierPairing(report, record) ? null : report;
 }
 
 /** The one way in for what a lock says, whoever carried it. */

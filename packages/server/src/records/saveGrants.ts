@@ -16,14 +16,13 @@ import {
   findGrants,
   presentStoredGrant,
   settleGrant,
-  storeGrants,
-  type GrantChange,
   type StoredGrant,
 } from "./grants";
 import { mailInvites, recordInvites } from "./invites";
 import { changeLock, findLocks, type LockRecord, type StoredLock } from "./locks";
 import { findReceipts, receiptKey } from "./receipts";
 import { writeLocks } from "./saveLock";
+import { storeGrants, type GrantChange } from "./storeGrants";
 
 type Accounts = Map<string, NonNullable<StoredGrant["account"]>>;
 

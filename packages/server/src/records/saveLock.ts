@@ -1,12 +1,26 @@
-import { covers, isReset, settingsOutstanding, settingsVersion } from "@smartlock/domain";
+import {
+  covers,
+  DAY_MS,
+  isReset,
+  settingsOutstanding,
+  settingsVersion,
+  type Lock,
+} from "@smartlock/domain";
 import { isEqual } from "es-toolkit";
-import { DAY_MS } from "../limits";
 import { preparedSlices } from "../storage/prepared";
 import type { Tables } from "../storage/tables";
 import type { Write } from "../storage/write";
 import { bumpAccess, bumpGrants, refreshGateway, wakeGateway } from "./bumps";
-import { countFrames, findLockFrames, park, replaceFrames, type Frame } from "./frames";
-import { awaitsKeyChange, changeLock, toLockRow, type LockRecord, type StoredLock } from "./locks";
+import { countFrames, findLockFrames, park, replaceFrames, type StoredFrame } from "./frames";
+import {
+  awaitsKeyChange,
+  changeLock,
+  findLock,
+  presentLock,
+  toLockRow,
+  type LockRecord,
+  type StoredLock,
+} from "./locks";
 import { bury } from "./tombstones";
 import { cancelTransfers } from "./transfers";
 
@@ -21,7 +35,7 @@ export async function saveLock(
   write: Write,
   before: StoredLock,
   wanted: StoredLock,
-  frame?: Frame
+  frame?: StoredFrame
 ): Promise<StoredLock> {
   if (wanted.record.removing && isReset(wanted.record)) {
     await deleteLock(write, before.record);
@@ -39,6 +53,18 @@ export async function saveLock(
   }
   if (is.key_frames.length > was.key_frames.length) wakeGateway(write, is);
   return after;
+}
+
+/** `saveLock`, with the lock as its owner then sees it. */
+export async function saveAndPresent(
+  write: Write,
+  before: StoredLock,
+  wanted: StoredLock,
+  frame?: StoredFrame
+): Promise<Lock> {
+  const after = await saveLock(write, before, wanted, frame);
+  // Read back, because it may have moved into a deleted group.
+  return presentLock((await findLock(write.db, after.record.id)) ?? after);
 }
 
 const putLocks = preparedSlices((db, rows: Tables["locks"][]) =>
@@ -88,11 +114,11 @@ export async function releaseLock(write: Write, lock: LockRecord): Promise<void>
 async function settleFrames(
   write: Write,
   lock: StoredLock,
-  offered: Frame | undefined
+  offered: StoredFrame | undefined
 ): Promise<{ after: StoredLock; framesChanged: boolean }> {
   const { record } = lock;
   const held = awaitsKeyChange(record) ? null : record.settings_held;
-  const isNeeded = ({ kind, version }: Frame): boolean =>
+  const isNeeded = ({ kind, version }: StoredFrame): boolean =>
     kind === "wipe" || (!record.removing && !(held && covers({ stamps: held }, version)));
   const parked = await findLockFrames(write.db, record.id);
   const frames = (offered ? park(parked, offered) : parked).filter(isNeeded);

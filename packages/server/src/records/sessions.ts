@@ -1,6 +1,6 @@
+import { MINUTE_MS } from "@smartlock/domain";
 import { hashSecret, toHex } from "@smartlock/protocol";
 import type { Context } from "../context";
-import { MINUTE_MS } from "../limits";
 import { prepared } from "../storage/prepared";
 import type { Write } from "../storage/write";
 

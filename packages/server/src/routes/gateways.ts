@@ -1,4 +1,4 @@
-import { compact } from "es-toolkit";
+import { compact, uniq } from "es-toolkit";
 import { conflict, notFound } from "../errors";
 import { refreshGateway } from "../records/bumps";
 import {
@@ -60,7 +60,7 @@ export const gatewayHandlers: Handlers<"addGateway" | "linkLocks" | "removeGatew
         if (lock?.record.owner_id !== account_id) throw notFound("lock");
         return lock;
       });
-      const toUnlink = compact([...new Set(unlink)].map((lockId) => locks.get(lockId))).filter(
+      const toUnlink = compact(uniq(unlink).map((lockId) => locks.get(lockId))).filter(
         ({ record }) => record.gateway_id === id && !linking.has(record.id)
       );
       await relinkLocks(write, toLink, id);

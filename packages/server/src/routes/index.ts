@@ -7,6 +7,7 @@ import { gatewayHandlers } from "./gateways";
 import { grantHandlers } from "./grants";
 import { groupHandlers } from "./groups";
 import type { Handlers } from "./handler";
+import { lockKeyHandlers } from "./lockKeys";
 import { lockHandlers } from "./locks";
 import { logHandlers } from "./logs";
 import { transferHandlers } from "./transfers";
@@ -16,6 +17,7 @@ export const handlers: Handlers<RouteName> = {
   ...accountHandlers,
   ...changeHandlers,
   ...lockHandlers,
+  ...lockKeyHandlers,
   ...doorHandlers,
   ...grantHandlers,
   ...groupHandlers,

@@ -2,10 +2,11 @@ import { isTransferOpen, type Transfer } from "@smartlock/domain";
 import type { Context } from "../context";
 import { conflict, keyChanged, lockRemoving, notFound, type HttpError } from "../errors";
 import { findAccount, type AccountRow } from "../records/accounts";
-import { findGrants, grantsOf, settleGrant, storeGrants } from "../records/grants";
+import { findGrants, grantsOf, settleGrant } from "../records/grants";
 import { changeLock, ownedLock } from "../records/locks";
 import { releaseLock, saveLock } from "../records/saveLock";
 import type { Session } from "../records/sessions";
+import { storeGrants } from "../records/storeGrants";
 import {
   bumpTransfer,
   endTransfers,

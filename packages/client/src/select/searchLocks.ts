@@ -44,7 +44,7 @@ function holds(spaced: string, spellings: Spellings): boolean {
 
 /**
  * MiniSearch holds only the distinct words, to mend typos. Given the locks themselves it scores each
- * one, which took ten times as long as this pass over them when a query matched most of the fleet.
+ * one, which takes ten times as long as this pass over them when a query matches most of the fleet.
  */
 class LockIndex {
   private readonly entries = new Map<string, Entry>();

@@ -1,0 +1,15 @@
+/** "A", "A and B", "A, B and C". Hermes has no Intl.ListFormat. */
+export function listWithAnd(items: readonly string[]): string {
+  return items.length < 2 ? items.join("") : `${items.slice(0, -1).join(", ")} and ${items.at(-1)}`;
+}
+
+/** "A, B, C and 4 more". */
+export function firstFew(items: readonly string[], shown: number): string {
+  const more = items.length - shown;
+  return items.slice(0, shown).join(", ") + (more > 0 ? ` and ${more} more` : "");
+}
+
+/** "1 change", "2 changes". */
+export function count(amount: number, one: string, many = `${one}s`): string {
+  return `${amount} ${amount === 1 ? one : many}`;
+}

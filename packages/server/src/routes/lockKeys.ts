@@ -1,0 +1,125 @@
+import {
+  hasNewerKeys,
+  heldBy,
+  MAX_PAST_KEYS,
+  mergeLockIntents,
+  type Lock,
+  type RouteBody,
+} from "@smartlock/domain";
+import { blankStatus } from "@smartlock/protocol";
+import { compact, uniq } from "es-toolkit";
+import { conflict, keyChanged, lockRemoving, notFound } from "../errors";
+import { dropAllFrames } from "../records/frames";
+import {
+  changeLock,
+  findLock,
+  ownedLock,
+  presentLock,
+  toLockRow,
+  type StoredLock,
+} from "../records/locks";
+import { saveAndPresent } from "../records/saveLock";
+import { isBuried } from "../records/tombstones";
+import type { Write } from "../storage/write";
+import type { Handlers } from "./handler";
+
+type Pairing = RouteBody<"pairLock">;
+
+/** The routes that give a lock an admin key. */
+export const lockKeyHandlers: Handlers<"pairLock" | "changeLockKey"> = {
+  pairLock: ({ store }, { body, caller: { account_id } }) =>
+    store.write(account_id, async (write) => {
+      const known = await findLock(write.db, body.id);
+      if (!known) return addLock(write, account_id, body);
+      const { record } = known;
+      if (record.owner_id !== account_id) throw notFound("lock");
+      if (record.public_key !== body.public_key || record.hardware_id !== body.hardware_id) {
+        throw conflict("other_lock", "This id already belongs to a different lock.");
+      }
+      // Within a pairing a wipe is ordered by an edit, which brings its frame.
+      const merged = changeLock(known, mergeLockIntents(record, { ...body, removing: false }));
+      if (!hasNewerKeys({ ...record, ...body }, record))
+        return saveAndPresent(write, known, merged);
+      await dropAllFrames(write, record.id);
+      const rekeyed = withNewerKeys(merged, body);
+      const isNewPairing = body.paired_rev > record.paired_rev;
+      return saveAndPresent(write, known, isNewPairing ? pairedAgain(rekeyed, body) : rekeyed);
+    }),
+
+  changeLockKey: ({ store }, { id, body, caller: { account_id } }) =>
+    store.write(account_id, async (write) => {
+      const lock = await ownedLock(write.db, id, account_id);
+      const { record } = lock;
+      if (body.key_id === record.key_id) return presentLock(lock);
+      if (body.from_key_id !== record.key_id || lock.keyIds.includes(body.key_id))
+        throw keyChanged();
+      if (record.removing) throw lockRemoving();
+      await dropAllFrames(write, id);
+      const changed = changeLock(withKey(lock, body), {
+        key_changes: record.key_changes + 1,
+        past_keys_enc: body.past_keys_enc,
+        key_frames: [...record.key_frames, body.frame],
+      });
+      return saveAndPresent(write, lock, changed);
+    }),
+};
+
+async function addLock(write: Write, ownerId: string, pairing: Pairing): Promise<Lock> {
+  const { report_key, ...shown } = pairing;
+  if (await isBuried(write.db, { kind: "lock", id: pairing.id })) throw notFound("lock");
+  const lock: StoredLock = {
+    record: {
+      ...shown,
+      ...blankStatus(pairing.paired_rev, pairing.key_id),
+      owner_id: ownerId,
+      key_frames: [],
+      handover: null,
+      inherited_key_ids: [],
+      gateway_id: null,
+      cursor: { rev: 0, seq: 0 },
+      unknown_entries: [],
+      settings_parked: false,
+      delivery_failed: false,
+    },
+    reportKey: report_key,
+    keyIds: [pairing.key_id],
+    online: false,
+    groupDeleted: false,
+  };
+  await write.db.insertInto("locks").values(toLockRow(lock)).execute();
+  write.bump(ownerId, "lock", pairing.id);
+  return presentLock(await ownedLock(write.db, pairing.id, ownerId));
+}
+
+function withKey(
+  lock: StoredLock,
+  { key_id, admin_key_enc, report_key }: Pick<Pairing, "key_id" | "admin_key_enc" | "report_key">
+): StoredLock {
+  return {
+    ...changeLock(lock, { key_id, admin_key_enc, handover: null }),
+    reportKey: report_key,
+    keyIds: uniq([...lock.keyIds, key_id]),
+  };
+}
+
+/** After a new pairing, or when a phone brings keys that a restored backup lacks. */
+function withNewerKeys(lock: StoredLock, pairing: Pairing): StoredLock {
+  const { past_keys_enc, admin_key_enc } = lock.record;
+  const pastKeys = uniq(compact([...past_keys_enc, ...pairing.past_keys_enc, admin_key_enc]));
+  return changeLock(withKey(lock, pairing), {
+    key_changes: pairing.key_changes,
+    past_keys_enc: pastKeys.slice(-MAX_PAST_KEYS),
+  });
+}
+
+function pairedAgain(lock: StoredLock, pairing: Pairing): StoredLock {
+  const current = { paired_rev: pairing.paired_rev, door_pairing: pairing.paired_rev };
+  return changeLock(lock, {
+    ...current,
+    door_key_id: pairing.key_id,
+    key_frames: [],
+    removing: pairing.removing,
+    settings_held: null,
+    unknown_entries: lock.record.unknown_entries.filter((receipt) => heldBy(current, receipt)),
+  });
+}
