@@ -1,17 +1,13 @@
-import { createCipheriv, createHash } from "node:crypto";
 import { createApiFake } from "@smartlock/server/fake";
 import { Simulator } from "@smartlock/simulator/core";
 import { Phone } from "./phone";
+import { seededRandom } from "./seededRandom";
 import { VirtualClock } from "./virtualClock";
+
+export { seededRandom };
 
 /** Long enough for a change to go from one device, through the server, to another and a lock. */
 const SETTLE_MS = 500;
-
-export function seededRandom(seed) {
-  const key = createHash("sha256").update(String(seed)).digest();
-  const stream = createCipheriv("aes-256-ctr", key, Buffer.alloc(16));
-  return (length) => Uint8Array.from(stream.update(Buffer.alloc(length)));
-}
 
 /** The real server, locks, gateways and phones, in one process and in virtual time. */
 export class World {
