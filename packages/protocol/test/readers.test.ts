@@ -1,6 +1,7 @@
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
-import { grant, seededRandom } from "../../firmware/test/bench";
+import { seededRandom } from "../../../tests/support/seededRandom";
+import { grant } from "../../firmware/test/bench";
 import {
   boxSealer,
   decodeAdvert,
