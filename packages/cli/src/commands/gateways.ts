@@ -5,7 +5,7 @@ import { signedIn, type Run } from "../device/run";
 import { readSecret } from "../device/secretInput";
 import type { Format } from "../output/printer";
 import { recordOf } from "../output/records";
-import { requireRadio, scanFor } from "./scan";
+import { advertisedId, requireRadio, scanFor } from "./scan";
 
 interface LinkOptions {
   ssid?: string;
@@ -50,7 +50,8 @@ async function show(run: Run, id: string): Promise<void> {
   await run.print.one(gatewayFormat(run), findGateway(run, id));
 }
 
-async function link(run: Run, hardware_id: string, options: LinkOptions): Promise<void> {
+async function link(run: Run, typedId: string, options: LinkOptions): Promise<void> {
+  const hardware_id = advertisedId(run, typedId);
   const lock_ids = options.lock.map((text) => findLock(run, text).id);
   const known = knownGateway(run, hardware_id);
   const { ssid, name } = options;

@@ -4,7 +4,7 @@ import { Argument, type Command } from "commander";
 import { findLock, grantedLocks } from "../device/find";
 import { signedIn, type Run } from "../device/run";
 import { lockFormat } from "../output/lockFormat";
-import { requireRadio, scanFor } from "./scan";
+import { advertisedId, requireRadio, scanFor } from "./scan";
 
 async function list({ state, print }: Run): Promise<void> {
   const own = [...state().locks.values()].sort((a, b) => compareNames(a.name, b.name));
@@ -14,11 +14,12 @@ async function list({ state, print }: Run): Promise<void> {
 
 async function pair(
   run: Run,
-  hardware_id: string,
+  typedId: string,
   { name, group, tz }: { name: string; group?: string; tz?: string }
 ): Promise<void> {
   requireRadio(run);
   const grouped = group !== undefined && !isUngrouped(group);
+  const hardware_id = advertisedId(run, typedId);
   const request = { hardware_id, name, group: grouped ? group : null, time_zone: tz };
   const id = await run.client.pairing.pair(request);
   await run.sync([id]);

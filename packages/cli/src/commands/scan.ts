@@ -1,4 +1,4 @@
-import { Refusal } from "@smartlock/domain";
+import { foldName, Refusal } from "@smartlock/domain";
 import type { Advert } from "@smartlock/protocol";
 import type { Run } from "../device/run";
 import { advertFormat } from "../output/lockFormat";
@@ -19,4 +19,11 @@ export function scanFor(kind: Advert["kind"]): (run: Run) => Promise<void> {
       .sort((a, b) => b.rssi - a.rssi);
     await run.print.list(advertFormat, found, `No ${kind} in setup mode is in range.`);
   };
+}
+
+/** A typed hardware ID as the device in range spells it. */
+export function advertisedId({ state }: Run, typed: string): string {
+  const { nearby } = state();
+  if (nearby.has(typed)) return typed;
+  return [...nearby.keys()].find((id) => foldName(id) === foldName(typed)) ?? typed;
 }
