@@ -10,6 +10,8 @@ export default defineConfig({
         extends: true,
         test: {
           name: "node",
+          // Loading the server anew for each file would take longer than most files' tests.
+          isolate: false,
           maxWorkers: "100%",
           sequence: { groupOrder: 0 },
           include: ["packages/*/test/**/*.test.ts", "tests/**/*.test.ts"],

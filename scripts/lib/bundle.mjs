@@ -2,8 +2,11 @@ import { cpSync, readFileSync } from "node:fs";
 import { join } from "node:path";
 import { ROOT } from "./run.mjs";
 
-/** Writes `smartlock.js`, its chunks and the simulator's page. The root's dependencies stay outside. */
-export async function bundleCommand(outdir) {
+/**
+ * Writes `smartlock.js`, its chunks and the simulator's page. The root's dependencies stay outside,
+ * or with `withLibraries` only the native one.
+ */
+export async function bundleCommand(outdir, { withLibraries = false } = {}) {
   const { build } = await import("esbuild");
   const { dependencies } = JSON.parse(readFileSync(join(ROOT, "package.json"), "utf8"));
   await build({
@@ -16,7 +19,7 @@ export async function bundleCommand(outdir) {
     format: "esm",
     platform: "node",
     target: "node20",
-    external: Object.keys(dependencies),
+    external: withLibraries ? ["better-sqlite3"] : Object.keys(dependencies),
     define: { IS_BUNDLED: "true" },
     // Bundled CommonJS libraries require Node's own modules.
     banner: {

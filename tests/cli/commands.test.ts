@@ -1,7 +1,8 @@
 import { beforeAll, expect, test, vi } from "vitest";
-import { host, terminal, type Host, type Terminal } from "./terminal";
+import { host, quickTerminal, setUpCommand, terminal, type Host, type Terminal } from "./terminal";
 
 vi.setConfig({ testTimeout: 180_000 });
+setUpCommand();
 
 const INSTANT = /^\d{4}-\d\d-\d\dT[\d:.]+Z$/;
 let demo: Host;
@@ -13,7 +14,7 @@ beforeAll(async () => {
 
 async function newAccount() {
   const email = `person${++accounts}@example.com`;
-  return Object.assign(await terminal(demo.url).signIn(email), { email });
+  return Object.assign(await quickTerminal(demo.url).signIn(email), { email });
 }
 
 async function pair(owner: Terminal, name: string, ...options: string[]) {
@@ -102,7 +103,7 @@ test("an edit changes only what it names, in the door's time", async () => {
 
 test("groups, names and removal reach a second profile", async () => {
   const owner = await newAccount();
-  const tablet = await terminal(demo.url).signIn(owner.email);
+  const tablet = await quickTerminal(demo.url).signIn(owner.email);
   const { id, hardware_id: hw } = await pair(owner, "Unit 1");
   await owner.text("groups add North");
   expect(await tablet.json("locks move", id, "north")).toMatchObject({ group: "North" });
@@ -231,7 +232,7 @@ test("bad input is refused with its cause, and stores nothing", async () => {
 });
 
 test("escape sequences in users' text never reach the terminal", async () => {
-  const owner = await newAccount();
+  const owner = terminal(demo.url, (await newAccount()).settings);
   const sly = "\u001b]0;x\u0007\u009b2J\u202e";
   for (const args of [["unlock", sly], [sly], ["groups", "add", sly]]) {
     const printed = await owner.refusal(args[0], ...args.slice(1));

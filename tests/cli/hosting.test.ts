@@ -1,9 +1,10 @@
 import { copyFileSync } from "node:fs";
 import { join } from "node:path";
 import { expect, test, vi } from "vitest";
-import { host, newFolder, printedCode, smartlock, terminal } from "./terminal";
+import { host, newFolder, printedCode, setUpCommand, smartlock, terminal } from "./terminal";
 
 vi.setConfig({ testTimeout: 180_000 });
+setUpCommand();
 
 const health = async (url: string) => (await fetch(`${url}/api/health`)).json();
 

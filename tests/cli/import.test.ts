@@ -1,9 +1,10 @@
 import { writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { expect, test, vi } from "vitest";
-import { host, newFolder, terminal } from "./terminal";
+import { host, newFolder, quickTerminal, setUpCommand } from "./terminal";
 
 vi.setConfig({ testTimeout: 180_000 });
+setUpCommand();
 
 function fileWith(text: string) {
   const file = join(newFolder(), "people.csv");
@@ -13,7 +14,7 @@ function fileWith(text: string) {
 
 test("a file is previewed, refused whole for one bad row, and imported once", async () => {
   const demo = await host(["demo", "--empty"]);
-  const owner = await terminal(demo.url).signIn("owner@example.com");
+  const owner = await quickTerminal(demo.url).signIn("owner@example.com");
   const doors = [await demo.sim.addLock(), await demo.sim.addLock()];
   for (const [at, hw] of doors.entries()) {
     await owner.text("locks pair", hw, "--name", `Unit ${at + 1}`, "--group", "Site");

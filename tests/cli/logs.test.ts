@@ -1,6 +1,8 @@
 import { expect, onTestFinished, test } from "vitest";
 import { startTestDemo } from "../acceptance/harnessDemo";
-import { terminal } from "./terminal";
+import { setUpCommand, terminal } from "./terminal";
+
+setUpCommand();
 
 test("a log longer than a page is printed whole, once, and names what the lock lost", async () => {
   const demo = await startTestDemo();

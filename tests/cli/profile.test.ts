@@ -1,9 +1,10 @@
 import { readdirSync, readFileSync, statSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { expect, test, vi } from "vitest";
-import { host, smartlock, terminal } from "./terminal";
+import { host, setUpCommand, smartlock, terminal } from "./terminal";
 
 vi.setConfig({ testTimeout: 180_000 });
+setUpCommand();
 
 async function ownerWithLock() {
   const demo = await host(["demo", "--empty"]);

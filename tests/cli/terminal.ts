@@ -7,18 +7,27 @@ import { afterAll, beforeAll, expect } from "vitest";
 import { bundleCommand } from "../../scripts/lib/bundle.mjs";
 import { ROOT } from "../../scripts/lib/run.mjs";
 import { PASSWORD, simulatorAt } from "../acceptance/harnessDemo";
+import { inProcess } from "./inProcess";
 
-// Bundled afresh, inside the checkout so that it finds node_modules, and so never stale.
-mkdirSync(join(ROOT, ".cache"), { recursive: true });
-const build = mkdtempSync(join(ROOT, ".cache/command-"));
-const scratch = mkdtempSync(join(tmpdir(), "smartlock-test-"));
+let build: string;
+let scratch: string;
 const children = new Set<ReturnType<typeof launch>>();
 
-beforeAll(() => bundleCommand(build));
-afterAll(async () => {
-  await Promise.all([...children].map((child) => child.stop("SIGKILL")));
-  for (const folder of [build, scratch]) rmSync(folder, { recursive: true, force: true });
-});
+/** Builds the command before this file's tests, and removes all that they leave. Call it first. */
+export function setUpCommand(bundleOptions?: { withLibraries: boolean }) {
+  beforeAll(() => {
+    // Bundled afresh, inside the checkout so that it finds node_modules, and so never stale.
+    mkdirSync(join(ROOT, ".cache"), { recursive: true });
+    build = mkdtempSync(join(ROOT, ".cache/command-"));
+    scratch = mkdtempSync(join(tmpdir(), "smartlock-test-"));
+    return bundleCommand(build, bundleOptions);
+  });
+  afterAll(async () => {
+    await Promise.all([...children].map((child) => child.stop("SIGKILL")));
+    children.clear();
+    for (const folder of [build, scratch]) rmSync(folder, { recursive: true, force: true });
+  });
+}
 
 export const newFolder = () => mkdtempSync(join(scratch, "folder-"));
 
@@ -65,7 +74,7 @@ export async function host(args: string[], settings = {}, port = "0", data = new
 export type Host = Awaited<ReturnType<typeof host>>;
 
 /** One device's terminal. A command is its words, of which any with a space is passed apart. */
-export function terminal(url: string, given = {}) {
+export function terminal(url: string, given = {}, execute = smartlock) {
   const settings = {
     SMARTLOCK_SERVER: url,
     SMARTLOCK_RADIO: `${url}/sim`,
@@ -75,7 +84,7 @@ export function terminal(url: string, given = {}) {
     ...given,
   };
   const run = (words: string, ...rest: string[]) =>
-    smartlock([...words.split(" "), ...rest], settings);
+    execute([...words.split(" "), ...rest], settings);
 
   async function text(words: string, ...rest: string[]) {
     const result = await run(words, ...rest);
@@ -92,7 +101,7 @@ export function terminal(url: string, given = {}) {
     text,
     json,
     /** The same profile under other settings. */
-    with: (changes: object) => terminal(url, { ...settings, ...changes }),
+    with: (changes: object) => terminal(url, { ...settings, ...changes }, execute),
     async refusal(words: string, ...rest: string[]) {
       const { code, stdout, stderr } = await run(words, ...rest);
       expect({ code, stdout }).toEqual({ code: 1, stdout: "" });
@@ -107,6 +116,9 @@ export function terminal(url: string, given = {}) {
     },
   };
 }
+
+/** A terminal whose commands run in the test's own process, for tests that run many. */
+export const quickTerminal = (url: string) => terminal(url, {}, inProcess);
 
 export type Terminal = ReturnType<typeof terminal>;
 

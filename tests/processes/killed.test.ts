@@ -1,10 +1,13 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import { expect, onTestFinished, test } from "vitest";
 import { startTestDemo } from "../acceptance/harnessDemo";
-import { host } from "../cli/terminal";
+import { host, setUpCommand } from "../cli/terminal";
 import { givePin, hasPostgres, newPostgres, phoneOn } from "./servers";
 
 const KILLS = 50;
+
+// Most of a start is spent finding and loading the libraries' files.
+setUpCommand({ withLibraries: true });
 
 test.each(hasPostgres ? ["SQLite", "PostgreSQL"] : ["SQLite"])(
   "no acknowledged write is lost when the server is killed during writes, on %s",

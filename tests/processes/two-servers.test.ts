@@ -1,9 +1,11 @@
 import { expect, onTestFinished, test } from "vitest";
 import { startTestDemo } from "../acceptance/harnessDemo";
-import { host } from "../cli/terminal";
+import { host, setUpCommand } from "../cli/terminal";
 import { givePin, hasPostgres, newPostgres, phoneOn } from "./servers";
 
 const GUESTS = 40;
+
+setUpCommand();
 
 test.runIf(hasPostgres).each(["the phone's", "the gateway's"])(
   "a phone on one process reaches a gateway on another, and nothing is lost with %s",
