@@ -18,7 +18,7 @@ const TRANSPILED = [
 // The file is named so that it also applies to the workspaces outside this folder.
 const configFile = require.resolve("./babel.config.js");
 const babel = (caller) => [
-  "babel-jest",
+  require.resolve("../scripts/transformOnce/jestTransformer.cjs"),
   { configFile, caller: { name: "metro", bundler: "metro", ...caller } },
 ];
 
@@ -37,4 +37,9 @@ const project = (platform) => ({
   transformIgnorePatterns: [`/node_modules/(?!${TRANSPILED.join("|")})`],
 });
 
-module.exports = { projects: ["ios", "android"].map(project), testTimeout: 60_000 };
+module.exports = {
+  projects: ["ios", "android"].map(project),
+  testTimeout: 60_000,
+  // With an empty cache, workers would each transform the same files.
+  maxWorkers: 1,
+};

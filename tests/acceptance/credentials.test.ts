@@ -152,7 +152,7 @@ test("a cleaner's phone carries their own access and a revocation to a lock with
   await demo.sim.setLock(hardware_id, { in_range: false });
   await app.page.goto(accessTab);
   await cardText(app, "Marta Silva").toContain("Active");
-  await app.role("button", "Past access (1)").waitFor();
+  await app.role("button", "Past access · 1").waitFor();
   await app.role("tab", /Logs/).click();
   await app.page.getByTestId("event").filter({ hasText: "Marta Silva" }).waitFor();
   expect(await app.accessProblems()).toEqual([]);

@@ -19,6 +19,8 @@ const ALLOWED = {
 export interface AppOptions {
   size?: keyof typeof SIZES;
   dark?: boolean;
+  /** Without it the device asks for reduced motion. */
+  animated?: boolean;
   path?: string;
   timeZone?: string;
   /** With `unasked`, the demo shows its permission prompt as on a first run. */
@@ -42,7 +44,7 @@ export async function launchApp(demo: TestDemo, options: AppOptions = {}) {
     baseURL: demo.url,
     viewport: SIZES[size],
     colorScheme: dark ? "dark" : "light",
-    reducedMotion: "reduce",
+    reducedMotion: options.animated ? "no-preference" : "reduce",
     locale: "en-GB",
     timezoneId: timeZone,
     permissions: ["clipboard-read", "clipboard-write"],

@@ -50,7 +50,7 @@ test("a newcomer pairs a lock, gives a PIN, revokes it by a swipe, and a restart
   await demo.restart();
   await app.page.reload();
   await cardText(app, "Omar Haddad").toContain("Active");
-  await app.press("Past access (1)");
+  await app.press("Past access · 1");
   await cardText(app, "Dana Weiss").toContain("Removed");
   expect(await demo.sim.keypad(hardwareId, "482915")).toBe(false);
   expect(await demo.sim.keypad(hardwareId, "730264")).toBe(true);
@@ -116,7 +116,7 @@ test("check 5: out of range, a new PIN is pending and a revoked one still opens,
 
   await setInRange(true);
   await cardText(app, "Omar Haddad").toContain("Active");
-  await app.role("button", "Past access (1)").waitFor();
+  await app.role("button", "Past access · 1").waitFor();
   expect([await keypad("591837"), await keypad("482915")]).toEqual([true, false]);
 });
 

@@ -111,7 +111,9 @@ describe("reading a schedule back", () => {
 
   it("names the door's zone only to someone in another", () => {
     const mondays = schedule({ weekly: "mon 09:00-17:00" });
-    expect(describeSchedule(mondays, BERLIN, "UTC")).toBe("Mon 09:00–17:00 (Europe/Berlin time)");
+    expect(describeSchedule(mondays, BERLIN, "UTC")).toBe("Mon 09:00–17:00 (Berlin time)");
+    expect(describeSchedule(mondays, "America/New_York", "UTC")).toMatch("(New York time)");
+    expect(describeSchedule(mondays, "Etc/GMT+5", "UTC")).toMatch("(Etc/GMT+5 time)");
     expect(describeSchedule(mondays, "Asia/Kolkata", "Asia/Calcutta")).toBe("Mon 09:00–17:00");
     expect(describeSchedule(ALWAYS, BERLIN, "UTC")).toBe("always");
   });

@@ -1,58 +1,48 @@
 import { partition } from "es-toolkit";
-import { useEffect, useState, type ReactElement } from "react";
-import { View } from "react-native";
-import { FlashList } from "@/components/lists/FlashList";
+import { type ReactElement } from "react";
+import { CardList } from "@/components/lists/CardList";
 import { OfflineBanner } from "@/components/locks/OfflineBanner";
-import { EmptyState, Loading, Screen } from "@/components/ui";
+import { OnceLoaded } from "@/components/shell/OnceLoaded";
+import { EmptyState, Screen } from "@/components/ui";
 import { BluetoothNotice } from "@/components/unlock/BluetoothNotice";
 import { useClient, useClientState } from "@/hooks/useClient";
-import { useTheme } from "@/themes";
+import { useNow } from "@/hooks/useNow";
 import { AccessCard } from "./AccessCard";
 
 const CLOCK_CHECK_MS = 15_000;
 
 export function MyAccessScreen(): ReactElement {
   const client = useClient();
-  const { space } = useTheme();
+
   const access = useClientState((state) => state.access);
   const email = useClientState((state) => state.account?.email);
-  const offline = useClientState((state) => state.connection === "offline");
-  const fetched = useClientState((state) => state.lastSyncAt !== null);
-  const [past, current] = partition(access, (grant) => grant.past);
-  const [now, setNow] = useState(client.now);
 
-  useEffect(() => {
-    const timer = setInterval(() => setNow(client.now()), CLOCK_CHECK_MS);
-    return () => clearInterval(timer);
-  }, [client]);
+  const [past, current] = partition(access, (grant) => grant.past);
+  const now = useNow(client.now, CLOCK_CHECK_MS);
 
   return (
     <Screen title="My access">
       <OfflineBanner />
       {access.length > 0 ? (
-        <FlashList
+        <CardList
           data={[...current, ...past]}
           extraData={now}
           keyExtractor={({ id }) => id}
-          renderItem={({ item }) => (
-            <View style={{ paddingBottom: space.md }}>
-              <AccessCard access={item} now={now} />
-            </View>
-          )}
+          drawRow={(grant) => <AccessCard access={grant} now={now} />}
           ListHeaderComponent={
             current.length > 0 ? (
               <BluetoothNotice purpose="to open a door that you are standing at" spaced />
             ) : null
           }
         />
-      ) : fetched || offline ? (
-        <EmptyState
-          icon="key-outline"
-          title="No doors shared with you"
-          message={`When a lock’s owner invites ${email}, the door appears here with an Unlock button.`}
-        />
       ) : (
-        <Loading />
+        <OnceLoaded what="your doors">
+          <EmptyState
+            icon="key-outline"
+            title="No doors shared with you"
+            message={`When a lock’s owner invites ${email}, the door appears here with an Unlock button.`}
+          />
+        </OnceLoaded>
       )}
     </Screen>
   );

@@ -1,9 +1,9 @@
 import { MIN_PASSWORD_LENGTH } from "@smartlock/client";
 import { Refusal } from "@smartlock/domain";
 import type { ReactElement } from "react";
+import { problemOf } from "@/components/forms/FormProblem";
 import { TextField } from "@/components/ui";
 import { useDemo } from "@/hooks/useDemo";
-import { problemOf } from "./FormProblem";
 
 const CODE_MASK = Array<RegExp>(6).fill(/\d/);
 

@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
+import { FormProblem, problemOf } from "@/components/forms/FormProblem";
 import {
   Button,
   Column,
@@ -19,7 +20,6 @@ import {
   NewPasswordFields,
   NO_PASSWORD,
 } from "./AuthFields";
-import { FormProblem, problemOf } from "./FormProblem";
 
 const WAYS = [
   { value: "key", label: "Recovery key" },

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from "react";
+import { FormProblem } from "@/components/forms/FormProblem";
 import { Button, Column, useToast } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
 import { useClient } from "@/hooks/useClient";
 import { confirmedPassword, mailedCode, MailedCodeField, NewPasswordFields } from "./AuthFields";
 import { AuthPage } from "./AuthPage";
-import { FormProblem } from "./FormProblem";
 
 interface Props {
   email: string;

@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
+import { FormProblem, problemOf } from "@/components/forms/FormProblem";
 import { ServerAddressRow } from "@/components/shell/ServerAddressRow";
 import { Banner, Button, Column, Text, TextField } from "@/components/ui";
 import { APP_NAME } from "@/constants/app";
@@ -8,7 +9,6 @@ import { useClient, useClientState } from "@/hooks/useClient";
 import { useDemo } from "@/hooks/useDemo";
 import { EmailField } from "./AuthFields";
 import { AuthPage } from "./AuthPage";
-import { FormProblem, problemOf } from "./FormProblem";
 import { NewAccount } from "./NewAccount";
 
 export function SignInScreen(): ReactElement {

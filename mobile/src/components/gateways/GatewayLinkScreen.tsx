@@ -1,9 +1,10 @@
 import type { Gateway } from "@smartlock/domain";
-import { router, useLocalSearchParams } from "expo-router";
+import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { LockGone } from "@/components/locks-settings/LockGone";
 import { Screen } from "@/components/ui";
 import { useClientState } from "@/hooks/useClient";
+import { goBack } from "@/utils/goBack";
 import { GatewayChoices } from "./GatewayChoices";
 import { GatewayLocks } from "./GatewayLocks";
 import { NewGateway } from "./NewGateway";
@@ -18,7 +19,7 @@ export function GatewayLinkScreen(): ReactElement {
     setOwn(null);
     setHardwareId(null);
   }
-  const done = (): void => (router.canGoBack() ? router.back() : router.replace(`/lock/${id}`));
+  const done = (): void => goBack(`/lock/${id}`);
 
   if (name === undefined) return <LockGone title="Gateway link" />;
   if (own) return <GatewayLocks gateway={own} lockId={id} onBack={back} onDone={done} />;

@@ -2,7 +2,7 @@ import type { LockView } from "@smartlock/client";
 import type { Gateway } from "@smartlock/domain";
 import { difference } from "es-toolkit";
 import { useState, type ReactElement } from "react";
-import { FormProblem } from "@/components/auth/FormProblem";
+import { FormProblem } from "@/components/forms/FormProblem";
 import { LockChooser } from "@/components/people/LockChooser";
 import { Button, Screen, useToast } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from "react";
-import { FormProblem, problemOf } from "@/components/auth/FormProblem";
+import { FormProblem, problemOf } from "@/components/forms/FormProblem";
 import { LockChooser } from "@/components/people/LockChooser";
 import { ChosenLocks } from "@/components/people/ChosenLocks";
 import { Button, Column, Screen, TextField, useLeaveGuard, useToast } from "@/components/ui";

@@ -3,20 +3,19 @@ import type { GrantView } from "@smartlock/client";
 import { useRouter } from "expo-router";
 import { useRef, useState, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
-import { FlashList } from "@/components/lists/FlashList";
+import { CardList } from "@/components/lists/CardList";
+import { PastToggle } from "@/components/lists/PastToggle";
 import {
   Button,
   Card,
   Column,
   Fab,
-  Icon,
   ListRow,
   Loading,
   Screen,
   SearchField,
   Section,
   Text,
-  Touchable,
 } from "@/components/ui";
 import { useClientState } from "@/hooks/useClient";
 import { useTheme } from "@/themes";
@@ -31,26 +30,6 @@ import { describeSlots } from "./wording";
 
 const LONGEST_WITHOUT_SEARCH = 8;
 const NO_GRANTS: readonly GrantView[] = [];
-
-interface PastProps {
-  count: number;
-  open: boolean;
-  onPress: () => void;
-}
-
-function PastHeading({ count, open, onPress }: PastProps): ReactElement {
-  const { space } = useTheme();
-  return (
-    <Touchable
-      aria-expanded={open}
-      onPress={onPress}
-      style={{ flexDirection: "row", alignItems: "center", gap: space.sm }}
-    >
-      <Text variant="overline" tone="muted">{`Past access (${count})`}</Text>
-      <Icon name={open ? "chevron-up" : "chevron-down"} tone="muted" size={16} />
-    </Touchable>
-  );
-}
 
 interface Props {
   lockId: string;
@@ -89,7 +68,7 @@ export function AccessTab({ lockId, header }: Props): ReactElement {
     reveal(open ? { key, returning: false } : null);
   }
 
-  function renderRow(row: AccessRow): ReactElement {
+  function drawRow(row: AccessRow): ReactElement {
     switch (row.kind) {
       case "grant":
         return (
@@ -104,7 +83,7 @@ export function AccessTab({ lockId, header }: Props): ReactElement {
         );
       case "past":
         return (
-          <PastHeading count={row.count} open={row.open} onPress={() => setShowPast(!showPast)} />
+          <PastToggle label={`Past access · ${row.count}`} open={row.open} onToggle={setShowPast} />
         );
       case "no_match":
         return <Text tone="muted">Nobody here matches. Try fewer letters.</Text>;
@@ -140,17 +119,13 @@ export function AccessTab({ lockId, header }: Props): ReactElement {
     <Screen floating={loaded && !lock?.removing && add}>
       {/* The list scrolls up to the header, not only to the margin under it. */}
       <View style={{ flex: 1, marginTop: -space.lg }}>
-        <FlashList
+        <CardList
           ref={list}
           data={rows}
           extraData={openId}
           keyExtractor={({ key }) => key}
           getItemType={({ kind }) => kind}
-          renderItem={({ item }) => (
-            <View style={{ paddingBottom: space.md }}>{renderRow(item)}</View>
-          )}
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardShouldPersistTaps="handled"
+          drawRow={drawRow}
           showsVerticalScrollIndicator={false}
           contentContainerStyle={{ paddingBottom: size.fabClearance }}
           ListEmptyComponent={<Loading label="Loading people…" />}

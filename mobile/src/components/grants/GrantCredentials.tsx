@@ -1,8 +1,9 @@
 import type { GrantView } from "@smartlock/client";
 import { credentialKindSchema } from "@smartlock/domain";
 import type { ReactElement } from "react";
-import { copyText, IconButton, LabelledValue, SecretValue, Text } from "@/components/ui";
+import { copyText, IconButton, LabelledValue, Text } from "@/components/ui";
 import { useClient } from "@/hooks/useClient";
+import { MaskedPin } from "./MaskedPin";
 import { METHODS } from "./methods";
 import { describeCredential } from "./wording";
 
@@ -19,7 +20,7 @@ export function GrantCredentials({ grant, withContact }: Props): ReactElement {
   const { contact, invite_email: inviteEmail } = grant;
   return (
     <>
-      {pin && <SecretValue label="PIN" value={pin} />}
+      {pin && <MaskedPin pin={pin} />}
       {credentialKindSchema.options
         .filter((kind) => grant.methods.includes(kind))
         .map((kind) => (

@@ -1,10 +1,21 @@
 import type { LockView } from "@smartlock/client";
+import { isKnownZone } from "@smartlock/domain";
 import type { ReactElement } from "react";
-import { Banner, Button, Column, EmptyState, Loading, Row, Screen, Text } from "@/components/ui";
+import { OnceLoaded } from "@/components/shell/OnceLoaded";
+import {
+  Banner,
+  Button,
+  Column,
+  EmptyState,
+  ProblemLine,
+  Row,
+  Screen,
+  Text,
+} from "@/components/ui";
 import { useClientState } from "@/hooks/useClient";
-import { FormProblem, GrantFields } from "./form/GrantFields";
+import { GrantFields } from "./form/GrantFields";
 import { useGrantEditor, type EditorSubject } from "./useGrantEditor";
-import { describeSlots } from "./wording";
+import { describeSlots, UNKNOWN_ZONE } from "./wording";
 
 const titleOf = ({ grantId }: EditorSubject): string => (grantId ? "Edit access" : "Add person");
 
@@ -27,7 +38,7 @@ function EditorForm({ lock, ...subject }: EditorSubject & { lock: LockView }): R
               message={refused.status.detail ?? describeSlots(lock)}
             />
           )}
-          <FormProblem form={form} />
+          <ProblemLine message={form.summary} />
           <Row wrap>
             {form.values.methods.includes("pin") && !stuck && (
               <Button
@@ -75,10 +86,17 @@ export function GrantEditor(subject: EditorSubject): ReactElement {
       !grantId || grants.get(lockId)?.some(({ id, revoked }) => id === grantId && !revoked)
   );
 
+  if (lock && !isKnownZone(lock.time_zone)) {
+    return (
+      <Screen back title={titleOf(subject)} subtitle={lock.name}>
+        <EmptyState icon="globe-outline" title="Update the app" message={UNKNOWN_ZONE} />
+      </Screen>
+    );
+  }
   if (loaded && lock && editable) return <EditorForm key={grantId} {...subject} lock={lock} />;
   return (
     <Screen back title={titleOf(subject)} subtitle={lock?.name}>
-      {loaded ? (
+      <OnceLoaded what="this lock">
         <EmptyState
           icon="help-circle-outline"
           title={lock ? "This access has ended" : "This lock is not in your account"}
@@ -88,9 +106,7 @@ export function GrantEditor(subject: EditorSubject): ReactElement {
               : "It may have been removed or transferred."
           }
         />
-      ) : (
-        <Loading />
-      )}
+      </OnceLoaded>
     </Screen>
   );
 }

@@ -1,16 +1,14 @@
 import type { GrantView } from "@smartlock/client";
-import { foldName } from "@smartlock/domain";
 import { partition } from "es-toolkit";
+import { matcher } from "@/utils/matcher";
 
 export type AccessRow =
   | { kind: "grant"; key: string; grant: GrantView }
   | { kind: "past"; key: string; count: number; open: boolean }
   | { kind: "nobody" | "no_match"; key: string };
 
-function mentions({ holder_name, contact, invite_email }: GrantView, words: string[]): boolean {
-  const text = foldName(`${holder_name} ${contact ?? ""} ${invite_email ?? ""}`);
-  return words.every((word) => text.includes(word));
-}
+const searchText = ({ holder_name, contact, invite_email }: GrantView): string =>
+  [holder_name, contact, invite_email].join(" ");
 
 const rowOf = (grant: GrantView): AccessRow => ({ kind: "grant", key: grant.id, grant });
 
@@ -20,9 +18,9 @@ export function accessRows(
   query: string,
   showPast: boolean
 ): AccessRow[] {
-  const words = foldName(query).split(" ").filter(Boolean);
-  const searching = words.length > 0;
-  const found = searching ? grants.filter((grant) => mentions(grant, words)) : grants;
+  const searching = query.trim() !== "";
+  const matches = matcher(query);
+  const found = grants.filter((grant) => matches(searchText(grant)));
   if (searching && found.length === 0) return [{ kind: "no_match", key: "no_match" }];
   const [past, current] = partition(found, (grant) => grant.past);
   const rows = current.map(rowOf);

@@ -1,11 +1,12 @@
 import type { GrantChanges, GrantDraft, GrantView } from "@smartlock/client";
 import { isEmptyObject, pick } from "es-toolkit";
-import { useNavigation, useRouter } from "expo-router";
+import { useNavigation } from "expo-router";
 import { useState } from "react";
 import { Keyboard } from "react-native";
 import { useLeaveGuard } from "@/components/ui";
 import { asRefusal, useAction } from "@/hooks/useAction";
 import { useClient, useClientState } from "@/hooks/useClient";
+import { goBack } from "@/utils/goBack";
 import { awaitLock } from "./awaitLock";
 import { changesBetween } from "./form/grantValues";
 import { currentGrants } from "./form/startingValues";
@@ -35,7 +36,7 @@ function isRefused(grant: GrantView | undefined): boolean {
 export function useGrantEditor(subject: EditorSubject): GrantEditorState {
   const { lockId, personId } = subject;
   const client = useClient();
-  const router = useRouter();
+
   const navigation = useNavigation();
   // Once a new grant is saved this is its id, so that saving again edits it and makes no second.
   const [grantId, setGrantId] = useState(subject.grantId);
@@ -72,8 +73,7 @@ export function useGrantEditor(subject: EditorSubject): GrantEditorState {
     if (andShare) await share.run([id]);
     useSavedGrant.setState({ grantId: id });
     release();
-    if (router.canGoBack()) router.back();
-    else router.replace(`/lock/${lockId}`);
+    goBack(`/lock/${lockId}`);
   });
 
   return {

@@ -13,6 +13,9 @@ export function describeCredential({ held }: Grant, { id, enrolled_at }: Credent
   return `Enrolled ${format(enrolled_at, "d MMM yyyy")}`;
 }
 
+export const UNKNOWN_ZONE =
+  "This version of the app does not know the lock’s time zone. Update it to change times there. You can still pause and revoke.";
+
 export function describeSlots({ slots_used, capacity }: Lock): string {
   return `${slots_used} of ${countOf(capacity, "slot")} used`;
 }

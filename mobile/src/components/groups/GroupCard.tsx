@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
-import { countLocks } from "@/components/locks/wording";
 import { Card, Column, IconBadge, Row, Text } from "@/components/ui";
+import { useTightLayout } from "@/hooks/useLayout";
+import { countOf } from "@/utils/countOf";
 
 interface Props {
   name: string;
@@ -10,14 +11,20 @@ interface Props {
 }
 
 export function GroupCard({ name, lockCount, actions }: Props): ReactElement {
+  const tight = useTightLayout();
   return (
     <Card trailing={actions}>
       <Row gap="md">
-        <IconBadge icon={actions ? "folder" : "file-tray"} tone={actions ? "accent" : "neutral"} />
+        {!tight && (
+          <IconBadge
+            icon={actions ? "folder" : "file-tray"}
+            tone={actions ? "accent" : "neutral"}
+          />
+        )}
         <Column grow gap="none">
           <Text variant="strong">{name}</Text>
           <Text variant="small" tone="muted">
-            {countLocks(lockCount)}
+            {countOf(lockCount, "lock")}
           </Text>
         </Column>
       </Row>

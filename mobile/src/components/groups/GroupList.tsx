@@ -3,11 +3,12 @@ import { UNGROUPED } from "@smartlock/domain";
 import { countBy } from "es-toolkit";
 import { useState, type ReactElement } from "react";
 import { FlatList } from "react-native";
-import { countLocks } from "@/components/locks/wording";
+import { OnceLoaded } from "@/components/shell/OnceLoaded";
 import { EmptyState, Fab, IconButton, Screen, useConfirm, useToast } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
 import { useClient, useClientState } from "@/hooks/useClient";
 import { useTheme } from "@/themes";
+import { countOf } from "@/utils/countOf";
 import { GroupCard } from "./GroupCard";
 import { GroupNameDialog } from "./GroupNameDialog";
 
@@ -34,7 +35,7 @@ export function GroupList(): ReactElement {
     const confirmed = await confirm({
       title: `Delete “${name}”?`,
       message: count
-        ? `Its ${countLocks(count)} will move to “${UNGROUPED}”. Nobody’s access changes.`
+        ? `Its ${countOf(count, "lock")} will move to “${UNGROUPED}”. Nobody’s access changes.`
         : "It has no locks.",
       confirmLabel: "Delete",
       danger: true,
@@ -97,11 +98,13 @@ export function GroupList(): ReactElement {
       floating={!reordering && <Fab label="New group" onPress={() => setNaming({})} />}
     >
       {groups.length === 0 ? (
-        <EmptyState
-          icon="folder-open-outline"
-          title="No groups yet"
-          message="Group locks by site, building or floor, to find them faster and give access to many at once. Tap + to make the first."
-        />
+        <OnceLoaded what="your groups">
+          <EmptyState
+            icon="folder-open-outline"
+            title="No groups yet"
+            message="Group locks by site, building or floor, to find them faster and give access to many at once. Tap + to make the first."
+          />
+        </OnceLoaded>
       ) : (
         <FlatList
           data={groups}

@@ -1,11 +1,11 @@
 import type { GroupView } from "@smartlock/client";
-import { countCharacters } from "@smartlock/domain";
+import { countCharacters, NAME_LIMITS } from "@smartlock/domain";
 import { useState, type ReactElement } from "react";
-import { Button, Dialog, TextField } from "@/components/ui";
+import { FormDialog } from "@/components/forms/FormDialog";
+import { problemOf } from "@/components/forms/FormProblem";
+import { TextField } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
 import { useClient } from "@/hooks/useClient";
-
-const MAX_CHARACTERS = 30;
 
 interface Props {
   /** The group to rename. Leave it out to create one. */
@@ -27,22 +27,19 @@ export function GroupNameDialog({ group, onCreated, onClose }: Props): ReactElem
   );
 
   return (
-    <Dialog
+    <FormDialog
       title={group ? "Rename group" : "New group"}
+      submitLabel={group ? "Save" : "Create"}
+      submit={save}
+      fields={["name"]}
       onClose={onClose}
-      actions={
-        <>
-          <Button label="Cancel" variant="outline" grow onPress={onClose} />
-          <Button label={group ? "Save" : "Create"} grow busy={save.busy} onPress={save.run} />
-        </>
-      }
     >
       <TextField
         label="Group name"
         placeholder="A site, a building or a floor"
         value={name}
-        counter={{ count: countCharacters(name.trim()), max: MAX_CHARACTERS }}
-        error={save.error?.message}
+        counter={{ count: countCharacters(name.trim()), max: NAME_LIMITS.group }}
+        error={problemOf(save.error, "name")}
         autoFocus
         selectTextOnFocus
         autoCorrect={false}
@@ -53,6 +50,6 @@ export function GroupNameDialog({ group, onCreated, onClose }: Props): ReactElem
         }}
         onSubmitEditing={save.run}
       />
-    </Dialog>
+    </FormDialog>
   );
 }

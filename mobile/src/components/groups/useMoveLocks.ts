@@ -1,9 +1,9 @@
 import { UNGROUPED } from "@smartlock/domain";
 import { groupBy } from "es-toolkit";
-import { countLocks } from "@/components/locks/wording";
 import { useToast } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
 import { useClient } from "@/hooks/useClient";
+import { countOf } from "@/utils/countOf";
 
 /** Moves locks, and offers to put each back where it was. Resolves to whether it worked. */
 export function useMoveLocks(): (lockIds: string[], groupId: string | null) => Promise<boolean> {
@@ -21,7 +21,7 @@ export function useMoveLocks(): (lockIds: string[], groupId: string | null) => P
     const origins = groupBy(lockIds, (id) => locks.get(id)?.group_id ?? "");
     await client.locks.move(lockIds, groupId);
     const name = groups.find(({ id }) => id === groupId)?.name ?? UNGROUPED;
-    toast(`Moved ${countLocks(lockIds.length)} to ${name}`, {
+    toast(`Moved ${countOf(lockIds.length, "lock")} to ${name}`, {
       action: { label: "Undo", onPress: () => void undo.run(origins) },
     });
   }).run;

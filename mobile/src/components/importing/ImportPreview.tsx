@@ -1,9 +1,7 @@
 import type { ImportPlan, PlannedRow } from "@smartlock/client";
 import { useState, type ReactElement } from "react";
-import { View } from "react-native";
-import { FlashList } from "@/components/lists/FlashList";
+import { CardList } from "@/components/lists/CardList";
 import { Chip, Row, Text } from "@/components/ui";
-import { useTheme } from "@/themes";
 import { PlannedRowCard } from "./PlannedRowCard";
 
 const VIEWS: { label: string; shows: (row: PlannedRow) => boolean }[] = [
@@ -18,7 +16,6 @@ const rank = ({ outcome, warnings }: PlannedRow): number =>
   outcome === "problem" ? 0 : warnings.length > 0 ? 1 : outcome === "new" ? 2 : 3;
 
 export function ImportPreview({ plan }: { plan: ImportPlan }): ReactElement {
-  const { space } = useTheme();
   const [only, setOnly] = useState<string | null>(null);
   const all = [...plan.rows].sort((a, b) => rank(a) - rank(b));
   const views = VIEWS.map(({ label, shows }) => ({ label, rows: all.filter(shows) })).filter(
@@ -39,17 +36,13 @@ export function ImportPreview({ plan }: { plan: ImportPlan }): ReactElement {
           />
         ))}
       </Row>
-      <FlashList
+      <CardList
         // Its rows hold no control, so the list itself takes the keyboard's focus to scroll.
         tabIndex={0}
-        key={only}
+        subject={only}
         data={views.find(({ label }) => label === only)?.rows ?? all}
         keyExtractor={({ line }) => String(line)}
-        renderItem={({ item }) => (
-          <View style={{ paddingBottom: space.md }}>
-            <PlannedRowCard row={item} />
-          </View>
-        )}
+        drawRow={(row) => <PlannedRowCard row={row} />}
       />
     </>
   );

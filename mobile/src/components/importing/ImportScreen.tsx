@@ -2,7 +2,7 @@ import { applyImport, planImport, type ImportPlan } from "@smartlock/client";
 import { delay } from "es-toolkit";
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
-import { FormProblem } from "@/components/auth/FormProblem";
+import { FormProblem } from "@/components/forms/FormProblem";
 import { DoorResults } from "@/components/people/DoorResults";
 import { Banner, Button, Row, Screen, useConfirm } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";

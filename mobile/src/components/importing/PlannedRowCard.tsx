@@ -29,10 +29,10 @@ export function PlannedRowCard({ row }: { row: PlannedRow }): ReactElement {
       <Column gap="xs" testID="import-row">
         <Row justify="space-between" align="flex-start">
           <Column grow gap="none">
-            <Text variant="strong" numberOfLines={2}>
+            <Text variant="strong" numberOfLines={4}>
               {row.name || "No name"}
             </Text>
-            <Text variant="caption" tone="muted" numberOfLines={1}>
+            <Text variant="caption" tone="muted" numberOfLines={4}>
               {[`Row ${row.line}`, row.contact].filter(Boolean).join(" · ")}
             </Text>
           </Column>

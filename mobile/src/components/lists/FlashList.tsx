@@ -1,2 +1,2 @@
-// Screens take FlashList from here, since the web's needs a repair.
+// The web's needs a repair, and has a file of its own.
 export { FlashList } from "@shopify/flash-list";

@@ -1,15 +1,18 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
+import { OnceLoaded } from "@/components/shell/OnceLoaded";
 import { EmptyState, Screen } from "@/components/ui";
 
 export function LockGone({ title }: { title: string }): ReactElement {
   return (
     <Screen title={title} back>
-      <EmptyState
-        icon="lock-closed-outline"
-        title="This lock is not in your account"
-        action={{ label: "Go to Locks", onPress: () => router.dismissTo("/") }}
-      />
+      <OnceLoaded what="this lock">
+        <EmptyState
+          icon="lock-closed-outline"
+          title="This lock is not in your account"
+          action={{ label: "Go to Locks", onPress: () => router.dismissTo("/") }}
+        />
+      </OnceLoaded>
     </Screen>
   );
 }

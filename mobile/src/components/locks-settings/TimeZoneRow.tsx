@@ -1,11 +1,10 @@
 import type { LockView } from "@smartlock/client";
+import { zoneName } from "@smartlock/domain";
 import { useState, type ReactElement } from "react";
 import { timeZoneOptions } from "@/components/pairing/TimeZoneField";
 import { ListRow, OptionPicker, useConfirm } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
 import { useClient } from "@/hooks/useClient";
-
-const spell = (zone: string): string => zone.replaceAll("_", " ");
 
 export function TimeZoneRow({ lock }: { lock: LockView }): ReactElement {
   const { locks } = useClient();
@@ -16,7 +15,7 @@ export function TimeZoneRow({ lock }: { lock: LockView }): ReactElement {
     const sure =
       lock.people === 0 ||
       (await confirm({
-        title: `Use ${spell(zone)} time?`,
+        title: `Use ${zoneName(zone)} time?`,
         message:
           "Weekly hours follow the new zone. Start and end dates stay the same moments, so their clock times may read differently.",
         confirmLabel: "Change zone",
@@ -29,7 +28,7 @@ export function TimeZoneRow({ lock }: { lock: LockView }): ReactElement {
       <ListRow
         icon="globe-outline"
         label="Time zone"
-        detail={spell(lock.time_zone) + (lock.settings_waiting ? " · waiting for the lock" : "")}
+        detail={zoneName(lock.time_zone) + (lock.settings_waiting ? " · waiting for the lock" : "")}
         onPress={() => setPicking(true)}
       />
       {picking && (

@@ -38,7 +38,7 @@ export function AttentionCard({ lock }: { lock: LockView }): ReactElement {
     >
       <Column gap="sm">
         <Row align="flex-start">
-          <Text variant="subheading" style={{ flex: 1, minWidth: 0 }}>
+          <Text variant="subheading" style={{ flex: 1 }}>
             {lock.name}
           </Text>
           {!remedy && <Fact {...reach(lock)} />}

@@ -2,28 +2,27 @@ import { walkingList, type Concern, type LockView, type WalkingRound } from "@sm
 import { UNGROUPED } from "@smartlock/domain";
 import { sumBy } from "es-toolkit";
 import { useMemo, useState, type ReactElement } from "react";
-import { View } from "react-native";
 
+import { CardList } from "@/components/lists/CardList";
+import { OnceLoaded } from "@/components/shell/OnceLoaded";
 import {
   Banner,
   Chip,
   Column,
   EmptyState,
-  Loading,
   OptionPicker,
   Row,
   Screen,
   Section,
   Text,
 } from "@/components/ui";
-import { FlashList } from "@/components/lists/FlashList";
 import { BluetoothNotice } from "@/components/unlock/BluetoothNotice";
 import { useAction } from "@/hooks/useAction";
 import { useClient, useClientState } from "@/hooks/useClient";
 import { useTheme } from "@/themes";
+import { countOf } from "@/utils/countOf";
 import { AttentionCard } from "./AttentionCard";
 import { OfflineBanner } from "./OfflineBanner";
-import { countLocks } from "./wording";
 
 const EVERY_GROUP = "all";
 
@@ -55,15 +54,16 @@ function toLines(rounds: WalkingRound[], groupId: string | null): Line[] {
 }
 
 function AttentionLine({ line }: { line: Line }): ReactElement {
+  const { space } = useTheme();
   if (line.type === "lock") return <AttentionCard lock={line.lock} />;
   if (line.type === "group") return <Section title={line.name} />;
   return (
-    <Row justify="space-between" align="baseline">
+    <Row justify="space-between" align="baseline" style={{ paddingTop: space.lg }}>
       <Text variant="subheading" role="heading" aria-level={2}>
         {line.title}
       </Text>
       <Text variant="small" tone="muted" style={{ flexShrink: 0 }}>
-        {countLocks(line.count)}
+        {countOf(line.count, "lock")}
       </Text>
     </Row>
   );
@@ -85,7 +85,7 @@ export function AttentionList(): ReactElement {
   const { space } = useTheme();
   const client = useClient();
   const fleet = useClientState(({ locks, groups }) => ({ locks, groups }));
-  const loaded = useClientState((state) => state.grantsLoaded);
+
   const [chosenId, setChosenId] = useState<string | null>(EVERY_GROUP);
   const [choosing, setChoosing] = useState(false);
   const refresh = useAction(() => client.sync());
@@ -102,17 +102,12 @@ export function AttentionList(): ReactElement {
 
   return (
     <Screen back title="Needs attention">
-      <FlashList
+      <CardList
         data={lines}
         keyExtractor={({ key }) => key}
         getItemType={({ type }) => type}
-        renderItem={({ item }) => (
-          <View
-            style={item.type === "concern" ? { paddingTop: space.lg } : { paddingBottom: space.sm }}
-          >
-            <AttentionLine line={item} />
-          </View>
-        )}
+        drawRow={(line) => <AttentionLine line={line} />}
+        gapAfter={({ type }) => (type === "concern" ? "xs" : "sm")}
         ListHeaderComponent={
           <Column>
             <OfflineBanner />
@@ -131,7 +126,7 @@ export function AttentionList(): ReactElement {
           </Column>
         }
         ListEmptyComponent={
-          loaded ? (
+          <OnceLoaded what="your locks">
             <EmptyState
               icon="checkmark-circle-outline"
               tone="success"
@@ -140,11 +135,8 @@ export function AttentionList(): ReactElement {
               }
               message="Unconfirmed changes, lost clocks and low batteries are listed here."
             />
-          ) : (
-            <Loading label="Checking your locks…" />
-          )
+          </OnceLoaded>
         }
-        maintainVisibleContentPosition={{ disabled: true }}
         refreshing={refresh.busy}
         onRefresh={refresh.run}
         contentContainerStyle={{ flexGrow: 1, paddingBottom: space.xl }}

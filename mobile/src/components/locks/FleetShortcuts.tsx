@@ -3,7 +3,7 @@ import { sumBy } from "es-toolkit";
 import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
 import { Chip, Icon, Row, Text, Touchable } from "@/components/ui";
-import { useClientState } from "@/hooks/useClient";
+import { useLoaded } from "@/hooks/useLoaded";
 import { useTheme } from "@/themes";
 import type { LockSelection } from "./useLockSelection";
 import { needAttention } from "./wording";
@@ -38,7 +38,7 @@ export function FleetShortcuts({ sections, selection }: Props): ReactElement {
 function AttentionLink({ sections }: Pick<Props, "sections">): ReactElement {
   const router = useRouter();
   const { colors, radius, space, tones } = useTheme();
-  const loaded = useClientState((state) => state.grantsLoaded);
+  const loaded = useLoaded();
   const troubled = sumBy(sections, (section) => section.troubled);
   const tone = sections.some(({ grave }) => grave > 0) ? "danger" : "warning";
   const calm = loaded ? "Nothing needs attention" : "Checking your locks…";

@@ -3,8 +3,9 @@ import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
 import { Badge, Button, Icon, IconButton, Row, Text, Touchable } from "@/components/ui";
 import { useTheme } from "@/themes";
+import { countOf } from "@/utils/countOf";
 import type { LockSelection } from "./useLockSelection";
-import { countLocks, needAttention } from "./wording";
+import { needAttention } from "./wording";
 
 interface Props {
   section: LockSection;
@@ -17,7 +18,7 @@ export function GroupHeading({ section, open, onToggle, selection }: Props): Rea
   const { space } = useTheme();
   const router = useRouter();
   const { groupId, name, lockIds, troubled, grave } = section;
-  const spoken = [name, countLocks(lockIds.length), troubled > 0 && needAttention(troubled)];
+  const spoken = [name, countOf(lockIds.length, "lock"), troubled > 0 && needAttention(troubled)];
   const whole = selection.active && selection.hasAll(lockIds);
 
   return (
@@ -30,21 +31,21 @@ export function GroupHeading({ section, open, onToggle, selection }: Props): Rea
         style={{ flex: 1, flexDirection: "row", alignItems: "center", gap: space.sm }}
       >
         <Icon name={open ? "chevron-down" : "chevron-forward"} size={18} />
-        <Text variant="strong" style={{ minWidth: 0 }}>
-          {name}
-        </Text>
-        <Text variant="small" tone="muted" style={{ flexShrink: 0 }}>
-          {countLocks(lockIds.length)}
-        </Text>
-        {troubled > 0 && (
+        <Row wrap grow gap="none" style={{ columnGap: space.sm, paddingVertical: space.xs }}>
+          <Text variant="strong">{name}</Text>
           <Row>
-            <Badge
-              icon={grave > 0 ? "alert-circle" : "warning"}
-              label={String(troubled)}
-              tone={grave > 0 ? "danger" : "warning"}
-            />
+            <Text variant="small" tone="muted">
+              {countOf(lockIds.length, "lock")}
+            </Text>
+            {troubled > 0 && (
+              <Badge
+                icon={grave > 0 ? "alert-circle" : "warning"}
+                label={String(troubled)}
+                tone={grave > 0 ? "danger" : "warning"}
+              />
+            )}
           </Row>
-        )}
+        </Row>
       </Touchable>
       {lockIds.length > 0 && selection.active && (
         <Button

@@ -75,7 +75,7 @@ export function LockCard({
             <Fact {...battery} />
           </Row>
           <Row wrap gap="none" style={{ columnGap: space.md }}>
-            <Text variant="small" tone="muted" style={{ maxWidth: "100%" }}>
+            <Text variant="small" tone="muted">
               {group}
             </Text>
             {links.map((fact) => (

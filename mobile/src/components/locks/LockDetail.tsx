@@ -2,8 +2,7 @@ import { useNavigation, useRouter } from "expo-router";
 import type { ReactElement } from "react";
 import { LockGone } from "@/components/locks-settings/LockGone";
 import { BottomTabs, type TabSpec } from "@/components/shell/BottomTabs";
-import { Loading, Screen } from "@/components/ui";
-import { useClientState } from "@/hooks/useClient";
+import { Screen } from "@/components/ui";
 import { useLockTitle } from "./useLockTitle";
 
 const TABS: TabSpec[] = [
@@ -16,22 +15,14 @@ export function LockDetail({ lockId }: { lockId: string }): ReactElement {
   const navigation = useNavigation();
   const router = useRouter();
   const heading = useLockTitle(lockId);
-  const fetching = useClientState((state) => !state.lastSyncAt && state.connection !== "offline");
 
   // The router's own "back" would only return to the first tab.
   const leave = (): void => (navigation.canGoBack() ? navigation.goBack() : router.replace("/"));
 
-  if (heading) {
-    return (
-      <Screen flush back={leave} {...heading}>
-        <BottomTabs tabs={TABS} params={{ id: lockId }} />
-      </Screen>
-    );
-  }
-  if (!fetching) return <LockGone title="Lock" />;
+  if (!heading) return <LockGone title="Lock" />;
   return (
-    <Screen back title="Lock">
-      <Loading />
+    <Screen flush back={leave} {...heading}>
+      <BottomTabs tabs={TABS} params={{ id: lockId }} />
     </Screen>
   );
 }

@@ -2,26 +2,17 @@ import type { FlashListRef } from "@shopify/flash-list";
 import { sumBy } from "es-toolkit";
 import { useRouter } from "expo-router";
 import { useDeferredValue, useEffect, useRef, useState, type ReactElement } from "react";
-import { useWindowDimensions, View } from "react-native";
-import { FlashList } from "@/components/lists/FlashList";
+import { CardList } from "@/components/lists/CardList";
 import { RecoveryKeyOffer } from "@/components/settings/RecoveryKeyOffer";
-import {
-  Button,
-  Column,
-  Fab,
-  IconButton,
-  OptionPicker,
-  Screen,
-  SearchField,
-  Section,
-  Text,
-} from "@/components/ui";
+import { Column, Fab, OptionPicker, Screen, SearchField, Section, Text } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
 import { useClient } from "@/hooks/useClient";
 import { useTheme } from "@/themes";
+import { countOf } from "@/utils/countOf";
 import { FleetNotices } from "./FleetNotices";
 import { FleetShortcuts } from "./FleetShortcuts";
 import { GroupHeading } from "./GroupHeading";
+import { FleetButtons, SelectingButtons } from "./HeaderButtons";
 import { LockCard } from "./LockCard";
 import { NoLocks } from "./NoLocks";
 import { OfflineBanner } from "./OfflineBanner";
@@ -29,7 +20,6 @@ import { SelectionActions } from "./SelectionActions";
 import { SharedLockCard } from "./SharedLockCard";
 import { LOCK_SORTS, useLockRows, type LockRow } from "./useLockRows";
 import { useLockSelection } from "./useLockSelection";
-import { countLocks } from "./wording";
 
 interface Props {
   /** The lock shown beside the list, on a tablet. */
@@ -40,8 +30,7 @@ interface Props {
 export function LockList({ openId, onOpen }: Props): ReactElement {
   const { size, space } = useTheme();
   const router = useRouter();
-  // With large text, a worded button leaves the title too little room.
-  const largeText = useWindowDimensions().fontScale > 1.15;
+
   const client = useClient();
   const list = useRef<FlashListRef<LockRow>>(null);
   const [typed, setTyped] = useState("");
@@ -87,48 +76,22 @@ export function LockList({ openId, onOpen }: Props): ReactElement {
     }
   }
 
-  const openSettings = (): void => router.push("/settings");
+  const foldable = total > 0 && sections.length > 1 && !found;
   const actions = selection.active ? (
-    <>
-      <Button
-        label={selection.hasAll(listedIds()) ? "None" : "All"}
-        spokenLabel={selection.hasAll(listedIds()) ? "Deselect all" : "Select all"}
-        variant="outline"
-        compact
-        onPress={() => selection.toggle(listedIds())}
-      />
-      <IconButton icon="close" label="Stop selecting" outlined onPress={selection.end} />
-    </>
+    <SelectingButtons selection={selection} listedIds={listedIds()} />
   ) : (
-    <>
-      {total > 0 && sections.length > 1 && !found && (
-        <IconButton
-          icon={groups.allClosed ? "chevron-expand" : "chevron-collapse"}
-          label={groups.allClosed ? "Expand all groups" : "Collapse all groups"}
-          outlined
-          onPress={groups.toggleAllGroups}
-        />
-      )}
-      {largeText ? (
-        <IconButton icon="settings-outline" label="Settings" outlined onPress={openSettings} />
-      ) : (
-        <Button
-          label="Settings"
-          icon="settings-outline"
-          variant="outline"
-          compact
-          onPress={openSettings}
-        />
-      )}
-    </>
+    <FleetButtons
+      allClosed={groups.allClosed}
+      onToggleGroups={foldable ? groups.toggleAllGroups : undefined}
+    />
   );
 
   const listHeader = found ? (
     found.matches.length > 0 && (
       <Text variant="small" tone="muted" role="status">
         {found.approximate
-          ? `No exact match. ${countLocks(found.matches.length)} with a similar spelling:`
-          : `${countLocks(found.matches.length)} found`}
+          ? `No exact match. ${countOf(found.matches.length, "lock")} with a similar spelling:`
+          : `${countOf(found.matches.length, "lock")} found`}
       </Text>
     )
   ) : (
@@ -160,23 +123,18 @@ export function LockList({ openId, onOpen }: Props): ReactElement {
         !selection.active && <Fab label="Add lock" onPress={() => router.push("/add-lock")} />
       }
     >
-      <FlashList
+      <CardList
         ref={list}
         data={rows}
         keyExtractor={({ key }) => key}
         getItemType={({ type }) => type}
-        renderItem={({ item }) => (
-          <View style={{ paddingBottom: item.type === "group" ? space.xs : space.md }}>
-            {drawRow(item)}
-          </View>
-        )}
+        drawRow={drawRow}
+        gapAfter={({ type }) => (type === "group" ? "xs" : "md")}
         ListHeaderComponent={<Column style={{ paddingBottom: space.sm }}>{listHeader}</Column>}
         ListFooterComponent={found ? null : <RecoveryKeyOffer />}
         ListEmptyComponent={<NoLocks searching={found !== null} />}
-        maintainVisibleContentPosition={{ disabled: true }}
         refreshing={refresh.busy}
         onRefresh={refresh.run}
-        keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={{ flexGrow: 1, paddingBottom: size.fabClearance }}
       />

@@ -1,9 +1,7 @@
-import { countCharacters, foldName, UNGROUPED } from "@smartlock/domain";
+import { countCharacters, foldName, NAME_LIMITS, UNGROUPED } from "@smartlock/domain";
 import type { ComponentProps, ReactElement } from "react";
 import { TextField } from "@/components/ui";
 import { useClientState } from "@/hooks/useClient";
-
-const MAX_CHARACTERS = 40;
 
 interface Props extends Omit<ComponentProps<typeof TextField>, "label"> {
   value: string;
@@ -29,7 +27,7 @@ export function LockNameField({ lockId, hint, ...input }: Props): ReactElement {
   return (
     <TextField
       label="Name"
-      counter={{ count: countCharacters(input.value.trim()), max: MAX_CHARACTERS }}
+      counter={{ count: countCharacters(input.value.trim()), max: NAME_LIMITS.lock }}
       hint={twinGroup ? `Another lock in “${twinGroup}” already has this name.` : hint}
       autoCapitalize="sentences"
       autoCorrect={false}

@@ -1,5 +1,5 @@
 import type { LockView } from "@smartlock/client";
-import { UNGROUPED } from "@smartlock/domain";
+import { RELOCK_MS, UNGROUPED } from "@smartlock/domain";
 import { useState, type ReactElement } from "react";
 import { GroupPicker } from "@/components/groups/GroupPicker";
 import { useMoveLocks } from "@/components/groups/useMoveLocks";
@@ -90,7 +90,7 @@ function ToggleModeRow({ lock }: { lock: LockView }): ReactElement {
     lock.settings_waiting && lock.settings_held?.toggle_mode !== lock.stamps.toggle_mode;
   const behaviour = lock.toggle_mode
     ? "Each use opens the door or locks it again."
-    : "The door relocks after 5 seconds.";
+    : `The door relocks after ${RELOCK_MS / 1000} seconds.`;
   return (
     <SwitchRow
       label="Toggle mode"

@@ -2,7 +2,7 @@ import { useRouter } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { useClientState } from "@/hooks/useClient";
-import { useWideLayout } from "@/hooks/useWideLayout";
+import { useWideLayout } from "@/hooks/useLayout";
 import { useTheme } from "@/themes";
 import { LockList } from "./LockList";
 import { LockPane } from "./LockPane";

@@ -1,15 +1,8 @@
 import type { ReactElement } from "react";
-import { EmptyState, Loading } from "@/components/ui";
-import { useAction } from "@/hooks/useAction";
-import { useClient, useClientState } from "@/hooks/useClient";
+import { OnceLoaded } from "@/components/shell/OnceLoaded";
+import { EmptyState } from "@/components/ui";
 
-/** Says that the account has no locks only once the server has said so. */
 export function NoLocks({ searching }: { searching: boolean }): ReactElement {
-  const client = useClient();
-  const fetched = useClientState((state) => state.lastSyncAt !== null);
-  const offline = useClientState((state) => state.connection === "offline");
-  const sync = useAction(() => client.sync());
-
   if (searching) {
     return (
       <EmptyState
@@ -19,22 +12,13 @@ export function NoLocks({ searching }: { searching: boolean }): ReactElement {
       />
     );
   }
-  if (fetched) {
-    return (
+  return (
+    <OnceLoaded what="your locks">
       <EmptyState
         icon="lock-closed-outline"
         title="No locks yet. Add your first lock."
         message="Stand next to the lock and tap +."
       />
-    );
-  }
-  if (!offline) return <Loading label="Loading your locks…" />;
-  return (
-    <EmptyState
-      icon="cloud-offline-outline"
-      title="Your locks have not loaded yet"
-      message="They appear once this device reaches the server. You can add a lock meanwhile."
-      action={{ label: "Try again", busy: sync.busy, onPress: sync.run }}
-    />
+    </OnceLoaded>
   );
 }

@@ -4,6 +4,8 @@ import { Banner } from "@/components/ui";
 import { useClientState } from "@/hooks/useClient";
 
 export function OfflineBanner(): ReactElement | null {
-  const offline = useClientState((state) => state.connection === "offline");
+  const offline = useClientState(
+    (state) => state.connection === "offline" && state.lastSyncAt !== null
+  );
   return offline ? <Banner tone="warning" icon="cloud-offline" message={OFFLINE_BANNER} /> : null;
 }

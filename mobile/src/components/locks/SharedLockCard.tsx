@@ -15,17 +15,13 @@ export function SharedLockCard({ access }: { access: AccessView }): ReactElement
         <IconBadge icon="key" />
         <Column grow gap="none">
           <Row align="flex-start">
-            <Text variant="subheading" style={{ flex: 1, minWidth: 0 }}>
+            <Text variant="subheading" style={{ flex: 1 }}>
               {name}
             </Text>
             <Fact {...battery} />
           </Row>
           <Row wrap>
-            <Text
-              variant="small"
-              tone="muted"
-              style={{ maxWidth: "100%" }}
-            >{`From ${access.owner_name}`}</Text>
+            <Text variant="small" tone="muted">{`From ${access.owner_name}`}</Text>
             {online ? (
               <Fact icon="wifi" label="Online" tone="success" />
             ) : (

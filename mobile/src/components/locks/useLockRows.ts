@@ -6,12 +6,12 @@ import {
   type LockSection,
   type LockSort,
 } from "@smartlock/client";
-import { foldName } from "@smartlock/domain";
 import { uniqBy, xor } from "es-toolkit";
 import { useMemo, useState } from "react";
 import type { Option } from "@/components/ui";
 import { useClientState } from "@/hooks/useClient";
 import { setPreferences, usePreferences } from "@/stores/preferences";
+import { matcher } from "@/utils/matcher";
 
 export const LOCK_SORTS: Option<LockSort>[] = [
   { value: "name", label: "Name", icon: "text-outline" },
@@ -54,8 +54,8 @@ function groupedRows(sections: readonly LockSection[], closed: string[]): LockRo
 }
 
 function sharedRows(access: readonly AccessView[], query: string): LockRow[] {
-  const typed = foldName(query);
-  const shown = access.filter(({ past, lock }) => !past && foldName(lock.name).includes(typed));
+  const matches = matcher(query);
+  const shown = access.filter(({ past, lock }) => !past && matches(lock.name));
   if (shown.length === 0) return [];
   return [
     { type: "sharedHeading", key: "shared" },

@@ -9,12 +9,8 @@ export interface Reading {
   tone: Tone;
 }
 
-export function countLocks(count: number): string {
-  return countOf(count, "lock");
-}
-
 export function needAttention(count: number): string {
-  return `${countLocks(count)} ${count === 1 ? "needs" : "need"} attention`;
+  return `${countOf(count, "lock")} ${count === 1 ? "needs" : "need"} attention`;
 }
 
 export function batteryReading({

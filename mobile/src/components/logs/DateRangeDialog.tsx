@@ -1,7 +1,7 @@
 import { parseDoorTime, Refusal, type LogFilter } from "@smartlock/domain";
 import { useState, type ReactElement } from "react";
-import { problemOf } from "@/components/auth/FormProblem";
-import { FormDialog } from "@/components/settings/FormDialog";
+import { FormDialog } from "@/components/forms/FormDialog";
+import { problemOf } from "@/components/forms/FormProblem";
 import { DateField } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
 

@@ -1,11 +1,13 @@
 import { OFFLINE_BANNER } from "@smartlock/client";
 import type { LogFilter } from "@smartlock/domain";
+import { isKnownZone } from "@smartlock/domain";
 import { useMemo, useState, type ReactElement } from "react";
-import { View } from "react-native";
-import { FlashList } from "@/components/lists/FlashList";
+import { CardList } from "@/components/lists/CardList";
+import { OnceLoaded } from "@/components/shell/OnceLoaded";
 import { Banner, Button, Column, EmptyState, Loading, Spinner } from "@/components/ui";
 import { asRefusal } from "@/hooks/useAction";
 import { useClientState } from "@/hooks/useClient";
+import { useLoaded } from "@/hooks/useLoaded";
 import { deviceTimeZone } from "@/platform/device";
 import { useTheme } from "@/themes";
 import { ANY_DATE, rangeInstants } from "./DateRangeDialog";
@@ -15,6 +17,12 @@ import { useLogFeed } from "./useLogFeed";
 
 const UNFILTERED: LogChoices = { dates: ANY_DATE };
 
+function whyEmpty(cached: boolean, filtered: boolean): string {
+  if (cached) return "It keeps only recent events. The rest appear once it reaches the server.";
+  if (filtered) return "Nothing matches these filters.";
+  return "Events appear live through a gateway, or when a lock syncs over Bluetooth.";
+}
+
 /** The filters and the live log of one lock, or of all. */
 export function EventList({ lockId }: { lockId?: string }): ReactElement {
   const { space } = useTheme();
@@ -22,6 +30,7 @@ export function EventList({ lockId }: { lockId?: string }): ReactElement {
   const [choices, setChoices] = useState(UNFILTERED);
   const shownLockId = lockId ?? choices.lock_id?.value;
   const offline = useClientState((state) => state.connection === "offline");
+  const loaded = useLoaded();
   // A day is the door's own when there is one door, and else the viewer's.
   const zone = useClientState(({ locks }) => locks.get(shownLockId ?? "")?.time_zone ?? viewerZone);
   const filter = useMemo<LogFilter>(
@@ -30,7 +39,7 @@ export function EventList({ lockId }: { lockId?: string }): ReactElement {
       person_id: choices.person_id?.value,
       method: choices.method?.value,
       result: choices.result?.value,
-      ...rangeInstants(choices.dates, zone),
+      ...rangeInstants(choices.dates, isKnownZone(zone) ? zone : "UTC"),
     }),
     [choices, shownLockId, zone]
   );
@@ -41,7 +50,7 @@ export function EventList({ lockId }: { lockId?: string }): ReactElement {
   const header = (
     <Column style={{ paddingBottom: space.md }}>
       <LogFilters lockId={lockId} choices={choices} onChange={setChoices} />
-      {(cached || offline) && (
+      {loaded && (cached || offline) && (
         <Banner tone="warning" icon="cloud-offline" message={OFFLINE_BANNER} />
       )}
     </Column>
@@ -49,19 +58,17 @@ export function EventList({ lockId }: { lockId?: string }): ReactElement {
   const empty = loading ? (
     <Loading label="Loading activity…" />
   ) : problem ? null : (
-    <EmptyState
-      icon="time-outline"
-      title="No activity recorded"
-      message={
-        filtered
-          ? "Nothing matches these filters."
-          : "Events appear live through a gateway, or when a lock syncs over Bluetooth."
-      }
-    >
-      {filtered && (
-        <Button label="Clear filters" variant="tinted" onPress={() => setChoices(UNFILTERED)} />
-      )}
-    </EmptyState>
+    <OnceLoaded what="activity">
+      <EmptyState
+        icon="time-outline"
+        title={cached ? "No activity on this device" : "No activity recorded"}
+        message={whyEmpty(cached, filtered)}
+      >
+        {filtered && (
+          <Button label="Clear filters" variant="tinted" onPress={() => setChoices(UNFILTERED)} />
+        )}
+      </EmptyState>
+    </OnceLoaded>
   );
   const footer = problem ? (
     <Banner
@@ -76,16 +83,10 @@ export function EventList({ lockId }: { lockId?: string }): ReactElement {
   );
 
   return (
-    <FlashList
+    <CardList
       data={events}
       keyExtractor={({ id }) => id}
-      renderItem={({ item }) => (
-        <View style={{ paddingBottom: space.md }}>
-          <EventRow event={item} viewerZone={viewerZone} />
-        </View>
-      )}
-      // A live event must show at the top, not wait above it.
-      maintainVisibleContentPosition={{ disabled: true }}
+      drawRow={(event) => <EventRow event={event} viewerZone={viewerZone} />}
       onEndReached={() => void feed.more()}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}

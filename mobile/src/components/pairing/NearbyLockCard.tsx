@@ -40,7 +40,7 @@ export function NearbyLockCard({ hardwareId, onPick }: Props): ReactElement {
     >
       <Column gap="xs">
         <Row gap="xs">
-          <Text variant="subheading" tone={pairable ? "text" : "muted"} style={{ minWidth: 0 }}>
+          <Text variant="subheading" tone={pairable ? "text" : "muted"}>
             {hardwareId}
           </Text>
           {pairable && onPick && <Icon name="chevron-forward" tone="muted" size={18} />}

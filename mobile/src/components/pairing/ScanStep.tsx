@@ -1,7 +1,6 @@
 import { useEffect, useState, type ReactElement } from "react";
-import { View } from "react-native";
+import { CardList } from "@/components/lists/CardList";
 import { Button, Column, EmptyState, Loading, Row, Screen, Spinner, Text } from "@/components/ui";
-import { FlashList } from "@/components/lists/FlashList";
 import { useTheme } from "@/themes";
 import { NearbyLockCard } from "./NearbyLockCard";
 import { UnfinishedPairings } from "./UnfinishedPairings";
@@ -36,14 +35,10 @@ function Scan({ onPick }: Props): ReactElement {
   if (hardwareIds.length === 0) return <NothingYet onPick={onPick} />;
   return (
     <Screen back title="Add lock">
-      <FlashList
+      <CardList
         data={hardwareIds}
         keyExtractor={(hardwareId) => hardwareId}
-        renderItem={({ item }) => (
-          <View key={item} style={{ paddingBottom: space.md }}>
-            <NearbyLockCard hardwareId={item} onPick={onPick} />
-          </View>
-        )}
+        drawRow={(id) => <NearbyLockCard key={id} hardwareId={id} onPick={onPick} />}
         ListHeaderComponent={
           <Column gap="xs">
             <Text variant="heading">Choose your lock</Text>
@@ -64,7 +59,6 @@ function Scan({ onPick }: Props): ReactElement {
             <UnfinishedPairings onPairAgain={onPick} />
           </Column>
         }
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom: space.xl }}
       />
     </Screen>

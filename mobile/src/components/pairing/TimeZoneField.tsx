@@ -1,18 +1,16 @@
-import { compareNames } from "@smartlock/domain";
+import { compareNames, zoneName } from "@smartlock/domain";
 import zones from "@vvo/tzdb/raw-time-zones.json";
 import { once } from "es-toolkit";
 import type { ReactElement } from "react";
 import { SelectField, type Option } from "@/components/ui";
-
-const placeName = (zone: string): string => zone.replace(/.*\//, "").replaceAll("_", " ");
 
 // Hermes has no Intl.supportedValuesOf, and people look for their city, which a zone's name may lack.
 const listedZones = once((): Option<string>[] =>
   zones
     .map(({ name, countryName, mainCities }) => ({
       value: name,
-      label: placeName(name),
-      detail: [countryName, ...mainCities.filter((city) => city !== placeName(name))].join(", "),
+      label: zoneName(name),
+      detail: [countryName, ...mainCities.filter((city) => city !== zoneName(name))].join(", "),
     }))
     .sort((a, b) => compareNames(a.label, b.label))
 );
@@ -21,14 +19,12 @@ const listedZones = once((): Option<string>[] =>
 export function timeZoneOptions(current: string): Option<string>[] {
   const listed = listedZones().find(({ value }) => value === current);
   const others = listedZones().filter((option) => option !== listed);
-  return [listed ?? { value: current, label: placeName(current) }, ...others];
+  return [listed ?? { value: current, label: zoneName(current) }, ...others];
 }
 
 interface Props {
   value: string;
   onChange: (timeZone: string) => void;
-  hint?: string;
-  error?: string;
 }
 
 export function TimeZoneField(props: Props): ReactElement {

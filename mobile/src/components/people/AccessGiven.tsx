@@ -1,9 +1,10 @@
 import type { GrantActions } from "@smartlock/client";
-import { router } from "expo-router";
 import type { ReactElement } from "react";
+import { MaskedPin } from "@/components/grants/MaskedPin";
 import { useShareGrants } from "@/components/grants/useShareGrants";
-import { Button, Card, Row, Screen, SecretValue } from "@/components/ui";
+import { Button, Card, Row, Screen } from "@/components/ui";
 import { useClient } from "@/hooks/useClient";
+import { goBack } from "@/utils/goBack";
 import { DoorResults } from "./DoorResults";
 
 export type Given = Awaited<ReturnType<GrantActions["give"]>>[number];
@@ -16,7 +17,7 @@ export function AccessGiven({ given }: { given: Given[] }): ReactElement {
   const made = given.find(({ existing }) => !existing)?.grant_id;
   const pin = made && grants.pinOf(made);
   const sharedIds = grantIds.filter((id) => grants.find(id)?.methods.includes("pin"));
-  const done = (): void => (router.canGoBack() ? router.back() : router.replace("/people"));
+  const done = (): void => goBack("/people");
 
   return (
     <Screen
@@ -43,7 +44,7 @@ export function AccessGiven({ given }: { given: Given[] }): ReactElement {
         header={
           pin && (
             <Card>
-              <SecretValue label="PIN" value={pin} />
+              <MaskedPin pin={pin} />
             </Card>
           )
         }

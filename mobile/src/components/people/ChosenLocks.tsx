@@ -18,7 +18,7 @@ export function ChosenLocks({ lockIds, onPress }: Props): ReactElement {
         <IconBadge icon="lock-closed" size={40} />
         <Column grow gap="none">
           <Text variant="strong">{count}</Text>
-          <Text variant="small" tone="secondary" numberOfLines={2}>
+          <Text variant="small" tone="secondary">
             {nameLocks(lockIds, locks)}
           </Text>
         </Column>

@@ -1,22 +1,18 @@
 import type { GrantView } from "@smartlock/client";
 import { Refusal, toDoorTime } from "@smartlock/domain";
+import type { Duration } from "date-fns";
 import { partition } from "es-toolkit";
 import { useState, type ReactElement } from "react";
-import { problemOf } from "@/components/auth/FormProblem";
+import { FormDialog } from "@/components/forms/FormDialog";
+import { problemOf } from "@/components/forms/FormProblem";
+import { ExtendChips } from "@/components/grants/form/ExtendChips";
 import { ALWAYS_VALUES, extendEnd } from "@/components/grants/form/scheduleValues";
-import { FormDialog } from "@/components/settings/FormDialog";
-import { Checkbox, Chip, DateTimeField, Row, Text } from "@/components/ui";
+import { Checkbox, DateTimeField, Row, Text } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
 import { useClient, useClientState } from "@/hooks/useClient";
 import { deviceTimeZone } from "@/platform/device";
 import { countOf } from "@/utils/countOf";
 import { nameLocks } from "./peopleWords";
-
-const STEPS = [
-  { label: "+1 day", by: { days: 1 } },
-  { label: "+1 week", by: { weeks: 1 } },
-  { label: "+1 month", by: { months: 1 } },
-];
 
 interface Props {
   grants: GrantView[];
@@ -58,7 +54,7 @@ export function ExtendDialog({ grants, onSaved, onClose }: Props): ReactElement 
     { inline: true }
   );
 
-  function step(by: (typeof STEPS)[number]["by"]): void {
+  function step(by: Duration): void {
     const [date = "", time = "23:59"] = to.split("T");
     const next = extendEnd(
       { ...ALWAYS_VALUES, to: { date, time } },
@@ -89,9 +85,7 @@ export function ExtendDialog({ grants, onSaved, onClose }: Props): ReactElement 
         error={problemOf(save.error, "to")}
       />
       <Row wrap>
-        {STEPS.map(({ label, by }) => (
-          <Chip key={label} label={label} onPress={() => step(by)} />
-        ))}
+        <ExtendChips onExtend={step} />
       </Row>
       {optional && longer.length > 0 && (
         <Checkbox

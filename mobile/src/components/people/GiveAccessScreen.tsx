@@ -1,9 +1,11 @@
 import type { ClientState } from "@smartlock/client";
 import { router, useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
-import { FormProblem, GrantFields } from "@/components/grants/form/GrantFields";
+import { GrantFields } from "@/components/grants/form/GrantFields";
+import { currentGrants } from "@/components/grants/form/startingValues";
 import { useGrantForm } from "@/components/grants/form/useGrantForm";
-import { Button, EmptyState, Loading, Screen, useLeaveGuard } from "@/components/ui";
+import { OnceLoaded } from "@/components/shell/OnceLoaded";
+import { Button, EmptyState, ProblemLine, Screen, useLeaveGuard } from "@/components/ui";
 import { chosenLockIds } from "@/components/locks/lockChoice";
 import { asRefusal, useAction } from "@/hooks/useAction";
 import { useClient, useClientState } from "@/hooks/useClient";
@@ -31,15 +33,13 @@ export function GiveAccessScreen(): ReactElement {
   if (loaded && hasLocks) return <GiveAccessSteps />;
   return (
     <Screen title={TITLE} back>
-      {loaded ? (
+      <OnceLoaded what="your locks">
         <EmptyState
           icon="lock-closed-outline"
           title="No locks to give access to"
           action={{ label: "Add a lock", onPress: () => router.replace("/add-lock") }}
         />
-      ) : (
-        <Loading />
-      )}
+      </OnceLoaded>
     </Screen>
   );
 }
@@ -56,9 +56,7 @@ function GiveAccessSteps(): ReactElement {
   const form = useGrantForm({ lockIds, personId: params.person });
   useLeaveGuard(form.dirty && given === null);
 
-  const theirs = new Set(
-    form.person?.grants.filter(({ revoked, past }) => !revoked && !past).map((g) => g.lock_id)
-  );
+  const theirs = new Set(currentGrants(form.person).map(({ lock_id }) => lock_id));
   const save = useAction(async () => {
     const draft = form.submit();
     if (!draft) return;
@@ -73,9 +71,7 @@ function GiveAccessSteps(): ReactElement {
     return (
       <Screen
         title={TITLE}
-        subtitle={
-          form.person ? `Choose locks for ${form.person.name}` : "Choose locks or whole groups"
-        }
+        subtitle={form.person ? `Choose locks for ${form.person.name}` : "Choose locks or groups"}
         back={form.dirty && any ? () => setChoosing(false) : true}
         footer={
           <Button
@@ -102,7 +98,7 @@ function GiveAccessSteps(): ReactElement {
       scroll
       footer={
         <>
-          <FormProblem form={form} />
+          <ProblemLine message={form.summary} />
           <Button
             label={`Give access to ${countOf(lockIds.length, "lock")}`}
             busy={save.busy}

@@ -1,7 +1,7 @@
 import type { LockView } from "@smartlock/client";
 import { xor } from "es-toolkit";
 import { useDeferredValue, useState, type ReactElement } from "react";
-import { FlashList } from "@/components/lists/FlashList";
+import { CardList } from "@/components/lists/CardList";
 import { Checkbox, Column, EmptyState, IconButton, Row, SearchField } from "@/components/ui";
 import { useClientState } from "@/hooks/useClient";
 import { useTheme } from "@/themes";
@@ -36,10 +36,10 @@ export function LockChooser({ chosen, onChange, noteOf }: Props): ReactElement {
     onChange(next);
   }
 
-  function draw(row: ChoiceRow): ReactElement {
+  function drawRow(row: ChoiceRow): ReactElement {
     if (row.kind === "lock") {
       return (
-        <Column style={{ paddingLeft: space.xxl + space.lg, paddingBottom: space.xs }}>
+        <Column style={{ paddingLeft: space.xxl + space.lg }}>
           <Checkbox
             label={row.lock.name}
             detail={noteOf?.(row.lock)}
@@ -54,7 +54,6 @@ export function LockChooser({ chosen, onChange, noteOf }: Props): ReactElement {
     return (
       <Row
         style={{
-          marginBottom: space.sm,
           paddingVertical: space.xs,
           paddingLeft: space.md,
           paddingRight: space.xs,
@@ -86,15 +85,14 @@ export function LockChooser({ chosen, onChange, noteOf }: Props): ReactElement {
   return (
     <Column grow>
       <SearchField label="Search locks" value={query} onChangeText={setQuery} />
-      <FlashList
-        key={wanted}
+      <CardList
+        subject={wanted}
         data={rows}
         extraData={chosen}
         keyExtractor={({ id }) => id}
         getItemType={({ kind }) => kind}
-        renderItem={({ item }) => draw(item)}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
+        drawRow={drawRow}
+        gapAfter={({ kind }) => (kind === "group" ? "sm" : "xs")}
         ListEmptyComponent={
           <EmptyState icon="search" title="No locks match" message="Try fewer letters." />
         }

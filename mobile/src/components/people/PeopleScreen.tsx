@@ -8,9 +8,10 @@ import {
 import { partition } from "es-toolkit";
 import { router } from "expo-router";
 import { useDeferredValue, useMemo, useState, type ReactElement } from "react";
-import { View } from "react-native";
-import { FlashList } from "@/components/lists/FlashList";
+import { CardList } from "@/components/lists/CardList";
+import { PastToggle } from "@/components/lists/PastToggle";
 import { OfflineBanner } from "@/components/locks/OfflineBanner";
+import { OnceLoaded } from "@/components/shell/OnceLoaded";
 import {
   Button,
   EmptyState,
@@ -22,10 +23,9 @@ import {
   type Option,
 } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
-import { useClient, useClientState } from "@/hooks/useClient";
+import { useClient } from "@/hooks/useClient";
 import { setPreferences, usePreferences } from "@/stores/preferences";
 import { useTheme } from "@/themes";
-import { PastToggle } from "./PastToggle";
 import { PersonCard } from "./PersonCard";
 import { usePacedFleet } from "./usePacedFleet";
 
@@ -41,11 +41,9 @@ const giveAccess = (): void => router.push("/give-access");
 
 export function PeopleScreen(): ReactElement {
   const client = useClient();
-  const { size, space } = useTheme();
+  const { size } = useTheme();
   const { locks, grants, grantsLoaded } = usePacedFleet();
-  const fetched = useClientState(
-    (state) => state.lastSyncAt !== null || state.connection === "offline"
-  );
+
   const sorts = usePreferences((preferences) => preferences.sorts);
   const order = ORDERS.find(({ value }) => value === sorts.people)?.value ?? "name";
   const [query, setQuery] = useState("");
@@ -63,15 +61,17 @@ export function PeopleScreen(): ReactElement {
     past.length === 0 ? current : [...current, "past", ...(pastOpen ? past : [])];
 
   function content(): ReactElement {
-    if (!grantsLoaded || !fetched) return <Loading label="Loading people…" />;
+    if (!grantsLoaded) return <Loading label="Loading people…" />;
     if (locks.size === 0) {
       return (
-        <EmptyState
-          icon="people-outline"
-          title="No people yet"
-          message="Add a lock first. Everyone you let in is then listed here."
-          action={{ label: "Add a lock", onPress: () => router.push("/add-lock") }}
-        />
+        <OnceLoaded what="people">
+          <EmptyState
+            icon="people-outline"
+            title="No people yet"
+            message="Add a lock first. Everyone you let in is then listed here."
+            action={{ label: "Add a lock", onPress: () => router.push("/add-lock") }}
+          />
+        </OnceLoaded>
       );
     }
     if (people.length === 0) {
@@ -84,29 +84,25 @@ export function PeopleScreen(): ReactElement {
       );
     }
     return (
-      <FlashList
-        // A new search or order starts at the top.
-        key={`${order} ${wanted}`}
+      <CardList
+        subject={`${order} ${wanted}`}
         data={rows}
         keyExtractor={(row) => (row === "past" ? row : row.id)}
         getItemType={(row) => typeof row}
-        renderItem={({ item }) => (
-          <View style={{ paddingBottom: item === "past" ? space.xs : space.md }}>
-            {item === "past" ? (
-              <PastToggle
-                label={`No access now · ${past.length}`}
-                open={pastOpen}
-                onToggle={setShowPast}
-              />
-            ) : (
-              <PersonCard person={item} />
-            )}
-          </View>
-        )}
+        drawRow={(row) =>
+          row === "past" ? (
+            <PastToggle
+              label={`No access now · ${past.length}`}
+              open={pastOpen}
+              onToggle={setShowPast}
+            />
+          ) : (
+            <PersonCard person={row} />
+          )
+        }
+        gapAfter={(row) => (row === "past" ? "xs" : "md")}
         refreshing={refresh.busy}
         onRefresh={() => void refresh.run()}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom: size.fabClearance }}
         ListEmptyComponent={
           <EmptyState

@@ -1,10 +1,12 @@
 import { extensibleGrants, standingGrants, type GrantView, type Person } from "@smartlock/client";
+import { isKnownZone } from "@smartlock/domain";
 import { compact, partition } from "es-toolkit";
 import { router } from "expo-router";
 import { useState, type ComponentProps, type ReactElement } from "react";
 import { View } from "react-native";
 import { useShareGrants } from "@/components/grants/useShareGrants";
-import { Button, Row, useConfirm } from "@/components/ui";
+import { UNKNOWN_ZONE } from "@/components/grants/wording";
+import { Button, Row, useConfirm, useToast } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
 import { useClient } from "@/hooks/useClient";
 import { countOf } from "@/utils/countOf";
@@ -27,6 +29,7 @@ interface Props {
 export function PersonActions({ person, onOutcome }: Props): ReactElement {
   const client = useClient();
   const confirm = useConfirm();
+  const toast = useToast();
   const share = useShareGrants();
   const [extending, setExtending] = useState(false);
   const standing = standingGrants(person);
@@ -72,6 +75,13 @@ export function PersonActions({ person, onOutcome }: Props): ReactElement {
     onOutcome({ title: "Revoke everywhere", grantIds: idsOf(standing) });
   });
 
+  function extend(): void {
+    const { locks } = client.store.getState();
+    const zones = extensible.flatMap(({ lock_id }) => locks.get(lock_id)?.time_zone ?? []);
+    if (zones.every(isKnownZone)) setExtending(true);
+    else toast(UNKNOWN_ZONE, { tone: "danger" });
+  }
+
   const hasEnd = extensible.some(({ valid_to }) => valid_to !== null);
   const tiles: (ComponentProps<typeof Button> | false)[] = [
     withPin.length > 0 && {
@@ -89,7 +99,7 @@ export function PersonActions({ person, onOutcome }: Props): ReactElement {
     extensible.length > 0 && {
       label: hasEnd ? "Extend" : "Set end date",
       icon: "calendar-outline",
-      onPress: () => setExtending(true),
+      onPress: extend,
     },
     withPin.length > 0 && { label: "New PIN", icon: "keypad-outline", onPress: replacePin.run },
     running.length > 0 && {

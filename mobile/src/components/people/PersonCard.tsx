@@ -19,11 +19,11 @@ export function PersonCard({ person }: { person: Person }): ReactElement {
           <Column gap="none">
             <Text variant="subheading">{person.name}</Text>
             {contact && (
-              <Text variant="small" tone="muted" numberOfLines={1}>
+              <Text variant="small" tone="muted">
                 {contact}
               </Text>
             )}
-            <Text variant="small" tone="secondary" numberOfLines={2}>
+            <Text variant="small" tone="secondary">
               {doors}
             </Text>
           </Column>

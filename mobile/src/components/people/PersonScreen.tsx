@@ -3,10 +3,11 @@ import { compareNames } from "@smartlock/domain";
 import { partition } from "es-toolkit";
 import { router, useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
-import { View } from "react-native";
-import { FlashList } from "@/components/lists/FlashList";
 import { GrantCard } from "@/components/grants/GrantCard";
+import { CardList } from "@/components/lists/CardList";
+import { PastToggle } from "@/components/lists/PastToggle";
 import { OfflineBanner } from "@/components/locks/OfflineBanner";
+import { OnceLoaded } from "@/components/shell/OnceLoaded";
 import {
   Banner,
   Card,
@@ -15,7 +16,6 @@ import {
   EmptyState,
   IconButton,
   LabelledValue,
-  Loading,
   Screen,
   Section,
 } from "@/components/ui";
@@ -23,7 +23,6 @@ import { useClientState } from "@/hooks/useClient";
 import { useTheme } from "@/themes";
 import { countOf } from "@/utils/countOf";
 import { DoorResults } from "./DoorResults";
-import { PastToggle } from "./PastToggle";
 import { waitingNotes } from "./peopleWords";
 import { PersonActions, type Outcome } from "./PersonActions";
 import { RenameDialog } from "./RenameDialog";
@@ -33,7 +32,7 @@ export function PersonScreen(): ReactElement {
   const { space } = useTheme();
   const locks = useClientState((state) => state.locks);
   const grants = useClientState((state) => state.grants);
-  const loaded = useClientState((state) => state.grantsLoaded);
+
   const [openId, setOpenId] = useState<string | null>(null);
   const [showPast, setShowPast] = useState(false);
   const [renaming, setRenaming] = useState(false);
@@ -43,15 +42,13 @@ export function PersonScreen(): ReactElement {
   if (!person) {
     return (
       <Screen title="Person" back>
-        {loaded ? (
+        <OnceLoaded what="this person">
           <EmptyState
             icon="person-outline"
             title="This person is not on any of your locks"
             action={{ label: "Go to People", onPress: () => router.dismissTo("/people") }}
           />
-        ) : (
-          <Loading />
-        )}
+        </OnceLoaded>
       </Screen>
     );
   }
@@ -112,31 +109,29 @@ export function PersonScreen(): ReactElement {
         )
       }
     >
-      <FlashList
+      <CardList
         data={rows}
         extraData={openId}
         keyExtractor={(row) => (row === "past" ? row : row.id)}
         getItemType={(row) => typeof row}
         ListHeaderComponent={header}
-        maintainVisibleContentPosition={{ disabled: true }}
-        renderItem={({ item }) => (
-          <View style={{ paddingBottom: item === "past" ? space.xs : space.md }}>
-            {item === "past" ? (
-              <PastToggle
-                label={`Past access · ${past.length}`}
-                open={pastOpen}
-                onToggle={setShowPast}
-              />
-            ) : (
-              <GrantCard
-                grant={item}
-                titled="lock"
-                open={openId === item.id}
-                onToggle={(open) => setOpenId(open ? item.id : null)}
-              />
-            )}
-          </View>
-        )}
+        drawRow={(row) =>
+          row === "past" ? (
+            <PastToggle
+              label={`Past access · ${past.length}`}
+              open={pastOpen}
+              onToggle={setShowPast}
+            />
+          ) : (
+            <GrantCard
+              grant={row}
+              titled="lock"
+              open={openId === row.id}
+              onToggle={(open) => setOpenId(open ? row.id : null)}
+            />
+          )
+        }
+        gapAfter={(row) => (row === "past" ? "xs" : "md")}
       />
       {renaming && <RenameDialog person={person} onClose={() => setRenaming(false)} />}
       {outcome && (

@@ -1,7 +1,7 @@
 import type { Person } from "@smartlock/client";
 import { useState, type ReactElement } from "react";
-import { problemOf } from "@/components/auth/FormProblem";
-import { FormDialog } from "@/components/settings/FormDialog";
+import { FormDialog } from "@/components/forms/FormDialog";
+import { problemOf } from "@/components/forms/FormProblem";
 import { TextField } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
 import { useClient } from "@/hooks/useClient";

@@ -5,7 +5,7 @@ import {
   type GrantStatusKind,
   type GrantView,
 } from "@smartlock/client";
-import { compareNames } from "@smartlock/domain";
+import { compareNames, listWithAnd } from "@smartlock/domain";
 import { uniq } from "es-toolkit";
 import type { Tone } from "@/themes";
 import { countOf } from "@/utils/countOf";
@@ -16,7 +16,7 @@ export function listNames(unsorted: string[], most = 3): string {
   const names = [...unsorted].sort(compareNames);
   const parts =
     names.length > most + 1 ? [...names.slice(0, most), `${names.length - most} more`] : names;
-  return parts.length < 2 ? parts.join("") : `${parts.slice(0, -1).join(", ")} and ${parts.at(-1)}`;
+  return listWithAnd(parts);
 }
 
 export function nameLocks(lockIds: string[], locks: ClientState["locks"], most?: number): string {

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from "react";
 import { confirmedPassword, NewPasswordFields, NO_PASSWORD } from "@/components/auth/AuthFields";
+import { FormDialog } from "@/components/forms/FormDialog";
 import { Expander, ListRow, TextField, useToast } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
 import { useClient, useClientState } from "@/hooks/useClient";
-import { FormDialog } from "./FormDialog";
 import { RecoveryKeyDialog } from "./RecoveryKeyDialog";
 
 export function AccountCard(): ReactElement {

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from "react";
+import { FormDialog } from "@/components/forms/FormDialog";
 import { Button, Card, copyText, Dialog, Row, Text } from "@/components/ui";
 import { APP_NAME } from "@/constants/app";
 import { useAction } from "@/hooks/useAction";
 import { useClient, useClientState } from "@/hooks/useClient";
 import { saveTextFile } from "@/platform/files";
-import { FormDialog } from "./FormDialog";
 
 export function RecoveryKeyDialog({ onClose }: { onClose: () => void }): ReactElement {
   const client = useClient();

@@ -1,15 +1,16 @@
 import { accept, emailSchema, Refusal } from "@smartlock/domain";
-import { router, useLocalSearchParams } from "expo-router";
+import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { EmailField } from "@/components/auth/AuthFields";
-import { FormProblem, problemOf } from "@/components/auth/FormProblem";
+import { FormProblem, problemOf } from "@/components/forms/FormProblem";
 import { LockGone } from "@/components/locks-settings/LockGone";
 import { chosenLockIds } from "@/components/locks/lockChoice";
 import { nameLocks } from "@/components/people/peopleWords";
-import { Banner, Button, Screen, useConfirm, useLeaveGuard, useToast } from "@/components/ui";
+import { Banner, Button, Screen, Text, useConfirm, useLeaveGuard, useToast } from "@/components/ui";
 import { asRefusal, useAction } from "@/hooks/useAction";
 import { useClient, useClientState } from "@/hooks/useClient";
 import { countOf } from "@/utils/countOf";
+import { goBack } from "@/utils/goBack";
 import { TransferTerms } from "./TransferTerms";
 
 export function TransferLockScreen(): ReactElement {
@@ -59,7 +60,7 @@ function TransferForm({ lockIds }: { lockIds: string[] }): ReactElement {
       for (const id of unsent) await transfers.send(id, recipient).catch((e) => blame(id, e));
       toast("Transfer request sent");
       release();
-      if (router.canGoBack()) router.back();
+      goBack("/");
     },
     { inline: true }
   );
@@ -68,7 +69,7 @@ function TransferForm({ lockIds }: { lockIds: string[] }): ReactElement {
   return (
     <Screen
       title={owned.length > 1 ? `Transfer ${countOf(owned.length, "lock")}` : "Transfer lock"}
-      subtitle={nameLocks(owned, locks)}
+
       back
       scroll
       footer={
@@ -80,6 +81,7 @@ function TransferForm({ lockIds }: { lockIds: string[] }): ReactElement {
         )
       }
     >
+      <Text variant="strong">{nameLocks(owned, locks)}</Text>
       {unsent.length > 0 && (
         <EmailField
           label="Recipient’s e-mail"

@@ -1,3 +1,4 @@
+import { DAY_MS, TRANSFER_LIFETIME_MS } from "@smartlock/domain";
 import type { ReactElement } from "react";
 import { Card, ListRow, Section } from "@/components/ui";
 
@@ -7,7 +8,7 @@ export function TransferTerms(): ReactElement {
       <Card>
         <ListRow
           icon="time-outline"
-          label="They have 7 days to accept"
+          label={`They have ${TRANSFER_LIFETIME_MS / DAY_MS} days to accept`}
           detail="They need an account. Until they accept, you can cancel."
         />
         <ListRow

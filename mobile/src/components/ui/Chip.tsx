@@ -24,7 +24,7 @@ export function Chip({
   disabled,
   spokenLabel,
 }: Props): ReactElement {
-  const { colors, radius, space } = useTheme();
+  const { colors, size, space } = useTheme();
   const toggles = !menu && selected !== undefined;
   const ink = selected ? "onAccent" : "secondary";
   return (
@@ -42,14 +42,15 @@ export function Chip({
         gap: menu ? space.xs : space.xs + 2,
         paddingLeft: space.md,
         paddingRight: menu ? space.sm : space.md,
-        borderRadius: radius.round,
+        paddingVertical: space.xs,
+        borderRadius: size.target / 2,
         borderWidth: 1,
         borderColor: selected ? colors.accent : colors.border,
         backgroundColor: selected ? colors.accent : colors.card,
       }}
     >
       {icon && <Icon name={icon} tone={ink} size={16} />}
-      <Text variant="label" tone={ink} numberOfLines={1}>
+      <Text variant="label" tone={ink}>
         {label}
       </Text>
       {menu && <Icon name="chevron-down" tone={ink} size={14} />}

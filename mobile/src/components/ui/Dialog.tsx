@@ -10,6 +10,9 @@ interface Props extends DialogFrameProps {
 
 export function Dialog({ visible = true, ...frame }: Props): ReactElement | null {
   const layer = useId();
+  const covered = useOverlays(
+    ({ layers, question }) => question !== null || layers.slice(0, -1).includes(layer)
+  );
 
   useEffect(() => {
     if (!visible) return;
@@ -19,5 +22,7 @@ export function Dialog({ visible = true, ...frame }: Props): ReactElement | null
     };
   }, [visible, layer]);
 
-  return visible ? <DialogFrame {...frame} above={<OverlayHost layer={layer} />} /> : null;
+  return visible ? (
+    <DialogFrame {...frame} covered={covered} above={<OverlayHost layer={layer} />} />
+  ) : null;
 }

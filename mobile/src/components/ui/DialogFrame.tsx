@@ -1,6 +1,6 @@
 import { BlurView } from "expo-blur";
 import type { PropsWithChildren, ReactElement, ReactNode } from "react";
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useTheme } from "@/themes";
 import { Entrance } from "./Entrance";
@@ -27,8 +27,9 @@ export function DialogFrame({
   actions,
   scroll = true,
   above,
+  covered,
   children,
-}: DialogFrameProps & { above?: ReactNode }): ReactElement {
+}: DialogFrameProps & { above?: ReactNode; covered?: boolean }): ReactElement {
   const { colors, dark, radius, shadow, size, space } = useTheme();
   const insets = useSafeAreaInsets();
   const concealed = useOverlays((overlays) => overlays.concealed);
@@ -48,6 +49,7 @@ export function DialogFrame({
       supportedOrientations={["portrait", "landscape"]}
       visible={!concealed}
       aria-label={title}
+      aria-hidden={Platform.OS === "web" && covered}
       onRequestClose={onClose}
     >
       <BlurView intensity={24} tint={dark ? "dark" : "default"} style={StyleSheet.absoluteFill} />

@@ -1,30 +1,25 @@
 import { MotiView } from "moti";
-import type { PropsWithChildren, ReactElement } from "react";
+import { useState, type PropsWithChildren, type ReactElement } from "react";
 import { View, type StyleProp, type ViewStyle } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import { useTheme } from "@/themes";
 
-const STAGGERED_ROWS = 8;
-
 interface Props extends PropsWithChildren {
-  /** The row's place in its list. Rows past the first screenful appear at once. */
-  index?: number;
+  /** How many others enter first. With null it is there at once. */
+  place?: number | null;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Entrance({ index = 0, style, children }: Props): ReactElement {
+export function Entrance({ place = 0, style, children }: Props): ReactElement {
   const { motion, space } = useTheme();
-  if (useReducedMotion()) return <View style={style}>{children}</View>;
-  const staggered = index < STAGGERED_ROWS;
+  // A list recycles its rows, and each enters only once.
+  const [firstPlace] = useState(place);
+  if (useReducedMotion() || firstPlace === null) return <View style={style}>{children}</View>;
   return (
     <MotiView
-      from={staggered ? { opacity: 0, translateY: space.md } : undefined}
+      from={{ opacity: 0, translateY: space.md }}
       animate={{ opacity: 1, translateY: 0 }}
-      transition={{
-        type: "timing",
-        duration: motion.quick,
-        delay: staggered ? index * motion.stagger : 0,
-      }}
+      transition={{ type: "timing", duration: motion.quick, delay: firstPlace * motion.stagger }}
       style={style}
     >
       {children}

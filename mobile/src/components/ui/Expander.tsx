@@ -14,7 +14,7 @@ interface Props extends PropsWithChildren {
   leading?: ReactNode;
   /** Badges or text under the title, shown while closed too. No controls. */
   summary?: ReactNode;
-  initiallyOpen?: boolean;
+
   /** Hold the state outside in a FlashList, whose rows are recycled. */
   open?: boolean;
   onToggle?: (open: boolean) => void;
@@ -26,13 +26,13 @@ export function Expander({
   icon,
   leading,
   summary,
-  initiallyOpen = false,
+
   open: heldOpen,
   onToggle,
   children,
 }: Props): ReactElement {
   const { colors, radius, space } = useTheme();
-  const [ownOpen, setOwnOpen] = useState(initiallyOpen);
+  const [ownOpen, setOwnOpen] = useState(false);
   const open = heldOpen ?? ownOpen;
   return (
     <View

@@ -1,8 +1,8 @@
 import type { PropsWithChildren, ReactElement } from "react";
 import type { TextStyle, ViewStyle } from "react-native";
 import { useTheme, type Theme } from "@/themes";
-import { Icon } from "./Icon";
 import { Column, Row } from "./Layout";
+import { ProblemLine } from "./ProblemLine";
 import { Text } from "./Text";
 
 export interface FieldProps {
@@ -36,12 +36,7 @@ export function Field({
       </Row>
       {children}
       {error ? (
-        <Row gap="xs" align="flex-start" role="alert" aria-live="assertive">
-          <Icon name="alert-circle" tone="danger" size={18} />
-          <Text variant="small" tone="danger">
-            {error}
-          </Text>
-        </Row>
+        <ProblemLine message={error} />
       ) : hint ? (
         <Text variant="small" tone="muted">
           {hint}

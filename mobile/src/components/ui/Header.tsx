@@ -1,7 +1,7 @@
-import { useRouter } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { useTheme } from "@/themes";
+import { goBack } from "@/utils/goBack";
 import { IconButton } from "./IconButton";
 import { Column, Row } from "./Layout";
 import { Text } from "./Text";
@@ -14,11 +14,15 @@ export interface HeaderProps {
   actions?: ReactNode;
 }
 
+/** The header is pinned, so its text grows less than the content under it. */
+const MAX_TEXT_SCALE = 1.3;
+/** A longer title or subtitle takes a smaller size and all the room: a name is never cut short. */
+const SHORT_TITLE = 28;
+
 export function Header({ title, subtitle, back, actions }: HeaderProps): ReactElement {
   const { colors, space, size } = useTheme();
-  const router = useRouter();
-  // A screen that was opened by its address has nothing under it.
-  const goBack = (): void => (router.canGoBack() ? router.back() : router.replace("/"));
+  const long = Math.max(title.length, subtitle?.length ?? 0) > SHORT_TITLE;
+  const text = { centered: Boolean(back) && !long, maxFontSizeMultiplier: MAX_TEXT_SCALE };
 
   return (
     <View style={back ? { borderBottomWidth: 1, borderColor: colors.border } : null}>
@@ -38,25 +42,26 @@ export function Header({ title, subtitle, back, actions }: HeaderProps): ReactEl
             icon="arrow-back"
             label="Back"
             outlined
-            onPress={back === true ? goBack : back}
+            onPress={back === true ? () => goBack("/") : back}
           />
         )}
         <Column grow gap="none">
           <Text
             role="heading"
-            variant={back ? "subheading" : "title"}
-            centered={Boolean(back)}
-            numberOfLines={2}
+            variant={back ? (long ? "strong" : "subheading") : long ? "heading" : "title"}
+            {...text}
           >
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="small" tone="muted" centered={Boolean(back)} numberOfLines={2}>
+            <Text variant={back && long ? "caption" : "small"} tone="muted" {...text}>
               {subtitle}
             </Text>
           ) : null}
         </Column>
-        <Row style={{ minWidth: back ? size.target : 0, minHeight: size.target }}>{actions}</Row>
+        <Row style={{ minWidth: text.centered ? size.target : 0, minHeight: size.target }}>
+          {actions}
+        </Row>
       </Row>
     </View>
   );

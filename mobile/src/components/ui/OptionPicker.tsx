@@ -1,7 +1,7 @@
-import { deburr } from "es-toolkit";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { FlatList } from "react-native";
 import { useTheme } from "@/themes";
+import { matcher } from "@/utils/matcher";
 import { Dialog } from "./Dialog";
 import { Icon } from "./Icon";
 import { rowStyle, RowText, type RowTextProps } from "./ListRow";
@@ -35,8 +35,6 @@ export function OptionPicker<Value>({
   return visible ? <OpenPicker {...picker} /> : null;
 }
 
-const fold = (text: string): string => deburr(text).toLowerCase().trim();
-
 function OpenPicker<Value>({
   title,
   options,
@@ -48,9 +46,8 @@ function OpenPicker<Value>({
   const theme = useTheme();
   const [query, setQuery] = useState("");
   const isMenu = value === undefined;
-  const shown = options.filter(({ label, detail = "" }) =>
-    fold(`${label} ${detail}`).includes(fold(query))
-  );
+  const matches = matcher(query);
+  const shown = options.filter(({ label, detail = "" }) => matches(`${label} ${detail}`));
 
   return (
     <Dialog title={title} onClose={onClose} scroll={false}>

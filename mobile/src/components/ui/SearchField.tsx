@@ -13,16 +13,9 @@ interface Props {
   onChangeText: (text: string) => void;
   /** Adds the square button at the right. */
   onSort?: () => void;
-  sortLabel?: string;
 }
 
-export function SearchField({
-  label,
-  value,
-  onChangeText,
-  onSort,
-  sortLabel = "Sort",
-}: Props): ReactElement {
+export function SearchField({ label, value, onChangeText, onSort }: Props): ReactElement {
   const theme = useTheme();
   const [focused, setFocused] = useState(false);
   return (
@@ -51,7 +44,7 @@ export function SearchField({
       {onSort && (
         <IconButton
           icon="funnel-outline"
-          label={sortLabel}
+          label="Sort"
           onPress={onSort}
           outlined
           size={theme.size.control}

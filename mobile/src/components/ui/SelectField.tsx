@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from "react";
+import { useState, type ReactElement } from "react";
 import { useTheme } from "@/themes";
 import { Field, inputBox, type FieldProps } from "./Field";
 import { Icon, type IconName } from "./Icon";
@@ -37,16 +37,13 @@ interface Props<Value> extends FieldProps {
   options: readonly Option<Value>[];
   value: Value;
   onChange: (value: Value) => void;
-  placeholder?: string;
-  footer?: ReactNode;
 }
 
 export function SelectField<Value>({
   options,
   value,
   onChange,
-  placeholder = "Choose",
-  footer,
+
   ...field
 }: Props<Value>): ReactElement {
   const [open, setOpen] = useState(false);
@@ -55,7 +52,7 @@ export function SelectField<Value>({
       <ValueButton
         label={field.label}
         text={options.find((option) => option.value === value)?.label}
-        placeholder={placeholder}
+        placeholder="Choose"
         icon="chevron-down"
         invalid={Boolean(field.error)}
         onPress={() => setOpen(true)}
@@ -67,7 +64,6 @@ export function SelectField<Value>({
         value={value}
         onChange={onChange}
         onClose={() => setOpen(false)}
-        footer={footer}
       />
     </Field>
   );

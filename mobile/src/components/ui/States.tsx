@@ -47,7 +47,7 @@ export function EmptyState({
   return (
     <Centred>
       <IconBadge icon={icon} tone={tone} size={96} />
-      <Column gap="sm">
+      <Column gap="sm" style={{ alignSelf: "stretch" }}>
         <Text variant="subheading" centered>
           {title}
         </Text>

@@ -31,7 +31,9 @@ export function Text({
       style={[
         base,
         // A sentence that starts with an Arabic or Hebrew name is still English.
-        { color: inkColor(theme, tone), flexShrink: 1, minWidth: 0, writingDirection: "ltr" },
+        { color: inkColor(theme, tone), writingDirection: "ltr" },
+        // A long word, such as an address, breaks before it leaves its parent.
+        { flexShrink: 1, minWidth: 0, maxWidth: "100%" },
         centered && { textAlign: "center" },
         style,
       ]}

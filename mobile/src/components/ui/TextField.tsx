@@ -48,7 +48,6 @@ export function TextField({
     style: [
       inputText(theme),
       code && { ...theme.type.code, lineHeight: undefined, paddingVertical: theme.space.sm },
-      rest.multiline && { minHeight: 112, textAlignVertical: "top" },
     ],
     onChangeText: (text) => onChangeText?.(text),
     onFocus: (event) => {

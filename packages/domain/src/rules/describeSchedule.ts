@@ -3,7 +3,7 @@ import { shortDayName } from "./calendar";
 import { formatDoorTime } from "./doorTime";
 import type { Schedule, WeeklyWindow } from "./schedule";
 import { listWithAnd } from "./words";
-import { isKnownZone, isSameZone } from "./zone";
+import { isKnownZone, isSameZone, zoneName } from "./zone";
 
 const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
 
@@ -58,5 +58,5 @@ export function describeSchedule(
   if (!text) return "always";
   if (viewerZone === undefined || isSameZone(timeZone, viewerZone)) return text;
   const isAllUtc = !isKnownZone(timeZone) && schedule.weekly_windows.length === 0;
-  return isAllUtc ? text : `${text} (${timeZone} time)`;
+  return isAllUtc ? text : `${text} (${zoneName(timeZone)} time)`;
 }

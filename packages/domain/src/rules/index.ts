@@ -16,6 +16,7 @@ export {
   isSameZone,
   offsetAt,
   timeZoneSchema,
+  zoneName,
   zoneTable,
   type ZoneTable,
 } from "./zone";

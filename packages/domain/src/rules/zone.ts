@@ -53,6 +53,12 @@ export function isSameZone(a: string, b: string): boolean {
   return a === b || (canonicalName(a) ?? a) === (canonicalName(b) ?? b);
 }
 
+/** As people say it: "New York". Etc/GMT+5 keeps its prefix, since it is five hours behind GMT. */
+export function zoneName(timeZone: string): string {
+  if (timeZone.startsWith("Etc/GMT")) return timeZone;
+  return timeZone.replace(/.*\//, "").replaceAll("_", " ");
+}
+
 function readOffset(timeZone: string, epochMinute: number): number {
   const canonical = canonicalName(timeZone);
   const offset = canonical ? tzOffset(canonical, new Date(epochMinute * MINUTE_MS)) : NaN;

@@ -6,12 +6,19 @@ import {
 } from "@smartlock/domain";
 import { Fragment, type ReactElement } from "react";
 import { Keyboard } from "react-native";
-import { Button, IconButton, ListRow, Text, TextField, useToast } from "@/components/ui";
+import {
+  Button,
+  IconButton,
+  ListRow,
+  ProblemLine,
+  Text,
+  TextField,
+  useToast,
+} from "@/components/ui";
 import { useClientState } from "@/hooks/useClient";
 import { describeCredential } from "../wording";
 import { EnrolDialog } from "./EnrolDialog";
 import { problemWith } from "./grantValues";
-import { ProblemLine } from "./ProblemLine";
 import { useEnrolment } from "./useEnrolment";
 import type { GrantForm } from "./useGrantForm";
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { Chip, Column, DateField, Row, TimeField } from "@/components/ui";
+import { Chip, Column, DateField, ProblemLine, Row, TimeField } from "@/components/ui";
 import { useClient } from "@/hooks/useClient";
-import { ProblemLine } from "./ProblemLine";
+import { ExtendChips } from "./ExtendChips";
 import {
   extendEnd,
   NO_END,
@@ -11,12 +11,6 @@ import {
   type ScheduleErrors,
   type ScheduleValues,
 } from "./scheduleValues";
-
-const EXTENSIONS = [
-  { label: "+1 day", by: { days: 1 } },
-  { label: "+1 week", by: { weeks: 1 } },
-  { label: "+1 month", by: { months: 1 } },
-];
 
 interface MomentProps {
   edge: "Start" | "End";
@@ -80,13 +74,9 @@ export function DateRangeFields({ value, onChange, errors, timeZone }: Props): R
         error={errors.to}
       />
       <Row wrap>
-        {EXTENSIONS.map(({ label, by }) => (
-          <Chip
-            key={label}
-            label={label}
-            onPress={() => onChange({ to: extendEnd(value, by, client.now(), timeZone) })}
-          />
-        ))}
+        <ExtendChips
+          onExtend={(by) => onChange({ to: extendEnd(value, by, client.now(), timeZone) })}
+        />
         {value.from.date !== "" && (
           <Chip label="Start now" onPress={() => onChange({ from: NO_START })} />
         )}

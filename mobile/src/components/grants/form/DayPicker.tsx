@@ -5,51 +5,66 @@ import { View } from "react-native";
 import { Row, Text, Touchable } from "@/components/ui";
 import { useTheme } from "@/themes";
 
-const WEEK = [1, 2, 3, 4, 5, 6, 0].map((day) => ({
-  day,
-  name: format(setDay(new Date(), day), "EEEE"),
-}));
+const WORKDAYS = [1, 2, 3, 4, 5];
+const WEEKEND = [6, 0];
 
 interface Props {
   days: number[];
   onChange: (days: number[]) => void;
 }
 
-/** For use in a Card. It reaches into the card's padding, so that a week fits one row of a phone. */
+/**
+ * For use in a Card. It reaches into the card's padding, so that a week fits one row of a phone.
+ * On the narrowest, the weekend goes under Monday and Tuesday.
+ */
 export function DayPicker({ days, onChange }: Props): ReactElement {
   const { colors, radius, size, space } = useTheme();
   const side = size.target - space.xs - 2;
+
+  function drawDay(day: number): ReactElement {
+    const chosen = days.includes(day);
+    const name = format(setDay(new Date(), day), "EEEE");
+    return (
+      <Touchable
+        key={day}
+        role="checkbox"
+        aria-checked={chosen}
+        aria-label={name}
+        onPress={() => onChange(xor(days, [day]))}
+        style={{ flexGrow: 1, alignItems: "center", justifyContent: "center" }}
+      >
+        <View
+          style={{
+            minWidth: side,
+            minHeight: side,
+            justifyContent: "center",
+            borderRadius: radius.round,
+            borderWidth: 1,
+            borderColor: chosen ? colors.accent : colors.border,
+            backgroundColor: chosen ? colors.accent : colors.card,
+          }}
+        >
+          <Text
+            variant="label"
+            tone={chosen ? "onAccent" : "secondary"}
+            centered
+            maxFontSizeMultiplier={1.3}
+          >
+            {name.slice(0, 2)}
+          </Text>
+        </View>
+      </Touchable>
+    );
+  }
+
   return (
     <Row wrap gap="none" style={{ marginHorizontal: -space.sm - 2 }}>
-      {WEEK.map(({ day, name }) => {
-        const chosen = days.includes(day);
-        return (
-          <Touchable
-            key={day}
-            role="checkbox"
-            aria-checked={chosen}
-            aria-label={name}
-            onPress={() => onChange(xor(days, [day]))}
-            style={{ flexGrow: 1, alignItems: "center", justifyContent: "center" }}
-          >
-            <View
-              style={{
-                minWidth: side,
-                minHeight: side,
-                justifyContent: "center",
-                borderRadius: radius.round,
-                borderWidth: 1,
-                borderColor: chosen ? colors.accent : colors.border,
-                backgroundColor: chosen ? colors.accent : colors.card,
-              }}
-            >
-              <Text variant="label" tone={chosen ? "onAccent" : "secondary"} centered>
-                {name.slice(0, 2)}
-              </Text>
-            </View>
-          </Touchable>
-        );
-      })}
+      <Row gap="none" style={{ flexGrow: WORKDAYS.length }}>
+        {WORKDAYS.map(drawDay)}
+      </Row>
+      <Row gap="none" style={{ flexGrow: WEEKEND.length, maxWidth: "40%" }}>
+        {WEEKEND.map(drawDay)}
+      </Row>
     </Row>
   );
 }

@@ -1,7 +1,8 @@
 import type { CredentialKind } from "@smartlock/domain";
 import { ENROL_TIMEOUT_MS } from "@smartlock/protocol";
-import { useEffect, useState, type ReactElement } from "react";
+import { type ReactElement } from "react";
 import { Button, Column, Dialog, IconBadge, ProgressBar, Spinner, Text } from "@/components/ui";
+import { useNow } from "@/hooks/useNow";
 import { METHODS } from "../methods";
 import type { EnrolmentStep } from "./useEnrolment";
 
@@ -13,12 +14,7 @@ const WORDS = {
 };
 
 function Countdown({ since }: { since: number }): ReactElement {
-  const [now, setNow] = useState(since);
-
-  useEffect(() => {
-    const timer = setInterval(() => setNow(Date.now()), TICK_MS);
-    return () => clearInterval(timer);
-  }, []);
+  const now = useNow(Date.now, TICK_MS);
 
   const left = Math.max(0, since + ENROL_TIMEOUT_MS - now);
   return (

@@ -2,7 +2,6 @@ import type { ReactElement } from "react";
 import { Section } from "@/components/ui";
 import { MethodFields } from "./MethodFields";
 import { PersonFields } from "./PersonFields";
-import { ProblemLine } from "./ProblemLine";
 import { ScheduleFields } from "./ScheduleFields";
 import type { GrantForm } from "./useGrantForm";
 
@@ -25,9 +24,4 @@ export function GrantFields({ form }: { form: GrantForm }): ReactElement {
       </Section>
     </>
   );
-}
-
-/** For the footer: the field at fault may be scrolled out of sight. */
-export function FormProblem({ form }: { form: GrantForm }): ReactElement {
-  return <ProblemLine message={form.summary} />;
 }

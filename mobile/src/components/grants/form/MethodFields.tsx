@@ -1,11 +1,10 @@
 import { credentialKindSchema, emailSchema, methodSchema, type Method } from "@smartlock/domain";
 import type { PropsWithChildren, ReactElement } from "react";
-import { Card, SwitchRow, Text } from "@/components/ui";
+import { Card, ProblemLine, SwitchRow, Text } from "@/components/ui";
 import { METHODS } from "../methods";
 import { CredentialFields } from "./CredentialFields";
 import { FormTextField } from "./FormTextField";
 import { PinField } from "./PinField";
-import { ProblemLine } from "./ProblemLine";
 import type { GrantForm } from "./useGrantForm";
 
 const DETAILS: Record<Method, string> = {

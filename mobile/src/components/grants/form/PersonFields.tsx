@@ -2,10 +2,17 @@ import type { Person } from "@smartlock/client";
 import { foldName } from "@smartlock/domain";
 import { partition } from "es-toolkit";
 import { useState, type ReactElement } from "react";
-import { Button, Card, IconButton, ListRow, OptionPicker, Text } from "@/components/ui";
+import {
+  Button,
+  Card,
+  IconButton,
+  ListRow,
+  OptionPicker,
+  ProblemLine,
+  Text,
+} from "@/components/ui";
 import { countOf } from "@/utils/countOf";
 import { FormTextField } from "./FormTextField";
-import { ProblemLine } from "./ProblemLine";
 import { currentGrants } from "./startingValues";
 import type { GrantForm } from "./useGrantForm";
 

@@ -1,7 +1,8 @@
 import { PIN_LENGTH } from "@smartlock/domain";
 import { useState, type ReactElement } from "react";
-import { Button, IconButton, SecretValue } from "@/components/ui";
+import { Button, IconButton } from "@/components/ui";
 import { useClient } from "@/hooks/useClient";
+import { MaskedPin } from "../MaskedPin";
 import { FormTextField } from "./FormTextField";
 import { PinGeneratorDialog } from "./PinGeneratorDialog";
 import { familiarPin } from "./startingValues";
@@ -31,7 +32,7 @@ export function PinField({ form }: { form: GrantForm }): ReactElement {
   if (kept && !taken && !replacing) {
     return (
       <>
-        {values.pin !== "" && <SecretValue label="PIN" value={values.pin} />}
+        {values.pin !== "" && <MaskedPin pin={values.pin} />}
         <Button
           label="Replace PIN"
           icon="refresh"

@@ -1,10 +1,9 @@
 import { describeSchedule, isExpired, resolveSchedule } from "@smartlock/domain";
 import type { ReactElement } from "react";
-import { Banner, SegmentedControl, SwitchRow } from "@/components/ui";
+import { Banner, ProblemLine, SegmentedControl, SwitchRow } from "@/components/ui";
 import { useClient } from "@/hooks/useClient";
 import { deviceTimeZone } from "@/platform/device";
 import { DateRangeFields } from "./DateRangeFields";
-import { ProblemLine } from "./ProblemLine";
 import {
   scheduleErrors,
   toDraft,

@@ -1,8 +1,14 @@
-import { selectPerson, type Client, type GrantView, type Person } from "@smartlock/client";
+import {
+  selectPerson,
+  standingGrants,
+  type Client,
+  type GrantView,
+  type Person,
+} from "@smartlock/client";
 import { BLANK_VALUES, valuesOf, type GrantValues } from "./grantValues";
 
 export function currentGrants(person: Person | undefined): GrantView[] {
-  return person?.grants.filter(({ revoked, past }) => !revoked && !past) ?? [];
+  return person ? standingGrants(person) : [];
 }
 
 /** The person's newest PIN, if these locks can take it: one code for all doors is easier to keep. */

@@ -35,7 +35,7 @@ export interface GrantForm {
   dirty: boolean;
   /** The errors to show now: a field is not faulted before the user has had their turn at it. */
   errors: GrantErrors;
-  /** Why the last save did not happen, in one line. */
+  /** Why the last save did not happen, for the footer: the field at fault may be out of sight. */
   summary: string | null;
   /** Where the cursor should go. It is a new object for each refused save. */
   attention: { field: GrantFieldName } | null;

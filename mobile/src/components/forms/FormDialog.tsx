@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement } from "react";
-import { FormProblem } from "@/components/auth/FormProblem";
 import { Button, Dialog } from "@/components/ui";
 import type { Action } from "@/hooks/useAction";
+import { FormProblem } from "./FormProblem";
 
 interface Props extends PropsWithChildren {
   title: string;

@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
-import { Icon, Row, Text } from "@/components/ui";
+import { Icon } from "./Icon";
+import { Row } from "./Layout";
+import { Text } from "./Text";
 
-/** An error that belongs to a group of controls. */
 export function ProblemLine({ message }: { message?: string | null }): ReactElement | null {
   if (!message) return null;
   return (
