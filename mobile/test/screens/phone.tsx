@@ -14,6 +14,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { random } from "@/platform/random";
 import { setPreferences } from "@/stores/preferences";
 import { FakeBleManager } from "../../../tests/phone/fakeBleManager";
+import "./measuredLists";
 
 // The server's libraries need these two, which resolve to ES modules that Node loads and Jest cannot.
 function mockLoadWithNode(name) {
@@ -23,15 +24,6 @@ jest.mock("yaml", () => mockLoadWithNode("yaml"));
 jest.mock("cookie", () => mockLoadWithNode("cookie"));
 jest.mock("react-native-ble-plx", () => ({ BleManager: jest.fn() }));
 jest.mock("expo-localization", () => ({ getCalendars: () => [{ timeZone: "Europe/Berlin" }] }));
-jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
-  const box = (height) => () => ({ x: 0, y: 0, width: 390, height });
-  return {
-    ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
-    measureParentSize: box(800),
-    measureFirstChildLayout: box(0),
-    measureItemLayout: box(100),
-  };
-});
 
 configure({ asyncUtilTimeout: 20_000 });
 

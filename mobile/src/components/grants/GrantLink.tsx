@@ -4,7 +4,6 @@ import type { ReactElement } from "react";
 import { Divider, ListRow } from "@/components/ui";
 import { useClientState } from "@/hooks/useClient";
 import { countOf } from "@/utils/countOf";
-import { currentGrants } from "./form/startingValues";
 
 /** Leads from a lock's list to the person, and from a person's list to the lock. */
 export function GrantLink({
@@ -17,7 +16,9 @@ export function GrantLink({
   const router = useRouter();
   const grants = useClientState((state) => state.grants);
   const person = selectPerson(grants, grant.person_id);
-  const others = currentGrants(person).filter(({ lock_id }) => lock_id !== grant.lock_id).length;
+  // A revoked grant counts for as long as it opens its door.
+  const others =
+    person?.grants.filter(({ lock_id, past }) => !past && lock_id !== grant.lock_id).length ?? 0;
   return (
     <>
       <Divider />

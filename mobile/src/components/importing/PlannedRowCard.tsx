@@ -24,22 +24,24 @@ function describeRow(row: PlannedRow, locks: ClientState["locks"]): string[] {
 
 export function PlannedRowCard({ row }: { row: PlannedRow }): ReactElement {
   const details = useClientState(({ locks }) => describeRow(row, locks).filter(Boolean));
+  // Only a refused cell can be pages long.
+  const lines = row.problem ? 4 : undefined;
   return (
     <Card>
       <Column gap="xs" testID="import-row">
         <Row justify="space-between" align="flex-start">
           <Column grow gap="none">
-            <Text variant="strong" numberOfLines={4}>
+            <Text variant="strong" numberOfLines={lines}>
               {row.name || "No name"}
             </Text>
-            <Text variant="caption" tone="muted" numberOfLines={4}>
+            <Text variant="caption" tone="muted" numberOfLines={lines}>
               {[`Row ${row.line}`, row.contact].filter(Boolean).join(" · ")}
             </Text>
           </Column>
           <Badge {...OUTCOMES[row.outcome]} />
         </Row>
         {details.map((detail) => (
-          <Text key={detail} variant="small" tone="secondary" numberOfLines={4}>
+          <Text key={detail} variant="small" tone="secondary" numberOfLines={lines}>
             {detail}
           </Text>
         ))}

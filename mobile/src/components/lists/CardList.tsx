@@ -1,8 +1,8 @@
-import type { FlashListProps, FlashListRef } from "@shopify/flash-list";
+import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
 import { useEffect, useState, type ReactElement, type Ref } from "react";
 import { Entrance } from "@/components/ui";
 import { useTheme, type Space } from "@/themes";
-import { FlashList } from "./FlashList";
+import { Cell } from "./Cell";
 
 /** About a screenful. */
 const ENTERING_ROWS = 8;
@@ -30,6 +30,7 @@ export function CardList<Item>({ drawRow, gapAfter, subject, ...list }: Props<It
   return (
     <FlashList
       key={subject}
+      CellRendererComponent={Cell}
       renderItem={({ item, index }) => (
         <Entrance
           place={arriving && index < ENTERING_ROWS ? index : null}

@@ -21,7 +21,9 @@ const SUGGEST_FROM_LETTERS = 2;
 
 function describe(person: Person): string {
   const locks = currentGrants(person).length;
-  const access = locks > 0 ? countOf(locks, "lock") : "No access now";
+  const stillOpens = person.grants.some(({ past }) => !past);
+  const none = stillOpens ? "Revoked, but still opens a door" : "No access now";
+  const access = locks > 0 ? countOf(locks, "lock") : none;
   return [person.contact ?? person.invite_email, access].filter(Boolean).join(" · ");
 }
 

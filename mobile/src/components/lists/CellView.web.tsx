@@ -1,4 +1,3 @@
-import { FlashList as Base, type FlashListProps } from "@shopify/flash-list";
 import { useImperativeHandle, useRef, type ReactElement, type Ref } from "react";
 import { View, type ViewProps } from "react-native";
 
@@ -10,11 +9,7 @@ type Size = typeof UNMEASURED;
  * On the web a covered screen is `display: none`. FlashList then measures every row as 0 high,
  * finds that all of them fit, and draws thousands. So a hidden row reports its last size.
  */
-function Cell({
-  ref,
-  index: _index,
-  ...view
-}: ViewProps & { ref: Ref<Size>; index: number }): ReactElement {
+export function CellView({ ref, ...view }: ViewProps & { ref: Ref<Size> }): ReactElement {
   const node = useRef<View & HTMLElement>(null);
   useImperativeHandle(ref, () => {
     let last = UNMEASURED;
@@ -34,8 +29,4 @@ function Cell({
     };
   }, []);
   return <View ref={node} {...view} />;
-}
-
-export function FlashList<Item>(props: FlashListProps<Item>): ReactElement {
-  return <Base CellRendererComponent={Cell} {...props} />;
 }

@@ -1,2 +1,2 @@
 // The web's needs a repair, and has a file of its own.
-export { FlashList } from "@shopify/flash-list";
+export { View as CellView } from "react-native";
