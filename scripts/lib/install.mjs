@@ -20,6 +20,11 @@ function matchesLockFile() {
 /** Without install scripts: the one that matters is the next step, which can then overlap the build. */
 export async function install() {
   if (matchesLockFile()) return;
+  // npm would link the global command to its temporary clone, and then delete the clone.
+  if (process.env.npm_config_global === "true") {
+    console.error("npm cannot build this package with -g. Install the file that npm pack makes.");
+    process.exit(1);
+  }
   console.error("… installing packages");
   const verb = existsSync(join(ROOT, "node_modules")) ? "install" : "ci";
   await run(`npm ${verb} --include=dev --ignore-scripts --no-audit --no-fund`);
