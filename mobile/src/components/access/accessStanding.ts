@@ -1,5 +1,5 @@
 import type { AccessView } from "@smartlock/client";
-import { checkSchedule, zoneTable } from "@smartlock/domain";
+import { checkSchedule, isExpired, isKnownZone, zoneTable } from "@smartlock/domain";
 import type { Tone } from "@/themes";
 
 const SHUT = {
@@ -11,10 +11,12 @@ const SHUT = {
 /** An app user's grant in a word. */
 export function accessStanding(access: AccessView, now: number): { label: string; tone: Tone } {
   if (access.revoked) return { label: "Revoked", tone: "neutral" };
-  const shut = checkSchedule(access, now, zoneTable(access.lock.time_zone, now));
-  if (shut === "expired") return { label: SHUT[shut], tone: "neutral" };
+  if (isExpired(access, now)) return { label: SHUT.expired, tone: "neutral" };
   if (access.paused) return { label: "Paused", tone: "warning" };
   if (access.sealed_key === null) return { label: "Waiting for the owner", tone: "warning" };
   if (!access.synced) return { label: "Waiting for the lock", tone: "warning" };
+  const zone = access.lock.time_zone;
+  if (!isKnownZone(zone)) return { label: "Update the app to check your hours", tone: "neutral" };
+  const shut = checkSchedule(access, now, zoneTable(zone, now));
   return shut ? { label: SHUT[shut], tone: "neutral" } : { label: "Active", tone: "success" };
 }
