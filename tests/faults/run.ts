@@ -7,6 +7,9 @@ import { Command } from "commander";
 import { build } from "esbuild";
 import { HISTORIES_PER_WORLD } from "./history";
 
+/** A world takes seconds. One that never comes to rest is a failure too. */
+const PATIENCE_MS = 60_000;
+
 const { histories, from, seed, jobs } = new Command("npm run faults --")
   .option("--histories <count>", "how many to run", Number, 100_000)
   .option("--from <seed>", "the first seed", Number, 0)
@@ -41,14 +44,23 @@ const last = seed ?? first + histories - 1;
 const startedAt = performance.now();
 let [next, passed, failed] = [first, 0, 0];
 
-async function work() {
+function startWorker() {
   const child = fork(worker, { execArgv: ["--max-semi-space-size=64"] });
-  child.on("exit", (code) => code && process.exit(code));
+  return child.on("exit", (code) => code && process.exit(code));
+}
+
+async function work() {
+  let child = startWorker();
   while (next <= last) {
     const count = Math.min(HISTORIES_PER_WORLD, last - next + 1);
-    next += count;
-    child.send(next - 1);
-    const [{ failure }] = await once(child, "message");
+    const [lowest, highest] = [next, (next += count) - 1];
+    child.send(highest);
+    const signal = AbortSignal.timeout(PATIENCE_MS);
+    const [{ failure }] = await once(child, "message", { signal }).catch(() => {
+      child.kill("SIGKILL");
+      child = startWorker();
+      return [{ failure: `One of the seeds ${lowest} to ${highest} never came to rest.` }];
+    });
     if (failure)
       console.error(`${failure}\n`, failed++ ? "" : "Repeat it with: npm run faults -- --seed N\n");
     else if ((passed += count) % 5000 === 0) console.log(`${passed} histories`);

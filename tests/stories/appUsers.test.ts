@@ -95,3 +95,26 @@ it("seals no key to an account that was reset by code until the owner trusts it"
   expect(noticesOf(owner, id)).toEqual([]);
   expect(await unlock(guest, lock)).toMatchObject({ open: true });
 });
+
+it("rests when a refused change that it carries is under a key that the lock has dropped", async () => {
+  const { world, owner, lock } = await scene({ lock: { capacity: 1 } });
+  const guest = await remotePhone(world, "guest@example.com");
+  await owner.give(lock, "Gus", { invite_email: guest.email });
+  owner.radio.setState("off");
+  const waiting = await owner.give(lock, "Ada", { pin: "482915" });
+  await guest.act((client) => client.sync());
+  guest.setOnline(false);
+  await walkUp(world, guest);
+  guest.radio.setState("off");
+  await walkUp(world, owner);
+  await revoke(owner, waiting);
+  await owner.act(({ locks }) => locks.changeKey(lock.id));
+
+  // The link is cut in the end, or an endless loop would hang the test.
+  let requests = 0;
+  guest.radio.fault = () => (++requests > 50 ? "disconnect" : undefined);
+  await walkUp(world, guest);
+  await world.settle(600_000);
+  expect(requests).toBeGreaterThan(0);
+  expect(requests).toBeLessThan(10);
+});

@@ -155,10 +155,11 @@ export class Door {
   private async deliver(link: Link, yields: () => boolean): Promise<void> {
     const courier = this.courier();
     if (!courier) return;
-    const before = new Set(this.due(courier).map(({ id }) => id));
+    const before = new Map(this.due(courier).map(({ id, tried }) => [id, tried]));
     if (before.size > 0) this.setProgress({ done: 0, total: before.size });
     await this.contact(link, courier).deliverAll(yields);
-    if (!yields() && courier.parcels().some(({ id, tried }) => tried === null && before.has(id))) {
+    // Without a failure, and the wait that follows it, a parcel that is still due would be tried forever.
+    if (!yields() && this.due(courier).some(({ id, tried }) => before.get(id) === tried)) {
       throw new Refusal("ignored", "The lock did not take the change.");
     }
   }
