@@ -31,6 +31,42 @@ describe("waiting work", () => {
     expect(owner.state.unsent).toBe(0);
   });
 
+  it("goes out by itself when a server outage ends, though the socket never dropped", async () => {
+    const { world, owner, lock, door } = await scene();
+    await owner.linkGateway([lock]);
+    owner.radio.setState("off");
+    owner.network.switches.fail = "server_error";
+    const id = await owner.give(lock, "Ada", { pin: "482915" });
+    await world.settle(300_000);
+    expect(owner.grant(id).status.label).toBe("Sync failed – retry");
+
+    owner.network.switches.fail = null;
+    await world.settle(31_000);
+    expect(door.keypad("482915")).toBe(true);
+  });
+
+  it.each([
+    ["a revocation", (owner, _, id) => revoke(owner, id)],
+    ["a lock's removal", (owner, lock) => owner.act(({ locks }) => locks.remove(lock.id))],
+  ])("never gives %s up while the server can read but not write", async (_, takeAway) => {
+    const { world, owner, lock, door } = await scene();
+    const id = await owner.give(lock, "Ada", { pin: "482915" });
+    await owner.linkGateway([lock]);
+    owner.radio.setState("off");
+    const { adapter } = owner.network;
+    const failing = world.api.connect();
+    failing.switches.fail = "server_error";
+    owner.network.adapter = (config) =>
+      (config.method === "get" ? adapter : failing.adapter)(config);
+    await takeAway(owner, lock, id);
+    await world.settle(300_000);
+    expect(door.keypad("482915")).toBe(true);
+
+    failing.switches.fail = null;
+    await world.settle(31_000);
+    expect(door.keypad("482915")).toBe(false);
+  });
+
   it("uses no retries while offline and out of range, and outlasts a killed app", async () => {
     const { world, owner, lock, door } = await awayFromLock();
     owner.setOnline(false);

@@ -1,14 +1,21 @@
 import { backoffMs, MAX_RETRIES, type Clock } from "@smartlock/protocol";
 import type { Transaction } from "../storage/database";
 import type { Keyed, Pending } from "../storage/table";
-import type { PendingOp, TableName } from "../storage/tables";
+import type { PendingOp, TableName, Tables } from "../storage/tables";
 import type { ServerRefusal } from "./api";
 
 export function hasFailed(op: PendingOp | null | undefined): boolean {
   return (op?.attempts ?? 0) > MAX_RETRIES;
 }
 
-/** When each PendingOp may next be sent. One that has failed gets one more try at each new contact. */
+function takesAccessAway(record: Tables[TableName]): boolean {
+  return ("revoked" in record && record.revoked) || ("removing" in record && record.removing);
+}
+
+/**
+ * When each PendingOp may next be sent. One that has failed gets one more try at each new contact.
+ * A revocation or a lock's removal also goes on trying for as long as the refusal may pass.
+ */
 export class Retries {
   private readonly notBefore = new Map<string, number>();
 
@@ -42,7 +49,8 @@ export class Retries {
     const entry = tx.entry(table, record.id);
     if (entry?.op?.id !== op.id) return;
     const attempts = Math.max(op.attempts + 1, refusal.passing ? 0 : MAX_RETRIES + 1);
-    const waitMs = attempts > MAX_RETRIES ? Infinity : backoffMs(attempts);
+    const goesOn = attempts <= MAX_RETRIES || (refusal.passing && takesAccessAway(entry.record));
+    const waitMs = goesOn ? backoffMs(attempts) : Infinity;
     this.notBefore.set(op.id, this.clock.uptime() + waitMs);
     tx.put(table, entry.record, { ...op, attempts, error: refusal.message });
   }

@@ -104,6 +104,11 @@ export class ServerSync {
     this.cancelTimer();
     try {
       for (let round = 0; round < MAX_ROUNDS && (await this.round()); round++);
+      if (this.failures > 0) {
+        // The end of an outage is a new contact, even if the socket stayed up through it.
+        this.retries.newContact();
+        this.uploadSoon();
+      }
       this.failures = 0;
       this.setConnection("online");
     } catch (error) {
