@@ -40,6 +40,23 @@ function found(secrets, places) {
   });
 }
 
+/** Returns the errors of actions that fail with a secret in hand, as a crash report would get them. */
+async function failWhileHolding(phone, grantId, { pin, password }) {
+  const failures = [];
+  const keep = (error) => failures.push(error);
+  const { storageFault } = phone;
+  phone.storageFault = () => "fail";
+  await edit(phone, grantId, { pin }).catch(keep);
+  phone.storageFault = storageFault;
+  for (const fail of ["server_error", "lose_reply"]) {
+    phone.network.switches.fail = fail;
+    await phone.act(({ account }) => account.changePassword(password)).catch(keep);
+  }
+  phone.setOnline(true);
+  expect(failures).toHaveLength(3);
+  return failures;
+}
+
 it("the search finds a PIN at any alignment inside base64", () => {
   const places = ["", "x", "xy"].map((pad) => [btoa(`${pad}{"code":"48291537"}`)]);
   expect(found({ pin: "48291537" }, { ...places })).toHaveLength(3);
@@ -78,6 +95,7 @@ it("a full run leaves no PIN, key or password in the database, logs, traffic or 
     true,
     false,
   ]);
+  const failures = await failWhileHolding(owner, id, secrets);
   const offer = await owner.act(({ transfers }) => transfers.send(lock.id, buyer.email));
   await buyer.act(({ transfers }) => transfers.accept(offer.id));
   await revoke(buyer, id);
@@ -85,7 +103,8 @@ it("a full run leaves no PIN, key or password in the database, logs, traffic or 
   for (const phone of world.phones) secrets[phone.email] = fromBase64(sessionOf(phone).account_key);
 
   const database = readdirSync(folder).map((file) => readFileSync(join(folder, file)));
-  const errors = world.phones.map((phone) => inspect(phone.errors, { depth: null }));
+  const reported = world.phones.flatMap((phone) => phone.errors);
+  const errors = [...reported, ...failures].map((error) => inspect(error, { depth: null }));
   const mail = [JSON.stringify(world.sim.mail.inbox())];
   const places = { database, logs, network, radio, storage, errors, mail };
   for (const parts of Object.values(places)) expect(parts.length).toBeGreaterThan(0);
