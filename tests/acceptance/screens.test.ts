@@ -67,3 +67,34 @@ test("a device that has not reached the server claims nothing about the account"
   await app.context.unrouteAll();
   await app.role("heading", "Storage A").waitFor();
 });
+
+test("a device that does not know a lock's time zone changes no times there, and still revokes", async () => {
+  const demo = await openDemo();
+  const owner = await demo.device();
+  const [lock] = await owner.pairLocks([{ name: "Storage A", time_zone: "Asia/Tokyo" }]);
+  const schedule = { from: null, to: "2090-03-01T11:00", weekly: [] };
+  await owner.givePin([lock.id], "Ada", "482915", { schedule });
+  const app = await openApp(demo);
+  await app.context.addInitScript(`{
+    const construct = (Format, [locale, options]) =>
+      new Format(locale, options?.timeZone === "Asia/Tokyo" ? { timeZone: "Nowhere" } : options);
+    Intl.DateTimeFormat = new Proxy(Intl.DateTimeFormat, { construct });
+  }`);
+  await app.page.reload();
+  await app.signIn();
+
+  await app.press(/^Storage A/);
+  await app.see(/02:00 UTC/);
+  await app.press("Add person");
+  await app.see("does not know the lock’s time zone");
+  await app.screenshot("unknown-zone-editor");
+
+  await app.page.goto("/people");
+  await app.press(/^Ada/);
+  await app.press("Extend");
+  await app.see("does not know the lock’s time zone");
+  await app.screenshot("unknown-zone-person");
+  await app.press("Revoke all");
+  await app.press("Revoke");
+  await expect.poll(() => demo.sim.keypad(lock.hardware_id, "482915")).toBe(false);
+});
