@@ -194,3 +194,10 @@ describe("digits that a spreadsheet changed", () => {
     expect(readColumn(column, cell)[0].problem).toMatch(cause);
   });
 });
+
+it("a row whose name is refused keeps it, so that the preview can show which row is meant", () => {
+  const name = "a".repeat(61);
+  expect(read(`lock,name\nGate,${name}`)).toMatchObject([
+    { name, problem: "A name can have at most 60 characters." },
+  ]);
+});

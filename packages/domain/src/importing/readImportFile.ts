@@ -98,7 +98,7 @@ function readRow({ line, cells }: TableRow, sheet: Sheet): ImportRow {
     line,
     lock: read(cell("lock"), (text) => accept(lockNameSchema, text)),
     group: read(groupText, (text) => accept(groupNameSchema, text)),
-    name: read(nameText, (text) => accept(personNameSchema, text)) ?? "",
+    name: read(nameText, (text) => accept(personNameSchema, text)) ?? nameText,
     contact: read(cell("contact") || cell("email") || cell("phone"), readContact),
     pin: read(cell("pin"), readPin),
     schedule: {
