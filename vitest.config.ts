@@ -2,6 +2,8 @@ import { defineConfig } from "vitest/config";
 
 export default defineConfig({
   test: {
+    // Loading the server anew for each file would take longer than most files' tests.
+    isolate: false,
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 30_000 } },
@@ -10,8 +12,6 @@ export default defineConfig({
         extends: true,
         test: {
           name: "node",
-          // Loading the server anew for each file would take longer than most files' tests.
-          isolate: false,
           maxWorkers: "100%",
           sequence: { groupOrder: 0 },
           include: ["packages/*/test/**/*.test.ts", "tests/**/*.test.ts"],
@@ -24,6 +24,7 @@ export default defineConfig({
           name: "browser",
           sequence: { groupOrder: 1 },
           include: ["tests/acceptance/**/*.test.ts"],
+          setupFiles: ["tests/acceptance/harnessSetup.ts"],
           testTimeout: 120_000,
         },
       },

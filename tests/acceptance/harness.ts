@@ -1,11 +1,9 @@
-import { afterAll, onTestFinished } from "vitest";
-import { closeBrowser, launchApp, type App, type AppOptions } from "./harnessBrowser";
+import { onTestFinished } from "vitest";
+import { launchApp, type App, type AppOptions } from "./harnessBrowser";
 import { startTestDemo, type TestDemo } from "./harnessDemo";
 
 export { PASSWORD, type TestDemo } from "./harnessDemo";
 export type { App };
-
-afterAll(closeBrowser);
 
 /** A demo for this test alone, with no accounts or devices unless `empty` is false. */
 export async function openDemo(options?: { empty?: boolean }): Promise<TestDemo> {
