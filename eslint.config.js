@@ -49,6 +49,19 @@ export default defineConfig(
     rules: { "@typescript-eslint/explicit-module-boundary-types": "error" },
   },
   {
+    files: ["mobile/{app,src}/**/*.{ts,tsx}"],
+    rules: {
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector: "CallExpression[callee.name=/^(useDeferredValue|(use|start)Transition)$/]",
+          message:
+            "FlashList changes itself as it renders, and crashes after a render that React drops. Defer only what is also the list's `subject`.",
+        },
+      ],
+    },
+  },
+  {
     files: PORTABLE,
     rules: {
       "no-restricted-globals": [

@@ -18,6 +18,7 @@ export async function openApp(demo: TestDemo, options?: AppOptions): Promise<App
   onTestFinished(async ({ task }) => {
     if (task.result?.state === "fail") {
       console.error(`The screen when it failed:\n${await app.page.locator("body").ariaSnapshot()}`);
+      console.error(["Its console:", ...app.logged].join("\n"));
       await app.screenshot(`failed-${task.id}`);
     }
     await app.close();

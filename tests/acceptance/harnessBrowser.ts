@@ -57,6 +57,8 @@ export async function launchApp(demo: TestDemo, options: AppOptions = {}) {
   context.setDefaultTimeout(WAIT_MS);
   const errors: Error[] = [];
   context.on("weberror", (event) => errors.push(event.error()));
+  const logged: string[] = [];
+  context.on("console", (message) => message.type() === "error" && logged.push(message.text()));
   const page = await context.newPage();
   await page.goto(path);
 
@@ -70,6 +72,8 @@ export async function launchApp(demo: TestDemo, options: AppOptions = {}) {
   return {
     page,
     context,
+    /** Errors in the console, where a screen that crashes leaves its cause. */
+    logged,
     role,
     text,
     press,

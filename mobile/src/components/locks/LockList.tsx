@@ -1,7 +1,7 @@
 import type { FlashListRef } from "@shopify/flash-list";
 import { sumBy } from "es-toolkit";
 import { useRouter } from "expo-router";
-import { useDeferredValue, useEffect, useRef, useState, type ReactElement } from "react";
+import { useEffect, useRef, useState, type ReactElement } from "react";
 import { CardList } from "@/components/lists/CardList";
 import { RecoveryKeyOffer } from "@/components/settings/RecoveryKeyOffer";
 import { Column, Fab, OptionPicker, Screen, SearchField, Section, Text } from "@/components/ui";
@@ -33,9 +33,8 @@ export function LockList({ openId, onOpen }: Props): ReactElement {
 
   const client = useClient();
   const list = useRef<FlashListRef<LockRow>>(null);
-  const [typed, setTyped] = useState("");
+  const [query, setQuery] = useState("");
   const [sorting, setSorting] = useState(false);
-  const query = useDeferredValue(typed);
   const { rows, sections, found, sort, setSort, ...groups } = useLockRows(query);
   const selection = useLockSelection();
   const refresh = useAction(() => client.sync());
@@ -107,11 +106,11 @@ export function LockList({ openId, onOpen }: Props): ReactElement {
       actions={actions}
       toolbar={
         <>
-          {(total > 0 || typed !== "") && (
+          {(total > 0 || query !== "") && (
             <SearchField
               label="Search locks"
-              value={typed}
-              onChangeText={setTyped}
+              value={query}
+              onChangeText={setQuery}
               onSort={found ? undefined : () => setSorting(true)}
             />
           )}

@@ -25,6 +25,7 @@ export function LockChooser({ chosen, onChange, noteOf }: Props): ReactElement {
   const groups = useClientState((state) => state.groups);
   const [query, setQuery] = useState("");
   const [flipped, setFlipped] = useState<string[]>([]);
+  // eslint-disable-next-line no-restricted-syntax -- it is the list's subject
   const wanted = useDeferredValue(query);
   const locks = [...owned.values()].filter((lock) => !lock.removing);
   const startOpen = locks.length <= MOST_SHOWN_OPEN || groups.length === 0;

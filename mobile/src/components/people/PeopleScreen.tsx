@@ -51,6 +51,7 @@ export function PeopleScreen(): ReactElement {
   const [showPast, setShowPast] = useState(false);
   const refresh = useAction(() => client.sync([]));
 
+  // eslint-disable-next-line no-restricted-syntax -- it is the list's subject
   const wanted = useDeferredValue(query).trim();
   const people = useMemo(() => sortPeople(selectPeople(grants), order), [grants, order]);
   const [current, past] = partition(searchPeople(people, locks, wanted), (person) =>
