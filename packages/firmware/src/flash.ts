@@ -26,6 +26,18 @@ export interface Table<T> {
   set(id: string, value: T | undefined): void;
 }
 
+/** Flash in the format that an upgrade step starts from. */
+export interface StoredEntries {
+  keys(prefix: string): string[];
+  /** `schema` describes the entry in that format, so it must not be one that later changes. */
+  read<T>(key: string, schema: z.ZodType<T>): T;
+  /** Undefined erases the entry. */
+  write(key: string, value: unknown): void;
+}
+
+/** The step at index N turns format N + 1 into format N + 2. */
+export type UpgradeStep = (entries: StoredEntries) => void;
+
 const FORMAT_KEY = "format";
 
 /** RAM that mirrors flash. Changes are made inside `transact`, and reach both or neither. */
@@ -35,9 +47,10 @@ export class Journal {
   private readonly pending = new Map<string, unknown>();
   private undo: (() => void)[] = [];
 
+  /** Upgrades happen in RAM. The first transaction stores them, once every entry has been checked. */
   constructor(
     private readonly flash: Flash,
-    format: number
+    upgrades: readonly UpgradeStep[]
   ) {
     try {
       this.saved = new Map(flash.read());
@@ -45,10 +58,15 @@ export class Journal {
       throw new StorageError("The device's memory cannot be read.", { cause });
     }
     this.isBlank = this.saved.size === 0;
-    const found = this.cell(FORMAT_KEY, z.int(), () => format).get();
-    if (found !== format) {
-      throw new StorageError(`The device's memory has format ${found}, and this reads ${format}.`);
+    const latest = upgrades.length + 1;
+    const format = this.cell(FORMAT_KEY, z.int().min(1), () => latest);
+    if (format.get() > latest) {
+      throw new StorageError(
+        `The device's memory has format ${format.get()}, and this firmware reads up to ${latest}.`
+      );
     }
+    for (const step of upgrades.slice(format.get() - 1)) this.upgrade(step);
+    format.set(latest);
   }
 
   /** `initial` is for blank flash only, and is stored by the first transaction. */
@@ -90,9 +108,7 @@ export class Journal {
       else entries.set(id, value);
       onPut?.(id, value);
     }
-    for (const key of [...this.saved.keys()]) {
-      if (key.startsWith(prefix)) put(key.slice(prefix.length), this.take(key, schema));
-    }
+    for (const key of this.keys(prefix)) put(key.slice(prefix.length), this.take(key, schema));
     return {
       entries,
       set: (id, value) => {
@@ -135,13 +151,34 @@ export class Journal {
     }
   }
 
+  private upgrade(step: UpgradeStep): void {
+    step({
+      keys: (prefix) => this.keys(prefix),
+      read: (key, schema) => this.read(key, schema),
+      write: (key, value) => {
+        if (value === undefined) this.saved.delete(key);
+        else this.saved.set(key, JSON.stringify(value));
+        this.pending.set(key, value);
+      },
+    });
+  }
+
+  private keys(prefix: string): string[] {
+    return [...this.saved.keys()].filter((key) => key.startsWith(prefix));
+  }
+
+  /** Reads an entry for the last time, so that RAM does not hold it as text too. */
   private take<T>(key: string, schema: z.ZodType<T>): T {
+    const value = this.read(key, schema);
+    this.saved.delete(key);
+    return value;
+  }
+
+  private read<T>(key: string, schema: z.ZodType<T>): T {
     try {
       return schema.parse(JSON.parse(this.saved.get(key) ?? ""));
     } catch (cause) {
       throw new StorageError(`The device's memory is damaged at "${key}".`, { cause });
-    } finally {
-      this.saved.delete(key);
     }
   }
 }

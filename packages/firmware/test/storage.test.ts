@@ -116,7 +116,7 @@ test("a saved sample of format 1 opens, with its key, grants, tag and log", () =
 });
 
 test.each([
-  ["newer", { format: "2" }, /has format 2/],
+  ["newer", { format: "99" }, /has format 99/],
   ["without a format", { format: null }, /damaged at "format"/],
   ["without its counters", { counters: null }, /damaged at "counters"/],
   ["cut short in a row", { [`row/${id(3)}`]: '{"grant":' }, /damaged at "row\//],

@@ -16,10 +16,10 @@ import {
   type WifiSetup,
 } from "@smartlock/protocol";
 import { errorReply, KeyOffer, type DevicePorts } from "../device";
-import { Journal, StorageError, type Cell } from "../flash";
+import { Journal, StorageError, type Cell, type UpgradeStep } from "../flash";
 import { Uplink, type UplinkPorts } from "./uplink";
 
-const FORMAT = 1;
+const UPGRADES: UpgradeStep[] = [];
 
 export interface GatewayPorts extends DevicePorts, UplinkPorts {
   joinWifi(ssid: string, password: string): Promise<"joined" | "wifi_password" | "wifi_not_found">;
@@ -35,7 +35,7 @@ export class ReferenceGateway {
 
   /** Throws a StorageError if the flash is damaged or newer. */
   constructor(private readonly ports: GatewayPorts) {
-    this.journal = new Journal(ports.flash, FORMAT);
+    this.journal = new Journal(ports.flash, UPGRADES);
     const newSecret = (): string => toBase64(ports.random(KEY_BYTES));
     const secret = this.journal.cell("secret", bytes32Schema, newSecret);
     this.settings = this.journal.cell("settings", wifiSetupSchema.nullable(), () => null);

@@ -89,13 +89,13 @@ export class EnvelopeHandler {
   }
 
   private unlock(frame: FrameOf<"unlock">, user: AppUser | null): UnlockAnswer {
-    const { challenges, door, memory } = this.parts;
+    const { challenges, bolt, memory } = this.parts;
     const challenge = challenges.spend(frame.challenge, frame.within_ms);
     // Anyone can replay a recorded frame, so this is not logged: it could push real events out.
     if (challenge === "unknown") return { ok: false, err: "too_late" };
     const holder = user && (memory.slotted.get(user[0]) ?? { grant: user[0], slot: null });
-    const reason = challenge === "stale" ? "too_late" : user && door.appUserDenial(...user);
-    return door.decide(frame.via, holder ?? undefined, reason);
+    const reason = challenge === "stale" ? "too_late" : user && bolt.appUserDenial(...user);
+    return bolt.decide(frame.via, holder ?? undefined, reason);
   }
 
   private runAll(frames: Frame[]): boolean {
@@ -154,7 +154,7 @@ export class EnvelopeHandler {
   }
 
   private mergeSettings({ toggle_mode, zone, stamps }: FrameOf<"set_settings">): void {
-    const { memory, door } = this.parts;
+    const { memory, bolt } = this.parts;
     const held = memory.settings.get();
     const merged = mergeStamped(
       held,
@@ -164,6 +164,6 @@ export class EnvelopeHandler {
     if (isEqual(merged, held)) return;
     memory.settings.set(merged);
     memory.next("rev");
-    if (!merged.toggle_mode) door.release();
+    if (!merged.toggle_mode) bolt.release();
   }
 }

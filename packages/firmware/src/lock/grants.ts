@@ -4,7 +4,7 @@ import { minBy } from "es-toolkit";
 import type { Credentials } from "./credentials";
 import type { LockMemory } from "./memory";
 import { frameRow, mergeIds, mergeRows } from "./merge";
-import { blankRow, isForgotten, NO_VALUES, receiptOf, type Row } from "./row";
+import { blankRow, isClearedByKeyChange, NO_VALUES, receiptOf, type Row } from "./row";
 import { lowestFreeSlot } from "./slots";
 import type { LockTime } from "./time";
 
@@ -20,7 +20,7 @@ export class Grants {
     return this.memory.slotted.size - this.expired().length;
   }
 
-  contents(): string {
+  occupancyVersion(): string {
     return `${this.memory.counters.get().rev}.${this.slotsUsed()}`;
   }
 
@@ -43,7 +43,7 @@ export class Grants {
     const receipt: Receipt = this.makeRoomFor(grant)
       ? receiptOf(this.merge(this.rowOf(grant), frame))
       : { ok: false, err: "slot_full", grant, rev: this.memory.counters.get().rev };
-    return receipt.err ? { ...receipt, tried: this.contents() } : receipt;
+    return receipt.err ? { ...receipt, tried: this.occupancyVersion() } : receipt;
   }
 
   delete(grant: string): Receipt {
@@ -72,17 +72,17 @@ export class Grants {
   }
 
   private withOwnPin(row: Row, mayDisplace: boolean): Row {
-    const rival = row.code === null ? undefined : this.holderOfPin(row.code);
-    if (!rival || rival.grant === row.grant) return row;
-    if (!mayDisplace || !this.time.hasExpired(rival.schedule)) {
+    const holder = row.code === null ? undefined : this.holderOfPin(row.code);
+    if (!holder || holder.grant === row.grant) return row;
+    if (!mayDisplace || !this.time.hasExpired(holder.schedule)) {
       return { ...row, code: null, err: "duplicate" };
     }
-    this.reclaim(rival);
+    this.reclaim(holder);
     return row;
   }
 
-  private takeSlot(wish: number | undefined, mayDisplace: boolean): number | null {
-    const free = lowestFreeSlot(this.memory.slotted.values(), this.memory.limits.slots, wish);
+  private takeSlot(preferred: number | undefined, mayDisplace: boolean): number | null {
+    const free = lowestFreeSlot(this.memory.slotted.values(), this.memory.limits.slots, preferred);
     if (free !== null || !mayDisplace) return free;
     const oldest = minBy(this.expired(), ({ schedule }) => schedule.valid_to!);
     if (oldest) this.reclaim(oldest);
@@ -100,7 +100,7 @@ export class Grants {
   private makeRoomFor(grant: string): boolean {
     const { rows, limits } = this.memory;
     if (rows.entries.has(grant) || rows.entries.size < limits.rows) return true;
-    const spare = [...rows.entries.values()].find(isForgotten);
+    const spare = [...rows.entries.values()].find(isClearedByKeyChange);
     if (spare) rows.set(spare.grant, undefined);
     return spare !== undefined;
   }

@@ -1,6 +1,6 @@
 import type { Clock } from "@smartlock/protocol";
 import type { Cell } from "../flash";
-import type { Door } from "./door";
+import type { Bolt } from "./bolt";
 import type { Grants } from "./grants";
 import { NO_TRIES, type LockMemory } from "./memory";
 import type { LockTime } from "./time";
@@ -15,39 +15,41 @@ function lockoutMs(lockouts: number): number {
 
 export class Keypad {
   /** On the uptime, so that setting the clock back cannot stretch a lockout. */
-  private readonly opensBy: Cell<number>;
+  private readonly lockoutEndsBy: Cell<number>;
 
   constructor(
     private readonly clock: Clock,
     private readonly memory: LockMemory,
     private readonly time: LockTime,
     private readonly grants: Grants,
-    private readonly door: Door
+    private readonly bolt: Bolt
   ) {
-    this.opensBy = memory.journal.volatile(clock.uptime() + lockoutMs(memory.tries.get().lockouts));
+    this.lockoutEndsBy = memory.journal.volatile(
+      clock.uptime() + lockoutMs(memory.tries.get().lockouts)
+    );
   }
 
-  shutForMs(): number {
+  lockoutLeftMs(): number {
     const until = this.memory.tries.get().shut_until;
     if (until === null) return 0;
-    const left = Math.min(until - this.time.now(), this.opensBy.get() - this.clock.uptime());
+    const left = Math.min(until - this.time.now(), this.lockoutEndsBy.get() - this.clock.uptime());
     return Math.max(0, Math.ceil(left));
   }
 
   /** Stores that a lockout is over, so that the next battery swap does not bring it back. */
-  settle(): void {
+  clearEndedLockout(): void {
     const { tries } = this.memory;
-    if (this.shutForMs() === 0) tries.set({ ...tries.get(), shut_until: null });
+    if (this.lockoutLeftMs() === 0) tries.set({ ...tries.get(), shut_until: null });
   }
 
   enter(code: string): boolean {
     const row = this.grants.holderOfPin(code);
     const method = row ? "pin" : "keypad_invalid";
-    if (this.shutForMs() > 0) return this.door.decide(method, row, "locked_out").ok;
-    const { ok } = this.door.decide(
+    if (this.lockoutLeftMs() > 0) return this.bolt.decide(method, row, "locked_out").ok;
+    const { ok } = this.bolt.decide(
       method,
       row,
-      row ? this.door.denial(row) : "unknown_credential"
+      row ? this.bolt.denial(row) : "unknown_credential"
     );
     if (ok) this.memory.tries.set(NO_TRIES);
     else if (!row) this.countMiss();
@@ -62,6 +64,6 @@ export class Keypad {
     }
     const duration = lockoutMs(lockouts + 1);
     tries.set({ misses: 0, lockouts: lockouts + 1, shut_until: this.time.now() + duration });
-    this.opensBy.set(this.clock.uptime() + duration);
+    this.lockoutEndsBy.set(this.clock.uptime() + duration);
   }
 }

@@ -16,8 +16,8 @@ import { assemble, type LockParts } from "./parts";
 import type { LockPorts } from "./ports";
 import { sync } from "./sync";
 
-/** Far more than the battery and clock can change in one run, so a restart always makes news. */
-const NEWS_PER_BOOT = 4099;
+/** Far more than the battery and clock can change in one run, so a restart always changes the advert. */
+const CHANGES_PER_BOOT = 4099;
 /** Timers count in 32 bits, and the calendar clock may be set meanwhile. */
 const LONGEST_ALARM_MS = 3_600_000;
 
@@ -53,7 +53,7 @@ export class ReferenceLock {
   advert(): Broadcast | null {
     if (this.isFlat()) return null;
     const setup = this.parts.memory.mode.get().name === "setup";
-    return { hardware_id: this.ports.hardwareId, kind: "lock", setup, news: this.news() };
+    return { hardware_id: this.ports.hardwareId, kind: "lock", setup, news: this.changeCount() };
   }
 
   /** One reassembled request, and its reply. Null with a flat battery. */
@@ -69,11 +69,11 @@ export class ReferenceLock {
 
   /** The digits typed before #. */
   enterPin(code: string): boolean {
-    return this.atDoor(() => this.parts.keypad.enter(code));
+    return this.handleInput(() => this.parts.keypad.enter(code));
   }
 
   present(kind: CredentialKind, value: string): boolean {
-    return this.atDoor(() => this.parts.door.present(kind, value));
+    return this.handleInput(() => this.parts.bolt.present(kind, value));
   }
 
   /** The inside button lets a wiped lock be paired. It does nothing to a paired one. */
@@ -87,17 +87,17 @@ export class ReferenceLock {
   }
 
   readout(): LockReadout {
-    const { memory, time, door, grants, keypad, credentials } = this.parts;
+    const { memory, time, bolt, grants, keypad, credentials } = this.parts;
     return {
       paired: memory.mode.get().name === "paired",
       setup: memory.mode.get().name === "setup",
-      open: door.isOpen(),
+      open: bolt.isOpen(),
       toggle_mode: memory.settings.get().toggle_mode,
       slots_used: grants.slotsUsed(),
       capacity: memory.limits.slots,
       now: time.now(),
       clock_lost: time.isLost(),
-      lockout_ms: keypad.shutForMs(),
+      lockout_ms: keypad.lockoutLeftMs(),
       enrolling: credentials.awaitedKind(),
     };
   }
@@ -110,7 +110,7 @@ export class ReferenceLock {
     const { memory, offer } = this.parts;
     if (request.t === "sync") {
       const serial = memory.counters.get().boots * 2 ** 32 + ++this.reports;
-      return sync(this.parts, request, { serial, news: () => this.news() });
+      return sync(this.parts, request, { serial, changeCount: () => this.changeCount() });
     }
     if (request.t === "wifi") throw new ProtocolError("A lock has no Wi-Fi");
     if (memory.mode.get().name !== "setup") throw new DeviceError("not_in_setup");
@@ -124,7 +124,7 @@ export class ReferenceLock {
     try {
       return memory.journal.transact(() => {
         const result = work();
-        if (memory.adminKey()) time.remember();
+        if (memory.adminKey()) time.store();
         return result;
       });
     } finally {
@@ -134,7 +134,7 @@ export class ReferenceLock {
   }
 
   /** What cannot be logged opens nothing; otherwise failing flash would allow uncounted guesses. */
-  private atDoor<T>(work: () => T): T | false {
+  private handleInput<T>(work: () => T): T | false {
     if (this.isFlat() || !this.parts.memory.adminKey()) return false;
     try {
       return this.transact(work);
@@ -144,26 +144,26 @@ export class ReferenceLock {
     }
   }
 
-  /** The lock sleeps, except for the end of a lockout and an expiry that is news. */
+  /** The lock sleeps, except for the end of a lockout and an expiry that may free a slot or PIN. */
   private setAlarm(): void {
     const { keypad, grants, time } = this.parts;
     const untilExpiry = (grants.awaitedExpiry() ?? Infinity) - time.now();
-    const waitMs = Math.min(keypad.shutForMs() || Infinity, untilExpiry);
+    const waitMs = Math.min(keypad.lockoutLeftMs() || Infinity, untilExpiry);
     this.cancelTimer();
     if (waitMs === Infinity) return;
     this.cancelTimer = this.ports.clock.after(Math.min(waitMs, LONGEST_ALARM_MS), () => {
-      this.atDoor(() => keypad.settle());
+      this.handleInput(() => keypad.clearEndedLockout());
       this.setAlarm();
     });
   }
 
-  private news(): number {
+  private changeCount(): number {
     const { time, grants, memory } = this.parts;
     const text = [this.ports.batteryPct(), time.isLost(), grants.awaitedExpiry()].join();
     const changes = this.condition.changes + Number(text !== this.condition.text);
     this.condition = { text, changes };
     const { boots, rev, seq } = memory.counters.get();
-    return (boots * NEWS_PER_BOOT + rev + seq + changes) % 2 ** 16;
+    return (boots * CHANGES_PER_BOOT + rev + seq + changes) % 2 ** 16;
   }
 
   private isFlat(): boolean {

@@ -19,8 +19,8 @@ import { z } from "zod";
 import { Journal, type Cell, type Table } from "../flash";
 import { LOCK_LIMITS, type LockLimits, type LockPorts } from "./ports";
 import { rowSchema, type Row } from "./row";
+import { LOCK_UPGRADES } from "./upgrades";
 
-const FORMAT = 1;
 const SETTINGS = "settings";
 const ROWS = "row/";
 const ENROLLED = "enrolled/";
@@ -98,7 +98,7 @@ export class LockMemory {
   private decodedKey: { text: string; key: Key } | null = null;
 
   constructor({ flash, random, limits }: LockPorts) {
-    const journal = new Journal(flash, FORMAT);
+    const journal = new Journal(flash, LOCK_UPGRADES);
     this.journal = journal;
     this.limits = { ...LOCK_LIMITS, ...limits };
     const newSecret = (): string => toBase64(random(KEY_BYTES));

@@ -10,7 +10,7 @@ import {
 } from "@smartlock/protocol";
 import { FACTORY_SETTINGS, NO_TRIES } from "./memory";
 import type { LockParts } from "./parts";
-import { blankRow, isForgotten } from "./row";
+import { blankRow, isClearedByKeyChange } from "./row";
 
 export function commit({ memory, time }: LockParts, adminKey: Key, now: number): void {
   const { seq } = memory.counters.get();
@@ -36,7 +36,7 @@ export function changeKey(parts: LockParts, frame: FrameOf<"change_key">): boole
     if (row.slot !== null) {
       const suspended = row.suspended || !accepted.has(grantDigest(key, row));
       memory.putRow({ ...row, suspended, ble: false, stamps: { ...row.stamps, ble: ZERO_STAMP } });
-    } else if (isCrowded && (row.deleted || isForgotten(row))) {
+    } else if (isCrowded && (row.deleted || isClearedByKeyChange(row))) {
       memory.rows.set(row.grant, undefined);
     } else if (!row.deleted) {
       memory.putRow(blankRow(row.grant));
@@ -57,7 +57,7 @@ export function wipe(parts: LockParts, mode: "wiped" | "setup"): void {
   memory.next("rev");
   memory.settings.set(FACTORY_SETTINGS);
   memory.tries.set(NO_TRIES);
-  parts.door.hold(false);
+  parts.bolt.hold(false);
   parts.credentials.dropUnclaimed();
   parts.challenges.clear();
   parts.offer.drop();

@@ -1,7 +1,7 @@
 import { KeyOffer } from "../device";
 import { Challenges } from "./challenges";
 import { Credentials } from "./credentials";
-import { Door } from "./door";
+import { Bolt } from "./bolt";
 import { Grants } from "./grants";
 import { Keypad } from "./keypad";
 import { LockMemory } from "./memory";
@@ -16,7 +16,7 @@ export interface LockParts {
   challenges: Challenges;
   credentials: Credentials;
   grants: Grants;
-  door: Door;
+  bolt: Bolt;
   keypad: Keypad;
 }
 
@@ -25,9 +25,9 @@ export function assemble(ports: LockPorts): LockParts {
   const time = new LockTime(ports, memory);
   const credentials = new Credentials(ports.clock, memory, time);
   const grants = new Grants(memory, time, credentials);
-  const door = new Door(ports.clock, memory, time, credentials);
-  const keypad = new Keypad(ports.clock, memory, time, grants, door);
+  const bolt = new Bolt(ports.clock, memory, time, credentials);
+  const keypad = new Keypad(ports.clock, memory, time, grants, bolt);
   const offer = new KeyOffer(ports, memory.secret);
   const challenges = new Challenges(ports);
-  return { ports, memory, time, offer, challenges, credentials, grants, door, keypad };
+  return { ports, memory, time, offer, challenges, credentials, grants, bolt, keypad };
 }

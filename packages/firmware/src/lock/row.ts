@@ -51,7 +51,7 @@ export function blankRow(grant: string): Row {
 }
 
 /** A row that a key change emptied. It is kept only so that readers learn of that. */
-export function isForgotten(row: Row): boolean {
+export function isClearedByKeyChange(row: Row): boolean {
   return row.slot === null && !row.deleted && !row.reclaimed && row.err === null;
 }
 

@@ -10,7 +10,7 @@ import {
   type SyncReply,
 } from "@smartlock/protocol";
 import { EnvelopeHandler } from "./envelopes";
-import { readPage, type Page } from "./page";
+import { readPage, type Page } from "./reportPage";
 import type { LockParts } from "./parts";
 
 const FIRMWARE_VERSION = "1.0.0";
@@ -21,15 +21,15 @@ const REPORT_BYTES = MAX_MESSAGE_BYTES - 2048;
 /** Someone is waiting at the door for this reply, so a long log must not hold it up. */
 const PAGE_BYTES_WITH_ANSWER = 4096;
 
-export interface Outgoing {
+export interface ReplyCounters {
   serial: number;
-  news(): number;
+  changeCount(): number;
 }
 
 export function sync(
   parts: LockParts,
   request: Extract<Request, { t: "sync" }>,
-  outgoing: Outgoing
+  counters: ReplyCounters
 ): SyncReply {
   const handler = new EnvelopeHandler(parts);
   const results = request.envelopes.map((envelope) => handler.handle(envelope));
@@ -37,10 +37,10 @@ export function sync(
     t: "synced",
     challenge: parts.challenges.issue(),
     results,
-    contents: parts.grants.contents(),
-    news: outgoing.news(),
+    contents: parts.grants.occupancyVersion(),
+    news: counters.changeCount(),
     answer: handler.answer,
-    ...report(parts, handler, request.cursor, outgoing.serial),
+    ...report(parts, handler, request.cursor, counters.serial),
   };
 }
 
@@ -83,8 +83,8 @@ function bodyOf(parts: LockParts, page: Page): ReportBody {
     firmware: FIRMWARE_VERSION,
     capacity: memory.limits.slots,
     slots_used: grants.slotsUsed(),
-    lockout_ms: parts.keypad.shutForMs(),
-    contents: grants.contents(),
+    lockout_ms: parts.keypad.lockoutLeftMs(),
+    contents: grants.occupancyVersion(),
     settings: memory.settings.get().stamps,
     enrolment: parts.credentials.latest(),
     ...page.body,

@@ -36,7 +36,7 @@ export class LockTime {
     return now !== null && isExpired(schedule, now);
   }
 
-  remember(): void {
+  store(): void {
     if (this.isLost()) return;
     const { knownTime, journal } = this.memory;
     const now = this.now();

@@ -16,7 +16,7 @@ import type { LockTime } from "./time";
 type Holder = Pick<Row, "grant" | "slot">;
 
 /** The bolt, and the rules that every way of unlocking shares. */
-export class Door {
+export class Bolt {
   private readonly relocksAt: Cell<number>;
 
   constructor(

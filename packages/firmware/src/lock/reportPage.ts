@@ -10,7 +10,7 @@ export interface Page {
   bytes: number;
 }
 
-/** Takes items in order until one does not fit. The first always does, so every page gains ground. */
+/** Takes items in order until one does not fit. The first always does, so reading always advances. */
 class Budget {
   spent = 0;
   private isFull = false;
