@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { openApp, openDemo, PASSWORD } from "./harness";
+import { openApp, openDemo, openSignedIn, PASSWORD } from "./harness";
 
 const NEW_PASSWORD = "a new long password";
 
@@ -29,8 +29,7 @@ test("a new address proves itself by a mailed code and types its password twice"
 test("the recovery key brings the locks back after a forgotten password", async () => {
   const demo = await openDemo();
   const lock = await (await demo.device()).pairLock("Storage A");
-  const app = await openApp(demo);
-  await app.signIn();
+  const app = await openSignedIn(demo);
   await app.press("Create recovery key");
   await app.press("Create key");
   const key = await app.page.getByTestId("recovery-key").innerText();
@@ -61,8 +60,7 @@ test("a session that the server ended returns to Sign-in and keeps a waiting rev
   const lock = await owner.pairLock("Storage A");
   await owner.givePin([lock.id], "Dana", "482915");
   await demo.sim.setLock(lock.hardware_id, { in_range: false });
-  const app = await openApp(demo);
-  await app.signIn();
+  const app = await openSignedIn(demo);
   await app.role("tab", /People/).click();
   await app.press(/^Dana/);
 

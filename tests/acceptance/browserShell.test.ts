@@ -1,12 +1,11 @@
 import { expect, test } from "vitest";
-import { openApp, openDemo } from "./harness";
+import { openApp, openDemo, openSignedIn } from "./harness";
 
 async function signedInWithLock(options = {}) {
   const demo = await openDemo();
   const owner = await demo.device();
   const lock = await owner.pairLock("Storage A");
-  const app = await openApp(demo, options);
-  await app.signIn();
+  const app = await openSignedIn(demo, options);
   await app.see("Storage A");
   return { demo, owner, lock, app };
 }

@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { openApp } from "./harness";
+import { openSignedIn } from "./harness";
 import { answer, atStorageA, beginPerson, card, cardText, save, swipeLeft } from "./pinsScreens";
 
 test("tags and fingers open the door only while a saved grant names them", async () => {
@@ -142,8 +142,7 @@ test("a cleaner's phone carries their own access and a revocation to a lock with
 
   await demo.sim.setLock(hardware_id, { in_range: true });
   expect(await keypad("482915")).toBe(true);
-  const phone = await openApp(demo);
-  await phone.signIn(cleaner.email);
+  const phone = await openSignedIn(demo, { email: cleaner.email });
   await phone.role("tab", /My access/).click();
   await phone.press("Unlock Storage A");
   await phone.see("Unlocked over Bluetooth");

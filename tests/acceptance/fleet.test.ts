@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { openApp, openDemo } from "./harness";
+import { openDemo, openSignedIn } from "./harness";
 
 const units = (group: string, count: number) =>
   Array.from({ length: count }, (_, i) => ({ name: `Unit ${i + 1}`, group }));
@@ -12,8 +12,7 @@ test("among 200 doors: find one, give a cleaner a site, take it back, walk to th
   for (const it of locks.slice(0, 188))
     demo.simulator().lock(it.hardware_id).set({ in_range: false });
   const opens = () => Promise.all(harbour.map((it) => demo.sim.keypad(it.hardware_id, "482915")));
-  const app = await openApp(demo);
-  await app.signIn();
+  const app = await openSignedIn(demo);
   await app.role("button", "North, 188 locks").waitFor();
 
   const search = app.role("searchbox", "Search locks");

@@ -1,13 +1,12 @@
 import { expect, test } from "vitest";
-import { openApp, openDemo } from "./harness";
+import { openDemo, openSignedIn } from "./harness";
 
 test("deleting a group leaves both its locks under Ungrouped", async () => {
   const demo = await openDemo();
   const owner = await demo.device();
   await owner.pairLock("Storage A", "Site 1");
   await owner.pairLock("Storage B", "Site 1");
-  const app = await openApp(demo);
-  await app.signIn();
+  const app = await openSignedIn(demo);
   await app.role("button", "Site 1, 2 locks").waitFor();
 
   await app.press("Groups");
@@ -25,8 +24,7 @@ test("names and groups changed with the server down reach the owner's other phon
   const demo = await openDemo();
   const owner = await demo.device();
   await owner.pairLocks(["Gate", "Shed", "Unit 1"].map((name) => ({ name, group: "North" })));
-  const app = await openApp(demo);
-  await app.signIn();
+  const app = await openSignedIn(demo);
   await app.role("button", "North, 3 locks").waitFor();
   await demo.stop();
   await app.see("Offline – showing last sync");
@@ -82,8 +80,7 @@ test("on a tablet a lock opens beside the list, and closes when it leaves the ac
   const demo = await openDemo();
   const owner = await demo.device();
   const [gate] = await owner.pairLocks([{ name: "Gate" }, { name: "Shed" }]);
-  const app = await openApp(demo, { size: "tablet" });
-  await app.signIn();
+  const app = await openSignedIn(demo, { size: "tablet" });
   await app.press(/^Gate, Ungrouped/);
   await app.role("heading", "Gate").waitFor();
   expect(await app.role("button", /^Shed, Ungrouped/).isVisible()).toBe(true);

@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { openApp, openDemo } from "./harness";
+import { openDemo, openSignedIn } from "./harness";
 
 test("a site is handed over at once, after a stop for the network, and its PINs go on working", async () => {
   const demo = await openDemo();
@@ -8,8 +8,7 @@ test("a site is handed over at once, after a stop for the network, and its PINs 
   const locks = await owner.pairLocks(units);
   await owner.givePin([locks[2].id], "Dana", "482915");
   await demo.device("bea@example.com");
-  const ann = await openApp(demo, { size: "small" });
-  await ann.signIn();
+  const ann = await openSignedIn(demo, { size: "small" });
 
   await ann.role("checkbox", "Select").click();
   await ann.press("Select all in Harbour");
@@ -37,8 +36,7 @@ test("a site is handed over at once, after a stop for the network, and its PINs 
   await send("bea@example.com");
   await ann.see("3 locks are yours until bea@example.com accepts.");
 
-  const bea = await openApp(demo);
-  await bea.signIn("bea@example.com");
+  const bea = await openSignedIn(demo, { email: "bea@example.com" });
   await bea.see("Unit 1, Unit 2 and Unit 3");
   expect(await bea.accessProblems()).toEqual([]);
   await bea.press("Accept 3 locks");

@@ -1,6 +1,6 @@
 import { onTestFinished } from "vitest";
 import { launchApp, type App, type AppOptions } from "./harnessBrowser";
-import { startTestDemo, type TestDemo } from "./harnessDemo";
+import { OWNER, startTestDemo, type TestDemo } from "./harnessDemo";
 
 export { PASSWORD, type TestDemo } from "./harnessDemo";
 export type { App };
@@ -24,4 +24,9 @@ export async function openApp(demo: TestDemo, options?: AppOptions): Promise<App
     await app.close();
   }, 30_000);
   return app;
+}
+
+/** As `openApp`, already signed in: to the owner's account, or that of `email`, made if it is new. */
+export function openSignedIn(demo: TestDemo, options: AppOptions = {}): Promise<App> {
+  return openApp(demo, { ...options, email: options.email ?? OWNER });
 }

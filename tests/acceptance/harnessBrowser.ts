@@ -1,8 +1,9 @@
 import { AxeBuilder } from "@axe-core/playwright";
+import { createHash } from "node:crypto";
 import { join } from "node:path";
-import { chromium, type Browser } from "playwright-core";
+import { chromium, type Browser, type Page } from "playwright-core";
 import { ensureChrome } from "../../scripts/lib/chrome.mjs";
-import { PASSWORD, type TestDemo } from "./harnessDemo";
+import { OWNER, PASSWORD, type TestDemo } from "./harnessDemo";
 
 const SIZES = {
   small: { width: 320, height: 568 },
@@ -25,6 +26,8 @@ export interface AppOptions {
   timeZone?: string;
   /** With `unasked`, the demo shows its permission prompt as on a first run. */
   bluetooth?: "allowed" | "unasked";
+  /** The address whose session the device already holds. */
+  email?: string;
 }
 
 let browser: Promise<Browser> | null = null;
@@ -32,6 +35,16 @@ let browser: Promise<Browser> | null = null;
 export async function closeBrowser() {
   await (await browser)?.close();
   browser = null;
+}
+
+/** Puts a new session where the web app keeps its secrets, at each load until it is disposed of. */
+async function seedSession(page: Page, demo: TestDemo, email: string) {
+  const scope = createHash("sha256").update(demo.url).digest("hex").slice(0, 12);
+  const secrets = [...(await demo.newSession(email))];
+  return page.addInitScript(
+    (entries) => entries.forEach(([key, value]) => sessionStorage.setItem(key, value)),
+    secrets.map(([key, value]) => [`${scope}.${key}`, value])
+  );
 }
 
 /** The web app on a device of its own. Call `close`, which rejects if the page ever threw. */
@@ -60,7 +73,9 @@ export async function launchApp(demo: TestDemo, options: AppOptions = {}) {
   const logged: string[] = [];
   context.on("console", (message) => message.type() === "error" && logged.push(message.text()));
   const page = await context.newPage();
+  const seeding = options.email ? await seedSession(page, demo, options.email) : null;
   await page.goto(path);
+  await seeding?.dispose();
 
   // Screens lower in the stack stay in the page, hidden.
   const role = (kind, name: string | RegExp) => page.getByRole(kind, { name, exact: true });
@@ -81,8 +96,8 @@ export async function launchApp(demo: TestDemo, options: AppOptions = {}) {
     see: (words: string | RegExp) => text(words).first().waitFor(),
     gone: (words: string | RegExp) => text(words).first().waitFor({ state: "hidden" }),
 
-    /** Makes the account if it is new, and ends on Locks. */
-    async signIn(email = "owner@example.com", password = PASSWORD) {
+    /** Through the form, which takes seconds. Makes the account if it is new, and ends on Locks. */
+    async signIn(email = OWNER, password = PASSWORD) {
       await fill("E-mail", email);
       await fill("Password", password);
       await press("Sign in");

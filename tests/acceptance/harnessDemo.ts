@@ -1,8 +1,10 @@
-import { openDevice, startDemo } from "@smartlock/cli";
+import { startDemo } from "@smartlock/cli";
 import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
+import { openMemoryClient } from "./harnessClient";
 
+export const OWNER = "owner@example.com";
 export const PASSWORD = "correct horse battery";
 
 /** Calls of the simulator's control API, which reject on a refusal. */
@@ -46,18 +48,26 @@ export async function startTestDemo({ empty = true } = {}) {
   const sim = simulatorAt(url);
   const devices = [];
 
-  /** Another phone of this account, made if it is new. It syncs only when `client.sync()` is called. */
-  async function device(email = "owner@example.com", { background = false } = {}) {
-    const profile = mkdtempSync(join(folder, "profile-"));
-    const opened = await openDevice(
-      { server: url, folder: profile, radio: `${url}/sim` },
-      { background }
-    );
+  async function signedInClient(email: string, options?: { background?: boolean }) {
+    const opened = await openMemoryClient(url, options);
     devices.push(opened);
-    const { client } = opened;
-    if ((await client.auth.signIn(email, PASSWORD)) === "code_sent") {
-      await client.auth.signIn(email, PASSWORD, await sim.mailedCode(email));
+    const { auth } = opened.client;
+    if ((await auth.signIn(email, PASSWORD)) === "code_sent") {
+      await auth.signIn(email, PASSWORD, await sim.mailedCode(email));
     }
+    return opened;
+  }
+
+  /** The keychain of a device that has just signed in to this account, made if it is new. */
+  async function newSession(email: string) {
+    const { secrets, close } = await signedInClient(email);
+    await close();
+    return secrets;
+  }
+
+  /** Another phone of this account, made if it is new. It syncs only when `client.sync()` is called. */
+  async function device(email = OWNER, { background = false } = {}) {
+    const { client } = await signedInClient(email, { background });
     await client.sync([]);
 
     async function pairLocks(locks: { name: string; group?: string; time_zone?: string }[]) {
@@ -109,6 +119,7 @@ export async function startTestDemo({ empty = true } = {}) {
     url,
     sim,
     device,
+    newSession,
     /** The simulator itself, for what its control API does not offer. */
     simulator: () => running.simulator,
     stop,

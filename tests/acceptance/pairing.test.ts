@@ -1,11 +1,10 @@
 import { decodeMessage, requestSchema } from "@smartlock/protocol";
 import { expect, test, vi } from "vitest";
-import { openApp, openDemo, type App, type TestDemo } from "./harness";
+import { openApp, openDemo, openSignedIn, type App, type TestDemo } from "./harness";
 import { atStorageA } from "./pinsScreens";
 
 async function openAddLock(demo: TestDemo, options = {}) {
-  const app = await openApp(demo, options);
-  await app.signIn();
+  const app = await openSignedIn(demo, options);
   await app.press("Add lock");
   return app;
 }

@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { openApp, openDemo, type App } from "./harness";
+import { openDemo, openSignedIn, type App } from "./harness";
 
 const units = (group: string, count: number) =>
   Array.from({ length: count }, (_, i) => ({ name: `${group} ${i + 1}`, group }));
@@ -14,8 +14,7 @@ async function site(locks) {
 }
 
 async function openPeople(demo) {
-  const app = await openApp(demo);
-  await app.signIn();
+  const app = await openSignedIn(demo);
   await app.role("tab", /People/).click();
   return app;
 }

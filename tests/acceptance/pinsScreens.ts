@@ -1,5 +1,5 @@
 import { expect } from "vitest";
-import { openApp, openDemo, type App } from "./harness";
+import { openDemo, openSignedIn, type App } from "./harness";
 
 const SCROLL_AFTER_SAVE_MS = 600;
 
@@ -13,8 +13,7 @@ export async function atStorageA({ capacity = 250, prepare = async (_owner, _loc
   const id = await owner.client.pairing.pair({ hardware_id, name: "Storage A", time_zone: "UTC" });
   await prepare(owner, { id, hardware_id });
   await owner.client.sync();
-  const app = await openApp(demo);
-  await app.signIn();
+  const app = await openSignedIn(demo);
   await app.press(startingWith("Storage A"));
   await app.see("Opens over Bluetooth");
   return {

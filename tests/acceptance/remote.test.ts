@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { openApp, openDemo, type App } from "./harness";
+import { openDemo, openSignedIn, type App } from "./harness";
 
 async function oneLock() {
   const demo = await openDemo();
@@ -8,19 +8,13 @@ async function oneLock() {
   return { demo, owner, lock };
 }
 
-async function signedIn(demo, email?: string) {
-  const app = await openApp(demo);
-  await app.signIn(email);
-  return app;
-}
-
 const openLock = (app: App) => app.press(/^Storage A/);
 const events = (app: App) => app.page.getByTestId("event").filter({ visible: true });
 
 test("check 7: with Bluetooth off, Unlock opens through the gateway and is logged", async () => {
   const { demo, owner, lock } = await oneLock();
   await owner.linkGateway([lock.id]);
-  const app = await signedIn(demo);
+  const app = await openSignedIn(demo);
   await app.setBluetooth(false);
   await openLock(app);
   await app.see("Opens through the gateway");
@@ -38,7 +32,7 @@ test("check 8: out of range with the gateway offline, Unlock is disabled and say
   const { demo, owner, lock } = await oneLock();
   const gateway = await owner.linkGateway([lock.id]);
   await demo.sim.setLock(lock.hardware_id, { in_range: false });
-  const app = await signedIn(demo);
+  const app = await openSignedIn(demo);
   await openLock(app);
   await app.see("Opens through the gateway");
 
@@ -52,7 +46,7 @@ test("check 9: a battery at 15% shows the badge and is notified once, across a r
   const { demo, owner, lock } = await oneLock();
   await demo.sim.setLock(lock.hardware_id, { battery_pct: 15 });
   await owner.client.sync();
-  const app = await signedIn(demo);
+  const app = await openSignedIn(demo);
   const notification = app.role("region", "Notification");
   await app.role("button", /^Storage A.*Low battery/).waitFor();
   expect(await notification.innerText()).toMatch(/Storage A[^]*15%/);
@@ -67,7 +61,10 @@ test("check 10: an accepted transfer moves the lock, and its PINs go on working"
   const { demo, owner, lock } = await oneLock();
   await owner.givePin([lock.id], "Dana", "482915");
   await demo.device("bea@example.com");
-  const [ann, bea] = await Promise.all([signedIn(demo), signedIn(demo, "bea@example.com")]);
+  const [ann, bea] = await Promise.all([
+    openSignedIn(demo),
+    openSignedIn(demo, { email: "bea@example.com" }),
+  ]);
 
   await openLock(ann);
   await ann.role("tab", /Settings/).click();
@@ -92,7 +89,7 @@ test("check 11: an unknown PIN appears live among the denied events", async () =
   const { demo, owner, lock } = await oneLock();
   await owner.givePin([lock.id], "Dana", "482915");
   await owner.linkGateway([lock.id]);
-  const app = await signedIn(demo);
+  const app = await openSignedIn(demo);
   await app.role("tab", /Logs/).click();
   await demo.sim.keypad(lock.hardware_id, "482915");
   await events(app).filter({ hasText: "Dana" }).waitFor();
@@ -113,7 +110,7 @@ test("a wrong Wi-Fi password is reported, and the right one links the chosen loc
   await owner.pairLock("Storage B", "Site 1");
   const gateway = await demo.sim.addGateway();
   await demo.sim.setGateway(gateway, { wifi_password: "the right one" });
-  const app = await signedIn(demo);
+  const app = await openSignedIn(demo);
   const sent: string[] = [];
   app.page.on("request", (request) => sent.push(request.postData() ?? ""));
 
@@ -153,7 +150,7 @@ test("an invited app user opens the door from My access, until they are revoked"
   const invite = { invite_email: "dana@example.com" };
   const grantIds = await owner.givePin([lock.id], "Dana", "482915", invite);
   await owner.client.sync();
-  const app = await signedIn(demo, "dana@example.com");
+  const app = await openSignedIn(demo, { email: "dana@example.com" });
   await app.role("tab", /My access/).click();
   await app.press("Unlock Storage A");
   await app.see("Unlocked over Bluetooth");
@@ -169,7 +166,7 @@ test("the log pages back to the events that a full lock lost, and says how many"
   const { demo, owner, lock } = await oneLock();
   await owner.givePin([lock.id], "Dana", "482915");
   for (let i = 0; i < 1020; i++) await demo.sim.keypad(lock.hardware_id, "482915");
-  const app = await signedIn(demo);
+  const app = await openSignedIn(demo);
   await app.role("tab", /Logs/).click();
   await events(app).first().hover();
   await expect

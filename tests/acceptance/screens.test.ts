@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { openApp, openDemo, type App } from "./harness";
+import { openApp, openDemo, openSignedIn, type App } from "./harness";
 
 const LOCK = "Wolverhampton Warehouse Loading Bay W 12";
 const GROUP = "Northumberland Waterfront West";
@@ -26,8 +26,7 @@ test("the longest names show whole on a small phone, once their rows have entere
   const owner = await demo.device(EMAIL);
   const lock = await owner.pairLock(LOCK, GROUP);
   await owner.givePin([lock.id], "Maximiliana Featherstonehaugh-Cholmondeley", "482915");
-  const app = await openApp(demo, { size: "small", animated: true });
-  await app.signIn(EMAIL);
+  const app = await openSignedIn(demo, { email: EMAIL, size: "small", animated: true });
 
   for (const [tab, words] of [
     ["People", LOCK],
