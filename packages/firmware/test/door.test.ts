@@ -81,7 +81,7 @@ describe("the keypad", () => {
     expect(bench.lock.keypad(pinOf(1))).toBe(true);
   });
 
-  test("lockouts double up to 15 minutes, until a PIN opens", () => {
+  test("lockouts double up to 15 minutes, and shorten with quiet time alone", () => {
     const bench = paired();
     bench.send(grant(1));
     const seconds = Array.from({ length: 7 }, () => {
@@ -93,7 +93,41 @@ describe("the keypad", () => {
     expect(seconds).toEqual([30, 60, 120, 240, 480, 900, 900]);
     bench.lock.keypad(pinOf(1));
     miss(bench);
+    expect(bench.sync().lockout_ms).toBe(900_000);
+    bench.clock.tick(3 * HOUR);
+    miss(bench);
     expect(bench.sync().lockout_ms).toBe(30_000);
+  });
+
+  test.each([
+    [4, 1],
+    [1, 5],
+    [4, 20],
+    [9, 15],
+    [9, 45],
+    [24, 120],
+    [1000, 0],
+  ])("%i guesses, a valid entry and a pause of %i minutes are no quicker", (guesses, minutes) => {
+    const bench = paired();
+    bench.send(grant(1));
+    let tries = 0;
+    while (bench.clock.now() < START + 24 * HOUR) {
+      miss(bench, 1);
+      bench.clock.tick(bench.lock.snapshot().lockout_ms);
+      if (++tries % guesses > 0) continue;
+      expect(bench.lock.keypad(pinOf(1))).toBe(true);
+      bench.clock.tick(minutes * 60_000);
+    }
+    expect(tries).toBeLessThanOrEqual(500);
+  });
+
+  test("a slip every six minutes all day never shuts the keypad", () => {
+    const bench = paired();
+    for (let slips = 0; slips < 240; slips++) {
+      miss(bench, 1);
+      expect(bench.lock.snapshot().lockout_ms).toBe(0);
+      bench.clock.tick(6 * 60_000);
+    }
   });
 
   test("a battery swap forgets neither tries nor a lockout, and brings back no old one", () => {
@@ -155,6 +189,40 @@ describe("the bolt", () => {
     bench.send(settings(3, false), settings(2, true));
     bench.clock.tick(5000);
     expect(bench.lock.snapshot()).toMatchObject({ open: false, toggle_mode: false });
+  });
+
+  test("lock never opens, keep_open never locks, and the log says which way each went", () => {
+    const bench = paired();
+    expect(bench.unlock({ op: "lock" })).toEqual({ ok: true, open: false });
+    bench.unlock();
+    bench.send(settings(2, true));
+    const frames = [{ keep_open: true }, { keep_open: true }, { op: "lock" }, { op: "lock" }];
+    expect(frames.map((frame) => bench.unlock(frame).open)).toEqual([true, true, false, false]);
+    const logged = bench.events().map(({ open }) => open);
+    expect(logged).toEqual([false, undefined, true, true, false, false]);
+  });
+
+  test("someone who may not unlock may not lock", () => {
+    const bench = paired();
+    bench.send(settings(2, true), grant(1, { ble: true, paused: true }));
+    bench.unlock();
+    expect(bench.unlock({ op: "lock", user: [1, 1] })).toEqual({ ok: false, err: "paused" });
+    expect(bench.sync().open).toBe(true);
+  });
+
+  test("reports say since when it is held open, unless the clock was lost then", () => {
+    const bench = paired();
+    bench.send(settings(2, true), grant(1));
+    bench.lock.keypad(pinOf(1));
+    bench.clock.tick(HOUR);
+    miss(bench, 1);
+    bench.unlock({ keep_open: true });
+    expect(bench.sync()).toMatchObject({ open: true, open_since: START });
+    bench.lock.batterySwap();
+    bench.lock.keypad(pinOf(1));
+    expect(bench.sync().open).toBe(false);
+    bench.lock.keypad(pinOf(1));
+    expect(bench.sync()).not.toHaveProperty("open_since");
   });
 
   test("a flat battery answers nothing and opens nothing", () => {

@@ -1,4 +1,5 @@
 import { ZERO_STAMP } from "@smartlock/domain";
+import { chunk, range } from "es-toolkit";
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import { deletion, grant, HOUR, id, paired, pinOf, stamp, START } from "./bench";
@@ -221,20 +222,22 @@ describe("a full lock", () => {
     expect(bench.lock.keypad(pinOf(1))).toBe(true);
   });
 
-  test("a full table never lets in a grant whose delete it could not keep", () => {
+  test("a full table makes room for a sender who is up to date, and for no recorded frame", () => {
     const bench = paired();
-    for (let from = 0; from < 8000; from += 125) {
-      bench.send(...Array.from({ length: 125 }, (_, n) => deletion(1000 + from + n)));
-    }
-    const refused = bench.receipt(grant(1));
-    const deleted = bench.receipt(deletion(1));
-    expect(refused.err).toBe("slot_full");
-    expect(deleted).toMatchObject({ deleted: true, rev: refused.rev + 1 });
-    bench.send(grant(1));
-    expect(bench.lock.keypad(pinOf(1))).toBe(false);
+    const recorded = bench.seal([grant(1, { seen_rev: bench.read().cursor.rev })]);
+    bench.sync([recorded]);
+    const seen_rev = bench.receipt(deletion(1)).rev;
+    for (const some of chunk(range(1001, 9000), 128)) bench.send(...some.map(deletion));
+    expect(bench.receipt(grant(2)).err).toBe("slot_full");
+    expect(bench.receipt(deletion(3)).err).toBe("slot_full");
+
+    expect(bench.receipt(grant(2, { seen_rev })).slot).toBe(1);
+    expect(bench.flash()).not.toHaveProperty(`row/${id(1)}`);
+    const writes = bench.writes();
+    expect(bench.sync([recorded]).results).toEqual(["refused"]);
+    expect([bench.lock.keypad(pinOf(1)), bench.writes()]).toEqual([false, writes]);
 
     bench.changeKey();
-    expect(bench.read().receipts).toEqual([]);
-    expect(bench.receipt(grant(2)).stamps.pin).not.toBe(ZERO_STAMP);
+    expect(bench.receipt(grant(4)).stamps.pin).not.toBe(ZERO_STAMP);
   });
 });

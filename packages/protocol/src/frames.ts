@@ -27,6 +27,12 @@ export const MAX_ACCEPTED_GRANTS = 1000;
 
 const credentialIds = z.array(idSchema).max(CREDENTIAL_LIMITS.ever);
 
+/**
+ * The lock's `rev` up to which the sender knew of every change, deletions included. A full table
+ * forgets only rows that are no newer than this, so no frame can bring back a forgotten deletion.
+ */
+const seenRev = counterSchema.optional();
+
 /** Absent fields are empty, unlimited or false. */
 const grantShape = {
   /** A wish. The lock answers with the slot that it took. */
@@ -40,12 +46,20 @@ const grantShape = {
   credentials: credentialIds.optional(),
   dropped: credentialIds.optional(),
   stamps: doorStampsSchema,
+  seen_rev: seenRev,
+};
+
+const boltShape = {
+  challenge: challengeSchema,
+  /** The lock refuses once the challenge is older than this. */
+  within_ms: counterSchema,
+  via: z.enum(["ble", "remote"]),
 };
 
 export const frameSchema = z.discriminatedUnion("op", [
   z.object({ op: z.literal("add_pin"), code: pinSchema, ...grantShape }),
   z.object({ op: z.literal("add_grant"), ...grantShape }),
-  z.object({ op: z.literal("delete_grant"), grant: idSchema }),
+  z.object({ op: z.literal("delete_grant"), grant: idSchema, seen_rev: seenRev }),
   z.object({
     op: z.literal("set_settings"),
     toggle_mode: z.boolean(),
@@ -60,11 +74,12 @@ export const frameSchema = z.discriminatedUnion("op", [
   z.object({ op: z.literal("set_clock"), challenge: challengeSchema, now: instantSchema }),
   z.object({
     op: z.literal("unlock"),
-    challenge: challengeSchema,
-    /** The lock refuses once the challenge is older than this. */
-    within_ms: counterSchema,
-    via: z.enum(["ble", "remote"]),
+    ...boltShape,
+    /** In toggle mode, a door that is held open stays so, where it would otherwise lock. */
+    keep_open: z.boolean().optional(),
   }),
+  /** An op of its own, so that a lock which does not know it refuses it and does not open. */
+  z.object({ op: z.literal("lock"), ...boltShape }),
   z.object({
     op: z.literal("enrol"),
     challenge: challengeSchema,
@@ -83,10 +98,14 @@ export const frameSchema = z.discriminatedUnion("op", [
 export type Frame = z.infer<typeof frameSchema>;
 export type FrameOf<Op extends Frame["op"]> = Extract<Frame, { op: Op }>;
 export type GrantFrame = FrameOf<"add_pin" | "add_grant">;
+export type BoltFrame = FrameOf<"unlock" | "lock">;
+
+export const isBoltFrame = (frame: Frame): frame is BoltFrame =>
+  frame.op === "unlock" || frame.op === "lock";
 
 /** Sealed under the key of the unlock, with purpose `answer` and the challenge as its scope. */
 export const unlockAnswerSchema = z.union([
-  /** `open` is false when toggle mode has just locked the door. */
+  /** `open` is false when the frame has locked the door. */
   z.object({ ok: z.literal(true), open: z.boolean() }),
   z.object({ ok: z.literal(false), err: denialReasonSchema }),
 ]);

@@ -39,6 +39,8 @@ export const lockEventSchema = z.object({
   slot: counterSchema.optional(),
   reason: denialReasonSchema.optional(),
   unsure: z.boolean().optional(),
+  /** True if it left the door held open, false if it locked it; absent for a brief opening. */
+  open: z.boolean().optional(),
 });
 export type LockEvent = z.infer<typeof lockEventSchema>;
 
@@ -63,6 +65,9 @@ const reportBodySchema = z.object({
   slots_used: counterSchema,
   /** How much longer the keypad stays shut. */
   lockout_ms: z.int32().min(0),
+  /** Whether toggle mode holds the door open, and since when if the lock is sure of that. */
+  open: z.boolean().optional(),
+  open_since: instantSchema.optional(),
   /** Changes whenever a refused grant might now fit. */
   contents: z.string().regex(/^[ -~]{1,40}$/),
   settings: settingsStampsSchema,
@@ -73,6 +78,8 @@ const reportBodySchema = z.object({
   /** Events after `read.from` that were overwritten before the first of `events`. */
   lost: counterSchema,
   read: z.object({ from: cursorSchema, to: cursorSchema }).nullable(),
+  /** There are changes or events after `read.to`. */
+  more: z.boolean().optional(),
 });
 export type ReportBody = z.infer<typeof reportBodySchema>;
 

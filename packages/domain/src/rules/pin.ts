@@ -6,6 +6,7 @@ export const PIN_LENGTH = { min: 6, max: 8 } as const;
 const WRONG_LENGTH = `A PIN needs ${PIN_LENGTH.min} to ${PIN_LENGTH.max} digits.`;
 const MAX_TYPED_LENGTH = 64;
 const FULL_WIDTH = /[０-９＃]/g;
+const MOST_PEOPLE_WITH_SHORT_PINS = 10;
 const MAX_DRAWS = 1000;
 // Bytes from 250 up would make the digits 0 to 5 more likely than the others.
 const UNBIASED_BYTES = 250;
@@ -38,6 +39,11 @@ export const pinSchema = z
     const message = pinProblem(pin);
     if (message) context.addIssue({ code: "custom", message });
   });
+
+/** Each PIN on a lock is one more that a guess can hit, so a busy lock gets the longest. */
+export function pinLengthFor(peopleOnLock: number): number {
+  return peopleOnLock > MOST_PEOPLE_WITH_SHORT_PINS ? PIN_LENGTH.max : PIN_LENGTH.min;
+}
 
 /** A PIN drawn evenly from all those that are allowed and free. */
 export function generatePin(

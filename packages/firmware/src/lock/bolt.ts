@@ -6,7 +6,7 @@ import {
   type EventMethod,
   type Stamp,
 } from "@smartlock/domain";
-import type { Clock, UnlockAnswer } from "@smartlock/protocol";
+import type { Clock, LockEvent, UnlockAnswer } from "@smartlock/protocol";
 import type { Cell } from "../flash";
 import type { Credentials } from "./credentials";
 import type { LockMemory } from "./memory";
@@ -14,6 +14,9 @@ import type { Row } from "./row";
 import type { LockTime } from "./time";
 
 type Holder = Pick<Row, "grant" | "slot">;
+
+/** `toggle` is what a credential does: it opens, and in toggle mode locks a door that is held open. */
+export type BoltMove = "toggle" | "open" | "lock";
 
 /** The bolt, and the rules that every way of unlocking shares. */
 export class Bolt {
@@ -30,6 +33,19 @@ export class Bolt {
 
   isOpen(): boolean {
     return this.memory.heldOpen.get() || this.clock.uptime() < this.relocksAt.get();
+  }
+
+  /** Undefined if the door is not held open, or the log has no sure time for its opening. */
+  heldOpenSince(): number | undefined {
+    const { heldOpen, events, counters } = this.memory;
+    if (!heldOpen.get()) return undefined;
+    let opening: LockEvent | undefined;
+    for (let seq = counters.get().seq; events.entries.has(String(seq)); seq--) {
+      const event = events.entries.get(String(seq))!;
+      if (event.open) opening = event;
+      else if (event.result === "granted") break;
+    }
+    return opening?.unsure ? undefined : opening?.at;
   }
 
   /** Why a row that holds a slot keeps the door shut now, or null if it opens. */
@@ -64,8 +80,10 @@ export class Bolt {
   decide(
     method: EventMethod,
     holder: Holder | undefined,
-    reason: DenialReason | null
+    reason: DenialReason | null,
+    move: BoltMove = "toggle"
   ): UnlockAnswer {
+    const open = reason ? undefined : this.lastingStateAfter(move);
     this.memory.putEvent({
       at: this.time.now(),
       method,
@@ -74,10 +92,11 @@ export class Bolt {
       ...(holder && holder.slot !== null && { slot: holder.slot }),
       ...(reason && { reason }),
       ...(this.time.isLost() && { unsure: true }),
+      ...(open !== undefined && { open }),
     });
     if (reason) return { ok: false, err: reason };
-    if (this.memory.settings.get().toggle_mode) this.hold(!this.memory.heldOpen.get());
-    else this.openBriefly();
+    if (open === undefined) this.openBriefly();
+    else this.hold(open);
     return { ok: true, open: this.isOpen() };
   }
 
@@ -89,6 +108,13 @@ export class Bolt {
   hold(open: boolean): void {
     this.memory.heldOpen.set(open);
     this.relocksAt.set(-Infinity);
+  }
+
+  /** Whether the door is then held open or locked; undefined if it opens and relocks by itself. */
+  private lastingStateAfter(move: BoltMove): boolean | undefined {
+    if (move === "lock") return false;
+    if (!this.memory.settings.get().toggle_mode) return undefined;
+    return move === "open" || !this.memory.heldOpen.get();
   }
 
   private openBriefly(): void {

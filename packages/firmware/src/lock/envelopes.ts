@@ -2,11 +2,13 @@ import { idSchema, mergeStamped, stampSchema, type Receipt } from "@smartlock/do
 import {
   framesSchema,
   grantKeyOf,
+  isBoltFrame,
   openJson,
   readHeader,
   reportKeyOf,
   sealJson,
   unlessForged,
+  type BoltFrame,
   type Frame,
   type FrameOf,
   type Key,
@@ -16,6 +18,7 @@ import {
 } from "@smartlock/protocol";
 import { isEqual } from "es-toolkit";
 import { z } from "zod";
+import type { BoltMove } from "./bolt";
 import { changeKey, commit, wipe } from "./ownership";
 import type { LockParts } from "./parts";
 
@@ -23,6 +26,11 @@ type Result = SyncReply["results"][number];
 
 const appUserSchema = z.tuple([idSchema, stampSchema]);
 type AppUser = z.infer<typeof appUserSchema>;
+
+function moveOf(frame: BoltFrame): BoltMove {
+  if (frame.op === "lock") return "lock";
+  return frame.keep_open ? "open" : "toggle";
+}
 
 /** Carries out the envelopes of one request, each under the key that is current by then. */
 export class EnvelopeHandler {
@@ -55,7 +63,7 @@ export class EnvelopeHandler {
 
   private commands(envelope: Uint8Array, key: Key): Frame[] | null {
     const frames = this.open(envelope, key, "command");
-    return frames.some(({ op }) => op === "unlock") ? null : frames;
+    return frames.some(isBoltFrame) ? null : frames;
   }
 
   private readCommit(envelope: Uint8Array): (() => boolean) | null {
@@ -80,22 +88,22 @@ export class EnvelopeHandler {
     if (user === undefined) return null;
     const key = user ? grantKeyOf(adminKey, ...user) : adminKey;
     const [frame, ...rest] = this.open(envelope, key, "unlock");
-    if (frame?.op !== "unlock" || rest.length > 0) return null;
+    if (!frame || !isBoltFrame(frame) || rest.length > 0) return null;
     return () => {
       const sealing = { key, purpose: "answer", scope: frame.challenge } as const;
-      this.answer = sealJson(sealing, this.unlock(frame, user), this.parts.ports.random);
+      this.answer = sealJson(sealing, this.moveBolt(frame, user), this.parts.ports.random);
       return true;
     };
   }
 
-  private unlock(frame: FrameOf<"unlock">, user: AppUser | null): UnlockAnswer {
+  private moveBolt(frame: BoltFrame, user: AppUser | null): UnlockAnswer {
     const { challenges, bolt, memory } = this.parts;
     const challenge = challenges.spend(frame.challenge, frame.within_ms);
     // Anyone can replay a recorded frame, so this is not logged: it could push real events out.
     if (challenge === "unknown") return { ok: false, err: "too_late" };
     const holder = user && (memory.slotted.get(user[0]) ?? { grant: user[0], slot: null });
     const reason = challenge === "stale" ? "too_late" : user && bolt.appUserDenial(...user);
-    return bolt.decide(frame.via, holder ?? undefined, reason);
+    return bolt.decide(frame.via, holder ?? undefined, reason, moveOf(frame));
   }
 
   private runAll(frames: Frame[]): boolean {
@@ -115,7 +123,7 @@ export class EnvelopeHandler {
       case "add_grant":
         return this.note(grants.apply(frame));
       case "delete_grant":
-        return this.note(grants.delete(frame.grant));
+        return this.note(grants.delete(frame));
       case "set_settings":
         this.mergeSettings(frame);
         return true;
@@ -138,6 +146,7 @@ export class EnvelopeHandler {
       case "commit":
         return true;
       case "unlock":
+      case "lock":
         return false;
     }
   }

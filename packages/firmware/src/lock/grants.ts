@@ -1,5 +1,5 @@
 import { covers, type Receipt } from "@smartlock/domain";
-import type { GrantFrame } from "@smartlock/protocol";
+import type { FrameOf, GrantFrame } from "@smartlock/protocol";
 import { minBy } from "es-toolkit";
 import type { Credentials } from "./credentials";
 import type { LockMemory } from "./memory";
@@ -39,18 +39,23 @@ export class Grants {
   }
 
   apply(frame: GrantFrame): Receipt {
-    const { grant } = frame;
-    const receipt: Receipt = this.makeRoomFor(grant)
-      ? receiptOf(this.merge(this.rowOf(grant), frame))
-      : { ok: false, err: "slot_full", grant, rev: this.memory.counters.get().rev };
-    return receipt.err ? { ...receipt, tried: this.occupancyVersion() } : receipt;
+    return this.change(frame, (held) => this.merge(held, frame));
   }
 
-  delete(grant: string): Receipt {
-    const tombstone = { ...blankRow(grant), deleted: true };
-    if (this.makeRoomFor(grant)) return receiptOf(this.save(this.rowOf(grant), tombstone));
-    // A full table stays full under this key, so the grant can never get in: no tombstone is needed.
-    return receiptOf({ ...tombstone, rev: this.memory.next("rev") });
+  delete(frame: FrameOf<"delete_grant">): Receipt {
+    return this.change(frame, (held) =>
+      this.save(held, { ...blankRow(held.grant), deleted: true })
+    );
+  }
+
+  private change(
+    { grant, seen_rev = 0 }: Pick<GrantFrame, "grant" | "seen_rev">,
+    changed: (held: Row) => Row
+  ): Receipt {
+    const receipt: Receipt = this.makeRoomFor(grant, seen_rev)
+      ? receiptOf(changed(this.rowOf(grant)))
+      : { ok: false, err: "slot_full", grant, rev: this.memory.counters.get().rev };
+    return receipt.err ? { ...receipt, tried: this.occupancyVersion() } : receipt;
   }
 
   private merge(held: Row, frame: GrantFrame): Row {
@@ -97,12 +102,18 @@ export class Grants {
     return [...this.memory.slotted.values()].filter((row) => this.time.hasExpired(row.schedule));
   }
 
-  private makeRoomFor(grant: string): boolean {
+  /**
+   * A full table stays full, and forgets its oldest row without a slot. A sender that has seen that
+   * row has seen all those forgotten before it, and any other sender gets no new row.
+   */
+  private makeRoomFor(grant: string, seenRev: number): boolean {
     const { rows, limits } = this.memory;
     if (rows.entries.has(grant) || rows.entries.size < limits.rows) return true;
-    const spare = [...rows.entries.values()].find(isClearedByKeyChange);
-    if (spare) rows.set(spare.grant, undefined);
-    return spare !== undefined;
+    const slotless = [...rows.entries.values()].filter(({ slot }) => slot === null);
+    const spare = slotless.find(isClearedByKeyChange) ?? minBy(slotless, ({ rev }) => rev);
+    if (!spare || (spare.rev > seenRev && !isClearedByKeyChange(spare))) return false;
+    rows.set(spare.grant, undefined);
+    return true;
   }
 
   private rowOf(grant: string): Row {

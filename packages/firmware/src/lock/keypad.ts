@@ -2,12 +2,16 @@ import type { Clock } from "@smartlock/protocol";
 import type { Cell } from "../flash";
 import type { Bolt } from "./bolt";
 import type { Grants } from "./grants";
-import { NO_TRIES, type LockMemory } from "./memory";
+import type { LockMemory } from "./memory";
 import type { LockTime } from "./time";
 
 const MISSES_ALLOWED = 5;
 const FIRST_LOCKOUT_MS = 30_000;
 const LONGEST_LOCKOUT_MS = 15 * 60_000;
+/** The first lockout that is the longest. Counting further would only slow the recovery. */
+const MAX_LOCKOUTS = 6;
+/** Longer than a try costs under the longest lockout, so a guesser gains nothing by pausing. */
+const QUIET_MS_PER_FORGIVEN_MISS = 5 * 60_000;
 
 function lockoutMs(lockouts: number): number {
   return Math.min(FIRST_LOCKOUT_MS * 2 ** (lockouts - 1), LONGEST_LOCKOUT_MS);
@@ -16,6 +20,7 @@ function lockoutMs(lockouts: number): number {
 export class Keypad {
   /** On the uptime, so that setting the clock back cannot stretch a lockout. */
   private readonly lockoutEndsBy: Cell<number>;
+  private readonly lastMissAt: Cell<number>;
 
   constructor(
     private readonly clock: Clock,
@@ -27,6 +32,7 @@ export class Keypad {
     this.lockoutEndsBy = memory.journal.volatile(
       clock.uptime() + lockoutMs(memory.tries.get().lockouts)
     );
+    this.lastMissAt = memory.journal.volatile(clock.uptime());
   }
 
   lockoutLeftMs(): number {
@@ -51,14 +57,27 @@ export class Keypad {
       row,
       row ? this.bolt.denial(row) : "unknown_credential"
     );
-    if (ok) this.memory.tries.set(NO_TRIES);
-    else if (!row) this.countMiss();
+    // A valid PIN lowers no count: on a busy door, each entry would give a guesser more tries.
+    if (!row) this.countMiss();
     return ok;
+  }
+
+  /** The stored counts, less what time has forgiven while the keypad was usable and had no miss. */
+  private countsAfterQuiet(): { misses: number; lockouts: number } {
+    const { misses, lockouts } = this.memory.tries.get();
+    const quietMs = this.clock.uptime() - Math.max(this.lastMissAt.get(), this.lockoutEndsBy.get());
+    const forgiven = Math.max(0, Math.floor(quietMs / QUIET_MS_PER_FORGIVEN_MISS));
+    const forgivenLockouts = Math.floor(Math.max(0, forgiven - misses) / MISSES_ALLOWED);
+    return {
+      misses: Math.max(0, misses - forgiven),
+      lockouts: Math.max(0, Math.min(lockouts, MAX_LOCKOUTS) - forgivenLockouts),
+    };
   }
 
   private countMiss(): void {
     const { tries } = this.memory;
-    const { misses, lockouts } = tries.get();
+    const { misses, lockouts } = this.countsAfterQuiet();
+    this.lastMissAt.set(this.clock.uptime());
     if (misses + 1 < MISSES_ALLOWED) {
       return tries.set({ misses: misses + 1, lockouts, shut_until: null });
     }

@@ -75,7 +75,7 @@ function report(
 }
 
 function bodyOf(parts: LockParts, page: Page): ReportBody {
-  const { memory, time, grants } = parts;
+  const { memory, time, grants, bolt } = parts;
   return {
     now: time.now(),
     clock_lost: time.isLost(),
@@ -84,9 +84,12 @@ function bodyOf(parts: LockParts, page: Page): ReportBody {
     capacity: memory.limits.slots,
     slots_used: grants.slotsUsed(),
     lockout_ms: parts.keypad.lockoutLeftMs(),
+    open: memory.heldOpen.get(),
+    open_since: bolt.heldOpenSince(),
     contents: grants.occupancyVersion(),
     settings: memory.settings.get().stamps,
     enrolment: parts.credentials.latest(),
     ...page.body,
+    ...(page.more && { more: true }),
   };
 }
