@@ -1,22 +1,22 @@
 import { Refusal } from "@smartlock/domain";
 import { ALWAYS } from "../support/phone";
 import { seededRandom, World } from "../support/world";
+import { grantsOn } from "./actors";
 import { Dice } from "./dice";
-import { Oracle } from "./oracle";
-import { radioFault, replayFrames, replayRequests, STEPS } from "./steps";
+import { FlashWatch } from "./flashWatch";
+import { TOPICS } from "./topics";
 
 const STEP_COUNTS = [6, 8, 10, 12, 24];
+const LOCK_COUNTS = [1, 2, 2, 3];
 const CAPACITY = 3;
 /** Longer than any timeout or backoff that a fault can have left running. */
 const CALM_MS = 31_000;
 
-/** One lock's life among two owner devices, an app user and perhaps a gateway and a new owner. */
+/** A few locks among two owner devices, an app user and perhaps a gateway and a new owner. */
 class History {
   trace = [];
-  overheard = [];
-  requests = [];
-  noise = 0;
-  failingFlashWrites = 0;
+  locks = [];
+  private topics = [];
   private actions = [];
   private crashes = [];
 
@@ -33,30 +33,30 @@ class History {
     );
   };
 
+  /** Calls the handler of this name in each topic that has one. */
+  tell(name, ...args) {
+    for (const topic of this.topics) topic[name]?.(...args);
+  }
+
+  isSold(lock) {
+    return !!this.recipient?.lock(lock);
+  }
+
   async run() {
     await this.setUp();
-    for (let left = this.dice.pick(STEP_COUNTS); left > 0; left--) {
-      const [name, act] = this.dice.weighted(STEPS);
-      this.trace.push(name);
-      await act(this);
-      await this.world.settle(this.dice.pick([0, 0, 0, 60, 60, 1500, 6000]));
-      this.check();
-    }
+    await this.takeSteps();
     this.trace.push("(calm)");
     await this.endFaults();
-    const owners = await this.checkCarriersAlone();
-    for (const phone of owners) {
+    await this.checkCarriersAlone();
+    for (const phone of new Set(this.locks.flatMap((lock) => this.ownersOf(lock)))) {
       phone.radio.setState("on");
       await this.revive(phone);
     }
-    await this.world.settle(3000);
-    this.check();
-    replayFrames(this);
-    replayRequests(this);
-    await this.world.settle(3000);
-    this.check();
-    this.oracle.checkConverged(owners, CAPACITY);
-    this.oracle.checkLog(await owners[0].logs({ lock_id: this.lock.id }));
+    await this.settleAndCheck(3000);
+    for (const lock of this.locks) this.tell("disturb", lock);
+    await this.settleAndCheck(3000);
+    for (const lock of this.locks)
+      for (const topic of this.topics) await topic.checkEnd?.(lock, this.ownersOf(lock));
   }
 
   /** Restarts the app, signing in again if a 401 has signed it out. */
@@ -69,89 +69,88 @@ class History {
     await phone.signIn();
   }
 
-  private check() {
+  private ownersOf(lock) {
+    return this.isSold(lock) ? [this.recipient] : this.owners;
+  }
+
+  private async settleAndCheck(ms) {
+    await this.world.settle(ms);
     const [crash] = [...this.crashes, ...this.phones.flatMap(({ errors }) => errors)];
     if (crash) throw crash;
-    this.oracle.checkStep(this.phones);
+    for (const lock of this.locks) this.tell("check", lock);
   }
 
   private async setUp() {
-    const { world, dice } = this;
+    const { world, dice, locks } = this;
     const address = (name) => `${name}${this.seed}@example.com`;
     const owner = await world.phone(address("owner"));
-    const door = world.sim.addLock({ capacity: CAPACITY });
-    this.lock = await owner.pair("Door", { door });
-    this.oracle = new Oracle(this.lock.id);
-    door.flashFault = (batch) => {
-      if (this.failingFlashWrites-- > 0) return true;
-      this.oracle.flashed(batch);
-      return false;
-    };
-    this.gateway = dice.chance(0.5) ? await owner.linkGateway([this.lock]) : null;
+    for (let left = dice.pick(LOCK_COUNTS); left > 0; left--) {
+      const door = world.sim.addLock({ capacity: CAPACITY });
+      const flash = new FlashWatch(door);
+      const { id } = await owner.pair(`Door ${locks.length}`, { door });
+      locks.push({ id, door, flash, capacity: CAPACITY, gateway: null, offer: null, saves: [] });
+    }
+    const linked = dice.chance(0.5) ? locks.slice(0, 2) : [];
+    this.gateway = linked.length > 0 ? await owner.linkGateway(linked) : null;
+    for (const lock of linked) lock.gateway = this.gateway;
     this.guest = await world.phone(address("guest"));
     this.recipient = dice.chance(0.3) ? await world.phone(address("buyer")) : null;
     this.owners = [owner, await world.phone(owner.email)];
     this.phones = [...this.owners, this.guest, this.recipient].filter(Boolean);
+    this.topics = TOPICS.map((topic) => topic(this));
 
-    for (const { radio } of [...this.phones, this.gateway].filter(Boolean))
-      radio.fault = radioFault(this);
-    for (const phone of this.phones) {
-      const { network } = phone;
-      const { adapter } = network;
-      network.adapter = (config) => {
-        const repeatable = config.method !== "get" && !/auth|transfers/.test(config.url);
-        if (repeatable) this.requests.push(config);
-        return adapter(config);
-      };
-    }
     const person = { holder_name: "Someone", contact: null, schedule: ALWAYS };
-    const drafts = [
-      { ...person, pin: "482915", invite_email: null },
-      { ...person, pin: "591837", invite_email: dice.chance(0.7) ? this.guest.email : null },
-    ];
-    await owner.act(({ grants }) =>
-      grants.create(drafts.map((draft) => ({ lock_id: this.lock.id, draft })))
+    const items = locks.flatMap(({ id }) =>
+      [
+        { ...person, pin: "482915", invite_email: null },
+        { ...person, pin: "591837", invite_email: dice.chance(0.7) ? this.guest.email : null },
+      ].map((draft) => ({ lock_id: id, draft }))
     );
-    for (const phone of this.phones) {
-      if (dice.chance(0.5)) phone.radio.setState("off");
-      if (dice.chance(0.3)) phone.setOnline(false);
-    }
-    this.noise = dice.pick([0, 0.15, 0.4]);
+    await owner.act(({ grants }) => grants.create(items));
+    this.tell("begin");
   }
 
-  /** All is well from here on, but no owner is near the lock. */
-  private async endFaults() {
-    [this.noise, this.failingFlashWrites] = [0, 0];
-    this.gateway?.set({ online: true, delay_ms: 0 });
-    for (const phone of this.phones) {
-      Object.assign(phone.network.switches, { fail: null, delayMs: 0, unauthorised: false });
-      phone.storageFault = null;
-      phone.radio.setState(phone === this.guest ? "on" : "off");
+  private async takeSteps() {
+    const { dice, locks } = this;
+    const steps = Object.assign({}, ...this.topics.map(({ steps }) => steps));
+    for (let left = dice.pick(STEP_COUNTS); left > 0; left--) {
+      const [name, step] = dice.weighted(steps);
+      // Most steps fall on the first lock, since faults hide where several meet.
+      const index = dice.chance(0.6) ? 0 : dice.below(locks.length);
+      this.trace.push(index > 0 ? `${name}@${index}` : name);
+      await step(this, locks[index]);
+      await this.settleAndCheck(dice.pick([0, 0, 0, 60, 60, 1500, 6000]));
     }
+  }
+
+  /** All is well from here on, but no owner is near a lock. */
+  private async endFaults() {
+    for (const topic of this.topics) await topic.calm?.();
     await this.world.settle();
     for (const phone of this.phones) {
       if (phone.isDead || phone.state.phase !== "ready") await this.revive(phone);
     }
     await this.world.run(Promise.all(this.actions));
-    await this.world.settle(CALM_MS);
-    this.check();
+    await this.settleAndCheck(CALM_MS);
   }
 
-  /** Returns the devices that own the lock in the end. */
   private async checkCarriersAlone() {
-    const sold = this.recipient?.lock(this.lock);
-    if (sold && this.offer) this.oracle.transferred(this.offer.sender, this.offer.saveCount);
-    const owners = sold ? [this.recipient] : this.owners;
-    const grants = this.oracle.grantsOn(owners[0]);
-    const guestCarries = grants.some(({ invite_email, revoked }) => invite_email && !revoked);
-    for (const phone of owners) phone.kill();
-    if (!guestCarries && (sold || !this.gateway)) return owners;
+    const carried = this.locks
+      .map((lock) => ({ lock, grants: grantsOn(this.ownersOf(lock)[0], lock) }))
+      .filter(
+        ({ lock, grants }) =>
+          (lock.gateway && !this.isSold(lock)) ||
+          grants.some(({ invite_email, revoked }) => invite_email && !revoked)
+      );
+    for (const phone of this.locks.flatMap((lock) => this.ownersOf(lock))) phone.kill();
+    if (carried.length === 0) return;
     // Each walks up to the lock afresh.
-    this.lock.door.set({ in_range: false, gateway_range: false });
-    this.lock.door.set({ in_range: true, gateway_range: true });
+    for (const { lock } of carried) {
+      lock.door.set({ in_range: false, gateway_range: false });
+      lock.door.set({ in_range: true, gateway_range: true });
+    }
     await this.world.settle(3000);
-    this.oracle.checkRevocationsArrived(grants);
-    return owners;
+    for (const { lock, grants } of carried) this.tell("checkCarried", lock, grants);
   }
 }
 
@@ -176,7 +175,7 @@ export async function runWorldUpTo(last) {
       });
       for (const phone of world.phones.splice(0)) phone.kill();
       history.gateway?.set({ online: false });
-      history.lock.door.set({ in_range: false, gateway_range: false });
+      for (const { door } of history.locks) door.set({ in_range: false, gateway_range: false });
     }
   } finally {
     for (const phone of world.phones) phone.errors.length = 0;

@@ -1,0 +1,34 @@
+import assert from "node:assert/strict";
+import { grantsOn } from "../actors";
+import { assertRowIsAsShown } from "../grantValues";
+
+/** What the app shows as confirmed is what the lock's flash holds. */
+export function claims(history) {
+  /** By grant id, how long the lock's log was when a phone first showed it as removed. */
+  const removedAt = new Map();
+
+  return {
+    check(lock) {
+      const { rows, rowAtRev, events } = lock.flash;
+      for (const phone of history.phones) {
+        for (const grant of grantsOn(phone, lock)) {
+          if (grant.status.kind === "removed") {
+            assert.ok(rows.get(grant.id)?.deleted, "A removed grant is on the lock");
+            if (!removedAt.has(grant.id)) removedAt.set(grant.id, events.length);
+          } else if (grant.synced) {
+            // Another device may have changed the lock since, so take the row that the receipt was for.
+            assertRowIsAsShown(rowAtRev.get(grant.held.rev), phone, grant);
+          } else assert.notEqual(grant.status.kind, "active");
+        }
+      }
+      for (const { grant, deleted } of rows.values())
+        assert.ok(deleted || !removedAt.has(grant), "A removed grant is back on the lock");
+      events.forEach(({ result, grant }, index) =>
+        assert.ok(
+          result !== "granted" || index < (removedAt.get(grant) ?? Infinity),
+          "A removed grant opened the door"
+        )
+      );
+    },
+  };
+}
