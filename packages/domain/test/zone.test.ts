@@ -1,13 +1,18 @@
 import fc from "fast-check";
+import moment from "moment-timezone";
 import { describe, expect, it } from "vitest";
 import {
   accept,
   ALWAYS,
   checkSchedule,
+  isSameZone,
+  isZoneTableOutdated,
   offsetAt,
   parseDoorTime,
+  summariseZone,
   timeZoneSchema,
   toDoorTime,
+  ZONE_RULES,
   zoneTable,
 } from "../src/rules";
 
@@ -31,6 +36,13 @@ const ZONES = [
 
 /** The wall clock straight from Intl, with no offsets and none of the product's code. */
 function clockReader(timeZone) {
+  // Node 20's rules for Morocco and Cuba are out of date.
+  if (["Africa/Casablanca", "America/Havana"].includes(timeZone)) {
+    return (instant) => {
+      const clock = moment.tz(instant, timeZone);
+      return { day: clock.day(), time: clock.format("HH:mm"), text: clock.format().slice(0, 16) };
+    };
+  }
   const format = new Intl.DateTimeFormat("en-US", {
     timeZone,
     hourCycle: "h23",
@@ -123,6 +135,7 @@ describe("door time", () => {
     ["2027-10-31T02:30", "Europe/Berlin", "end", "2027-10-31T01:30Z"],
     ["2027-10-31T02:00", "Europe/Berlin", "end", "2027-10-31T00:00Z"],
     ["2027-09-05", "America/Santiago", "start", "2027-09-05T04:00Z"],
+    ["2029-01-15T15:00", "America/Vancouver", "start", "2029-01-15T22:00Z"],
     ["2027-03-13T15:00-05:00", "Europe/Berlin", "start", "2027-03-13T20:00Z"],
   ])("reads %s in %s as a %s", (text, zone, edge, instant) => {
     expect(parseDoorTime(text, zone, edge)).toBe(Date.parse(instant));
@@ -139,13 +152,35 @@ describe("door time", () => {
     expect(() => parseDoorTime(text, "UTC", "start")).toThrow(cause);
   });
 
-  it.each(["Mars/Olympus", "Berlin+01", "BST", "+01:00", ""])("refuses the zone %j", (zone) => {
-    expect(() => accept(timeZoneSchema, zone)).toThrow(/not known/);
-    expect(() => zoneTable(zone, NOW)).toThrow(/not known/);
-  });
+  it.each(["Mars/Olympus", "Berlin+01", "BST", "EST", "constructor", "+01:00", ""])(
+    "refuses the zone %j",
+    (zone) => {
+      expect(() => accept(timeZoneSchema, zone)).toThrow(/not known/);
+      expect(() => zoneTable(zone, NOW)).toThrow(/not known/);
+    }
+  );
 
   it("mends a zone's case without renaming it", () => {
     expect(accept(timeZoneSchema, " europe/berlin")).toBe("Europe/Berlin");
     expect(accept(timeZoneSchema, "Asia/Kolkata")).toBe("Asia/Kolkata");
+    expect(isSameZone("Asia/Kolkata", "Asia/Calcutta")).toBe(true);
+    expect(isSameZone("Europe/Paris", "Europe/Berlin")).toBe(false);
+  });
+});
+
+describe("a lock's table", () => {
+  const current = zoneTable("America/Vancouver", NOW);
+  const withWinterTime = zoneTable("America/Los_Angeles", NOW);
+
+  it.each([
+    ["is kept when newer rules leave its zone alone", "2025c", current, 2027, false],
+    ["is outdated when newer rules change its zone", "2025c", withWinterTime, 2027, true],
+    ["is kept when it has newer rules than this device", "2099a", withWinterTime, 2027, false],
+    ["is kept with six years left", ZONE_RULES, current, 2032, false],
+    ["is outdated with five years left", ZONE_RULES, current, 2033, true],
+    ["is outdated when a fast clock made it start in the future", ZONE_RULES, current, 2025, true],
+  ])("%s", (_, rules, table, year, outdated) => {
+    const held = summariseZone(rules, table);
+    expect(isZoneTableOutdated(held, "America/Vancouver", Date.UTC(year, 0))).toBe(outdated);
   });
 });

@@ -14,9 +14,13 @@ export * from "./words";
 export {
   isKnownZone,
   isSameZone,
+  isZoneTableOutdated,
   offsetAt,
+  summariseZone,
   timeZoneSchema,
+  ZONE_RULES,
   zoneName,
+  zoneSummarySchema,
   zoneTable,
   type ZoneTable,
 } from "./zone";

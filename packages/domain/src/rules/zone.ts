@@ -1,4 +1,4 @@
-import { tzOffset } from "@date-fns/tz";
+import moment, { type MomentZone } from "moment-timezone";
 import { z } from "zod";
 import { DAY_MS, MINUTE_MS } from "./calendar";
 import { Memo } from "./memo";
@@ -7,38 +7,34 @@ import { quoted, Refusal } from "./refusal";
 /** A zone's UTC offsets, ascending. The first row also covers everything earlier. */
 export type ZoneTable = [fromSeconds: number, offsetMinutes: number][];
 
+/**
+ * The edition of the IANA database that is bundled, such as "2026f". The runtime's own is never
+ * used: it differs between Node, browsers and phones, and is often years old.
+ */
+export const ZONE_RULES = moment.tz.dataVersion;
+
 const TABLE_YEARS = 12;
-// No zone keeps an offset for less than a week, so no pair of changes hides between two probes.
-const PROBE_MINUTES = 6 * 24 * 60;
-const MEMO_SIZE = 5000;
 const ZONE_NAME = /^[a-z][\w+/-]{1,63}$/i;
-// Intl accepts these, but takes BST for Bangladesh, and EST for a zone with no summer time.
+// The database has some of these, but its EST, for one, is a zone with no summer time.
 const ABBREVIATION = /^(?!GMT|[CEW]ET)[a-z]{2}t$/i;
 
-const canonicalNames = new Memo<string | null>(MEMO_SIZE);
-const yearTables = new Memo<ZoneTable>(MEMO_SIZE);
-const lockTables = new Memo<ZoneTable>(MEMO_SIZE);
+const lockTables = new Memo<ZoneTable>(5000);
 
-function canonicalName(timeZone: string): string | null {
+function findZone(timeZone: string): MomentZone | null {
   if (!ZONE_NAME.test(timeZone) || ABBREVIATION.test(timeZone)) return null;
-  return canonicalNames.get(timeZone.toLowerCase(), () => {
-    try {
-      return new Intl.DateTimeFormat("en-US", { timeZone }).resolvedOptions().timeZone;
-    } catch {
-      return null;
-    }
-  });
+  return moment.tz.zone(timeZone);
 }
 
-/** Mends the letter case, but keeps Asia/Kolkata where the runtime would say Asia/Calcutta. */
-function respell(timeZone: string): string {
-  const canonical = canonicalName(timeZone);
-  return canonical?.toLowerCase() === timeZone.toLowerCase() ? canonical : timeZone;
+function knownZone(timeZone: string): MomentZone {
+  const zone = findZone(timeZone);
+  if (zone) return zone;
+  const message = `The time zone ${quoted(timeZone)} is not known on this device.`;
+  throw new Refusal("unknown_zone", message, "time_zone");
 }
 
-/** False too for a zone that is newer than this device's data, which the server may still know. */
+/** False too for a zone that is newer than this version, which a later one may have chosen. */
 export function isKnownZone(timeZone: string): boolean {
-  return canonicalName(timeZone) !== null;
+  return findZone(timeZone) !== null;
 }
 
 const NOT_A_ZONE = "This time zone is not known. Use a name such as Europe/Berlin.";
@@ -46,11 +42,12 @@ const NOT_A_ZONE = "This time zone is not known. Use a name such as Europe/Berli
 export const timeZoneSchema = z
   .string(NOT_A_ZONE)
   .trim()
-  .overwrite(respell)
+  .overwrite((name) => findZone(name)?.name ?? name)
   .refine(isKnownZone, NOT_A_ZONE);
 
+/** Two names for one zone, such as Asia/Kolkata and Asia/Calcutta, share their list of changes. */
 export function isSameZone(a: string, b: string): boolean {
-  return a === b || (canonicalName(a) ?? a) === (canonicalName(b) ?? b);
+  return a === b || (findZone(a)?.untils ?? a) === (findZone(b)?.untils ?? b);
 }
 
 /** As people say it: "New York". Etc/GMT+5 keeps its prefix, since it is five hours behind GMT. */
@@ -59,52 +56,52 @@ export function zoneName(timeZone: string): string {
   return timeZone.replace(/.*\//, "").replaceAll("_", " ");
 }
 
-function readOffset(timeZone: string, epochMinute: number): number {
-  const canonical = canonicalName(timeZone);
-  const offset = canonical ? tzOffset(canonical, new Date(epochMinute * MINUTE_MS)) : NaN;
-  if (Number.isNaN(offset)) {
-    const message = `The time zone ${quoted(timeZone)} is not known on this device.`;
-    throw new Refusal("unknown_zone", message, "time_zone");
-  }
-  // Adding zero turns the -0 that UTC can give into 0.
-  return Math.round(offset) + 0;
-}
-
-/** The first minute after `from`, up to `to`, at which the offset is no longer `offset`. */
-function findChange(timeZone: string, offset: number, from: number, to: number): number {
-  while (to - from > 1) {
-    const middle = Math.floor((from + to) / 2);
-    if (readOffset(timeZone, middle) === offset) from = middle;
-    else to = middle;
-  }
-  return to;
-}
-
-// Intl is slow on phones, so it is asked about a zone one year at a time and only once.
-function yearTable(timeZone: string, year: number): ZoneTable {
-  return yearTables.get(`${timeZone} ${year}`, () => {
-    const first = Date.UTC(year, 0, 1) / MINUTE_MS;
-    const last = Date.UTC(year + 1, 0, 1) / MINUTE_MS - 1;
-    let offset = readOffset(timeZone, first);
-    const table: ZoneTable = [[first * 60, offset]];
-    for (let from = first; from < last; from += PROBE_MINUTES) {
-      const to = Math.min(from + PROBE_MINUTES, last);
-      const next = readOffset(timeZone, to);
-      if (next !== offset) table.push([findChange(timeZone, offset, from, to) * 60, next]);
-      offset = next;
-    }
-    return table;
+function tableFrom(timeZone: string, firstYear: number): ZoneTable {
+  return lockTables.get(`${timeZone} ${firstYear}`, () => {
+    const { untils, offsets } = knownZone(timeZone);
+    const start = Date.UTC(firstYear, 0) / 1000;
+    const end = Date.UTC(firstYear + TABLE_YEARS, 0) / 1000;
+    // The library counts minutes behind UTC. Subtracting from zero never gives -0.
+    const rows: ZoneTable = offsets.map((behind, i) => [
+      Math.max(start, (untils[i - 1] ?? -Infinity) / 1000),
+      0 - Math.round(behind),
+    ]);
+    return rows
+      .filter(([from], i) => from < end && from !== rows[i + 1]?.[0])
+      .filter(([, offset], i, kept) => offset !== kept[i - 1]?.[1]);
   });
 }
 
 /** The table that a lock is sent: twelve years from the start of last year. Callers share it. */
 export function zoneTable(timeZone: string, now: number): ZoneTable {
-  const firstYear = new Date(now).getUTCFullYear() - 1;
-  return lockTables.get(`${timeZone} ${firstYear}`, () =>
-    Array.from({ length: TABLE_YEARS }, (_, i) => yearTable(timeZone, firstYear + i))
-      .flat()
-      .filter(([, offset], i, rows) => offset !== rows[i - 1]?.[1])
-  );
+  return tableFrom(timeZone, new Date(now).getUTCFullYear() - 1);
+}
+
+/** What a lock reports of its table: the `ZONE_RULES` that made it, its start, and a checksum. */
+export const zoneSummarySchema = z.tuple([z.string().max(16), z.int(), z.int()]);
+export type ZoneSummary = z.infer<typeof zoneSummarySchema>;
+
+const CHECKSUM_MODULUS = 999_983;
+
+function checksum(table: ZoneTable): number {
+  return table.flat().reduce((sum, value) => (sum * 31 + value + 1080) % CHECKSUM_MODULUS, 0);
+}
+
+export function summariseZone(rules: string, table: ZoneTable): ZoneSummary {
+  return [rules, table[0]?.[0] ?? 0, checksum(table)];
+}
+
+/** A door that is seldom visited gets its next table this long before it needs it. */
+const RENEWAL_YEARS = 5;
+
+/** A new edition that leaves the zone as it was outdates nothing, and an older edition never does. */
+export function isZoneTableOutdated(held: ZoneSummary, timeZone: string, now: number): boolean {
+  if (!isKnownZone(timeZone)) return false;
+  const [rules, fromSeconds, sum] = held;
+  const firstYear = new Date(fromSeconds * 1000).getUTCFullYear();
+  const age = new Date(now).getUTCFullYear() - firstYear;
+  if (!(age >= 0 && age < TABLE_YEARS - RENEWAL_YEARS)) return true;
+  return rules < ZONE_RULES && sum !== checksum(tableFrom(timeZone, firstYear));
 }
 
 /** Minutes ahead of UTC at an instant. An empty table stands for UTC. */
@@ -118,7 +115,7 @@ export function offsetAt(table: ZoneTable, instant: number): number {
 }
 
 function offsetMs(timeZone: string, instant: number): number {
-  return offsetAt(yearTable(timeZone, new Date(instant).getUTCFullYear()), instant) * MINUTE_MS;
+  return offsetAt(zoneTable(timeZone, instant), instant) * MINUTE_MS;
 }
 
 /** What a clock in the zone reads at an instant, in the UTC fields of a Date. */
@@ -136,7 +133,6 @@ export function instantsOf(reading: number, timeZone: string): number[] {
 
 /** The instant at which the clocks jump over a reading that they skip. */
 export function jumpOver(reading: number, timeZone: string): number {
-  const from = Math.floor((reading - DAY_MS) / MINUTE_MS);
-  const to = Math.ceil((reading + DAY_MS) / MINUTE_MS);
-  return findChange(timeZone, readOffset(timeZone, from), from, to) * MINUTE_MS;
+  const changes = zoneTable(timeZone, reading).map(([fromSeconds]) => fromSeconds * 1000);
+  return changes.find((instant) => instant > reading - DAY_MS)!;
 }

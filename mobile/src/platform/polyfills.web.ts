@@ -1,2 +1,0 @@
-// Browsers have the whole of Intl.
-export {};
