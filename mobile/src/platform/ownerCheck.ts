@@ -20,3 +20,16 @@ export async function checkOwner(promptMessage: string): Promise<boolean> {
     asking = false;
   }
 }
+
+/** One prompt covers a run of sensitive steps, such as sharing the PINs of several people. */
+const CONFIRMED_FOR_MS = 60_000;
+let confirmedAt = -Infinity;
+
+/** Goes before anything sensitive. A device with no screen lock has nothing to ask for. */
+export async function ownerAllows(promptMessage: string): Promise<boolean> {
+  const isRecent = Math.abs(Date.now() - confirmedAt) < CONFIRMED_FOR_MS;
+  if (isRecent || !(await canCheckOwner())) return true;
+  if (!(await checkOwner(promptMessage))) return false;
+  confirmedAt = Date.now();
+  return true;
+}

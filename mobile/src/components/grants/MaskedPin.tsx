@@ -1,11 +1,19 @@
 import { useState, type ReactElement } from "react";
 import { copyText, IconButton, LabelledValue, Text } from "@/components/ui";
+import { useAction } from "@/hooks/useAction";
+import { ownerAllows } from "@/platform/ownerCheck";
 import { METHODS } from "./methods";
 
 export function MaskedPin({ pin }: { pin: string }): ReactElement {
   // Remembers which PIN was revealed, so that a recycled row never shows the next person's.
   const [revealedPin, setRevealedPin] = useState<string | null>(null);
   const revealed = revealedPin === pin;
+  const reveal = useAction(async () => {
+    if (await ownerAllows("Show the PIN")) setRevealedPin(pin);
+  });
+  const copy = useAction(async () => {
+    if (await ownerAllows("Copy the PIN")) await copyText("PIN", pin);
+  });
   return (
     <LabelledValue
       {...METHODS.pin}
@@ -14,13 +22,9 @@ export function MaskedPin({ pin }: { pin: string }): ReactElement {
           <IconButton
             icon={revealed ? "eye-off-outline" : "eye-outline"}
             label={revealed ? "Hide PIN" : "Show PIN"}
-            onPress={() => setRevealedPin(revealed ? null : pin)}
+            onPress={revealed ? () => setRevealedPin(null) : reveal.run}
           />
-          <IconButton
-            icon="copy-outline"
-            label="Copy PIN"
-            onPress={() => void copyText("PIN", pin)}
-          />
+          <IconButton icon="copy-outline" label="Copy PIN" onPress={copy.run} />
         </>
       }
     >

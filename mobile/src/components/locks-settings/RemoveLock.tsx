@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { Banner, Button, useConfirm, useToast } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
 import { useClient } from "@/hooks/useClient";
+import { ownerAllows } from "@/platform/ownerCheck";
 
 export function RemoveLock({ lock }: { lock: LockView }): ReactElement {
   const { locks } = useClient();
@@ -19,7 +20,7 @@ export function RemoveLock({ lock }: { lock: LockView }): ReactElement {
       confirmLabel: "Remove lock",
       danger: true,
     });
-    if (sure) await locks.remove(lock.id);
+    if (sure && (await ownerAllows("Remove the lock"))) await locks.remove(lock.id);
   });
   const forget = useAction(async () => {
     const sure = await confirm({
@@ -29,7 +30,7 @@ export function RemoveLock({ lock }: { lock: LockView }): ReactElement {
       confirmLabel: "Forget anyway",
       danger: true,
     });
-    if (!sure) return;
+    if (!sure || !(await ownerAllows("Forget the lock"))) return;
     await locks.forget(lock.id);
     toast(`${lock.name} was forgotten`);
     if (!besideList) router.dismissTo("/");

@@ -9,6 +9,7 @@ import { nameLocks } from "@/components/people/peopleWords";
 import { Banner, Button, Screen, Text, useConfirm, useLeaveGuard, useToast } from "@/components/ui";
 import { asRefusal, useAction } from "@/hooks/useAction";
 import { useClient, useClientState } from "@/hooks/useClient";
+import { ownerAllows } from "@/platform/ownerCheck";
 import { countOf } from "@/utils/countOf";
 import { goBack } from "@/utils/goBack";
 import { TransferTerms } from "./TransferTerms";
@@ -56,7 +57,7 @@ function TransferForm({ lockIds }: { lockIds: string[] }): ReactElement {
         confirmLabel: "Transfer",
         danger: true,
       });
-      if (!sure) return;
+      if (!sure || !(await ownerAllows("Confirm the transfer"))) return;
       for (const id of unsent) await transfers.send(id, recipient).catch((e) => blame(id, e));
       toast("Transfer request sent");
       release();
