@@ -8,7 +8,7 @@ import {
   sealJson,
 } from "@smartlock/protocol";
 import { Keyring } from "../../packages/client/src/keys/keyring";
-import { createApi } from "../../packages/client/src/server/api";
+import { createApi } from "../../packages/client/src/serverLink/api";
 
 export const HOUR = 3_600_000;
 export const DAY = 24 * HOUR;

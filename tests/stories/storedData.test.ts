@@ -12,7 +12,7 @@ const damage = (part) => (stored) =>
 it.each([
   ["lock record is damaged", damage("/lock/")],
   ["grant record is damaged", damage("/grant/")],
-  ["newer version", (stored) => stored.set("device", '{"format":2,"id":"00000001"}')],
+  ["newer version", (stored) => stored.set("device", '{"format":999,"id":"00000001"}')],
 ])("reports unreadable storage and writes nothing: %s", async (problem, spoil) => {
   const { world, owner, lock } = await scene();
   const id = await owner.give(lock, "Ada", { pin: "482915" });

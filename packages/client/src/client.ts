@@ -1,4 +1,13 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
+import { createAccountActions } from "./actions/accountActions";
+import type { ActionContext } from "./actions/context";
+import { createGatewayActions } from "./actions/gatewayActions";
+import { createGrantActions } from "./actions/grantActions";
+import { createGroupActions } from "./actions/groupActions";
+import { createLockActions } from "./actions/lockActions";
+import { createLogActions } from "./actions/logActions";
+import { createPairingActions } from "./actions/pairingActions";
+import { createTransferActions } from "./actions/transferActions";
 import type {
   AccountActions,
   AuthActions,
@@ -9,19 +18,12 @@ import type {
   LogActions,
   PairingActions,
   TransferActions,
-} from "./actions";
-import { createAccountActions } from "./account/accountActions";
-import { createAuthActions } from "./account/authActions";
-import { Sessions } from "./account/sessions";
-import { createPairingActions } from "./doors/pairingActions";
-import { createGatewayActions } from "./fleet/gatewayActions";
-import { createGroupActions } from "./fleet/groupActions";
-import { createLockActions } from "./fleet/lockActions";
-import { createLogActions } from "./fleet/logActions";
-import { createTransferActions } from "./fleet/transferActions";
-import { createGrantActions } from "./grants/grantActions";
-import type { ClientPorts } from "./ports";
-import { EMPTY_FLEET, type ClientState } from "./state";
+} from "./actions/types";
+import type { ClientPorts } from "./platform/ports";
+import { createAuthActions } from "./session/authActions";
+import { Sessions } from "./session/sessions";
+import { createGrantQueries, type GrantQueries } from "./views/grantQueries";
+import { EMPTY_FLEET, type ClientState } from "./views/state";
 
 export interface ClientOptions {
   /**
@@ -51,7 +53,7 @@ export interface Client {
   pairing: PairingActions;
   locks: LockActions;
   groups: GroupActions;
-  grants: GrantActions;
+  grants: GrantActions & GrantQueries;
   logs: LogActions;
   gateways: GatewayActions;
   transfers: TransferActions;
@@ -66,20 +68,23 @@ export function createClient(ports: ClientPorts, options: ClientOptions = {}): C
     radio: ports.radio?.state() ?? "unsupported",
   }));
   const sessions = new Sessions(ports, store, options.background ?? true);
-  const current = sessions.current;
+  const current = (): ActionContext => sessions.current().actionContext;
   return {
     store,
     start: () => sessions.resume(),
     stop: () => sessions.close(),
     sync: async (lockIds) => sessions.open?.sync(lockIds),
     setForeground: (active) => sessions.setForeground(active),
-    now: () => sessions.open?.now() ?? ports.clock.now(),
+    now: () => sessions.open?.storage.now() ?? ports.clock.now(),
     auth: createAuthActions(ports, sessions),
     account: createAccountActions(current),
     pairing: createPairingActions(current),
     locks: createLockActions(current),
     groups: createGroupActions(current),
-    grants: createGrantActions(current),
+    grants: {
+      ...createGrantActions(current),
+      ...createGrantQueries(() => sessions.current().viewContext, store.getState),
+    },
     logs: createLogActions(current),
     gateways: createGatewayActions(current),
     transfers: createTransferActions(current),

@@ -1,7 +1,7 @@
-export * from "./actions";
+export * from "./actions/types";
 export * from "./client";
-export type * from "./ports";
-export * from "./state";
+export type * from "./platform/ports";
+export * from "./views/state";
 export * from "./importing";
 export * from "./select/locks";
 export * from "./select/searchLocks";
@@ -9,3 +9,6 @@ export * from "./select/searchPeople";
 export { walkingList, type Concern, type WalkingRound } from "./select/attention";
 export * from "./select/people";
 export * from "./select/logFeed";
+export { MIN_PASSWORD_LENGTH } from "./keys/accountKeys";
+export type { UnlockRoute } from "./rules/unlockRoute";
+export type { ShareMessage } from "./views/shareMessage";

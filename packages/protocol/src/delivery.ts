@@ -39,7 +39,7 @@ export function isDue(parcel: Parcel, contents: string | undefined): boolean {
 }
 
 /** One visit to a lock, and the only delivery routine. It sends each parcel at most once. */
-export class Contact<P extends Parcel> {
+export class LockVisit<P extends Parcel> {
   private readonly sent = new Set<string>();
   private batchSize = FIRST_BATCH;
   private cursor: Cursor;
@@ -70,9 +70,9 @@ export class Contact<P extends Parcel> {
     return this.roundTrip([], envelopes, true);
   }
 
-  /** Delivers all that is due and reads all that is new. `yields` lets an unlock go first. */
-  async deliverAll(yields: () => boolean = () => false): Promise<void> {
-    while (!yields()) {
+  /** Delivers all that is due and reads all that is new. `shouldYield` lets an unlock go first. */
+  async deliverAll(shouldYield: () => boolean = () => false): Promise<void> {
+    while (!shouldYield()) {
       const batch = await this.nextBatch(Infinity);
       const clock = this.clockCorrection();
       const allRead = this.last && (!this.isOurs() || (this.last.cursor && !this.last.more));
@@ -119,3 +119,5 @@ export class Contact<P extends Parcel> {
     return reply;
   }
 }
+
+export { LockVisit as Contact };

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 import { deletion, FROM_START, grant, paired, pinOf } from "../../firmware/test/bench";
-import { Contact, keyIdOf, openLink } from "../src";
+import { LockVisit, keyIdOf, openLink } from "../src";
 
 /** A carrier with no key, who drops a parcel once the lock has read it. */
 function carrier(bench, frames, radio = bench.simulator.createRadio({ packetBytes: 20 })) {
@@ -26,7 +26,7 @@ function carrier(bench, frames, radio = bench.simulator.createRadio({ packetByte
       });
     },
   };
-  const visit = async () => new Contact(await openLink(radio, bench.scope, bench.clock), courier);
+  const visit = async () => new LockVisit(await openLink(radio, bench.scope, bench.clock), courier);
   return { waiting, visit };
 }
 

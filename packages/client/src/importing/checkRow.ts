@@ -8,7 +8,7 @@ import {
   type Schedule,
 } from "@smartlock/domain";
 import { memoize } from "es-toolkit";
-import type { LockView } from "../state";
+import type { LockView } from "../views/state";
 import { append, personKey, type Holding, type Ledger } from "./ledger";
 
 const ANOTHER_PERSON = "If this is another person, give them their own contact.";

@@ -1,7 +1,7 @@
 import { foldName, isExpired, type Schedule } from "@smartlock/domain";
 import { memoize, uniq } from "es-toolkit";
 import type { Client } from "../client";
-import type { GrantView } from "../state";
+import type { GrantView } from "../views/state";
 
 /** Access that a person has at a lock, or that an earlier row gives them. */
 export interface Holding {

@@ -1,6 +1,6 @@
 import { firstFew, foldName, Refusal } from "@smartlock/domain";
 import { uniq } from "es-toolkit";
-import type { LockView } from "../state";
+import type { LockView } from "../views/state";
 import { append } from "./ledger";
 
 const CANDIDATES_SHOWN = 5;

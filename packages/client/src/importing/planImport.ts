@@ -1,8 +1,8 @@
 import { readImportFile, Refusal, type ImportRow } from "@smartlock/domain";
 import { sumBy, uniq } from "es-toolkit";
-import type { GrantDraft } from "../actions";
+import type { GrantDraft } from "../actions/types";
 import type { Client } from "../client";
-import type { LockView } from "../state";
+import type { LockView } from "../views/state";
 import { checkRow, type RowCheck } from "./checkRow";
 import { append, Ledger, personKey } from "./ledger";
 import { rowLockResolver } from "./rowLocks";

@@ -1,5 +1,5 @@
 import { compareNames, foldName, Refusal, type ImportRow } from "@smartlock/domain";
-import type { ClientState, LockView } from "../state";
+import type { ClientState, LockView } from "../views/state";
 import { lockFinder } from "./lockFinder";
 
 /** Gives the locks that a row of an import file names, or refuses with the reason. */

@@ -17,14 +17,14 @@ import {
   type RewrapRoute,
 } from "@smartlock/protocol";
 import { base32crockford } from "@scure/base";
-import { MIN_PASSWORD_LENGTH } from "../actions";
-import type { Scrypt } from "../ports";
+import type { Scrypt } from "../platform/ports";
 
 const SCRYPT_COST = { N: 2 ** 16, r: 8, p: 2, dkLen: KEY_BYTES };
+export const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 1024;
 const RECOVERY_KEY_BYTES = 20;
 
-/** What a password or a recovery key yields: a secret for the server, and a key that it never sees. */
+/** What a password or a recovery key shouldYield: a secret for the server, and a key that it never sees. */
 export interface Wrapper {
   secret: string;
   wrap(accountKey: Key, random: RandomBytes): string;

@@ -44,10 +44,10 @@ export class Keyring {
   /** Every admin key that the lock has had and that this account can read. */
   keysOf(lock: Lock): Key[] {
     const wrapped = [lock.admin_key_enc ?? [], lock.past_keys_enc].flat();
-    const own = wrapped.flatMap((text) => this.once(lock, text, () => [this.unwrap(lock, text)]));
+    const own = wrapped.flatMap((text) => this.cached(lock, text, () => [this.unwrap(lock, text)]));
     const { handover } = lock;
     const inherited = handover
-      ? this.once(lock, handover, () => this.openHandover(lock, handover))
+      ? this.cached(lock, handover, () => this.openHandover(lock, handover))
       : [];
     return uniqBy([...own, ...inherited], keyIdOf);
   }
@@ -128,7 +128,7 @@ export class Keyring {
     return { key: this.accountKey, purpose: "lock-key", scope: scopeOf(lock) };
   }
 
-  private once(lock: Lock, sealed: string, read: () => Key[]): Key[] {
+  private cached(lock: Lock, sealed: string, read: () => Key[]): Key[] {
     const name = scopeOf(lock) + sealed;
     const keys = this.opened.get(name) ?? unlessForged([], read);
     this.opened.set(name, keys);

@@ -1,5 +1,5 @@
 import { compareNames, UNGROUPED } from "@smartlock/domain";
-import { PROBLEM_KINDS, type ClientState, type LockProblem, type LockView } from "../state";
+import { PROBLEM_KINDS, type ClientState, type LockProblem, type LockView } from "../views/state";
 
 /** `exposed`: the door may open for someone it should not. `behind`: changes have not arrived. */
 const CONCERNS = ["exposed", "behind", "upkeep"] as const;

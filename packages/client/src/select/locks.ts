@@ -1,6 +1,6 @@
 import { compareNames, UNGROUPED } from "@smartlock/domain";
 import { groupBy } from "es-toolkit";
-import type { ClientState, GroupView, LockView } from "../state";
+import type { ClientState, GroupView, LockView } from "../views/state";
 import { urgency } from "./attention";
 
 /** Lower comes first; equals go by name. */

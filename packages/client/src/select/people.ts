@@ -1,6 +1,6 @@
 import { compareNames, isExpired } from "@smartlock/domain";
 import { countBy, groupBy, maxBy, uniqBy } from "es-toolkit";
-import type { ClientState, GrantStatusKind, GrantView } from "../state";
+import type { ClientState, GrantStatusKind, GrantView } from "../views/state";
 
 export interface Person {
   id: string;

@@ -1,7 +1,7 @@
 import { compareNames, foldName, UNGROUPED } from "@smartlock/domain";
 import { deburr, isEqual, memoize } from "es-toolkit";
 import MiniSearch from "minisearch";
-import type { ClientState, GrantView, LockView } from "../state";
+import type { ClientState, GrantView, LockView } from "../views/state";
 
 export interface LockMatch {
   lockId: string;

@@ -1,7 +1,7 @@
 import { foldName } from "@smartlock/domain";
 import { deburr } from "es-toolkit";
 import MiniSearch from "minisearch";
-import type { ClientState } from "../state";
+import type { ClientState } from "../views/state";
 import type { Person } from "./people";
 
 const fold = (text: string): string => deburr(foldName(text));

@@ -1,10 +1,10 @@
 import { Refusal } from "@smartlock/domain";
 import { dequal } from "dequal/lite";
 import pLimit from "p-limit";
-import type { Storage } from "../ports";
-import { parseStored } from "./format";
+import type { Storage } from "../platform/ports";
+import { decodeEntry, encodeEntry } from "./format";
 import { Table, type Keyed } from "./table";
-import { FIRST_TABLES, LATER_TABLES } from "./tables";
+import { TABLE_NAMES } from "./tables";
 import type { Entry, PendingOp, TableName, Tables } from "./tables";
 
 export interface Change {
@@ -30,20 +30,25 @@ export interface Transaction {
  * so neither is ever kept without the other. Memory changes only after storage has.
  */
 export class Database {
-  readonly tables = Object.fromEntries(
-    [...FIRST_TABLES, ...LATER_TABLES].map((name) => [name, new Table()])
-  ) as { [T in TableName]: Table<Tables[T]> };
+  readonly tables = Object.fromEntries(TABLE_NAMES.map((name) => [name, new Table()])) as {
+    [T in TableName]: Table<Tables[T]>;
+  };
   /** How many PendingOps have been made since the start. */
   saves = 0;
   private readonly inTurn = pLimit(1);
+  private readonly listeners: ((changes: Change[]) => void)[] = [];
   private closed = false;
 
   constructor(
     private readonly storage: Storage,
     private readonly accountId: string,
-    private readonly newId: () => string,
-    private readonly onChange: (changes: Change[]) => void
+    private readonly newId: () => string
   ) {}
+
+  /** The listener hears of each transaction once it is stored. */
+  onChange(listener: (changes: Change[]) => void): void {
+    this.listeners.push(listener);
+  }
 
   /** Transactions wait for it. If it fails, none ever runs, so nothing unread is overwritten. */
   load(names: TableName[], before?: () => Promise<void>): Promise<void> {
@@ -69,7 +74,7 @@ export class Database {
       );
       if (changes.length === 0) return result;
       await this.storage
-        .write(changes.map(([key, { entry }]) => [key, entry && JSON.stringify(entry)]))
+        .write(changes.map(([key, { entry }]) => [key, entry && encodeEntry(entry)]))
         .catch(() => {
           throw new Refusal(
             "storage",
@@ -77,7 +82,8 @@ export class Database {
           );
         });
       for (const [, { table, record, entry }] of changes) this.table(table).set(record.id, entry);
-      this.onChange(changes.map(([, change]) => change));
+      const stored = changes.map(([, change]) => change);
+      for (const listener of this.listeners) listener(stored);
       return result;
     });
   }
@@ -94,7 +100,7 @@ export class Database {
 
   /** After `close`. The profile goes first, so that a half-erased cache is fetched again in full. */
   async erase(keep: TableName[]): Promise<void> {
-    for (const name of [...FIRST_TABLES, ...LATER_TABLES].filter((name) => !keep.includes(name))) {
+    for (const name of TABLE_NAMES.filter((name) => !keep.includes(name))) {
       const keys = this.table(name)
         .all()
         .map(({ id }) => this.key(name, id));
@@ -112,7 +118,7 @@ export class Database {
 
   private async loadTable(name: TableName): Promise<void> {
     for (const [, text] of await this.storage.read(this.key(name, ""))) {
-      const entry = parseStored(name, text, asEntry);
+      const entry = decodeEntry(name, text);
       this.table(name).set(entry.record.id, entry);
     }
   }
@@ -140,11 +146,4 @@ export class Database {
     };
     return tx;
   }
-}
-
-function asEntry(value: unknown): Entry<Keyed> {
-  const entry = value as Entry<Keyed>;
-  if (typeof entry.record.id !== "string" || entry.op === undefined)
-    throw new TypeError("No record");
-  return entry;
 }

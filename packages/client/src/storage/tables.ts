@@ -1,25 +1,27 @@
-import type {
-  Access,
-  AccessEvent,
-  Account,
-  Cursor,
-  Gateway,
-  GrantRecord,
-  Lock,
-  LockGroup,
-  ParkedFrame,
-  Transfer,
+import {
+  accessEventSchema,
+  accessSchema,
+  accountSchema,
+  cursorSchema,
+  gatewaySchema,
+  grantRecordSchema,
+  groupSchema,
+  lockSchema,
+  parkedFrameSchema,
+  transferSchema,
+  type Account,
 } from "@smartlock/domain";
-import type { ReportBody } from "@smartlock/protocol";
+import { z } from "zod";
 
-/** The server lacks the record that this is stored with, which is its payload. */
-export interface PendingOp {
+/** Marks a record that the server does not have yet. It is stored with the record. */
+export const pendingOpSchema = z.object({
   /** New with every change, so that an upload clears only the change that it carried. */
-  id: string;
-  op: "save" | "pair";
-  attempts: number;
-  error: string | null;
-}
+  id: z.string(),
+  op: z.enum(["save", "pair"]),
+  attempts: z.number(),
+  error: z.string().nullable(),
+});
+export type PendingOp = z.infer<typeof pendingOpSchema>;
 
 export interface Entry<Record> {
   record: Record;
@@ -27,71 +29,81 @@ export interface Entry<Record> {
 }
 
 /** A lock's signed report, on its way to the server. */
-export interface StoredReport {
-  id: string;
-  lock_id: string;
-  report: string;
-  read: ReportBody["read"];
-  read_at: number;
-  order: number;
-}
+const storedReportSchema = z.object({
+  id: z.string(),
+  lock_id: z.string(),
+  report: z.string(),
+  /** The stretch of the lock's changes and events that the report covers. */
+  read: z.object({ from: cursorSchema, to: cursorSchema }).nullable(),
+  read_at: z.number(),
+  order: z.number(),
+});
+export type StoredReport = z.infer<typeof storedReportSchema>;
 
 /** A pairing from the moment its key is stored until the lock's receipt is. */
-export interface PairingCandidate {
+const pairingCandidateSchema = z.object({
   /** The key's id. */
-  id: string;
-  hardware_id: string;
-  public_key: string;
-  admin_key_enc: string;
-  name: string;
-  group: string | null;
-  time_zone: string;
-  stamp: string;
+  id: z.string(),
+  hardware_id: z.string(),
+  public_key: z.string(),
+  admin_key_enc: z.string(),
+  name: z.string(),
+  group: z.string().nullable(),
+  time_zone: z.string(),
+  stamp: z.string(),
   /** A report with a higher serial is from after the lock was last seen in setup mode. */
-  serial: number;
-  dismissed: boolean;
-  created_at: number;
-}
+  serial: z.number(),
+  dismissed: z.boolean(),
+  created_at: z.number(),
+});
+export type PairingCandidate = z.infer<typeof pairingCandidateSchema>;
 
 /** What only this device knows about a lock. Its id is the lock's. */
-export interface LockNote {
-  id: string;
-  /** Bluetooth contacts in a row that failed while there was something to deliver. */
-  failures: number;
+const lockNoteSchema = z.object({
+  id: z.string(),
+  /** Bluetooth visits in a row that failed while there was something to deliver. */
+  failures: z.number(),
   /** The day of the last low-battery notice. */
-  notified_on: string | null;
+  notified_on: z.string().nullable(),
   /** The server's cursor, as the last upload left it. */
-  cursor: Cursor;
-}
+  cursor: cursorSchema,
+});
+export type LockNote = z.infer<typeof lockNoteSchema>;
 
-export interface Profile {
-  id: "profile";
-  account: Account;
-  epoch: string | null;
-  cursor: number;
+const profileSchema = z.object({
+  id: z.literal("profile"),
+  account: accountSchema,
+  /** Changes when the server is restored from a backup. */
+  epoch: z.string().nullable(),
+  /** How far this device has read the account's feed of changes. */
+  cursor: z.number(),
   /** The server's time less the device's. */
-  clock_offset: number;
-  synced_at: number | null;
-}
+  clock_offset: z.number(),
+  synced_at: z.number().nullable(),
+});
+export type Profile = z.infer<typeof profileSchema>;
 
-export interface Tables {
-  profile: Profile;
-  lock: Lock;
-  group: LockGroup;
-  grant: GrantRecord;
-  gateway: Gateway;
-  transfer: Transfer;
-  access: Access;
+/** Each table's records are checked against its schema when they are read. */
+export const TABLE_SCHEMAS = {
+  profile: profileSchema,
+  lock: lockSchema,
+  group: groupSchema,
+  grant: grantRecordSchema,
+  gateway: gatewaySchema,
+  transfer: transferSchema,
+  access: accessSchema,
   /** Frames that an app user carries; `stale` until fetched for the latest change. By lock id. */
-  carried: { id: string; frames: ParkedFrame[]; stale: boolean };
-  report: StoredReport;
-  pairing: PairingCandidate;
-  note: LockNote;
+  carried: z.object({ id: z.string(), frames: z.array(parkedFrameSchema), stale: z.boolean() }),
+  report: storedReportSchema,
+  pairing: pairingCandidateSchema,
+  note: lockNoteSchema,
   /** The public key first seen for an invitee, by address. */
-  invitee: { id: string; public_key: string };
-  log: { id: "recent"; events: AccessEvent[] };
-}
-export type TableName = keyof Tables;
+  invitee: z.object({ id: z.string(), public_key: z.string() }),
+  log: z.object({ id: z.literal("recent"), events: z.array(accessEventSchema) }),
+};
+export type TableName = keyof typeof TABLE_SCHEMAS;
+export type Tables = { [Name in TableName]: z.infer<(typeof TABLE_SCHEMAS)[Name]> };
+export const TABLE_NAMES = Object.keys(TABLE_SCHEMAS) as TableName[];
 
 /** Enough to draw the Locks screen. */
 export const FIRST_TABLES: TableName[] = [
@@ -104,8 +116,12 @@ export const FIRST_TABLES: TableName[] = [
   "pairing",
   "note",
 ];
-export const LATER_TABLES: TableName[] = ["grant", "carried", "report", "invitee", "log"];
+export const LATER_TABLES = TABLE_NAMES.filter((name) => !FIRST_TABLES.includes(name));
 
 export function blankNote(lockId: string): LockNote {
   return { id: lockId, failures: 0, notified_on: null, cursor: { rev: 0, seq: 0 } };
+}
+
+export function blankProfile(account: Account): Profile {
+  return { id: "profile", account, epoch: null, cursor: 0, clock_offset: 0, synced_at: null };
 }

@@ -7,13 +7,13 @@ import {
   zoneTable,
   type Access,
 } from "@smartlock/domain";
-import type { Session } from "../account/session";
-import type { AccessView } from "../state";
-import { accessBlock, noRoute, unlockRoute } from "./unlockRoute";
+import { accessBlock, noRoute, unlockRoute } from "../rules/unlockRoute";
+import type { ViewContext } from "./context";
+import type { AccessView } from "./state";
 
-export function accessView(session: Session, access: Access, now: number): AccessView {
+export function accessView(context: ViewContext, access: Access, now: number): AccessView {
   const { lock } = access;
-  const { connection } = session.server;
+  const connection = context.links.connection();
   // The lock is left to decide if the times may have changed since, or cannot be worked out here.
   const canTell = connection !== "offline" && isKnownZone(lock.time_zone);
   const denial = canTell ? checkSchedule(access, now, zoneTable(lock.time_zone, now)) : null;
@@ -22,6 +22,6 @@ export function accessView(session: Session, access: Access, now: number): Acces
     ...access,
     battery: batteryLevel(lock.battery_pct, lock.battery_updated_at, now),
     past: access.revoked || isExpired(access, now),
-    unlock: block ? noRoute(block) : unlockRoute(session, lock),
+    unlock: block ? noRoute(block) : unlockRoute(context.links, lock),
   };
 }

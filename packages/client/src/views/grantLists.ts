@@ -1,8 +1,8 @@
 import { compareNames, type Lock } from "@smartlock/domain";
-import type { Session } from "../account/session";
-import type { GrantView } from "../state";
+import type { ViewContext } from "./context";
 import { grantView } from "./grantView";
 import { reuseList } from "./reuse";
+import type { GrantView } from "./state";
 
 export interface GrantList {
   views: readonly GrantView[];
@@ -22,7 +22,7 @@ export function firstAfter(now: number, moments: (number | null)[]): number {
 export class GrantLists {
   private readonly lists = new Map<string, GrantList>();
 
-  constructor(private readonly session: Session) {}
+  constructor(private readonly context: ViewContext) {}
 
   forget(lockId: string): void {
     this.lists.delete(lockId);
@@ -31,9 +31,9 @@ export class GrantLists {
   of(lock: Lock, now: number, shown?: readonly GrantView[]): GrantList {
     const known = this.lists.get(lock.id);
     if (known && known.drawnAt <= now && now < known.until) return known;
-    const views = this.session.db.tables.grant
+    const views = this.context.db.tables.grant
       .ofLock(lock.id)
-      .map((grant) => grantView(this.session, lock, grant, now))
+      .map((grant) => grantView(this.context, lock, grant, now))
       .sort((a, b) => compareNames(a.holder_name, b.holder_name) || a.created_at - b.created_at);
     const moments = views.flatMap(({ valid_from, valid_to }) => [valid_from, valid_to]);
     const list = { views: reuseList(shown, views), drawnAt: now, until: firstAfter(now, moments) };

@@ -7,9 +7,9 @@ import {
   type Lock,
   type Receipt,
 } from "@smartlock/domain";
-import type { GrantStatus, GrantStatusKind, LockView, Tone } from "../state";
+import { STORAGE_FULL } from "../rules/receipts";
+import type { GrantStatus, GrantStatusKind, LockView, Tone } from "./state";
 
-export const STORAGE_FULL = "Lock storage full";
 export const SYNC_FAILED = "Sync failed – retry";
 const STILL_OPENS = "Still opens the door until the lock syncs";
 
@@ -58,7 +58,7 @@ export function grantStatus(situation: GrantSituation): GrantStatus {
     return status("unconfirmed", "danger", "Unconfirmed", detail);
   }
   if (grant.synced) return confirmedStatus(situation);
-  if (grant.revoked) return behind(situation, "Revoked", true);
+  if (grant.revoked) return undeliveredStatus(situation, "Revoked", true);
   if (!situation.proven) {
     const detail =
       "This was changed outside your devices, so it is not sent to the lock. Revoke it and give access again.";
@@ -67,7 +67,7 @@ export function grantStatus(situation: GrantSituation): GrantStatus {
   if (held?.suspended) {
     const detail =
       "The lock held something else for this person when its key changed. It opens nothing until the lock syncs.";
-    return { ...behind(situation, "On hold", false), detail };
+    return { ...undeliveredStatus(situation, "On hold", false), detail };
   }
   if (held && !covers(grantVersion(grant), held)) {
     const detail =
@@ -97,11 +97,11 @@ export function grantStatus(situation: GrantSituation): GrantStatus {
       : grant.changed_at > grant.created_at;
   if (grant.state === "expired") {
     return mayOpen("schedule")
-      ? behind(situation, "Expired", true)
+      ? undeliveredStatus(situation, "Expired", true)
       : status("expired", "neutral", "Expired");
   }
-  if (grant.paused && mayOpen("paused")) return behind(situation, "Pausing", true);
-  return behind(situation, null, false);
+  if (grant.paused && mayOpen("paused")) return undeliveredStatus(situation, "Pausing", true);
+  return undeliveredStatus(situation, null, false);
 }
 
 function confirmedStatus({ grant, lock, held, now }: GrantSituation): GrantStatus {
@@ -125,9 +125,13 @@ function confirmedStatus({ grant, lock, held, now }: GrantSituation): GrantStatu
   return status("active", "good", "Active");
 }
 
-function behind(situation: GrantSituation, label: string | null, stillOpens: boolean): GrantStatus {
+function undeliveredStatus(
+  situation: GrantSituation,
+  label: string | null,
+  stillOpens: boolean
+): GrantStatus {
   const { grant, failed, progress } = situation;
-  const effect = stillOpens ? STILL_OPENS : meanwhile(situation);
+  const effect = stillOpens ? STILL_OPENS : effectUntilSync(situation);
   const since = grant.changed_at;
   const kind = (otherwise: GrantStatusKind): GrantStatusKind =>
     stillOpens ? "still_opens" : otherwise;
@@ -144,12 +148,17 @@ function behind(situation: GrantSituation, label: string | null, stillOpens: boo
       canRetry: true,
     };
   return {
-    ...status(kind("waiting"), tone, label ?? "Pending sync", `${effect}. ${awaited(situation)}`),
+    ...status(
+      kind("waiting"),
+      tone,
+      label ?? "Pending sync",
+      `${effect}. ${describeWait(situation)}`
+    ),
     since,
   };
 }
 
-function meanwhile({ grant, held }: GrantSituation): string {
+function effectUntilSync({ grant, held }: GrantSituation): string {
   if (held?.slot === undefined || !held.stamps) return "Does not open the door yet";
   if (grant.credentials.some(({ id, removed }) => removed && held.credentials?.includes(id))) {
     return "A removed tag or finger still opens the door until the lock syncs";
@@ -160,7 +169,7 @@ function meanwhile({ grant, held }: GrantSituation): string {
     : "The earlier settings apply until the lock syncs";
 }
 
-function awaited({ lock, uploaded }: GrantSituation): string {
+function describeWait({ lock, uploaded }: GrantSituation): string {
   if (!lock.gateway_id) return "Waiting for a phone to come near the lock.";
   if (!uploaded) return "Waiting for this device to be online or near the lock.";
   return lock.online

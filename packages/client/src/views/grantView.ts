@@ -1,19 +1,19 @@
 import { heldBy, presentGrant, type GrantRecord, type Lock } from "@smartlock/domain";
 import { MAX_RETRIES } from "@smartlock/protocol";
-import type { Session } from "../account/session";
 import { pinKeyId } from "../keys/keyring";
 import { isGrantProven } from "../keys/proofs";
-import { hasFailed } from "../server/retries";
-import type { GrantNotice, GrantView } from "../state";
+import { hasFailed } from "../serverLink/retries";
 import type { PendingOp } from "../storage/tables";
+import type { ViewContext } from "./context";
 import { grantStatus, refusalOf, type GrantSituation } from "./grantStatus";
+import type { GrantNotice, GrantView } from "./state";
 
 /** Some way of delivering to this lock has used up its retries. */
-export function deliveryHasFailed(session: Session, lock: Lock): boolean {
-  const { op } = session.db.tables.lock.entry(lock.id) ?? {};
+export function deliveryHasFailed(context: ViewContext, lock: Lock): boolean {
+  const { op } = context.db.tables.lock.entry(lock.id) ?? {};
   return (
     lock.delivery_failed ||
-    session.noteOf(lock.id).failures > MAX_RETRIES ||
+    context.noteOf(lock.id).failures > MAX_RETRIES ||
     (op?.op === "pair" && hasFailed(op))
   );
 }
@@ -22,28 +22,28 @@ export function deliveryHasFailed(session: Session, lock: Lock): boolean {
 const deletedViews = new WeakMap<GrantRecord, GrantView>();
 
 export function grantView(
-  session: Session,
+  context: ViewContext,
   lock: Lock,
   record: GrantRecord,
   now: number
 ): GrantView {
-  const view = deletedViews.get(record) ?? drawGrant(session, lock, record, now);
+  const view = deletedViews.get(record) ?? drawGrant(context, lock, record, now);
   if (record.revoked && record.held?.deleted) deletedViews.set(record, view);
   return view;
 }
 
-function drawGrant(session: Session, lock: Lock, record: GrantRecord, now: number): GrantView {
+function drawGrant(context: ViewContext, lock: Lock, record: GrantRecord, now: number): GrantView {
   const grant = presentGrant(record, lock, now);
-  const op = session.db.tables.grant.entry(record.id)?.op ?? null;
+  const op = context.db.tables.grant.entry(record.id)?.op ?? null;
   const situation: GrantSituation = {
     grant,
     lock,
     held: heldBy(lock, record.held),
-    proven: grant.synced || isGrantProven(session.keyring, lock, record),
+    proven: grant.synced || isGrantProven(context.keyring, lock, record),
     foreignKey:
-      lock.door_key_id !== lock.key_id && !session.keyring.keyById(lock, lock.door_key_id),
-    failed: hasFailed(op) || deliveryHasFailed(session, lock),
-    progress: session.doors.progressOf(lock.id),
+      lock.door_key_id !== lock.key_id && !context.keyring.keyById(lock, lock.door_key_id),
+    failed: hasFailed(op) || deliveryHasFailed(context, lock),
+    progress: context.links.progressOf(lock.id),
     uploaded: op === null,
     now,
   };
@@ -52,13 +52,13 @@ function drawGrant(session: Session, lock: Lock, record: GrantRecord, now: numbe
   return Object.assign(grant, {
     status,
     past,
-    notices: past || grant.revoked ? [] : noticesOf(session, situation, op),
+    notices: past || grant.revoked ? [] : noticesOf(context, situation, op),
     sync_error: refusalOf(situation) ?? (status.canRetry ? ("failed" as const) : null),
   });
 }
 
 function noticesOf(
-  session: Session,
+  context: ViewContext,
   { grant, lock, held }: GrantSituation,
   op: PendingOp | null
 ): GrantNotice[] {
@@ -70,7 +70,7 @@ function noticesOf(
       : `Bluetooth works once ${email} has signed up and this app has been online since.`;
     notices.push({ kind: "invitee_unregistered", text });
   }
-  const pinnedKey = session.db.tables.invitee.get(email ?? "")?.public_key;
+  const pinnedKey = context.db.tables.invitee.get(email ?? "")?.public_key;
   if (publicKey && pinnedKey && publicKey !== pinnedKey) {
     const text = `The account ${email} has new keys, as after a password reset. Check with them before you trust it.`;
     notices.push({ kind: "key_changed", text });

@@ -1,10 +1,11 @@
 import { count, firstFew, isReset } from "@smartlock/domain";
-import type { Session } from "../account/session";
-import { hasFailed } from "../server/retries";
-import { PROBLEM_KINDS } from "../state";
-import type { GrantStatusKind, GrantView, LockProblem, LockView, Tone } from "../state";
-import { STORAGE_FULL, SYNC_FAILED } from "./grantStatus";
+import { STORAGE_FULL } from "../rules/receipts";
+import { hasFailed } from "../serverLink/retries";
+import type { ViewContext } from "./context";
+import { SYNC_FAILED } from "./grantStatus";
 import { deliveryHasFailed } from "./grantView";
+import { PROBLEM_KINDS } from "./state";
+import type { GrantStatusKind, GrantView, LockProblem, LockView, Tone } from "./state";
 
 const NAMES_SHOWN = 3;
 
@@ -16,7 +17,7 @@ function namesOf(grants: GrantView[]): string {
 }
 
 export function lockProblems(
-  session: Session,
+  context: ViewContext,
   lock: LockView,
   grants: readonly GrantView[],
   now: number
@@ -46,7 +47,7 @@ export function lockProblems(
   const keyBehind = lock.door_key_id !== lock.key_id || !lock.admin_key_enc;
   if (keyBehind && lock.inherited_key_ids.includes(lock.door_key_id ?? "")) {
     add("key_change", "danger", "Previous owner's key works at the door until the lock syncs");
-  } else if (keyBehind && session.keyring.keyById(lock, lock.door_key_id)) {
+  } else if (keyBehind && context.keyring.keyById(lock, lock.door_key_id)) {
     add("key_change", "danger", "The old key works at the door until the lock syncs");
   } else if (keyBehind) {
     const text =
@@ -56,12 +57,12 @@ export function lockProblems(
   if (lock.removing)
     add("removing", "warning", "Removing. Its codes work until the lock confirms the wipe.");
 
-  const { lock: locks, grant: records } = session.db.tables;
+  const { lock: locks, grant: records } = context.db.tables;
   const ownWork = lock.settings_waiting || lock.removing || keyBehind;
   const failed =
     grants.some(({ id, status }) => status.canRetry || hasFailed(records.entry(id)?.op)) ||
     hasFailed(locks.entry(lock.id)?.op) ||
-    (ownWork && deliveryHasFailed(session, lock));
+    (ownWork && deliveryHasFailed(context, lock));
   if (failed) add("failed", "danger", SYNC_FAILED);
 
   const refused = having("refused");

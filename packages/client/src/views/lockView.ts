@@ -1,15 +1,15 @@
 import { batteryLevel, heldBy, isReset, settingsOutstanding, type Lock } from "@smartlock/domain";
-import type { Session } from "../account/session";
-import type { GrantView, GroupView, LockView } from "../state";
+import { noRoute, unlockRoute } from "../rules/unlockRoute";
+import type { ViewContext } from "./context";
 import { lockProblems } from "./lockProblems";
-import { noRoute, unlockRoute } from "./unlockRoute";
+import type { GrantView, GroupView, LockView } from "./state";
 
 export function lockView(
-  session: Session,
+  context: ViewContext,
   lock: Lock,
-  context: { group: GroupView | undefined; grants: readonly GrantView[] | null; now: number }
+  options: { group: GroupView | undefined; grants: readonly GrantView[] | null; now: number }
 ): LockView {
-  const { group, grants, now } = context;
+  const { group, grants, now } = options;
   // A spread followed by new fields takes four times as long, and a start draws every lock.
   const view: LockView = Object.assign({}, lock, {
     group_id: group?.id ?? null,
@@ -18,19 +18,19 @@ export function lockView(
       (entry) =>
         grants &&
         heldBy(lock, entry)?.slot !== undefined &&
-        !session.db.tables.grant.get(entry.grant)
+        !context.db.tables.grant.get(entry.grant)
     ),
     battery: batteryLevel(lock.battery_pct, lock.battery_updated_at, now),
-    in_range: session.doors.nearby.adverts.has(lock.hardware_id),
+    in_range: context.links.adverts.has(lock.hardware_id),
     unlock: isReset(lock)
       ? noRoute("The lock was reset. Pair it again.")
-      : unlockRoute(session, lock),
-    progress: session.doors.progressOf(lock.id),
+      : unlockRoute(context.links, lock),
+    progress: context.links.progressOf(lock.id),
     settings_waiting: settingsOutstanding(lock),
     people: grants?.filter(({ past }) => !past).length ?? 0,
     problems: [],
   });
-  view.problems = lockProblems(session, view, grants ?? [], now);
+  view.problems = lockProblems(context, view, grants ?? [], now);
   return view;
 }
 

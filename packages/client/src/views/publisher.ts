@@ -7,21 +7,20 @@ import {
 } from "@smartlock/domain";
 import { uniqBy } from "es-toolkit";
 import type { StoreApi } from "zustand/vanilla";
-import type { Session } from "../account/session";
-import { mapInSlices } from "../slices";
-import type { AccessView, ClientState, GrantView, LockView } from "../state";
+import { mapInSlices } from "../platform/slices";
+import { foldGroups, type FoldedGroups } from "../rules/groups";
 import type { TableName } from "../storage/tables";
 import { accessView } from "./accessView";
 import { BatteryNotices } from "./batteryNotices";
+import type { ViewContext } from "./context";
 import { firstAfter, GrantLists } from "./grantLists";
-import { foldGroups, type FoldedGroups } from "./groupViews";
 import { isGone, lockView } from "./lockView";
 import { CopyOnWrite, reuse, reuseList } from "./reuse";
+import type { AccessView, ClientState, GrantView, LockView } from "./state";
 
 /** Turns records into what the screens show. It redraws only the locks that something touched. */
 export class Publisher {
   private readonly dirty = new Set<string>();
-  private readonly byHardware = new Map<string, Set<string>>();
   /** When time alone next changes a lock's view. */
   private readonly changesAt = new Map<string, number>();
   private readonly battery: BatteryNotices;
@@ -29,27 +28,25 @@ export class Publisher {
   private groups: FoldedGroups = foldGroups([]);
   private nearbyChanged = false;
   private scheduled = false;
+  private stopped = false;
   private wakeAt = Infinity;
   private cancelTimer = (): void => {};
 
   constructor(
-    private readonly session: Session,
+    private readonly context: ViewContext,
     private readonly store: StoreApi<ClientState>
   ) {
-    this.battery = new BatteryNotices(session);
-    this.grantLists = new GrantLists(session);
+    this.battery = new BatteryNotices(context);
+    this.grantLists = new GrantLists(context);
   }
 
-  get state(): ClientState {
+  private get state(): ClientState {
     return this.store.getState();
   }
 
   stop(): void {
+    this.stopped = true;
     this.cancelTimer();
-  }
-
-  lockIdsAt(hardwareId: string): string[] {
-    return [...(this.byHardware.get(hardwareId) ?? [])];
   }
 
   /** For changes that come in bursts, such as adverts: they are published together. */
@@ -66,7 +63,7 @@ export class Publisher {
   }
 
   publishChanges(tables: Set<TableName>, lockIds: Set<string>): void {
-    const { grant } = this.session.db.tables;
+    const { grant } = this.context.db.tables;
     for (const id of lockIds) this.touch(id);
     if (tables.has("group")) this.regroup();
     if (tables.has("invitee")) {
@@ -77,17 +74,17 @@ export class Publisher {
 
   /** Works out every grant's status once the grants are loaded, without holding up the screen. */
   async publishGrants(): Promise<void> {
-    const { session } = this;
-    await mapInSlices(session.ports.clock, session.db.tables.lock.all(), ({ id }) => {
-      const lock = session.db.tables.lock.get(id);
-      if (lock) this.grantLists.of(lock, session.now());
+    const { context } = this;
+    await mapInSlices(context.ports.clock, context.db.tables.lock.all(), ({ id }) => {
+      const lock = context.db.tables.lock.get(id);
+      if (lock) this.grantLists.of(lock, context.now());
     });
     this.publishAll({ grantsLoaded: true });
   }
 
   /** For a change of the connection, the radio or the time. */
   publishAll(patch?: Partial<ClientState>): void {
-    const { lock, group, access } = this.session.db.tables;
+    const { lock, group, access } = this.context.db.tables;
     this.groups = foldGroups(group.all());
     for (const id of [...this.state.locks.keys(), ...lock.all().map(({ id }) => id)])
       this.dirty.add(id);
@@ -101,7 +98,7 @@ export class Publisher {
   }
 
   private regroup(): void {
-    const { lock, group } = this.session.db.tables;
+    const { lock, group } = this.context.db.tables;
     const before = this.groups.byId;
     this.groups = foldGroups(group.all());
     for (const { id, group_id } of lock.all()) {
@@ -111,23 +108,23 @@ export class Publisher {
   }
 
   private publish(patch: Partial<ClientState> = {}): void {
-    const { session } = this;
+    const { context } = this;
     this.scheduled = false;
-    if (session.closed) return;
+    if (this.stopped) return;
     const before = { ...this.state, ...patch };
-    const { gateway, transfer, pairing } = session.db.tables;
-    const now = session.now();
+    const { gateway, transfer, pairing } = context.db.tables;
+    const now = context.now();
     const unfinished = pairing.all().filter(({ dismissed }) => !dismissed);
     const next: ClientState = {
       ...before,
       ...this.redrawLocks(before, now),
       access: this.redrawAccess(before.access, now),
-      account: reuse(before.account, session.profile.account),
-      connection: session.server.connection,
-      lastSyncAt: session.profile.synced_at,
-      radio: session.ports.radio?.state() ?? "unsupported",
-      nearby: this.nearbyChanged ? new Map(session.doors.nearby.adverts) : before.nearby,
-      groups: reuseList(before.groups, this.groups.views),
+      account: reuse(before.account, context.profile().account),
+      connection: context.links.connection(),
+      lastSyncAt: context.profile().synced_at,
+      radio: context.links.radio(),
+      nearby: this.nearbyChanged ? new Map(context.links.adverts) : before.nearby,
+      groups: reuseList(before.groups, this.groups.listed),
       gateways: reuseList(before.gateways, gateway.all()),
       transfers: reuseList(
         before.transfers,
@@ -141,7 +138,7 @@ export class Publisher {
           name,
         }))
       ),
-      unsent: session.db.unsent,
+      unsent: context.db.unsent,
     };
     this.dirty.clear();
     this.nearbyChanged = false;
@@ -150,11 +147,11 @@ export class Publisher {
   }
 
   private redrawLocks(before: ClientState, now: number): Pick<ClientState, "locks" | "grants"> {
-    const { session } = this;
+    const { context } = this;
     const locks = new CopyOnWrite<LockView>(before.locks);
     const grants = new CopyOnWrite<readonly GrantView[]>(before.grants);
     for (const id of this.dirty) {
-      const lock = session.db.tables.lock.get(id);
+      const lock = context.db.tables.lock.get(id);
       if (!lock || isGone(lock)) {
         locks.set(id, undefined);
         grants.set(id, undefined);
@@ -168,11 +165,10 @@ export class Publisher {
       const group = this.groups.byId.get(lock.group_id ?? "");
       const view = reuse(
         before.locks.get(id),
-        lockView(session, lock, { group, grants: views, now })
+        lockView(context, lock, { group, grants: views, now })
       );
       locks.set(id, view);
       if (views) grants.set(id, views);
-      this.index(lock.hardware_id, id);
       this.watchTime(lock, list?.until ?? null, now);
       this.battery.check(view);
     }
@@ -180,21 +176,13 @@ export class Publisher {
   }
 
   private redrawAccess(before: readonly AccessView[], now: number): readonly AccessView[] {
-    const redrawn = [...this.dirty].flatMap((id) => this.session.db.tables.access.ofLock(id));
+    const redrawn = [...this.dirty].flatMap((id) => this.context.db.tables.access.ofLock(id));
     const kept = before.filter(({ lock_id }) => !this.dirty.has(lock_id));
     if (redrawn.length === 0 && kept.length === before.length) return before;
-    for (const { lock, lock_id } of redrawn) this.index(lock.hardware_id, lock_id);
-    const views = [...kept, ...redrawn.map((access) => accessView(this.session, access, now))];
+    const views = [...kept, ...redrawn.map((access) => accessView(this.context, access, now))];
     return reuseList(
       before,
       views.sort((a, b) => compareNames(a.lock.name, b.lock.name) || (a.id < b.id ? -1 : 1))
-    );
-  }
-
-  private index(hardwareId: string, lockId: string): void {
-    this.byHardware.set(
-      hardwareId,
-      (this.byHardware.get(hardwareId) ?? new Set<string>()).add(lockId)
     );
   }
 
@@ -206,16 +194,16 @@ export class Publisher {
   }
 
   private wakeBy(moment: number, now: number): void {
-    if (moment >= this.wakeAt || !this.session.setup.background) return;
+    if (moment >= this.wakeAt || !this.context.background) return;
     this.cancelTimer();
     this.wakeAt = moment;
-    this.cancelTimer = this.session.ports.clock.after(Math.min(moment - now, MINUTE_MS), () =>
+    this.cancelTimer = this.context.ports.clock.after(Math.min(moment - now, MINUTE_MS), () =>
       this.tick()
     );
   }
 
   private tick(): void {
-    const now = this.session.now();
+    const now = this.context.now();
     this.wakeAt = Infinity;
     for (const [id, moment] of this.changesAt) {
       if (moment <= now) this.dirty.add(id);
@@ -224,6 +212,5 @@ export class Publisher {
     for (const { lock_id } of this.state.access) this.dirty.add(lock_id);
     this.publish();
     for (const lock of this.state.locks.values()) this.battery.check(lock);
-    this.session.doors.checkIn();
   }
 }

@@ -3,7 +3,7 @@ import { ALWAYS, sealingLabel } from "@smartlock/domain";
 import { ReferenceLock } from "@smartlock/firmware";
 import {
   ask,
-  Contact,
+  LockVisit,
   fromBase64,
   grantDigest,
   grantKeyOf,
@@ -142,7 +142,7 @@ export class Door {
   /** Carries the parked frames to the lock, and its reports back. */
   async visit(carrier = this.owner) {
     const frames = await this.frames(carrier);
-    await new Contact(this.link, {
+    await new LockVisit(this.link, {
       keyId: this.keyId,
       cursor: (await this.record()).cursor,
       parcels: () => frames,

@@ -1,0 +1,128 @@
+import { generatePin, Refusal, type GrantRecord } from "@smartlock/domain";
+import { isEqual } from "es-toolkit";
+import { isGrantProven } from "../keys/proofs";
+import { mapInSlices } from "../platform/slices";
+import { withChangeTime } from "../rules/stamping";
+import { transacting, type ActionContext } from "./context";
+import { editGrant } from "./editGrant";
+import { enrol } from "./enrol";
+import { Issuer } from "./issuer";
+import { PinIndex } from "./pins";
+import type { GrantActions } from "./types";
+
+function recordOf(context: ActionContext, grantId: string): GrantRecord {
+  const grant = context.db.tables.grant.get(grantId);
+  if (!grant) throw new Refusal("not_found", "This access no longer exists.");
+  return grant;
+}
+
+export function createGrantActions(current: () => ActionContext): GrantActions {
+  const change = transacting(current);
+  return {
+    create: (items) =>
+      change((context, tx) => {
+        const issuer = new Issuer(context, tx);
+        return mapInSlices(
+          context.ports.clock,
+          items,
+          ({ lock_id, draft }) => issuer.issue(lock_id, draft).id
+        );
+      }),
+
+    give: (lockIds, draft) =>
+      change((context, tx) => {
+        const issuer = new Issuer(context, tx);
+        const person = { ...draft, person_id: draft.person_id ?? context.newId() };
+        return mapInSlices(context.ports.clock, lockIds, (lock_id) => {
+          const existing = issuer.existing(lock_id, person);
+          return {
+            lock_id,
+            grant_id: (existing ?? issuer.issue(lock_id, person)).id,
+            existing: !!existing,
+          };
+        });
+      }),
+
+    edit: (grantIds, changes) =>
+      change((context, tx) => {
+        const pins = new PinIndex(context, new Set(grantIds));
+        const issuer = new Issuer(context, tx);
+        for (const before of grantIds.map((id) => recordOf(context, id))) {
+          if (before.revoked)
+            throw new Refusal("revoked", "Revoked access cannot be changed. Give access again.");
+          if (!isGrantProven(context.keyring, context.ownedLock(before.lock_id), before)) {
+            throw new Refusal(
+              "untrusted",
+              "This access was changed outside your devices. Revoke it and give it again."
+            );
+          }
+          const grant = editGrant(context, before, changes, { pins });
+          issuer.checkEdit(before, grant);
+          if (!isEqual(grant, before)) tx.save("grant", grant);
+        }
+      }),
+
+    revoke: (grantIds) =>
+      change((context, tx) => {
+        for (const grant of grantIds.map((id) => recordOf(context, id))) {
+          if (!grant.revoked)
+            tx.save("grant", withChangeTime(context, { ...grant, revoked: true }));
+        }
+      }),
+
+    trustInvitee: (grantId) =>
+      change((context, tx) => {
+        const { invite_email: email, account_public_key: publicKey } = recordOf(context, grantId);
+        if (!email || !publicKey) return;
+        for (const grant of context.db.tables.grant.all()) {
+          if (grant.invite_email === email && !grant.revoked) tx.save("grant", grant);
+        }
+        tx.put("invitee", { id: email, public_key: publicKey });
+      }),
+
+    newPersonId: () => current().newId(),
+
+    pinOf(grantId) {
+      const context = current();
+      const grant = recordOf(context, grantId);
+      return context.keyring.openPin(context.ownedLock(grant.lock_id), grant);
+    },
+
+    pinsInUse(lockId) {
+      const context = current();
+      const pins = new PinIndex(context).on(context.ownedLock(lockId));
+      return new Map([...pins].map(([pin, grant]) => [pin, grant.id]));
+    },
+
+    generatePin(lockIds, length) {
+      const context = current();
+      const pins = new PinIndex(context);
+      const isTaken = (pin: string): boolean =>
+        lockIds.some((id) => pins.on(context.ownedLock(id)).has(pin));
+      return generatePin(context.ports.random, isTaken, length);
+    },
+
+    pinProblem(lockIds, pin, exceptGrantIds) {
+      const context = current();
+      const pins = new PinIndex(context, new Set(exceptGrantIds));
+      try {
+        pins.check(
+          lockIds.map((id) => context.ownedLock(id)),
+          pin
+        );
+        return null;
+      } catch (error) {
+        if (error instanceof Refusal) return error.message;
+        throw error;
+      }
+    },
+
+    markShared: (grantIds) =>
+      change((context, tx) => {
+        for (const id of grantIds)
+          tx.save("grant", { ...recordOf(context, id), shared_at: context.now() });
+      }),
+
+    enrol: async (lockId, kind, label, options) => enrol(current(), lockId, kind, label, options),
+  };
+}

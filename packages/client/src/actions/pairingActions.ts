@@ -1,0 +1,138 @@
+import {
+  accept,
+  groupNameSchema,
+  hardwareIdSchema,
+  lockNameSchema,
+  Refusal,
+  timeZoneSchema,
+} from "@smartlock/domain";
+import {
+  agreeOnKey,
+  ask,
+  DeviceError,
+  isLinkProblem,
+  keyIdOf,
+  readReport,
+  sealCommands,
+  toBase64,
+  type Link,
+} from "@smartlock/protocol";
+import { reportReader } from "../keys/keyring";
+import { finishPairings, knownLock, pairedIntent, settlePairings } from "../lockLink/finishPairing";
+import { explainLinkProblem } from "../lockLink/linkProblems";
+import { settingsFrame } from "../rules/wantedFrames";
+import type { PairingCandidate } from "../storage/tables";
+import type { ActionContext } from "./context";
+import type { PairingActions, PairingRequest } from "./types";
+
+async function exchangeAndCommit(
+  context: ActionContext,
+  link: Link,
+  request: PairingRequest
+): Promise<string> {
+  const { hardware_id, onStep } = request;
+  const { keyring, ports } = context;
+  onStep?.("exchanging_keys");
+  const status = await ask(link, { t: "sync", envelopes: [], cursor: null }, "synced");
+  const finished = await settlePairings(context, hardware_id, status.report);
+  if (finished) return finished;
+  const owned = context.db.tables.lock.all().find(({ key_id }) => key_id === status.key_id);
+  if (owned)
+    throw new Refusal("taken", `This lock is already in your account, as "${owned.name}".`);
+  const { key, publicKey } = await agreeOnKey(link, ports.random);
+  const identity = { hardware_id, public_key: toBase64(publicKey) };
+  const { serial } = readReport(reportReader(identity, key), status.report);
+
+  onStep?.("saving_key");
+  const known = knownLock(context, identity.public_key);
+  const candidate: PairingCandidate = {
+    id: keyIdOf(key),
+    ...identity,
+    admin_key_enc: keyring.wrap(identity, key),
+    name: request.name,
+    group: request.group ?? null,
+    time_zone:
+      request.time_zone ?? known?.time_zone ?? accept(timeZoneSchema, ports.timeZone, "time_zone"),
+    stamp: context.stampAfter(...Object.values(known?.stamps ?? {})),
+    serial,
+    dismissed: false,
+    created_at: context.now(),
+  };
+  // Stored before the lock hears of it, so that no crash leaves the lock with a key that nobody has.
+  await context.db.transact((tx) => tx.put("pairing", candidate));
+
+  onStep?.("confirming");
+  const now = context.now();
+  const settings = settingsFrame(pairedIntent(candidate, key, known), now);
+  const commit = sealCommands(key, hardware_id, [{ op: "commit", now }, settings], ports.random);
+  const reply = await ask(link, { t: "sync", envelopes: [commit], cursor: null }, "synced");
+  const lockId = await settlePairings(context, hardware_id, reply.report);
+  if (lockId) return lockId;
+  if (reply.key_id !== null) throw new DeviceError("not_in_setup");
+  throw new Refusal("interrupted", "Another phone started to pair this lock. Try again.");
+}
+
+async function pair(context: ActionContext, typed: PairingRequest): Promise<string> {
+  const request: PairingRequest = {
+    ...typed,
+    hardware_id: accept(hardwareIdSchema, typed.hardware_id.trim(), "hardware_id"),
+    name: accept(lockNameSchema, typed.name, "name"),
+    group: typed.group?.trim() ? accept(groupNameSchema, typed.group, "group") : null,
+    time_zone: typed.time_zone ? accept(timeZoneSchema, typed.time_zone, "time_zone") : undefined,
+  };
+  const { connections } = context.lockLink;
+  const id = request.hardware_id;
+  const keysBefore = new Set(context.db.tables.lock.all().map(({ key_id }) => key_id));
+  let committing = false;
+  const onStep: PairingRequest["onStep"] = (step) => {
+    committing = step === "confirming";
+    typed.onStep?.(step);
+  };
+  try {
+    onStep("connecting");
+    return await connections.forUser(id, (link) =>
+      exchangeAndCommit(context, link, { ...request, onStep })
+    );
+  } catch (error) {
+    if (!committing || !isLinkProblem(error) || error instanceof DeviceError) {
+      throw explainLinkProblem(error, "lock");
+    }
+    await connections.forUser(id, (link) => finishPairings(context, id, link)).catch(() => null);
+    // The lock's changed advert may have had the pairing finished in the background first.
+    const paired = context.db.tables.lock
+      .all()
+      .find(({ hardware_id, key_id }) => hardware_id === id && !keysBefore.has(key_id));
+    if (paired) return paired.id;
+    throw new Refusal(
+      "interrupted",
+      "The connection was lost before the lock confirmed. Its key is safe on this device: move closer and try again."
+    );
+  }
+}
+
+export function createPairingActions(current: () => ActionContext): PairingActions {
+  return {
+    requestBluetooth: async () => current().ports.radio?.requestPermission() ?? "unsupported",
+
+    async identify(hardwareId) {
+      try {
+        await current().lockLink.connections.forUser(hardwareId, (link) =>
+          ask(link, { t: "identify" }, "done")
+        );
+      } catch (error) {
+        throw explainLinkProblem(error, "lock");
+      }
+    },
+
+    pair: async (request) => pair(current(), request),
+
+    dismiss: async (pairingId) =>
+      current().db.transact((tx) => {
+        const hardwareId = tx.get("pairing", pairingId)?.hardware_id;
+        for (const candidate of current().db.tables.pairing.all()) {
+          if (candidate.hardware_id === hardwareId)
+            tx.put("pairing", { ...candidate, dismissed: true });
+        }
+      }),
+  };
+}

@@ -1,0 +1,47 @@
+import { accept, emailSchema, Refusal, type Transfer } from "@smartlock/domain";
+import type { ActionContext } from "./context";
+import type { TransferActions } from "./types";
+
+async function send(context: ActionContext, lockId: string, email: string): Promise<Transfer> {
+  const { api, keyring } = context;
+  const { lock: locks, grant: grants } = context.db.tables;
+  const { public_key } = await api("findRecipient", { id: lockId, body: { email } });
+  const lock = context.ownedLock(lockId);
+  keyring.adminKey(lock);
+  if (locks.entry(lockId)?.op || grants.pending().some(({ record }) => record.lock_id === lockId)) {
+    throw new Refusal(
+      "unsent",
+      "Some changes to this lock have not reached the server. Retry them first."
+    );
+  }
+  return api("sendTransfer", {
+    body: {
+      id: context.newId(),
+      lock_id: lockId,
+      to_email: email,
+      to_public_key: public_key,
+      key_id: lock.key_id,
+      handover: keyring.sealHandover(lock, public_key),
+    },
+  });
+}
+
+export function createTransferActions(current: () => ActionContext): TransferActions {
+  async function answer(
+    route: `${"accept" | "decline" | "cancel"}Transfer`,
+    id: string
+  ): Promise<Transfer> {
+    const { api, server } = current();
+    return server.online(() => api(route, { id }));
+  }
+  return {
+    async send(lockId, typedEmail) {
+      const context = current();
+      const email = accept(emailSchema, typedEmail, "email");
+      return context.server.online(() => send(context, lockId, email));
+    },
+    accept: (id) => answer("acceptTransfer", id),
+    decline: (id) => answer("declineTransfer", id),
+    cancel: (id) => answer("cancelTransfer", id),
+  };
+}

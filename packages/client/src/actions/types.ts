@@ -1,0 +1,199 @@
+/**
+ * What a user can do. Every action refuses with a `Refusal` whose message is for the user and whose
+ * `field`, if any, names the input at fault. An action marked "Online" needs the server; any other
+ * change is saved on the device first and then delivered in the background.
+ */
+import type {
+  AccessEvent,
+  Credential,
+  CredentialKind,
+  LogFilter,
+  ScheduleDraft,
+  SignedInDevice,
+  Transfer,
+} from "@smartlock/domain";
+import type { RadioState } from "@smartlock/protocol";
+
+/** All online. */
+export interface AuthActions {
+  /** `code_sent`: the address is new; call again with the mailed code. */
+  signIn(email: string, password: string, code?: string): Promise<"signed_in" | "code_sent">;
+  recover(email: string, recoveryKey: string, newPassword: string): Promise<void>;
+  requestReset(email: string): Promise<void>;
+  /** Only for an account that owns no locks. */
+  reset(email: string, code: string, newPassword: string): Promise<void>;
+  /** Works offline too. Unsent work stays on the device for that account's next sign-in. */
+  signOut(): Promise<void>;
+}
+
+/** All online. */
+export interface AccountActions {
+  setDisplayName(name: string): Promise<void>;
+  /** Signs the other devices out. */
+  changePassword(newPassword: string): Promise<void>;
+  /** Returns the new key, which is shown once, and retires any earlier one. */
+  createRecoveryKey(): Promise<string>;
+  devices(): Promise<SignedInDevice[]>;
+  signOutDevice(deviceId: string): Promise<void>;
+}
+
+export type PairingStep = "connecting" | "exchanging_keys" | "saving_key" | "confirming";
+
+export interface PairingRequest {
+  hardware_id: string;
+  name: string;
+  /** A group's name; it is created if it is new. */
+  group?: string | null;
+  time_zone?: string;
+  onStep?: (step: PairingStep) => void;
+}
+
+/** Pairable devices are the `nearby` ones with `setup`. */
+export interface PairingActions {
+  requestBluetooth(): Promise<RadioState>;
+  identify(hardwareId: string): Promise<void>;
+  /** Returns the lock's id. A known lock that was reset keeps its id and gets its grants back. */
+  pair(request: PairingRequest): Promise<string>;
+  /** Hides an unfinished pairing. Its key is kept, in case the lock did take it. */
+  dismiss(pairingId: string): Promise<void>;
+}
+
+export interface UnlockResult {
+  via: "ble" | "remote";
+  /** False when toggle mode locked the door instead. */
+  open: boolean;
+}
+
+export interface LockActions {
+  rename(lockId: string, name: string): Promise<void>;
+  move(lockIds: string[], groupId: string | null): Promise<void>;
+  setToggleMode(lockId: string, on: boolean): Promise<void>;
+  setTimeZone(lockId: string, timeZone: string): Promise<void>;
+  /** For owners and app users. Resolves on the lock's own answer, and is never queued. */
+  unlock(lockId: string): Promise<UnlockResult>;
+  /** Starts everything that has failed for this lock afresh. */
+  retry(lockId: string): Promise<void>;
+  /** Deletes an entry of `unknown_entries` from the lock. */
+  removeUnknownEntry(lockId: string, grantId: string): Promise<void>;
+  /** Orders a wipe. The lock stays listed as `removing` until it confirms. */
+  remove(lockId: string): Promise<void>;
+  /** Online. Drops the lock unwiped, so its codes go on working. */
+  forget(lockId: string): Promise<void>;
+  /** Online. Retires the admin key and every Bluetooth key, as after a lost phone. */
+  changeKey(lockId: string): Promise<void>;
+}
+
+export interface GroupActions {
+  create(name: string): Promise<string>;
+  /** The id of the group with this name in any letter case, created if there is none. */
+  ensure(name: string): Promise<string>;
+  rename(groupId: string, name: string): Promise<void>;
+  /** Takes every group's id, in the new order. */
+  reorder(groupIds: string[]): Promise<void>;
+  remove(groupId: string): Promise<void>;
+}
+
+export interface GrantDraft {
+  /** An existing person; leave it out for a new one. */
+  person_id?: string;
+  holder_name: string;
+  contact: string | null;
+  pin: string | null;
+  /** Turns Bluetooth on, for this account. */
+  invite_email: string | null;
+  /** In each lock's own time. */
+  schedule: ScheduleDraft;
+  /** From `enrol`, at this lock. */
+  credentials?: Credential[];
+}
+
+/** Name only what the user changed, so that another device's edit of the rest survives. */
+export interface GrantChanges {
+  holder_name?: string;
+  contact?: string | null;
+  pin?: string | null;
+  invite_email?: string | null;
+  /** Parts left out stay as each grant has them: `{ to }` extends or shortens. */
+  schedule?: Partial<ScheduleDraft>;
+  paused?: boolean;
+  add_credentials?: Credential[];
+  remove_credentials?: string[];
+}
+
+export interface Enrolling {
+  /** Called when the lock starts its 60 s wait. */
+  onReady?: () => void;
+  signal?: AbortSignal;
+}
+
+export interface GrantActions {
+  /** Checks all, then saves all, and returns their ids. One person has one current grant a lock. */
+  create(items: { lock_id: string; draft: GrantDraft }[]): Promise<string[]>;
+  /** One person on many locks. A lock where they already have access is left as it is. */
+  give(
+    lockIds: string[],
+    draft: GrantDraft
+  ): Promise<{ lock_id: string; grant_id: string; existing: boolean }[]>;
+  /** Checks all, then saves all. */
+  edit(grantIds: string[], changes: GrantChanges): Promise<void>;
+  revoke(grantIds: string[]): Promise<void>;
+  /** Accepts the changed account key behind a `key_changed` notice. */
+  trustInvitee(grantId: string): Promise<void>;
+  /** For one new person with several drafts. */
+  newPersonId(): string;
+  /** Decrypts on demand. Null if the grant has no PIN. */
+  pinOf(grantId: string): string | null;
+  /** The PINs that a new grant on this lock may not use, with the id of the grant that has each. */
+  pinsInUse(lockId: string): Map<string, string>;
+  /** A PIN that is free on all of these locks. */
+  generatePin(lockIds: string[], length?: number): string;
+  /** Why this PIN would be refused on these locks, or null. */
+  pinProblem(lockIds: string[], pin: string, exceptGrantIds?: string[]): string | null;
+  markShared(grantIds: string[]): Promise<void>;
+  /** Needs Bluetooth range. What it returns opens nothing until a saved grant names it. */
+  enrol(
+    lockId: string,
+    kind: CredentialKind,
+    label: string,
+    options?: Enrolling
+  ): Promise<Credential>;
+}
+
+export interface LogPage {
+  items: AccessEvent[];
+  next: string | null;
+  /** The server could not be reached; these are the recent events that the device has. */
+  cached: boolean;
+}
+
+export interface LogActions {
+  page(filter: LogFilter, after?: string, limit?: number): Promise<LogPage>;
+  /** New events, which may repeat; null means that some were missed, so fetch again. */
+  subscribe(listener: (events: AccessEvent[] | null) => void): () => void;
+}
+
+export interface GatewaySetup {
+  hardware_id: string;
+  name?: string;
+  ssid: string;
+  /** Goes sealed to the gateway, and never to the server. */
+  password: string;
+  lock_ids: string[];
+}
+
+/** All online. */
+export interface GatewayActions {
+  /** Needs Bluetooth range of a gateway in setup mode. Returns its id. */
+  setUp(setup: GatewaySetup): Promise<string>;
+  link(gatewayId: string, lockIds: string[]): Promise<void>;
+  unlink(gatewayId: string, lockIds: string[]): Promise<void>;
+  remove(gatewayId: string): Promise<void>;
+}
+
+/** All online. */
+export interface TransferActions {
+  send(lockId: string, email: string): Promise<Transfer>;
+  accept(transferId: string): Promise<Transfer>;
+  decline(transferId: string): Promise<Transfer>;
+  cancel(transferId: string): Promise<Transfer>;
+}

@@ -1,0 +1,140 @@
+import { SETTINGS_FIELDS, ZERO_STAMP, type Lock, type LockIntent } from "@smartlock/domain";
+import {
+  ask,
+  blankStatus,
+  readReport,
+  unlessForged,
+  type Key,
+  type Link,
+  type Report,
+} from "@smartlock/protocol";
+import type { KeyContext } from "../keys/context";
+import { reportReader } from "../keys/keyring";
+import { proveSetting } from "../keys/proofs";
+import { ensureGroup } from "../rules/groups";
+import type { Transaction } from "../storage/database";
+import type { PairingCandidate } from "../storage/tables";
+import { recordReport } from "./storedReports";
+
+/** The record that this same physical lock had before it was reset. */
+export function knownLock(context: KeyContext, publicKey: string): Lock | undefined {
+  return context.db.tables.lock
+    .all()
+    .find((lock) => lock.public_key === publicKey && !lock.removing);
+}
+
+/** The settings that a pairing sends, and that its record starts with. */
+export function pairedIntent(
+  candidate: PairingCandidate,
+  key: Key,
+  known: Lock | undefined
+): LockIntent {
+  const { name, time_zone, stamp } = candidate;
+  const intent = {
+    name,
+    time_zone,
+    group_id: known?.group_id ?? null,
+    toggle_mode: known?.toggle_mode ?? false,
+    removing: false,
+    stamps: {
+      name: stamp,
+      time_zone: stamp,
+      toggle_mode: stamp,
+      group_id: known?.stamps.group_id ?? ZERO_STAMP,
+    },
+  };
+  const proofs = SETTINGS_FIELDS.map((field) => [field, proveSetting(key, intent, field)]);
+  return { ...intent, proofs: Object.fromEntries(proofs) };
+}
+
+function pairedLock(
+  context: KeyContext,
+  tx: Transaction,
+  candidate: PairingCandidate,
+  pairing: number
+): Lock {
+  const known = knownLock(context, candidate.public_key);
+  // Stored already, by a run that ended before it could drop the candidate.
+  if (known && known.paired_rev >= pairing) return known;
+  const { hardware_id, public_key, admin_key_enc, group, stamp } = candidate;
+  const intent = pairedIntent(candidate, context.keyring.unwrap(candidate, admin_key_enc), known);
+  const lock: Lock = {
+    id: known?.id ?? context.newId(),
+    owner_id: context.profile().account.id,
+    hardware_id,
+    public_key,
+    ...intent,
+    ...(group && {
+      group_id: ensureGroup(context, tx, group),
+      stamps: { ...intent.stamps, group_id: stamp },
+    }),
+    ...blankStatus(pairing, candidate.id),
+    paired_rev: pairing,
+    key_changes: 0,
+    key_id: candidate.id,
+    admin_key_enc,
+    past_keys_enc: known ? context.keyring.retire(known) : [],
+    key_frames: [],
+    handover: null,
+    inherited_key_ids: known?.inherited_key_ids ?? [],
+    gateway_id: known?.gateway_id ?? null,
+    online: known?.online ?? false,
+    cursor: known?.cursor ?? { rev: 0, seq: 0 },
+    unknown_entries: [],
+    settings_parked: false,
+    delivery_failed: false,
+    created_at: known?.created_at ?? candidate.created_at,
+  };
+  tx.save("lock", lock, "pair");
+  return lock;
+}
+
+/** Turns a candidate into a lock, on the lock's receipt under its key. */
+async function savePairedLock(
+  context: KeyContext,
+  candidate: PairingCandidate,
+  report: Report,
+  bytes: Uint8Array
+): Promise<string> {
+  const lockId = await context.db.transact((tx) => {
+    const { id } = pairedLock(context, tx, candidate, report.pairing!);
+    recordReport(context, tx, id, report, bytes);
+    return id;
+  });
+  await context.db.transact((tx) => tx.remove("pairing", candidate.id));
+  return lockId;
+}
+
+/**
+ * Settles this lock's candidates by a report, and returns the lock's id if it took one of their keys.
+ * A key is dropped only on the lock's signed word, dated after the exchange, that it took another.
+ */
+export async function settlePairings(
+  context: KeyContext,
+  hardwareId: string,
+  bytes: Uint8Array
+): Promise<string | null> {
+  let lockId: string | null = null;
+  for (const candidate of context.db.tables.pairing.all()) {
+    if (candidate.hardware_id !== hardwareId) continue;
+    const report = unlessForged(null, () => {
+      const key = context.keyring.unwrap(candidate, candidate.admin_key_enc);
+      return readReport(reportReader(candidate, key), bytes);
+    });
+    if (!report || report.pairing === null) continue;
+    if (report.body) lockId = await savePairedLock(context, candidate, report, bytes);
+    else if (report.serial > candidate.serial) {
+      await context.db.transact((tx) => tx.remove("pairing", candidate.id));
+    }
+  }
+  return lockId;
+}
+
+export async function finishPairings(
+  context: KeyContext,
+  hardwareId: string,
+  link: Link
+): Promise<string | null> {
+  const { report } = await ask(link, { t: "sync", envelopes: [], cursor: null }, "synced");
+  return settlePairings(context, hardwareId, report);
+}

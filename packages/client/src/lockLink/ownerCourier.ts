@@ -1,0 +1,72 @@
+import type { Cursor, Lock } from "@smartlock/domain";
+import {
+  fromBase64,
+  readReport,
+  sealCommands,
+  type Courier,
+  type Frame,
+  type Key,
+  type Report,
+  type SyncReply,
+} from "@smartlock/protocol";
+import { reportReader } from "../keys/keyring";
+import type { LockLinkContext } from "./context";
+import { ownerParcels, type OwnerParcel } from "./ownerParcels";
+import { readingCursor, recordReport } from "./storedReports";
+
+const CLOCK_DRIFT_MS = 30_000;
+
+/** The owner's phone at the door. It seals what is wanted, and reads the lock's reports itself. */
+export class OwnerCourier implements Courier<OwnerParcel> {
+  readonly keyId: string;
+  readonly cursor: Cursor;
+  readonly adminKey: Key;
+  /** The last report received. */
+  report: Report | null = null;
+  private clockIsWrong = false;
+
+  constructor(
+    private readonly context: LockLinkContext,
+    private readonly lock: Lock
+  ) {
+    this.keyId = lock.key_id;
+    this.adminKey = context.keyring.adminKey(lock);
+    this.cursor = readingCursor(context, lock.id, lock.cursor);
+  }
+
+  parcels(): OwnerParcel[] {
+    const lock = this.context.db.tables.lock.get(this.lock.id);
+    return lock?.key_id === this.keyId ? ownerParcels(this.context, lock) : [];
+  }
+
+  pack(batch: OwnerParcel[]): Uint8Array[] {
+    const sealed = batch.flatMap((parcel) =>
+      "envelope" in parcel ? [fromBase64(parcel.envelope)] : []
+    );
+    const frames = batch.flatMap((parcel) => ("frame" in parcel ? [parcel.frame()] : []));
+    return frames.length > 0 ? [...sealed, this.seal(frames)] : sealed;
+  }
+
+  seal(frames: Frame[]): Uint8Array {
+    return sealCommands(this.adminKey, this.lock.hardware_id, frames, this.context.ports.random);
+  }
+
+  async receive(reply: SyncReply): Promise<void> {
+    const { context } = this;
+    const report = readReport(reportReader(this.lock, this.adminKey), reply.report);
+    const { body } = report;
+    this.report = report;
+    this.clockIsWrong =
+      !!body && (body.clock_lost || Math.abs(body.now - context.now()) > CLOCK_DRIFT_MS);
+    await context.db.transact((tx) =>
+      recordReport(context, tx, this.lock.id, report, reply.report)
+    );
+    if (body?.events.length) await context.listener.onEvents(this.lock.id, body);
+  }
+
+  correctClock(challenge: string): Uint8Array | null {
+    return this.clockIsWrong
+      ? this.seal([{ op: "set_clock", challenge, now: this.context.now() }])
+      : null;
+  }
+}

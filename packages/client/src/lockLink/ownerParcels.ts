@@ -1,0 +1,53 @@
+import {
+  grantVersion,
+  heldBy,
+  isExpired,
+  isOutstanding,
+  isReset,
+  refusedAt,
+  settingsOutstanding,
+  settingsVersion,
+  type Lock,
+} from "@smartlock/domain";
+import type { Frame, Parcel } from "@smartlock/protocol";
+import type { KeyContext } from "../keys/context";
+import { isGrantProven } from "../keys/proofs";
+import { canSendSettings, grantFrame, settingsFrame } from "../rules/wantedFrames";
+
+/** A frame to seal when its turn comes, or a key change that is sealed already. */
+export type OwnerParcel = Parcel & ({ frame(): Frame } | { envelope: string });
+
+const PLAIN = { own: false, tried: null } as const;
+
+/** The difference between what the owner wants and what the lock is known to hold. */
+export function ownerParcels(context: KeyContext, lock: Lock): OwnerParcel[] {
+  const { keyring, db } = context;
+  if (isReset(lock) || !keyring.usableKey(lock) || !keyring.keyById(lock, lock.door_key_id))
+    return [];
+  const parcels: OwnerParcel[] = (lock.door_key_id === lock.key_id ? [] : lock.key_frames).map(
+    (envelope) => ({ ...PLAIN, id: envelope, kind: "key", envelope })
+  );
+  if (lock.removing) {
+    return [...parcels, { ...PLAIN, id: "wipe", kind: "wipe", frame: () => ({ op: "wipe" }) }];
+  }
+  const now = context.now();
+  if (settingsOutstanding(lock) && canSendSettings(keyring, lock)) {
+    const id = JSON.stringify(settingsVersion(lock));
+    parcels.push({ ...PLAIN, id, kind: "settings", frame: () => settingsFrame(lock, now) });
+  }
+  for (const grant of db.tables.grant.ofLock(lock.id)) {
+    const version = grantVersion(grant);
+    const held = heldBy(lock, grant.held);
+    if (!isOutstanding(version, held, isExpired(grant, now))) continue;
+    if (!isGrantProven(keyring, lock, grant)) continue;
+    parcels.push({
+      // A receipt that changed since, such as by a key change, calls for the same frame again.
+      id: JSON.stringify([grant.id, version, held?.err ? null : held?.rev]),
+      kind: grant.revoked ? "delete" : "grant",
+      own: false,
+      tried: refusedAt(held, version),
+      frame: () => grantFrame(keyring, lock, grant),
+    });
+  }
+  return parcels;
+}

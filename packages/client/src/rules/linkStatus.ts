@@ -1,0 +1,30 @@
+import type { Advert, RadioState } from "@smartlock/protocol";
+
+export type Connection = "connecting" | "online" | "offline";
+
+export interface DeliveryProgress {
+  done: number;
+  total: number;
+}
+
+/** What the server link and the lock link know at this moment. None of it is stored. */
+export interface LinkStatus {
+  connection(): Connection;
+  radio(): RadioState;
+  /** Devices in Bluetooth range, by hardware ID. */
+  adverts: ReadonlyMap<string, Advert>;
+  /** Null unless this phone is delivering changes to the lock. */
+  progressOf(lockId: string): DeliveryProgress | null;
+}
+
+const BLUETOOTH_PROBLEMS = {
+  off: "Bluetooth is off",
+  permission_needed: "Bluetooth is not allowed yet",
+  permission_denied: "Bluetooth is not allowed",
+  unsupported: "Bluetooth is not available",
+} as const;
+
+/** Why Bluetooth cannot be used, with no full stop; null if it can. */
+export function bluetoothProblem(state: RadioState): string | null {
+  return state === "on" ? null : BLUETOOTH_PROBLEMS[state];
+}

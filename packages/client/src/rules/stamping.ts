@@ -1,0 +1,50 @@
+import {
+  DOOR_FIELDS,
+  SETTINGS_FIELDS,
+  type GrantField,
+  type GrantRecord,
+  type Lock,
+  type LockField,
+} from "@smartlock/domain";
+import type { Key } from "@smartlock/protocol";
+import type { KeyContext } from "../keys/context";
+import { proveSetting, proveGrantField } from "../keys/proofs";
+
+/** The lock with one field set and stamped afresh. A setting is proven under `key`, or the admin key. */
+export function withLockField<Field extends LockField>(
+  context: KeyContext,
+  lock: Lock,
+  field: Field,
+  value: Lock[Field],
+  key?: Key
+): Lock {
+  const setting = SETTINGS_FIELDS.find((name) => name === field);
+  const stamp = context.stampAfter(lock.stamps[field], setting && lock.settings_held?.[setting]);
+  const edited = { ...lock, [field]: value, stamps: { ...lock.stamps, [field]: stamp } };
+  if (!setting) return edited;
+  const proof = proveSetting(key ?? context.keyring.adminKey(lock), edited, setting);
+  return { ...edited, proofs: { ...lock.proofs, [setting]: proof } };
+}
+
+/** Stamps fields above anything seen for them, here or on the lock, and proves them. */
+export function restamp(
+  context: KeyContext,
+  key: Key,
+  grant: GrantRecord,
+  fields: GrantField[]
+): GrantRecord {
+  const held: Partial<Record<GrantField, string>> = grant.held?.stamps ?? {};
+  const stamp = context.stampAfter(
+    ...fields.flatMap((field) => [grant.stamps[field], held[field]])
+  );
+  const stamped = { ...grant, stamps: { ...grant.stamps }, proofs: { ...grant.proofs } };
+  for (const field of fields) stamped.stamps[field] = stamp;
+  for (const field of DOOR_FIELDS.filter((field) => fields.includes(field))) {
+    stamped.proofs[field] = proveGrantField(key, stamped, field);
+  }
+  return stamped;
+}
+
+export function withChangeTime(context: KeyContext, grant: GrantRecord): GrantRecord {
+  return { ...grant, changed_at: Math.max(context.now(), grant.changed_at + 1) };
+}

@@ -1,0 +1,83 @@
+import {
+  grantVersion,
+  isExpired,
+  Refusal,
+  SETTINGS_FIELDS,
+  type GrantRecord,
+  type Lock,
+} from "@smartlock/domain";
+import {
+  fromBase64,
+  grantDigest,
+  keyIdOf,
+  MAX_ACCEPTED_GRANTS,
+  offerKey,
+  reportKeyOf,
+  sealCommands,
+  toBase64,
+  type Key,
+} from "@smartlock/protocol";
+import { isGrantProven, isSettingProven } from "../keys/proofs";
+import { withLockField, restamp } from "../rules/stamping";
+import type { ServerContext } from "./context";
+import { mergeServerLock } from "./mergeLock";
+
+function grantsInForce(context: ServerContext, lock: Lock): GrantRecord[] {
+  const onLock = (grant: GrantRecord): number => Number(grant.held?.slot !== undefined);
+  return context.db.tables.grant
+    .ofLock(lock.id)
+    .filter((grant) => !grant.revoked && (onLock(grant) || !isExpired(grant, context.now())))
+    .filter((grant) => isGrantProven(context.keyring, lock, grant))
+    .sort((a, b) => onLock(b) - onLock(a))
+    .slice(0, MAX_ACCEPTED_GRANTS);
+}
+
+/**
+ * The lock forgets its settings' stamps and all Bluetooth access when its key changes. Stamping them
+ * afresh now has their frames parked behind the change, so that any carrier can finish the job.
+ */
+function restampForNewKey(context: ServerContext, lockId: string, oldKey: Key): Promise<void> {
+  return context.db.transact((tx) => {
+    let lock = context.ownedLock(lockId);
+    for (const grant of grantsInForce(context, lock)) {
+      if (grant.invite_email) tx.save("grant", restamp(context, oldKey, grant, ["ble"]));
+    }
+    for (const field of SETTINGS_FIELDS) {
+      if (isSettingProven(context.keyring, lock, field))
+        lock = withLockField(context, lock, field, lock[field], oldKey);
+    }
+    tx.save("lock", lock);
+  });
+}
+
+/** The server keeps the new key before any lock can hear of it, so a crash at any point loses nothing. */
+export async function changeKey(context: ServerContext, lockId: string): Promise<void> {
+  const { keyring, ports } = context;
+  const lock = context.ownedLock(lockId);
+  const oldKey = keyring.keyById(lock, lock.key_id) ?? keyring.adminKey(lock);
+  if (lock.removing) throw new Refusal("removing", "This lock is being removed.");
+  await restampForNewKey(context, lockId, oldKey);
+  const { ephemeral, agree } = offerKey(ports.random);
+  const newKey = agree(fromBase64(lock.public_key), "key-change", oldKey);
+  const accepted = grantsInForce(context, lock).map((grant) =>
+    grantDigest(newKey, {
+      grant: grant.id,
+      code: keyring.openPin(lock, grant),
+      schedule: grant,
+      paused: grant.paused,
+      credentials: grantVersion(grant).credentials ?? [],
+      stamps: grant.stamps,
+    })
+  );
+  const frame = { op: "change_key", ephemeral: toBase64(ephemeral), accepted } as const;
+  const body = {
+    from_key_id: lock.key_id,
+    key_id: keyIdOf(newKey),
+    admin_key_enc: keyring.wrap(lock, newKey),
+    past_keys_enc: keyring.retire(lock),
+    report_key: toBase64(reportKeyOf(newKey)),
+    frame: toBase64(sealCommands(oldKey, lock.hardware_id, [frame], ports.random)),
+  };
+  const changed = await context.api("changeLockKey", { id: lockId, body });
+  await context.db.transact((tx) => mergeServerLock(context, tx, changed));
+}

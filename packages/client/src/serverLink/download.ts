@@ -1,0 +1,85 @@
+import type { Changes } from "@smartlock/domain";
+import type { Transaction } from "../storage/database";
+import { ServerRefusal } from "./api";
+import type { ServerContext } from "./context";
+import { mergeServerGrant } from "./mergeGrant";
+import { mergeServerGroup } from "./mergeGroup";
+import { dropLock, mergeServerLock } from "./mergeLock";
+import { eachInParallel } from "./parallel";
+
+/** Smaller differences from the server's time are the request's own delay. */
+const CLOCK_TOLERANCE_MS = 2000;
+/** The time of the last sync is worth a write only this often. */
+const SYNCED_AT_STEP_MS = 60_000;
+
+/** Fetches what changed on the server since the last time. */
+export async function download(context: ServerContext): Promise<void> {
+  for (let more = true; more;) {
+    const { cursor, epoch } = context.profile();
+    const changes = await context.api("changes", {
+      query: { since: cursor, epoch: epoch ?? undefined },
+    });
+    const offset = changes.now - context.ports.clock.now();
+    if (epoch !== null && epoch !== changes.epoch) await markAllUnsent(context);
+    await context.db.transact((tx) => apply(context, tx, changes));
+    // Its own write, so that the cursor is never stored without the records before it.
+    await context.db.transact((tx) => {
+      const { account, clock_offset, synced_at } = context.profile();
+      const stale = synced_at === null || Math.abs(changes.now - synced_at) > SYNCED_AT_STEP_MS;
+      tx.put("profile", {
+        id: "profile",
+        account: changes.account ?? account,
+        epoch: changes.epoch,
+        cursor: changes.cursor,
+        clock_offset: Math.abs(offset - clock_offset) > CLOCK_TOLERANCE_MS ? offset : clock_offset,
+        synced_at: stale && !changes.more ? changes.now : synced_at,
+      });
+    });
+    more = changes.more;
+  }
+  await fetchCarriedFrames(context);
+}
+
+function apply(context: ServerContext, tx: Transaction, changes: Changes): void {
+  for (const group of changes.groups) mergeServerGroup(tx, group);
+  for (const lock of changes.locks) mergeServerLock(context, tx, lock);
+  for (const grant of changes.grants) mergeServerGrant(context, tx, grant);
+  for (const gateway of changes.gateways) tx.put("gateway", gateway);
+  for (const transfer of changes.transfers) tx.put("transfer", transfer);
+  for (const access of changes.access) {
+    const frames = tx.get("carried", access.lock_id)?.frames ?? [];
+    const stale = access.frames_waiting > 0;
+    if (!access.revoked)
+      tx.put("carried", { id: access.lock_id, frames: stale ? frames : [], stale });
+    tx.put("access", access);
+  }
+  for (const { kind, id } of changes.removed) {
+    if (kind === "lock") dropLock(context, tx, id);
+    else tx.remove(kind, id);
+  }
+}
+
+/** The server was restored from a backup, and may lack anything that this device has. */
+function markAllUnsent(context: ServerContext): Promise<void> {
+  const { group, lock, grant, note, gateway, transfer, access } = context.db.tables;
+  return context.db.transact((tx) => {
+    for (const record of group.all()) tx.save("group", record);
+    for (const record of lock.all()) tx.save("lock", record, "pair");
+    for (const record of grant.all()) tx.save("grant", { ...record, sealed_for: null });
+    for (const { id } of note.all()) tx.remove("note", id);
+    for (const { id } of gateway.all()) tx.remove("gateway", id);
+    for (const { id } of transfer.all()) tx.remove("transfer", id);
+    for (const { id } of access.all()) tx.remove("access", id);
+  });
+}
+
+async function fetchCarriedFrames(context: ServerContext): Promise<void> {
+  const stale = context.db.tables.carried.all().filter(({ stale }) => stale);
+  await eachInParallel(stale, async ({ id }) => {
+    const { frames } = await context.api("listFrames", { id }).catch((error: unknown) => {
+      if (error instanceof ServerRefusal && !error.temporary) return { frames: [] };
+      throw error;
+    });
+    await context.db.transact((tx) => tx.put("carried", { id, frames, stale: false }));
+  });
+}

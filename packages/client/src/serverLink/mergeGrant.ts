@@ -1,0 +1,82 @@
+import {
+  covers,
+  grantVersion,
+  isReset,
+  mergeGrants,
+  sealingLabel,
+  type Grant,
+  type GrantIntent,
+  type GrantRecord,
+  type GrantSave,
+  type Lock,
+} from "@smartlock/domain";
+import { omit } from "es-toolkit";
+import type { KeyContext } from "../keys/context";
+import { isGrantProven } from "../keys/proofs";
+import { withReceipt } from "../rules/receipts";
+import type { Transaction } from "../storage/database";
+
+/** The label of the grant key that the app user should have but does not, if their key is trusted. */
+export function missingSeal(
+  lock: Lock,
+  grant: GrantRecord,
+  pinnedKey: string | undefined
+): string | null {
+  const key = grant.account_public_key;
+  if (grant.revoked || !key || key !== pinnedKey) return null;
+  const label = sealingLabel(lock.key_id, grant.stamps.ble, key);
+  return label === grant.sealed_for ? null : label;
+}
+
+export interface GrantUpload {
+  save: GrantSave;
+  /** The label of the grant key that was due with it, whether or not that could be sealed. */
+  seal: string | null;
+}
+
+function includes(newer: GrantIntent, older: GrantIntent): boolean {
+  return (
+    newer.stamps.holder >= older.stamps.holder && covers(grantVersion(newer), grantVersion(older))
+  );
+}
+
+/**
+ * Merges the server's copy in, and decides whether this device now owes the server something: a change
+ * that it lacks, a frame to park, or a grant key. `sent` is the upload that this copy answers.
+ */
+export function mergeServerGrant(
+  context: KeyContext,
+  tx: Transaction,
+  reply: Grant,
+  sent?: GrantUpload & { opId: string }
+): void {
+  const lock = tx.get("lock", reply.lock_id);
+  if (!lock) return;
+  const theirs: GrantRecord = omit(reply, ["methods", "state", "slot_no", "synced"]);
+  const entry = tx.entry("grant", theirs.id);
+  const seenAtDoor = lock.unknown_entries.find(({ grant }) => grant === theirs.id) ?? null;
+  const intent = entry ? mergeGrants(entry.record, theirs) : { ...theirs, held: seenAtDoor };
+  const sameInvitee = intent.invite_email === theirs.invite_email;
+  const grant: GrantRecord = {
+    ...withReceipt(intent, theirs.held),
+    account_id: sameInvitee ? theirs.account_id : null,
+    account_public_key: sameInvitee ? theirs.account_public_key : null,
+    sealed_for: theirs.sealed_for,
+    parked: theirs.parked,
+  };
+
+  const { invite_email: email, account_public_key: publicKey } = grant;
+  if (email && publicKey && !tx.get("invitee", email)) {
+    tx.put("invitee", { id: email, public_key: publicKey });
+  }
+  if (entry?.op && entry.op.id !== sent?.opId) return tx.put("grant", grant);
+
+  const seal = missingSeal(lock, grant, email ? tx.get("invitee", email)?.public_key : undefined);
+  const needsSeal = seal !== null && seal !== sent?.seal;
+  const needsFrame = !grant.parked && !(sent && includes(sent.save.grant, grant));
+  const canSupply = (): boolean =>
+    !isReset(lock) && !lock.removing && isGrantProven(context.keyring, lock, grant);
+  const owed = !includes(theirs, grant) || ((needsSeal || needsFrame) && canSupply());
+  if (owed) tx.save("grant", grant);
+  else tx.put("grant", grant, null);
+}

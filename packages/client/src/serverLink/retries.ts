@@ -1,0 +1,57 @@
+import { backoffMs, MAX_RETRIES, type Clock } from "@smartlock/protocol";
+import type { Transaction } from "../storage/database";
+import type { Keyed, Pending } from "../storage/table";
+import type { PendingOp, TableName, Tables } from "../storage/tables";
+import type { ServerRefusal } from "./api";
+
+export function hasFailed(op: PendingOp | null | undefined): boolean {
+  return (op?.attempts ?? 0) > MAX_RETRIES;
+}
+
+function takesAccessAway(record: Tables[TableName]): boolean {
+  return ("revoked" in record && record.revoked) || ("removing" in record && record.removing);
+}
+
+/**
+ * When each PendingOp may next be sent. One that has failed gets one more try at each reconnection.
+ * A revocation or a lock's removal also goes on trying for as long as the refusal is temporary.
+ */
+export class Retries {
+  private readonly notBefore = new Map<string, number>();
+
+  constructor(private readonly clock: Clock) {}
+
+  makeAllDue(): void {
+    this.notBefore.clear();
+  }
+
+  isDue({ op }: Pending<Keyed>): boolean {
+    return (this.notBefore.get(op.id) ?? 0) <= this.clock.uptime();
+  }
+
+  /** Null when nothing waits for a timer. */
+  nextDueInMs(): number | null {
+    const now = this.clock.uptime();
+    let soonest = Infinity;
+    for (const [id, time] of this.notBefore) {
+      if (time <= now) this.notBefore.delete(id);
+      soonest = Math.min(soonest, time);
+    }
+    return soonest === Infinity ? null : Math.max(0, soonest - now);
+  }
+
+  failed(
+    tx: Transaction,
+    table: TableName,
+    { record, op }: Pending<Keyed>,
+    refusal: ServerRefusal
+  ): void {
+    const entry = tx.entry(table, record.id);
+    if (entry?.op?.id !== op.id) return;
+    const attempts = Math.max(op.attempts + 1, refusal.temporary ? 0 : MAX_RETRIES + 1);
+    const goesOn = attempts <= MAX_RETRIES || (refusal.temporary && takesAccessAway(entry.record));
+    const waitMs = goesOn ? backoffMs(attempts) : Infinity;
+    this.notBefore.set(op.id, this.clock.uptime() + waitMs);
+    tx.put(table, entry.record, { ...op, attempts, error: refusal.message });
+  }
+}

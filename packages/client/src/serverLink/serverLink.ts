@@ -1,0 +1,162 @@
+import { Refusal, type AccessEvent, type FromServer } from "@smartlock/domain";
+import { backoffMs, connectToServer, type ServerSocket } from "@smartlock/protocol";
+import pLimit from "p-limit";
+import type { Connection } from "../rules/linkStatus";
+import { isRefusal } from "./api";
+import { changeKey } from "./changeKey";
+import type { ServerContext } from "./context";
+import { download } from "./download";
+import { Retries } from "./retries";
+import { upload } from "./upload";
+
+/** Merging a download can leave more to upload, so a pass repeats, up to this many times. */
+const MAX_ROUNDS = 4;
+
+export interface ServerLinkListener {
+  onConnectionChange(): void;
+  /** Null means that some events may have been missed. */
+  onEvents(events: AccessEvent[] | null): void;
+  onUnauthorised(): void;
+}
+
+/** Keeps the device and the server in step. Passes run one at a time, so no stale reply wins. */
+export class ServerLink {
+  connection: Connection = "connecting";
+  private readonly retries: Retries;
+  private readonly inTurn = pLimit(1);
+  private socket: ServerSocket | null = null;
+  private listening = false;
+  private queued: Promise<void> | null = null;
+  private needsDownload = true;
+  private stopped = false;
+  private failures = 0;
+  private cancelTimer = (): void => {};
+
+  constructor(
+    private readonly context: ServerContext,
+    private readonly listener: ServerLinkListener
+  ) {
+    this.retries = new Retries(context.ports.clock);
+  }
+
+  start(): void {
+    const { ports, token, background } = this.context;
+    if (!background || this.stopped) return;
+    this.socket = connectToServer({
+      ...ports,
+      hello: { type: "phone", token },
+      onMessage: (message) => this.onMessage(message),
+      onDrop: () => {
+        this.listening = false;
+        this.refreshSoon();
+      },
+      onUnauthorised: this.listener.onUnauthorised,
+    });
+    this.refreshSoon();
+  }
+
+  stop(): void {
+    this.stopped = true;
+    this.socket?.close();
+    this.socket = null;
+    this.cancelTimer();
+  }
+
+  uploadSoon(): void {
+    if (this.socket) this.context.detach(this.run());
+  }
+
+  refreshSoon(): void {
+    this.needsDownload = true;
+    this.uploadSoon();
+  }
+
+  /** Also gives failed work another try. */
+  syncNow(): Promise<void> {
+    this.retries.makeAllDue();
+    this.needsDownload = true;
+    return this.run();
+  }
+
+  async uploadNow(): Promise<void> {
+    if (this.context.db.unsent > 0) await this.run();
+  }
+
+  /** An action that needs the server: it runs between two full syncs, with none alongside. */
+  async online<T>(action: () => Promise<T>): Promise<T> {
+    const result = await this.inTurn(async () => {
+      this.needsDownload = true;
+      await this.pass();
+      return action();
+    });
+    await this.syncNow();
+    return result;
+  }
+
+  private onMessage(message: FromServer): void {
+    if (message.type === "ready") {
+      this.listening = true;
+      this.retries.makeAllDue();
+      this.listener.onEvents(null);
+    }
+    if (message.type === "ready" || message.type === "changed") this.refreshSoon();
+    if (message.type === "events") this.listener.onEvents(message.events);
+  }
+
+  private run(): Promise<void> {
+    this.queued ??= this.inTurn(() => {
+      this.queued = null;
+      return this.pass();
+    });
+    return this.queued;
+  }
+
+  private async pass(): Promise<void> {
+    if (this.stopped) return;
+    this.cancelTimer();
+    try {
+      for (let round = 0; round < MAX_ROUNDS && (await this.round()); round++);
+      if (this.failures > 0) {
+        // Failed work gets another try after an outage, even if the socket stayed up through it.
+        this.retries.makeAllDue();
+        this.uploadSoon();
+      }
+      this.failures = 0;
+      this.setConnection("online");
+    } catch (error) {
+      this.failures++;
+      this.needsDownload = true;
+      if (!(error instanceof Refusal) || isRefusal(error, "signed_out")) throw error;
+      this.setConnection("offline");
+    } finally {
+      const waitMs = this.failures > 0 ? backoffMs(this.failures) : this.retries.nextDueInMs();
+      if (this.socket && waitMs !== null) {
+        this.cancelTimer = this.context.ports.clock.after(waitMs, () => this.uploadSoon());
+      }
+    }
+  }
+
+  /** Returns whether it left new work to upload. */
+  private async round(): Promise<boolean> {
+    const { context } = this;
+    const before = context.db.saves;
+    const refusals = await upload(context, this.retries);
+    const keyChanged = refusals.some(({ code }) => code === "key_changed");
+    if (this.needsDownload || !this.listening || refusals.length > 0) {
+      this.needsDownload = false;
+      await download(context);
+      if (keyChanged) this.retries.makeAllDue();
+      for (const lock of context.db.tables.lock.all()) {
+        if (lock.handover && context.keyring.keyById(lock, lock.key_id))
+          await changeKey(context, lock.id);
+      }
+    }
+    return keyChanged || context.db.saves !== before;
+  }
+
+  private setConnection(connection: Connection): void {
+    if (connection === this.connection) return;
+    this.connection = connection;
+    this.listener.onConnectionChange();
+  }
+}

@@ -1,0 +1,137 @@
+import {
+  groupIntentSchema,
+  lockIntentSchema,
+  REPORT_BATCH_LIMIT,
+  settingsOutstanding,
+  type Lock,
+  type LockGroup,
+} from "@smartlock/domain";
+import { reportKeyOf, sealCommands, toBase64, type Frame } from "@smartlock/protocol";
+import { chunk, groupBy, pick } from "es-toolkit";
+import { canSendSettings, settingsFrame } from "../rules/wantedFrames";
+import type { Keyed, Pending } from "../storage/table";
+import type { StoredReport, TableName } from "../storage/tables";
+import { ServerRefusal } from "./api";
+import type { ServerContext } from "./context";
+import { mergeServerGroup } from "./mergeGroup";
+import { mergeServerLock } from "./mergeLock";
+import { eachInParallel } from "./parallel";
+import type { Retries } from "./retries";
+import { uploadGrants } from "./uploadGrants";
+
+/**
+ * Sends every PendingOp that is due, and returns the refusals that it met. Being offline rejects,
+ * and costs no op an attempt.
+ */
+export async function upload(context: ServerContext, retries: Retries): Promise<ServerRefusal[]> {
+  const { db, keyring } = context;
+  const refusals: ServerRefusal[] = [];
+  const isDue = (entry: Pending<Keyed>): boolean => retries.isDue(entry);
+
+  async function attempt(
+    table: TableName,
+    entries: Pending<Keyed>[],
+    work: Promise<void>
+  ): Promise<boolean> {
+    try {
+      await work;
+      return true;
+    } catch (error) {
+      if (!(error instanceof ServerRefusal)) throw error;
+      refusals.push(error);
+      await db.transact((tx) =>
+        entries.forEach((entry) => retries.failed(tx, table, entry, error))
+      );
+      return false;
+    }
+  }
+
+  await eachInParallel(db.tables.group.pending().filter(isDue), async (entry) => {
+    await attempt("group", [entry], uploadGroup(context, entry));
+  });
+  const locks = db.tables.lock
+    .pending()
+    .filter((entry) => isDue(entry) && keyring.usableKey(entry.record));
+  await eachInParallel(locks, async (entry) => {
+    await attempt("lock", [entry], uploadLock(context, entry));
+  });
+  refusals.push(...(await uploadGrants(context, retries)));
+
+  const reports = Object.values(
+    groupBy(db.tables.report.pending(), ({ record }) => record.lock_id)
+  );
+  await eachInParallel(reports, async (entries) => {
+    const lockId = entries[0]!.record.lock_id;
+    if (db.tables.lock.entry(lockId)?.op?.op === "pair" || !entries.every(isDue)) return;
+    entries.sort((a, b) => a.record.order - b.record.order);
+    for (const batch of chunk(entries, REPORT_BATCH_LIMIT)) {
+      if (!(await attempt("report", batch, uploadReports(context, lockId, batch)))) return;
+    }
+  });
+  return refusals;
+}
+
+async function uploadGroup(
+  { api, db }: ServerContext,
+  { record, op }: Pending<LockGroup>
+): Promise<void> {
+  const group = await api("saveGroup", { body: pick(record, groupIntentSchema.keyof().options) });
+  await db.transact((tx) => mergeServerGroup(tx, group, op.id));
+}
+
+function frameToPark(context: ServerContext, lock: Lock): Frame | null {
+  if (lock.removing) return { op: "wipe" };
+  const needed = settingsOutstanding(lock) || !lock.settings_parked;
+  return needed && canSendSettings(context.keyring, lock)
+    ? settingsFrame(lock, context.now())
+    : null;
+}
+
+async function uploadLock(
+  context: ServerContext,
+  { record: lock, op }: Pending<Lock>
+): Promise<void> {
+  const { api, keyring, ports } = context;
+  const { id, key_id, hardware_id } = lock;
+  const adminKey = keyring.adminKey(lock);
+  const intent = pick(lock, lockIntentSchema.keyof().options);
+  let reply: Lock | null = null;
+  if (op.op === "pair") {
+    const body = {
+      ...intent,
+      ...pick(lock, ["public_key", "paired_rev", "key_changes", "past_keys_enc", "created_at"]),
+      ...{ id, key_id, hardware_id },
+      admin_key_enc: lock.admin_key_enc!,
+      report_key: toBase64(reportKeyOf(adminKey)),
+    };
+    reply = await api("pairLock", { body });
+  }
+  const frame = frameToPark(context, lock);
+  // If the server has a newer key than this pairing's, the merge below takes it and tries again.
+  const hadFrame = frame !== null && (reply?.key_id ?? key_id) === key_id;
+  if (!reply || hadFrame) {
+    const sealed = frame && toBase64(sealCommands(adminKey, hardware_id, [frame], ports.random));
+    reply = await api("editLock", { id, body: { ...intent, key_id, frame: sealed } });
+  }
+  const theirs = reply;
+  await context.db.transact((tx) => {
+    if (tx.get("lock", id)) mergeServerLock(context, tx, theirs, { opId: op.id, intent, hadFrame });
+  });
+}
+
+async function uploadReports(
+  context: ServerContext,
+  lockId: string,
+  batch: Pending<StoredReport>[]
+): Promise<void> {
+  const body = { reports: batch.map(({ record }) => pick(record, ["report", "read_at"])) };
+  const reply = await context.api("uploadReports", { id: lockId, body }).catch((error: unknown) => {
+    // The lock is gone, or no longer ours to report on. It keeps its events for whoever reads next.
+    if (error instanceof ServerRefusal && !error.temporary) return null;
+    throw error;
+  });
+  await context.db.transact((tx) => {
+    if (reply) tx.put("note", { ...context.noteOf(lockId), cursor: reply.cursor });
+    for (const { record } of batch) tx.remove("report", record.id);
+  });
+}

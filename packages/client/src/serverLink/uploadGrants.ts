@@ -1,0 +1,100 @@
+import {
+  GRANT_BATCH_LIMIT,
+  grantIntentSchema,
+  type ApiError,
+  type Grant,
+  type GrantRecord,
+  type GrantSave,
+} from "@smartlock/domain";
+import { sealCommands, toBase64 } from "@smartlock/protocol";
+import { chunk, partition, pick } from "es-toolkit";
+import { isGrantProven } from "../keys/proofs";
+import { grantFrame } from "../rules/wantedFrames";
+import type { Pending } from "../storage/table";
+import { ServerRefusal } from "./api";
+import type { ServerContext } from "./context";
+import { mergeServerGrant, missingSeal, type GrantUpload } from "./mergeGrant";
+import type { Retries } from "./retries";
+
+const INTENT_FIELDS = grantIntentSchema.keyof().options;
+
+function canUpload({ db, keyring }: ServerContext, grant: GrantRecord): boolean {
+  const entry = db.tables.lock.entry(grant.lock_id);
+  if (!entry || entry.op?.op === "pair" || !keyring.usableKey(entry.record)) return false;
+  return isGrantProven(keyring, entry.record, grant);
+}
+
+function toUpload(context: ServerContext, grant: GrantRecord): GrantUpload {
+  const { keyring, db, ports } = context;
+  const lock = context.ownedLock(grant.lock_id);
+  const frames = [grantFrame(keyring, lock, grant)];
+  const pinnedKey = db.tables.invitee.get(grant.invite_email ?? "")?.public_key;
+  const seal = missingSeal(lock, grant, pinnedKey);
+  const frame = sealCommands(keyring.adminKey(lock), lock.hardware_id, frames, ports.random);
+  const box = seal && pinnedKey && keyring.sealGrantKey(lock, grant, pinnedKey);
+  const save = {
+    grant: pick(grant, INTENT_FIELDS),
+    key_id: lock.key_id,
+    frame: toBase64(frame),
+    sealed_key: seal && box ? { sealed_for: seal, box } : null,
+  };
+  return { save, seal };
+}
+
+async function send(
+  { api }: ServerContext,
+  saves: GrantSave[]
+): Promise<(Grant | ServerRefusal)[]> {
+  const refusalOf = ({ error, message }: ApiError): ServerRefusal =>
+    new ServerRefusal(400, error, message);
+  try {
+    if (saves.length > 1) {
+      const { results } = await api("saveGrants", { body: { saves } });
+      return results.map((result) => ("error" in result ? refusalOf(result) : result));
+    }
+    const body = saves[0]!;
+    const { id, lock_id, revoked } = body.grant;
+    return [
+      await (revoked ? api("revokeGrant", { id, body }) : api("saveGrant", { id: lock_id, body })),
+    ];
+  } catch (error) {
+    if (error instanceof ServerRefusal) return saves.map(() => error);
+    throw error;
+  }
+}
+
+/** Uploads the revocations first, and returns the refusals that it met. */
+export async function uploadGrants(
+  context: ServerContext,
+  retries: Retries
+): Promise<ServerRefusal[]> {
+  const { grant: grants } = context.db.tables;
+  const due = grants.pending().filter((entry) => retries.isDue(entry));
+  const refusals: ServerRefusal[] = [];
+  for (const planned of chunk(
+    partition(due, ({ record }) => record.revoked).flat(),
+    GRANT_BATCH_LIMIT
+  )) {
+    // Earlier batches took time, in which these may have changed or gone.
+    const batch = planned
+      .map(({ record }) => grants.entry(record.id))
+      .filter(
+        (entry): entry is Pending<GrantRecord> => !!entry?.op && canUpload(context, entry.record)
+      );
+    if (batch.length === 0) continue;
+    const uploads = batch.map(({ record }) => toUpload(context, record));
+    const saves = uploads.map(({ save }) => save);
+    const results = await send(context, saves);
+    await context.db.transact((tx) =>
+      batch.forEach((entry, index) => {
+        const result = results[index]!;
+        if (!(result instanceof ServerRefusal)) {
+          return mergeServerGrant(context, tx, result, { ...uploads[index]!, opId: entry.op.id });
+        }
+        refusals.push(result);
+        retries.failed(tx, "grant", entry, result);
+      })
+    );
+  }
+  return refusals;
+}

@@ -1,0 +1,48 @@
+import { describeSchedule, listWithAnd, pinMessage, Refusal } from "@smartlock/domain";
+import { groupBy } from "es-toolkit";
+import type { ViewContext } from "./context";
+import type { GrantView } from "./state";
+
+export interface ShareMessage {
+  text: string;
+  /** Set when the code does not work at every door yet. Tell the owner before sharing. */
+  warning: string | null;
+}
+
+const NAMES_IN_WARNING = 3;
+
+export function shareMessage(context: ViewContext, grants: GrantView[]): ShareMessage {
+  const codes = grants.flatMap((grant) => {
+    const lock = context.ownedLock(grant.lock_id);
+    const code = grant.revoked ? null : context.keyring.openPin(lock, grant);
+    const window = describeSchedule(grant, lock.time_zone, context.ports.timeZone);
+    return code ? [{ grant, lockName: lock.name, code, window }] : [];
+  });
+  if (codes.length === 0) throw new Refusal("no_pin", "There is no PIN to share.");
+  const text = Object.values(groupBy(codes, ({ code, window }) => `${code} ${window}`))
+    .map((same) =>
+      pinMessage({ ...same[0]!, lockName: listWithAnd(same.map(({ lockName }) => lockName)) })
+    )
+    .join("\n");
+
+  const notWorking = codes.filter(
+    ({ grant }) => grant.status.kind !== "active" && grant.status.kind !== "upcoming"
+  );
+  if (notWorking.length === 0) return { text, warning: null };
+  if (codes.length === 1) return { text, warning: whyNotWorking(notWorking[0]!.grant) };
+  const names = notWorking.slice(0, NAMES_IN_WARNING).map(({ lockName }) => lockName);
+  if (notWorking.length > names.length) names.push(`${notWorking.length - names.length} more`);
+  return { text, warning: `This code does not work yet at ${listWithAnd(names)}.` };
+}
+
+function whyNotWorking({ status, state, paused, held, stamps }: GrantView): string {
+  if (state === "expired") return "This code has expired.";
+  if (paused) return "This code is paused.";
+  const onLock =
+    held?.slot !== undefined && !held.err && !held.suspended && held.stamps?.pin === stamps.pin;
+  if (status.kind === "refused" || status.kind === "unconfirmed")
+    return `This code does not work yet. ${status.detail}`;
+  return onLock
+    ? "The lock has not confirmed the latest change, so this code may not work at the times in the message yet."
+    : "This code does not work yet. The lock has not confirmed it.";
+}

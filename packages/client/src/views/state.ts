@@ -1,0 +1,165 @@
+import type {
+  Access,
+  Account,
+  BatteryLevel,
+  Gateway,
+  Grant,
+  Lock,
+  Transfer,
+} from "@smartlock/domain";
+import type { Advert, RadioState } from "@smartlock/protocol";
+import type { ListedGroup } from "../rules/groups";
+import type { Connection, DeliveryProgress } from "../rules/linkStatus";
+import type { UnlockRoute } from "../rules/unlockRoute";
+
+export type Tone = "good" | "neutral" | "warning" | "danger";
+
+export type GrantStatusKind =
+  | "active"
+  | "upcoming"
+  | "paused"
+  | "expired"
+  | "removed"
+  | "waiting"
+  | "syncing"
+  | "failed"
+  /** The lock answered `duplicate` or `slot_full`. */
+  | "refused"
+  /** Revoked, paused or shortened here, but the lock has not confirmed it. */
+  | "still_opens"
+  /** The lock was reset, or holds something that this device cannot account for. */
+  | "unconfirmed";
+
+/** The one wording of a grant's state, for the app and the command line alike. */
+export interface GrantStatus {
+  kind: GrantStatusKind;
+  tone: Tone;
+  /** A few words, for a badge. */
+  label: string;
+  /** What is awaited or what to do, in whole sentences. */
+  detail: string | null;
+  /** Since when the lock has been behind. */
+  since: number | null;
+  /** `locks.retry` can help. */
+  canRetry: boolean;
+}
+
+export interface GrantNotice {
+  /** `key_changed` is answered by `grants.trustInvitee`, `inherited_pin` by a new PIN. */
+  kind: "invitee_unregistered" | "key_changed" | "enrol_again" | "inherited_pin" | "not_uploaded";
+  text: string;
+}
+
+export interface GrantView extends Grant {
+  status: GrantStatus;
+  notices: GrantNotice[];
+  /** Removed or expired, and the lock agrees. */
+  past: boolean;
+  /** Why the lock does not have the latest change, if something went wrong. */
+  sync_error: "failed" | "duplicate" | "slot_full" | null;
+}
+
+/** In order of urgency. */
+export const PROBLEM_KINDS = [
+  "still_opens",
+  "key_change",
+  "reset",
+  "foreign_key",
+  "removing",
+  "failed",
+  "refused",
+  "unconfirmed",
+  "unknown_entries",
+  "waiting",
+  "clock_lost",
+  "battery",
+  "lockout",
+] as const;
+
+export interface LockProblem {
+  kind: (typeof PROBLEM_KINDS)[number];
+  tone: Tone;
+  text: string;
+}
+
+export interface LockView extends Lock {
+  /** The group's name. `group_id` is always the id of a listed group, or null. */
+  group: string | null;
+  battery: BatteryLevel;
+  in_range: boolean;
+  unlock: UnlockRoute;
+  /** While this phone delivers changes to it. */
+  progress: DeliveryProgress | null;
+  /** The lock has not confirmed `toggle_mode` or `time_zone`. */
+  settings_waiting: boolean;
+  /** Grants that are not past. */
+  people: number;
+  /** Most urgent first. Those about grants appear once `grantsLoaded`. */
+  problems: LockProblem[];
+}
+
+export type GroupView = ListedGroup;
+
+export interface AccessView extends Access {
+  battery: BatteryLevel;
+  unlock: UnlockRoute;
+  /** Revoked or expired. */
+  past: boolean;
+}
+
+/** The phone has a key for this lock, but never heard whether the lock took it. */
+export interface UnfinishedPairing {
+  id: string;
+  hardware_id: string;
+  name: string;
+}
+
+/** A view keeps its identity until something in it changes. */
+export interface ClientState {
+  phase: "loading" | "unreadable" | "signed_out" | "ready";
+  /** With `unreadable`: what is wrong. Nothing is written until `start` succeeds. */
+  storageProblem: string | null;
+  /** The address whose session the server ended. Its waiting work is kept. */
+  expiredEmail: string | null;
+  account: Account | null;
+  connection: Connection;
+  /** Null until this device has first fetched the account's records. */
+  lastSyncAt: number | null;
+  /** Locks are shown first; their grants follow. */
+  grantsLoaded: boolean;
+  radio: RadioState;
+  /** Devices in Bluetooth range, by hardware ID. */
+  nearby: ReadonlyMap<string, Advert>;
+  /** The locks that the account owns, by id. */
+  locks: ReadonlyMap<string, LockView>;
+  /** By lock id, ordered by holder name. */
+  grants: ReadonlyMap<string, readonly GrantView[]>;
+  /** In the owner's order. */
+  groups: readonly GroupView[];
+  /** The account's own grants on any lock, ordered by lock name. */
+  access: readonly AccessView[];
+  gateways: readonly Gateway[];
+  /** Open transfers, both ways: incoming ones have the account's address as `to_email`. */
+  transfers: readonly Transfer[];
+  unfinishedPairings: readonly UnfinishedPairing[];
+  /** Changes and lock reports that the server does not have yet. */
+  unsent: number;
+}
+
+export const OFFLINE_BANNER = "Offline – showing last sync";
+
+export const EMPTY_FLEET = {
+  account: null,
+  connection: "connecting",
+  lastSyncAt: null,
+  grantsLoaded: false,
+  nearby: new Map(),
+  locks: new Map(),
+  grants: new Map(),
+  groups: [],
+  access: [],
+  gateways: [],
+  transfers: [],
+  unfinishedPairings: [],
+  unsent: 0,
+} satisfies Partial<ClientState>;
