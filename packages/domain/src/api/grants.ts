@@ -18,6 +18,8 @@ const grantSaveSchema = z.object({
   frame: sealedMessageSchema,
   /** The grant key for the app user. It is kept only if `sealed_for` is the current label. */
   sealed_key: z.object({ sealed_for: z.string().max(100), box: sealedSecretSchema }).nullable(),
+  /** This device made the grant, and has not tried to give it to the lock. */
+  unsent: z.boolean().optional(),
 });
 export type GrantSave = z.infer<typeof grantSaveSchema>;
 

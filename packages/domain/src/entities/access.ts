@@ -45,6 +45,8 @@ export const parkedFrameSchema = z.object({
   kind: parcelKindSchema,
   /** It changes the grant of the person who carries it. */
   own: z.boolean(),
+  /** Until it arrives, the lock may open for something that the owner has ended. */
+  still_opens: z.boolean().optional(),
   /** The lock refused it while its contents were this. */
   tried: z.string().nullable(),
   envelope: sealedMessageSchema,

@@ -1,22 +1,15 @@
 import { z } from "zod";
+import { contactSchema, labelSchema, personNameSchema } from "../rules";
 import {
-  contactSchema,
-  emailSchema,
-  isExpired,
-  labelSchema,
-  personNameSchema,
-  scheduleShape,
-} from "../rules";
-import {
-  bytes32Schema,
-  counterSchema,
-  idSchema,
-  instantSchema,
-  sealedSecretSchema,
-} from "./fields";
+  DOOR_COLUMNS,
+  doorValuesSchema,
+  earlierValuesSchema,
+  mergeEarlierValues,
+} from "./earlierValues";
+import { bytes32Schema, counterSchema, idSchema, instantSchema } from "./fields";
 import { isReset, type LockPairing } from "./lock";
-import { doorStampsSchema, isOutstanding, receiptSchema, type Receipt } from "./receipt";
-import { covers, mergeStamped, proofSchema, stampSchema, type Version } from "./stamp";
+import { doorStampsSchema, receiptSchema, type Receipt } from "./receipt";
+import { mergeStamped, proofSchema, stampSchema, type Version } from "./stamp";
 
 export const methodSchema = z.enum(["pin", "nfc", "fingerprint", "ble"]);
 export type Method = z.infer<typeof methodSchema>;
@@ -44,16 +37,15 @@ export const grantIntentSchema = z.object({
   person_id: idSchema,
   holder_name: personNameSchema,
   contact: contactSchema.nullable(),
-  code_enc: sealedSecretSchema.nullable(),
+  ...doorValuesSchema.shape,
   pin_length: z.int().min(6).max(8).nullable(),
-  ...scheduleShape,
-  paused: z.boolean(),
-  /** The account that may unlock by Bluetooth; null means no Bluetooth. */
-  invite_email: emailSchema.nullable(),
   credentials: z.array(credentialSchema).max(CREDENTIAL_LIMITS.ever),
   revoked: z.boolean(),
   stamps: doorStampsSchema.extend({ holder: stampSchema }),
   proofs: z.partialRecord(doorStampsSchema.keyof(), proofSchema),
+  /** Replaced values that the lock may still hold. */
+  earlier: earlierValuesSchema.optional(),
+  /** When the current PIN was last shared. */
   shared_at: instantSchema.nullable(),
   /** When something that the lock must hear of last changed. */
   changed_at: instantSchema,
@@ -64,10 +56,8 @@ export type GrantField = keyof GrantIntent["stamps"];
 
 export const GRANT_COLUMNS: Record<GrantField, readonly (keyof GrantIntent)[]> = {
   holder: ["person_id", "holder_name", "contact"],
-  pin: ["code_enc", "pin_length"],
-  schedule: ["schedule_type", "valid_from", "valid_to", "weekly_windows"],
-  paused: ["paused"],
-  ble: ["invite_email"],
+  ...DOOR_COLUMNS,
+  pin: [...DOOR_COLUMNS.pin, "pin_length"],
 };
 
 export const grantRecordSchema = grantIntentSchema.extend({
@@ -80,6 +70,11 @@ export const grantRecordSchema = grantIntentSchema.extend({
   held: receiptSchema.nullable(),
   /** The server needs no frame: one that it has parked covers the grant, or none is outstanding. */
   parked: z.boolean(),
+  /**
+   * How far the grant has got, while no lock can have it: it is only on the `device` that made it, or
+   * on the `server` too, which has handed it to nobody. Absent from then on.
+   */
+  reach: z.enum(["device", "server"]).optional(),
 });
 export type GrantRecord = z.infer<typeof grantRecordSchema>;
 
@@ -88,6 +83,8 @@ export const grantSchema = grantRecordSchema.extend({
   state: grantStateSchema,
   slot_no: counterSchema.nullable(),
   synced: z.boolean(),
+  /** Something that the owner has ended may yet open the door. */
+  still_opens: z.boolean(),
 });
 export type Grant = z.infer<typeof grantSchema>;
 
@@ -96,13 +93,17 @@ export function mergeGrants<Ours extends GrantIntent>(ours: Ours, theirs: GrantI
   for (const credential of theirs.credentials) {
     if (!credentials.get(credential.id)?.removed) credentials.set(credential.id, credential);
   }
+  const merged = mergeStamped(ours, theirs, GRANT_COLUMNS);
+  const sharedAt = ({ stamps, shared_at }: GrantIntent): number =>
+    stamps.pin === merged.stamps.pin ? (shared_at ?? 0) : 0;
   return {
-    ...mergeStamped(ours, theirs, GRANT_COLUMNS),
+    ...merged,
+    earlier: mergeEarlierValues(ours, theirs),
     credentials: [...credentials.values()].sort(
       (a, b) => a.enrolled_at - b.enrolled_at || (a.id < b.id ? -1 : 1)
     ),
     revoked: ours.revoked || theirs.revoked,
-    shared_at: Math.max(ours.shared_at ?? 0, theirs.shared_at ?? 0) || null,
+    shared_at: Math.max(sharedAt(ours), sharedAt(theirs)) || null,
     changed_at: Math.max(ours.changed_at, theirs.changed_at),
     created_at: Math.min(ours.created_at, theirs.created_at),
   };
@@ -129,22 +130,6 @@ export function grantMethods(grant: GrantIntent): Method[] {
 /** A receipt from before a reset proves nothing, except that a deleted grant is gone. */
 export function heldBy(lock: LockPairing, held: Receipt | null): Receipt | null {
   return held && (held.deleted || (held.rev > lock.paired_rev && !isReset(lock))) ? held : null;
-}
-
-/** Adds the fields that follow from what is wanted, what the lock holds, and the time. */
-export function presentGrant(grant: GrantRecord, lock: LockPairing, now: number): Grant {
-  const held = heldBy(lock, grant.held);
-  const version = grantVersion(grant);
-  const expired = isExpired(grant, now);
-  const synced = held !== null && !isOutstanding(version, held, expired) && covers(version, held);
-  const inForce = synced ? "active" : "pending_sync";
-  // Several times quicker than a spread of this many fields, which shows at 20,000 grants.
-  return Object.assign({}, grant, {
-    methods: grantMethods(grant),
-    state: grant.revoked ? "revoked" : expired ? "expired" : inForce,
-    slot_no: held?.slot ?? null,
-    synced,
-  } as const);
 }
 
 /** Names the one grant key that is current, and the account key that it must be sealed to. */

@@ -1,11 +1,14 @@
 export * from "./access";
 export * from "./account";
+export { mergeEarlierValues, type EarlierValue } from "./earlierValues";
 export * from "./event";
 export * from "./fields";
 export * from "./gateway";
 export * from "./grant";
 export * from "./group";
 export * from "./lock";
+export * from "./presentGrant";
 export * from "./receipt";
 export * from "./stamp";
+export * from "./stillOpens";
 export * from "./transfer";

@@ -92,15 +92,38 @@ function minutesOf(time: string): number {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 }
 
-function isWithin(window: WeeklyWindow, day: number, minute: number): boolean {
+/** Its start and end, in minutes since the midnight that begins its day. */
+function spanOf(window: WeeklyWindow): [start: number, end: number] {
   const start = minutesOf(window.start);
   const end = window.end === END_OF_DAY ? DAY_MINUTES : minutesOf(window.end);
+  return [start, end < start ? end + DAY_MINUTES : end];
+}
+
+function isWithin(window: WeeklyWindow, day: number, minute: number): boolean {
+  const [start, end] = spanOf(window);
   const sinceItsMidnight = ((day - window.day + 7) % 7) * DAY_MINUTES + minute;
-  return sinceItsMidnight >= start && sinceItsMidnight < (end < start ? end + DAY_MINUTES : end);
+  return sinceItsMidnight >= start && sinceItsMidnight < end;
 }
 
 export function isExpired(schedule: Pick<Schedule, "valid_to">, now: number): boolean {
   return schedule.valid_to !== null && now >= schedule.valid_to;
+}
+
+/** Whether, from `now` on, `schedule` has any date or any hour of the week that `other` lacks. */
+export function admitsMore(schedule: Schedule, other: Schedule, now: number): boolean {
+  if (schedule === other || isExpired(schedule, now)) return false;
+  if (Math.max(now, schedule.valid_from ?? 0) < (other.valid_from ?? 0)) return true;
+  if ((schedule.valid_to ?? Infinity) > (other.valid_to ?? Infinity)) return true;
+
+  const opensAt = ({ weekly_windows: windows }: Schedule, weekMinute: number): boolean =>
+    windows.length === 0 ||
+    windows.some((window) =>
+      isWithin(window, Math.floor(weekMinute / DAY_MINUTES), weekMinute % DAY_MINUTES)
+    );
+  // The two can begin to differ only where a window starts or ends.
+  return [...schedule.weekly_windows, ...other.weekly_windows]
+    .flatMap((window) => spanOf(window).map((minute) => window.day * DAY_MINUTES + minute))
+    .some((edge) => opensAt(schedule, edge) && !opensAt(other, edge));
 }
 
 /** Why the schedule keeps the door shut at an instant, or null if it opens. */

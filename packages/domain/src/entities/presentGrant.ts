@@ -1,0 +1,22 @@
+import { isExpired } from "../rules";
+import { grantMethods, grantVersion, heldBy, type Grant, type GrantRecord } from "./grant";
+import { isOutstanding } from "./receipt";
+import { covers } from "./stamp";
+import { stillOpens, type LockAsReported } from "./stillOpens";
+
+/** Adds the fields that follow from what is wanted, what the lock holds, and the time. */
+export function presentGrant(grant: GrantRecord, lock: LockAsReported, now: number): Grant {
+  const held = heldBy(lock, grant.held);
+  const version = grantVersion(grant);
+  const expired = isExpired(grant, now);
+  const synced = held !== null && !isOutstanding(version, held, expired) && covers(version, held);
+  const inForce = synced ? "active" : "pending_sync";
+  // Several times quicker than a spread of this many fields, which shows at 20,000 grants.
+  return Object.assign({}, grant, {
+    methods: grantMethods(grant),
+    state: grant.revoked ? "revoked" : expired ? "expired" : inForce,
+    slot_no: held?.slot ?? null,
+    synced,
+    still_opens: !synced && stillOpens(grant, lock, now) !== null,
+  } as const);
+}
