@@ -2,19 +2,19 @@ import { randomBytes } from "node:crypto";
 import { systemClock, type Clock, type RandomBytes } from "@smartlock/protocol";
 import { once } from "es-toolkit";
 import type { FastifyInstance } from "fastify";
-import { Background } from "./background";
-import type { Context } from "./context";
-import { startHousekeeping } from "./housekeeping";
+import { Background } from "./common/background";
+import type { Mailer } from "./common/mail";
+import { RateLimiter, type RateLimits } from "./common/rateLimiter";
 import { createApp, type AppOptions } from "./http/app";
 import { registerRoutes } from "./http/register";
 import { serveSockets } from "./http/sockets";
 import { serveWebApp } from "./http/webApp";
-import { RateLimiter, type RateLimits } from "./rateLimiter";
-import type { Mailer } from "./mail";
-import { Hub } from "./realtime/hub";
 import type { PeerSocket } from "./realtime/peer";
+import { Realtime } from "./realtime/realtime";
+import type { Context } from "./rules/context";
+import { startHousekeeping } from "./rules/housekeeping";
 import { openEngine, type DatabaseSetting } from "./storage/engine";
-import { migrate } from "./storage/migrations";
+import { migrate } from "./storage/migrate";
 import { Store } from "./storage/store";
 
 export interface ServerOptions extends AppOptions {
@@ -43,14 +43,14 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   const background = new Background(clock, app.log);
   const engine = openEngine(options.database, app.log);
   let context: Context;
-  let hub: Hub;
+  let realtime: Realtime;
   try {
     const epoch = await migrate(engine, random);
     const store = new Store(engine, clock, random);
     const limiter = new RateLimiter(clock, options.rateLimits);
     context = { store, epoch, clock, random, mailer, limiter, background, log: app.log };
-    hub = new Hub(context);
-    await hub.start();
+    realtime = new Realtime(context);
+    await realtime.start();
   } catch (error) {
     await background.stop();
     await engine.close();
@@ -58,8 +58,8 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   }
   startHousekeeping(context);
 
-  await serveSockets(app, hub);
-  registerRoutes(app, { ...context, hub });
+  await serveSockets(app, realtime);
+  registerRoutes(app, { ...context, realtime });
   app.get("/api/health", { schema: { summary: "Answers 200 when ready" } }, async () => {
     await engine.db.selectFrom("schema_version").select("version").execute();
     return { status: "ok", demo };
@@ -68,8 +68,10 @@ export async function createServer(options: ServerOptions): Promise<Server> {
 
   app.addHook("onClose", async () => {
     await background.stop();
-    await hub.stop().catch((err: unknown) => app.log.error({ err }, "Gateways were left online"));
+    await realtime
+      .stop()
+      .catch((err: unknown) => app.log.error({ err }, "Gateways were left online"));
     await engine.close();
   });
-  return { app, acceptSocket: (socket) => hub.accept(socket), close: once(() => app.close()) };
+  return { app, acceptSocket: (socket) => realtime.accept(socket), close: once(() => app.close()) };
 }

@@ -4,7 +4,7 @@ import { chunk, pickBy } from "es-toolkit";
 import fc from "fast-check";
 import { sql } from "kysely";
 import { describe, expect, it } from "vitest";
-import { logQuery } from "../src/routes/logs";
+import { logQuery } from "../src/queries/logs";
 import { ENGINES, eventually, startBackend } from "./support/backend";
 import { Door, edited, stamp } from "./support/door";
 

@@ -1,7 +1,7 @@
 import swagger from "@fastify/swagger";
 import Fastify, { type FastifyInstance, type FastifyServerOptions } from "fastify";
 import { jsonSchemaTransform } from "fastify-type-provider-zod";
-import { SIZE_LIMITS } from "../limits";
+import { SIZE_LIMITS } from "../common/limits";
 import { acceptJsonBodies } from "./body";
 import { addSecurityHeaders } from "./headers";
 import { sendError } from "./sendError";

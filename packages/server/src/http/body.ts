@@ -1,6 +1,6 @@
 import type { FastifyInstance } from "fastify";
-import { HttpError, invalid } from "../errors";
-import { SIZE_LIMITS } from "../limits";
+import { HttpError, invalid } from "../common/errors";
+import { SIZE_LIMITS } from "../common/limits";
 
 /** An empty body is no body, whatever its type: HTTP clients label one in all sorts of ways. */
 export function acceptJsonBodies(app: FastifyInstance): void {

@@ -1,11 +1,12 @@
 import { apiErrorSchema, idSchema, routes, type Route, type RouteName } from "@smartlock/domain";
 import type { FastifyInstance, FastifyRequest, FastifySchemaCompiler } from "fastify";
 import { z } from "zod";
-import { HttpError, invalid } from "../errors";
-import { SIZE_LIMITS } from "../limits";
-import { findSession, type Session } from "../records/sessions";
+import { HttpError, invalid } from "../common/errors";
+import { SIZE_LIMITS } from "../common/limits";
+import type { Session } from "../queries/sessions";
 import { handlers } from "../routes";
 import type { Services } from "../routes/handler";
+import { findSession } from "../rules/sessions";
 
 type AnyHandler = (services: Services, call: object) => Promise<unknown>;
 

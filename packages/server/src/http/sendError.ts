@@ -1,5 +1,5 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
-import { HttpError } from "../errors";
+import { HttpError } from "../common/errors";
 
 export function sendError(
   error: FastifyError | HttpError,

@@ -1,16 +1,18 @@
 import websocket from "@fastify/websocket";
 import { SOCKET_PATH } from "@smartlock/domain";
 import type { FastifyInstance } from "fastify";
-import { SIZE_LIMITS } from "../limits";
-import type { Hub } from "../realtime/hub";
+import { SIZE_LIMITS } from "../common/limits";
+import { Realtime } from "../realtime/realtime";
 
 /** Shutdown waits this long for a peer that does not answer the closing handshake. */
 const CLOSE_TIMEOUT_MS = 2000;
 
-export async function serveSockets(app: FastifyInstance, hub: Hub): Promise<void> {
+export async function serveSockets(app: FastifyInstance, realtime: Realtime): Promise<void> {
   // Before the plugin's own hook, which would close the sockets without a reason.
-  app.addHook("preClose", async () => hub.hangUp());
+  app.addHook("preClose", async () => realtime.closeSockets());
   const options = { maxPayload: SIZE_LIMITS.socketMessageBytes, closeTimeout: CLOSE_TIMEOUT_MS };
   await app.register(websocket, { options });
-  app.get(SOCKET_PATH, { websocket: true, schema: { hide: true } }, (socket) => hub.accept(socket));
+  app.get(SOCKET_PATH, { websocket: true, schema: { hide: true } }, (socket) =>
+    realtime.accept(socket)
+  );
 }

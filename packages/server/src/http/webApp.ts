@@ -1,7 +1,7 @@
 import { resolve } from "node:path";
 import fastifyStatic from "@fastify/static";
 import type { FastifyInstance } from "fastify";
-import { HttpError } from "../errors";
+import { HttpError } from "../common/errors";
 
 const NOT_THE_APP = /^\/(api|sim)(\/|$)/;
 /** A missing script or picture must fail as such, and not arrive as the page. */

@@ -7,10 +7,10 @@ import {
   type Courier,
   type SyncReply,
 } from "@smartlock/protocol";
-import type { Context } from "../context";
-import { listParcels } from "../records/frames";
-import { findLock, type StoredLock } from "../records/locks";
-import { ingestReports, provenReport } from "../records/reports";
+import { findLock, type StoredLock } from "../queries/locks";
+import type { Context } from "../rules/context";
+import { listParkedFrames } from "../rules/frames";
+import { ingestReports, verifiedReport } from "../rules/reports";
 import type { Db } from "../storage/tables";
 
 /** The server's part in one contact with a lock through its gateway. */
@@ -40,13 +40,13 @@ export class GatewayCourier implements Courier<ParkedFrame> {
     const { db } = this.context.store;
     const lock = await this.stillLinked(db);
     this.lock = lock ?? this.lock;
-    this.waiting = lock ? await listParcels(db, lock.record, this.ownGrantIds) : [];
+    this.waiting = lock ? await listParkedFrames(db, lock.record, this.ownGrantIds) : [];
     return this.waiting;
   }
 
   async receive(reply: SyncReply, batch: ParkedFrame[]): Promise<void> {
     const { lock, lastSerial } = this;
-    const report = provenReport(lock, reply.report);
+    const report = verifiedReport(lock, reply.report);
     // Without this, a gateway that repeats one reply with `more` would keep the contact going.
     if (!report || report.serial <= lastSerial) {
       throw new ProtocolError("The reply holds no fresh report from this lock");

@@ -1,15 +1,15 @@
 import { SOCKET_UNAUTHORISED, UNLOCK_TIMEOUT_MS } from "@smartlock/domain";
 import { backoffMs, hashSecret, randomId } from "@smartlock/protocol";
-import type { Context } from "../context";
-import { findGateway, type GatewayRow } from "../records/gateways";
+import { findGateway, type GatewayRow } from "../queries/gateways";
+import type { Context } from "../rules/context";
 import type { UnlockOrder, UnlockReply } from "../storage/notices";
-import { GatewayLine } from "./gatewayLine";
-import { CLOSE, type Peer } from "./peer";
+import { GatewayConnection } from "./gatewayConnection";
+import { CLOSE, Peer } from "./peer";
 import { markOffline, markOnline } from "./presence";
 
 /** The gateways whose sockets this process holds, and the way to those that others hold. */
 export class Gateways {
-  private readonly lines = new Map<string, GatewayLine>();
+  private readonly connections = new Map<string, GatewayConnection>();
   private readonly unlocks = new Map<string, (reply: UnlockReply | null) => void>();
   private closing = false;
 
@@ -23,32 +23,32 @@ export class Gateways {
     const connectionId = randomId(random);
     await markOnline(this.context, gateway, connectionId);
 
-    const line = new GatewayLine(this.context, peer, gateway, connectionId);
-    this.lines.get(gateway.id)?.peer.close(CLOSE.goingAway);
-    this.lines.set(gateway.id, line);
+    const connection = new GatewayConnection(this.context, peer, gateway, connectionId);
+    this.connections.get(gateway.id)?.peer.close(CLOSE.goingAway);
+    this.connections.set(gateway.id, connection);
     peer.onClose(() => {
-      if (this.lines.get(gateway.id) === line) this.lines.delete(gateway.id);
+      if (this.connections.get(gateway.id) === connection) this.connections.delete(gateway.id);
       if (!this.closing) this.context.background.run(() => this.release(gateway, connectionId, 0));
     });
     peer.send({ type: "ready" });
-    await line.refresh();
+    await connection.refresh();
   }
 
   async refresh(gateway: string): Promise<void> {
-    await this.lines.get(gateway)?.refresh();
+    await this.connections.get(gateway)?.refresh();
   }
 
   async wake(gateway: string, lock: string): Promise<void> {
-    (await this.lines.get(gateway)?.runner(lock))?.wake();
+    (await this.connections.get(gateway)?.scheduler(lock))?.wake();
   }
 
   /** After notices may have been missed. */
   async recheck(): Promise<void> {
-    for (const line of [...this.lines.values()]) await line.refresh("all");
+    for (const connection of [...this.connections.values()]) await connection.refresh("all");
   }
 
   dropAll(): void {
-    for (const { peer } of [...this.lines.values()]) peer.close(CLOSE.goingAway);
+    for (const { peer } of [...this.connections.values()]) peer.close(CLOSE.goingAway);
   }
 
   /** At shutdown the gateways go offline in one write, and not one each. */
@@ -66,7 +66,7 @@ export class Gateways {
       return await new Promise<UnlockReply | null>((settle, fail) => {
         this.unlocks.set(id, settle);
         cancelTimer = clock.after(UNLOCK_TIMEOUT_MS, () => settle(null));
-        if (this.lines.has(order.gateway)) this.unlockHere(order).then(settle, fail);
+        if (this.connections.has(order.gateway)) this.unlockHere(order).then(settle, fail);
         else store.tellOtherProcesses({ type: "unlock", id, order }).catch(fail);
       });
     } finally {
@@ -76,7 +76,7 @@ export class Gateways {
   }
 
   async unlockForOtherProcess(id: string, order: UnlockOrder): Promise<void> {
-    if (!this.lines.has(order.gateway)) return;
+    if (!this.connections.has(order.gateway)) return;
     const reply = await this.unlockHere(order);
     await this.context.store.tellOtherProcesses({ type: "unlocked", id, reply });
   }
@@ -86,8 +86,8 @@ export class Gateways {
   }
 
   private async unlockHere(order: UnlockOrder): Promise<UnlockReply | null> {
-    const runner = await this.lines.get(order.gateway)?.runner(order.lock);
-    return runner?.unlock(order) ?? null;
+    const scheduler = await this.connections.get(order.gateway)?.scheduler(order.lock);
+    return scheduler?.unlock(order) ?? null;
   }
 
   /** Goes on trying while the database is away, or the gateway would show as online for ever. */

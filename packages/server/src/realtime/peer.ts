@@ -6,7 +6,7 @@ import {
 } from "@smartlock/domain";
 import type { Clock } from "@smartlock/protocol";
 import { attempt } from "es-toolkit";
-import { SIZE_LIMITS } from "../limits";
+import { SIZE_LIMITS } from "../common/limits";
 
 /** The part of a `ws` socket that the server needs. */
 export interface PeerSocket {

@@ -1,18 +1,20 @@
 import { SOCKET_UNAUTHORISED, type FromServer } from "@smartlock/domain";
-import type { Context } from "../context";
-import { findEvents } from "../records/events";
-import { findSession } from "../records/sessions";
-import { CLOSE, type Peer } from "./peer";
+import { presentEvent } from "../presenters/events";
+import { findEvents } from "../queries/events";
+import { listSessions } from "../queries/sessions";
+import type { Context } from "../rules/context";
+import { findSession } from "../rules/sessions";
+import { CLOSE, Peer } from "./peer";
 
 /** The first change is announced at once, and those that follow this closely are announced as one. */
-const NUDGE_INTERVAL_MS = 50;
+const CHANGED_INTERVAL_MS = 50;
 
 /** The phones whose sockets this process holds. */
 export class Phones {
   /** By account: each socket with its session's id. */
   private readonly accounts = new Map<string, Map<Peer, string>>();
-  /** By account, while it has just been nudged: whether more has changed since. */
-  private readonly nudged = new Map<string, boolean>();
+  /** By account, just after a `changed` was sent: whether more has changed since. */
+  private readonly changedAgain = new Map<string, boolean>();
 
   constructor(private readonly context: Context) {}
 
@@ -31,36 +33,33 @@ export class Phones {
       else peer.close(CLOSE.badMessage);
     };
     peer.send({ type: "ready" });
-    // A sign-out between the first look and the socket's listing would have gone unheard.
+    // A sign-out after `findSession`, but before the socket was listed, would not have closed it.
     await this.dropSignedOut(account_id);
   }
 
-  nudge(account: string): void {
+  sendChanged(account: string): void {
     if (!this.accounts.has(account)) return;
-    if (this.nudged.has(account)) return void this.nudged.set(account, true);
-    this.nudged.set(account, false);
+    if (this.changedAgain.has(account)) return void this.changedAgain.set(account, true);
+    this.changedAgain.set(account, false);
     this.send(account, { type: "changed" });
-    this.context.background.after(NUDGE_INTERVAL_MS, async () => {
-      const changedAgain = this.nudged.get(account);
-      this.nudged.delete(account);
-      if (changedAgain) this.nudge(account);
+    this.context.background.after(CHANGED_INTERVAL_MS, async () => {
+      const changedAgain = this.changedAgain.get(account);
+      this.changedAgain.delete(account);
+      if (changedAgain) this.sendChanged(account);
     });
   }
 
   async pushEvents(account: string, lock: string, seqs: number[] | null): Promise<void> {
     if (!this.accounts.has(account)) return;
-    const events = seqs && (await findEvents(this.context.store.db, account, lock, seqs));
-    this.send(account, { type: "events", events });
+    const rows =
+      seqs && (await findEvents(this.context.store.db, { id: lock, owner_id: account }, seqs));
+    this.send(account, { type: "events", events: rows && rows.map(presentEvent) });
   }
 
   async dropSignedOut(account: string): Promise<void> {
     const peers = [...(this.accounts.get(account) ?? [])];
     if (peers.length === 0) return;
-    const sessions = await this.context.store.db
-      .selectFrom("sessions")
-      .select("id")
-      .where("account_id", "=", account)
-      .execute();
+    const sessions = await listSessions(this.context.store.db, account);
     const live = new Set(sessions.map(({ id }) => id));
     for (const [peer, session] of peers) if (!live.has(session)) peer.close(SOCKET_UNAUTHORISED);
   }
@@ -69,7 +68,7 @@ export class Phones {
   async recheck(): Promise<void> {
     for (const account of [...this.accounts.keys()]) {
       await this.dropSignedOut(account);
-      this.nudge(account);
+      this.sendChanged(account);
       this.send(account, { type: "events", events: null });
     }
   }

@@ -1,11 +1,12 @@
 import type { RouteBody } from "@smartlock/domain";
 import { fromBase64, hashSecret, rewrapClaim, verify, type RewrapRoute } from "@smartlock/protocol";
 import { attempt } from "es-toolkit";
-import { HttpError, notFound } from "../errors";
-import { bumpAccess } from "../records/bumps";
-import { loadAccount, presentAccount, updateAccount } from "../records/accounts";
-import { lockIdsBy } from "../records/locks";
-import { endSessions, type Session } from "../records/sessions";
+import { HttpError, notFound } from "../common/errors";
+import { presentAccount, presentDevice } from "../presenters/accounts";
+import { loadAccount, updateAccount } from "../queries/accounts";
+import { listSessions, type Session } from "../queries/sessions";
+import { announce } from "../rules/announce";
+import { endSessions } from "../rules/sessions";
 import type { Db } from "../storage/tables";
 import type { Handlers } from "./handler";
 
@@ -16,8 +17,7 @@ export const accountHandlers: Handlers<
     store.write(account_id, async (write) => {
       const account = await loadAccount(write.db, account_id);
       if (account.display_name === display_name) return presentAccount(account);
-      write.bump(account_id, "account", account_id);
-      await bumpAccess(write, await lockIdsBy(write.db, "owner_id", account_id), "all");
+      await announce(write, { type: "displayName", accountId: account_id });
       return presentAccount(await updateAccount(write.db, account_id, { display_name }));
     }),
 
@@ -38,7 +38,7 @@ export const accountHandlers: Handlers<
       const { account_id } = caller;
       await requireAccountKey(write.db, caller, "setRecoveryKey", body);
       const { recovery_hash } = await loadAccount(write.db, account_id);
-      if (recovery_hash === null) write.bump(account_id, "account", account_id);
+      if (recovery_hash === null) await announce(write, { type: "account", accountId: account_id });
       const account = await updateAccount(write.db, account_id, {
         recovery_hash: hashSecret(body.secret),
         recovery_key_enc: body.account_key_enc,
@@ -47,14 +47,8 @@ export const accountHandlers: Handlers<
     }),
 
   async listDevices({ store }, { caller }) {
-    const sessions = await store.db
-      .selectFrom("sessions")
-      .select(["id", "name", "created_at", "last_seen_at"])
-      .where("account_id", "=", caller.account_id)
-      .orderBy("created_at")
-      .orderBy("id")
-      .execute();
-    return sessions.map((session) => ({ ...session, current: session.id === caller.id }));
+    const sessions = await listSessions(store.db, caller.account_id);
+    return sessions.map((session) => presentDevice(session, caller));
   },
 
   signOutDevice: ({ store }, { id, caller: { account_id } }) =>

@@ -1,18 +1,15 @@
 import type { RouteBody, RouteReply } from "@smartlock/domain";
 import { hashSecret } from "@smartlock/protocol";
-import type { Context } from "../context";
-import { conflict, HttpError, invalid } from "../errors";
-import {
-  announceAccount,
-  findAccount,
-  presentAccount,
-  updateAccount,
-  type AccountRow,
-} from "../records/accounts";
-import { checkCode, mailCode, spendCode } from "../records/codes";
-import { endSessions, startSession } from "../records/sessions";
-import { cancelTransfers } from "../records/transfers";
-import type { Write } from "../storage/write";
+import { conflict, HttpError, invalid } from "../common/errors";
+import { presentAccount } from "../presenters/accounts";
+import { findAccount, insertAccount, updateAccount, type AccountRow } from "../queries/accounts";
+import { lockIdsBy } from "../queries/locks";
+import { announce } from "../rules/announce";
+import { checkCode, mailCode, spendCode } from "../rules/codes";
+import type { Context } from "../rules/context";
+import { cancelTransfers } from "../rules/endTransfers";
+import { endSessions, startSession } from "../rules/sessions";
+import { Write } from "../storage/write";
 import type { Handlers } from "./handler";
 
 type SignedIn = RouteReply<"recover">;
@@ -34,7 +31,7 @@ export const authHandlers: Handlers<"signIn" | "recover" | "requestReset" | "res
     }
     if (!keys) throw invalid("A new account needs its keys along with the code.");
     await checkCode(context, email, code);
-    return context.store.writeAlone(async (write) => {
+    return context.store.writeExclusive(async (write) => {
       await spendCode(write, email, code);
       const account: AccountRow = {
         id: write.newId(),
@@ -43,9 +40,8 @@ export const authHandlers: Handlers<"signIn" | "recover" | "requestReset" | "res
         ...freshKeys(body.secret, keys),
         created_at: write.now,
       };
-      await write.db.insertInto("accounts").values(account).execute();
-      await write.db.insertInto("feed_heads").values({ account_id: account.id, seq: 0 }).execute();
-      await announceAccount(write, account);
+      await insertAccount(write.db, account);
+      await announce(write, { type: "publicKey", account });
       return signedIn(context, write, account, body);
     });
   },
@@ -60,16 +56,10 @@ export const authHandlers: Handlers<"signIn" | "recover" | "requestReset" | "res
 
   async reset(context, { body }) {
     await checkCode(context, body.email, body.code);
-    return context.store.writeAlone(async (write) => {
+    return context.store.writeExclusive(async (write) => {
       const known = await findAccount(write.db, body.email);
       if (!known) throw conflict("no_account", "This address has no account. Sign in to make one.");
-      const lock = await write.db
-        .selectFrom("locks")
-        .select("id")
-        .where("owner_id", "=", known.id)
-        .limit(1)
-        .executeTakeFirst();
-      if (lock) {
+      if ((await lockIdsBy(write.db, "owner_id", known.id)).length > 0) {
         throw conflict(
           "owns_locks",
           "This account owns locks, and a reset would lose their keys. " +
@@ -80,7 +70,7 @@ export const authHandlers: Handlers<"signIn" | "recover" | "requestReset" | "res
       const account = await updateAccount(write.db, known.id, freshKeys(body.secret, body.keys));
       await endSessions(write, account.id, {});
       await cancelTransfers(write, "to_id", account.id);
-      await announceAccount(write, account);
+      await announce(write, { type: "publicKey", account });
       return signedIn(context, write, account, body);
     });
   },

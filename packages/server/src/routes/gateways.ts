@@ -1,27 +1,29 @@
 import { compact, uniq } from "es-toolkit";
-import { conflict, notFound } from "../errors";
-import { refreshGateway } from "../records/bumps";
+import { conflict, notFound } from "../common/errors";
+import { presentGateway } from "../presenters/gateways";
 import {
-  deleteGateway,
   findGateway,
-  presentGateway,
-  relinkLocks,
-  type GatewayRow,
-} from "../records/gateways";
-import { findLocks, type StoredLock } from "../records/locks";
-import { isBuried } from "../records/tombstones";
-import type { Db } from "../storage/tables";
+  findGatewaysByHardware,
+  insertGateway,
+  updateGateway,
+} from "../queries/gateways";
+import { findLocks } from "../queries/locks";
+import { hasTombstone } from "../queries/tombstones";
+import { announce } from "../rules/announce";
+import { authorise } from "../rules/authorise";
+import { refreshGateway } from "../rules/gatewayNotices";
+import { deleteGateway, relinkLocks } from "../rules/gateways";
 import type { Handlers } from "./handler";
 
 export const gatewayHandlers: Handlers<"addGateway" | "linkLocks" | "removeGateway"> = {
-  addGateway: ({ store }, { body, caller: { account_id: owner_id } }) =>
-    store.write(owner_id, async (write) => {
+  addGateway: ({ store }, { body, caller }) =>
+    store.write(caller.account_id, async (write) => {
+      const owner_id = caller.account_id;
       const { db } = write;
       const { id, hardware_id, name, token_hash } = body;
       const known = await findGateway(db, "id", id);
-      if (known ? known.owner_id !== owner_id : await isBuried(db, { kind: "gateway", id })) {
-        throw notFound("gateway");
-      }
+      if (known) authorise(caller, "gateway.edit", known);
+      else if (await hasTombstone(db, { kind: "gateway", id })) throw notFound("gateway");
       if (known && known.hardware_id !== hardware_id) {
         throw conflict("other_gateway", "This id already belongs to a different gateway.");
       }
@@ -31,35 +33,27 @@ export const gatewayHandlers: Handlers<"addGateway" | "linkLocks" | "removeGatew
         throw conflict("token_in_use", "Another gateway has this token. Set the gateway up again.");
       }
 
-      write.bump(owner_id, "gateway", id);
+      await announce(write, { type: "gateway", gateway: { id, owner_id } });
       if (known) {
-        await db.updateTable("gateways").set({ name, token_hash }).where("id", "=", id).execute();
+        await updateGateway(db, id, { name, token_hash });
         refreshGateway(write, id);
         return presentGateway({ ...known, name });
       }
-      const replaced = await db
-        .selectFrom("gateways")
-        .selectAll()
-        .where("owner_id", "=", owner_id)
-        .where("hardware_id", "=", hardware_id)
-        .execute();
+      const replaced = await findGatewaysByHardware(db, owner_id, hardware_id);
       const offline = { process_id: null, connection_id: null, last_seen_at: null };
       const gateway = { ...body, owner_id, ...offline };
-      await db.insertInto("gateways").values(gateway).execute();
+      await insertGateway(db, gateway);
       for (const older of replaced) await deleteGateway(write, older, id);
       return presentGateway(gateway);
     }),
 
-  linkLocks: ({ store }, { id, body: { link, unlink }, caller: { account_id } }) =>
-    store.write(account_id, async (write) => {
-      await ownedGateway(write.db, id, account_id);
+  linkLocks: ({ store }, { id, body: { link, unlink }, caller }) =>
+    store.write(caller.account_id, async (write) => {
+      authorise(caller, "gateway.edit", await findGateway(write.db, "id", id));
       const locks = await findLocks(write.db, [...link, ...unlink]);
       const linking = new Set(link);
-      const toLink = [...linking].map((lockId): StoredLock => {
-        const lock = locks.get(lockId);
-        if (lock?.record.owner_id !== account_id) throw notFound("lock");
-        return lock;
-      });
+      for (const lockId of linking) authorise(caller, "lock.edit", locks.get(lockId)?.record);
+      const toLink = [...linking].map((lockId) => locks.get(lockId)!);
       const toUnlink = compact(uniq(unlink).map((lockId) => locks.get(lockId))).filter(
         ({ record }) => record.gateway_id === id && !linking.has(record.id)
       );
@@ -68,15 +62,13 @@ export const gatewayHandlers: Handlers<"addGateway" | "linkLocks" | "removeGatew
       return {};
     }),
 
-  removeGateway: ({ store }, { id, caller: { account_id } }) =>
-    store.write(account_id, async (write) => {
-      await deleteGateway(write, await ownedGateway(write.db, id, account_id), null);
+  removeGateway: ({ store }, { id, caller }) =>
+    store.write(caller.account_id, async (write) => {
+      await deleteGateway(
+        write,
+        authorise(caller, "gateway.edit", await findGateway(write.db, "id", id)),
+        null
+      );
       return {};
     }),
 };
-
-async function ownedGateway(db: Db, id: string, ownerId: string): Promise<GatewayRow> {
-  const gateway = await findGateway(db, "id", id);
-  if (gateway?.owner_id !== ownerId) throw notFound("gateway");
-  return gateway;
-}

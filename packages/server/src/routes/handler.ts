@@ -1,10 +1,10 @@
 import type { RouteBody, RouteName, RouteQuery, RouteReply, routes } from "@smartlock/domain";
-import type { Context } from "../context";
-import type { Hub } from "../realtime/hub";
-import type { Session } from "../records/sessions";
+import type { Session } from "../queries/sessions";
+import { Realtime } from "../realtime/realtime";
+import type { Context } from "../rules/context";
 
 export interface Services extends Context {
-  hub: Hub;
+  realtime: Realtime;
 }
 
 interface Call<Name extends RouteName> {

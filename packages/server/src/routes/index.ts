@@ -1,8 +1,8 @@
 import type { RouteName } from "@smartlock/domain";
 import { accountHandlers } from "./account";
 import { authHandlers } from "./auth";
+import { carrierHandlers } from "./carriers";
 import { changeHandlers } from "./changes";
-import { doorHandlers } from "./door";
 import { gatewayHandlers } from "./gateways";
 import { grantHandlers } from "./grants";
 import { groupHandlers } from "./groups";
@@ -18,7 +18,7 @@ export const handlers: Handlers<RouteName> = {
   ...changeHandlers,
   ...lockHandlers,
   ...lockKeyHandlers,
-  ...doorHandlers,
+  ...carrierHandlers,
   ...grantHandlers,
   ...groupHandlers,
   ...gatewayHandlers,

@@ -8,31 +8,26 @@ import {
 } from "@smartlock/domain";
 import { blankStatus } from "@smartlock/protocol";
 import { compact, uniq } from "es-toolkit";
-import { conflict, keyChanged, lockRemoving, notFound } from "../errors";
-import { dropAllFrames } from "../records/frames";
-import {
-  changeLock,
-  findLock,
-  ownedLock,
-  presentLock,
-  toLockRow,
-  type StoredLock,
-} from "../records/locks";
-import { saveAndPresent } from "../records/saveLock";
-import { isBuried } from "../records/tombstones";
-import type { Write } from "../storage/write";
+import { conflict, keyChanged, lockRemoving, notFound } from "../common/errors";
+import { presentLock } from "../presenters/locks";
+import { deleteFramesOfLock } from "../queries/frames";
+import { changeLock, findLock, insertLock, type StoredLock } from "../queries/locks";
+import { hasTombstone } from "../queries/tombstones";
+import { announce } from "../rules/announce";
+import { authorise, authorisedLock } from "../rules/authorise";
+import { saveAndPresent } from "../rules/saveLock";
+import { Write } from "../storage/write";
 import type { Handlers } from "./handler";
 
 type Pairing = RouteBody<"pairLock">;
 
 /** The routes that give a lock an admin key. */
 export const lockKeyHandlers: Handlers<"pairLock" | "changeLockKey"> = {
-  pairLock: ({ store }, { body, caller: { account_id } }) =>
-    store.write(account_id, async (write) => {
+  pairLock: ({ store }, { body, caller }) =>
+    store.write(caller.account_id, async (write) => {
       const known = await findLock(write.db, body.id);
-      if (!known) return addLock(write, account_id, body);
-      const { record } = known;
-      if (record.owner_id !== account_id) throw notFound("lock");
+      if (!known) return addLock(write, caller.account_id, body);
+      const record = authorise(caller, "lock.edit", known.record);
       if (record.public_key !== body.public_key || record.hardware_id !== body.hardware_id) {
         throw conflict("other_lock", "This id already belongs to a different lock.");
       }
@@ -40,21 +35,21 @@ export const lockKeyHandlers: Handlers<"pairLock" | "changeLockKey"> = {
       const merged = changeLock(known, mergeLockIntents(record, { ...body, removing: false }));
       if (!hasNewerKeys({ ...record, ...body }, record))
         return saveAndPresent(write, known, merged);
-      await dropAllFrames(write, record.id);
+      await deleteFramesOfLock(write.db, record.id);
       const rekeyed = withNewerKeys(merged, body);
       const isNewPairing = body.paired_rev > record.paired_rev;
       return saveAndPresent(write, known, isNewPairing ? pairedAgain(rekeyed, body) : rekeyed);
     }),
 
-  changeLockKey: ({ store }, { id, body, caller: { account_id } }) =>
-    store.write(account_id, async (write) => {
-      const lock = await ownedLock(write.db, id, account_id);
+  changeLockKey: ({ store }, { id, body, caller }) =>
+    store.write(caller.account_id, async (write) => {
+      const lock = await authorisedLock(write.db, caller, "lock.edit", id);
       const { record } = lock;
       if (body.key_id === record.key_id) return presentLock(lock);
       if (body.from_key_id !== record.key_id || lock.keyIds.includes(body.key_id))
         throw keyChanged();
       if (record.removing) throw lockRemoving();
-      await dropAllFrames(write, id);
+      await deleteFramesOfLock(write.db, id);
       const changed = changeLock(withKey(lock, body), {
         key_changes: record.key_changes + 1,
         past_keys_enc: body.past_keys_enc,
@@ -66,7 +61,7 @@ export const lockKeyHandlers: Handlers<"pairLock" | "changeLockKey"> = {
 
 async function addLock(write: Write, ownerId: string, pairing: Pairing): Promise<Lock> {
   const { report_key, ...shown } = pairing;
-  if (await isBuried(write.db, { kind: "lock", id: pairing.id })) throw notFound("lock");
+  if (await hasTombstone(write.db, { kind: "lock", id: pairing.id })) throw notFound("lock");
   const lock: StoredLock = {
     record: {
       ...shown,
@@ -86,9 +81,9 @@ async function addLock(write: Write, ownerId: string, pairing: Pairing): Promise
     online: false,
     groupDeleted: false,
   };
-  await write.db.insertInto("locks").values(toLockRow(lock)).execute();
-  write.bump(ownerId, "lock", pairing.id);
-  return presentLock(await ownedLock(write.db, pairing.id, ownerId));
+  await insertLock(write.db, lock);
+  await announce(write, { type: "locks", locks: [lock.record] });
+  return presentLock((await findLock(write.db, pairing.id))!);
 }
 
 function withKey(

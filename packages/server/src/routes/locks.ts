@@ -1,9 +1,11 @@
 import { mergeLockIntents, settingsVersion, type RouteBody } from "@smartlock/domain";
-import { keyChanged } from "../errors";
-import { wakeGateway } from "../records/bumps";
-import type { StoredFrame } from "../records/frames";
-import { changeLock, ownedLock, pageOfLocks, presentLock } from "../records/locks";
-import { deleteLock, saveAndPresent, saveLock } from "../records/saveLock";
+import { keyChanged } from "../common/errors";
+import { presentLock } from "../presenters/locks";
+import type { StoredFrame } from "../queries/frames";
+import { changeLock, pageOfLocks } from "../queries/locks";
+import { authorisedLock } from "../rules/authorise";
+import { wakeGateway } from "../rules/gatewayNotices";
+import { deleteLock, saveAndPresent, saveLock } from "../rules/saveLock";
 import type { Handlers } from "./handler";
 import { DEFAULT_PAGE_SIZE, idAfter, toPage } from "./paging";
 
@@ -16,11 +18,11 @@ export const lockHandlers: Handlers<
   },
 
   getLock: async ({ store }, { id, caller }) =>
-    presentLock(await ownedLock(store.db, id, caller.account_id)),
+    presentLock(await authorisedLock(store.db, caller, "lock.read", id)),
 
-  editLock: ({ store }, { id, body, caller: { account_id } }) =>
-    store.write(account_id, async (write) => {
-      const lock = await ownedLock(write.db, id, account_id);
+  editLock: ({ store }, { id, body, caller }) =>
+    store.write(caller.account_id, async (write) => {
+      const lock = await authorisedLock(write.db, caller, "lock.edit", id);
       const isStale = body.key_id !== lock.record.key_id;
       if (isStale && body.frame !== null) throw keyChanged();
       // A device that has not seen the lock paired again must not bring an old removal back.
@@ -29,15 +31,15 @@ export const lockHandlers: Handlers<
       return saveAndPresent(write, lock, merged, frameOf(body));
     }),
 
-  forgetLock: ({ store }, { id, caller: { account_id } }) =>
-    store.write(account_id, async (write) => {
-      await deleteLock(write, (await ownedLock(write.db, id, account_id)).record);
+  forgetLock: ({ store }, { id, caller }) =>
+    store.write(caller.account_id, async (write) => {
+      await deleteLock(write, (await authorisedLock(write.db, caller, "lock.edit", id)).record);
       return {};
     }),
 
-  retryDelivery: ({ store }, { id, caller: { account_id } }) =>
-    store.write(account_id, async (write) => {
-      const lock = await ownedLock(write.db, id, account_id);
+  retryDelivery: ({ store }, { id, caller }) =>
+    store.write(caller.account_id, async (write) => {
+      const lock = await authorisedLock(write.db, caller, "lock.edit", id);
       await saveLock(write, lock, changeLock(lock, { delivery_failed: false }));
       wakeGateway(write, lock.record);
       return {};

@@ -1,23 +1,16 @@
-import {
-  eventMethodSchema,
-  eventResultSchema,
-  idSchema,
-  type AccessEvent,
-  type LogFilter,
-} from "@smartlock/domain";
-import { sql, type RawBuilder } from "kysely";
+import { idSchema, type AccessEvent } from "@smartlock/domain";
 import { z } from "zod";
-import { holderName, presentEvent, type EventRow } from "../records/events";
-import { ownedLock } from "../records/locks";
+import { presentEvent } from "../presenters/events";
+import { logQuery } from "../queries/logs";
+import { authorisedLock } from "../rules/authorise";
 import type { Handlers } from "./handler";
 import { badPageKey, toPage } from "./paging";
 
 const LOG_PAGE_SIZE = 50;
-const NEWEST_FIRST = sql`order by occurred_at desc, seq desc, id desc`;
 
 const wholeNumberSchema = z.coerce.number<string>().pipe(z.int().min(0));
 const pageKeySchema = z.tuple([wholeNumberSchema, wholeNumberSchema, idSchema]);
-type PageKey = z.infer<typeof pageKeySchema>;
+
 const pageKeyOf = ({ occurred_at, seq, id }: AccessEvent): string => `${occurred_at}_${seq}_${id}`;
 
 export const logHandlers: Handlers<"listLogs"> = {
@@ -25,46 +18,9 @@ export const logHandlers: Handlers<"listLogs"> = {
     const key = after === undefined ? undefined : pageKeySchema.safeParse(after.split("_")).data;
     if (after !== undefined && !key) throw badPageKey();
     const { rows } = await store.read(async (db) => {
-      if (filter.lock_id) await ownedLock(db, filter.lock_id, caller.account_id);
+      if (filter.lock_id) await authorisedLock(db, caller, "lock.read", filter.lock_id);
       return logQuery(caller.account_id, filter, key, limit + 1).execute(db);
     });
     return toPage(rows.map(presentEvent), limit, pageKeyOf);
   },
 };
-
-/**
- * Each log index runs (scope, method, result, time). The query walks it once for every method and
- * result that the filter allows, and merges the walks. So four indexes serve all sixteen
- * combinations of filters, and no row is read that does not match.
- */
-export function logQuery(
-  ownerId: string,
-  filter: LogFilter,
-  key: PageKey | undefined,
-  limit: number
-): RawBuilder<EventRow> {
-  const { lock_id, person_id, from, to } = filter;
-  const conditions = [lock_id ? sql`lock_id = ${lock_id}` : sql`owner_id = ${ownerId}`];
-  if (person_id) conditions.push(sql`person_id = ${person_id}`);
-  if (from !== undefined) conditions.push(sql`occurred_at >= ${from}`);
-  // Only the tighter of the two upper bounds, because SQLite seeks by just one.
-  if (key && key[0] < (to ?? Infinity)) {
-    conditions.push(sql`(occurred_at, seq, id) < (${sql.join(key)})`);
-  } else if (to !== undefined) {
-    conditions.push(sql`occurred_at < ${to}`);
-  }
-
-  const methods = filter.method ? [filter.method] : eventMethodSchema.options;
-  const results = filter.result ? [filter.result] : eventResultSchema.options;
-  const walks = methods.flatMap((method) =>
-    results.map(
-      (result) => sql`select * from (
-        select * from events
-        where ${sql.join(conditions, sql` and `)} and method = ${method} and result = ${result}
-        ${NEWEST_FIRST} limit ${limit}) as walk`
-    )
-  );
-  return sql<EventRow>`select events.*, ${holderName} from (
-    select * from (${sql.join(walks, sql` union all `)}) as walks ${NEWEST_FIRST} limit ${limit}
-  ) as events ${NEWEST_FIRST}`;
-}

@@ -1,5 +1,5 @@
 import { idSchema } from "@smartlock/domain";
-import { invalid, type HttpError } from "../errors";
+import { HttpError, invalid } from "../common/errors";
 
 export const DEFAULT_PAGE_SIZE = 200;
 

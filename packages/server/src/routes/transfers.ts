@@ -1,21 +1,20 @@
 import { isTransferOpen, type Transfer } from "@smartlock/domain";
-import type { Context } from "../context";
-import { conflict, keyChanged, lockRemoving, notFound, type HttpError } from "../errors";
-import { findAccount, type AccountRow } from "../records/accounts";
-import { findGrants, grantsOf, settleGrant } from "../records/grants";
-import { changeLock, ownedLock } from "../records/locks";
-import { releaseLock, saveLock } from "../records/saveLock";
-import type { Session } from "../records/sessions";
-import { storeGrants } from "../records/storeGrants";
+import { conflict, HttpError, keyChanged, lockRemoving } from "../common/errors";
+import { presentTransfer } from "../presenters/transfers";
+import { findAccount, type AccountRow } from "../queries/accounts";
+import type { Session } from "../queries/sessions";
 import {
-  bumpTransfer,
-  endTransfers,
   findTransfer,
-  presentTransfer,
+  findTransfersBy,
+  insertTransfer,
   type TransferRow,
-} from "../records/transfers";
+} from "../queries/transfers";
+import { announce } from "../rules/announce";
+import { authorise, authorisedLock, type Action } from "../rules/authorise";
+import type { Context } from "../rules/context";
+import { endTransfer } from "../rules/endTransfers";
+import { handOver } from "../rules/handOver";
 import type { Db } from "../storage/tables";
-import type { Write } from "../storage/write";
 import type { Handlers } from "./handler";
 
 export const transferHandlers: Handlers<
@@ -23,7 +22,7 @@ export const transferHandlers: Handlers<
 > = {
   async findRecipient({ store, limiter }, { id, body, caller }) {
     limiter.spend("transfers", caller.account_id);
-    await ownedLock(store.db, id, caller.account_id);
+    await authorisedLock(store.db, caller, "lock.transfer", id);
     const { public_key } = await recipientAt(store.db, body.email, caller);
     return { public_key };
   },
@@ -33,10 +32,9 @@ export const transferHandlers: Handlers<
       const { db, now } = write;
       limiter.spend("transfers", caller.account_id);
       const known = await findTransfer(db, body.id);
-      if (known && known.from_id !== caller.account_id) throw notFound("transfer");
-      if (known) return presentTransfer(known);
+      if (known) return presentTransfer(authorise(caller, "transfer.offer", known));
 
-      const { record: lock } = await ownedLock(db, body.lock_id, caller.account_id);
+      const { record: lock } = await authorisedLock(db, caller, "lock.transfer", body.lock_id);
       const recipient = await recipientAt(db, body.to_email, caller);
       if (lock.removing) throw lockRemoving();
       if (body.key_id !== lock.key_id) throw keyChanged();
@@ -46,11 +44,7 @@ export const transferHandlers: Handlers<
           "The recipient's key has changed. Send the transfer again."
         );
       }
-      const earlier = await db
-        .selectFrom("transfers")
-        .selectAll()
-        .where("lock_id", "=", lock.id)
-        .execute();
+      const earlier = await findTransfersBy(db, "lock_id", [lock.id]);
       if (earlier.some((transfer) => isTransferOpen(transfer, now))) {
         throw conflict(
           "transfer_pending",
@@ -71,28 +65,30 @@ export const transferHandlers: Handlers<
         handover: body.handover,
         created_at: now,
       };
-      await db.insertInto("transfers").values(transfer).execute();
-      bumpTransfer(write, transfer);
+      await insertTransfer(db, transfer);
+      await announce(write, { type: "transfers", transfers: [transfer] });
       return presentTransfer(transfer);
     }),
 
   async acceptTransfer({ store }, { id, caller }) {
     // Checked first, so that only a real acceptance makes every other writer wait.
-    const seen = await transferOf(store.db, id, "to_id", caller);
+    const seen = authorise(caller, "transfer.answer", await findTransfer(store.db, id));
     if (seen.state === "accepted") return presentTransfer(seen);
     if (seen.state !== "pending") throw closed(seen);
-    return store.writeAlone(async (write) => {
-      const transfer = await transferOf(write.db, id, "to_id", caller);
+    return store.writeExclusive(async (write) => {
+      const transfer = authorise(caller, "transfer.answer", await findTransfer(write.db, id));
       if (transfer.state === "accepted") return presentTransfer(transfer);
       if (!isTransferOpen(transfer, write.now) || !transfer.handover) throw closed(transfer);
-      await endTransfers(write, "id", id, "accepted");
+      await endTransfer(write, id, "accepted");
       await handOver(write, transfer);
       return presentTransfer({ ...transfer, state: "accepted" });
     });
   },
 
-  declineTransfer: (context, { id, caller }) => end(context, id, "to_id", caller, "declined"),
-  cancelTransfer: (context, { id, caller }) => end(context, id, "from_id", caller, "cancelled"),
+  declineTransfer: (context, { id, caller }) =>
+    end(context, id, "transfer.answer", caller, "declined"),
+  cancelTransfer: (context, { id, caller }) =>
+    end(context, id, "transfer.offer", caller, "cancelled"),
 };
 
 async function recipientAt(db: Db, email: string, caller: Session): Promise<AccountRow> {
@@ -100,17 +96,6 @@ async function recipientAt(db: Db, email: string, caller: Session): Promise<Acco
   const account = await findAccount(db, email);
   if (account) return account;
   throw conflict("no_account", "That address has no account yet. Ask them to sign in first.");
-}
-
-async function transferOf(
-  db: Db,
-  id: string,
-  party: "from_id" | "to_id",
-  caller: Session
-): Promise<TransferRow> {
-  const transfer = await findTransfer(db, id);
-  if (transfer?.[party] !== caller.account_id) throw notFound("transfer");
-  return transfer;
 }
 
 function closed({ state }: TransferRow): HttpError {
@@ -121,49 +106,15 @@ function closed({ state }: TransferRow): HttpError {
 async function end(
   { store }: Context,
   id: string,
-  party: "from_id" | "to_id",
+  action: Action<"transfer">,
   caller: Session,
   state: "declined" | "cancelled"
 ): Promise<Transfer> {
-  const { from_id } = await transferOf(store.db, id, party, caller);
+  const { from_id } = authorise(caller, action, await findTransfer(store.db, id));
   return store.write(from_id, async (write) => {
-    const transfer = await transferOf(write.db, id, party, caller);
+    const transfer = authorise(caller, action, await findTransfer(write.db, id));
     if (transfer.state !== "pending" && transfer.state !== state) throw closed(transfer);
-    await endTransfers(write, "id", id, state);
+    await endTransfer(write, id, state);
     return presentTransfer({ ...transfer, state });
   });
-}
-
-async function handOver(write: Write, transfer: TransferRow): Promise<void> {
-  const { db, now } = write;
-  const lock = await ownedLock(db, transfer.lock_id, transfer.from_id);
-  const { id, key_id, removing } = lock.record;
-  if (removing) throw lockRemoving();
-  if (key_id !== transfer.key_id) throw keyChanged();
-
-  await releaseLock(write, lock.record);
-  await db
-    .updateTable("events")
-    .set({ owner_id: transfer.to_id })
-    .where("lock_id", "=", id)
-    .execute();
-  const handedOver = changeLock(lock, {
-    owner_id: transfer.to_id,
-    group_id: null,
-    gateway_id: null,
-    delivery_failed: false,
-    admin_key_enc: null,
-    past_keys_enc: [],
-    handover: transfer.handover,
-    inherited_key_ids: lock.keyIds,
-  });
-  const { record } = await saveLock(write, lock, handedOver);
-
-  const senders = await grantsOf(db, id, transfer.from_email);
-  const unrevoked = senders.filter(({ revoked }) => !revoked).map((grant) => grant.id);
-  const changes = [...(await findGrants(db, unrevoked)).values()].map((before) => {
-    const intent = { ...before.intent, revoked: true, changed_at: now };
-    return { lock: record, before, after: settleGrant({ ...before, intent }, record, now) };
-  });
-  await storeGrants(write, changes);
 }

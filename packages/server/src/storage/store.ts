@@ -1,7 +1,7 @@
 import { randomId, type Clock, type RandomBytes } from "@smartlock/protocol";
 import type pg from "pg";
+import { lockDatabase, lockDatabaseShared, lockSubject } from "./advisoryLocks";
 import type { Engine } from "./engine";
-import { holdEverything, holdShare, holdSubject } from "./mutex";
 import { notifyOtherProcesses, type Notice } from "./notices";
 import { SharedCommits } from "./sharedCommits";
 import type { Db } from "./tables";
@@ -19,7 +19,7 @@ export class Store {
   /** For what gateways cause, which comes in bursts. */
   readonly shared = new SharedCommits((subject, work) => this.write(subject, work));
   /** Receives every process's notices, after the commit that caused them. */
-  hear: (notices: Notice[]) => void = () => {};
+  onNotices: (notices: Notice[]) => void = () => {};
 
   constructor(
     engine: Engine,
@@ -39,27 +39,27 @@ export class Store {
   /** Writes with the same subject, which is usually the owner's id, run one after another. */
   write<T>(subject: string, work: (write: Write) => Promise<T>): Promise<T> {
     return this.transact(async (db) => {
-      await holdShare(db);
-      await holdSubject(db, subject);
+      await lockDatabaseShared(db);
+      await lockSubject(db, subject);
     }, work);
   }
 
   /** A write to a lock's records by someone who may not be its owner. */
   writeAtLock<T>(lockId: string, work: (write: Write) => Promise<T>): Promise<T> {
     return this.transact(async (db) => {
-      await holdShare(db);
+      await lockDatabaseShared(db);
       const lock = await db
         .selectFrom("locks")
         .select("owner_id")
         .where("id", "=", lockId)
         .executeTakeFirst();
-      await holdSubject(db, lock?.owner_id ?? lockId);
+      await lockSubject(db, lock?.owner_id ?? lockId);
     }, work);
   }
 
   /** For the rare write that spans owners: a new account, a reset, a transfer's acceptance. */
-  writeAlone<T>(work: (write: Write) => Promise<T>): Promise<T> {
-    return this.transact(holdEverything, work);
+  writeExclusive<T>(work: (write: Write) => Promise<T>): Promise<T> {
+    return this.transact(lockDatabase, work);
   }
 
   async tellOtherProcesses(notice: Notice): Promise<void> {
@@ -80,7 +80,7 @@ export class Store {
           if (this.postgres) await notifyOtherProcesses(db, this.processId, notices);
           return { result, notices };
         });
-        this.hear(notices);
+        this.onNotices(notices);
         return result;
       } catch (error) {
         const { code = "" } = error as { code?: string };

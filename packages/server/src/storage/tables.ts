@@ -7,6 +7,11 @@ type Json = string;
 
 export type FeedKind = "account" | "lock" | "grant" | "group" | "gateway" | "transfer" | "access";
 
+export interface Owned {
+  id: string;
+  owner_id: string;
+}
+
 export interface Tables {
   schema_version: { version: number };
   feed_epoch: { epoch: string };

@@ -17,9 +17,9 @@ export async function inSlices<Item, Row>(
 
 type FeedEntry = Pick<Tables["feed"], "kind" | "record_id">;
 
-/** One writing transaction, with the feed entries and notices that it owes. */
+/** One writing transaction. Feed entries and notices are collected, and sent as it commits. */
 export class Write {
-  private readonly bumps = new Map<string, Map<string, FeedEntry>>();
+  private readonly feedEntries = new Map<string, Map<string, FeedEntry>>();
   private readonly notices = new Map<string, Notice>();
 
   constructor(
@@ -28,10 +28,10 @@ export class Write {
     readonly newId: () => string
   ) {}
 
-  /** Puts a record at the end of an account's change feed. */
-  bump(accountId: string, kind: FeedKind, id: string): void {
-    const entries = this.bumps.get(accountId) ?? new Map<string, FeedEntry>();
-    this.bumps.set(accountId, entries.set(kind + id, { kind, record_id: id }));
+  /** Puts a record at the end of an account's change feed. Only `announce` calls this. */
+  addToFeed(accountId: string, kind: FeedKind, id: string): void {
+    const entries = this.feedEntries.get(accountId) ?? new Map<string, FeedEntry>();
+    this.feedEntries.set(accountId, entries.set(kind + id, { kind, record_id: id }));
   }
 
   notify(notice: Notice): void {
@@ -41,8 +41,8 @@ export class Write {
   /** A head's row stays locked until the commit, so an account's entries commit in `seq` order. */
   async finish(): Promise<Notice[]> {
     const rows: Tables["feed"][] = [];
-    for (const account_id of [...this.bumps.keys()].sort()) {
-      const entries = this.bumps.get(account_id)!;
+    for (const account_id of [...this.feedEntries.keys()].sort()) {
+      const entries = this.feedEntries.get(account_id)!;
       const head = await this.db
         .updateTable("feed_heads")
         .set((eb) => ({ seq: eb("seq", "+", entries.size) }))

@@ -1,0 +1,31 @@
+import type { Access } from "@smartlock/domain";
+import { pick } from "es-toolkit";
+import type { AccountRow } from "../queries/accounts";
+import type { StoredGrant } from "../queries/grants";
+import type { StoredLock } from "../queries/locks";
+import { currentSealedKey, presentStoredGrant } from "./grants";
+
+interface AccessSources {
+  lock: StoredLock;
+  owner: AccountRow;
+  frameCount: number;
+}
+
+/** A grant as its app user sees it. */
+export function presentAccess(stored: StoredGrant, sources: AccessSources, now: number): Access {
+  const { record: lock, online } = sources.lock;
+  const grant = presentStoredGrant(stored, lock, now);
+  return {
+    ...pick(grant, ["id", "lock_id", "methods", "paused", "revoked", "synced"]),
+    ...pick(grant, ["schedule_type", "valid_from", "valid_to", "weekly_windows"]),
+    lock: {
+      ...pick(lock, ["name", "hardware_id", "time_zone", "toggle_mode", "key_id", "cursor"]),
+      ...pick(lock, ["battery_pct", "battery_updated_at"]),
+      online,
+    },
+    owner_name: sources.owner.display_name || sources.owner.email,
+    ble_stamp: grant.stamps.ble,
+    sealed_key: currentSealedKey(stored, lock)?.box ?? null,
+    frames_waiting: grant.revoked ? 0 : sources.frameCount + lock.key_frames.length,
+  };
+}

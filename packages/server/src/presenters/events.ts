@@ -1,0 +1,6 @@
+import type { AccessEvent } from "@smartlock/domain";
+import type { EventRow } from "../queries/events";
+
+export function presentEvent({ owner_id: _, ...row }: EventRow): AccessEvent {
+  return { ...row, time_unsure: row.time_unsure === 1 };
+}

@@ -1,0 +1,106 @@
+import { idSchema, stampSchema, type Receipt, type Version } from "@smartlock/domain";
+import { sql } from "kysely";
+import { z } from "zod";
+import { jsonColumn } from "../storage/jsonColumn";
+import { prepared, preparedSlices } from "../storage/prepared";
+import type { Db, Tables } from "../storage/tables";
+import { inSlices } from "../storage/write";
+import { receiptColumn } from "./receipts";
+
+/** A parked frame, read without its envelope, or one that is about to be parked. */
+export type StoredFrame = Pick<Tables["frames"], "kind" | "grant_id"> & { version: Version } & (
+    { position: number } | { envelope: string }
+  );
+
+const versionColumn = jsonColumn<Version>(
+  "frames.version",
+  z
+    .object({
+      deleted: z.boolean(),
+      stamps: z.record(z.string(), stampSchema),
+      credentials: z.array(idSchema),
+      dropped: z.array(idSchema),
+    } satisfies Record<keyof Version, z.ZodType>)
+    .partial()
+);
+
+function selectFrames(db: Db) {
+  return db.selectFrom("frames").select(["position", "kind", "grant_id", "version"]);
+}
+
+function fromRow<Row extends { version: string }>(
+  row: Row
+): Omit<Row, "version"> & { version: Version } {
+  return { ...row, version: versionColumn.read(row.version) };
+}
+
+const framesOfGrants = preparedSlices((db, ids) => selectFrames(db).where("grant_id", "in", ids));
+
+export async function findGrantFrames(db: Db, grantIds: string[]): Promise<StoredFrame[]> {
+  const rows = await framesOfGrants(db, grantIds);
+  return rows.map(fromRow);
+}
+
+const lockFrames = prepared((db, lockId) =>
+  selectFrames(db)
+    .where("lock_id", "=", lockId)
+    .where("kind", "in", sql<StoredFrame["kind"]>`('settings', 'wipe')`)
+);
+
+export async function findLockFrames(db: Db, lockId: string): Promise<StoredFrame[]> {
+  return (await lockFrames(db, lockId)).map(fromRow);
+}
+
+const frameCounts = preparedSlices((db, ids) =>
+  db
+    .selectFrom("frames")
+    .select((eb) => ["lock_id", eb.fn.countAll<number>().as("count")])
+    .where("lock_id", "in", ids)
+    .groupBy("lock_id")
+);
+
+/** Only locks that have frames are in the result. Key frames are in the lock's own record. */
+export async function countFrames(db: Db, lockIds: string[]): Promise<Map<string, number>> {
+  const rows = await frameCounts(db, lockIds);
+  return new Map(rows.map(({ lock_id, count }) => [lock_id, count]));
+}
+
+export const deleteFrames = preparedSlices((db, slice: number[]) =>
+  db.deleteFrom("frames").where("position", "in", slice)
+);
+
+export async function deleteFramesOfLock(db: Db, lockId: string): Promise<void> {
+  await db.deleteFrom("frames").where("lock_id", "=", lockId).execute();
+}
+
+type FrameWithEnvelope = Omit<Tables["frames"], "position" | "version"> & { version: Version };
+
+export async function insertFrames(db: Db, frames: FrameWithEnvelope[]): Promise<void> {
+  const rows = frames.map((frame) => ({ ...frame, version: versionColumn.write(frame.version) }));
+  await inSlices(rows, (slice) => db.insertInto("frames").values(slice));
+}
+
+const framesWithReceipts = prepared((db, lockId) =>
+  db
+    .selectFrom("frames")
+    .leftJoin("receipts", (join) =>
+      join
+        .onRef("receipts.grant_id", "=", "frames.grant_id")
+        .onRef("receipts.lock_id", "=", "frames.lock_id")
+    )
+    .select(["id", "kind", "frames.grant_id", "version", "envelope", "receipt"])
+    .where("frames.lock_id", "=", lockId)
+    .orderBy("position")
+);
+
+/** With the lock's newest receipt for the frame's grant. */
+export type FrameWithReceipt = Omit<FrameWithEnvelope, "lock_id"> & { receipt: Receipt | null };
+
+/** In the order in which they were parked. */
+export async function findFramesToCarry(db: Db, lockId: string): Promise<FrameWithReceipt[]> {
+  const rows = await framesWithReceipts(db, lockId);
+  return rows.map((row) => ({
+    ...fromRow(row),
+    receipt: row.receipt === null ? null : receiptColumn.read(row.receipt),
+  }));
+}

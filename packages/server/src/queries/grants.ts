@@ -1,0 +1,144 @@
+import {
+  grantIntentSchema,
+  type GrantIntent,
+  type GrantSave,
+  type Receipt,
+} from "@smartlock/domain";
+import { groupBy, uniq } from "es-toolkit";
+import { sql } from "kysely";
+import { jsonColumn } from "../storage/jsonColumn";
+import { preparedSlices } from "../storage/prepared";
+import type { Db, Owned, Tables } from "../storage/tables";
+import { inSlices } from "../storage/write";
+import { findGrantFrames, type StoredFrame } from "./frames";
+import { receiptColumn } from "./receipts";
+
+export interface StoredGrant {
+  intent: GrantIntent;
+  sealed: GrantSave["sealed_key"];
+  held: Receipt | null;
+  frames: StoredFrame[];
+  /** The account at `invite_email`. */
+  account: { id: string; public_key: string } | null;
+}
+
+const intentColumn = jsonColumn("grants.intent", grantIntentSchema);
+
+const grantsById = preparedSlices((db, slice) =>
+  db
+    .selectFrom("grants")
+    .leftJoin("receipts", (join) =>
+      join
+        .onRef("receipts.grant_id", "=", "grants.id")
+        .onRef("receipts.lock_id", "=", "grants.lock_id")
+    )
+    .leftJoin("accounts", "accounts.email", "grants.invite_email")
+    .select(["grants.id", "intent", "sealed_for", "sealed_key", "receipt"])
+    .select(["accounts.id as account_id", "public_key"])
+    .where("grants.id", "in", slice)
+);
+
+export async function findGrants(db: Db, ids: string[]): Promise<Map<string, StoredGrant>> {
+  const rows = await grantsById(db, uniq(ids));
+  const found = rows.map(({ id }) => id);
+  const frames = groupBy(await findGrantFrames(db, found), (frame) => frame.grant_id!);
+  return new Map(
+    rows.map((row) => [
+      row.id,
+      {
+        intent: intentColumn.read(row.intent),
+        sealed: row.sealed_for ? { sealed_for: row.sealed_for, box: row.sealed_key! } : null,
+        held: row.receipt === null ? null : receiptColumn.read(row.receipt),
+        frames: frames[row.id] ?? [],
+        account: row.account_id ? { id: row.account_id, public_key: row.public_key! } : null,
+      },
+    ])
+  );
+}
+
+/** The grants on a lock that name an address as their app user. */
+export async function findAppUserGrants(
+  db: Db,
+  lockId: string,
+  email: string
+): Promise<GrantIntent[]> {
+  const rows = await db
+    .selectFrom("grants")
+    .select("intent")
+    .where("invite_email", "=", email)
+    .where("lock_id", "=", lockId)
+    .execute();
+  return rows.map(({ intent }) => intentColumn.read(intent));
+}
+
+/** In the order of their ids. */
+export async function grantIdsOfLock(
+  db: Db,
+  lockId: string,
+  page?: { afterId: string; limit: number }
+): Promise<string[]> {
+  const all = db.selectFrom("grants").select("id").where("lock_id", "=", lockId).orderBy("id");
+  const rows = await (page ? all.where("id", ">", page.afterId).limit(page.limit) : all).execute();
+  return rows.map(({ id }) => id);
+}
+
+/** The grants, on anyone's locks, that name an address as their app user. */
+export function grantsInviting(db: Db, email: string): Promise<Owned[]> {
+  return db
+    .selectFrom("grants")
+    .innerJoin("locks", "locks.id", "grants.lock_id")
+    .select(["grants.id", "locks.owner_id"])
+    .where("invite_email", "=", email)
+    .execute();
+}
+
+function selectAppUsersGrants(db: Db, lockIds: string[]) {
+  return db
+    .selectFrom("grants")
+    .innerJoin("accounts", "accounts.email", "grants.invite_email")
+    .select(["grants.id", "accounts.id as account_id"])
+    .where("lock_id", "in", lockIds)
+    .where("invite_email", "is not", null);
+}
+
+export const appUsersGrants = {
+  all: preparedSlices(selectAppUsersGrants),
+  unrevoked: preparedSlices((db, ids) =>
+    selectAppUsersGrants(db, ids).where("revoked", "=", sql.lit(0))
+  ),
+};
+
+/** A plain insert, so that two accounts which race for one id cannot overwrite each other. */
+export async function insertGrants(db: Db, grants: StoredGrant[]): Promise<void> {
+  await inSlices(grants.map(toRow), (slice) => db.insertInto("grants").values(slice));
+}
+
+export async function updateGrants(db: Db, grants: StoredGrant[]): Promise<void> {
+  await inSlices(grants.map(toRow), (slice) =>
+    db
+      .insertInto("grants")
+      .values(slice)
+      .onConflict((conflict) =>
+        conflict.column("id").doUpdateSet((eb) => ({
+          person_id: eb.ref("excluded.person_id"),
+          holder_name: eb.ref("excluded.holder_name"),
+          invite_email: eb.ref("excluded.invite_email"),
+          revoked: eb.ref("excluded.revoked"),
+          sealed_for: eb.ref("excluded.sealed_for"),
+          sealed_key: eb.ref("excluded.sealed_key"),
+          intent: eb.ref("excluded.intent"),
+        }))
+      )
+  );
+}
+
+function toRow({ intent, sealed }: StoredGrant): Tables["grants"] {
+  const { id, lock_id, person_id, holder_name, invite_email } = intent;
+  return {
+    ...{ id, lock_id, person_id, holder_name, invite_email },
+    revoked: Number(intent.revoked),
+    sealed_for: sealed?.sealed_for ?? null,
+    sealed_key: sealed?.box ?? null,
+    intent: intentColumn.write(intent),
+  };
+}

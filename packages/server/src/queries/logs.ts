@@ -1,0 +1,44 @@
+import { eventMethodSchema, eventResultSchema, type LogFilter } from "@smartlock/domain";
+import { sql, type RawBuilder } from "kysely";
+import { holderName, type EventRow } from "./events";
+
+export type PageKey = [occurredAt: number, seq: number, id: string];
+
+const NEWEST_FIRST = sql`order by occurred_at desc, seq desc, id desc`;
+
+/**
+ * Each log index runs (scope, method, result, time). The query walks it once for every method and
+ * result that the filter allows, and merges the walks. So four indexes serve all sixteen
+ * combinations of filters, and no row is read that does not match.
+ */
+export function logQuery(
+  ownerId: string,
+  filter: LogFilter,
+  key: PageKey | undefined,
+  limit: number
+): RawBuilder<EventRow> {
+  const { lock_id, person_id, from, to } = filter;
+  const conditions = [lock_id ? sql`lock_id = ${lock_id}` : sql`owner_id = ${ownerId}`];
+  if (person_id) conditions.push(sql`person_id = ${person_id}`);
+  if (from !== undefined) conditions.push(sql`occurred_at >= ${from}`);
+  // Only the tighter of the two upper bounds, because SQLite seeks by just one.
+  if (key && key[0] < (to ?? Infinity)) {
+    conditions.push(sql`(occurred_at, seq, id) < (${sql.join(key)})`);
+  } else if (to !== undefined) {
+    conditions.push(sql`occurred_at < ${to}`);
+  }
+
+  const methods = filter.method ? [filter.method] : eventMethodSchema.options;
+  const results = filter.result ? [filter.result] : eventResultSchema.options;
+  const walks = methods.flatMap((method) =>
+    results.map(
+      (result) => sql`select * from (
+        select * from events
+        where ${sql.join(conditions, sql` and `)} and method = ${method} and result = ${result}
+        ${NEWEST_FIRST} limit ${limit}) as walk`
+    )
+  );
+  return sql<EventRow>`select events.*, ${holderName} from (
+    select * from (${sql.join(walks, sql` union all `)}) as walks ${NEWEST_FIRST} limit ${limit}
+  ) as events ${NEWEST_FIRST}`;
+}

@@ -1,0 +1,128 @@
+import { DAY_MS, SOCKET_UNAUTHORISED, UNLOCK_TIMEOUT_MS, type ToServer } from "@smartlock/domain";
+import { LinkError, toBase64, withDeadline, type Link } from "@smartlock/protocol";
+import { isEqual, uniq } from "es-toolkit";
+import { Mutex } from "es-toolkit/promise";
+import { countFrames } from "../queries/frames";
+import { findGateway, type GatewayRow } from "../queries/gateways";
+import { findLocks, lockIdsBy } from "../queries/locks";
+import type { Context } from "../rules/context";
+import { DeliveryScheduler } from "./deliveryScheduler";
+import { CLOSE, Peer } from "./peer";
+
+const RELAY_TIMEOUT_MS = UNLOCK_TIMEOUT_MS;
+
+/** One connected gateway: it relays messages, and has a scheduler for each of its locks. */
+export class GatewayConnection {
+  private readonly schedulers = new Map<string, DeliveryScheduler>();
+  private readonly relays = new Map<number, (data: string | null) => void>();
+  private readonly refreshing = new Mutex();
+  private watched: string[] | null = null;
+  private nextRelayId = 1;
+  private cancelDailySync = (): void => {};
+
+  constructor(
+    private readonly context: Context,
+    readonly peer: Peer,
+    private readonly gateway: GatewayRow,
+    private readonly connectionId: string
+  ) {
+    peer.onMessage = (message) => this.receive(message);
+    this.syncDaily();
+    peer.onClose(() => {
+      this.cancelDailySync();
+      for (const scheduler of this.schedulers.values()) scheduler.stop();
+      for (const settle of this.relays.values()) settle(null);
+    });
+  }
+
+  /** A lock that has only just been linked may not be listed yet. */
+  async scheduler(lockId: string): Promise<DeliveryScheduler | undefined> {
+    if (!this.schedulers.has(lockId)) await this.refresh();
+    return this.schedulers.get(lockId);
+  }
+
+  /** Rereads the gateway and its locks. `wake` says which locks with frames to start delivering to. */
+  async refresh(wake: "new" | "all" = "new"): Promise<void> {
+    await this.refreshing.acquire();
+    try {
+      if (this.peer.isOpen) await this.readTables(wake);
+    } catch (error) {
+      // Connecting again reads everything afresh.
+      this.peer.close(CLOSE.serverError);
+      throw error;
+    } finally {
+      this.refreshing.release();
+    }
+  }
+
+  private async readTables(wake: "new" | "all"): Promise<void> {
+    const { db } = this.context.store;
+    const { id, token_hash } = this.gateway;
+    const row = await findGateway(db, "id", id);
+    if (row?.token_hash !== token_hash) return this.peer.close(SOCKET_UNAUTHORISED);
+    if (row.connection_id !== this.connectionId) return this.peer.close(CLOSE.goingAway);
+    const lockIds = await lockIdsBy(db, "gateway_id", id);
+    const locks = await findLocks(db, lockIds);
+    const frameCounts = await countFrames(db, lockIds);
+    if (!this.peer.isOpen) return;
+
+    for (const [lockId, scheduler] of this.schedulers) {
+      if (locks.has(lockId)) continue;
+      scheduler.stop();
+      this.schedulers.delete(lockId);
+    }
+    const records = [...locks.values()].map(({ record }) => record);
+    const hardware_ids = uniq(records.map((lock) => lock.hardware_id)).sort();
+    if (!isEqual(hardware_ids, this.watched)) this.peer.send({ type: "watch", hardware_ids });
+    this.watched = hardware_ids;
+
+    for (const lock of records) {
+      const known = this.schedulers.get(lock.id);
+      const scheduler =
+        known ?? new DeliveryScheduler(this.context, lock, this.linkTo(lock.hardware_id));
+      this.schedulers.set(lock.id, scheduler);
+      const hasFrames = frameCounts.has(lock.id) || lock.key_frames.length > 0;
+      if (hasFrames && (!known || wake === "all")) scheduler.wake();
+    }
+  }
+
+  private receive(message: ToServer): void {
+    switch (message.type) {
+      case "ping":
+        return this.peer.send({ type: "pong" });
+      case "relayed":
+        return this.relays.get(message.id)?.(message.data);
+      case "news":
+        for (const scheduler of this.schedulers.values()) {
+          if (scheduler.hardwareId === message.hardware_id) scheduler.onAdvert(message.news);
+        }
+        return;
+      default:
+        this.peer.close(CLOSE.badMessage);
+    }
+  }
+
+  private linkTo(hardware_id: string): Link {
+    const exchange = async (message: Uint8Array): Promise<Uint8Array> => {
+      if (!this.peer.isOpen) throw new LinkError("dropped");
+      const id = this.nextRelayId++;
+      const relayed = new Promise<string | null>((settle) => this.relays.set(id, settle));
+      this.peer.send({ type: "relay", id, hardware_id, data: toBase64(message) });
+      const late = (): Error => new LinkError("timeout");
+      const data = await withDeadline(this.context.clock, RELAY_TIMEOUT_MS, relayed, late).finally(
+        () => this.relays.delete(id)
+      );
+      if (data === null) throw new LinkError("dropped");
+      return Buffer.from(data, "base64");
+    };
+    return { exchange, close() {} };
+  }
+
+  /** An unused lock advertises no change, so without this its battery reading would grow old. */
+  private syncDaily(): void {
+    this.cancelDailySync = this.context.clock.after(DAY_MS, () => {
+      for (const scheduler of this.schedulers.values()) scheduler.wake();
+      this.syncDaily();
+    });
+  }
+}

@@ -1,0 +1,67 @@
+import { describeDenial, UNLOCK_TIMEOUT_MESSAGE, type GrantIntent } from "@smartlock/domain";
+import { readHeader } from "@smartlock/protocol";
+import { attempt } from "es-toolkit";
+import { conflict, HttpError, invalid } from "../common/errors";
+import { authorisedLockAndGrants, isAllowed } from "../rules/authorise";
+import { listParkedFrames } from "../rules/frames";
+import { ingestReports, verifiedReport } from "../rules/reports";
+import type { Handlers } from "./handler";
+
+/** The routes that a lock's app users share with its owner. */
+export const carrierHandlers: Handlers<"listFrames" | "uploadReports" | "remoteUnlock"> = {
+  listFrames: ({ store }, { id, caller }) =>
+    store.read(async (db) => {
+      const { lock, grants } = await authorisedLockAndGrants(db, caller, "lock.carryFrames", id);
+      const own = grants.map((grant) => grant.id);
+      return { frames: await listParkedFrames(db, lock.record, own) };
+    }),
+
+  uploadReports: ({ store }, { id, body, caller }) =>
+    store.writeAtLock(id, async (write) => {
+      const { lock } = await authorisedLockAndGrants(write.db, caller, "lock.uploadReports", id);
+      const readings = body.reports.flatMap(({ report: text, read_at }) => {
+        const report = verifiedReport(lock, Buffer.from(text, "base64"));
+        return report ? [{ report, readAt: read_at }] : [];
+      });
+      const { record } = await ingestReports(write, lock, readings, "ble_sync");
+      return { cursor: record.cursor };
+    }),
+
+  async remoteUnlock({ store, limiter, realtime }, { id, body: { envelope = null }, caller }) {
+    limiter.spend("unlocks", caller.account_id);
+    const { lock, grants } = await authorisedLockAndGrants(
+      store.db,
+      caller,
+      "lock.requestUnlock",
+      id
+    );
+    const label = envelope === null ? null : unlockLabelOf(envelope);
+    if (!isAllowed(caller, "lock.unlockWithoutGrant", lock.record))
+      requireUsableGrant(grants, label);
+    const gateway = lock.record.gateway_id;
+    if (!gateway || !lock.online) {
+      const reason = gateway ? "This lock's gateway is offline." : "This lock has no gateway.";
+      throw conflict("gateway_offline", reason);
+    }
+    const own = grants.filter(({ revoked }) => !revoked).map((grant) => grant.id);
+    const reply = await realtime.unlock({ gateway, lock: id, own, envelope });
+    if (!reply) throw new HttpError(504, "no_response", UNLOCK_TIMEOUT_MESSAGE);
+    return reply;
+  },
+};
+
+function unlockLabelOf(envelope: string): string {
+  const [, header] = attempt(() => readHeader(Buffer.from(envelope, "base64")));
+  if (header?.purpose !== "unlock") throw invalid("The envelope is not an unlock.");
+  return header.label;
+}
+
+function requireUsableGrant(grants: GrantIntent[], label: string | null): void {
+  const named = grants.filter(({ id }) => label === null || label.startsWith(`${id}/`));
+  if (named.length === 0) {
+    throw new HttpError(403, "forbidden", "This unlock was not made with your own access.");
+  }
+  if (named.some(({ revoked, paused }) => !revoked && !paused)) return;
+  const reason = named.every(({ revoked }) => revoked) ? "revoked" : "paused";
+  throw new HttpError(403, reason, describeDenial(reason));
+}

@@ -1,0 +1,108 @@
+import type { LockGroup } from "@smartlock/domain";
+import { compact } from "es-toolkit";
+import type { AccountRow } from "../queries/accounts";
+import {
+  appUsersGrants,
+  grantIdsOfLock,
+  grantsInviting,
+  type StoredGrant,
+} from "../queries/grants";
+import { lockIdsBy, locksOfGateways, locksOfGroup, type LockRecord } from "../queries/locks";
+import type { TransferRow } from "../queries/transfers";
+import type { FeedKind, Owned } from "../storage/tables";
+import { Write } from "../storage/write";
+
+type Change =
+  | { type: "account"; accountId: string }
+  /** App users see the name of their lock's owner. */
+  | { type: "displayName"; accountId: string }
+  /** A new account or public key, to which owners must seal its grant keys. */
+  | { type: "publicKey"; account: AccountRow }
+  | { type: "locks"; locks: Owned[] }
+  /** A lock's name, or something else that even its revoked app users see. */
+  | { type: "lockIdentity"; lockIds: string[] }
+  /** What only current app users need: battery, settings, being online, waiting frames. */
+  | { type: "lockStatus"; lockIds: string[] }
+  | { type: "allGrantsOfLock"; lock: Owned }
+  | { type: "grants"; changes: GrantChange[] }
+  | { type: "group"; group: LockGroup }
+  | { type: "gateway"; gateway: Owned }
+  /** These gateways came online or went offline, and their locks with them. */
+  | { type: "presence"; gateways: Owned[] }
+  | { type: "transfers"; transfers: TransferRow[] };
+
+export interface GrantChange {
+  lock: LockRecord;
+  before: StoredGrant | undefined;
+  after: StoredGrant;
+}
+
+/** The one function that says who hears of a change, by adding it to their feeds. */
+export async function announce(write: Write, change: Change): Promise<void> {
+  const { db } = write;
+  switch (change.type) {
+    case "account":
+      return write.addToFeed(change.accountId, "account", change.accountId);
+    case "displayName":
+      write.addToFeed(change.accountId, "account", change.accountId);
+      return tellAppUsers(write, await lockIdsBy(db, "owner_id", change.accountId), "all");
+    case "publicKey": {
+      const { id, email } = change.account;
+      const grants = await grantsInviting(db, email);
+      write.addToFeed(id, "account", id);
+      for (const grant of grants) write.addToFeed(id, "access", grant.id);
+      return tellOwners(write, "grant", grants);
+    }
+    case "locks":
+      return tellOwners(write, "lock", change.locks);
+    case "lockIdentity":
+      return tellAppUsers(write, change.lockIds, "all");
+    case "lockStatus":
+      return tellAppUsers(write, change.lockIds, "unrevoked");
+    case "allGrantsOfLock": {
+      const { id, owner_id } = change.lock;
+      for (const grantId of await grantIdsOfLock(db, id))
+        write.addToFeed(owner_id, "grant", grantId);
+      return tellAppUsers(write, [id], "all");
+    }
+    case "grants":
+      for (const { lock, before, after } of change.changes) {
+        write.addToFeed(lock.owner_id, "grant", after.intent.id);
+        for (const appUser of compact([before?.account, after.account])) {
+          write.addToFeed(appUser.id, "access", after.intent.id);
+        }
+      }
+      return;
+    case "group":
+      tellOwners(write, "group", [change.group]);
+      if (change.group.deleted) tellOwners(write, "lock", await locksOfGroup(db, change.group));
+      return;
+    case "gateway":
+      return tellOwners(write, "gateway", [change.gateway]);
+    case "presence": {
+      const locks = await locksOfGateways(db, idsOf(change.gateways));
+      tellOwners(write, "gateway", change.gateways);
+      tellOwners(write, "lock", locks);
+      return tellAppUsers(write, idsOf(locks), "unrevoked");
+    }
+    case "transfers":
+      for (const { id, from_id, to_id } of change.transfers) {
+        for (const party of [from_id, to_id]) write.addToFeed(party, "transfer", id);
+      }
+  }
+}
+
+const idsOf = (records: Owned[]): string[] => records.map(({ id }) => id);
+
+function tellOwners(write: Write, kind: FeedKind, records: Owned[]): void {
+  for (const { id, owner_id } of records) write.addToFeed(owner_id, kind, id);
+}
+
+async function tellAppUsers(
+  write: Write,
+  lockIds: string[],
+  which: keyof typeof appUsersGrants
+): Promise<void> {
+  const grants = await appUsersGrants[which](write.db, lockIds);
+  for (const { id, account_id } of grants) write.addToFeed(account_id, "access", id);
+}

@@ -1,0 +1,48 @@
+import type { AccessEvent } from "@smartlock/domain";
+import { toAccessEvent, type ReportBody } from "@smartlock/protocol";
+import { compact, sortBy, uniq, uniqBy } from "es-toolkit";
+import { correctLostCounts, findHolders, insertNewEvents } from "../queries/events";
+import type { LockRecord } from "../queries/locks";
+import type { Tables } from "../storage/tables";
+import { Write } from "../storage/write";
+
+const MOST_EVENTS_PUSHED = 100;
+
+/** Stores the events that are new, and has them pushed to the owner. */
+export async function storeEvents(
+  write: Write,
+  lock: LockRecord,
+  bodies: ReportBody[],
+  source: AccessEvent["source"]
+): Promise<void> {
+  const added: number[] = [];
+  for (const body of bodies) {
+    if (body.events.length > 0) added.push(...(await storeBatch(write, lock, body, source)));
+  }
+  if (added.length === 0) return;
+  const seqs = added.length > MOST_EVENTS_PUSHED ? null : added;
+  write.notify({ type: "events", account: lock.owner_id, lock: lock.id, seqs });
+}
+
+async function storeBatch(
+  { db }: Write,
+  lock: LockRecord,
+  body: ReportBody,
+  source: AccessEvent["source"]
+): Promise<number[]> {
+  const events = sortBy(
+    uniqBy(body.events, ({ seq }) => seq),
+    ["seq"]
+  );
+  const holderById = await findHolders(db, lock.id, compact(events.map(({ grant }) => grant)));
+  const rows = events.map((event, index): Tables["events"] => {
+    const origin = { source, lost_before: index === 0 ? body.lost : 0 };
+    const holder = holderById.get(event.grant ?? "");
+    const { holder_name: _, ...row } = toAccessEvent(lock.id, event, holder, origin);
+    return { ...row, owner_id: lock.owner_id, time_unsure: Number(row.time_unsure) };
+  });
+  const added = await insertNewEvents(db, rows);
+  if (added.length === 0) return [];
+  const corrected = await correctLostCounts(db, lock.id, events[0]!.seq, events.at(-1)!.seq);
+  return uniq([...added, ...corrected]);
+}

@@ -1,0 +1,101 @@
+import type { Access, Changes } from "@smartlock/domain";
+import { difference, uniq } from "es-toolkit";
+import { presentAccess } from "../presenters/access";
+import { presentAccount } from "../presenters/accounts";
+import { presentGateway } from "../presenters/gateways";
+import { presentStoredGrant } from "../presenters/grants";
+import { presentLock } from "../presenters/locks";
+import { presentTransfer } from "../presenters/transfers";
+import { findAccountsBy } from "../queries/accounts";
+import { countFrames } from "../queries/frames";
+import { findGateways } from "../queries/gateways";
+import { findGrants } from "../queries/grants";
+import { findGroups } from "../queries/groups";
+import { findLocks } from "../queries/locks";
+import { findTransfersBy } from "../queries/transfers";
+import type { Db, FeedKind } from "../storage/tables";
+import { isAllowed, type Caller } from "./authorise";
+
+type Records = Omit<Changes, "epoch" | "cursor" | "more" | "now">;
+
+/** The feed holds only ids. A record that is gone, or is now someone else's, counts as removed. */
+export async function readFeedRecords(
+  db: Db,
+  caller: Caller,
+  idsOf: (kind: FeedKind) => string[],
+  now: number
+): Promise<Records> {
+  const [account] = await findAccountsBy(db, "id", idsOf("account"));
+  const { locks, grants } = await readLocksAndGrants(
+    db,
+    caller,
+    idsOf("lock"),
+    idsOf("grant"),
+    now
+  );
+  const gateways = (await findGateways(db, idsOf("gateway"))).map(presentGateway);
+  const access = await readAccess(db, caller, idsOf("access"), now);
+
+  function gone(
+    kind: Changes["removed"][number]["kind"],
+    found: { id: string }[]
+  ): Changes["removed"] {
+    const foundIds = found.map(({ id }) => id);
+    return difference(idsOf(kind), foundIds).map((id) => ({ kind, id }));
+  }
+  return {
+    account: account ? presentAccount(account) : null,
+    locks,
+    grants,
+    groups: await findGroups(db, idsOf("group")),
+    gateways,
+    transfers: (await findTransfersBy(db, "id", idsOf("transfer"))).map(presentTransfer),
+    access,
+    removed: [...gone("lock", locks), ...gone("gateway", gateways), ...gone("access", access)],
+  };
+}
+
+/** With the lock of every grant, so that no grant reaches a phone before its lock. */
+async function readLocksAndGrants(
+  db: Db,
+  caller: Caller,
+  lockIds: string[],
+  grantIds: string[],
+  now: number
+): Promise<Pick<Records, "locks" | "grants">> {
+  const grants = [...(await findGrants(db, grantIds)).values()];
+  const locks = await findLocks(db, [...lockIds, ...grants.map(({ intent }) => intent.lock_id)]);
+  for (const [id, { record }] of locks)
+    if (!isAllowed(caller, "lock.read", record)) locks.delete(id);
+  return {
+    locks: [...locks.values()].map(presentLock),
+    grants: grants.flatMap((grant) => {
+      const lock = locks.get(grant.intent.lock_id);
+      return lock ? [presentStoredGrant(grant, lock.record, now)] : [];
+    }),
+  };
+}
+
+async function readAccess(
+  db: Db,
+  caller: Caller,
+  grantIds: string[],
+  now: number
+): Promise<Access[]> {
+  const found = await findGrants(db, grantIds);
+  const grants = [...found.values()].filter(({ intent }) =>
+    isAllowed(caller, "access.read", { grants: [intent] })
+  );
+  const lockIds = uniq(grants.map(({ intent }) => intent.lock_id));
+  const locks = await findLocks(db, lockIds);
+  const frameCounts = await countFrames(db, lockIds);
+  const ownerIds = [...locks.values()].map(({ record }) => record.owner_id);
+  const owners = new Map((await findAccountsBy(db, "id", ownerIds)).map((row) => [row.id, row]));
+
+  return grants.map((grant) => {
+    const lock = locks.get(grant.intent.lock_id)!;
+    const { id, owner_id } = lock.record;
+    const sources = { lock, owner: owners.get(owner_id)!, frameCount: frameCounts.get(id) ?? 0 };
+    return presentAccess(grant, sources, now);
+  });
+}

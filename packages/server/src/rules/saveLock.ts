@@ -1,0 +1,139 @@
+import {
+  covers,
+  DAY_MS,
+  isReset,
+  settingsOutstanding,
+  settingsVersion,
+  type Lock,
+} from "@smartlock/domain";
+import { isEqual } from "es-toolkit";
+import { awaitsKeyChange, presentLock } from "../presenters/locks";
+import { deleteGrantEntries } from "../queries/feed";
+import { countFrames, findLockFrames, type StoredFrame } from "../queries/frames";
+import {
+  changeLock,
+  deleteLockRow,
+  findLock,
+  updateLocks,
+  type LockRecord,
+  type StoredLock,
+} from "../queries/locks";
+import { addTombstone } from "../queries/tombstones";
+import { Write } from "../storage/write";
+import { announce } from "./announce";
+import { cancelTransfers } from "./endTransfers";
+import { park, replaceFrames } from "./frames";
+import { refreshGateway, wakeGateway } from "./gatewayNotices";
+
+/** App users are told of the lock's cursor only this often: a stale one just makes them read more. */
+const CURSOR_STEP = 50;
+
+/**
+ * Stores a change to a lock with all that follows from it, and returns the lock as stored. A lock
+ * that is being removed and has been wiped is deleted.
+ */
+export async function saveLock(
+  write: Write,
+  before: StoredLock,
+  wanted: StoredLock,
+  frame?: StoredFrame
+): Promise<StoredLock> {
+  if (wanted.record.removing && isReset(wanted.record)) {
+    await deleteLock(write, before.record);
+    return wanted;
+  }
+  const { after, framesChanged } = await reconcileLockFrames(write, wanted, frame);
+  const [was, is] = [before.record, after.record];
+  if (!isEqual(before, after)) await writeLocks(write, [after]);
+
+  if (was.key_id !== is.key_id) await cancelTransfers(write, "lock_id", is.id);
+  if (!isEqual(fieldsThatGrantsDependOn(was), fieldsThatGrantsDependOn(is))) {
+    await announce(write, { type: "allGrantsOfLock", lock: is });
+  } else if (was.name !== is.name) {
+    await announce(write, { type: "lockIdentity", lockIds: [is.id] });
+  } else if (framesChanged || !isEqual(shownToAppUsers(was), shownToAppUsers(is))) {
+    await announce(write, { type: "lockStatus", lockIds: [is.id] });
+  }
+  if (is.key_frames.length > was.key_frames.length) wakeGateway(write, is);
+  return after;
+}
+
+/** `saveLock`, with the lock as its owner then sees it. */
+export async function saveAndPresent(
+  write: Write,
+  before: StoredLock,
+  wanted: StoredLock,
+  frame?: StoredFrame
+): Promise<Lock> {
+  const after = await saveLock(write, before, wanted, frame);
+  // Read back, because it may have moved into a deleted group.
+  return presentLock((await findLock(write.db, after.record.id)) ?? after);
+}
+
+/** Stores the locks as they are and tells their owners, with none of `saveLock`'s consequences. */
+export async function writeLocks(write: Write, locks: StoredLock[]): Promise<void> {
+  await updateLocks(write.db, locks);
+  await announce(write, { type: "locks", locks: locks.map(({ record }) => record) });
+}
+
+export async function deleteLock(write: Write, lock: LockRecord): Promise<void> {
+  await detachFromOwner(write, lock);
+  await cancelTransfers(write, "lock_id", lock.id);
+  await announce(write, { type: "lockIdentity", lockIds: [lock.id] });
+  await deleteLockRow(write.db, lock.id);
+  await addTombstone(write.db, { kind: "lock", id: lock.id });
+}
+
+/** Takes a lock off its owner's gateway and feed. A phone drops a removed lock's grants itself. */
+export async function detachFromOwner(write: Write, lock: LockRecord): Promise<void> {
+  await deleteGrantEntries(write.db, lock.owner_id, lock.id);
+  await announce(write, { type: "locks", locks: [lock] });
+  refreshGateway(write, lock.gateway_id);
+}
+
+/** Keeps the wipe, settings and key frames that the lock still needs, and no others. */
+async function reconcileLockFrames(
+  write: Write,
+  lock: StoredLock,
+  offered: StoredFrame | undefined
+): Promise<{ after: StoredLock; framesChanged: boolean }> {
+  const { record } = lock;
+  const held = awaitsKeyChange(record) ? null : record.settings_held;
+  const isNeeded = ({ kind, version }: StoredFrame): boolean =>
+    kind === "wipe" || (!record.removing && !(held && covers({ stamps: held }, version)));
+  const parked = await findLockFrames(write.db, record.id);
+  const frames = (offered ? park(parked, offered) : parked).filter(isNeeded);
+  const framesChanged = await replaceFrames(write, [
+    { lock: record, before: parked, after: frames },
+  ]);
+
+  const key_frames = awaitsKeyChange(record) ? record.key_frames : [];
+  const wanted = record.removing ? { deleted: true } : settingsVersion(record);
+  const settings_parked =
+    frames.some(({ version }) => covers(version, wanted)) ||
+    (!record.removing && !settingsOutstanding({ ...record, settings_held: held }));
+  const delivery_failed =
+    record.delivery_failed &&
+    (key_frames.length > 0 || (await countFrames(write.db, [record.id])).size > 0);
+  return {
+    after: changeLock(lock, { key_frames, settings_parked, delivery_failed }),
+    framesChanged,
+  };
+}
+
+/** What `held`, `parked` and `sealed_for` of every grant on the lock rest on. */
+function fieldsThatGrantsDependOn(lock: LockRecord): unknown {
+  return [lock.owner_id, lock.paired_rev, isReset(lock), lock.key_id, awaitsKeyChange(lock)];
+}
+
+function shownToAppUsers(lock: LockRecord): unknown {
+  return [
+    lock.time_zone,
+    lock.toggle_mode,
+    lock.key_frames.length,
+    lock.battery_pct,
+    Math.floor((lock.battery_updated_at ?? 0) / DAY_MS),
+    Math.floor(lock.cursor.seq / CURSOR_STEP),
+    Math.floor(lock.cursor.rev / CURSOR_STEP),
+  ];
+}

@@ -1,0 +1,54 @@
+import { MINUTE_MS } from "@smartlock/domain";
+import { hashSecret, toHex } from "@smartlock/protocol";
+import {
+  deleteSessions,
+  findSessionByHash,
+  insertSession,
+  markSessionSeen,
+  type Session,
+  type SessionChoice,
+} from "../queries/sessions";
+import { Write } from "../storage/write";
+import type { Context } from "./context";
+
+const LAST_SEEN_PRECISION_MS = 10 * MINUTE_MS;
+
+export async function findSession(context: Context, token: string): Promise<Session | undefined> {
+  const { db } = context.store;
+  const session = await findSessionByHash(db, hashSecret(token));
+  const now = context.clock.now();
+  if (session && now - session.last_seen_at > LAST_SEEN_PRECISION_MS) {
+    context.background.run(() => markSessionSeen(db, session.id, now));
+  }
+  return session;
+}
+
+/** Returns the token, of which only a hash is kept. */
+export async function startSession(
+  { random }: Context,
+  write: Write,
+  accountId: string,
+  deviceName: string
+): Promise<string> {
+  const token = toHex(random(32));
+  await insertSession(write.db, {
+    id: write.newId(),
+    account_id: accountId,
+    token_hash: hashSecret(token),
+    name: deviceName,
+    created_at: write.now,
+    last_seen_at: write.now,
+  });
+  return token;
+}
+
+/** Signs devices out and closes their sockets. Returns how many there were. */
+export async function endSessions(
+  write: Write,
+  accountId: string,
+  which: SessionChoice
+): Promise<number> {
+  const ended = await deleteSessions(write.db, accountId, which);
+  if (ended.length > 0) write.notify({ type: "signed_out", account: accountId });
+  return ended.length;
+}

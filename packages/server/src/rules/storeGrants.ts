@@ -1,0 +1,47 @@
+import { isEqual, uniq } from "es-toolkit";
+import { currentSealedKey, isFrameNeeded } from "../presenters/grants";
+import { copyPersonToEvents } from "../queries/events";
+import { insertGrants, updateGrants, type StoredGrant } from "../queries/grants";
+import type { LockRecord } from "../queries/locks";
+import { Write } from "../storage/write";
+import { announce, type GrantChange } from "./announce";
+import { replaceFrames } from "./frames";
+
+/** Applies what the lock holds: its delete is final, and frames that can change nothing go. */
+export function reconcileGrant(grant: StoredGrant, lock: LockRecord, now: number): StoredGrant {
+  const revoked = grant.intent.revoked || grant.held?.deleted === true;
+  const settled = { ...grant, intent: { ...grant.intent, revoked } };
+  const frames = grant.frames.filter(
+    ({ kind, version }) =>
+      (kind === "delete" || !revoked) && isFrameNeeded(version, grant, lock, now)
+  );
+  return { ...settled, frames, sealed: currentSealedKey(settled, lock) };
+}
+
+/** Stores in bulk what differs, except receipts, and announces it. */
+export async function storeGrants(write: Write, all: GrantChange[]): Promise<void> {
+  const changes = all.filter(({ before, after }) => !isEqual(before, after));
+  const edited = changes.filter(
+    ({ before, after }) => !isEqual([before?.intent, before?.sealed], [after.intent, after.sealed])
+  );
+  const added = edited.filter(({ before }) => !before).map(({ after }) => after);
+  const updated = edited.filter(({ before }) => before).map(({ after }) => after);
+  await insertGrants(write.db, added);
+  await updateGrants(write.db, updated);
+
+  // New grants count too, since a lock's events may reach the server before their grant does.
+  const withNewPerson = edited
+    .filter(({ before, after }) => before?.intent.person_id !== after.intent.person_id)
+    .map(({ after }) => after.intent.id);
+  await copyPersonToEvents(write.db, withNewPerson);
+
+  const frameChanges = changes
+    .map(({ lock, before, after }) => ({ lock, before: before?.frames ?? [], after: after.frames }))
+    .filter(({ before, after }) => !isEqual(before, after));
+  await replaceFrames(write, frameChanges);
+  await announce(write, {
+    type: "lockStatus",
+    lockIds: uniq(frameChanges.map(({ lock }) => lock.id)),
+  });
+  await announce(write, { type: "grants", changes });
+}
