@@ -4,6 +4,7 @@ export default defineConfig({
   test: {
     // Loading the server anew for each file would take longer than most files' tests.
     isolate: false,
+    maxWorkers: "100%",
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 30_000 } },
@@ -12,8 +13,6 @@ export default defineConfig({
         extends: true,
         test: {
           name: "node",
-          maxWorkers: "100%",
-          sequence: { groupOrder: 0 },
           include: ["packages/*/test/**/*.test.ts", "tests/**/*.test.ts"],
           exclude: ["tests/acceptance/**"],
         },
@@ -22,7 +21,6 @@ export default defineConfig({
         extends: true,
         test: {
           name: "browser",
-          sequence: { groupOrder: 1 },
           include: ["tests/acceptance/**/*.test.ts"],
           setupFiles: ["tests/acceptance/harnessSetup.ts"],
           testTimeout: 120_000,

@@ -5,7 +5,6 @@ const TRANSPILED = [
   "@react-native",
   "@react-navigation",
   "@?expo",
-  "@formatjs",
   "@noble",
   "@scure",
   "@shopify",
@@ -18,7 +17,7 @@ const TRANSPILED = [
 // The file is named so that it also applies to the workspaces outside this folder.
 const configFile = require.resolve("./babel.config.js");
 const babel = (caller) => [
-  require.resolve("../scripts/transformOnce/jestTransformer.cjs"),
+  "babel-jest",
   { configFile, caller: { name: "metro", bundler: "metro", ...caller } },
 ];
 
@@ -30,8 +29,6 @@ const project = (platform) => ({
   setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/test/nativeModules.ts"],
   moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
   transform: {
-    // FormatJS needs the transforms that Metro applies for Hermes; React Native's mocks break on them.
-    "@formatjs.*\\.js$": babel({ platform, engine: "hermes" }),
     "\\.[jt]sx?$": babel({ platform }),
   },
   transformIgnorePatterns: [`/node_modules/(?!${TRANSPILED.join("|")})`],

@@ -42,7 +42,6 @@ async function run(cwd, tool, ...args) {
     CI: "1",
     EXPO_OFFLINE: "1",
     EXPO_NO_TELEMETRY: "1",
-    EXPO_OVERRIDE_METRO_CONFIG: join(root, "scripts/transformOnce/metro.config.cjs"),
     SMARTLOCK_APP_ID: APP_ID,
   };
   const command = join(root, "node_modules/.bin", tool);

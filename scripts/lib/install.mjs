@@ -1,5 +1,4 @@
 // Runs before anything is installed, so it uses Node alone.
-import { spawnSync } from "node:child_process";
 import { existsSync, readFileSync } from "node:fs";
 import { join } from "node:path";
 import { ROOT, run } from "./run.mjs";
@@ -17,7 +16,7 @@ function matchesLockFile() {
   });
 }
 
-/** Without install scripts: the one that matters is the next step, which can then overlap the build. */
+/** Without install scripts: the SQLite driver's, which alone matters, is a step of the build. */
 export async function install() {
   if (matchesLockFile()) return;
   // npm would link the global command to its temporary clone, and then delete the clone.
@@ -29,19 +28,3 @@ export async function install() {
   const verb = existsSync(join(ROOT, "node_modules")) ? "install" : "ci";
   await run(`npm ${verb} --include=dev --ignore-scripts --no-audit --no-fund`);
 }
-
-function sqliteWorks() {
-  const probe = 'require("better-sqlite3")(":memory:")';
-  return spawnSync(process.execPath, ["-e", probe], { cwd: ROOT }).status === 0;
-}
-
-export const sqliteStep = {
-  name: "SQLite driver",
-  isDone: sqliteWorks,
-  async work() {
-    const output = await run("npm rebuild better-sqlite3 --foreground-scripts", {
-      env: { JOBS: "max" },
-    });
-    if (!sqliteWorks()) throw new Error(`${output}\nbetter-sqlite3 was not built.`);
-  },
-};
