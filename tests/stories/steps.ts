@@ -52,10 +52,10 @@ export function record(radio) {
 
 export const sessionOf = (phone) => JSON.parse(phone.secrets.get("session"));
 
-/** The API, called with a session token and nothing else. */
-export function apiWith(world, token) {
-  const ports = { server: "http://locks.test", httpAdapter: world.api.adapter };
-  const api = createApi(ports, { token, onUnauthorised() {} });
+/** The API, called with a session token. Without the account's key, a made-up one signs. */
+export function apiWith(world, token, accountKey = new Uint8Array(32)) {
+  const ports = { server: "http://locks.test", httpAdapter: world.api.adapter, clock: world.clock };
+  const api = createApi(ports, { token, accountKey: () => accountKey, onUnauthorised() {} });
   return (name, request) => world.run(api(name, request));
 }
 

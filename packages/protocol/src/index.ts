@@ -15,6 +15,7 @@ export * from "./radio";
 export * from "./remoteRadio";
 export * from "./report";
 export * from "./reportEffects";
+export * from "./requestSignature";
 export * from "./retry";
 export * from "./rewrapping";
 export * from "./socket";

@@ -1,17 +1,27 @@
 import {
   apiErrorSchema,
+  needsSignature,
   Refusal,
   routes,
+  type Route,
   type RouteBody,
   type RouteName,
   type RouteQuery,
   type RouteReply,
 } from "@smartlock/domain";
+import {
+  hashSecret,
+  SERVER_TIME_HEADER,
+  SIGNATURE_HEADER,
+  signRequest,
+  type Key,
+} from "@smartlock/protocol";
 import axios, { type AxiosResponse } from "axios";
+import { identityOf } from "../keys/accountKeys";
 import type { ClientPorts } from "../platform/ports";
 
 const TIMEOUT_MS = 30_000;
-const TEMPORARY_CODES = ["key_changed", "server_error"];
+const TEMPORARY_CODES = ["key_changed", "server_error", "bad_signature", "signature_expired"];
 
 export interface ApiRequest<Name extends RouteName> {
   id?: string;
@@ -44,9 +54,16 @@ export function isRefusal(error: unknown, code: string): error is Refusal {
   return error instanceof Refusal && error.code === code;
 }
 
+interface ApiSession {
+  token: string;
+  /** Asked for each request that is signed. */
+  accountKey(): Key;
+  onUnauthorised(): void;
+}
+
 export function createApi(
-  ports: ClientPorts,
-  session?: { token: string; onUnauthorised(): void }
+  ports: Pick<ClientPorts, "server" | "httpAdapter" | "clock">,
+  session?: ApiSession
 ): Api {
   const http = axios.create({
     baseURL: `${ports.server}/api`,
@@ -57,17 +74,42 @@ export function createApi(
     ...(ports.httpAdapter && { adapter: ports.httpAdapter }),
   });
 
-  return async (name, { id = "", body, query } = {}) => {
-    const { method, path } = routes[name];
+  /** The server's time less the device's, once the server has refused a signature for its time. */
+  let clockOffset = 0;
+
+  function signatureHeader(route: Route, id: string, body: string): Record<string, string> {
+    if (!session || !needsSignature(route)) return {};
+    const time = Math.round(ports.clock.now() + clockOffset);
+    const request = { route, id, tokenHash: hashSecret(session.token), time, body };
+    return { [SIGNATURE_HEADER]: signRequest(identityOf(session.accountKey()), request) };
+  }
+
+  function send<Name extends RouteName>(
+    name: Name,
+    { id = "", body, query }: ApiRequest<Name>
+  ): Promise<AxiosResponse | null> {
+    const route: Route = routes[name];
+    const data = body === undefined ? emptyBody(route.method) : JSON.stringify(body);
+    const sending = http.request({
+      method: route.method,
+      url: route.path.replace(":id", id),
+      params: query,
+      headers: { "Content-Type": "application/json", ...signatureHeader(route, id, data ?? "") },
+      data,
+      // The signature is of this very text.
+      transformRequest: [],
+    });
     // axios's own error holds the request, token and all, so it goes no further.
-    const response: AxiosResponse | null = await http
-      .request({
-        method,
-        url: path.replace(":id", id),
-        data: body ?? emptyBody(method),
-        params: query,
-      })
-      .catch(() => null);
+    return sending.catch(() => null);
+  }
+
+  return async (name, request = {}) => {
+    let response = await send(name, request);
+    const serverTime = Number(response?.headers[SERVER_TIME_HEADER]);
+    if (serverTime) {
+      clockOffset = serverTime - ports.clock.now();
+      response = await send(name, request);
+    }
     // A Wi-Fi sign-in page answers 200 with HTML.
     if (!response || (response.status === 200 && typeof response.data !== "object")) {
       throw new Refusal(
@@ -88,7 +130,7 @@ export function createApi(
   };
 }
 
-/** Without a body, axios would label a POST as a form. */
-function emptyBody(method: string): object | undefined {
-  return method === "POST" ? {} : undefined;
+/** Some proxies refuse a POST that has no body. */
+function emptyBody(method: string): string | undefined {
+  return method === "POST" ? "{}" : undefined;
 }

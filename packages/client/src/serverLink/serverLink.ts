@@ -3,9 +3,9 @@ import { backoffMs, connectToServer, type ServerSocket } from "@smartlock/protoc
 import pLimit from "p-limit";
 import type { Connection } from "../rules/linkStatus";
 import { isRefusal } from "./api";
-import { changeKey } from "./changeKey";
 import type { ServerContext } from "./context";
 import { download } from "./download";
+import { KeyRenewals } from "./keyRenewals";
 import { Retries } from "./retries";
 import { upload } from "./upload";
 
@@ -23,6 +23,7 @@ export interface ServerLinkListener {
 export class ServerLink {
   connection: Connection = "connecting";
   private readonly retries: Retries;
+  private readonly keyRenewals: KeyRenewals;
   private readonly inTurn = pLimit(1);
   private socket: ServerSocket | null = null;
   private listening = false;
@@ -37,6 +38,7 @@ export class ServerLink {
     private readonly listener: ServerLinkListener
   ) {
     this.retries = new Retries(context.ports.clock);
+    this.keyRenewals = new KeyRenewals(context);
   }
 
   start(): void {
@@ -129,8 +131,11 @@ export class ServerLink {
       if (!(error instanceof Refusal) || isRefusal(error, "signed_out")) throw error;
       this.setConnection("offline");
     } finally {
-      const waitMs = this.failures > 0 ? backoffMs(this.failures) : this.retries.nextDueInMs();
-      if (this.socket && waitMs !== null) {
+      const waitMs =
+        this.failures > 0
+          ? backoffMs(this.failures)
+          : Math.min(this.retries.nextDueInMs() ?? Infinity, this.keyRenewals.nextDueInMs());
+      if (this.socket && waitMs < Infinity) {
         this.cancelTimer = this.context.ports.clock.after(waitMs, () => this.uploadSoon());
       }
     }
@@ -142,14 +147,12 @@ export class ServerLink {
     const before = context.db.saves;
     const refusals = await upload(context, this.retries);
     const keyChanged = refusals.some(({ code }) => code === "key_changed");
-    if (this.needsDownload || !this.listening || refusals.length > 0) {
+    const renewalDue = this.keyRenewals.nextDueInMs() === 0;
+    if (this.needsDownload || !this.listening || refusals.length > 0 || renewalDue) {
       this.needsDownload = false;
       await download(context);
       if (keyChanged) this.retries.makeAllDue();
-      for (const lock of context.db.tables.lock.all()) {
-        if (lock.handover && context.keyring.keyById(lock, lock.key_id))
-          await changeKey(context, lock.id);
-      }
+      await this.keyRenewals.runDue();
     }
     return keyChanged || context.db.saves !== before;
   }

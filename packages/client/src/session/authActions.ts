@@ -51,7 +51,11 @@ export function createAuthActions(ports: ClientPorts, sessions: Sessions): AuthA
       const wrapper = await passwordWrapper(ports.scrypt, email, newPassword);
       const reply = await api("recover", { body: { email, secret: recovery.secret, device_name } });
       const holder = { token: reply.token, accountKey: recovery.unwrap(reply.account_key_enc) };
-      const signedIn = createApi(ports, { token: reply.token, onUnauthorised: () => {} });
+      const signedIn = createApi(ports, {
+        token: reply.token,
+        accountKey: () => holder.accountKey,
+        onUnauthorised: () => {},
+      });
       await signedIn("setPassword", rewrap("setPassword", wrapper, holder, ports.random));
       await enter(reply, recovery);
     },

@@ -46,7 +46,12 @@ export class Session {
     this.storage = createStorageContext(ports, setup.deviceId, setup.account);
     const keyring = new Keyring(setup.accountKey, ports.random);
     const shared = { ...this.storage, keyring, ports, background, detach: this.detach };
-    const serverContext = { ...shared, token, api: createApi(ports, setup) };
+    const api = createApi(ports, {
+      token,
+      accountKey: () => keyring.accountKey,
+      onUnauthorised: setup.onUnauthorised,
+    });
+    const serverContext = { ...shared, token, api };
     this.log = new LiveLog(this.storage);
     this.server = new ServerLink(serverContext, this.serverListener());
     this.lockLink = new LockLink({ ...shared, listener: this.lockListener() });

@@ -7,9 +7,16 @@ export interface Route {
   summary: string;
   /** Needs no session. */
   open?: true;
+  /** A write that can do no harm in the hands of a token's thief, and so is not signed. */
+  unsigned?: true;
   body?: z.ZodType;
   query?: z.ZodType;
   reply: z.ZodType;
+}
+
+/** A session token alone only reads: a write must also be signed with the account's key. */
+export function needsSignature(route: Route): boolean {
+  return route.method !== "GET" && !route.open && !route.unsigned;
 }
 
 /** The body of every refusal. `message` is a sentence for the user. */
