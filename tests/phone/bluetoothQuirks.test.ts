@@ -124,6 +124,28 @@ describe.each(["android", "ios"])("on %s", (os) => {
     expect(found).toHaveBeenCalledTimes(2);
   });
 
+  test("leaving the foreground lets go of the device, though no timer runs there", async () => {
+    await scanning();
+    const listener = listening();
+    await radio.connect(HW, listener);
+    await radio.setForeground(false);
+    await pass(0);
+    expect([manager.links.size, listener.closed.mock.calls.length]).toEqual([0, 1]);
+    await expect(radio.connect(HW, listening())).rejects.toMatchObject({ code: "out_of_range" });
+  });
+
+  test("leaving the foreground cancels a connection that is still pending", async () => {
+    await scanning();
+    air.present = false;
+    const pending = radio.connect(HW, listening()).catch(({ code }) => code);
+    await pass(100);
+    expect(manager.links.size).toBe(1);
+    await radio.setForeground(false);
+    await pass(0);
+    expect(manager.links.size).toBe(0);
+    expect(await pending).toBe("out_of_range");
+  });
+
   test.each([
     [20, 20],
     [182, 182],

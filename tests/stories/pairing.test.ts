@@ -98,12 +98,11 @@ describe("pairing", () => {
     const { world, owner, door } = setting;
     const rival = await world.phone("rival@example.com");
     let sent = 0;
-    owner.radio.fault = () => (++sent === 3 ? { delay_ms: 5000 } : null);
-    const slow = owner.client.pairing.pair({ hardware_id: door.hardwareId, name: "Mine" });
-    slow.catch(() => null);
+    rival.radio.fault = () => (++sent === 3 ? { delay_ms: 5000 } : null);
+    const slow = rival.client.pairing.pair({ hardware_id: door.hardwareId, name: "Theirs" });
     await world.settle();
-    const lock = await rival.pair("Theirs", { door });
-    await expect(world.run(slow)).rejects.toThrow("Someone else may have paired it");
+    await expect(owner.pair("Mine", { door })).rejects.toThrow("Someone else may have paired it");
+    const lock = { id: await slow, door };
     expect(owner.state.locks.size).toBe(0);
     expect(owner.state.unfinishedPairings).toEqual([]);
     expect(await unlock(rival, lock)).toMatchObject({ open: true });

@@ -1,3 +1,4 @@
+export { ConnectionSlot } from "./connectionSlot";
 export type { DevicePorts } from "./device";
 export { type Flash, type FlashBatch } from "./flash";
 export { ReferenceGateway, type GatewayPorts } from "./gateway/gateway";

@@ -1,4 +1,5 @@
-import type { Advert } from "@smartlock/protocol";
+import { ConnectionSlot } from "@smartlock/firmware";
+import type { Advert, Clock } from "@smartlock/protocol";
 import { isEqual } from "es-toolkit";
 
 /** Phones and gateways each have their own range. */
@@ -21,6 +22,9 @@ export interface Receiver {
 
 interface Presence extends Record<RadioKind, Advert | null> {
   station: Station;
+  slot: ConnectionSlot;
+  /** Radios that wait to connect. Each is called once, when the slot is free. */
+  waiting: (() => void)[];
 }
 
 /** What is on the air, and who is listening. */
@@ -28,15 +32,36 @@ export class Air {
   readonly present = new Map<string, Presence>();
   readonly receivers = new Set<Receiver>();
 
+  constructor(private readonly clock: Clock) {}
+
   announce(station: Station): void {
-    const known = this.present.get(station.hardwareId);
-    const [phone, gateway] = [station.advertFor("phone"), station.advertFor("gateway")];
-    if (known && isEqual([known.phone, known.gateway], [phone, gateway])) return;
-    this.present.set(station.hardwareId, { station, phone, gateway });
+    const known = this.present.get(station.hardwareId) ?? this.add(station);
+    // A connected device does not advertise, so radios are left with what they heard before.
+    const heardBy = (kind: RadioKind): Advert | null => {
+      const advert = station.advertFor(kind);
+      return advert && known.slot.isTaken ? known[kind] : advert;
+    };
+    const [phone, gateway] = [heardBy("phone"), heardBy("gateway")];
+    if (isEqual([known.phone, known.gateway], [phone, gateway])) return;
+    Object.assign(known, { phone, gateway });
     for (const receiver of this.receivers) receiver.hear(station.hardwareId);
+  }
+
+  /** The device's connection has ended. */
+  release({ station, slot, waiting }: Presence): void {
+    slot.release();
+    if (this.present.has(station.hardwareId)) this.announce(station);
+    for (const wake of waiting.splice(0)) wake();
   }
 
   disconnect(station: Station): void {
     for (const receiver of this.receivers) receiver.disconnect(station.hardwareId);
+  }
+
+  private add(station: Station): Presence {
+    const slot = new ConnectionSlot(this.clock);
+    const presence = { station, slot, waiting: [], phone: null, gateway: null };
+    this.present.set(station.hardwareId, presence);
+    return presence;
   }
 }

@@ -1,3 +1,4 @@
+import type { ConnectionSlot } from "@smartlock/firmware";
 import {
   LinkError,
   Reassembler,
@@ -39,6 +40,7 @@ export interface RadioHooks {
 
 export interface ConnectionSetup {
   station: Station;
+  slot: ConnectionSlot;
   listener: ConnectionListener;
   packetBytes: number;
   hooks: RadioHooks;
@@ -55,6 +57,7 @@ export class SimulatedConnection implements Connection {
 
   constructor(private readonly setup: ConnectionSetup) {
     this.packetBytes = setup.packetBytes;
+    setup.slot.take(() => this.drop());
   }
 
   async write(packet: Uint8Array): Promise<void> {
@@ -71,6 +74,7 @@ export class SimulatedConnection implements Connection {
   }
 
   close(): void {
+    if (!this.isOpen) return;
     this.isOpen = false;
     this.setup.onEnd();
   }
@@ -101,7 +105,8 @@ export class SimulatedConnection implements Connection {
   }
 
   private observe(direction: TappedPacket["direction"], packet: Uint8Array): void {
-    const { station, hooks } = this.setup;
+    const { station, slot, hooks } = this.setup;
+    slot.notePacket();
     station.traffic.bytes += packet.length;
     hooks.tap?.({ hardware_id: station.hardwareId, direction, packet });
   }

@@ -1,5 +1,6 @@
 import {
   LinkError,
+  withDeadline,
   type Advert,
   type Clock,
   type Connection,
@@ -13,6 +14,8 @@ import { SimulatedConnection, type RadioHooks } from "./connection";
 
 /** What an MTU of 185 leaves for a value. */
 const USUAL_PACKET_BYTES = 182;
+/** How long a radio waits for a device that another is connected to. */
+const CONNECT_MS = 10_000;
 
 export interface RadioOptions extends RadioHooks {
   packetBytes?: number;
@@ -75,15 +78,25 @@ export function createRadio(
   }
 
   async function connect(hardwareId: string, listener: ConnectionListener): Promise<Connection> {
-    if (!advertOf(hardwareId)) throw new LinkError("out_of_range");
+    const presence = air.present.get(hardwareId);
+    const deadline = clock.uptime() + CONNECT_MS;
+    while (presence?.slot.isTaken && advertOf(hardwareId)) {
+      const freed = new Promise<void>((resolve) => presence.waiting.push(resolve));
+      await withDeadline(clock, deadline - clock.uptime(), freed, () => new LinkError("timeout"));
+    }
+    if (!presence || !advertOf(hardwareId)) throw new LinkError("out_of_range");
     const connection: SimulatedConnection = new SimulatedConnection({
-      station: air.present.get(hardwareId)!.station,
+      station: presence.station,
+      slot: presence.slot,
       listener,
       packetBytes,
       hooks: radio,
       clock,
       isInRange: () => advertOf(hardwareId) !== null,
-      onEnd: () => void connections.delete(connection),
+      onEnd() {
+        connections.delete(connection);
+        air.release(presence);
+      },
     });
     connections.set(connection, hardwareId);
     return connection;

@@ -39,7 +39,7 @@ export class Simulator {
   private readonly gatewayById = new Map<string, SimulatedGateway>();
 
   constructor({ clock, random, openSocket, store = memoryStore() }: SimulatorOptions) {
-    this.world = { clock, random, openSocket, store, air: new Air() };
+    this.world = { clock, random, openSocket, store, air: new Air(clock) };
     for (const [id, saved] of store.read(LOCKS_AREA)) {
       const state = lockStateSchema.parse(JSON.parse(saved));
       this.lockById.set(id, new SimulatedLock(this.world, id, state));

@@ -72,6 +72,38 @@ test("devices are lost with Bluetooth off, out of reach or flat, and then come b
   expect([...inRange]).toEqual([near.hardwareId]);
 });
 
+test("a lock takes one connection at a time, and tells no news meanwhile", async () => {
+  const clock = virtualClock();
+  const simulator = createSimulator({ clock });
+  const lock = simulator.addLock();
+  const other = simulator.createRadio();
+  const news = new Set();
+  await other.scan({ found: (advert) => news.add(advert.news), lost() {} });
+  const first = await openLink(simulator.createRadio(), lock.hardwareId, clock);
+  lock.set({ battery_pct: 15 });
+
+  const refused = openLink(other, lock.hardwareId, clock).catch(({ code }) => code);
+  await clock.tickAsync(10_000);
+  expect([await refused, news.size]).toEqual(["timeout", 1]);
+
+  const second = openLink(other, lock.hardwareId, clock);
+  first.close();
+  await ask(await second, { t: "identify" }, "done");
+  expect(news.size).toBe(2);
+});
+
+test.each(["addLock", "addGateway"])("%s: it hangs up after 15 s of silence", async (add) => {
+  const clock = virtualClock();
+  const simulator = createSimulator({ clock });
+  const link = await openLink(simulator.createRadio(), simulator[add]().hardwareId, clock);
+  for (let turn = 0; turn < 3; turn++) {
+    await clock.tickAsync(14_900);
+    await ask(link, { t: "identify" }, "done");
+  }
+  await clock.tickAsync(15_000);
+  await expect(ask(link, { t: "identify" }, "done")).rejects.toMatchObject({ code: "dropped" });
+});
+
 test("2,000 locks need no timer, and one change is one advert", async () => {
   const clock = virtualClock();
   const simulator = createSimulator({ clock });

@@ -77,12 +77,16 @@ export async function listenForGateway() {
 /** What the owner's phone does to link a gateway. */
 export async function setUpGateway(simulator, { hardwareId }, server, password = "hunter-22") {
   const link = await openLink(simulator.createRadio(), hardwareId, systemClock);
-  const { ephemeral, agree } = offerKey(random);
-  const offer = await ask(link, { t: "pair", ephemeral }, "offer");
-  const key = agree(offer.public_key, "pairing", offer.salt);
-  const setup = { ssid: "Depot", password, server: server.url, token: server.token };
-  const envelope = sealJson({ key, purpose: "wifi", scope: hardwareId }, setup, random);
-  await ask(link, { t: "wifi", envelope }, "done").finally(() => link.close());
+  try {
+    const { ephemeral, agree } = offerKey(random);
+    const offer = await ask(link, { t: "pair", ephemeral }, "offer");
+    const key = agree(offer.public_key, "pairing", offer.salt);
+    const setup = { ssid: "Depot", password, server: server.url, token: server.token };
+    const envelope = sealJson({ key, purpose: "wifi", scope: hardwareId }, setup, random);
+    await ask(link, { t: "wifi", envelope }, "done");
+  } finally {
+    link.close();
+  }
 }
 
 export async function gatewayRig(options) {

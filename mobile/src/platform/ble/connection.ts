@@ -30,11 +30,11 @@ export interface Target {
   deviceId: string;
   isAndroid: boolean;
   clock: Clock;
+  /** Ends the connection, or the attempt at one, without waiting for any timer. */
+  signal: AbortSignal;
 }
 
 export interface GattConnection extends Connection {
-  /** Ends it as the other side would, so that its listener is told. */
-  drop(): void;
   /** Resolves once the system has let go of the device. */
   released: Promise<void>;
 }
@@ -58,9 +58,10 @@ async function negotiate({ manager, deviceId, isAndroid }: Target): Promise<numb
 }
 
 async function negotiateWithRetries(target: Target): Promise<number> {
-  const { clock } = target;
+  const { clock, signal } = target;
   const deadline = clock.uptime() + CONNECT_MS;
   for (let tried = 1; ; tried++) {
+    if (signal.aborted) throw new LinkError("dropped");
     try {
       return await withDeadline(clock, deadline - clock.uptime(), negotiate(target), timedOut);
     } catch (error) {
@@ -77,8 +78,14 @@ export async function openConnection(
   target: Target,
   listener: ConnectionListener
 ): Promise<GattConnection> {
-  const { manager, deviceId } = target;
+  const { manager, deviceId, signal } = target;
+  // The system would complete a pending connection, also while the app is suspended.
+  const cancel = (): void => void disconnect(target);
+  signal.addEventListener("abort", cancel);
   const mtu = await negotiateWithRetries(target);
+  if (signal.aborted) throw new LinkError("dropped");
+  signal.removeEventListener("abort", cancel);
+  signal.addEventListener("abort", drop);
   const subscriptions: Subscription[] = [];
   let open = true;
   let release = (): void => {};
@@ -125,7 +132,6 @@ export async function openConnection(
       }
     },
     close,
-    drop,
     released,
   };
 }

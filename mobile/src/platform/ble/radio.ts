@@ -44,7 +44,11 @@ interface Phone {
 }
 
 export interface PhoneRadio extends Radio {
-  /** Scans only in the foreground, and on returning looks for a permission given meanwhile. */
+  /**
+   * Scans and connects only in the foreground: elsewhere our timers stop, so nothing would end a
+   * connection, and a connected lock is off the air. On returning, it looks for a permission given
+   * meanwhile.
+   */
   setForeground(foreground: boolean): Promise<void>;
 }
 
@@ -65,7 +69,9 @@ export function createBleRadio(phone: Phone): PhoneRadio {
   const stateOf = ({ blocked, adapter }: Status): RadioState =>
     blocked ?? adapter ?? "permission_needed";
   const state = (): RadioState => stateOf(status.getState());
-  const connections = new Set<GattConnection>();
+  const isUsable = (): boolean => state() === "on" && status.getState().foreground;
+  /** One for each connection, from before it is open until it is released. */
+  const attempts = new Set<AbortController>();
   /** For each device in use, a promise that resolves when it is free again. */
   const busy = new Map<string, Promise<void>>();
   const connected = new Set<string>();
@@ -82,9 +88,9 @@ export function createBleRadio(phone: Phone): PhoneRadio {
     },
   });
 
-  status.subscribe(({ foreground }) => {
-    scanner.setManager(state() === "on" && foreground ? manager : null);
-    if (state() !== "on") for (const connection of connections) connection.drop();
+  status.subscribe(() => {
+    scanner.setManager(isUsable() ? manager : null);
+    if (!isUsable()) for (const attempt of attempts) attempt.abort();
   });
 
   function adapterKnown(): Promise<void> {
@@ -116,11 +122,15 @@ export function createBleRadio(phone: Phone): PhoneRadio {
     return deviceId;
   }
 
-  async function open(hardwareId: string, listener: ConnectionListener): Promise<GattConnection> {
+  async function open(
+    hardwareId: string,
+    listener: ConnectionListener,
+    signal: AbortSignal
+  ): Promise<GattConnection> {
     const deviceId = scanner.deviceId(hardwareId) ?? (await locate(hardwareId));
-    if (!deviceId || !manager || state() !== "on") throw new LinkError("out_of_range");
+    if (!deviceId || !manager || !isUsable()) throw new LinkError("out_of_range");
     try {
-      return await openConnection({ manager, deviceId, isAndroid, clock }, listener);
+      return await openConnection({ manager, deviceId, isAndroid, clock, signal }, listener);
     } catch (error) {
       // A device that has gone quiet was carried out of range, which is not its failure.
       const present = scanner.heardSince(hardwareId, clock.uptime() - RECENTLY_MS);
@@ -134,15 +144,18 @@ export function createBleRadio(phone: Phone): PhoneRadio {
     for (let use = busy.get(hardwareId); use; use = busy.get(hardwareId)) {
       await withDeadline(clock, deadline - clock.uptime(), use, () => new LinkError("timeout"));
     }
-    const opening = open(hardwareId, listener);
+    const attempt = new AbortController();
+    attempts.add(attempt);
+    const opening = open(hardwareId, listener, attempt.signal);
     const use = opening.then(async (connection) => {
-      connections.add(connection);
       connected.add(hardwareId);
       await connection.released;
-      connections.delete(connection);
       connected.delete(hardwareId);
     });
-    const free = (): void => void busy.delete(hardwareId);
+    const free = (): void => {
+      attempts.delete(attempt);
+      busy.delete(hardwareId);
+    };
     busy.set(hardwareId, use.then(free, free));
     return opening;
   }
