@@ -18,6 +18,10 @@ export class Phone {
   clockSkewMs = 0;
   /** Asked before each entry is written: "fail" rejects the write, "die" also ends the app. */
   storageFault = null;
+  /** What the screen lock's prompt answers; null on a device that has none. */
+  screenLock = null;
+  /** What its user types to sign in. */
+  password = PASSWORD;
   client;
   radio;
   network;
@@ -44,7 +48,7 @@ export class Phone {
     this.client = createClient(
       {
         server: "http://locks.test",
-        deviceName: "Test phone",
+        deviceName: this.options.name ?? "Test phone",
         timeZone: this.options.timeZone ?? "Europe/Berlin",
         storage: this.storagePort(life),
         secrets: {
@@ -71,6 +75,10 @@ export class Phone {
           });
           return response;
         },
+        screenLock: {
+          isSet: async () => this.screenLock !== null,
+          ask: async () => this.screenLock,
+        },
         notify: async (notice) => this.notices.push(notice) > 0,
         onError: (error) => this.errors.push(error),
       },
@@ -95,9 +103,9 @@ export class Phone {
     this.network.switches.fail = online ? null : "offline";
   }
 
-  async signIn(password = PASSWORD) {
+  async signIn(password = this.password) {
     const { auth } = this.client;
-    if ((await this.world.run(auth.signIn(this.email, password))) === "code_sent") {
+    if ((await this.world.run(auth.signIn(this.email, password))) !== "signed_in") {
       await this.world.run(auth.signIn(this.email, password, this.world.mailedCode(this.email)));
     }
     await this.world.settle();

@@ -19,9 +19,14 @@ export class World {
   /** Sees each HTTP exchange and socket message, as `{ via, text }`. */
   tap = null;
 
-  static async create({ seed = 1, start = "2027-03-01T09:00:00Z", server = {} } = {}) {
+  static async create({
+    seed = 1,
+    start = "2027-03-01T09:00:00Z",
+    server = {},
+    clock = new VirtualClock(Date.parse(start)),
+  } = {}) {
     const world = new World();
-    const clock = (world.clock = new VirtualClock(Date.parse(start)));
+    world.clock = clock;
     const random = (world.random = seededRandom(seed));
     const openSocket = (url) => world.tapSocket(world.api.openSocket(url));
     world.sim = new Simulator({ clock, random, openSocket });
@@ -52,7 +57,7 @@ export class World {
   }
 
   mailedCode(email) {
-    return this.sim.mail.inbox(email)[0].text.match(/\b\d{6}\b/)[0];
+    return this.sim.mail.inbox(email).flatMap(({ text }) => text.match(/\b\d{6}\b/) ?? [])[0];
   }
 
   tapSocket(socket) {
