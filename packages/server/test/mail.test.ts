@@ -1,35 +1,7 @@
-import { once } from "node:events";
-import { text } from "node:stream/consumers";
-import { SMTPServer } from "smtp-server";
-import { expect, it, onTestFinished } from "vitest";
-import { smtpMailer } from "../src";
+import { expect, it } from "vitest";
 import { bytes32, eventually, startBackend } from "./support/backend";
 import { Door } from "./support/door";
-
-async function startSmtp() {
-  const received = [];
-  const smtp = new SMTPServer({
-    disabledCommands: ["STARTTLS"],
-    allowInsecureAuth: true,
-    disableReverseLookup: true,
-    onAuth: ({ username, password }, _session, done) =>
-      password === "p@ss word" ? done(null, { user: username }) : done(new Error("Refused")),
-    async onData(stream, { envelope }, done) {
-      const [head, ...body] = (await text(stream)).split("\r\n\r\n");
-      const headers = head.replace(/\r\n\s+/g, " ").split("\r\n");
-      received.push({ to: envelope.rcptTo.map(({ address }) => address), headers, body });
-      done();
-    },
-  });
-  await once(smtp.listen(0, "127.0.0.1"), "listening");
-  onTestFinished(() => new Promise((resolve) => smtp.close(resolve)));
-  const mailerWith = (password) =>
-    smtpMailer(
-      `smtp://locks:${encodeURIComponent(password)}@127.0.0.1:${smtp.server.address().port}`,
-      "Locks <locks@example.com>"
-    );
-  return { received, mailerWith };
-}
+import { startSmtp } from "./support/smtp";
 
 function subjectOf({ headers }) {
   const raw = headers.find((line) => line.startsWith("Subject: ")).slice(9);

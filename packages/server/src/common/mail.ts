@@ -1,3 +1,4 @@
+import { systemClock, withDeadline } from "@smartlock/protocol";
 import { createTransport } from "nodemailer";
 
 export interface Mail {
@@ -19,9 +20,13 @@ export function smtpMailer(url: string, from: string): Mailer {
     if (!settings.searchParams.has(name)) settings.searchParams.set(name, String(SMTP_TIMEOUT_MS));
   }
   const transport = createTransport(settings.href);
+  // Those limits start again at each of a mail's steps, and the app waits 30 s for them all.
+  const wholeMailMs = 2 * Number(settings.searchParams.get("socketTimeout"));
+  const late = (): Error => new Error(`The SMTP server took over ${wholeMailMs} ms`);
   return {
     async send({ to, subject, text }) {
-      await transport.sendMail({ from, to: { name: "", address: to }, subject, text });
+      const sending = transport.sendMail({ from, to: { name: "", address: to }, subject, text });
+      await withDeadline(systemClock, wholeMailMs, sending, late);
     },
   };
 }

@@ -2,6 +2,7 @@ import { DAY_MS, MINUTE_MS } from "@smartlock/domain";
 import { hashSecret, toHex } from "@smartlock/protocol";
 import { HttpError, tooMany } from "../common/errors";
 import { clearCode, findCode, putCode } from "../queries/codes";
+import type { Db } from "../storage/tables";
 import { Write } from "../storage/write";
 import type { Context } from "./context";
 
@@ -22,21 +23,11 @@ export async function mailCode(
 ): Promise<void> {
   // The remainder of 128 random bits has no bias that could be measured.
   const code = String(BigInt(`0x${toHex(context.random(16))}`) % 1_000_000n).padStart(6, "0");
-  await context.store.write(email, async ({ db, now }) => {
-    const known = await findCode(db, email);
-    const earlier = known && known.counted_since > now - DAY_MS ? known : undefined;
-    if (earlier && earlier.wrong_guesses >= WRONG_GUESSES_PER_DAY) {
-      throw tooMany("wrong codes", earlier.counted_since + DAY_MS - now);
-    }
-    await putCode(db, {
-      email,
-      code_hash: hashSecret(code),
-      expires_at: now + CODE_LIFETIME_MINUTES * MINUTE_MS,
-      tries: 0,
-      wrong_guesses: earlier?.wrong_guesses ?? 0,
-      counted_since: earlier?.counted_since ?? now,
-    });
-  });
+  const now = context.clock.now();
+  const { wrong_guesses, counted_since } = await guessesToday(context.store.db, email, now);
+  if (wrong_guesses >= WRONG_GUESSES_PER_DAY) {
+    throw tooMany("wrong codes", counted_since + DAY_MS - now);
+  }
   try {
     await context.mailer.send({
       to: email,
@@ -54,6 +45,27 @@ export async function mailCode(
       "The code could not be mailed. Check the address, or try again later."
     );
   }
+  // Only now, so that a mail that fails leaves the code in the last one working.
+  await context.store.write(email, async ({ db, now }) =>
+    putCode(db, {
+      email,
+      code_hash: hashSecret(code),
+      expires_at: now + CODE_LIFETIME_MINUTES * MINUTE_MS,
+      tries: 0,
+      ...(await guessesToday(db, email, now)),
+    })
+  );
+}
+
+async function guessesToday(
+  db: Db,
+  email: string,
+  now: number
+): Promise<{ wrong_guesses: number; counted_since: number }> {
+  const known = await findCode(db, email);
+  return known && known.counted_since > now - DAY_MS
+    ? { wrong_guesses: known.wrong_guesses, counted_since: known.counted_since }
+    : { wrong_guesses: 0, counted_since: now };
 }
 
 /** Throws unless the code is right. A wrong guess is counted in a transaction of its own. */
