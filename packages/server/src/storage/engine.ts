@@ -70,11 +70,15 @@ function openPostgres(url: string, log: FastifyBaseLogger): Engine {
     connectionString: url,
     application_name: "smartlock",
     keepAlive: true,
-    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     types,
   };
-  const pool = new pg.Pool(postgres);
+  const pool = new pg.Pool({
+    ...postgres,
+    // Not as a startup parameter, which PgBouncer refuses.
+    onConnect: (client) =>
+      client.query(`set idle_in_transaction_session_timeout = ${IDLE_TRANSACTION_TIMEOUT_MS}`),
+  });
   pool.on("error", (err) => log.warn({ err }, "An idle database connection dropped"));
   // The pool stops listening while a client is lent out, and an unheard error ends the process.
   pool.on("connect", (client) => client.on("error", () => {}));
