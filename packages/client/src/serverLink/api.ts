@@ -19,6 +19,7 @@ import {
 import axios, { type AxiosResponse } from "axios";
 import { identityOf } from "../keys/accountKeys";
 import type { ClientPorts } from "../platform/ports";
+import { BatchSizes } from "./batchSizes";
 
 const TIMEOUT_MS = 30_000;
 const TEMPORARY_CODES = ["key_changed", "server_error", "bad_signature", "signature_expired"];
@@ -29,10 +30,12 @@ export interface ApiRequest<Name extends RouteName> {
   query?: RouteQuery<Name>;
 }
 
-export type Api = <Name extends RouteName>(
+type Call = <Name extends RouteName>(
   name: Name,
   request?: ApiRequest<Name>
 ) => Promise<RouteReply<Name>>;
+
+export type Api = Call & { batchSize: BatchSizes["of"] };
 
 /** The server answered with an error. */
 export class ServerRefusal extends Refusal {
@@ -76,6 +79,7 @@ export function createApi(
 
   /** The server's time less the device's, once the server has refused a signature for its time. */
   let clockOffset = 0;
+  const batchSizes = new BatchSizes(ports.clock);
 
   function signatureHeader(route: Route, id: string, body: string): Record<string, string> {
     if (!session || !needsSignature(route)) return {};
@@ -90,6 +94,7 @@ export function createApi(
   ): Promise<AxiosResponse | null> {
     const route: Route = routes[name];
     const data = body === undefined ? emptyBody(route.method) : JSON.stringify(body);
+    const startedAt = ports.clock.uptime();
     const sending = http.request({
       method: route.method,
       url: route.path.replace(":id", id),
@@ -100,10 +105,13 @@ export function createApi(
       transformRequest: [],
     });
     // axios's own error holds the request, token and all, so it goes no further.
-    return sending.catch(() => null);
+    return sending.catch(() => {
+      batchSizes.callFailed(startedAt);
+      return null;
+    });
   }
 
-  return async (name, request = {}) => {
+  const call: Call = async (name, request = {}) => {
     let response = await send(name, request);
     const serverTime = Number(response?.headers[SERVER_TIME_HEADER]);
     if (serverTime) {
@@ -128,6 +136,7 @@ export function createApi(
     };
     throw new ServerRefusal(response.status, error, message);
   };
+  return Object.assign(call, { batchSize: (most: number) => batchSizes.of(most) });
 }
 
 /** Some proxies refuse a POST that has no body. */

@@ -64,7 +64,7 @@ export async function upload(context: ServerContext, retries: Retries): Promise<
     const lockId = entries[0]!.record.lock_id;
     if (db.tables.lock.entry(lockId)?.op?.op === "pair" || !entries.every(isDue)) return;
     entries.sort((a, b) => a.record.order - b.record.order);
-    for (const batch of chunk(entries, REPORT_BATCH_LIMIT)) {
+    for (const batch of chunk(entries, context.api.batchSize(REPORT_BATCH_LIMIT))) {
       if (!(await attempt("report", batch, uploadReports(context, lockId, batch)))) return;
     }
   });

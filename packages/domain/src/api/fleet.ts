@@ -20,6 +20,8 @@ import {
 import { emailSchema, lockNameSchema } from "../rules";
 import { doneSchema, pageQuerySchema, pageSchema, type Route } from "./route";
 
+export const CHANGES_PAGE_LIMIT = 1000;
+
 const changesSchema = z.object({
   /** Changes when the database is restored. Asked with another epoch, the feed starts from 0. */
   epoch: z.string(),
@@ -47,6 +49,7 @@ export const fleetRoutes = {
     query: z.object({
       since: z.coerce.number().pipe(counterSchema),
       epoch: z.string().max(64).optional(),
+      limit: z.coerce.number().int().min(1).max(CHANGES_PAGE_LIMIT).optional(),
     }),
     reply: changesSchema,
   },

@@ -5,7 +5,7 @@ import { grantRoutes } from "./grants";
 import { lockRoutes } from "./locks";
 
 export { mailedCodeSchema } from "./accounts";
-export { type Changes } from "./fleet";
+export { CHANGES_PAGE_LIMIT, type Changes } from "./fleet";
 export { type GrantSave, GRANT_BATCH_LIMIT } from "./grants";
 export { REPORT_BATCH_LIMIT, UNLOCK_TIMEOUT_MESSAGE, UNLOCK_TIMEOUT_MS } from "./locks";
 export * from "./route";

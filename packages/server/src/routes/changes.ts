@@ -1,9 +1,8 @@
+import { CHANGES_PAGE_LIMIT } from "@smartlock/domain";
 import { feedEntriesAfter, feedHead } from "../queries/feed";
 import { readFeedRecords } from "../rules/feed";
 import type { FeedKind } from "../storage/tables";
 import type { Handlers } from "./handler";
-
-const FEED_PAGE_SIZE = 1000;
 
 export const changeHandlers: Handlers<"changes"> = {
   changes: ({ store, epoch, clock }, { query, caller }) =>
@@ -12,9 +11,10 @@ export const changeHandlers: Handlers<"changes"> = {
       const isOurCursor = (query.epoch ?? epoch) === epoch && query.since <= head;
       const since = isOurCursor ? query.since : 0;
       const now = clock.now();
-      const entries = await feedEntriesAfter(db, caller.account_id, since, FEED_PAGE_SIZE + 1);
-      const more = entries.length > FEED_PAGE_SIZE;
-      const page = entries.slice(0, FEED_PAGE_SIZE);
+      const { limit = CHANGES_PAGE_LIMIT } = query;
+      const entries = await feedEntriesAfter(db, caller.account_id, since, limit + 1);
+      const more = entries.length > limit;
+      const page = entries.slice(0, limit);
       const idsOf = (kind: FeedKind): string[] =>
         page.filter((entry) => entry.kind === kind).map(({ record_id }) => record_id);
       const cursor = page.at(-1)?.seq ?? head;
