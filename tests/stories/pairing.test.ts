@@ -1,7 +1,7 @@
 import { describe, expect, it, onTestFinished } from "vitest";
 import { scene } from "../support/scene";
 import { World } from "../support/world";
-import { apiWith, enrol, goOnline, problemsOf, sessionOf, unlock } from "./steps";
+import { apiAs, enrol, goOnline, problemsOf, unlock } from "./steps";
 
 async function unpaired() {
   const world = await World.create();
@@ -154,7 +154,7 @@ describe("pairing", () => {
   it("is neither blocked nor watched by someone who registered the same hardware ID", async () => {
     const { world, owner, lock: own } = await scene();
     const door = world.sim.addLock();
-    const asSquatter = apiWith(world, sessionOf(owner).token);
+    const asSquatter = apiAs(world, owner);
     const id = "00000000-0000-4000-8000-000000000001";
     const report_key = owner.lock(own).public_key;
     await asSquatter("pairLock", {

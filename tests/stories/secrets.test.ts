@@ -8,6 +8,7 @@ import { PASSWORD } from "../support/phone";
 import { scene } from "../support/scene";
 import {
   adminKeyOf,
+  apiAs,
   apiWith,
   edit,
   keyringOf,
@@ -138,7 +139,7 @@ it("an app user's phone never holds the admin key or anyone else's data", async 
   expect(await guest.logs()).toEqual([]);
 });
 
-it("a stolen session, with no account key, gets nothing that it writes to the door", async () => {
+it("what is written to the server without the lock's key does not get to the door", async () => {
   const { world, owner, lock, door } = await scene();
   const thief = await world.phone("thief@example.com");
   const paused = await owner.give(lock, "Ada", { pin: "482915" });
@@ -148,7 +149,7 @@ it("a stolen session, with no account key, gets nothing that it writes to the do
     schedule: { from: "2027-06-01T10:00" },
   });
   const other = await owner.give(lock, "Cy", { pin: "606061" });
-  const api = apiWith(world, sessionOf(owner).token);
+  const api = apiAs(world, owner);
   const stamp = "ffffffff00.00000001";
   const { key_id, stamps } = owner.lock(lock);
   for (const [id, field, values] of [
@@ -177,4 +178,32 @@ it("a stolen session, with no account key, gets nothing that it writes to the do
   for (const id of [paused, later, other]) expect(owner.grant(id).status.label).toBe("Not trusted");
   await revoke(owner, other);
   expect(door.keypad("606061")).toBe(false);
+});
+
+it("a stolen session token neither wipes, forgets nor transfers a lock, and revokes nobody", async () => {
+  const { world, owner, lock, door } = await scene();
+  const thief = await world.phone("thief@example.com");
+  const id = await owner.give(lock, "Ada", { pin: "482915" });
+  const api = apiWith(world, sessionOf(owner).token);
+  const { key_id } = owner.lock(lock);
+  const [frame, grant] = ["AAAA", { ...owner.grant(id), revoked: true }];
+  const recipient = { to_email: thief.email, to_public_key: thief.state.account.public_key };
+  const attempts = {
+    editLock: { id: lock.id, body: { ...owner.lock(lock), removing: true, frame } },
+    revokeGrant: { id, body: { grant, key_id, frame, sealed_key: null } },
+    sendTransfer: { body: { id, lock_id: lock.id, key_id, handover: frame, ...recipient } },
+    forgetLock: { id: lock.id },
+  };
+  for (const [name, request] of Object.entries(attempts)) {
+    await expect(api(name, request), name).rejects.toMatchObject({ code: "bad_signature" });
+  }
+  await owner.act((client) => client.sync());
+  expect([owner.grant(id).status.kind, door.keypad("482915")]).toEqual(["active", true]);
+});
+
+it("a phone whose clock is a day out still gets its signed changes to the server", async () => {
+  const { owner, lock } = await scene();
+  owner.clockSkewMs = -86_400_000;
+  await owner.give(lock, "Ada", { pin: "482915" });
+  expect(owner.state.unsent).toBe(0);
 });

@@ -59,6 +59,10 @@ export function apiWith(world, token, accountKey = new Uint8Array(32)) {
   return (name, request) => world.run(api(name, request));
 }
 
+/** The API, called with all that a phone has: its token and the account's key. */
+export const apiAs = (world, phone) =>
+  apiWith(world, sessionOf(phone).token, fromBase64(sessionOf(phone).account_key));
+
 export const keyringOf = (world, phone) =>
   new Keyring(fromBase64(sessionOf(phone).account_key), world.random);
 

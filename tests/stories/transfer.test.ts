@@ -2,6 +2,7 @@ import { describe, expect, it } from "vitest";
 import { scene } from "../support/scene";
 import {
   adminKeyOf,
+  apiAs,
   apiWith,
   command,
   DAY,
@@ -147,7 +148,7 @@ describe("an accepted transfer", () => {
     }
     for (const message of [...recorded]) door.handle(message);
     expect([door.snapshot().open, door.keypad("707071")]).toEqual([false, false]);
-    const api = apiWith(world, sessionOf(owner).token);
+    const api = apiAs(world, owner);
     for (const route of ["getLock", "listGrants", "listFrames", "forgetLock", "retryDelivery"]) {
       await expect(api(route, { id: lock.id })).rejects.toMatchObject({ status: 404 });
     }

@@ -83,7 +83,7 @@ describe.each(ENGINES)("accounts on %s", (engine) => {
     ];
     expect((await ada.call("listDevices")).filter(({ current }) => !current)).toHaveLength(1);
     const { body } = ada.rewrap("setPassword");
-    expect(await backend.caller(tablet.token).outcome("setPassword", { body })).toBe(
+    expect(await backend.caller(tablet.token, ada.identity).outcome("setPassword", { body })).toBe(
       "403 forbidden"
     );
     expect(await ada.outcome("setRecoveryKey", { body })).toBe("403 forbidden");

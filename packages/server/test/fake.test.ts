@@ -1,3 +1,12 @@
+import { routes } from "@smartlock/domain";
+import {
+  fromBase64,
+  hashSecret,
+  publicKeyOf,
+  SIGNATURE_HEADER,
+  signRequest,
+  toBase64,
+} from "@smartlock/protocol";
 import axios from "axios";
 import { expect, it, onTestFinished } from "vitest";
 import { createApiFake } from "../src/fake";
@@ -11,10 +20,25 @@ async function setUp() {
   const api = axios.create({ baseURL: "https://locks.example.com/api", adapter: fake.adapter });
   const body = { email: "ada@example.com", secret: bytes32(), device_name: "Phone" };
   await api.post("/auth/signin", body);
-  const keys = { public_key: bytes32(), account_key_enc: bytes32() };
+  const identity = fromBase64(bytes32());
+  const keys = { public_key: toBase64(publicKeyOf(identity)), account_key_enc: bytes32() };
   const code = mails[0].subject.slice(0, 6);
   const { token } = (await api.post("/auth/signin", { ...body, keys, code })).data;
   api.defaults.headers.authorization = `Bearer ${token}`;
+  api.interceptors.request.use(
+    (config) => {
+      const request = {
+        route: routes.saveGroup,
+        tokenHash: hashSecret(token),
+        time: clock.now(),
+        body: JSON.stringify(config.data ?? ""),
+      };
+      config.headers.set(SIGNATURE_HEADER, signRequest(identity, request));
+      return config;
+    },
+    null,
+    { synchronous: true }
+  );
 
   function listen({ openSocket }) {
     const [socket, heard] = [openSocket("ws://locks.example.com/api/socket"), []];

@@ -1,4 +1,5 @@
 import { routes, toServerSchema } from "@smartlock/domain";
+import { toBase64 } from "@smartlock/protocol";
 import { describe, expect, it } from "vitest";
 import { ENGINES, eventually } from "./support/backend";
 import { addGateway, Door } from "./support/door";
@@ -55,6 +56,38 @@ const OUTCOMES = {
   cancelTransfer: OWNER_ONLY,
 };
 
+/**
+ * All that the thief of a session token may call. Add a route only if it can neither open a door,
+ * show a secret, nor take a door or anyone's access away. The lock signs its own reports.
+ */
+const TOKEN_ALONE_READS = [
+  "listDevices",
+  "listLocks",
+  "getLock",
+  "listGrants",
+  "listFrames",
+  "listGroups",
+  "listLogs",
+  "changes",
+];
+const TOKEN_ALONE_WRITES = ["signOut", "uploadReports"];
+
+async function expectStolenTokensToChangeNothing({ backend, users, door, requests }, name) {
+  const before = await backend.dump();
+  const expected = TOKEN_ALONE_READS.includes(name) ? /^(ok|404)/ : /^403 bad_signature$/;
+  for (const role of ["owner", "appUser", "recipient"]) {
+    for (const wrongKey of [undefined, users.stranger.identity]) {
+      const thief = backend.caller(users[role].token, wrongKey);
+      const { outcome, data } = await thief.attempt(name, requests[name]);
+      expect(outcome, role).toMatch(expected);
+      for (const secret of ['"482915"', toBase64(door.key), users[role].keys.account_key_enc]) {
+        expect(JSON.stringify(data), role).not.toContain(secret);
+      }
+    }
+  }
+  expect(await backend.dump()).toEqual(before);
+}
+
 /** What each message gets from a socket that has not said who it is, a phone's and a gateway's. */
 const SOCKET_OUTCOMES = {
   phone: { message: { token: "unknown" }, nobody: 4401, phone: 1008, gateway: 1008 },
@@ -66,10 +99,12 @@ const SOCKET_OUTCOMES = {
 
 describe.each(ENGINES)("who may do what on %s", (engine) => {
   it.each(Object.keys(routes))("%s", async (name) => {
-    const { backend, users, door, grant, group, gateway, device, requests } =
-      await busySite(engine);
+    const site = await busySite(engine);
+    const { backend, users, door, grant, group, gateway, device, requests } = site;
     const rule = OUTCOMES[name];
     expect(rule, "every route needs an entry").toBeDefined();
+    if (!routes[name].open && !TOKEN_ALONE_WRITES.includes(name))
+      await expectStolenTokensToChangeNothing(site, name);
     const callers = { ...users, gateway: backend.caller(gateway.token), nobody: backend.nobody };
     const expected = (role) =>
       rule[role] ??

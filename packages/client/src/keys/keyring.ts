@@ -76,17 +76,17 @@ export class Keyring {
     return toBase64(seal(this.wrapping(lock), adminKey, this.random));
   }
 
-  /** All of the lock's keys, as `past_keys_enc` holds them once a new one has come. */
-  retire(lock: Lock): string[] {
-    return this.keysOf(lock).map((key) => this.wrap(lock, key));
+  /** The lock's keys, as `past_keys_enc` holds them once a new one has come. */
+  retire(lock: Lock, keys: Key[] = this.keysOf(lock)): string[] {
+    return keys.map((key) => this.wrap(lock, key));
   }
 
   unwrap(lock: LockIdentity, adminKeyEnc: string): Key {
     return open(this.wrapping(lock), fromBase64(adminKeyEnc));
   }
 
-  sealPin(lock: Lock, grantId: string, pin: string): string {
-    const sealing = { ...pinSealing(this.adminKey(lock), grantId), label: lock.key_id };
+  sealPin(lock: Lock, grantId: string, pin: string, key: Key = this.adminKey(lock)): string {
+    const sealing = { ...pinSealing(key, grantId), label: keyIdOf(key) };
     return toBase64(seal(sealing, toUtf8(pin), this.random));
   }
 

@@ -12,6 +12,7 @@ import type { KeyContext } from "../keys/context";
 import { reportReader } from "../keys/keyring";
 import { proveSetting } from "../keys/proofs";
 import { ensureGroup } from "../rules/groups";
+import { retireKeys } from "../rules/pastKeys";
 import type { Transaction } from "../storage/database";
 import type { PairingCandidate } from "../storage/tables";
 import { recordReport } from "./storedReports";
@@ -73,7 +74,7 @@ function pairedLock(
     key_changes: 0,
     key_id: candidate.id,
     admin_key_enc,
-    past_keys_enc: known ? context.keyring.retire(known) : [],
+    past_keys_enc: known ? retireKeys(context, tx, known) : [],
     key_frames: [],
     handover: null,
     inherited_key_ids: known?.inherited_key_ids ?? [],

@@ -18,9 +18,19 @@ import {
   type Key,
 } from "@smartlock/protocol";
 import { isGrantProven, isSettingProven } from "../keys/proofs";
+import { retireKeys } from "../rules/pastKeys";
 import { withLockField, restamp } from "../rules/stamping";
 import type { ServerContext } from "./context";
 import { mergeServerLock } from "./mergeLock";
+
+const MAX_UNCONFIRMED_KEY_CHANGES = 20;
+
+/** For a change that the user asks for. Each unconfirmed one keeps a frame and a key from being dropped. */
+export function refuseIfKeyChangesPileUp({ name, key_frames }: Lock): void {
+  if (key_frames.length < MAX_UNCONFIRMED_KEY_CHANGES) return;
+  const message = `${name} has not confirmed its last ${key_frames.length} key changes. Let it sync first.`;
+  throw new Refusal("unconfirmed", message);
+}
 
 function grantsInForce(context: ServerContext, lock: Lock): GrantRecord[] {
   const onLock = (grant: GrantRecord): number => Number(grant.held?.slot !== undefined);
@@ -56,6 +66,7 @@ export async function changeKey(context: ServerContext, lockId: string): Promise
   const lock = context.ownedLock(lockId);
   const oldKey = keyring.keyById(lock, lock.key_id) ?? keyring.adminKey(lock);
   if (lock.removing) throw new Refusal("removing", "This lock is being removed.");
+  const past_keys_enc = await context.db.transact((tx) => retireKeys(context, tx, lock));
   await restampForNewKey(context, lockId, oldKey);
   const { ephemeral, agree } = offerKey(ports.random);
   const newKey = agree(fromBase64(lock.public_key), "key-change", oldKey);
@@ -74,7 +85,7 @@ export async function changeKey(context: ServerContext, lockId: string): Promise
     from_key_id: lock.key_id,
     key_id: keyIdOf(newKey),
     admin_key_enc: keyring.wrap(lock, newKey),
-    past_keys_enc: keyring.retire(lock),
+    past_keys_enc,
     report_key: toBase64(reportKeyOf(newKey)),
     frame: toBase64(sealCommands(oldKey, lock.hardware_id, [frame], ports.random)),
   };

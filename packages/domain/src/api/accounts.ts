@@ -69,6 +69,7 @@ export const accountRoutes = {
     method: "POST",
     path: "/auth/signout",
     summary: "End this session",
+    unsigned: true,
     reply: doneSchema,
   },
   editAccount: {

@@ -92,6 +92,7 @@ export const lockRoutes = {
     path: "/locks/:id/reports",
     summary:
       "Hand in the lock's signed reports, oldest first; those that prove nothing are ignored",
+    unsigned: true,
     body: z.object({
       reports: z
         .array(z.object({ report: sealedMessageSchema, read_at: instantSchema }))

@@ -1,4 +1,5 @@
 import swagger from "@fastify/swagger";
+import { SIGNATURE_HEADER } from "@smartlock/protocol";
 import Fastify, { type FastifyInstance, type FastifyServerOptions } from "fastify";
 import { jsonSchemaTransform } from "fastify-type-provider-zod";
 import { SIZE_LIMITS } from "../common/limits";
@@ -31,7 +32,12 @@ export async function createApp({ trustProxy, logger }: AppOptions): Promise<Fas
     openapi: {
       openapi: "3.1.0",
       info: { title: "Smart Lock Manager", version: "1" },
-      components: { securitySchemes: { session: { type: "http", scheme: "bearer" } } },
+      components: {
+        securitySchemes: {
+          session: { type: "http", scheme: "bearer" },
+          signature: { type: "apiKey", in: "header", name: SIGNATURE_HEADER },
+        },
+      },
     },
     transform: (route) =>
       route.url.startsWith("/api/")

@@ -1,6 +1,11 @@
-import type { FastifyInstance } from "fastify";
+import type { FastifyInstance, FastifyRequest } from "fastify";
 import { HttpError, invalid } from "../common/errors";
 import { SIZE_LIMITS } from "../common/limits";
+
+const bodyTexts = new WeakMap<FastifyRequest, string>();
+
+/** The body exactly as it was sent, which is what a signature covers. */
+export const bodyText = (request: FastifyRequest): string => bodyTexts.get(request) ?? "";
 
 /** An empty body is no body, whatever its type: HTTP clients label one in all sorts of ways. */
 export function acceptJsonBodies(app: FastifyInstance): void {
@@ -11,6 +16,7 @@ export function acceptJsonBodies(app: FastifyInstance): void {
     { parseAs: "string" },
     (request, text, done) => {
       if (text === "") return done(null, undefined);
+      bodyTexts.set(request, text);
       void parseJson(request, text, (error, body) => done(error ?? findExcess(body, 1), body));
     }
   );

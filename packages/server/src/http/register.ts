@@ -1,4 +1,11 @@
-import { apiErrorSchema, idSchema, routes, type Route, type RouteName } from "@smartlock/domain";
+import {
+  apiErrorSchema,
+  idSchema,
+  needsSignature,
+  routes,
+  type Route,
+  type RouteName,
+} from "@smartlock/domain";
 import type { FastifyInstance, FastifyRequest, FastifySchemaCompiler } from "fastify";
 import { z } from "zod";
 import { HttpError, invalid } from "../common/errors";
@@ -7,6 +14,7 @@ import type { Session } from "../queries/sessions";
 import { handlers } from "../routes";
 import type { Services } from "../routes/handler";
 import { findSession } from "../rules/sessions";
+import { requireSignature } from "./signature";
 
 type AnyHandler = (services: Services, call: object) => Promise<unknown>;
 
@@ -36,7 +44,9 @@ export function registerRoutes(app: FastifyInstance, services: Services): void {
       schema: {
         operationId: name,
         summary: route.summary,
-        security: route.open ? [] : [{ session: [] }],
+        security: route.open
+          ? []
+          : [{ session: [], ...(needsSignature(route) && { signature: [] }) }],
         ...(route.path.includes(":id") && { params: paramsSchema }),
         ...(route.query && { querystring: route.query }),
         ...(route.body && { body: route.body }),
@@ -46,8 +56,12 @@ export function registerRoutes(app: FastifyInstance, services: Services): void {
       // Replies are built field by field, so a second pass through their schemas would only cost.
       serializerCompiler: () => (reply) => JSON.stringify(reply),
       onRequest: route.open ? limitByAddress : requireSession,
-      handler(request) {
+      handler(request, reply) {
         const { body, query, params } = request;
+        if (needsSignature(route)) {
+          const session = sessions.get(request)!;
+          requireSignature(request, reply, { route, session, now: services.clock.now() });
+        }
         const caller = route.open ? { address: request.ip } : sessions.get(request);
         return handler(services, { body, query, id: params.id, caller });
       },

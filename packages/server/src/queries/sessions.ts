@@ -4,6 +4,8 @@ export interface Session {
   id: string;
   account_id: string;
   email: string;
+  /** The account's. */
+  public_key: string;
   token_hash: string;
 }
 
@@ -17,7 +19,7 @@ export function findSessionByHash(
     .selectFrom("sessions")
     .innerJoin("accounts", "accounts.id", "sessions.account_id")
     .selectAll("sessions")
-    .select("email")
+    .select(["email", "public_key"])
     .where("token_hash", "=", tokenHash)
     .executeTakeFirst();
 }

@@ -1,4 +1,3 @@
-import { createPublicKey, verify } from "node:crypto";
 import type { AccessEvent } from "@smartlock/domain";
 import {
   advanceCursor,
@@ -7,9 +6,9 @@ import {
   unlessForged,
   withStatus,
   type Report,
-  type Verify,
 } from "@smartlock/protocol";
 import { compact } from "es-toolkit";
+import { verifyNatively } from "../common/verifyNatively";
 import type { StoredLock } from "../queries/locks";
 import { Write } from "../storage/write";
 import { storeEvents } from "./events";
@@ -21,11 +20,6 @@ export interface Reading {
   /** When the carrier had it from the lock. */
   readAt: number;
 }
-
-const verifyNatively: Verify = (publicKey, message, signature) => {
-  const key = { kty: "OKP", crv: "Ed25519", x: Buffer.from(publicKey).toString("base64url") };
-  return verify(null, message, createPublicKey({ key, format: "jwk" }), signature);
-};
 
 /** Null for what the lock did not sign, and for what it said in an earlier pairing. */
 export function verifiedReport(

@@ -4,8 +4,16 @@ import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { setTimeout as pause } from "node:timers/promises";
-import { apiErrorSchema, fromServerSchema, routes } from "@smartlock/domain";
-import { hashSecret, publicKeyOf, rewrapClaim, sign, toBase64 } from "@smartlock/protocol";
+import { apiErrorSchema, fromServerSchema, needsSignature, routes } from "@smartlock/domain";
+import {
+  hashSecret,
+  publicKeyOf,
+  rewrapClaim,
+  sign,
+  SIGNATURE_HEADER,
+  signRequest,
+  toBase64,
+} from "@smartlock/protocol";
 import { createClock } from "@sinonjs/fake-timers";
 import { sql } from "kysely";
 import pg from "pg";
@@ -82,13 +90,23 @@ export async function startBackend(engine, options = {}) {
     return { status, data, outcome: status === 200 ? "ok" : `${status} ${data.error}` };
   }
 
-  function caller(token) {
+  /** Without the account's `identity`, it signs nothing. */
+  function caller(token, identity) {
+    function signatureOf(name, { id, body = "" } = {}) {
+      const text = typeof body === "string" ? body : JSON.stringify(body);
+      const request = { route: routes[name], id, tokenHash: hashSecret(token), body: text };
+      return { [SIGNATURE_HEADER]: signRequest(identity, { ...request, time: clock.now() }) };
+    }
+    function send(name, request = {}) {
+      const signature = identity && needsSignature(routes[name]) && signatureOf(name, request);
+      return attempt(token, name, { ...request, headers: { ...signature, ...request.headers } });
+    }
     return {
-      token,
-      attempt: (name, request) => attempt(token, name, request),
-      outcome: async (name, request) => (await attempt(token, name, request)).outcome,
+      ...{ token, identity, signatureOf },
+      attempt: send,
+      outcome: async (name, request) => (await send(name, request)).outcome,
       async call(name, request) {
-        const { status, data } = await attempt(token, name, request);
+        const { status, data } = await send(name, request);
         if (status !== 200) throw new Error(`${name}: ${status} ${data.error}: ${data.message}`);
         return data;
       },
@@ -105,7 +123,7 @@ export async function startBackend(engine, options = {}) {
     const keys = { public_key: toBase64(publicKeyOf(identity)), account_key_enc: bytes32() };
     const body = { ...credentials, keys, code: codeFor(email) };
     const { token, account } = await nobody.call("signIn", { body });
-    const user = { ...caller(token), ...account, credentials, keys, cursor: 0 };
+    const user = { ...caller(token, identity), ...account, credentials, keys, cursor: 0 };
     user.rewrap = (route, wrapped = { secret: bytes32(), account_key_enc: bytes32() }) => {
       const signature = toBase64(sign(identity, rewrapClaim(route, hashSecret(token), wrapped)));
       return { body: { ...wrapped, signature } };

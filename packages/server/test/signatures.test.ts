@@ -1,0 +1,28 @@
+import { describe, expect, it } from "vitest";
+import { ENGINES, startBackend } from "./support/backend";
+import { Door } from "./support/door";
+
+describe.each(ENGINES)("a recorded signature on %s", (engine) => {
+  it("holds for its own route, record, body and session, and for five minutes", async () => {
+    const backend = await startBackend(engine);
+    const owner = await backend.signUp();
+    const [door, other] = [await Door.paired(backend, owner), await Door.paired(backend, owner)];
+    const tablet = await backend.nobody.call("signIn", { body: owner.credentials });
+    const thief = backend.caller(owner.token);
+    const recorded = (name, request) => ({ ...request, headers: owner.signatureOf(name, request) });
+    const retry = recorded("retryDelivery", { id: door.id });
+    const edit = recorded("editLock", { id: door.id, body: door.editBody() });
+
+    expect([
+      await thief.outcome("forgetLock", retry),
+      await thief.outcome("retryDelivery", { ...retry, id: other.id }),
+      await thief.outcome("editLock", { ...edit, body: { ...edit.body, removing: true } }),
+      await backend.caller(tablet.token).outcome("retryDelivery", retry),
+    ]).toEqual(Array(4).fill("403 bad_signature"));
+
+    backend.clock.jump(300_000);
+    expect(await thief.outcome("retryDelivery", retry)).toBe("ok");
+    backend.clock.jump(1);
+    expect(await thief.outcome("retryDelivery", retry)).toBe("403 signature_expired");
+  });
+});
