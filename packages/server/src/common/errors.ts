@@ -20,6 +20,15 @@ export class HttpError extends Error {
 
 export const invalid = (message: string): HttpError => new HttpError(400, "invalid", message);
 
+export const tooLarge = (message: string): HttpError => new HttpError(413, "too_large", message);
+
+export const diskFull = (): HttpError =>
+  new HttpError(
+    503,
+    "disk_full",
+    "The server cannot save: its disk is full or failing. Tell whoever runs it."
+  );
+
 export const conflict = (code: string, message: string): HttpError =>
   new HttpError(409, code, message);
 
