@@ -1,9 +1,5 @@
 import type { ExpoConfig } from "expo/config";
-import {
-  withEntitlementsPlist,
-  withGradleProperties,
-  type ConfigPlugin,
-} from "expo/config-plugins";
+import { withEntitlementsPlist, withAppDelegate, type ConfigPlugin } from "expo/config-plugins";
 import firebaseFiles from "./firebaseFiles";
 import { version } from "./package.json";
 
@@ -14,12 +10,20 @@ if (server && server.protocol !== "https:") {
 }
 const crashReports = Boolean(firebaseFiles.android ?? firebaseFiles.ios);
 
-/** Android caps AsyncStorage at 6 MB, which a large fleet's cache passes. */
-const withLargerStorage: ConfigPlugin = (config) =>
-  withGradleProperties(config, (mod) => {
-    const key = "AsyncStorage_db_size_in_MB";
-    mod.modResults = mod.modResults.filter((item) => !("key" in item) || item.key !== key);
-    mod.modResults.push({ type: "property", key, value: "512" });
+const EXCLUDE_FROM_BACKUP = `if var folder = try? FileManager.default.url(
+      for: .applicationSupportDirectory, in: .userDomainMask, appropriateFor: nil, create: true) {
+      var values = URLResourceValues()
+      values.isExcludedFromBackup = true
+      try? folder.setResourceValues(values)
+    }
+    `;
+
+/** AsyncStorage means to keep its database out of iCloud, but marks a URL that is no file's. */
+const withoutIosBackup: ConfigPlugin = (config) =>
+  withAppDelegate(config, (mod) => {
+    const { contents } = mod.modResults;
+    if (contents.includes(EXCLUDE_FROM_BACKUP)) return mod;
+    mod.modResults.contents = contents.replace("let delegate =", `${EXCLUDE_FROM_BACKUP}$&`);
     return mod;
   });
 
@@ -36,6 +40,39 @@ const firebasePlugins: NonNullable<ExpoConfig["plugins"]> = [
   ["expo-build-properties", { ios: { useFrameworks: "dynamic" } }],
 ];
 
+/** What the server is given, in the App Store's words. Keep the privacy page in step. */
+const COLLECTED_DATA = [
+  "Name",
+  "EmailAddress",
+  "PhoneNumber",
+  "UserID",
+  "OtherUserContent",
+  "OtherUsageData",
+  ...(crashReports ? ["CrashData", "DeviceID"] : []),
+];
+
+/** The reasons that the libraries' own manifests give; Apple may miss those of static pods. */
+const API_REASONS = {
+  UserDefaults: ["CA92.1"],
+  FileTimestamp: ["C617.1", "3B52.1"],
+  DiskSpace: ["E174.1"],
+  SystemBootTime: ["35F9.1"],
+};
+
+const privacyManifests = {
+  NSPrivacyTracking: false,
+  NSPrivacyCollectedDataTypes: COLLECTED_DATA.map((type) => ({
+    NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${type}`,
+    NSPrivacyCollectedDataTypeLinked: true,
+    NSPrivacyCollectedDataTypeTracking: false,
+    NSPrivacyCollectedDataTypePurposes: ["NSPrivacyCollectedDataTypePurposeAppFunctionality"],
+  })),
+  NSPrivacyAccessedAPITypes: Object.entries(API_REASONS).map(([category, reasons]) => ({
+    NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+    NSPrivacyAccessedAPITypeReasons: reasons,
+  })),
+};
+
 const config: ExpoConfig = {
   name: "Smart Lock Manager",
   slug: "smart-lock-manager",
@@ -46,6 +83,7 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: appId,
     supportsTablet: true,
+    privacyManifests,
     googleServicesFile: firebaseFiles.ios,
   },
   android: {
@@ -95,4 +133,4 @@ const config: ExpoConfig = {
   extra: { server: server?.origin, crashReports },
 };
 
-export default withoutPush(withLargerStorage(config));
+export default withoutPush(withoutIosBackup(config));

@@ -72,7 +72,7 @@ async function copyApp(folder, files) {
   return app;
 }
 
-function checkAndroid(manifest, gradleProperties) {
+function checkAndroid(manifest) {
   const declared = manifest.match(/<uses-permission[^>]*>/g).filter((tag) => !/"remove"/.test(tag));
   const byName = Object.fromEntries(declared.map((tag) => [/permission\.(\w+)/.exec(tag)[1], tag]));
   assert.deepEqual(Object.keys(byName).sort(), ANDROID_PERMISSIONS);
@@ -80,14 +80,17 @@ function checkAndroid(manifest, gradleProperties) {
   assert.match(byName.ACCESS_FINE_LOCATION, /maxSdkVersion="30"/);
   assert.match(manifest, /android:allowBackup="false"/);
   assert.doesNotMatch(manifest, /usesCleartextTraffic="true"/);
-  assert.match(gradleProperties, /^AsyncStorage_db_size_in_MB=512$/m);
 }
 
-function checkIos(infoPlist, entitlements) {
+function checkIos(infoPlist, entitlements, privacyManifest, appDelegate) {
   assert.deepEqual(infoPlist.match(/NS\w+UsageDescription/g).sort(), IOS_PERMISSIONS);
   assert.match(infoPlist, /NSAllowsArbitraryLoads<\/key>\s*<false\/>/);
   assert.doesNotMatch(infoPlist, /UIBackgroundModes/);
   assert.doesNotMatch(entitlements, /aps-environment/);
+  assert.match(privacyManifest, /NSPrivacyTracking<\/key>\s*<false\/>/);
+  assert.match(privacyManifest, /NSPrivacyCollectedDataTypeEmailAddress/);
+  assert.match(privacyManifest, /NSPrivacyAccessedAPICategoryFileTimestamp/);
+  assert.match(appDelegate, /isExcludedFromBackup = true/);
 }
 
 async function checkPrebuild(folder, withFirebase) {
@@ -96,13 +99,12 @@ async function checkPrebuild(folder, withFirebase) {
   const template = join(root, "node_modules/expo/template.tgz");
   await run(app, "expo", "prebuild", "--no-install", "--template", template);
 
-  checkAndroid(
-    await read("android/app/src/main/AndroidManifest.xml"),
-    await read("android/gradle.properties")
-  );
+  checkAndroid(await read("android/app/src/main/AndroidManifest.xml"));
   checkIos(
     await read("ios/SmartLockManager/Info.plist"),
-    await read("ios/SmartLockManager/SmartLockManager.entitlements")
+    await read("ios/SmartLockManager/SmartLockManager.entitlements"),
+    await read("ios/SmartLockManager/PrivacyInfo.xcprivacy"),
+    await read("ios/SmartLockManager/AppDelegate.swift")
   );
 
   const firebase = {

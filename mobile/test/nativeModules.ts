@@ -11,9 +11,7 @@ jest.mock("react-native-safe-area-context", () => ({
   __esModule: true,
   ...require("react-native-safe-area-context/jest/mock").default,
 }));
-jest.mock("@react-native-async-storage/async-storage", () =>
-  require("@react-native-async-storage/async-storage/jest/async-storage-mock")
-);
+jest.mock("@react-native-async-storage/async-storage", () => require("./asyncStorage"));
 
 jest.mock("expo-crypto", () => ({
   getRandomValues: (array) => require("node:crypto").randomFillSync(array),
@@ -49,12 +47,17 @@ jest.mock("expo-local-authentication", () => ({
   authenticateAsync: jest.fn(async () => ({ success: true })),
 }));
 
-jest.mock("expo-screen-capture", () => ({
-  preventScreenCaptureAsync: jest.fn(async () => {}),
-  allowScreenCaptureAsync: jest.fn(async () => {}),
-  enableAppSwitcherProtectionAsync: jest.fn(async () => {}),
-  disableAppSwitcherProtectionAsync: jest.fn(async () => {}),
-}));
+// Only the native half: the library's own bookkeeping of keys decides whether it is called.
+jest.mock("expo-screen-capture/build/ExpoScreenCapture", () => {
+  const window = { isSecure: false };
+  return {
+    window,
+    preventScreenCapture: async () => void (window.isSecure = true),
+    allowScreenCapture: async () => void (window.isSecure = false),
+    enableAppSwitcherProtection: async () => {},
+    disableAppSwitcherProtection: async () => {},
+  };
+});
 
 for (const picker of ["Date", "Time", "MaterialDate", "MaterialTime"]) {
   const spec = `@react-native-community/datetimepicker/src/specs/NativeModule${picker}Picker`;

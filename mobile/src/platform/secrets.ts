@@ -1,7 +1,7 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import type { SecretStore } from "@smartlock/client";
 import * as SecureStore from "expo-secure-store";
 import pLimit from "p-limit";
+import { openDatabase } from "./database";
 
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 /** The keychain cannot list its keys, so they are listed under this one. */
@@ -23,10 +23,11 @@ function changeIndex(key: string, listed: boolean): Promise<void> {
 
 /** iOS keeps the keychain through an uninstall, which must not leave the next install signed in. */
 async function clearAtFirstRun(): Promise<void> {
-  if (await AsyncStorage.getItem(INSTALLED)) return;
+  const database = await openDatabase();
+  if (await database.getItem(INSTALLED)) return;
   for (const key of [...(await readIndex()), INDEX])
     await SecureStore.deleteItemAsync(key, OPTIONS);
-  await AsyncStorage.setItem(INSTALLED, "yes");
+  await database.setItem(INSTALLED, "yes");
 }
 
 export async function openSecrets(scope: string): Promise<SecretStore> {

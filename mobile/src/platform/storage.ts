@@ -1,36 +1,45 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import type { Storage } from "@smartlock/client";
 import { chunk, partition } from "es-toolkit";
-
-/** Keeps each call across the bridge to a few megabytes. */
-const KEYS_PER_READ = 200;
+import sortedIndex from "es-toolkit/compat/sortedIndex";
+import { KEYS_PER_CALL, openDatabase } from "./database";
 
 /** Resolves once no other copy of the app uses the storage. A phone runs only one. */
 export async function claimStorage(_onWaiting: () => void): Promise<void> {}
 
 export async function openStorage(scope: string): Promise<Storage> {
+  const database = await openDatabase();
   const scoped = (key: string): string => `${scope}/${key}`;
+  // The library cannot search by prefix, so every key that may have a value is kept here, in order.
+  const keys = (await database.getAllKeys()).sort();
+
+  function list(key: string): void {
+    const at = sortedIndex(keys, key);
+    if (keys[at] !== key) keys.splice(at, 0, key);
+  }
+
   return {
     async read(prefix) {
-      const keys = (await AsyncStorage.getAllKeys()).filter((key) =>
-        key.startsWith(scoped(prefix))
-      );
+      const first = scoped(prefix);
+      const listed = keys.slice(sortedIndex(keys, first), sortedIndex(keys, `${first}\uffff`));
       const entries: [string, string][] = [];
-      for (const batch of chunk(keys, KEYS_PER_READ)) {
-        for (const [key, value] of await AsyncStorage.multiGet(batch)) {
-          if (value === null) throw new Error("A stored entry is listed but cannot be read");
-          entries.push([key.slice(scope.length + 1), value]);
+      for (const batch of chunk(listed, KEYS_PER_CALL)) {
+        for (const [key, value] of Object.entries(await database.getMany(batch))) {
+          if (typeof value === "string") entries.push([key.slice(scope.length + 1), value]);
         }
       }
       return entries;
     },
     async write(entries) {
-      const [kept, deleted] = partition([...new Map(entries)], ([, value]) => value !== null);
+      const changes = new Map(entries.map(([key, value]) => [scoped(key), value]));
+      const [kept, deleted] = partition([...changes], ([, value]) => value !== null);
+      for (const [key] of kept) list(key);
       // Deletes go last: what replaces an entry must be on disk before the entry is gone.
-      if (kept.length > 0) {
-        await AsyncStorage.multiSet(kept.map(([key, value]) => [scoped(key), value!]));
+      for (const batch of chunk(kept, KEYS_PER_CALL)) {
+        await database.setMany(Object.fromEntries(batch as [string, string][]));
       }
-      if (deleted.length > 0) await AsyncStorage.multiRemove(deleted.map(([key]) => scoped(key)));
+      for (const batch of chunk(deleted, KEYS_PER_CALL)) {
+        await database.removeMany(batch.map(([key]) => key));
+      }
     },
   };
 }

@@ -1,6 +1,7 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
+import pLimit from "p-limit";
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
+import { openDatabase } from "@/platform/database";
 import type { Demo } from "@/platform/server";
 import type { Look } from "@/themes";
 
@@ -41,11 +42,18 @@ const defaults: Preferences = {
   demoBluetoothAllowed: null,
 };
 
+/** The database may finish two writes in either order. */
+const inTurn = pLimit(1);
+
 export const usePreferences = create<Preferences>()(
   persist(() => defaults, {
     name: "preferences",
     version: 1,
-    storage: createJSONStorage(() => AsyncStorage),
+    storage: createJSONStorage(() => ({
+      getItem: async (key) => (await openDatabase()).getItem(key),
+      setItem: (key, value) => inTurn(async () => (await openDatabase()).setItem(key, value)),
+      removeItem: async (key) => (await openDatabase()).removeItem(key),
+    })),
     skipHydration: true,
   })
 );
