@@ -1,5 +1,5 @@
 import { useEffect, useState, type PropsWithChildren, type ReactElement } from "react";
-import { AppState, Keyboard, StyleSheet, View } from "react-native";
+import { AppState, BackHandler, Keyboard, StyleSheet, View } from "react-native";
 import { EmptyState, Screen } from "@/components/ui";
 import { useOverlays } from "@/components/ui/overlayStore";
 import { APP_NAME } from "@/constants/app";
@@ -45,6 +45,12 @@ export function AppLockGate({ children }: PropsWithChildren): ReactElement {
     if (!locked) return;
     Keyboard.dismiss();
     askToOpen();
+    // Android's Back must not work the screens under the lock.
+    const back = BackHandler.addEventListener("hardwareBackPress", () => {
+      BackHandler.exitApp();
+      return true;
+    });
+    return () => back.remove();
   }, [locked]);
 
   return (

@@ -2,10 +2,12 @@ import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { refuseIfTooLarge, type PickedFile } from "./pickedFile";
+import { showSystemSheet } from "./systemSheet";
 
 export async function pickFile(): Promise<PickedFile | null> {
   // Any type: apps label CSV files in too many ways for a filter.
-  const picked = (await getDocumentAsync({ copyToCacheDirectory: true })).assets?.[0];
+  const result = await showSystemSheet(() => getDocumentAsync({ copyToCacheDirectory: true }));
+  const picked = result?.assets?.[0];
   if (!picked) return null;
   const copy = new File(picked.uri);
   try {
@@ -24,5 +26,5 @@ export async function saveTextFile(name: string, text: string, mimeType: string)
   folder.create();
   const file = new File(folder, name.replace(/[\\/:*?"<>|#%]/g, "-"));
   file.write(text);
-  await shareAsync(file.uri, { mimeType });
+  await showSystemSheet(() => shareAsync(file.uri, { mimeType }));
 }

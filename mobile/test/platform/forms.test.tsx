@@ -3,10 +3,11 @@ import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { router, Stack } from "expo-router";
 import { renderRouter } from "expo-router/testing-library";
 import { useState } from "react";
-import { Platform } from "react-native";
+import { DeviceEventEmitter, Modal, Platform } from "react-native";
 import {
   Button,
   DateTimeField,
+  Dialog,
   OverlayHost,
   Screen,
   TextField,
@@ -86,3 +87,36 @@ describe("leaving a form", () => {
     expect(app.getPathname()).toBe("/");
   });
 });
+
+if (Platform.OS === "android") {
+  test("cancelling the time after picking the day changes nothing", async () => {
+    const onChange = jest.fn();
+    // The library hands back the starting value with a dismissal.
+    jest.spyOn(DateTimePickerAndroid, "open").mockImplementation((picker) => {
+      picker.onChange({ type: picker.mode === "date" ? "set" : "dismissed" }, picker.value);
+    });
+    render(<DateTimeField label="From" value="2027-03-13T15:00" onChange={onChange} />);
+    await press("From: Sat 13 Mar 2027, 15:00");
+    expect(onChange).not.toHaveBeenCalled();
+  });
+
+  test("Android's Back goes one step back within a screen, as its arrow does", () => {
+    function Steps() {
+      const [step, setStep] = useState(2);
+      return <Screen title={`Step ${step}`} back={step === 1 || (() => setStep(1))} />;
+    }
+    const app = renderRouter({ index: () => <Screen title="Home" />, steps: Steps });
+    act(() => router.push("/steps"));
+    act(() => DeviceEventEmitter.emit("hardwareBackPress"));
+    expect(screen.getByText("Step 1")).toBeOnTheScreen();
+    act(() => DeviceEventEmitter.emit("hardwareBackPress"));
+    expect(app.getPathname()).toBe("/");
+  });
+
+  test("Android's Back closes a dialog", () => {
+    const onClose = jest.fn();
+    render(<Dialog title="Sort locks" onClose={onClose} />);
+    screen.UNSAFE_getByType(Modal).props.onRequestClose();
+    expect(onClose).toHaveBeenCalled();
+  });
+}

@@ -1,6 +1,5 @@
-import { useFocusEffect } from "expo-router";
-import { useCallback, useState } from "react";
-import { BackHandler, Platform } from "react-native";
+import { useState } from "react";
+import { useAndroidBack } from "@/components/ui/useAndroidBack";
 import { useClientState } from "@/hooks/useClient";
 
 export interface LockSelection {
@@ -20,16 +19,7 @@ export function useLockSelection(): LockSelection {
   const ids = useClientState(({ locks }) => [...(picked ?? [])].filter((id) => locks.has(id)));
   const has = (lockId: string): boolean => picked?.has(lockId) ?? false;
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!active || Platform.OS !== "android") return;
-      const back = BackHandler.addEventListener("hardwareBackPress", () => {
-        setPicked(null);
-        return true;
-      });
-      return () => back.remove();
-    }, [active])
-  );
+  useAndroidBack(active ? () => setPicked(null) : null);
 
   function toggle(lockIds: readonly string[]): void {
     setPicked((was) => {

@@ -1,13 +1,16 @@
 import { BlurView } from "expo-blur";
 import type { PropsWithChildren, ReactElement, ReactNode } from "react";
-import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useTheme } from "@/themes";
+import { DialogWindow } from "./DialogWindow";
 import { Entrance } from "./Entrance";
 import { IconButton } from "./IconButton";
+import { IosDialogWindow } from "./IosDialogWindow";
 import { Row } from "./Layout";
-import { useOverlays } from "./overlayStore";
 import { Text } from "./Text";
+
+const Window = Platform.OS === "ios" ? IosDialogWindow : DialogWindow;
 
 export interface DialogFrameProps extends PropsWithChildren {
   title: string;
@@ -32,7 +35,6 @@ export function DialogFrame({
 }: DialogFrameProps & { above?: ReactNode; covered?: boolean }): ReactElement {
   const { colors, dark, radius, shadow, size, space } = useTheme();
   const insets = useSafeAreaInsets();
-  const concealed = useOverlays((overlays) => overlays.concealed);
   const inner = { paddingHorizontal: space.gutter, paddingVertical: space.xs, gap: space.md };
   const content = (
     <>
@@ -42,16 +44,7 @@ export function DialogFrame({
   );
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={["portrait", "landscape"]}
-      visible={!concealed}
-      aria-label={title}
-      aria-hidden={Platform.OS === "web" && covered}
-      onRequestClose={onClose}
-    >
+    <Window title={title} covered={covered} onClose={onClose}>
       <BlurView intensity={24} tint={dark ? "dark" : "default"} style={StyleSheet.absoluteFill} />
       <View
         // A stray tap outside never discards a form: only dialogs without buttons close this way.
@@ -101,7 +94,7 @@ export function DialogFrame({
         </Entrance>
       </KeyboardAvoidingView>
       {above}
-    </Modal>
+    </Window>
   );
 }
 

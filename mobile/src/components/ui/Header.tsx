@@ -5,6 +5,7 @@ import { goBack } from "@/utils/goBack";
 import { IconButton } from "./IconButton";
 import { Column, Row } from "./Layout";
 import { Text } from "./Text";
+import { useAndroidBack } from "./useAndroidBack";
 
 export interface HeaderProps {
   title: string;
@@ -37,14 +38,7 @@ export function Header({ title, subtitle, back, actions }: HeaderProps): ReactEl
           paddingBottom: back ? space.sm : space.xs,
         }}
       >
-        {back && (
-          <IconButton
-            icon="arrow-back"
-            label="Back"
-            outlined
-            onPress={back === true ? () => goBack("/") : back}
-          />
-        )}
+        {back && <BackButton onBack={back === true ? null : back} />}
         <Column grow gap="none">
           <Text
             role="heading"
@@ -64,5 +58,12 @@ export function Header({ title, subtitle, back, actions }: HeaderProps): ReactEl
         </Row>
       </Row>
     </View>
+  );
+}
+
+function BackButton({ onBack }: { onBack: (() => void) | null }): ReactElement {
+  useAndroidBack(onBack);
+  return (
+    <IconButton icon="arrow-back" label="Back" outlined onPress={onBack ?? (() => goBack("/"))} />
   );
 }

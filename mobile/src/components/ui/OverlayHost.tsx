@@ -1,4 +1,6 @@
 import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { useTheme } from "@/themes";
 import { Button } from "./Button";
 import { DialogFrame } from "./DialogFrame";
 import { useOverlays } from "./overlayStore";
@@ -6,10 +8,11 @@ import { Toast } from "./Toast";
 
 /**
  * Draws the toast and the pending question. There is a host at the root and one in each dialog,
- * and only the topmost draws: a dialog hides what is under it, and iOS stacks only nested dialogs.
+ * and only the topmost draws: a dialog hides what is under it.
  */
 export function OverlayHost({ layer }: { layer?: string }): ReactElement | null {
-  const { toast, question, layers, concealed } = useOverlays();
+  const { toast, question, layers, concealed, leaveSheet } = useOverlays();
+  if (leaveSheet) return layer ? null : <BehindSheet onContinue={leaveSheet} />;
   if (concealed || layers.at(-1) !== layer) return null;
   return (
     <>
@@ -40,3 +43,14 @@ export function OverlayHost({ layer }: { layer?: string }): ReactElement | null 
     </>
   );
 }
+
+function BehindSheet({ onContinue }: { onContinue: () => void }): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.centre, { backgroundColor: colors.scrim }]}>
+      <Button label="Continue" onPress={onContinue} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ centre: { alignItems: "center", justifyContent: "center" } });

@@ -25,6 +25,8 @@ interface Overlays {
   layers: string[];
   /** The app lock is up. Dialogs have windows of their own, which it would not cover. */
   concealed: boolean;
+  /** Set while dialogs are hidden for a sheet of the system. It brings them back. */
+  leaveSheet: (() => void) | null;
 }
 
 export const useOverlays = create<Overlays>(() => ({
@@ -32,6 +34,7 @@ export const useOverlays = create<Overlays>(() => ({
   question: null,
   layers: [],
   concealed: false,
+  leaveSheet: null,
 }));
 
 export function showToast(message: string, options?: Partial<Omit<ToastNote, "message">>): void {
