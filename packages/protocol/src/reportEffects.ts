@@ -11,6 +11,9 @@ export function blankStatus(pairedRev: number, keyId: string): LockStatus {
     battery_pct: null,
     battery_updated_at: null,
     last_seen_at: null,
+    synced_at: null,
+    open: null,
+    open_since: null,
     firmware: "",
     capacity: 0,
     slots_used: 0,
@@ -26,8 +29,28 @@ export function isFromEarlierPairing(report: Report, lock: LockPairing): boolean
   return report.pairing !== null && report.pairing < lock.paired_rev;
 }
 
-/** A late or replayed report changes nothing. `readAt` is when the carrier had it from the lock. */
-export function withStatus<T extends LockStatus>(lock: T, report: Report, readAt: number): T {
+/** The lock's own time for the opening, unless that cannot be right; else when it was first seen. */
+function openSince(before: LockStatus, body: ReportBody, readAt: number): number {
+  if (body.open_since === undefined || body.open_since > readAt) return before.open_since ?? readAt;
+  const lastSeenLocked = before.open === false ? before.last_seen_at : null;
+  return Math.max(body.open_since, before.open_since ?? lastSeenLocked ?? 0);
+}
+
+/** Whether the report holds every event that follows `cursor`. */
+function completesLog({ read, more }: ReportBody, cursor: Cursor): boolean {
+  return read !== null && !more && read.from.seq <= cursor.seq;
+}
+
+/**
+ * A late or replayed report changes nothing. `readAt` is when the carrier had it from the lock, and
+ * `cursor` is how far the lock had been read before.
+ */
+export function withStatus<T extends LockStatus>(
+  lock: T,
+  report: Report,
+  readAt: number,
+  cursor: Cursor
+): T {
   if (report.serial <= lock.status_serial) return lock;
   const { body } = report;
   return {
@@ -36,6 +59,9 @@ export function withStatus<T extends LockStatus>(lock: T, report: Report, readAt
     door_pairing: report.pairing,
     door_key_id: report.key_id,
     last_seen_at: readAt,
+    synced_at: body && completesLog(body, cursor) ? readAt : lock.synced_at,
+    open: body?.open ?? null,
+    open_since: body?.open ? openSince(lock, body, readAt) : null,
     ...(body && {
       battery_pct: body.battery_pct,
       battery_updated_at: readAt,
@@ -76,6 +102,7 @@ export function toAccessEvent(
     method: event.method,
     result: event.result,
     reason: event.reason ?? null,
+    open: event.open ?? null,
     occurred_at: event.at,
     time_unsure: event.unsure ?? false,
     ...origin,

@@ -12,11 +12,12 @@ import { mergeUnknownEntries, withReceipt } from "../rules/receipts";
 import type { StorageContext } from "../storage/context";
 import type { Transaction } from "../storage/database";
 
-/** A report that says nothing new is still kept this often, so that the battery reading stays fresh. */
-const QUIET_REPORT_MS = HOUR_MS;
+/** A report that says nothing new still goes to the server once an hour, to keep its readings fresh. */
+const quietPeriodOf = (instant: number): number => Math.floor(instant / HOUR_MS);
 const ALWAYS_CHANGING = [
   "status_serial",
   "last_seen_at",
+  "synced_at",
   "battery_updated_at",
   "lockout_until",
 ] as const;
@@ -65,15 +66,15 @@ export function recordReport(
   const before = tx.get("lock", lockId);
   if (!before || isFromEarlierPairing(report, before)) return;
   const now = context.now();
-  const lock = withStatus(before, report, now);
+  const lock = withStatus(before, report, now, readingCursor(context, lockId, before.cursor));
   const { receipts = [], events = [], read = null } = report.body ?? {};
   const hasChanged =
     receipts.length + events.length > 0 ||
     !isEqual(read?.from, read?.to) ||
     !isEqual(omit(before, ALWAYS_CHANGING), omit(lock, ALWAYS_CHANGING)) ||
     (before.lockout_until === null) !== (lock.lockout_until === null) ||
-    now - (before.last_seen_at ?? 0) > QUIET_REPORT_MS;
-  if (!hasChanged) return;
+    quietPeriodOf(now) !== quietPeriodOf(before.last_seen_at ?? 0);
+  if (!hasChanged) return tx.put("lock", lock);
 
   const unknown = receipts.filter((receipt) => {
     const grant = tx.get("grant", receipt.grant);

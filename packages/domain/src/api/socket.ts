@@ -21,6 +21,8 @@ export const toServerSchema = z.discriminatedUnion("type", [
   z.object({ type: z.literal("relayed"), id: counterSchema, data: sealedMessageSchema.nullable() }),
   /** From a gateway: a watched lock came into its range, or its advert's `news` changed. */
   z.object({ type: z.literal("news"), hardware_id: hardwareIdSchema, news: counterSchema }),
+  /** From a gateway: it no longer hears a watched lock's advert. */
+  z.object({ type: z.literal("lost"), hardware_id: hardwareIdSchema }),
 ]);
 export type ToServer = z.infer<typeof toServerSchema>;
 

@@ -26,6 +26,8 @@ export const accessEventSchema = z.object({
   method: eventMethodSchema,
   result: eventResultSchema,
   reason: denialReasonSchema.nullable(),
+  /** True if it left the door held open, false if it locked it; null if it did neither. */
+  open: z.boolean().nullable().default(null),
   occurred_at: instantSchema,
   /** The lock had lost its clock, so `occurred_at` is only a lower bound. */
   time_unsure: z.boolean(),
@@ -36,8 +38,14 @@ export const accessEventSchema = z.object({
 export type AccessEvent = z.infer<typeof accessEventSchema>;
 
 /** The owner's own key belongs to no grant, so such an event names nobody. */
-export function isOwnersUnlock({ grant_id, method, result }: AccessEvent): boolean {
-  return grant_id === null && result === "granted" && (method === "ble" || method === "remote");
+export function isOwnersUnlock({ grant_id, method }: AccessEvent): boolean {
+  return grant_id === null && (method === "ble" || method === "remote");
+}
+
+/** Which way the event moved the door, if it did more than open it briefly. */
+export function describeBoltMove({ open }: AccessEvent): string | null {
+  if (open === null) return null;
+  return open ? "Held open" : "Locked";
 }
 
 export const logFilterSchema = z.object({

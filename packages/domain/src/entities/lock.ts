@@ -72,6 +72,11 @@ export const lockStatusSchema = z.object({
   battery_pct: z.int().min(0).max(100).nullable(),
   battery_updated_at: instantSchema.nullable(),
   last_seen_at: instantSchema.nullable(),
+  /** When the lock was last read to its end. Its log is complete up to then. */
+  synced_at: instantSchema.nullable().default(null),
+  /** Whether the door was held open at `last_seen_at`, and since when. Null if it has not said. */
+  open: z.boolean().nullable().default(null),
+  open_since: instantSchema.nullable().default(null),
   firmware: z.string(),
   capacity: counterSchema,
   slots_used: counterSchema,
@@ -95,6 +100,7 @@ export const lockSchema = z.object({
   ...lockKeysSchema.shape,
   ...lockStatusSchema.shape,
   gateway_id: idSchema.nullable(),
+  /** Its gateway is connected, and reaches the lock now. */
   online: z.boolean(),
   cursor: cursorSchema,
   /** What the lock holds, and has not deleted, for grants that the server has never been sent. */

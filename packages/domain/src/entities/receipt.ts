@@ -34,9 +34,17 @@ export const receiptSchema = z.object({
 });
 export type Receipt = z.infer<typeof receiptSchema>;
 
+/** The lock's table is full, and the frame was sealed too long ago to be given room in it. */
+export function needsFreshFrame(receipt: Receipt): boolean {
+  return receipt.err === "slot_full" && !receipt.stamps;
+}
+
 /** Receipts arrive late, twice and out of order; the lock's counter says which one is current. */
 export function newerReceipt(known: Receipt | null, incoming: Receipt | null): Receipt | null {
   if (!known || !incoming) return known ?? incoming;
+  // A lock that has forgotten a deletion refuses that grant's old frames, which undoes nothing.
+  if (known.deleted && needsFreshFrame(incoming)) return known;
+  if (incoming.deleted && needsFreshFrame(known)) return incoming;
   if (incoming.rev !== known.rev) return incoming.rev > known.rev ? incoming : known;
   return incoming.tried ? incoming : known;
 }

@@ -1,3 +1,6 @@
+import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
+import { MINUTE_MS } from "./calendar";
+
 /** "A", "A and B", "A, B and C". Hermes has no Intl.ListFormat. */
 export function listWithAnd(items: readonly string[]): string {
   return items.length < 2 ? items.join("") : `${items.slice(0, -1).join(", ")} and ${items.at(-1)}`;
@@ -12,4 +15,10 @@ export function firstFew(items: readonly string[], shown: number): string {
 /** "1 change", "2 changes". */
 export function count(amount: number, one: string, many = `${one}s`): string {
   return `${amount} ${amount === 1 ? one : many}`;
+}
+
+/** "just now", "5 minutes ago", "3 days ago". */
+export function describeAge(instant: number, now: number): string {
+  if (now - instant < MINUTE_MS) return "just now";
+  return formatDistanceStrict(instant, now, { addSuffix: true, roundingMethod: "floor" });
 }

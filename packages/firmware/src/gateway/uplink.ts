@@ -1,4 +1,4 @@
-import type { FromServer } from "@smartlock/domain";
+import type { FromServer, ToServer } from "@smartlock/domain";
 import {
   connectToServer,
   fromBase64,
@@ -22,7 +22,7 @@ export interface UplinkPorts {
   openSocket: OpenSocket;
 }
 
-/** A gateway's connection to the server: it relays messages, and tells of locks that have news. */
+/** A gateway's connection to the server: it relays messages, and tells what it hears of locks. */
 export class Uplink {
   private readonly socket: ServerSocket;
   /** One for each connection, since a message's id means nothing on the next. */
@@ -78,15 +78,20 @@ export class Uplink {
   private watch(watched: Set<string>, relay: Relay): void {
     this.stopWatching();
     const told = new Map<string, number>();
+    // A reply carries the news that its own request made; after it, the server knows it is old.
+    const tell = (message: Extract<ToServer, { type: "news" | "lost" }>): void =>
+      relay.afterReplies(message.hardware_id, () => {
+        if (relay === this.relay) this.socket.send(message);
+      });
     const found = ({ hardware_id, news }: Advert): void => {
       if (!watched.has(hardware_id) || told.get(hardware_id) === news) return;
       told.set(hardware_id, news);
-      // A reply carries the news that its own request made; after it, the server knows it is old.
-      relay.afterReplies(hardware_id, () => {
-        if (relay === this.relay) this.socket.send({ type: "news", hardware_id, news });
-      });
+      tell({ type: "news", hardware_id, news });
     };
-    const scan = this.ports.radio.scan({ found, lost: (id) => void told.delete(id) });
+    const lost = (hardware_id: string): void => {
+      if (watched.has(hardware_id) && told.delete(hardware_id)) tell({ type: "lost", hardware_id });
+    };
+    const scan = this.ports.radio.scan({ found, lost });
     this.stopWatching = () => {
       watched.clear();
       void scan.then((stop) => stop());

@@ -13,6 +13,7 @@ export interface StoredLock {
   reportKey: string;
   /** Every admin key that the lock has had. */
   keyIds: string[];
+  gatewayOnline: boolean;
   online: boolean;
   groupDeleted: boolean;
 }
@@ -29,7 +30,14 @@ function selectLocks(db: Db) {
         .onRef("lock_groups.id", "=", "group_id")
         .onRef("lock_groups.owner_id", "=", "locks.owner_id")
     )
-    .select(["locks.record", "report_key", "key_ids", "connection_id", "lock_groups.deleted"]);
+    .select([
+      "locks.record",
+      "report_key",
+      "key_ids",
+      "reached_by",
+      "connection_id",
+      "lock_groups.deleted",
+    ]);
 }
 
 type LockRow = Awaited<ReturnType<ReturnType<typeof selectLocks>["executeTakeFirstOrThrow"]>>;
@@ -39,7 +47,8 @@ function fromRow(row: LockRow): StoredLock {
     record: recordColumn.read(row.record),
     reportKey: row.report_key,
     keyIds: keyIdsColumn.read(row.key_ids),
-    online: row.connection_id !== null,
+    gatewayOnline: row.connection_id !== null,
+    online: row.connection_id !== null && row.reached_by === row.connection_id,
     groupDeleted: row.deleted === 1,
   };
 }
@@ -131,6 +140,27 @@ const putLocks = preparedSlices((db, rows: Tables["locks"][]) =>
 
 export async function updateLocks(db: Db, locks: StoredLock[]): Promise<void> {
   await putLocks(db, locks.map(toLockRow));
+}
+
+/** Returns the lock, unless that connection is no longer its gateway's. */
+export function setReachedBy(
+  db: Db,
+  lock: Pick<LockRecord, "id" | "gateway_id">,
+  connectionId: string,
+  isReached: boolean
+): Promise<Owned[]> {
+  const connectedGateway = db
+    .selectFrom("gateways")
+    .select("gateways.id")
+    .where("gateways.id", "=", lock.gateway_id)
+    .where("connection_id", "=", connectionId);
+  return db
+    .updateTable("locks")
+    .set({ reached_by: isReached ? connectionId : null })
+    .where("id", "=", lock.id)
+    .where("gateway_id", "in", connectedGateway)
+    .returning(["id", "owner_id"])
+    .execute();
 }
 
 /** Its grants, receipts, frames and events go with it. */

@@ -15,7 +15,7 @@ import { saveLock } from "../rules/saveLock";
 import type { UnlockOrder, UnlockReply } from "../storage/notices";
 import { GatewayCourier } from "./courier";
 
-/** Once the retries are spent, what takes access away is still tried this often. */
+/** Once the retries are spent, the lock is still tried this often. */
 const SLOW_RETRY_MS = 5 * MINUTE_MS;
 /** How long the lock is kept free for the unlock that follows a challenge. */
 const UNLOCK_GRACE_MS = 3000;
@@ -87,8 +87,10 @@ export class DeliveryScheduler {
       this.wanted ||= more || this.failures > 0 || courier.lock.record.clock_lost;
       return { challenge, answer: answer && toBase64(answer) };
     } catch (error) {
-      if (isLinkProblem(error)) return null;
-      throw error;
+      if (!isLinkProblem(error)) throw error;
+      // Its retries show whether the lock is still online, and fetch the event if it did open.
+      this.wanted = true;
+      return null;
     } finally {
       this.unlocks--;
       this.proceed();
@@ -182,23 +184,21 @@ export class DeliveryScheduler {
     if (++this.failures <= MAX_RETRIES) return this.retryAfter(backoffMs(this.failures));
     // Set first, so that a revocation is tried again even if the database is away just now.
     this.retryAfter(SLOW_RETRY_MS);
-    const parcels = await this.flagFailure(true);
-    if (parcels.every(({ kind }) => kind === "grant" || kind === "settings")) this.cancelRetry();
+    await this.flagFailure(true);
   }
 
   private retryAfter(ms: number): void {
     this.cancelRetry = this.context.clock.after(ms, () => this.request());
   }
 
-  /** Returns the parcels that wait. One that the lock has refused is not a failed delivery. */
-  private flagFailure(failed: boolean): Promise<ParkedFrame[]> {
+  /** A frame that the lock has refused is not a failed delivery. */
+  private flagFailure(failed: boolean): Promise<void> {
     return this.context.store.writeAtLock(this.lockId, async (write) => {
       const lock = await findLock(write.db, this.lockId);
-      if (lock?.record.gateway_id !== this.gatewayId) return [];
+      if (lock?.record.gateway_id !== this.gatewayId) return;
       const parcels = await listParkedFrames(write.db, lock.record, []);
       const delivery_failed = failed && parcels.some((p) => isDue(p, lock.record.contents));
       await saveLock(write, lock, changeLock(lock, { delivery_failed }));
-      return parcels;
     });
   }
 }

@@ -4,9 +4,10 @@ import { isEqual, uniq } from "es-toolkit";
 import { Mutex } from "es-toolkit/promise";
 import { countFrames } from "../queries/frames";
 import { findGateway, type GatewayRow } from "../queries/gateways";
-import { findLocks, lockIdsBy } from "../queries/locks";
+import { findLocks, lockIdsBy, type StoredLock } from "../queries/locks";
 import type { Context } from "../rules/context";
 import { DeliveryScheduler } from "./deliveryScheduler";
+import { LockReach } from "./lockReach";
 import { CLOSE, Peer } from "./peer";
 
 const RELAY_TIMEOUT_MS = UNLOCK_TIMEOUT_MS;
@@ -14,9 +15,10 @@ const RELAY_TIMEOUT_MS = UNLOCK_TIMEOUT_MS;
 /** One connected gateway: it relays messages, and has a scheduler for each of its locks. */
 export class GatewayConnection {
   private readonly schedulers = new Map<string, DeliveryScheduler>();
+  private readonly reaches = new Map<string, LockReach>();
   private readonly relays = new Map<number, (data: string | null) => void>();
   private readonly refreshing = new Mutex();
-  private watched: string[] | null = null;
+  private watchedLockIds: string[] | null = null;
   private nextRelayId = 1;
   private cancelDailySync = (): void => {};
 
@@ -70,20 +72,31 @@ export class GatewayConnection {
       if (locks.has(lockId)) continue;
       scheduler.stop();
       this.schedulers.delete(lockId);
+      this.reaches.delete(lockId);
     }
     const records = [...locks.values()].map(({ record }) => record);
     const hardware_ids = uniq(records.map((lock) => lock.hardware_id)).sort();
-    if (!isEqual(hardware_ids, this.watched)) this.peer.send({ type: "watch", hardware_ids });
-    this.watched = hardware_ids;
+    // By lock id, so that a lock that was forgotten and paired again is reported afresh too.
+    if (!isEqual(lockIds.sort(), this.watchedLockIds))
+      this.peer.send({ type: "watch", hardware_ids });
+    this.watchedLockIds = lockIds;
 
     for (const lock of records) {
       const known = this.schedulers.get(lock.id);
-      const scheduler =
-        known ?? new DeliveryScheduler(this.context, lock, this.linkTo(lock.hardware_id));
-      this.schedulers.set(lock.id, scheduler);
+      const scheduler = known ?? this.addLock(locks.get(lock.id)!);
       const hasFrames = frameCounts.has(lock.id) || lock.key_frames.length > 0;
       if (hasFrames && (!known || wake === "all")) scheduler.wake();
     }
+  }
+
+  private addLock(lock: StoredLock): DeliveryScheduler {
+    const { id, hardware_id } = lock.record;
+    const reach = new LockReach(this.context, lock, { id: this.connectionId, peer: this.peer });
+    const link = reach.observe(this.linkTo(hardware_id));
+    const scheduler = new DeliveryScheduler(this.context, lock.record, link);
+    this.reaches.set(id, reach);
+    this.schedulers.set(id, scheduler);
+    return scheduler;
   }
 
   private receive(message: ToServer): void {
@@ -93,8 +106,11 @@ export class GatewayConnection {
       case "relayed":
         return this.relays.get(message.id)?.(message.data);
       case "news":
-        for (const scheduler of this.schedulers.values()) {
-          if (scheduler.hardwareId === message.hardware_id) scheduler.onAdvert(message.news);
+      case "lost":
+        for (const [lockId, scheduler] of this.schedulers) {
+          if (scheduler.hardwareId !== message.hardware_id) continue;
+          this.reaches.get(lockId)?.setHeard(message.type === "news");
+          if (message.type === "news") scheduler.onAdvert(message.news);
         }
         return;
       default:

@@ -39,7 +39,7 @@ export const carrierHandlers: Handlers<"listFrames" | "uploadReports" | "remoteU
     if (!isAllowed(caller, "lock.unlockWithoutGrant", lock.record))
       requireUsableGrant(grants, label);
     const gateway = lock.record.gateway_id;
-    if (!gateway || !lock.online) {
+    if (!gateway || !lock.gatewayOnline) {
       const reason = gateway ? "This lock's gateway is offline." : "This lock has no gateway.";
       throw conflict("gateway_offline", reason);
     }

@@ -78,6 +78,7 @@ async function addLock(write: Write, ownerId: string, pairing: Pairing): Promise
     },
     reportKey: report_key,
     keyIds: [pairing.key_id],
+    gatewayOnline: false,
     online: false,
     groupDeleted: false,
   };

@@ -39,7 +39,8 @@ async function storeBatch(
     const origin = { source, lost_before: index === 0 ? body.lost : 0 };
     const holder = holderById.get(event.grant ?? "");
     const { holder_name: _, ...row } = toAccessEvent(lock.id, event, holder, origin);
-    return { ...row, owner_id: lock.owner_id, time_unsure: Number(row.time_unsure) };
+    const open = row.open === null ? null : Number(row.open);
+    return { ...row, owner_id: lock.owner_id, open, time_unsure: Number(row.time_unsure) };
   });
   const added = await insertNewEvents(db, rows);
   if (added.length === 0) return [];

@@ -1,4 +1,4 @@
-import { newerReceipt, type Receipt } from "@smartlock/domain";
+import { needsFreshFrame, newerReceipt, type Receipt } from "@smartlock/domain";
 import { isEqual, uniq } from "es-toolkit";
 import { findGrants } from "../queries/grants";
 import type { LockRecord } from "../queries/locks";
@@ -30,7 +30,9 @@ export async function applyReceipts(
     const grant = grants.get(held.grant);
     if (grant?.intent.lock_id === lock.id) {
       const before = { ...grant, held: known(held.grant) };
-      return [{ lock, before, after: reconcileGrant(grant, lock, write.now) }];
+      // Without a parked frame, the owner's next device sends one. A repeated refusal asks for none.
+      const frames = needsFreshFrame(held) && changed.includes(held) ? [] : grant.frames;
+      return [{ lock, before, after: reconcileGrant({ ...grant, frames }, lock, write.now) }];
     }
     if (held.deleted) unknown.delete(held.grant);
     else unknown.set(held.grant, held);

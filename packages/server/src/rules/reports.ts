@@ -46,7 +46,7 @@ export async function ingestReports(
   let { record } = lock;
   for (const { report, readAt } of readings) {
     const cursor = advanceCursor(record.cursor, report.body?.read ?? null);
-    record = { ...withStatus(record, report, Math.min(readAt, write.now)), cursor };
+    record = { ...withStatus(record, report, Math.min(readAt, write.now), record.cursor), cursor };
   }
   const bodies = compact(readings.map(({ report }) => report.body));
   const receipts = bodies.flatMap((body) => body.receipts);

@@ -52,6 +52,8 @@ export interface Tables {
     hardware_id: string;
     group_id: string | null;
     gateway_id: string | null;
+    /** The gateway connection that reaches the lock. It counts only while that connection is open. */
+    reached_by?: string | null;
     report_key: string;
     key_ids: Json;
     record: Json;
@@ -78,8 +80,9 @@ export interface Tables {
     version: Json;
     envelope: string;
   };
-  events: Omit<AccessEvent, "holder_name" | "time_unsure"> & {
+  events: Omit<AccessEvent, "holder_name" | "open" | "time_unsure"> & {
     owner_id: string;
+    open: Flag | null;
     time_unsure: Flag;
   };
   gateways: {
