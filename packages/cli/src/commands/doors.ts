@@ -1,6 +1,6 @@
 import { count } from "@smartlock/domain";
 import type { Command } from "commander";
-import { findDoor } from "../device/find";
+import { findKnownLock } from "../device/find";
 import { onDevice, signedIn, type Run } from "../device/run";
 
 async function syncAll({ print, state, sync }: Run): Promise<void> {
@@ -19,7 +19,7 @@ async function syncAll({ print, state, sync }: Run): Promise<void> {
 }
 
 async function unlock(run: Run, text: string): Promise<void> {
-  const { id, name } = findDoor(run, text);
+  const { id, name } = findKnownLock(run, text);
   const { via, open } = await run.client.locks.unlock(id);
   const way = via === "ble" ? "over Bluetooth" : "through its gateway";
   const done = open ? `Unlocked ${name} ${way}.` : `Locked ${name} ${way}: it is in toggle mode.`;

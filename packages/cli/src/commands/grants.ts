@@ -2,7 +2,7 @@ import { personKey, type GrantChanges, type GrantView } from "@smartlock/client"
 import { accept, contactSchema, Refusal } from "@smartlock/domain";
 import type { Command } from "commander";
 import { isUndefined, omitBy, uniq } from "es-toolkit";
-import { allGrants, findDoor, findGrant, findLock } from "../device/find";
+import { allGrants, findKnownLock, findGrant, findLock } from "../device/find";
 import { signedIn, type Run } from "../device/run";
 import { accessFormat, grantFormat } from "../output/grantFormat";
 import { note } from "../output/terminal";
@@ -51,7 +51,7 @@ async function add(
 }
 
 function list(run: Run, text: string): Promise<void> {
-  const { id, name } = findDoor(run, text);
+  const { id, name } = findKnownLock(run, text);
   const { locks, grants, access } = run.state();
   const nobody = `Nobody has access to ${name} yet.`;
   if (locks.has(id)) return run.print.list(grantFormat(run), grants.get(id) ?? [], nobody);

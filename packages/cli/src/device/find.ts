@@ -11,7 +11,7 @@ import { uniqBy } from "es-toolkit";
 import type { Run } from "./run";
 
 /** A lock that the account owns, or one that it has been let into. */
-interface Door {
+interface KnownLock {
   id: string;
   name: string;
   hardware_id: string;
@@ -24,23 +24,27 @@ export function grantedLocks({ access, locks }: ClientState): AccessView[] {
   return uniqBy(others, ({ lock_id }) => lock_id);
 }
 
-export function findDoor({ state }: Run, text: string): Door {
+export function findKnownLock({ state }: Run, text: string): KnownLock {
   const { access, locks } = state();
-  const asDoor = ({ lock_id, lock }: AccessView): Door => ({ ...lock, id: lock_id, group: null });
-  const current = [...locks.values(), ...grantedLocks(state()).map(asDoor)];
+  const asKnownLock = ({ lock_id, lock }: AccessView): KnownLock => ({
+    ...lock,
+    id: lock_id,
+    group: null,
+  });
+  const current = [...locks.values(), ...grantedLocks(state()).map(asKnownLock)];
   try {
     return lockFinder(current)(text);
   } catch (error) {
     if (!(error instanceof Refusal) || error.code !== "not_found") throw error;
     // Access that has ended is found too, so that the refusal can say that it has.
-    return lockFinder(uniqBy(access.map(asDoor), ({ id }) => id))(text);
+    return lockFinder(uniqBy(access.map(asKnownLock), ({ id }) => id))(text);
   }
 }
 
 export function findLock(run: Run, text: string): LockView {
-  const door = findDoor(run, text);
-  const lock = run.state().locks.get(door.id);
-  if (!lock) throw new Refusal("forbidden", `Only the owner of ${door.name} can do this.`);
+  const known = findKnownLock(run, text);
+  const lock = run.state().locks.get(known.id);
+  if (!lock) throw new Refusal("forbidden", `Only the owner of ${known.name} can do this.`);
   return lock;
 }
 

@@ -9,7 +9,7 @@ import {
 import { groupRecords } from "../rules/groups";
 import { withLockField } from "../rules/stamping";
 import { isRefusal } from "../serverLink/api";
-import { changeKey } from "../serverLink/changeKey";
+import { changeKey, refuseIfKeyChangesPileUp } from "../serverLink/changeKey";
 import { dropLock } from "../serverLink/mergeLock";
 import type { ActionContext } from "./context";
 import { blankGrant } from "./editGrant";
@@ -115,6 +115,7 @@ export function createLockActions(current: () => ActionContext): LockActions {
             "Changing a lock's key needs the server. Go online and try again."
           );
         }
+        refuseIfKeyChangesPileUp(context.ownedLock(lockId));
         await changeKey(context, lockId);
       });
     },

@@ -53,8 +53,8 @@ export function checkRow(ledger: Ledger, row: ImportRow, locks: LockView[]): Row
   for (const lock of locks) {
     const schedule = scheduleIn(lock.time_zone);
     if (isExpired(schedule, ledger.now)) refuse("This access has already ended.");
-    const door = ledger.door(lock.id);
-    const holdings = door.holdings.get(key) ?? [];
+    const tally = ledger.tallyOf(lock.id);
+    const holdings = tally.holdings.get(key) ?? [];
     const differences = holdings.map((held) => difference(held, row, schedule, lock.time_zone));
     const same = holdings[differences.indexOf(null)];
     if (same) {
@@ -64,7 +64,7 @@ export function checkRow(ledger: Ledger, row: ImportRow, locks: LockView[]): Row
       const has = line === null ? `${row.name} already has` : `Line ${line} gives ${row.name}`;
       refuse(`${has} access to ${lock.name} ${differences[0]}. ${ANOTHER_PERSON}`);
     } else {
-      const user = row.pin && door.pins.get(row.pin);
+      const user = row.pin && tally.pins.get(row.pin);
       if (user) refuse(`This PIN is already used on ${lock.name}, by ${user}.`);
       check.missing.push(lock);
     }
@@ -107,13 +107,13 @@ function enter(
   const full: LockView[] = [];
   const revoked: LockView[] = [];
   for (const lock of locks) {
-    const door = ledger.door(lock.id);
+    const tally = ledger.tallyOf(lock.id);
     const schedule = scheduleIn(lock.time_zone);
     const pin = row.pin ?? "generated";
-    append(door.holdings, key, { schedule, pin, line: row.line, paused: false });
-    if (row.pin) door.pins.set(row.pin, `${row.name} in line ${row.line}`);
-    if (++door.count > lock.capacity) full.push(lock);
-    if (door.revoked.has(key)) revoked.push(lock);
+    append(tally.holdings, key, { schedule, pin, line: row.line, paused: false });
+    if (row.pin) tally.pins.set(row.pin, `${row.name} in line ${row.line}`);
+    if (++tally.count > lock.capacity) full.push(lock);
+    if (tally.revoked.has(key)) revoked.push(lock);
   }
   return [
     full.length > 0 && `Lock storage full at ${nameLocks(full)}: the PIN waits for a free slot.`,

@@ -13,7 +13,7 @@ export interface Holding {
   paused: boolean;
 }
 
-export interface Door {
+export interface LockTally {
   /** By `personKey`. Several, if saved people share a name and a contact. */
   holdings: Map<string, Holding[]>;
   /** The PINs that are taken, each with the words for who has it. */
@@ -37,7 +37,7 @@ export function append<Item>(lists: Map<string, Item[]>, key: string, item: Item
 
 /** Who has what at each lock: the saved grants, and then the rows that have been planned. */
 export class Ledger {
-  private readonly doors = new Map<string, Door>();
+  private readonly tallies = new Map<string, LockTally>();
   private readonly people = new Map<string, GrantView[]>();
   readonly now: number;
 
@@ -69,26 +69,26 @@ export class Ledger {
   }
 
   /** Built at first use, since it decrypts the lock's PINs. */
-  door(lockId: string): Door {
-    const door = this.doors.get(lockId) ?? this.readDoor(lockId);
-    this.doors.set(lockId, door);
-    return door;
+  tallyOf(lockId: string): LockTally {
+    const tally = this.tallies.get(lockId) ?? this.readTally(lockId);
+    this.tallies.set(lockId, tally);
+    return tally;
   }
 
-  private readDoor(lockId: string): Door {
+  private readTally(lockId: string): LockTally {
     const { grants, store } = this.client;
-    const door: Door = { holdings: new Map(), pins: new Map(), revoked: new Set(), count: 0 };
+    const tally: LockTally = { holdings: new Map(), pins: new Map(), revoked: new Set(), count: 0 };
     for (const [pin, grantId] of grants.pinsInUse(lockId)) {
-      door.pins.set(pin, grants.find(grantId)?.holder_name ?? "someone else");
+      tally.pins.set(pin, grants.find(grantId)?.holder_name ?? "someone else");
     }
     for (const grant of store.getState().grants.get(lockId) ?? []) {
       const key = personKey(grant.holder_name, grant.contact);
-      if (grant.revoked) door.revoked.add(key);
+      if (grant.revoked) tally.revoked.add(key);
       if (!this.isCurrent(grant)) continue;
       const pin = grants.pinOf(grant.id);
-      append(door.holdings, key, { schedule: grant, pin, line: null, paused: grant.paused });
-      door.count++;
+      append(tally.holdings, key, { schedule: grant, pin, line: null, paused: grant.paused });
+      tally.count++;
     }
-    return door;
+    return tally;
   }
 }

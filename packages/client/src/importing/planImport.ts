@@ -52,10 +52,10 @@ function noting(entry: Entry, step: () => void): void {
 /** One PIN for all of a person's rows that leave it empty: the one they have, if it is free. */
 function choosePin(client: Client, ledger: Ledger, key: string, entries: Entry[]): string | null {
   const open = entries.filter(({ row }) => row.pin === null);
-  const doors = open.flatMap(({ missing }) => missing.map(({ id }) => ledger.door(id)));
+  const tallies = open.flatMap(({ missing }) => missing.map(({ id }) => ledger.tallyOf(id)));
   const row = open[0]?.row;
-  if (!row || doors.length === 0) return null;
-  const isFree = (pin: string): boolean => doors.every(({ pins }) => !pins.has(pin));
+  if (!row || tallies.length === 0) return null;
+  const isFree = (pin: string): boolean => tallies.every(({ pins }) => !pins.has(pin));
   // A name alone is too little to let a PIN that is already out open more doors.
   const known = uniq(
     row.contact
@@ -64,7 +64,7 @@ function choosePin(client: Client, ledger: Ledger, key: string, entries: Entry[]
   );
   let pin = known.length === 1 ? known[0] : null;
   while (!pin || !isFree(pin)) pin = client.grants.generatePin([]);
-  for (const door of doors) door.pins.set(pin, row.name);
+  for (const tally of tallies) tally.pins.set(pin, row.name);
   return pin;
 }
 
