@@ -7,6 +7,9 @@ type Json = string;
 
 export type FeedKind = "account" | "lock" | "grant" | "group" | "gateway" | "transfer" | "access";
 
+/** Why a grant is hidden from its app user: they left the door, or blocked its owner. */
+export type AppUserLeft = "door" | "owner" | null;
+
 export interface Owned {
   id: string;
   owner_id: string;
@@ -44,7 +47,20 @@ export interface Tables {
     wrong_guesses: number;
     counted_since: number;
   };
-  invites: { owner_id: string; email: string };
+  /** `mailed_at` is null while the mail waits. */
+  invites: {
+    owner_id: string;
+    email: string;
+    created_at: Generated<number>;
+    mailed_at: Generated<number | null>;
+  };
+  /** Bytes that an account has added, in all. */
+  storage_used: { account_id: string; bytes: number };
+  /** Kept by rate-limiter-flexible, on PostgreSQL. */
+  rate_limits: { key: string; points: number; expire: number | null };
+  /** `account_id` takes no doors or transfers from `owner_id`. */
+  blocks: { account_id: string; owner_id: string };
+  health_checks: { writes: number };
   lock_groups: { id: string; owner_id: string; deleted: Flag; record: Json };
   locks: {
     id: string;
@@ -68,6 +84,7 @@ export interface Tables {
     revoked: Flag;
     sealed_for: string | null;
     sealed_key: string | null;
+    app_user_left: Generated<AppUserLeft>;
     intent: Json;
   };
   receipts: { grant_id: string; lock_id: string; receipt: Json };
