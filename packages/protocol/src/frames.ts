@@ -9,9 +9,11 @@ import {
   instantSchema,
   pinSchema,
   scheduleShape,
+  settingsShape,
   settingsStampsSchema,
   type Schedule,
 } from "@smartlock/domain";
+import { omit } from "es-toolkit";
 import { z } from "zod";
 import type { RandomBytes } from "./bytes";
 import { byColumn, inEitherForm } from "./columns";
@@ -35,7 +37,7 @@ const seenRev = counterSchema.optional();
 
 /** Absent fields are empty, unlimited or false. */
 const grantShape = {
-  /** A wish. The lock answers with the slot that it took. */
+  /** The preferred slot. The lock answers with the slot that it took. */
   slot: counterSchema.optional(),
   grant: idSchema,
   from: instantSchema.optional(),
@@ -56,19 +58,22 @@ const boltShape = {
   via: z.enum(["ble", "remote"]),
 };
 
+/** A lock has no zone database, so it gets a table of offsets in place of its zone's name. */
+export const wireSettingsShape = {
+  ...omit(settingsShape, ["time_zone"]),
+  zone: z
+    .array(z.tuple([z.int(), z.int().min(-1080).max(1080)]))
+    .min(1)
+    .max(100),
+  zone_rules: z.string().max(16).default(""),
+  stamps: settingsStampsSchema,
+};
+
 export const frameSchema = z.discriminatedUnion("op", [
   z.object({ op: z.literal("add_pin"), code: pinSchema, ...grantShape }),
   z.object({ op: z.literal("add_grant"), ...grantShape }),
   z.object({ op: z.literal("delete_grant"), grant: idSchema, seen_rev: seenRev }),
-  z.object({
-    op: z.literal("set_settings"),
-    toggle_mode: z.boolean(),
-    zone: z
-      .array(z.tuple([z.int(), z.int().min(-1080).max(1080)]))
-      .min(1)
-      .max(100),
-    stamps: settingsStampsSchema,
-  }),
+  z.object({ op: z.literal("set_settings"), ...wireSettingsShape }),
   /** Sealed under the key from the pairing exchange, which it makes the admin key. */
   z.object({ op: z.literal("commit"), now: instantSchema }),
   z.object({ op: z.literal("set_clock"), challenge: challengeSchema, now: instantSchema }),
@@ -127,6 +132,17 @@ export function sealCommands(
     byColumn(frames),
     random
   );
+}
+
+/** For all but an owner with the server's time. The lock limits how far this moves its clock. */
+export function sealClockCorrection(
+  reportKey: Key,
+  hardwareId: string,
+  time: { challenge: string; now: number },
+  random: RandomBytes
+): Uint8Array {
+  const sealing = { key: reportKey, purpose: "clock", scope: hardwareId } as const;
+  return sealJson(sealing, [{ op: "set_clock", ...time }], random);
 }
 
 /** The label of an app user's unlock, from which the lock derives their grant key. */

@@ -1,14 +1,16 @@
 import {
+  capabilitiesSchema,
   counterSchema,
   cursorSchema,
   denialReasonSchema,
   eventMethodSchema,
   eventResultSchema,
+  heldSettingsSchema,
   idSchema,
   instantSchema,
   keyIdSchema,
   receiptSchema,
-  settingsStampsSchema,
+  zoneSummarySchema,
 } from "@smartlock/domain";
 import { z } from "zod";
 import { concatBytes, toUtf8, type RandomBytes } from "./bytes";
@@ -54,6 +56,8 @@ const enrolmentSchema = z.object({
 });
 export type Enrolment = z.infer<typeof enrolmentSchema>;
 
+export const clockCorrectionSchema = z.object({ seq: counterSchema, clock_error_minutes: z.int() });
+
 const reportBodySchema = z.object({
   /** With `clock_lost`, the last time that the lock knew plus its uptime since. */
   now: instantSchema,
@@ -70,7 +74,12 @@ const reportBodySchema = z.object({
   open_since: instantSchema.optional(),
   /** Changes whenever a refused grant might now fit. */
   contents: z.string().regex(/^[ -~]{1,40}$/),
-  settings: settingsStampsSchema,
+  settings: heldSettingsSchema,
+  zone: zoneSummarySchema.optional(),
+  /** Absent for `BASIC_FEATURES`. */
+  features: capabilitiesSchema.max(64).optional(),
+  /** Events up to `seq` were timed by a clock that was then found this far ahead, and set. */
+  clock_correction: clockCorrectionSchema.optional(),
   enrolment: enrolmentSchema.optional(),
   /** One for each grant in the request, and for each that changed within `read`. */
   receipts: inEitherForm(z.array(receiptSchema)),

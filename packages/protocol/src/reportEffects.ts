@@ -1,4 +1,13 @@
-import type { AccessEvent, Cursor, GrantIntent, LockPairing, LockStatus } from "@smartlock/domain";
+import {
+  BASIC_CAPABILITIES,
+  BASIC_FEATURES,
+  clockErrorMinutes,
+  type AccessEvent,
+  type Cursor,
+  type GrantIntent,
+  type LockPairing,
+  type LockStatus,
+} from "@smartlock/domain";
 import { v5 } from "uuid";
 import type { LockEvent, Report, ReportBody } from "./report";
 
@@ -18,15 +27,22 @@ export function blankStatus(pairedRev: number, keyId: string): LockStatus {
     capacity: 0,
     slots_used: 0,
     clock_lost: false,
+    clock_error_minutes: 0,
     lockout_until: null,
     contents: "",
     settings_held: null,
+    zone_held: null,
+    capabilities: BASIC_CAPABILITIES,
   };
 }
 
 /** The lock has been paired again since, so the report is about what went before. */
 export function isFromEarlierPairing(report: Report, lock: LockPairing): boolean {
   return report.pairing !== null && report.pairing < lock.paired_rev;
+}
+
+function clockErrorOf(body: ReportBody, readAt: number): number {
+  return body.clock_lost ? 0 : clockErrorMinutes(body.now, readAt);
 }
 
 /** The lock's own time for the opening, unless that cannot be right; else when it was first seen. */
@@ -69,9 +85,12 @@ export function withStatus<T extends LockStatus>(
       capacity: body.capacity,
       slots_used: body.slots_used,
       clock_lost: body.clock_lost,
+      clock_error_minutes: clockErrorOf(body, readAt),
       lockout_until: body.lockout_ms > 0 ? readAt + body.lockout_ms : null,
       contents: body.contents,
       settings_held: body.settings,
+      zone_held: body.zone ?? null,
+      capabilities: [...(body.features ?? BASIC_FEATURES), ...Object.keys(body.settings)],
     }),
   };
 }

@@ -23,15 +23,19 @@ export const lockStateSchema = z.object({
   gateway_range: z.boolean(),
   battery_pct: z.int().min(0).max(100),
   rssi: z.int().min(-127).max(0),
-  /** How far its calendar clock is ahead of the world's; null once it is lost. */
+  /** How far its calendar clock was ahead of the world's at `clock_set_at`; null once it is lost. */
   clock_offset: z.number().nullable(),
+  clock_set_at: z.number().default(0),
+  /** Millionths by which that clock runs fast. A poor crystal's 70 is 36 minutes a year. */
+  drift_ppm: z.number().min(-100_000).max(100_000).default(0),
 });
 export type LockState = z.infer<typeof lockStateSchema>;
 
 export const lockChangesSchema = z
   .strictObject({
-    ...lockStateSchema.omit({ capacity: true, clock_offset: true }).shape,
+    ...lockStateSchema.omit({ capacity: true, clock_offset: true, clock_set_at: true }).shape,
     label: lockStateSchema.shape.label.unwrap(),
+    drift_ppm: lockStateSchema.shape.drift_ppm.unwrap(),
     clock: z
       .union(
         [z.number(), z.iso.datetime({ offset: true }).transform(Date.parse)],
@@ -41,7 +45,8 @@ export const lockChangesSchema = z
   })
   .partial();
 
-export interface LockSnapshot extends LockReadout, Omit<LockState, "clock_offset"> {
+export interface LockSnapshot
+  extends LockReadout, Omit<LockState, "clock_offset" | "clock_set_at"> {
   hardware_id: string;
   beeps: number;
   beeping: boolean;
@@ -83,10 +88,7 @@ export class SimulatedLock implements Station {
   /** `clock` is the lock's present time, in milliseconds or as an ISO instant. */
   set(changes: z.input<typeof lockChangesSchema>): void {
     const { clock, ...rest } = lockChangesSchema.parse(changes);
-    this.update({
-      ...omitBy(rest, isUndefined),
-      ...(clock !== undefined && { clock_offset: clock - this.world.clock.now() }),
-    });
+    this.update({ ...omitBy(rest, isUndefined), ...this.clockAt(clock ?? this.readClock()) });
     this.world.air.announce(this);
   }
 
@@ -114,7 +116,7 @@ export class SimulatedLock implements Station {
   }
 
   snapshot(): LockSnapshot {
-    const { clock_offset, ...surroundings } = this.state;
+    const { clock_offset, clock_set_at, ...surroundings } = this.state;
     return {
       hardware_id: this.hardwareId,
       ...this.firmware.readout(),
@@ -138,6 +140,18 @@ export class SimulatedLock implements Station {
 
   stop(): void {
     this.firmware.stop();
+  }
+
+  private readClock(): number | null {
+    const { clock_offset, clock_set_at, drift_ppm } = this.state;
+    const now = this.world.clock.now();
+    if (clock_offset === null) return null;
+    return Math.round(now + clock_offset + ((now - clock_set_at) * drift_ppm) / 1e6);
+  }
+
+  private clockAt(reading: number | null): Partial<LockState> {
+    const now = this.world.clock.now();
+    return { clock_offset: reading === null ? null : reading - now, clock_set_at: now };
   }
 
   private update(changes: Partial<LockState>): void {
@@ -164,9 +178,8 @@ export class SimulatedLock implements Station {
         },
       },
       calendar: {
-        read: () =>
-          this.state.clock_offset === null ? null : clock.now() + this.state.clock_offset,
-        set: (now) => this.update({ clock_offset: now - clock.now() }),
+        read: () => this.readClock(),
+        set: (now) => this.update(this.clockAt(now)),
       },
       batteryPct: () => this.state.battery_pct,
       beep: () => this.buzzer.beep(),

@@ -62,6 +62,8 @@ export class Simulator {
       battery_pct: 100,
       rssi: usualRssi(id),
       clock_offset: 0,
+      clock_set_at: 0,
+      drift_ppm: 0,
     };
     this.world.store.write(LOCKS_AREA, [[id, JSON.stringify(state)]]);
     this.lockById.set(id, new SimulatedLock(this.world, id, state));

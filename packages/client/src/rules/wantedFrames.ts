@@ -2,6 +2,7 @@ import {
   grantVersion,
   isKnownZone,
   SETTINGS_FIELDS,
+  ZONE_RULES,
   zoneTable,
   type GrantRecord,
   type Lock,
@@ -45,10 +46,12 @@ export function canSendSettings(keyring: Keyring, lock: Lock): boolean {
 }
 
 export function settingsFrame(lock: LockIntent, now: number): Frame {
+  const { time_zone, ...values } = pick(lock, SETTINGS_FIELDS);
   return {
     op: "set_settings",
-    toggle_mode: lock.toggle_mode,
-    zone: zoneTable(lock.time_zone, now),
+    ...values,
+    zone: zoneTable(time_zone, now),
+    zone_rules: ZONE_RULES,
     stamps: pick(lock.stamps, SETTINGS_FIELDS),
   };
 }

@@ -1,8 +1,10 @@
+import { mapValues } from "es-toolkit";
 import { z } from "zod";
 import { scheduleShape } from "../rules";
 import { counterSchema, idSchema, sealedMessageSchema, sealedSecretSchema } from "./fields";
 import { methodSchema } from "./grant";
 import { lockSchema } from "./lock";
+import { sharedSettingsShape } from "./settings";
 import { stampSchema } from "./stamp";
 
 /** A grant as its app user sees it. It says nothing of anyone else. */
@@ -13,8 +15,8 @@ export const accessSchema = z.object({
   lock: lockSchema.pick({
     name: true,
     hardware_id: true,
-    time_zone: true,
-    toggle_mode: true,
+    ...mapValues(sharedSettingsShape, () => true as const),
+    clock_error_minutes: true,
     online: true,
     battery_pct: true,
     battery_updated_at: true,

@@ -1,6 +1,7 @@
 export * from "./access";
 export * from "./account";
 export { mergeEarlierValues, type EarlierValue } from "./earlierValues";
+export * from "./capabilities";
 export * from "./event";
 export * from "./fields";
 export * from "./gateway";
@@ -9,6 +10,7 @@ export * from "./group";
 export * from "./lock";
 export * from "./presentGrant";
 export * from "./receipt";
+export * from "./settings";
 export * from "./stamp";
 export * from "./stillOpens";
 export * from "./transfer";

@@ -1,6 +1,7 @@
-import { pick } from "es-toolkit";
+import { mapValues, pick } from "es-toolkit";
 import { z } from "zod";
-import { lockNameSchema, timeZoneSchema } from "../rules";
+import { lockNameSchema, zoneSummarySchema } from "../rules";
+import { BASIC_CAPABILITIES, capabilitiesSchema } from "./capabilities";
 import {
   bytes32Schema,
   counterSchema,
@@ -12,23 +13,24 @@ import {
   sealedSecretSchema,
 } from "./fields";
 import { receiptSchema } from "./receipt";
-import { covers, mergeStamped, proofSchema, stampSchema, type Version } from "./stamp";
+import {
+  heldSettingsSchema,
+  SETTINGS_FIELDS,
+  settingsShape,
+  settingsStampsSchema,
+  unconfirmedSettings,
+} from "./settings";
+import { mergeStamped, proofSchema, stampSchema, type Version } from "./stamp";
 
 /** How long the door stays open, unless the lock is in toggle mode. */
 export const RELOCK_MS = 5000;
 export const MAX_PAST_KEYS = 200;
 
-/** The settings are the fields that the lock itself must hear of. */
-export const settingsStampsSchema = z.object({ toggle_mode: stampSchema, time_zone: stampSchema });
-export type SettingsField = keyof z.infer<typeof settingsStampsSchema>;
-export const SETTINGS_FIELDS: readonly SettingsField[] = settingsStampsSchema.keyof().options;
-
 /** What the owner wants. */
 export const lockIntentSchema = z.object({
   name: lockNameSchema,
   group_id: idSchema.nullable(),
-  toggle_mode: z.boolean(),
-  time_zone: timeZoneSchema,
+  ...settingsShape,
   /** A wipe has been ordered. Only pairing the lock again takes it back. */
   removing: z.boolean(),
   stamps: settingsStampsSchema.extend({ name: stampSchema, group_id: stampSchema }),
@@ -37,12 +39,7 @@ export const lockIntentSchema = z.object({
 export type LockIntent = z.infer<typeof lockIntentSchema>;
 export type LockField = keyof LockIntent["stamps"];
 
-const LOCK_COLUMNS: Record<LockField, readonly (keyof LockIntent)[]> = {
-  name: ["name"],
-  group_id: ["group_id"],
-  toggle_mode: ["toggle_mode"],
-  time_zone: ["time_zone"],
-};
+const LOCK_COLUMNS = mapValues(lockIntentSchema.shape.stamps.shape, (_, field) => [field]);
 
 export const lockKeysSchema = z.object({
   /** The lock's change counter when it was paired, which names the pairing. */
@@ -81,9 +78,15 @@ export const lockStatusSchema = z.object({
   capacity: counterSchema,
   slots_used: counterSchema,
   clock_lost: z.boolean(),
+  /** How far its clock was ahead of that of the device that read it; 0 while it is lost. */
+  clock_error_minutes: z.int().default(0),
   lockout_until: instantSchema.nullable(),
   contents: z.string(),
-  settings_held: settingsStampsSchema.nullable(),
+  settings_held: heldSettingsSchema.nullable(),
+  /** Null if the lock does not say which zone table it has. */
+  zone_held: zoneSummarySchema.nullable().default(null),
+  /** Its features and the settings that it has. Ask with `lockCan`. */
+  capabilities: capabilitiesSchema.default(BASIC_CAPABILITIES),
 });
 export type LockStatus = z.infer<typeof lockStatusSchema>;
 
@@ -97,6 +100,8 @@ export const lockSchema = z.object({
   hardware_id: hardwareIdSchema,
   public_key: bytes32Schema,
   ...lockIntentSchema.shape,
+  /** Perhaps one that only a later version knows. */
+  time_zone: z.string(),
   ...lockKeysSchema.shape,
   ...lockStatusSchema.shape,
   gateway_id: idSchema.nullable(),
@@ -135,5 +140,5 @@ export function settingsVersion({ stamps }: LockIntent): Version {
 }
 
 export function settingsOutstanding(lock: LockIntent & LockStatus): boolean {
-  return !lock.settings_held || !covers({ stamps: lock.settings_held }, settingsVersion(lock));
+  return unconfirmedSettings(lock, lock.settings_held).length > 0;
 }

@@ -3,6 +3,7 @@ export { DAY_MS, HOUR_MS, MINUTE_MS } from "./calendar";
 export * from "./denial";
 export * from "./describeSchedule";
 export * from "./doorTime";
+export * from "./lockClock";
 export * from "./nameOrder";
 export * from "./names";
 export * from "./parseWeekly";

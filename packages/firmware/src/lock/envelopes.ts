@@ -1,4 +1,4 @@
-import { idSchema, mergeStamped, stampSchema, type Receipt } from "@smartlock/domain";
+import { idSchema, stampSchema, type Receipt } from "@smartlock/domain";
 import {
   framesSchema,
   grantKeyOf,
@@ -21,6 +21,7 @@ import { z } from "zod";
 import type { BoltMove } from "./bolt";
 import { changeKey, commit, wipe } from "./ownership";
 import type { LockParts } from "./parts";
+import { mergeSettings } from "./settings";
 
 type Result = SyncReply["results"][number];
 
@@ -79,8 +80,8 @@ export class EnvelopeHandler {
   private readClock(envelope: Uint8Array, adminKey: Key): (() => boolean) | null {
     const [frame, ...rest] = this.open(envelope, reportKeyOf(adminKey), "clock");
     if (frame?.op !== "set_clock" || rest.length > 0) return null;
-    const { time, memory } = this.parts;
-    return () => time.isLost() && frame.now >= memory.knownTime.get() && this.setClock(frame);
+    const { time, challenges } = this.parts;
+    return () => challenges.spend(frame.challenge) === "fresh" && time.adjust(frame.now);
   }
 
   private readUnlock(envelope: Uint8Array, adminKey: Key, label: string): (() => boolean) | null {
@@ -125,7 +126,7 @@ export class EnvelopeHandler {
       case "delete_grant":
         return this.note(grants.delete(frame));
       case "set_settings":
-        this.mergeSettings(frame);
+        this.applySettings(frame);
         return true;
       case "set_clock":
         return this.setClock(frame);
@@ -162,14 +163,10 @@ export class EnvelopeHandler {
     return true;
   }
 
-  private mergeSettings({ toggle_mode, zone, stamps }: FrameOf<"set_settings">): void {
+  private applySettings(frame: FrameOf<"set_settings">): void {
     const { memory, bolt } = this.parts;
     const held = memory.settings.get();
-    const merged = mergeStamped(
-      held,
-      { toggle_mode, zone, stamps },
-      { toggle_mode: ["toggle_mode"], time_zone: ["zone"] }
-    );
+    const merged = mergeSettings(held, frame);
     if (isEqual(merged, held)) return;
     memory.settings.set(merged);
     memory.next("rev");

@@ -1,12 +1,6 @@
+import { bytes32Schema, counterSchema, credentialKindSchema, idSchema } from "@smartlock/domain";
 import {
-  bytes32Schema,
-  counterSchema,
-  credentialKindSchema,
-  idSchema,
-  settingsStampsSchema,
-  ZERO_STAMP,
-} from "@smartlock/domain";
-import {
+  clockCorrectionSchema,
   fromBase64,
   KEY_BYTES,
   lockEventSchema,
@@ -19,6 +13,7 @@ import { z } from "zod";
 import { Journal, type Cell, type Table } from "../flash";
 import { LOCK_LIMITS, type LockLimits, type LockPorts } from "./ports";
 import { rowSchema, type Row } from "./row";
+import { FACTORY_SETTINGS, settingsSchema, type Settings } from "./settings";
 import { LOCK_UPGRADES } from "./upgrades";
 
 const SETTINGS = "settings";
@@ -46,17 +41,14 @@ const modeSchema = z.discriminatedUnion("name", [
 ]);
 type Mode = z.infer<typeof modeSchema>;
 
-const settingsSchema = z.object({
-  toggle_mode: z.boolean(),
-  zone: z.array(z.tuple([z.int(), z.int()])),
-  stamps: settingsStampsSchema,
+const clockSchema = z.object({
+  /** How far senders other than the owner have moved the clock, less what had lapsed by `at`. */
+  moved_ms: counterSchema,
+  at: counterSchema,
+  correction: clockCorrectionSchema.nullable(),
 });
-type Settings = z.infer<typeof settingsSchema>;
-export const FACTORY_SETTINGS: Settings = {
-  toggle_mode: false,
-  zone: [],
-  stamps: { toggle_mode: ZERO_STAMP, time_zone: ZERO_STAMP },
-};
+type ClockRecord = z.infer<typeof clockSchema>;
+const UNMOVED_CLOCK: ClockRecord = { moved_ms: 0, at: 0, correction: null };
 
 const triesSchema = z.object({
   misses: counterSchema,
@@ -86,6 +78,7 @@ export class LockMemory {
   readonly mode: Cell<Mode>;
   readonly settings: Cell<Settings>;
   readonly knownTime: Cell<number>;
+  readonly clock: Cell<ClockRecord>;
   readonly tries: Cell<Tries>;
   readonly heldOpen: Cell<boolean>;
   readonly rows: Table<Row>;
@@ -107,6 +100,7 @@ export class LockMemory {
     this.mode = journal.cell<Mode>("mode", modeSchema, () => ({ name: "setup" }));
     this.settings = journal.cell(SETTINGS, settingsSchema, () => FACTORY_SETTINGS);
     this.knownTime = journal.cell("time", counterSchema, () => 0);
+    this.clock = journal.cell("clock", clockSchema, () => UNMOVED_CLOCK);
     this.tries = journal.cell("tries", triesSchema, () => NO_TRIES);
     this.heldOpen = journal.cell("held_open", z.boolean(), () => false);
     this.rows = journal.table(ROWS, rowSchema, (grant, row) => {

@@ -8,9 +8,10 @@ import {
   type FrameOf,
   type Key,
 } from "@smartlock/protocol";
-import { FACTORY_SETTINGS, NO_TRIES } from "./memory";
+import { NO_TRIES } from "./memory";
 import type { LockParts } from "./parts";
 import { blankRow, isClearedByKeyChange } from "./row";
+import { FACTORY_SETTINGS } from "./settings";
 
 export function commit({ memory, time }: LockParts, adminKey: Key, now: number): void {
   const { seq } = memory.counters.get();

@@ -1,4 +1,4 @@
-import type { Cursor } from "@smartlock/domain";
+import { BASIC_FEATURES, LOCK_FEATURES, summariseZone, type Cursor } from "@smartlock/domain";
 import {
   keyIdOf,
   MAX_MESSAGE_BYTES,
@@ -9,6 +9,7 @@ import {
   type Request,
   type SyncReply,
 } from "@smartlock/protocol";
+import { isEqual } from "es-toolkit";
 import { EnvelopeHandler } from "./envelopes";
 import { readPage, type Page } from "./reportPage";
 import type { LockParts } from "./parts";
@@ -76,6 +77,8 @@ function report(
 
 function bodyOf(parts: LockParts, page: Page): ReportBody {
   const { memory, time, grants, bolt } = parts;
+  const { stamps, zone, zone_rules } = memory.settings.get();
+  const { correction } = memory.clock.get();
   return {
     now: time.now(),
     clock_lost: time.isLost(),
@@ -87,7 +90,13 @@ function bodyOf(parts: LockParts, page: Page): ReportBody {
     open: memory.heldOpen.get(),
     open_since: bolt.heldOpenSince(),
     contents: grants.occupancyVersion(),
-    settings: memory.settings.get().stamps,
+    settings: stamps,
+    zone: summariseZone(zone_rules, zone),
+    ...(!isEqual(LOCK_FEATURES, BASIC_FEATURES) && { features: [...LOCK_FEATURES] }),
+    ...(correction &&
+      page.body.events.some(({ seq }) => seq <= correction.seq) && {
+        clock_correction: correction,
+      }),
     enrolment: parts.credentials.latest(),
     ...page.body,
     ...(page.more && { more: true }),

@@ -1,4 +1,4 @@
-import type { Access } from "@smartlock/domain";
+import { SHARED_SETTINGS, type Access } from "@smartlock/domain";
 import { pick } from "es-toolkit";
 import type { AccountRow } from "../queries/accounts";
 import type { StoredGrant } from "../queries/grants";
@@ -19,7 +19,8 @@ export function presentAccess(stored: StoredGrant, sources: AccessSources, now: 
     ...pick(grant, ["id", "lock_id", "methods", "paused", "revoked", "synced"]),
     ...pick(grant, ["schedule_type", "valid_from", "valid_to", "weekly_windows"]),
     lock: {
-      ...pick(lock, ["name", "hardware_id", "time_zone", "toggle_mode", "key_id", "cursor"]),
+      ...pick(lock, ["name", "hardware_id", "key_id", "cursor", "clock_error_minutes"]),
+      ...pick(lock, SHARED_SETTINGS),
       ...pick(lock, ["battery_pct", "battery_updated_at"]),
       online,
     },

@@ -3,7 +3,7 @@ import {
   LinkError,
   packParked,
   ProtocolError,
-  sealJson,
+  sealClockCorrection,
   type Courier,
   type SyncReply,
 } from "@smartlock/protocol";
@@ -65,13 +65,10 @@ export class GatewayCourier implements Courier<ParkedFrame> {
 
   correctClock(challenge: string): Uint8Array | null {
     const { record, reportKey } = this.lock;
-    if (!record.clock_lost) return null;
+    if (!record.clock_lost && record.clock_error_minutes === 0) return null;
     const { clock, random } = this.context;
-    return sealJson(
-      { key: Buffer.from(reportKey, "base64"), purpose: "clock", scope: record.hardware_id },
-      [{ op: "set_clock", challenge, now: clock.now() }],
-      random
-    );
+    const time = { challenge, now: clock.now() };
+    return sealClockCorrection(Buffer.from(reportKey, "base64"), record.hardware_id, time, random);
   }
 
   private async stillLinked(db: Db): Promise<StoredLock | null> {

@@ -4,9 +4,11 @@ import {
   isReset,
   settingsOutstanding,
   settingsVersion,
+  SHARED_SETTINGS,
+  unconfirmedSettings,
   type Lock,
 } from "@smartlock/domain";
-import { isEqual } from "es-toolkit";
+import { isEqual, pick } from "es-toolkit";
 import { awaitsKeyChange, presentLock } from "../presenters/locks";
 import { deleteGrantEntries } from "../queries/feed";
 import { countFrames, findLockFrames, type StoredFrame } from "../queries/frames";
@@ -100,7 +102,7 @@ async function reconcileLockFrames(
   const { record } = lock;
   const held = awaitsKeyChange(record) ? null : record.settings_held;
   const isNeeded = ({ kind, version }: StoredFrame): boolean =>
-    kind === "wipe" || (!record.removing && !(held && covers({ stamps: held }, version)));
+    kind === "wipe" || (!record.removing && unconfirmedSettings(version, held).length > 0);
   const parked = await findLockFrames(write.db, record.id);
   const frames = (offered ? park(parked, offered) : parked).filter(isNeeded);
   const framesChanged = await replaceFrames(write, [
@@ -128,8 +130,8 @@ function fieldsThatGrantsDependOn(lock: LockRecord): unknown {
 
 function shownToAppUsers(lock: LockRecord): unknown {
   return [
-    lock.time_zone,
-    lock.toggle_mode,
+    pick(lock, SHARED_SETTINGS),
+    lock.clock_error_minutes,
     lock.key_frames.length,
     lock.battery_pct,
     Math.floor((lock.battery_updated_at ?? 0) / DAY_MS),
