@@ -5,7 +5,7 @@ import {
   type Receipt,
 } from "@smartlock/domain";
 import { groupBy, uniq } from "es-toolkit";
-import { sql } from "kysely";
+import { sql, type Insertable } from "kysely";
 import { jsonColumn } from "../storage/jsonColumn";
 import { preparedSlices } from "../storage/prepared";
 import type { Db, Owned, Tables } from "../storage/tables";
@@ -132,7 +132,7 @@ export async function updateGrants(db: Db, grants: StoredGrant[]): Promise<void>
   );
 }
 
-function toRow({ intent, sealed }: StoredGrant): Tables["grants"] {
+function toRow({ intent, sealed }: StoredGrant): Insertable<Tables["grants"]> {
   const { id, lock_id, person_id, holder_name, invite_email } = intent;
   return {
     ...{ id, lock_id, person_id, holder_name, invite_email },
