@@ -3,15 +3,17 @@ import { expect, it } from "vitest";
 import { scene } from "../support/scene";
 import { remotePhone } from "./steps";
 
-const damage = (part) => (stored) =>
-  stored.set(
-    [...stored.keys()].find((key) => key.includes(part)),
-    '{"rec'
-  );
+const damage =
+  (part, spoil = () => '{"rec') =>
+  (stored) => {
+    const key = [...stored.keys()].find((key) => key.includes(part));
+    stored.set(key, spoil(stored.get(key)));
+  };
 
 it.each([
   ["lock record is damaged", damage("/lock/")],
   ["grant record is damaged", damage("/grant/")],
+  ["grant record is damaged", damage("/grant/", (text) => text.replace('"revoked":false,', ""))],
   ["newer version", (stored) => stored.set("device", '{"format":999,"id":"00000001"}')],
 ])("reports unreadable storage and writes nothing: %s", async (problem, spoil) => {
   const { world, owner, lock } = await scene();

@@ -23,13 +23,14 @@ export class World {
     seed = 1,
     start = "2027-03-01T09:00:00Z",
     server = {},
+    store = undefined,
     clock = new VirtualClock(Date.parse(start)),
   } = {}) {
     const world = new World();
     world.clock = clock;
     const random = (world.random = seededRandom(seed));
     const openSocket = (url) => world.tapSocket(world.api.openSocket(url));
-    world.sim = new Simulator({ clock, random, openSocket });
+    world.sim = new Simulator({ clock, random, openSocket, store });
     world.api = await createApiFake({ clock, random, mailer: world.sim.mail, ...server });
     return world;
   }
