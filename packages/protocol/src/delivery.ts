@@ -23,10 +23,16 @@ export interface Courier<P extends Parcel> {
 export const packParked = (batch: ParkedFrame[]): Uint8Array[] =>
   batch.map(({ envelope }) => fromBase64(envelope));
 
-const RANK: Record<ParcelKind, number> = { key: 0, wipe: 1, delete: 2, settings: 4, grant: 5 };
-const OWN_RANK = 3;
-const rank = (parcel: Parcel): number =>
-  Math.min(RANK[parcel.kind], parcel.own ? OWN_RANK : Infinity);
+const RANK: Record<ParcelKind, number> = { key: 0, wipe: 1, delete: 3, settings: 5, grant: 6 };
+const STILL_OPENS_RANK = 2;
+const OWN_RANK = 4;
+
+function rank({ kind, still_opens, own }: Parcel): number {
+  return Math.min(RANK[kind], still_opens ? STILL_OPENS_RANK : Infinity, own ? OWN_RANK : Infinity);
+}
+
+/** Such a parcel goes before any unlock, and no carrier gives up on it. */
+export const endsAccess = (parcel: Parcel): boolean => rank(parcel) < OWN_RANK;
 
 /** Batches start small and grow, so that a link which keeps dropping still makes progress. */
 const FIRST_BATCH = 8;
@@ -54,7 +60,7 @@ export class LockVisit<P extends Parcel> {
     this.cursor = courier.cursor;
   }
 
-  /** What must precede an unlock: key changes, deletes, and the carrier's own change. */
+  /** What must precede an unlock: all that ends access, and the carrier's own change. */
   async deliverUrgent(): Promise<SyncReply> {
     let batch = await this.nextBatch(OWN_RANK);
     let reply: SyncReply;

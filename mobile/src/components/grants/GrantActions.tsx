@@ -1,4 +1,5 @@
 import type { GrantView } from "@smartlock/client";
+import { delay } from "es-toolkit";
 import { useRouter } from "expo-router";
 import type { ComponentProps, ReactElement } from "react";
 import { View } from "react-native";
@@ -9,6 +10,8 @@ import { editorRoute } from "./editorRoute";
 import { useRevokeGrant } from "./useRevokeGrant";
 import { useShareGrants } from "./useShareGrants";
 import { formatMoment } from "./wording";
+
+const DOUBLE_TAP_MS = 500;
 
 /** Half of a row whatever its label, so that the buttons form a grid. */
 function Cell(button: ComponentProps<typeof Button>): ReactElement {
@@ -44,7 +47,11 @@ export function GrantActions({ grant }: { grant: GrantView }): ReactElement {
   const router = useRouter();
   const share = useShareGrants();
   const revoke = useRevokeGrant();
-  const pause = useAction(() => client.grants.edit([grant.id], { paused: !grant.paused }));
+  const pause = useAction(async () => {
+    await client.grants.edit([grant.id], { paused: !grant.paused });
+    // Resume takes the place of Pause at once, so the second tap of a double tap would land on it.
+    await delay(DOUBLE_TAP_MS);
+  });
   const revokeButton = (
     <Cell
       label="Revoke"
@@ -87,6 +94,7 @@ export function GrantActions({ grant }: { grant: GrantView }): ReactElement {
           label={grant.paused ? "Resume" : "Pause"}
           icon={grant.paused ? "play-outline" : "pause-outline"}
           variant="outline"
+          disabled={pause.busy}
           onPress={() => void pause.run()}
         />
         {revokeButton}

@@ -8,6 +8,7 @@ const ICONS: Record<GrantStatusKind, IconName> = {
   upcoming: "calendar",
   paused: "pause-circle",
   expired: "hourglass",
+  revoked: "remove-circle",
   removed: "remove-circle",
   waiting: "time",
   syncing: "sync",

@@ -17,7 +17,9 @@ export function awaitLock(client: Client, grantId: string): Promise<GrantView | 
       const grant = client.grants.find(grantId);
       const lock = grant && locks.get(grant.lock_id);
       const reachable = lock?.in_range || (lock?.online && connection === "online");
-      if (!reachable || grant?.synced || grant?.sync_error) finish();
+      // The server's answer can show that the lock was never sent this access.
+      const uploading = connection === "online" && grant?.reach && grant.still_opens;
+      if (!(reachable || uploading) || grant?.synced || grant?.sync_error) finish();
     }
 
     function finish(): void {

@@ -12,7 +12,9 @@ export function useRevokeGrant(): Action<[grant: GrantView]> {
 
   async function announce(grantId: string, lockName: string): Promise<void> {
     const grant = await awaitLock(client, grantId);
-    if (grant?.past) toast(`${grant.holder_name} can no longer open ${lockName}`);
+    if (grant?.status.kind === "removed")
+      toast(`${grant.holder_name} can no longer open ${lockName}`);
+    else if (grant?.past) toast(`Revoked. ${grant.status.detail}`);
     else if (grant) toast(grant.status.detail ?? grant.status.label, { tone: "warning" });
   }
 

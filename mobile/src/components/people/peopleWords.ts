@@ -37,6 +37,7 @@ const STATUS_WORDS: Record<GrantStatusKind, [string, Tone]> = {
   upcoming: ["Starts later", "success"],
   paused: ["Paused", "neutral"],
   expired: ["Expired", "neutral"],
+  revoked: ["Revoked", "neutral"],
   removed: ["Removed", "neutral"],
 };
 

@@ -28,6 +28,7 @@ export function grantFormat({ client, state }: Run): Format<GrantView> {
         "paused",
         "slot_no",
         "synced",
+        "still_opens",
         "sync_error",
         "shared_at",
         "created_at",

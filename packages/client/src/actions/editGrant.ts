@@ -79,8 +79,9 @@ function withValues(
   if (changes.pin !== undefined) {
     const pin = changes.pin === null ? null : pins.claim(lock, changes.pin, grant);
     if (pin !== context.keyring.openPin(lock, before)) {
-      grant.code_enc = pin && context.keyring.sealPin(lock, grant.id, pin);
+      grant.code_enc = pin && pins.seal(lock, pin, before);
       grant.pin_length = pin?.length ?? null;
+      grant.shared_at = null;
     }
   }
   if (changes.schedule) {
@@ -94,16 +95,15 @@ function withValues(
   return mergeGrants(grant, { ...grant, credentials });
 }
 
-/** Checks a change and stamps the fields that it alters, with `alsoStamp` whether altered or not. */
+/** Checks a change and stamps the fields that it alters. */
 export function editGrant(
   context: KeyContext,
   before: GrantRecord,
   changes: GrantChanges,
-  options: { pins: PinIndex; alsoStamp?: GrantField[] }
+  options: { pins: PinIndex; isNew?: boolean }
 ): GrantRecord {
   const lock = context.ownedLock(before.lock_id);
   const key = context.keyring.adminKey(lock);
-  if (lock.removing) throw new Refusal("removing", `${lock.name} is being removed.`);
   const grant = withValues(context, lock, before, changes, options.pins);
   if (grantMethods(grant).length === 0 && !changes.paused) {
     throw new Refusal("invalid", "Choose at least one method.", "methods");
@@ -119,8 +119,10 @@ export function editGrant(
   const altered = (Object.keys(GRANT_COLUMNS) as GrantField[]).filter((field) =>
     GRANT_COLUMNS[field].some((column) => !isEqual(grant[column], before[column]))
   );
-  const stamped = restamp(context, key, grant, union(altered, options.alsoStamp ?? []));
+  if (options.isNew)
+    return restamp(context, key, grant, union(altered, ["holder", "schedule"]), null);
+  const stamped = restamp(context, key, grant, altered, before);
   const reachesLock =
     altered.some((field) => field !== "holder") || !isEqual(grant.credentials, before.credentials);
-  return reachesLock && !options.alsoStamp ? withChangeTime(context, stamped) : stamped;
+  return reachesLock ? withChangeTime(context, stamped) : stamped;
 }

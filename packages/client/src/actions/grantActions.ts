@@ -16,6 +16,15 @@ function recordOf(context: ActionContext, grantId: string): GrantRecord {
   return grant;
 }
 
+function editableRecord(context: ActionContext, grantId: string): GrantRecord {
+  const grant = recordOf(context, grantId);
+  if (grant.revoked)
+    throw new Refusal("revoked", "Revoked access cannot be changed. Give access again.");
+  if (isGrantProven(context.keyring, context.ownedLock(grant.lock_id), grant)) return grant;
+  const message = "This access was changed outside your devices. Revoke it and give it again.";
+  throw new Refusal("untrusted", message);
+}
+
 export function createGrantActions(current: () => ActionContext): GrantActions {
   const change = transacting(current);
   return {
@@ -43,24 +52,30 @@ export function createGrantActions(current: () => ActionContext): GrantActions {
         });
       }),
 
-    edit: (grantIds, changes) =>
-      change((context, tx) => {
+    async edit(grantIds, changes) {
+      const refusals: Refusal[] = [];
+      await change((context, tx) => {
         const pins = new PinIndex(context, new Set(grantIds));
         const issuer = new Issuer(context, tx);
-        for (const before of grantIds.map((id) => recordOf(context, id))) {
-          if (before.revoked)
-            throw new Refusal("revoked", "Revoked access cannot be changed. Give access again.");
-          if (!isGrantProven(context.keyring, context.ownedLock(before.lock_id), before)) {
-            throw new Refusal(
-              "untrusted",
-              "This access was changed outside your devices. Revoke it and give it again."
-            );
+        for (const id of grantIds) {
+          try {
+            const before = editableRecord(context, id);
+            const grant = editGrant(context, before, changes, { pins });
+            issuer.checkEdit(before, grant);
+            if (!isEqual(grant, before)) tx.save("grant", grant);
+          } catch (error) {
+            // One door that cannot be paused must not leave the others open.
+            if (!changes.paused || !(error instanceof Refusal)) throw error;
+            refusals.push(error);
           }
-          const grant = editGrant(context, before, changes, { pins });
-          issuer.checkEdit(before, grant);
-          if (!isEqual(grant, before)) tx.save("grant", grant);
         }
-      }),
+      });
+      const [refusal] = refusals;
+      if (!refusal) return;
+      const done = grantIds.length - refusals.length;
+      const partly = done > 0 ? `Paused at only ${done} of ${grantIds.length} locks. ` : "";
+      throw new Refusal(refusal.code, partly + refusal.message, refusal.field);
+    },
 
     revoke: (grantIds) =>
       change((context, tx) => {

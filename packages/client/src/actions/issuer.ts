@@ -1,6 +1,6 @@
 import { isExpired, Refusal, type GrantRecord } from "@smartlock/domain";
-import type { KeyContext } from "../keys/context";
 import type { Transaction } from "../storage/database";
+import type { ActionContext } from "./context";
 import { blankGrant, editGrant } from "./editGrant";
 import { PinIndex } from "./pins";
 import type { GrantDraft } from "./types";
@@ -11,7 +11,7 @@ export class Issuer {
   private readonly holders = new Map<string, Map<string, GrantRecord>>();
 
   constructor(
-    private readonly context: KeyContext,
+    private readonly context: ActionContext,
     private readonly tx: Transaction
   ) {
     this.pins = new PinIndex(context);
@@ -31,9 +31,12 @@ export class Issuer {
 
   issue(lockId: string, { person_id, credentials, ...changes }: GrantDraft): GrantRecord {
     const { context, pins } = this;
+    const lock = context.ownedLock(lockId);
+    if (lock.removing) throw new Refusal("removing", `${lock.name} is being removed.`);
     this.refuseSecond(lockId, { ...changes, person_id });
     const blank = { ...blankGrant(context, lockId, ""), ...(person_id && { person_id }) };
-    const options = { pins, alsoStamp: ["holder" as const, "schedule" as const] };
+    blank.reach = context.links.connection() === "offline" ? "device" : "server";
+    const options = { pins, isNew: true };
     const grant = editGrant(context, blank, { ...changes, add_credentials: credentials }, options);
     this.tx.save("grant", grant);
     this.note(this.holdersOf(lockId), grant);

@@ -66,3 +66,18 @@ export function isGrantProven(keyring: Keyring, lock: Lock, grant: GrantIntent):
 export function isSettingProven(keyring: Keyring, lock: Lock, field: SettingsField): boolean {
   return holds(keyring.keysOf(lock), lock.proofs[field], (key) => proveSetting(key, lock, field));
 }
+
+/** An earlier value without its proof could hide that the lock still opens, so it counts as unknown. */
+export function provenEarlierValues(
+  keyring: Keyring,
+  lock: Lock,
+  grant: GrantIntent
+): GrantIntent["earlier"] {
+  return grant.earlier?.map((earlier) => {
+    const { field, stamp, values, proof } = earlier;
+    const then = { ...grant, ...values, stamps: { ...grant.stamps, [field]: stamp } };
+    const proven = holds(keyring.keysOf(lock), proof, (key) => proveGrantField(key, then, field));
+    const isBlank = stamp === ZERO_STAMP && !GRANT_VALUES[field](then);
+    return proven || isBlank ? earlier : { field, stamp };
+  });
+}

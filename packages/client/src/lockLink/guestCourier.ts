@@ -21,6 +21,10 @@ export class GuestCourier implements Courier<ParkedFrame> {
   }
 
   parcels(): ParkedFrame[] {
+    return this.waiting();
+  }
+
+  waiting(): ParkedFrame[] {
     return this.context.db.tables.carried.get(this.lockId)?.frames ?? [];
   }
 

@@ -1,10 +1,12 @@
 import { DAY_MS, Refusal } from "@smartlock/domain";
 import {
   backoffMs,
+  endsAccess,
   LockVisit,
   isDue,
   isLinkProblem,
   MAX_RETRIES,
+  SLOW_RETRY_MS,
   type Advert,
   type Courier,
   type Link,
@@ -21,7 +23,8 @@ import { OwnerCourier } from "./ownerCourier";
 const CHECK_IN_MS = DAY_MS;
 
 interface PhoneCourier extends Courier<Parcel> {
-  parcels(): Parcel[];
+  /** What a visit would deliver. Unlike `parcels`, asking records nothing. */
+  waiting(): Parcel[];
 }
 
 /** What the schedulers of all locks share. */
@@ -136,7 +139,7 @@ export class LockSync {
   }
 
   private due(courier: PhoneCourier | null): Parcel[] {
-    return courier?.parcels().filter((parcel) => isDue(parcel, this.contentsDigest)) ?? [];
+    return courier?.waiting().filter((parcel) => isDue(parcel, this.contentsDigest)) ?? [];
   }
 
   private track<T>(work: Promise<T>): Promise<T> {
@@ -177,10 +180,11 @@ export class LockSync {
 
   /** A visit that delivered anything starts the count again; being out of range adds nothing to it. */
   private async recordOutcome(failure: unknown): Promise<void> {
-    const left = this.due(this.courier()).length;
+    const due = this.due(this.courier());
+    const left = due.length;
     const worked = !failure || left < (this.progress?.total ?? 0);
     if (worked) this.failures = 0;
-    if (failure && this.radio.isAutomatic()) this.backOff(isOutOfRange(failure));
+    if (failure && this.radio.isAutomatic()) this.backOff(isOutOfRange(failure), due);
     await this.context
       .editNote(this.lockId, ({ failures }) => {
         if (worked) return failures > 0 ? { failures: 0 } : {};
@@ -189,13 +193,13 @@ export class LockSync {
       .catch(() => null);
   }
 
-  private backOff(outOfRange: boolean): void {
+  private backOff(outOfRange: boolean, due: Parcel[]): void {
     this.failures++;
-    const { clock } = this.context.ports;
-    this.cancelBackoff =
-      this.isOutOfRetries && !outOfRange
-        ? () => {}
-        : clock.after(backoffMs(this.failures), () => this.endBackoff());
+    const retryAfter = (ms: number): (() => void) =>
+      this.context.ports.clock.after(ms, () => this.endBackoff());
+    if (outOfRange || !this.isOutOfRetries)
+      this.cancelBackoff = retryAfter(backoffMs(this.failures));
+    else this.cancelBackoff = due.some(endsAccess) ? retryAfter(SLOW_RETRY_MS) : () => {};
   }
 
   private setProgress(progress: DeliveryProgress | null): void {

@@ -1,4 +1,4 @@
-import type { Cursor, Lock } from "@smartlock/domain";
+import type { Cursor, GrantRecord, Lock } from "@smartlock/domain";
 import {
   fromBase64,
   readReport,
@@ -11,7 +11,7 @@ import {
 } from "@smartlock/protocol";
 import { reportReader } from "../keys/keyring";
 import type { LockLinkContext } from "./context";
-import { ownerParcels, type OwnerParcel } from "./ownerParcels";
+import { isUnsent, ownerParcels, type OwnerParcel } from "./ownerParcels";
 import { readingCursor, recordReport } from "./storedReports";
 
 const CLOCK_DRIFT_MS = 30_000;
@@ -34,9 +34,23 @@ export class OwnerCourier implements Courier<OwnerParcel> {
     this.cursor = readingCursor(context, lock.id, lock.cursor);
   }
 
-  parcels(): OwnerParcel[] {
+  waiting(): OwnerParcel[] {
     const lock = this.context.db.tables.lock.get(this.lock.id);
     return lock?.key_id === this.keyId ? ownerParcels(this.context, lock) : [];
+  }
+
+  /** A reply can be lost, so a new grant goes on record as sent before it is. */
+  async parcels(): Promise<OwnerParcel[]> {
+    const { db } = this.context;
+    const unsent = (): GrantRecord[] => db.tables.grant.ofLock(this.lock.id).filter(isUnsent);
+    if (unsent().length > 0) {
+      const marking = db.transact((tx) => {
+        for (const grant of unsent()) tx.put("grant", { ...grant, reach: undefined });
+      });
+      // With storage full, new grants wait, and all that ends access still goes.
+      await marking.catch(() => null);
+    }
+    return this.waiting().filter((parcel) => !parcel.unsent);
   }
 
   pack(batch: OwnerParcel[]): Uint8Array[] {

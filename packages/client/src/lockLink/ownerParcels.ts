@@ -7,6 +7,8 @@ import {
   refusedAt,
   settingsOutstanding,
   settingsVersion,
+  stillOpens,
+  type GrantRecord,
   type Lock,
 } from "@smartlock/domain";
 import type { Frame, Parcel } from "@smartlock/protocol";
@@ -15,7 +17,12 @@ import { isGrantProven } from "../keys/proofs";
 import { canSendSettings, grantFrame, settingsFrame } from "../rules/wantedFrames";
 
 /** A frame to seal when its turn comes, or a key change that is sealed already. */
-export type OwnerParcel = Parcel & ({ frame(): Frame } | { envelope: string });
+export type OwnerParcel = Parcel & { unsent?: boolean } & (
+    { frame(): Frame } | { envelope: string }
+  );
+
+/** The grant gives access, and is on record as never having been sent. */
+export const isUnsent = ({ reach, revoked }: GrantRecord): boolean => !!reach && !revoked;
 
 const PLAIN = { own: false, tried: null } as const;
 
@@ -45,6 +52,8 @@ export function ownerParcels(context: KeyContext, lock: Lock): OwnerParcel[] {
       id: JSON.stringify([grant.id, version, held?.err ? null : held?.rev]),
       kind: grant.revoked ? "delete" : "grant",
       own: false,
+      still_opens: stillOpens(grant, lock, now) !== null,
+      unsent: isUnsent(grant),
       tried: refusedAt(held, version),
       frame: () => grantFrame(keyring, lock, grant),
     });

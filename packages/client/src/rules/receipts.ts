@@ -1,4 +1,9 @@
-import { newerReceipt, type GrantRecord, type Receipt } from "@smartlock/domain";
+import {
+  newerReceipt,
+  pruneEarlierValues,
+  type GrantRecord,
+  type Receipt,
+} from "@smartlock/domain";
 
 /** The words for a lock's `slot_full` answer. */
 export const STORAGE_FULL = "Lock storage full";
@@ -6,7 +11,7 @@ export const STORAGE_FULL = "Lock storage full";
 /** A delete is final, whichever of the owner's devices made it. */
 export function withReceipt(grant: GrantRecord, receipt: Receipt | null): GrantRecord {
   const held = newerReceipt(grant.held, receipt);
-  return { ...grant, held, revoked: grant.revoked || held?.deleted === true };
+  return pruneEarlierValues({ ...grant, held, revoked: grant.revoked || held?.deleted === true });
 }
 
 export function mergeUnknownEntries(known: Receipt[], incoming: Receipt[]): Receipt[] {

@@ -1,5 +1,7 @@
 import {
   DOOR_FIELDS,
+  mergeEarlierValues,
+  pruneEarlierValues,
   SETTINGS_FIELDS,
   type GrantField,
   type GrantRecord,
@@ -26,12 +28,16 @@ export function withLockField<Field extends LockField>(
   return { ...edited, proofs: { ...lock.proofs, [setting]: proof } };
 }
 
-/** Stamps fields above anything seen for them, here or on the lock, and proves them. */
+/**
+ * Stamps fields above anything seen for them, here or on the lock, and proves them. `replaced` is the
+ * grant as it was before, or null for a new one.
+ */
 export function restamp(
   context: KeyContext,
   key: Key,
   grant: GrantRecord,
-  fields: GrantField[]
+  fields: GrantField[],
+  replaced: GrantRecord | null = grant
 ): GrantRecord {
   const held: Partial<Record<GrantField, string>> = grant.held?.stamps ?? {};
   const stamp = context.stampAfter(
@@ -42,9 +48,11 @@ export function restamp(
   for (const field of DOOR_FIELDS.filter((field) => fields.includes(field))) {
     stamped.proofs[field] = proveGrantField(key, stamped, field);
   }
-  return stamped;
+  return { ...stamped, earlier: replaced ? mergeEarlierValues(stamped, replaced) : [] };
 }
 
+/** For a change that the lock must hear of, and that no frame on the server covers yet. */
 export function withChangeTime(context: KeyContext, grant: GrantRecord): GrantRecord {
-  return { ...grant, changed_at: Math.max(context.now(), grant.changed_at + 1) };
+  const changed_at = Math.max(context.now(), grant.changed_at + 1);
+  return { ...pruneEarlierValues({ ...grant, parked: false }), changed_at };
 }

@@ -58,6 +58,7 @@ const STATUS_ORDER: GrantStatusKind[] = [
   "upcoming",
   "paused",
   "expired",
+  "revoked",
   "removed",
 ];
 

@@ -65,7 +65,8 @@ function markAllUnsent(context: ServerContext): Promise<void> {
   return context.db.transact((tx) => {
     for (const record of group.all()) tx.save("group", record);
     for (const record of lock.all()) tx.save("lock", record, "pair");
-    for (const record of grant.all()) tx.save("grant", { ...record, sealed_for: null });
+    for (const record of grant.all())
+      tx.save("grant", { ...record, sealed_for: null, reach: undefined });
     for (const { id } of note.all()) tx.remove("note", id);
     for (const { id } of gateway.all()) tx.remove("gateway", id);
     for (const { id } of transfer.all()) tx.remove("transfer", id);

@@ -12,7 +12,7 @@ import {
 } from "@smartlock/domain";
 import { omit } from "es-toolkit";
 import type { KeyContext } from "../keys/context";
-import { isGrantProven } from "../keys/proofs";
+import { provenEarlierValues, isGrantProven } from "../keys/proofs";
 import { withReceipt } from "../rules/receipts";
 import type { Transaction } from "../storage/database";
 
@@ -52,18 +52,23 @@ export function mergeServerGrant(
 ): void {
   const lock = tx.get("lock", reply.lock_id);
   if (!lock) return;
-  const theirs: GrantRecord = omit(reply, ["methods", "state", "slot_no", "synced"]);
+  const theirs: GrantRecord = omit(reply, ["methods", "state", "slot_no", "synced", "still_opens"]);
+  theirs.earlier = provenEarlierValues(context.keyring, lock, theirs);
   const entry = tx.entry("grant", theirs.id);
   const seenAtDoor = lock.unknown_entries.find(({ grant }) => grant === theirs.id) ?? null;
   const intent = entry ? mergeGrants(entry.record, theirs) : { ...theirs, held: seenAtDoor };
   const sameInvitee = intent.invite_email === theirs.invite_email;
-  const grant: GrantRecord = {
-    ...withReceipt(intent, theirs.held),
+  // Only the device that made the grant knows whether it has tried to give it to the lock itself.
+  const isUnsentHere = entry ? !!entry.record.reach : theirs.revoked;
+  const merged: GrantRecord = {
+    ...intent,
     account_id: sameInvitee ? theirs.account_id : null,
     account_public_key: sameInvitee ? theirs.account_public_key : null,
     sealed_for: theirs.sealed_for,
-    parked: theirs.parked,
+    parked: theirs.parked && covers(grantVersion(theirs), grantVersion(intent)),
+    reach: isUnsentHere ? theirs.reach : undefined,
   };
+  const grant = withReceipt(merged, theirs.held);
 
   const { invite_email: email, account_public_key: publicKey } = grant;
   if (email && publicKey && !tx.get("invitee", email)) {

@@ -1,3 +1,4 @@
+import { stillOpens, type Lock } from "@smartlock/domain";
 import { backoffMs, MAX_RETRIES, type Clock } from "@smartlock/protocol";
 import type { Transaction } from "../storage/database";
 import type { Keyed, Pending } from "../storage/table";
@@ -8,18 +9,29 @@ export function hasFailed(op: PendingOp | null | undefined): boolean {
   return (op?.attempts ?? 0) > MAX_RETRIES;
 }
 
-function takesAccessAway(record: Tables[TableName]): boolean {
-  return ("revoked" in record && record.revoked) || ("removing" in record && record.removing);
+/** Whether the record ends access, which makes its upload go first and never give up. */
+export function isUrgent(
+  record: Tables[TableName],
+  lockOf: (id: string) => Lock | undefined,
+  now: number
+): boolean {
+  if ("removing" in record) return record.removing;
+  if (!("held" in record)) return false;
+  const lock = lockOf(record.lock_id);
+  return record.revoked || (!!lock && stillOpens(record, lock, now) !== null);
 }
 
 /**
  * When each PendingOp may next be sent. One that has failed gets one more try at each reconnection.
- * A revocation or a lock's removal also goes on trying for as long as the refusal is temporary.
+ * An urgent one also goes on trying for as long as the refusal is temporary.
  */
 export class Retries {
   private readonly notBefore = new Map<string, number>();
 
-  constructor(private readonly clock: Clock) {}
+  constructor(
+    private readonly clock: Clock,
+    private readonly now: () => number
+  ) {}
 
   makeAllDue(): void {
     this.notBefore.clear();
@@ -49,7 +61,9 @@ export class Retries {
     const entry = tx.entry(table, record.id);
     if (entry?.op?.id !== op.id) return;
     const attempts = Math.max(op.attempts + 1, refusal.temporary ? 0 : MAX_RETRIES + 1);
-    const goesOn = attempts <= MAX_RETRIES || (refusal.temporary && takesAccessAway(entry.record));
+    const goesOn =
+      attempts <= MAX_RETRIES ||
+      (refusal.temporary && isUrgent(entry.record, (id) => tx.get("lock", id), this.now()));
     const waitMs = goesOn ? backoffMs(attempts) : Infinity;
     this.notBefore.set(op.id, this.clock.uptime() + waitMs);
     tx.put(table, entry.record, { ...op, attempts, error: refusal.message });

@@ -37,7 +37,7 @@ export class ServerLink {
     private readonly context: ServerContext,
     private readonly listener: ServerLinkListener
   ) {
-    this.retries = new Retries(context.ports.clock);
+    this.retries = new Retries(context.ports.clock, () => context.now());
     this.keyRenewals = new KeyRenewals(context);
   }
 

@@ -14,7 +14,7 @@ import type { Pending } from "../storage/table";
 import { ServerRefusal } from "./api";
 import type { ServerContext } from "./context";
 import { mergeServerGrant, missingSeal, type GrantUpload } from "./mergeGrant";
-import type { Retries } from "./retries";
+import { isUrgent, type Retries } from "./retries";
 
 const INTENT_FIELDS = grantIntentSchema.keyof().options;
 
@@ -37,6 +37,7 @@ function toUpload(context: ServerContext, grant: GrantRecord): GrantUpload {
     key_id: lock.key_id,
     frame: toBase64(frame),
     sealed_key: seal && box ? { sealed_for: seal, box } : null,
+    unsent: grant.reach !== undefined,
   };
   return { save, seal };
 }
@@ -63,21 +64,43 @@ async function send(
   }
 }
 
-/** Uploads the revocations first, and returns the refusals that it met. */
+/** A revoked grant is uploaded as its delete, which nobody can turn back into access. */
+const isOnlyHere = (grant: GrantRecord | undefined): boolean =>
+  grant?.reach === "device" && !grant.revoked;
+
+/**
+ * Records, before it happens, that grants made offline leave this device. A request that fails cannot
+ * be told from a lost reply, so the server must first answer one that holds nothing.
+ */
+async function markAsUploaded({ api, db }: ServerContext, ids: string[]): Promise<void> {
+  await api("listDevices", {}).catch((error: unknown) => {
+    if (!(error instanceof ServerRefusal)) throw error;
+  });
+  await db.transact((tx) => {
+    for (const grant of ids.map((id) => tx.get("grant", id)))
+      if (grant?.reach) tx.put("grant", { ...grant, reach: "server" });
+  });
+}
+
+/** Uploads what ends access first, and returns the refusals that it met. */
 export async function uploadGrants(
   context: ServerContext,
   retries: Retries
 ): Promise<ServerRefusal[]> {
-  const { grant: grants } = context.db.tables;
+  const { grant: grants, lock: locks } = context.db.tables;
   const due = grants.pending().filter((entry) => retries.isDue(entry));
   const refusals: ServerRefusal[] = [];
-  for (const planned of chunk(
-    partition(due, ({ record }) => record.revoked).flat(),
-    GRANT_BATCH_LIMIT
+  const now = context.now();
+  const [madeOffline, others] = partition(due, ({ record }) => isOnlyHere(record));
+  const ordered = partition(others, ({ record }) => isUrgent(record, (id) => locks.get(id), now));
+  for (const planned of [ordered.flat(), madeOffline].flatMap((all) =>
+    chunk(all, GRANT_BATCH_LIMIT)
   )) {
+    const ids = planned.map(({ record }) => record.id);
+    if (ids.some((id) => isOnlyHere(grants.get(id)))) await markAsUploaded(context, ids);
     // Earlier batches took time, in which these may have changed or gone.
-    const batch = planned
-      .map(({ record }) => grants.entry(record.id))
+    const batch = ids
+      .map((id) => grants.entry(id))
       .filter(
         (entry): entry is Pending<GrantRecord> => !!entry?.op && canUpload(context, entry.record)
       );

@@ -35,7 +35,9 @@ export class GrantLists {
       .ofLock(lock.id)
       .map((grant) => grantView(this.context, lock, grant, now))
       .sort((a, b) => compareNames(a.holder_name, b.holder_name) || a.created_at - b.created_at);
-    const moments = views.flatMap(({ valid_from, valid_to }) => [valid_from, valid_to]);
+    const moments = views
+      .flatMap((view) => [view, ...(view.earlier ?? []).map(({ values }) => values)])
+      .flatMap((schedule) => [schedule?.valid_from ?? null, schedule?.valid_to ?? null]);
     const list = { views: reuseList(shown, views), drawnAt: now, until: firstAfter(now, moments) };
     this.lists.set(lock.id, list);
     return list;

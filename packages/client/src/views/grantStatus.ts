@@ -2,16 +2,16 @@ import {
   covers,
   grantVersion,
   isReset,
-  ZERO_STAMP,
+  stillOpens,
   type Grant,
   type Lock,
   type Receipt,
 } from "@smartlock/domain";
 import { STORAGE_FULL } from "../rules/receipts";
 import type { GrantStatus, GrantStatusKind, LockView, Tone } from "./state";
+import { stillOpensWords } from "./stillOpensWords";
 
 export const SYNC_FAILED = "Sync failed – retry";
-const STILL_OPENS = "Still opens the door until the lock syncs";
 
 export interface GrantSituation {
   grant: Grant;
@@ -42,7 +42,7 @@ export function refusalOf({ grant, held }: GrantSituation): Receipt["err"] | nul
 }
 
 export function grantStatus(situation: GrantSituation): GrantStatus {
-  const { grant, lock, held } = situation;
+  const { grant, lock, held, now } = situation;
   if (isReset(lock)) {
     if (grant.revoked) return status("removed", "neutral", "Removed");
     if (grant.state === "expired") return status("expired", "neutral", "Expired");
@@ -53,12 +53,18 @@ export function grantStatus(situation: GrantSituation): GrantStatus {
       "The lock was reset. Pair it again to restore this access."
     );
   }
+  const opening =
+    grant.still_opens && (situation.proven || grant.revoked) && stillOpens(grant, lock, now);
+  if (opening) return undeliveredStatus(situation, stillOpensWords(grant, opening));
   if (situation.foreignKey && !grant.revoked) {
     const detail = "The lock has a key that this device lacks, so this access cannot be checked.";
     return status("unconfirmed", "danger", "Unconfirmed", detail);
   }
   if (grant.synced) return confirmedStatus(situation);
-  if (grant.revoked) return undeliveredStatus(situation, "Revoked", true);
+  if (grant.revoked) {
+    const detail = "The lock is not known to open for this. It confirms at its next sync.";
+    return { ...status("revoked", "neutral", "Revoked", detail), since: grant.changed_at };
+  }
   if (!situation.proven) {
     const detail =
       "This was changed outside your devices, so it is not sent to the lock. Revoke it and give access again.";
@@ -67,7 +73,7 @@ export function grantStatus(situation: GrantSituation): GrantStatus {
   if (held?.suspended) {
     const detail =
       "The lock held something else for this person when its key changed. It opens nothing until the lock syncs.";
-    return { ...undeliveredStatus(situation, "On hold", false), detail };
+    return { ...undeliveredStatus(situation, { label: "On hold" }), detail };
   }
   if (held && !covers(grantVersion(grant), held)) {
     const detail =
@@ -90,18 +96,9 @@ export function grantStatus(situation: GrantSituation): GrantStatus {
         "The lock has this PIN for someone else. Choose another."
       );
   }
-  // With no receipt at all, an earlier version may still have got there.
-  const mayOpen = (field: "schedule" | "paused"): boolean =>
-    held
-      ? held.slot !== undefined && held.stamps?.[field] !== grant.stamps[field]
-      : grant.changed_at > grant.created_at;
-  if (grant.state === "expired") {
-    return mayOpen("schedule")
-      ? undeliveredStatus(situation, "Expired", true)
-      : status("expired", "neutral", "Expired");
-  }
-  if (grant.paused && mayOpen("paused")) return undeliveredStatus(situation, "Pausing", true);
-  return undeliveredStatus(situation, null, false);
+  return grant.state === "expired"
+    ? status("expired", "neutral", "Expired")
+    : undeliveredStatus(situation, {});
 }
 
 function confirmedStatus({ grant, lock, held, now }: GrantSituation): GrantStatus {
@@ -127,15 +124,14 @@ function confirmedStatus({ grant, lock, held, now }: GrantSituation): GrantStatu
 
 function undeliveredStatus(
   situation: GrantSituation,
-  label: string | null,
-  stillOpens: boolean
+  words: { label?: string; effect?: string }
 ): GrantStatus {
   const { grant, failed, progress } = situation;
-  const effect = stillOpens ? STILL_OPENS : effectUntilSync(situation);
+  const { label, effect = effectUntilSync(situation) } = words;
   const since = grant.changed_at;
   const kind = (otherwise: GrantStatusKind): GrantStatusKind =>
-    stillOpens ? "still_opens" : otherwise;
-  const tone = stillOpens ? "danger" : "warning";
+    grant.still_opens ? "still_opens" : otherwise;
+  const tone = grant.still_opens ? "danger" : "warning";
   if (progress) {
     const syncing =
       progress.total > 1 ? `Syncing ${progress.done} of ${progress.total}` : "Syncing";
@@ -159,14 +155,9 @@ function undeliveredStatus(
 }
 
 function effectUntilSync({ grant, held }: GrantSituation): string {
-  if (held?.slot === undefined || !held.stamps) return "Does not open the door yet";
-  if (grant.credentials.some(({ id, removed }) => removed && held.credentials?.includes(id))) {
-    return "A removed tag or finger still opens the door until the lock syncs";
-  }
-  const hadPin = held.stamps.pin !== ZERO_STAMP && held.err !== "duplicate";
-  return hadPin && held.stamps.pin !== grant.stamps.pin
-    ? "The old PIN applies until the lock syncs"
-    : "The earlier settings apply until the lock syncs";
+  if (held?.slot !== undefined) return "The earlier settings apply until the lock syncs";
+  // Once the grant has been handed to anyone, it may have arrived with its receipt still on the way.
+  return `Does not open the door yet${grant.reach ? "" : ", as far as is known"}`;
 }
 
 function describeWait({ lock, uploaded }: GrantSituation): string {

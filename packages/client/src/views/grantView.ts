@@ -48,7 +48,7 @@ function drawGrant(context: ViewContext, lock: Lock, record: GrantRecord, now: n
     now,
   };
   const status = grantStatus(situation);
-  const past = status.kind === "removed" || status.kind === "expired";
+  const past = ["removed", "revoked", "expired"].includes(status.kind);
   return Object.assign(grant, {
     status,
     past,

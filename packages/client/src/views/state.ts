@@ -20,12 +20,14 @@ export type GrantStatusKind =
   | "paused"
   | "expired"
   | "removed"
+  /** The lock has not confirmed it, but was refusing this access already. */
+  | "revoked"
   | "waiting"
   | "syncing"
   | "failed"
   /** The lock answered `duplicate` or `slot_full`. */
   | "refused"
-  /** Revoked, paused or shortened here, but the lock has not confirmed it. */
+  /** The lock may open for something that has been ended here. */
   | "still_opens"
   /** The lock was reset, or holds something that this device cannot account for. */
   | "unconfirmed";
@@ -53,7 +55,7 @@ export interface GrantNotice {
 export interface GrantView extends Grant {
   status: GrantStatus;
   notices: GrantNotice[];
-  /** Removed or expired, and the lock agrees. */
+  /** Revoked or expired, and it opens nothing. */
   past: boolean;
   /** Why the lock does not have the latest change, if something went wrong. */
   sync_error: "failed" | "duplicate" | "slot_full" | null;

@@ -10,7 +10,7 @@ import { isReset, type Lock, type LockPairing } from "./lock";
 import { DOOR_FIELDS, type DoorField, type Receipt } from "./receipt";
 import { ZERO_STAMP, type Stamp } from "./stamp";
 
-export type TrackedGrant = GrantIntent & Pick<GrantRecord, "held" | "parked" | "reach">;
+type TrackedGrant = GrantIntent & Pick<GrantRecord, "held" | "parked" | "reach">;
 export type LockAsReported = LockPairing & Pick<Lock, "contents" | "capacity" | "slots_used">;
 
 /** One PIN, tag, finger or app account. */
@@ -60,13 +60,11 @@ export function stillOpens(
 }
 
 /** Drops the earlier values that no lock can hold any more. */
-export function pruneEarlierValues(grant: TrackedGrant): GrantIntent["earlier"] {
+export function pruneEarlierValues<Grant extends TrackedGrant>(grant: Grant): Grant {
   const { held } = grant;
-  if (held?.deleted || wasNeverSent(grant)) return [];
-  const stamps = held?.suspended ? undefined : held?.stamps;
-  return earlierValues(grant).filter(
-    ({ field, stamp }) => stamp >= (stamps?.[field] ?? ZERO_STAMP)
-  );
+  const row = held?.suspended ? null : held;
+  const listed = held?.deleted || wasNeverSent(grant) ? [] : earlierValues(grant);
+  return { ...grant, earlier: listed.filter(({ field, stamp }) => stamp >= stampOf(row, field)) };
 }
 
 /** Nobody has taken the grant to the lock, and nobody can still take an older state of it. */

@@ -1,0 +1,41 @@
+import {
+  listWithAnd,
+  UNKNOWN_VALUE,
+  type Grant,
+  type StillOpens,
+  type WayIn,
+} from "@smartlock/domain";
+import { uniq } from "es-toolkit";
+
+function nameOf(grant: Grant, { method, value }: WayIn, withdrawn: boolean): string {
+  if (method === "pin") return withdrawn ? "the old PIN" : "the PIN";
+  if (method === "ble")
+    return withdrawn && value !== UNKNOWN_VALUE ? `Bluetooth for ${value}` : "Bluetooth";
+  const label = grant.credentials.find(({ id }) => id === value)?.label;
+  if (!label) return "a tag or finger";
+  return `the ${withdrawn ? "removed " : ""}${method === "nfc" ? "tag" : "finger"} "${label}"`;
+}
+
+function endedAs(grant: Grant): string | null {
+  if (grant.revoked) return "Revoked";
+  if (grant.state === "expired") return "Expired";
+  return grant.paused ? "Pausing" : null;
+}
+
+/** A badge, and a sentence without its full stop that names all that opens. */
+export function stillOpensWords(
+  grant: Grant,
+  { withdrawn, unrestricted, confirmed }: StillOpens
+): { label: string; effect: string } {
+  const ended = endedAs(grant);
+  const opens = confirmed ? "Still opens" : "May still open";
+  const names = uniq([
+    ...withdrawn.map((way) => nameOf(grant, way, true)),
+    ...unrestricted.map((way) => nameOf(grant, way, false)),
+  ]);
+  const times = !ended && unrestricted.length > 0 ? ", at the earlier times" : "";
+  return {
+    label: ended ?? opens,
+    effect: `${opens} the door until the lock syncs: ${listWithAnd(names)}${times}`,
+  };
+}
