@@ -26,7 +26,12 @@ function carrier(bench, frames, radio = bench.simulator.createRadio({ packetByte
       });
     },
   };
-  const visit = async () => new LockVisit(await openLink(radio, bench.scope, bench.clock), courier);
+  let link;
+  async function visit() {
+    link?.close();
+    link = await openLink(radio, bench.scope, bench.clock);
+    return new LockVisit(link, courier);
+  }
   return { waiting, visit };
 }
 

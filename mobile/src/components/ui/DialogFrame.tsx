@@ -1,16 +1,13 @@
 import { BlurView } from "expo-blur";
 import type { PropsWithChildren, ReactElement, ReactNode } from "react";
-import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useTheme } from "@/themes";
 import { DialogWindow } from "./DialogWindow";
 import { Entrance } from "./Entrance";
 import { IconButton } from "./IconButton";
-import { IosDialogWindow } from "./IosDialogWindow";
 import { Row } from "./Layout";
 import { Text } from "./Text";
-
-const Window = Platform.OS === "ios" ? IosDialogWindow : DialogWindow;
 
 export interface DialogFrameProps extends PropsWithChildren {
   title: string;
@@ -44,7 +41,7 @@ export function DialogFrame({
   );
 
   return (
-    <Window title={title} covered={covered} onClose={onClose}>
+    <DialogWindow title={title} covered={covered} onClose={onClose}>
       <BlurView intensity={24} tint={dark ? "dark" : "default"} style={StyleSheet.absoluteFill} />
       <View
         // A stray tap outside never discards a form: only dialogs without buttons close this way.
@@ -94,7 +91,7 @@ export function DialogFrame({
         </Entrance>
       </KeyboardAvoidingView>
       {above}
-    </Window>
+    </DialogWindow>
   );
 }
 

@@ -29,7 +29,7 @@ const isAway = (): boolean => ["inactive", "background"].includes(AppState.curre
  * A Modal is a view controller, and iOS drops one that is presented beside another or while another
  * closes; the share sheet too. This is a plain view on the window, which no order can upset.
  */
-export function IosDialogWindow({ covered, onClose, children }: DialogWindowProps): ReactElement {
+export function DialogWindow({ covered, onClose, children }: DialogWindowProps): ReactElement {
   // Early, so that a field in the dialog can take the keyboard afterwards.
   useLayoutEffect(() => Keyboard.dismiss(), []);
   // It stays above all else: the app lock, the system's sheets, and the app switcher's blur.
