@@ -8,6 +8,7 @@ import {
   toBase64,
   type Link,
 } from "@smartlock/protocol";
+import { findAppUserGrants } from "../queries/grants";
 import { changeLock, findLock, type LockRecord } from "../queries/locks";
 import type { Context } from "../rules/context";
 import { listParkedFrames } from "../rules/frames";
@@ -68,10 +69,12 @@ export class DeliveryScheduler {
   }
 
   /** Null when the lock did not answer. */
-  async unlock({ own, envelope }: UnlockOrder): Promise<UnlockReply | null> {
+  async unlock({ callerEmail, envelope }: UnlockOrder): Promise<UnlockReply | null> {
     this.unlocks++;
     this.endGrace();
     try {
+      const grants = await findAppUserGrants(this.context.store.db, this.lockId, callerEmail);
+      const own = grants.filter(({ revoked }) => !revoked).map(({ id }) => id);
       const courier = await this.courier(own);
       if (!courier) return null;
       const contact = new Contact(this.link, courier);

@@ -5,8 +5,8 @@ import type { Db } from "./tables";
 export interface UnlockOrder {
   gateway: string;
   lock: string;
-  /** The caller's grants, whose waiting changes go first. */
-  own: string[];
+  /** Whose waiting changes go first. A list of their grants might not fit in a notice. */
+  callerEmail: string;
   envelope: string | null;
 }
 
@@ -31,12 +31,12 @@ export interface NoticeMessage {
 }
 
 export const NOTICE_CHANNEL = "smartlock";
-/** NOTIFY takes under 8,000 bytes, and notices are ASCII. */
+/** NOTIFY takes under 8,000 bytes. */
 const PAYLOAD_BYTES = 7500;
 
 export async function notifyOtherProcesses(db: Db, from: string, notices: Notice[]): Promise<void> {
   const longest = notices.reduce(
-    (most, notice) => Math.max(most, JSON.stringify(notice).length),
+    (most, notice) => Math.max(most, Buffer.byteLength(JSON.stringify(notice))),
     1
   );
   for (const part of chunk(notices, Math.max(1, Math.floor(PAYLOAD_BYTES / (longest + 1))))) {
