@@ -32,8 +32,8 @@ export interface ServerSocketOptions {
   /** `ready` comes first on every connection. */
   onMessage(message: FromServer): void;
   onDrop(): void;
-  /** The server refused the token. There is no reconnecting after this. */
-  onUnauthorised(): void;
+  /** The server refused the token. Given this, the socket stops; without it, it tries again. */
+  onUnauthorised?(): void;
 }
 
 export interface ServerSocket {
@@ -99,7 +99,7 @@ export function connectToServer(options: ServerSocketOptions): ServerSocket {
     });
     socket.addEventListener("close", ({ code }) => {
       if (socket !== current) return;
-      if (code !== SOCKET_UNAUTHORISED) return reconnect();
+      if (code !== SOCKET_UNAUTHORISED || !options.onUnauthorised) return reconnect();
       close();
       options.onUnauthorised();
     });

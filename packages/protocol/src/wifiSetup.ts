@@ -1,3 +1,4 @@
+import { bytes32Schema } from "@smartlock/domain";
 import { z } from "zod";
 
 export const WIFI_LIMITS = { ssid: 32, password: 64 } as const;
@@ -8,5 +9,7 @@ export const wifiSetupSchema = z.object({
   password: z.string().max(WIFI_LIMITS.password),
   server: z.url().max(300),
   token: z.string().max(200),
+  /** Of the key that only the owner can show, to make it forget all this. 0.1.0 sent none. */
+  removal_key_hash: bytes32Schema.optional(),
 });
 export type WifiSetup = z.infer<typeof wifiSetupSchema>;

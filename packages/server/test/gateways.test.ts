@@ -1,6 +1,6 @@
 import { decodeMessage, fromBase64, requestSchema } from "@smartlock/protocol";
 import { describe, expect, it } from "vitest";
-import { DAY, ENGINES, eventually, startBackend } from "./support/backend";
+import { bytes32, DAY, ENGINES, eventually, startBackend } from "./support/backend";
 import { addGateway, Door, edited, stamp, tellNews } from "./support/door";
 
 describe.each(ENGINES)("gateways on %s", (engine) => {
@@ -117,13 +117,15 @@ describe.each(ENGINES)("gateways on %s", (engine) => {
   it("passes the links to a gateway that is set up again, and shuts the old token out", async () => {
     const { backend, owner, door, gateway, socket, lockShows } = await setUp();
     const again = await addGateway(owner, [], gateway.body.hardware_id);
-    await eventually(() => expect(socket.closedWith).toBe(4401));
+    await eventually(() => expect(socket.closedWith).toBe(4404));
     await lockShows({ gateway_id: again.id, online: false })();
     expect(await owner.outcome("addGateway", { body: gateway.body })).toBe("404 not_found");
     const fresh = await again.connect(backend);
     expect(fresh.all("watch")).toMatchObject([{ hardware_ids: [door.hardwareId] }]);
-    await owner.call("removeGateway", { id: again.id });
+    const order = { removal_key: bytes32() };
+    await owner.call("removeGateway", { id: again.id, body: order });
     await eventually(() => expect(fresh.closedWith).toBe(4401));
+    expect([socket.all("forget"), fresh.all("forget")]).toMatchObject([[], [order]]);
     await lockShows({ gateway_id: null })();
   });
 

@@ -48,10 +48,15 @@ test("it comes back by itself after a restart and after the network does", async
   await until(() => gateway.snapshot().connected);
 });
 
-test("a refused token returns it to setup mode", async () => {
+test("a refused token changes nothing, and an order to forget returns it to setup mode", async () => {
   const { gateway, server } = await linked();
+  const { token } = server;
   server.token = "another";
   gateway.restart();
+  await until(() => server.heard.filter(({ type }) => type === "gateway").length === 2);
+  server.token = token;
+  await until(() => gateway.snapshot().connected);
+  server.send({ type: "forget", removal_key: null });
   await until(() => gateway.snapshot().setup);
   gateway.restart();
   expect(gateway.snapshot()).toMatchObject({ setup: true, ssid: null });

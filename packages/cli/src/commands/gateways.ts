@@ -72,6 +72,11 @@ async function unlink(run: Run, text: string, options: { lock: string[] }): Prom
   await show(run, id);
 }
 
+async function remove(run: Run, text: string): Promise<void> {
+  await run.client.gateways.remove(findGateway(run, text).id);
+  await list(run);
+}
+
 function list(run: Run): Promise<void> {
   return run.print.list(gatewayFormat(run), run.state().gateways, "No gateways yet.");
 }
@@ -95,4 +100,8 @@ export function addGatewayCommands(program: Command): void {
     .description("take locks off a gateway")
     .requiredOption("--lock <lock...>", "the locks")
     .action(signedIn(unlink));
+  gateways
+    .command("remove <hardware-id>")
+    .description("unlink a gateway's locks and return it to setup mode")
+    .action(signedIn(remove));
 }

@@ -1,4 +1,4 @@
-import { accept, hardwareIdSchema, lockNameSchema, Refusal } from "@smartlock/domain";
+import { accept, hardwareIdSchema, lockNameSchema, Refusal, type Gateway } from "@smartlock/domain";
 import {
   agreeOnKey,
   ask,
@@ -7,8 +7,10 @@ import {
   sealJson,
   toBase64,
   toUtf8,
+  unlessForged,
   WIFI_LIMITS,
 } from "@smartlock/protocol";
+import type { LockIdentity } from "../keys/keyring";
 import { explainLinkProblem } from "../lockLink/linkProblems";
 import type { ActionContext } from "./context";
 import type { GatewayActions, GatewaySetup } from "./types";
@@ -30,6 +32,19 @@ function checkWifi({ ssid, password }: GatewaySetup): void {
   }
 }
 
+/** The removal key is wrapped as a lock's key is. The suffix keeps one from passing for it. */
+function keyScope({ id, hardware_id }: Pick<Gateway, "id" | "hardware_id">): LockIdentity {
+  return { hardware_id, public_key: `${id}:gateway` };
+}
+
+/** Without it the gateway is still removed, and keeps its settings until its button is pressed. */
+function removalKeyOf({ db, keyring }: ActionContext, id: string): string | null {
+  const gateway = db.tables.gateway.get(id);
+  const sealed = gateway?.removal_key_enc;
+  if (!sealed) return null;
+  return unlessForged(null, () => toBase64(keyring.unwrap(keyScope(gateway), sealed)));
+}
+
 async function setUp(context: ActionContext, setup: GatewaySetup): Promise<string> {
   const { api, ports, server } = context;
   const hardware_id = accept(hardwareIdSchema, setup.hardware_id.trim(), "hardware_id");
@@ -41,20 +56,32 @@ async function setUp(context: ActionContext, setup: GatewaySetup): Promise<strin
     .some((gateway) => gateway.hardware_id === hardware_id);
   const id = context.newId();
   const token = toBase64(ports.random(KEY_BYTES));
-  const wifi = { ssid: setup.ssid, password: setup.password, server: ports.server, token };
+  const removalKey = ports.random(KEY_BYTES);
+  const removal_key = toBase64(removalKey);
+  const removal_key_enc = context.keyring.wrap(keyScope({ id, hardware_id }), removalKey);
+  const wifi = {
+    ssid: setup.ssid,
+    password: setup.password,
+    server: ports.server,
+    token,
+    removal_key_hash: hashSecret(removal_key),
+  };
   let registered = false;
   try {
     await context.lockLink.connections.forUser(hardware_id, async (link) => {
       const { key } = await agreeOnKey(link, ports.random);
       // The server must know the token before the gateway tries it.
-      await api("addGateway", { body: { id, hardware_id, name, token_hash: hashSecret(token) } });
+      await api("addGateway", {
+        body: { id, hardware_id, name, token_hash: hashSecret(token), removal_key_enc },
+      });
       registered = true;
       const envelope = sealJson({ key, purpose: "wifi", scope: hardware_id }, wifi, ports.random);
       await ask(link, { t: "wifi", envelope }, "done");
     });
   } catch (error) {
-    // A gateway whose token is refused returns to setup mode, so a lost reply strands nothing.
-    if (registered && isNew) await api("removeGateway", { id }).catch(() => null);
+    // If only its reply was lost, this returns the gateway to setup mode.
+    if (registered && isNew)
+      await api("removeGateway", { id, body: { removal_key } }).catch(() => null);
     throw explainLinkProblem(error, "gateway");
   }
   await server.online(() => api("linkLocks", { id, body: { link: setup.lock_ids, unlink: [] } }));
@@ -71,8 +98,10 @@ export function createGatewayActions(current: () => ActionContext): GatewayActio
     link: (id, lockIds) => relink(id, lockIds, []),
     unlink: (id, lockIds) => relink(id, [], lockIds),
     async remove(id) {
-      const { api, server } = current();
-      await server.online(() => api("removeGateway", { id }));
+      const context = current();
+      await context.server.online(() =>
+        context.api("removeGateway", { id, body: { removal_key: removalKeyOf(context, id) } })
+      );
     },
   };
 }

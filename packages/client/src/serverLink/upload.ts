@@ -16,6 +16,7 @@ import type { ServerContext } from "./context";
 import { mergeServerGroup } from "./mergeGroup";
 import { mergeServerLock } from "./mergeLock";
 import { eachInParallel } from "./parallel";
+import { restoreGateway } from "./restoreGateways";
 import type { Retries } from "./retries";
 import { uploadGrants } from "./uploadGrants";
 
@@ -56,6 +57,9 @@ export async function upload(context: ServerContext, retries: Retries): Promise<
     await attempt("lock", [entry], uploadLock(context, entry));
   });
   refusals.push(...(await uploadGrants(context, retries)));
+  await eachInParallel(db.tables.gatewayRestore.pending().filter(isDue), async (entry) => {
+    await attempt("gatewayRestore", [entry], restoreGateway(context, entry.record));
+  });
 
   const reports = Object.values(
     groupBy(db.tables.report.pending(), ({ record }) => record.lock_id)

@@ -70,6 +70,10 @@ const lockNoteSchema = z.object({
 });
 export type LockNote = z.infer<typeof lockNoteSchema>;
 
+/** A gateway and its locks as they were here when the server was restored from a backup. */
+const gatewayRestoreSchema = gatewaySchema.extend({ lock_ids: z.array(z.string()) });
+export type GatewayRestore = z.infer<typeof gatewayRestoreSchema>;
+
 const profileSchema = z.object({
   id: z.literal("profile"),
   account: accountSchema,
@@ -90,6 +94,7 @@ export const TABLE_SCHEMAS = {
   group: groupSchema,
   grant: grantRecordSchema,
   gateway: gatewaySchema,
+  gatewayRestore: gatewayRestoreSchema,
   transfer: transferSchema,
   access: accessSchema,
   /** Frames that an app user carries; `stale` until fetched for the latest change. By lock id. */

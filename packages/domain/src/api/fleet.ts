@@ -82,6 +82,7 @@ export const fleetRoutes = {
       hardware_id: hardwareIdSchema,
       name: lockNameSchema,
       token_hash: bytes32Schema,
+      removal_key_enc: gatewaySchema.shape.removal_key_enc,
     }),
     reply: gatewaySchema,
   },
@@ -93,9 +94,10 @@ export const fleetRoutes = {
     reply: doneSchema,
   },
   removeGateway: {
-    method: "DELETE",
-    path: "/gateways/:id",
-    summary: "Remove a gateway and unlink its locks",
+    method: "POST",
+    path: "/gateways/:id/remove",
+    summary: "Remove a gateway, unlink its locks, and order it to forget its settings",
+    body: z.object({ removal_key: bytes32Schema.nullable() }),
     reply: doneSchema,
   },
   findRecipient: {

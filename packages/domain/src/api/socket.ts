@@ -1,6 +1,7 @@
 import { z } from "zod";
 import {
   accessEventSchema,
+  bytes32Schema,
   counterSchema,
   hardwareIdSchema,
   sealedMessageSchema,
@@ -35,6 +36,8 @@ export const fromServerSchema = z.discriminatedUnion("type", [
   z.object({ type: z.literal("events"), events: z.array(accessEventSchema).nullable() }),
   /** To a gateway: all the locks that are linked to it. */
   z.object({ type: z.literal("watch"), hardware_ids: z.array(hardwareIdSchema) }),
+  /** To a gateway: its owner has removed it. */
+  z.object({ type: z.literal("forget"), removal_key: bytes32Schema.nullable() }),
   /** To a gateway: one message for a lock. */
   z.object({
     type: z.literal("relay"),

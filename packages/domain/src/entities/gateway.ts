@@ -1,5 +1,11 @@
 import { z } from "zod";
-import { hardwareIdSchema, idSchema, instantSchema } from "./fields";
+import {
+  bytes32Schema,
+  hardwareIdSchema,
+  idSchema,
+  instantSchema,
+  sealedSecretSchema,
+} from "./fields";
 
 export const gatewaySchema = z.object({
   id: idSchema,
@@ -8,5 +14,9 @@ export const gatewaySchema = z.object({
   name: z.string(),
   online: z.boolean(),
   last_seen_at: instantSchema.nullable(),
+  /** So that a phone can register the gateway again with a server that was restored. */
+  token_hash: bytes32Schema.nullable().default(null),
+  /** The key that makes it forget its settings, sealed by the owner. Null if 0.1.0 set it up. */
+  removal_key_enc: sealedSecretSchema.nullable().default(null),
 });
 export type Gateway = z.infer<typeof gatewaySchema>;

@@ -4,6 +4,7 @@ import {
   DeviceError,
   encodeMessage,
   fromBase64,
+  hashSecret,
   KEY_BYTES,
   openJson,
   ProtocolError,
@@ -103,15 +104,18 @@ export class ReferenceGateway {
   private reconnect(): void {
     this.uplink?.close();
     const settings = this.hasNetwork ? this.settings.get() : null;
-    this.uplink = settings && new Uplink(this.ports, settings, () => this.onUnlinked());
+    this.uplink = settings && new Uplink(this.ports, settings, (key) => this.forget(key));
   }
 
-  private onUnlinked(): void {
+  /** A refused token is no reason to forget: the server may have been started on the wrong data. */
+  private forget(removalKey: string | null): void {
+    const expected = this.settings.get()?.removal_key_hash;
+    if (expected && hashSecret(removalKey ?? "") !== expected) return;
     this.uplink?.close();
     try {
       this.factoryReset();
     } catch (error) {
-      // The token stays, and the server refuses it again at the next start.
+      // The settings stay, and the server repeats the order at the next start.
       if (!(error instanceof StorageError)) throw error;
     }
   }

@@ -32,7 +32,7 @@ export class Uplink {
   constructor(
     private readonly ports: UplinkPorts,
     { server, token }: WifiSetup,
-    onUnauthorised: () => void
+    onRemoved: (removalKey: string | null) => void
   ) {
     this.socket = connectToServer({
       server,
@@ -40,9 +40,9 @@ export class Uplink {
       openSocket: ports.openSocket,
       clock: ports.clock,
       random: ports.random,
-      onMessage: (message) => this.receive(message),
+      onMessage: (message) =>
+        message.type === "forget" ? onRemoved(message.removal_key) : this.receive(message),
       onDrop: () => this.reset(),
-      onUnauthorised,
     });
   }
 

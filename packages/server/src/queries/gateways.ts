@@ -44,6 +44,25 @@ export async function deleteGatewayRow(db: Db, id: string): Promise<void> {
   await db.deleteFrom("gateways").where("id", "=", id).execute();
 }
 
+export async function putRemovalOrder(db: Db, order: Tables["gateway_removals"]): Promise<void> {
+  await db
+    .insertInto("gateway_removals")
+    .values(order)
+    .onConflict((clash) => clash.column("token_hash").doUpdateSet(order))
+    .execute();
+}
+
+export function findRemovalOrder(
+  db: Db,
+  tokenHash: string
+): Promise<Tables["gateway_removals"] | undefined> {
+  return db
+    .selectFrom("gateway_removals")
+    .selectAll()
+    .where("token_hash", "=", tokenHash)
+    .executeTakeFirst();
+}
+
 function clearConnections({ db, now }: Write) {
   return db
     .updateTable("gateways")

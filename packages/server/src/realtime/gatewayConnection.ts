@@ -1,4 +1,4 @@
-import { DAY_MS, SOCKET_UNAUTHORISED, UNLOCK_TIMEOUT_MS, type ToServer } from "@smartlock/domain";
+import { DAY_MS, UNLOCK_TIMEOUT_MS, type ToServer } from "@smartlock/domain";
 import { LinkError, toBase64, withDeadline, type Link } from "@smartlock/protocol";
 import { isEqual, uniq } from "es-toolkit";
 import { Mutex } from "es-toolkit/promise";
@@ -9,6 +9,7 @@ import type { Context } from "../rules/context";
 import { DeliveryScheduler } from "./deliveryScheduler";
 import { LockReach } from "./lockReach";
 import { CLOSE, Peer } from "./peer";
+import { refuseGateway } from "./refuseGateway";
 
 const RELAY_TIMEOUT_MS = UNLOCK_TIMEOUT_MS;
 
@@ -61,7 +62,7 @@ export class GatewayConnection {
     const { db } = this.context.store;
     const { id, token_hash } = this.gateway;
     const row = await findGateway(db, "id", id);
-    if (row?.token_hash !== token_hash) return this.peer.close(SOCKET_UNAUTHORISED);
+    if (row?.token_hash !== token_hash) return refuseGateway(db, this.peer, token_hash);
     if (row.connection_id !== this.connectionId) return this.peer.close(CLOSE.goingAway);
     const lockIds = await lockIdsBy(db, "gateway_id", id);
     const locks = await findLocks(db, lockIds);

@@ -1,4 +1,4 @@
-import { SOCKET_UNAUTHORISED, UNLOCK_TIMEOUT_MS } from "@smartlock/domain";
+import { UNLOCK_TIMEOUT_MS } from "@smartlock/domain";
 import { backoffMs, hashSecret, randomId } from "@smartlock/protocol";
 import { findGateway, type GatewayRow } from "../queries/gateways";
 import type { Context } from "../rules/context";
@@ -6,6 +6,7 @@ import type { UnlockOrder, UnlockReply } from "../storage/notices";
 import { GatewayConnection } from "./gatewayConnection";
 import { CLOSE, Peer } from "./peer";
 import { markOffline, markOnline } from "./presence";
+import { refuseGateway } from "./refuseGateway";
 
 /** The gateways whose sockets this process holds, and the way to those that others hold. */
 export class Gateways {
@@ -18,7 +19,7 @@ export class Gateways {
   async admit(peer: Peer, token: string): Promise<void> {
     const { store, random } = this.context;
     const gateway = await findGateway(store.db, "token_hash", hashSecret(token));
-    if (!gateway) return peer.close(SOCKET_UNAUTHORISED);
+    if (!gateway) return refuseGateway(store.db, peer, hashSecret(token));
     if (!peer.isOpen) return;
     const connectionId = randomId(random);
     await markOnline(this.context, gateway, connectionId);

@@ -5,6 +5,7 @@ import {
   findGateway,
   findGatewaysByHardware,
   insertGateway,
+  putRemovalOrder,
   updateGateway,
 } from "../queries/gateways";
 import { findLocks } from "../queries/locks";
@@ -20,7 +21,7 @@ export const gatewayHandlers: Handlers<"addGateway" | "linkLocks" | "removeGatew
     store.write(caller.account_id, async (write) => {
       const owner_id = caller.account_id;
       const { db } = write;
-      const { id, hardware_id, name, token_hash } = body;
+      const { id, hardware_id, name, token_hash, removal_key_enc } = body;
       const known = await findGateway(db, "id", id);
       if (known) authorise(caller, "gateway.edit", known);
       else if (await hasTombstone(db, { kind: "gateway", id })) throw notFound("gateway");
@@ -35,9 +36,9 @@ export const gatewayHandlers: Handlers<"addGateway" | "linkLocks" | "removeGatew
 
       await announce(write, { type: "gateway", gateway: { id, owner_id } });
       if (known) {
-        await updateGateway(db, id, { name, token_hash });
+        await updateGateway(db, id, { name, token_hash, removal_key_enc });
         refreshGateway(write, id);
-        return presentGateway({ ...known, name });
+        return presentGateway({ ...known, ...body });
       }
       const replaced = await findGatewaysByHardware(db, owner_id, hardware_id);
       const offline = { process_id: null, connection_id: null, last_seen_at: null };
@@ -62,13 +63,11 @@ export const gatewayHandlers: Handlers<"addGateway" | "linkLocks" | "removeGatew
       return {};
     }),
 
-  removeGateway: ({ store }, { id, caller }) =>
+  removeGateway: ({ store }, { id, body: { removal_key }, caller }) =>
     store.write(caller.account_id, async (write) => {
-      await deleteGateway(
-        write,
-        authorise(caller, "gateway.edit", await findGateway(write.db, "id", id)),
-        null
-      );
+      const gateway = authorise(caller, "gateway.edit", await findGateway(write.db, "id", id));
+      await deleteGateway(write, gateway, null);
+      await putRemovalOrder(write.db, { token_hash: gateway.token_hash, removal_key });
       return {};
     }),
 };

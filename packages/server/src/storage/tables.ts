@@ -102,12 +102,15 @@ export interface Tables {
     open: Flag | null;
     time_unsure: Flag;
   };
+  /** Kept for a removed gateway, which may connect only much later. */
+  gateway_removals: { token_hash: string; removal_key: string | null };
   gateways: {
     id: string;
     owner_id: string;
     hardware_id: string;
     name: string;
     token_hash: string;
+    removal_key_enc: string | null;
     /** The process that holds its socket, and that socket; both null while it is offline. */
     process_id: string | null;
     connection_id: string | null;

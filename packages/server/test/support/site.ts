@@ -76,7 +76,7 @@ export async function busySite(engine, options) {
     listLogs: { query: { lock_id: id, from: 0, method: "pin", after: `9_9_${randomUUID()}` } },
     addGateway: { body: { ...gateway.body, name: "Porch" } },
     linkLocks: { id: gateway.id, body: { link: [id], unlink: [] } },
-    removeGateway: { id: gateway.id },
+    removeGateway: { id: gateway.id, body: { removal_key: null } },
     findRecipient: { id, body: { email: recipient.email } },
     sendTransfer: { body: { ...door.transferBody(recipient), id: transfer.id } },
     acceptTransfer: { id: transfer.id },

@@ -1,6 +1,7 @@
 import { firstTables } from "./001-first-tables";
 import { lockReach } from "./002-lock-reach";
 import { limitsAndBlocks } from "./003-limits-and-blocks";
+import { gatewayRemovals } from "./004-gateway-removals";
 import type { MigrationStep } from "./step";
 
 /** Applied in the order of their names. Never edit or rename a released step: add the next one. */
@@ -8,4 +9,5 @@ export const MIGRATIONS: Record<string, MigrationStep> = {
   "001-first-tables": firstTables,
   "002-lock-reach": lockReach,
   "003-limits-and-blocks": limitsAndBlocks,
+  "004-gateway-removals": gatewayRemovals,
 };
