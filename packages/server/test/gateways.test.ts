@@ -94,7 +94,9 @@ describe.each(ENGINES)("gateways on %s", (engine) => {
   });
 
   it("follows the heartbeat, and writes nothing for a ping", async () => {
-    const { backend, owner, socket, lockShows } = await setUp();
+    const { backend, owner, door, socket, lockShows } = await setUp();
+    tellNews(socket, door);
+    await eventually(lockShows({ online: true, synced_at: expect.any(Number) }));
     expect(await owner.news()).toMatchObject({ gateways: [{ online: true }] });
     const before = await backend.dump("processes");
     await backend.passTimeUntil(() => expect(socket.all("pong").length).toBeGreaterThan(40));

@@ -9,7 +9,8 @@ import { CLOSE, type Peer } from "./peer";
  * adverts and by messages that are sent anyway, so it costs the lock no battery.
  */
 export class LockReach {
-  private isHeard = false;
+  /** Null until the gateway has told of its advert, or brought an answer. */
+  private isHeard: boolean | null = null;
   private unanswered = 0;
   private stored: boolean;
   private storing = false;
@@ -34,6 +35,7 @@ export class LockReach {
     const exchange = async (message: Uint8Array): Promise<Uint8Array> => {
       try {
         const reply = await link.exchange(message);
+        this.isHeard ??= true;
         this.unanswered = 0;
         return reply;
       } catch (error) {
