@@ -1,4 +1,4 @@
-import type { Changes } from "@smartlock/domain";
+import { CHANGES_PAGE_LIMIT, type Changes } from "@smartlock/domain";
 import type { Transaction } from "../storage/database";
 import { ServerRefusal } from "./api";
 import type { ServerContext } from "./context";
@@ -6,6 +6,7 @@ import { mergeServerGrant } from "./mergeGrant";
 import { mergeServerGroup } from "./mergeGroup";
 import { dropLock, mergeServerLock } from "./mergeLock";
 import { eachInParallel } from "./parallel";
+import { planGatewayRestores } from "./restoreGateways";
 
 /** Smaller differences from the server's time are the request's own delay. */
 const CLOCK_TOLERANCE_MS = 2000;
@@ -16,8 +17,9 @@ const SYNCED_AT_STEP_MS = 60_000;
 export async function download(context: ServerContext): Promise<void> {
   for (let more = true; more;) {
     const { cursor, epoch } = context.profile();
+    const limit = context.api.batchSize(CHANGES_PAGE_LIMIT);
     const changes = await context.api("changes", {
-      query: { since: cursor, epoch: epoch ?? undefined },
+      query: { since: cursor, epoch: epoch ?? undefined, limit },
     });
     const offset = changes.now - context.ports.clock.now();
     if (epoch !== null && epoch !== changes.epoch) await markAllUnsent(context);
@@ -61,14 +63,14 @@ function apply(context: ServerContext, tx: Transaction, changes: Changes): void 
 
 /** The server was restored from a backup, and may lack anything that this device has. */
 function markAllUnsent(context: ServerContext): Promise<void> {
-  const { group, lock, grant, note, gateway, transfer, access } = context.db.tables;
+  const { group, lock, grant, note, transfer, access } = context.db.tables;
   return context.db.transact((tx) => {
     for (const record of group.all()) tx.save("group", record);
     for (const record of lock.all()) tx.save("lock", record, "pair");
     for (const record of grant.all())
       tx.save("grant", { ...record, sealed_for: null, reach: undefined });
     for (const { id } of note.all()) tx.remove("note", id);
-    for (const { id } of gateway.all()) tx.remove("gateway", id);
+    planGatewayRestores(context, tx);
     for (const { id } of transfer.all()) tx.remove("transfer", id);
     for (const { id } of access.all()) tx.remove("access", id);
   });

@@ -94,7 +94,7 @@ export async function uploadGrants(
   const [madeOffline, others] = partition(due, ({ record }) => isOnlyHere(record));
   const ordered = partition(others, ({ record }) => isUrgent(record, (id) => locks.get(id), now));
   for (const planned of [ordered.flat(), madeOffline].flatMap((all) =>
-    chunk(all, GRANT_BATCH_LIMIT)
+    chunk(all, context.api.batchSize(GRANT_BATCH_LIMIT))
   )) {
     const ids = planned.map(({ record }) => record.id);
     if (ids.some((id) => isOnlyHere(grants.get(id)))) await markAsUploaded(context, ids);
