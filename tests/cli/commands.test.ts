@@ -162,6 +162,10 @@ test("an app user opens the door, and cannot change it or open it once revoked",
   expect(await user.json("grants list Office")).toMatchObject([{ id: grant.id, state: "active" }]);
   expect(await user.json("unlock Office")).toMatchObject({ via: "ble", open: true });
   expect(await user.refusal("locks rename Office Mine")).toMatch(/Only the owner/);
+  await pair(owner, "Depot");
+  await owner.text("grants add Depot --name Sam --from 2090-01-01 --ble", user.email);
+  expect(await user.json("grants list Depot")).toMatchObject([{ status: "Not started" }]);
+  expect(await user.text("grants list Depot")).toContain("Not started");
   await owner.text("grants revoke", grant.id);
   expect(await user.refusal("unlock Office")).toMatch(/revoked|ended|removed/i);
 });

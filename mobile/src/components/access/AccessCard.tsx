@@ -5,10 +5,9 @@ import type { ReactElement } from "react";
 import { Badge, Card, Column, IconBadge, LabelledValue, Row, Text } from "@/components/ui";
 import { UnlockButton } from "@/components/unlock/UnlockButton";
 import { deviceTimeZone } from "@/platform/device";
-import { accessStanding } from "./accessStanding";
 
-export function AccessCard({ access, now }: { access: AccessView; now: number }): ReactElement {
-  const { lock, past } = access;
+export function AccessCard({ access }: { access: AccessView }): ReactElement {
+  const { lock, past, status } = access;
   return (
     <Card>
       <Row gap="md">
@@ -16,7 +15,7 @@ export function AccessCard({ access, now }: { access: AccessView; now: number })
         <Column grow gap="xs">
           <Text variant="subheading">{lock.name}</Text>
           <Text variant="small" tone="secondary">{`From ${access.owner_name}`}</Text>
-          <Badge {...accessStanding(access, now)} />
+          <Badge label={status.label} tone={status.tone === "good" ? "success" : status.tone} />
         </Column>
       </Row>
       {!access.revoked && (

@@ -5,20 +5,14 @@ import { OfflineBanner } from "@/components/locks/OfflineBanner";
 import { OnceLoaded } from "@/components/shell/OnceLoaded";
 import { EmptyState, Screen } from "@/components/ui";
 import { BluetoothNotice } from "@/components/unlock/BluetoothNotice";
-import { useClient, useClientState } from "@/hooks/useClient";
-import { useNow } from "@/hooks/useNow";
+import { useClientState } from "@/hooks/useClient";
 import { AccessCard } from "./AccessCard";
 
-const CLOCK_CHECK_MS = 15_000;
-
 export function MyAccessScreen(): ReactElement {
-  const client = useClient();
-
   const access = useClientState((state) => state.access);
   const email = useClientState((state) => state.account?.email);
 
   const [past, current] = partition(access, (grant) => grant.past);
-  const now = useNow(client.now, CLOCK_CHECK_MS);
 
   return (
     <Screen title="My access">
@@ -26,9 +20,8 @@ export function MyAccessScreen(): ReactElement {
       {access.length > 0 ? (
         <CardList
           data={[...current, ...past]}
-          extraData={now}
           keyExtractor={({ id }) => id}
-          drawRow={(grant) => <AccessCard access={grant} now={now} />}
+          drawRow={(grant) => <AccessCard access={grant} />}
           ListHeaderComponent={
             current.length > 0 ? (
               <BluetoothNotice purpose="to open a door that you are standing at" spaced />

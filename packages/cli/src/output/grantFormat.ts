@@ -1,6 +1,5 @@
-import type { AccessView, GrantView } from "@smartlock/client";
+import type { AccessView, Client, ClientState, GrantView } from "@smartlock/client";
 import { describeSchedule, type Method } from "@smartlock/domain";
-import type { Run } from "../device/run";
 import type { Format } from "./printer";
 import { localZone, recordOf, scheduleRecord } from "./records";
 
@@ -11,7 +10,13 @@ const METHOD_NAMES: Record<Method, string> = {
   ble: "Bluetooth",
 };
 
-export function grantFormat({ client, state }: Run): Format<GrantView> {
+export function grantFormat({
+  client,
+  state,
+}: {
+  client: Client;
+  state(): ClientState;
+}): Format<GrantView> {
   const viewerZone = localZone();
   return {
     record: (grant) => ({
@@ -61,6 +66,7 @@ export function grantFormat({ client, state }: Run): Format<GrantView> {
   };
 }
 
+/** The stored state, as the owner's record has it. `status` says whether the access opens now. */
 function accessState({ revoked, past, synced }: AccessView): string {
   if (past) return revoked ? "revoked" : "expired";
   return synced ? "active" : "pending_sync";
@@ -73,11 +79,12 @@ export const accessFormat: Format<AccessView> = {
     ...scheduleRecord(access),
     lock_name: access.lock.name,
     state: accessState(access),
+    status: access.status.label,
   }),
   row: (access) => ({
     Lock: access.lock.name,
     Methods: access.methods.map((method) => METHOD_NAMES[method]).join(", "),
     Valid: describeSchedule(access, access.lock.time_zone, localZone()),
-    State: accessState(access) + (access.paused ? ", paused" : ""),
+    Status: access.status.label,
   }),
 };

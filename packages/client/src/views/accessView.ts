@@ -8,6 +8,7 @@ import {
   type Access,
 } from "@smartlock/domain";
 import { accessBlock, noRoute, unlockRoute } from "../rules/unlockRoute";
+import { accessStatus } from "./accessStatus";
 import type { ViewContext } from "./context";
 import type { AccessView } from "./state";
 
@@ -20,6 +21,7 @@ export function accessView(context: ViewContext, access: Access, now: number): A
   const block = accessBlock(access, connection) ?? (denial && describeDenial(denial));
   return {
     ...access,
+    status: accessStatus(access, now),
     battery: batteryLevel(lock.battery_pct, lock.battery_updated_at, now),
     past: access.revoked || isExpired(access, now),
     unlock: block ? noRoute(block) : unlockRoute(context.links, lock),

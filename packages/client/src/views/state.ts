@@ -103,6 +103,7 @@ export interface LockView extends Lock {
 export type GroupView = ListedGroup;
 
 export interface AccessView extends Access {
+  status: { label: string; tone: Tone };
   battery: BatteryLevel;
   unlock: UnlockRoute;
   /** Revoked or expired. */

@@ -33,6 +33,8 @@ export const lockIntentSchema = z.object({
   ...settingsShape,
   /** A wipe has been ordered. Only pairing the lock again takes it back. */
   removing: z.boolean(),
+  /** The owner's MAC of that order. Without it, the owner's other devices ignore the order. */
+  removal_proof: proofSchema.optional(),
   stamps: settingsStampsSchema.extend({ name: stampSchema, group_id: stampSchema }),
   proofs: z.partialRecord(settingsStampsSchema.keyof(), proofSchema),
 });
@@ -132,6 +134,7 @@ export function mergeLockIntents<Ours extends LockIntent>(ours: Ours, theirs: Lo
   return {
     ...mergeStamped(ours, theirs, LOCK_COLUMNS),
     removing: ours.removing || theirs.removing,
+    ...(theirs.removing && theirs.removal_proof && { removal_proof: theirs.removal_proof }),
   };
 }
 
