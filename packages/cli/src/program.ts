@@ -1,6 +1,7 @@
 import { Command } from "commander";
 import { version } from "../package.json";
 import { addAccountCommands } from "./commands/account";
+import { addDeleteAccountCommand } from "./commands/deleteAccount";
 import { addDoorCommands } from "./commands/doors";
 import { addGatewayCommands } from "./commands/gateways";
 import { addGrantCommands } from "./commands/grants";
@@ -42,5 +43,6 @@ export function createProgram(): Command {
   addGatewayCommands(program);
   addDoorCommands(program);
   addLogCommand(program);
+  addDeleteAccountCommand(program);
   return program.helpCommand(false);
 }

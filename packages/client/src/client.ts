@@ -21,6 +21,7 @@ import type {
 } from "./actions/types";
 import type { ClientPorts } from "./platform/ports";
 import { createAuthActions } from "./session/authActions";
+import { deleteAccount, type AccountDeletion } from "./session/deleteAccount";
 import { Sessions } from "./session/sessions";
 import { createGrantQueries, type GrantQueries } from "./views/grantQueries";
 import { EMPTY_FLEET, type ClientState } from "./views/state";
@@ -48,6 +49,8 @@ export interface Client {
   setForeground(active: boolean): void;
   /** The server's time where it is known, else the device's. */
   now(): number;
+  /** Online. Gives up the locks and gateways, then erases the account there and on this device. */
+  deleteAccount(request: AccountDeletion): Promise<void>;
   auth: AuthActions;
   account: AccountActions;
   pairing: PairingActions;
@@ -76,6 +79,11 @@ export function createClient(ports: ClientPorts, options: ClientOptions = {}): C
     sync: async (lockIds) => sessions.open?.sync(lockIds),
     setForeground: (active) => sessions.setForeground(active),
     now: () => sessions.open?.storage.now() ?? ports.clock.now(),
+    async deleteAccount(request) {
+      await deleteAccount(sessions, request);
+      // The socket can close before the reply comes, which looks like an expired session.
+      store.setState({ expiredEmail: null });
+    },
     auth: createAuthActions(ports, sessions),
     account: createAccountActions(current),
     pairing: createPairingActions(current),

@@ -22,6 +22,8 @@ const OUTCOMES = {
   editAccount: OWN_RECORDS,
   setPassword: KEY_HOLDER_ONLY,
   setRecoveryKey: KEY_HOLDER_ONLY,
+  checkPassword: { signedIn: "403 wrong_password" },
+  deleteAccount: { signedIn: "403 wrong_password" },
   listDevices: OWN_RECORDS,
   listLocks: OWN_RECORDS,
   listGroups: OWN_RECORDS,

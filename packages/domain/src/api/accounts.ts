@@ -105,4 +105,18 @@ export const accountRoutes = {
     summary: "Sign a device out",
     reply: doneSchema,
   },
+  checkPassword: {
+    method: "POST",
+    path: "/account/password-check",
+    summary: "Check the password, before steps that cannot be undone",
+    body: z.object({ secret: bytes32Schema }),
+    reply: doneSchema,
+  },
+  deleteAccount: {
+    method: "POST",
+    path: "/account/deletion",
+    summary: "Erase an account that owns no locks, given its password",
+    body: z.object({ secret: bytes32Schema }),
+    reply: doneSchema,
+  },
 } satisfies Record<string, Route>;

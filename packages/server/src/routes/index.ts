@@ -1,5 +1,6 @@
 import type { RouteName } from "@smartlock/domain";
 import { accountHandlers } from "./account";
+import { accountDeletionHandlers } from "./accountDeletion";
 import { authHandlers } from "./auth";
 import { carrierHandlers } from "./carriers";
 import { changeHandlers } from "./changes";
@@ -15,6 +16,7 @@ import { transferHandlers } from "./transfers";
 export const handlers: Handlers<RouteName> = {
   ...authHandlers,
   ...accountHandlers,
+  ...accountDeletionHandlers,
   ...changeHandlers,
   ...lockHandlers,
   ...lockKeyHandlers,

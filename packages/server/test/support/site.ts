@@ -54,6 +54,8 @@ export async function busySite(engine, options) {
     editAccount: { body: { display_name: "Ada" } },
     setPassword: owner.rewrap("setPassword"),
     setRecoveryKey: owner.rewrap("setRecoveryKey"),
+    checkPassword: { body: { secret: bytes32() } },
+    deleteAccount: { body: { secret: bytes32() } },
     listDevices: {},
     signOutDevice: { id: device.id },
     listLocks: { query: { limit: 10, after: "00000000-0000-0000-0000-000000000000" } },
