@@ -1,6 +1,7 @@
 import { expect, it } from "vitest";
+import { proveRemoval } from "../../packages/client/src/keys/proofs";
 import { scene } from "../support/scene";
-import { goOnline, problemsOf, remotePhone, walkUp } from "./steps";
+import { adminKeyOf, apiAs, goOnline, problemsOf, remotePhone, walkUp } from "./steps";
 
 async function inUse() {
   const setting = await scene();
@@ -76,4 +77,26 @@ it("forgets an unreachable lock, whose codes go on working", async () => {
   await world.settle();
   expect(owner.state).toMatchObject({ locks: new Map(), grants: new Map(), unsent: 0 });
   expect(door.keypad("482915")).toBe(true);
+});
+
+it.each(["no proof", "a proof under an earlier key"])(
+  "wipes nothing when the server's record says removing with %s",
+  async (proof) => {
+    const { world, owner, lock, door } = await inUse();
+    const removal_proof =
+      proof === "no proof" ? undefined : proveRemoval(adminKeyOf(world, owner, lock));
+    await owner.act(({ locks }) => locks.changeKey(lock.id));
+    const body = { ...owner.lock(lock), removing: true, removal_proof, frame: null };
+    await apiAs(world, owner)("editLock", { id: lock.id, body });
+    const tablet = await world.phone(owner.email);
+    await world.settle(5000);
+    expect([door.keypad("482915"), tablet.lock(lock).removing]).toEqual([true, false]);
+  }
+);
+
+it("has another of the owner's devices carry out the wipe", async () => {
+  const { world, lock, door } = await inUse();
+  await remove(await remotePhone(world), lock);
+  await world.settle(3000);
+  expect(door.snapshot().paired).toBe(false);
 });

@@ -1,6 +1,6 @@
 /**
  * The owner's app seals whatever is wanted into frames for the lock. If it took the server's word for
- * what is wanted, a stolen session could have it open the door. So each field that reaches the lock
+ * what is wanted, whoever can write to its database could have it open the door. So each field that reaches the lock
  * carries a MAC under the admin key, and a field without one is never sent.
  */
 import {
@@ -80,4 +80,14 @@ export function provenEarlierValues(
     const isBlank = stamp === ZERO_STAMP && !GRANT_VALUES[field](then);
     return proven || isBlank ? earlier : { field, stamp };
   });
+}
+
+export function proveRemoval(adminKey: Key): string {
+  return proofOf(adminKey, ["removing"]);
+}
+
+/** Only the current key counts: an earlier one may be a previous owner's, or on a lost phone. */
+export function isRemovalProven(keyring: Keyring, lock: Lock): boolean {
+  const key = keyring.usableKey(lock);
+  return key !== undefined && lock.removal_proof === proveRemoval(key);
 }

@@ -12,6 +12,7 @@ import {
 } from "@smartlock/domain";
 import { pick, union } from "es-toolkit";
 import type { KeyContext } from "../keys/context";
+import { isRemovalProven } from "../keys/proofs";
 import { mergeUnknownEntries } from "../rules/receipts";
 import { canSendSettings } from "../rules/wantedFrames";
 import type { Transaction } from "../storage/database";
@@ -44,14 +45,22 @@ function mergeLocks(ours: Lock, theirs: Lock, hasUnsentReports: boolean): Lock {
   };
 }
 
+/** A stored `removing` has this phone wipe the lock, so the server's word alone must not set it. */
+function withoutUnprovenRemoval({ keyring }: KeyContext, theirs: Lock, ours?: Lock): Lock {
+  if (!theirs.removing) return theirs;
+  const underOldKey = ours !== undefined && hasNewerKeys(ours, theirs);
+  return { ...theirs, removing: !underOldKey && isRemovalProven(keyring, theirs) };
+}
+
 /** As `mergeServerGrant`, for a lock. */
 export function mergeServerLock(
   context: KeyContext,
   tx: Transaction,
-  theirs: Lock,
+  reply: Lock,
   sent?: { opId: string; intent: LockIntent; hadFrame: boolean }
 ): void {
-  const entry = tx.entry("lock", theirs.id);
+  const entry = tx.entry("lock", reply.id);
+  const theirs = withoutUnprovenRemoval(context, reply, entry?.record);
   const hasUnsentReports = context.db.tables.report.ofLock(theirs.id).length > 0;
   const lock = entry ? mergeLocks(entry.record, theirs, hasUnsentReports) : theirs;
   if (entry?.op && entry.op.id !== sent?.opId) return tx.put("lock", lock);

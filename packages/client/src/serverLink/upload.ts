@@ -8,6 +8,7 @@ import {
 } from "@smartlock/domain";
 import { reportKeyOf, sealCommands, toBase64, type Frame } from "@smartlock/protocol";
 import { chunk, groupBy, pick } from "es-toolkit";
+import { proveRemoval } from "../keys/proofs";
 import { canSendSettings, settingsFrame } from "../rules/wantedFrames";
 import type { Keyed, Pending } from "../storage/table";
 import type { StoredReport, TableName } from "../storage/tables";
@@ -98,7 +99,10 @@ async function uploadLock(
   const { api, keyring, ports } = context;
   const { id, key_id, hardware_id } = lock;
   const adminKey = keyring.adminKey(lock);
-  const intent = pick(lock, lockIntentSchema.keyof().options);
+  const intent = {
+    ...pick(lock, lockIntentSchema.keyof().options),
+    removal_proof: lock.removing ? proveRemoval(adminKey) : undefined,
+  };
   let reply: Lock | null = null;
   if (op.op === "pair") {
     const body = {
