@@ -64,8 +64,9 @@ it.each([
   const id = await owner.give(lock, typed, { pin: "482915", invite_email: "guest@example.com" });
   lock.door.keypad("482915");
   await world.settle();
-  const [{ subject }] = world.sim.mail.inbox("guest@example.com");
-  expect(subject).toBe(`${name} has given you access in Smart Lock Manager`);
+  const [{ subject, text }] = world.sim.mail.inbox("guest@example.com");
+  expect(subject).toBe("You have been given access in Smart Lock Manager");
+  expect(text.startsWith(`${name} (`)).toBe(!/[/:]/.test(name));
   const [tablet, guest] = [await remotePhone(world), await remotePhone(world, "guest@example.com")];
   expect(tablet.lock(lock)).toMatchObject({ name, group: name });
   expect(await tablet.logs()).toMatchObject([{ holder_name: name }]);

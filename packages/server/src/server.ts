@@ -6,9 +6,11 @@ import { Background } from "./common/background";
 import type { Mailer } from "./common/mail";
 import { RateLimiter, type RateLimits } from "./common/rateLimiter";
 import { createApp, type AppOptions } from "./http/app";
+import { serveHealth } from "./http/health";
 import { registerRoutes } from "./http/register";
 import { serveSockets } from "./http/sockets";
 import { serveWebApp } from "./http/webApp";
+import { createRateCounter } from "./queries/rateCounters";
 import type { PeerSocket } from "./realtime/peer";
 import { Realtime } from "./realtime/realtime";
 import type { Context } from "./rules/context";
@@ -27,6 +29,8 @@ export interface ServerOptions extends AppOptions {
   /** Echoed by `/api/health`, so that the app can offer the demo's sign-in. */
   demo?: { email?: string; password?: string };
   rateLimits?: false | Partial<RateLimits>;
+  /** Limits new accounts to these lower-case addresses and domains, and those whom they invite. */
+  signUp?: string[];
 }
 
 export interface Server {
@@ -38,7 +42,7 @@ export interface Server {
 }
 
 export async function createServer(options: ServerOptions): Promise<Server> {
-  const { mailer, clock = systemClock, random = randomBytes, demo } = options;
+  const { mailer, clock = systemClock, random = randomBytes, demo, signUp } = options;
   const app = await createApp(options);
   const background = new Background(clock, app.log);
   const engine = openEngine(options.database, app.log);
@@ -47,8 +51,8 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   try {
     const epoch = await migrate(engine, random);
     const store = new Store(engine, clock, random);
-    const limiter = new RateLimiter(clock, options.rateLimits);
-    context = { store, epoch, clock, random, mailer, limiter, background, log: app.log };
+    const limiter = new RateLimiter((rate) => createRateCounter(engine, rate), options.rateLimits);
+    context = { store, epoch, clock, random, mailer, limiter, signUp, background, log: app.log };
     realtime = new Realtime(context);
     await realtime.start();
   } catch (error) {
@@ -59,11 +63,9 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   startHousekeeping(context);
 
   await serveSockets(app, realtime);
+  serveHealth(app, context, demo);
   registerRoutes(app, { ...context, realtime });
-  app.get("/api/health", { schema: { summary: "Answers 200 when ready" } }, async () => {
-    await engine.db.selectFrom("schema_version").select("version").execute();
-    return { status: "ok", demo };
-  });
+
   await serveWebApp(app, options.webRoot);
 
   app.addHook("onClose", async () => {

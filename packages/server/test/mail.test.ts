@@ -14,7 +14,7 @@ function subjectOf({ headers }) {
 }
 
 it.each(["Zoë 🔑 שלום", '"><b>Ada</b>, eve@example.com', "Ada\r\nBcc: eve@example.com"])(
-  "keeps the name %j as text in an invitation",
+  "keeps the name %j out of an invitation's headers",
   async (name) => {
     const { received, mailerWith } = await startSmtp();
     const mails = [];
@@ -26,7 +26,9 @@ it.each(["Zoë 🔑 שלום", '"><b>Ada</b>, eve@example.com', "Ada\r\nBcc: eve
     await (await Door.paired(backend, owner)).give({ invite_email: "o'brien@example.com" });
     await eventually(() => expect(received).toHaveLength(2));
     expect(received[1].to).toEqual(["o'brien@example.com"]);
-    expect(subjectOf(received[1])).toContain(display_name);
+    expect(subjectOf(received[1])).toBe("You have been given access in Smart Lock Manager");
+    expect(mails[1].text.includes(display_name)).toBe(!name.includes("@"));
+    expect(mails[1].text).toContain(owner.email);
     expect(
       received[1].headers.filter((line) => /^(b?cc|content-type: text\/html)/i.test(line))
     ).toEqual([]);

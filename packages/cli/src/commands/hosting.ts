@@ -10,6 +10,7 @@ Settings:
   DATABASE_URL  postgres://user:password@host/name (default: SQLite in the data folder)
   SMTP_URL      smtps://user:password@host (default: mail is printed here)
   MAIL_FROM     the sender, such as "Locks <locks@example.com>"
+  SIGN_UP       the addresses and domains that may make accounts and invite (default: anyone)
   TRUST_PROXY   the proxies in front: how many, or their addresses, separated by commas
   LOG_LEVEL     error, warn (the default), or info for every request`;
 

@@ -3,7 +3,7 @@ import { backupDatabase, consoleMailer, smtpMailer } from "@smartlock/server";
 import { isIPv6 } from "node:net";
 import { causeOf, note } from "../output/terminal";
 import { claimData, listen, openServer, shutDown, type Running } from "./listen";
-import { readDatabase, readMail, readTrustProxy } from "./settings";
+import { readDatabase, readMail, readSignUp, readTrustProxy } from "./settings";
 
 interface ServeOptions {
   port: number;
@@ -15,9 +15,10 @@ export async function serve({ port, host, data }: ServeOptions): Promise<Running
   const database = readDatabase(process.env, data);
   const mail = readMail(process.env);
   const trustProxy = readTrustProxy(process.env);
+  const signUp = readSignUp(process.env);
   const release = "sqlite" in database ? claimData(data) : null;
   const mailer = mail ? smtpMailer(mail.url, mail.from) : consoleMailer;
-  const server = await openServer({ database, mailer, trustProxy });
+  const server = await openServer({ database, mailer, trustProxy, signUp });
   async function close(): Promise<void> {
     await shutDown(server);
     release?.();

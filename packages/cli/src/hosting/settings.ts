@@ -46,6 +46,16 @@ export function readTrustProxy({ TRUST_PROXY }: NodeJS.ProcessEnv): ServerOption
   );
 }
 
+/** Entries are addresses or domains. A domain may be written with `@` or `*@` before it. */
+export function readSignUp({ SIGN_UP }: NodeJS.ProcessEnv): ServerOptions["signUp"] {
+  if (!SIGN_UP?.trim()) return undefined;
+  return (SIGN_UP.toLowerCase().match(/[^\s,;]+/g) ?? []).map((typed) => {
+    const entry = typed.replace(/^\*?@/, "");
+    if (emailSchema.safeParse(entry.includes("@") ? entry : `name@${entry}`).success) return entry;
+    return refuse("SIGN_UP must list addresses and domains, such as ada@example.com,example.org.");
+  });
+}
+
 export function readLogLevel({ LOG_LEVEL }: NodeJS.ProcessEnv): string {
   const level = LOG_LEVEL?.toLowerCase() || "warn";
   return LOG_LEVELS.includes(level) ? level : refuse("LOG_LEVEL must be error, warn or info.");

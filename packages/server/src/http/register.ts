@@ -6,15 +6,17 @@ import {
   type Route,
   type RouteName,
 } from "@smartlock/domain";
-import type { FastifyInstance, FastifyRequest, FastifySchemaCompiler } from "fastify";
+import type { FastifyInstance, FastifyRequest } from "fastify";
+import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
 import { z } from "zod";
-import { HttpError, invalid } from "../common/errors";
+import { HttpError } from "../common/errors";
 import { SIZE_LIMITS } from "../common/limits";
 import type { Session } from "../queries/sessions";
 import { handlers } from "../routes";
 import type { Services } from "../routes/handler";
 import { findSession } from "../rules/sessions";
 import { requireSignature } from "./signature";
+import { UnreadReplies } from "./unreadReplies";
 
 type AnyHandler = (services: Services, call: object) => Promise<unknown>;
 
@@ -22,6 +24,8 @@ const paramsSchema = z.object({ id: idSchema });
 
 export function registerRoutes(app: FastifyInstance, services: Services): void {
   const sessions = new WeakMap<FastifyRequest, Session>();
+  const unread = new UnreadReplies();
+  app.setValidatorCompiler(validatorCompiler).setSerializerCompiler(serializerCompiler);
 
   async function requireSession(request: FastifyRequest): Promise<void> {
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? "")?.[1];
@@ -31,7 +35,7 @@ export function registerRoutes(app: FastifyInstance, services: Services): void {
   }
 
   async function limitByAddress(request: FastifyRequest): Promise<void> {
-    services.limiter.spend("signIns", request.ip);
+    await services.limiter.spend("signIns", request.ip);
   }
 
   for (const [name, route] of Object.entries(routes) as [RouteName, Route][]) {
@@ -52,10 +56,14 @@ export function registerRoutes(app: FastifyInstance, services: Services): void {
         ...(route.body && { body: route.body }),
         response: { 200: route.reply, default: apiErrorSchema },
       },
-      validatorCompiler,
-      // Replies are built field by field, so a second pass through their schemas would only cost.
-      serializerCompiler: () => (reply) => JSON.stringify(reply),
+
       onRequest: route.open ? limitByAddress : requireSession,
+      async onSend(request, reply, payload) {
+        const session = sessions.get(request);
+        if (session && typeof payload === "string")
+          unread.admit(session.account_id, reply, payload.length);
+        return payload;
+      },
       handler(request, reply) {
         const { body, query, params } = request;
         if (needsSignature(route)) {
@@ -73,14 +81,3 @@ function bodyLimit(name: RouteName, route: Route): number {
   if (route.open) return SIZE_LIMITS.openBodyBytes;
   return name === "saveGrants" ? SIZE_LIMITS.grantBatchBytes : SIZE_LIMITS.bodyBytes;
 }
-
-const validatorCompiler: FastifySchemaCompiler<unknown> =
-  ({ schema }) =>
-  (input: unknown) => {
-    const result = (schema as z.ZodType).safeParse(input);
-    if (result.success) return { value: result.data };
-    const { message, path } = result.error.issues[0]!;
-    // The rules write whole sentences for users; zod's own phrases need the field's name.
-    if (message.endsWith(".")) return { error: invalid(message) };
-    return { error: invalid(`${path.join(".") || "The request"} is not valid. ${message}.`) };
-  };

@@ -9,7 +9,8 @@ import { checkCode, mailCode, spendCode } from "../rules/codes";
 import type { Context } from "../rules/context";
 import { cancelTransfers } from "../rules/endTransfers";
 import { endSessions, startSession } from "../rules/sessions";
-import { Write } from "../storage/write";
+import { requireSignUpAllowed } from "../rules/signUp";
+import type { Write } from "../storage/write";
 import type { Handlers } from "./handler";
 
 type SignedIn = RouteReply<"recover">;
@@ -24,8 +25,9 @@ export const authHandlers: Handlers<"signIn" | "recover" | "requestReset" | "res
   async signIn(context, { body, caller }) {
     const { email, code, keys } = body;
     if (await findAccount(context.store.db, email)) return signInBy("password", context, body);
+    await requireSignUpAllowed(context, email);
     if (code === undefined) {
-      limitCodes(context, email, caller.address);
+      await limitCodes(context, email, caller.address);
       await mailCode(context, email, "sign-in");
       return { status: "code_sent" };
     }
@@ -49,7 +51,7 @@ export const authHandlers: Handlers<"signIn" | "recover" | "requestReset" | "res
   recover: (context, { body }) => signInBy("recovery_key", context, body),
 
   async requestReset(context, { body: { email }, caller }) {
-    limitCodes(context, email, caller.address);
+    await limitCodes(context, email, caller.address);
     if (await findAccount(context.store.db, email)) await mailCode(context, email, "reset");
     return {};
   },
@@ -82,9 +84,13 @@ export const authHandlers: Handlers<"signIn" | "recover" | "requestReset" | "res
   },
 };
 
-function limitCodes({ limiter }: Context, email: string, clientAddress: string): void {
-  limiter.spend("codesByClient", clientAddress);
-  limiter.spend("codesByEmail", email);
+async function limitCodes(
+  { limiter }: Context,
+  email: string,
+  clientAddress: string
+): Promise<void> {
+  await limiter.spend("codesByClient", clientAddress);
+  await limiter.spend("codesByEmail", email);
 }
 
 function freshKeys(
@@ -103,7 +109,7 @@ async function signInBy(
   const { hash, key, name } = SECRETS[kind];
   const { email, secret } = credentials;
   // Counted first and given back on success, so that guesses sent at once cannot all slip through.
-  limiter.spend("wrongSecrets", `${kind} ${email}`);
+  await limiter.spend("wrongSecrets", `${kind} ${email}`);
   const known = await findAccount(store.db, email);
   const reply = await store.write(known?.id ?? email, async (write) => {
     // Read again under the account's lock: a session must not outlive a password being changed.
@@ -114,7 +120,7 @@ async function signInBy(
     const session = await signedIn(context, write, account, credentials);
     return { ...session, account_key_enc: account[key]! };
   });
-  limiter.refund("wrongSecrets", `${kind} ${email}`);
+  await limiter.refund("wrongSecrets", `${kind} ${email}`);
   return reply;
 }
 

@@ -28,7 +28,7 @@ export const carrierHandlers: Handlers<"listFrames" | "uploadReports" | "remoteU
     }),
 
   async remoteUnlock({ store, limiter, realtime }, { id, body: { envelope = null }, caller }) {
-    limiter.spend("unlocks", caller.account_id);
+    await limiter.spend("unlocks", caller.account_id);
     const { lock, grants } = await authorisedLockAndGrants(
       store.db,
       caller,

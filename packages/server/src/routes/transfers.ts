@@ -1,5 +1,5 @@
 import { isTransferOpen, type Transfer } from "@smartlock/domain";
-import { conflict, HttpError, keyChanged, lockRemoving } from "../common/errors";
+import { conflict, keyChanged, lockRemoving, type HttpError } from "../common/errors";
 import { presentTransfer } from "../presenters/transfers";
 import { findAccount, type AccountRow } from "../queries/accounts";
 import type { Session } from "../queries/sessions";
@@ -21,16 +21,16 @@ export const transferHandlers: Handlers<
   "findRecipient" | "sendTransfer" | "acceptTransfer" | "declineTransfer" | "cancelTransfer"
 > = {
   async findRecipient({ store, limiter }, { id, body, caller }) {
-    limiter.spend("transfers", caller.account_id);
+    await limiter.spend("transfers", caller.account_id);
     await authorisedLock(store.db, caller, "lock.transfer", id);
     const { public_key } = await recipientAt(store.db, body.email, caller);
     return { public_key };
   },
 
-  sendTransfer: ({ store, limiter }, { body, caller }) =>
-    store.write(caller.account_id, async (write) => {
+  async sendTransfer({ store, limiter }, { body, caller }) {
+    await limiter.spend("transfers", caller.account_id);
+    return store.write(caller.account_id, async (write) => {
       const { db, now } = write;
-      limiter.spend("transfers", caller.account_id);
       const known = await findTransfer(db, body.id);
       if (known) return presentTransfer(authorise(caller, "transfer.offer", known));
 
@@ -68,7 +68,8 @@ export const transferHandlers: Handlers<
       await insertTransfer(db, transfer);
       await announce(write, { type: "transfers", transfers: [transfer] });
       return presentTransfer(transfer);
-    }),
+    });
+  },
 
   async acceptTransfer({ store }, { id, caller }) {
     // Checked first, so that only a real acceptance makes every other writer wait.

@@ -1,9 +1,9 @@
 import type { Clock, RandomBytes } from "@smartlock/protocol";
 import type { FastifyBaseLogger } from "fastify";
-import { Background } from "../common/background";
+import type { Background } from "../common/background";
 import type { Mailer } from "../common/mail";
-import { RateLimiter } from "../common/rateLimiter";
-import { Store } from "../storage/store";
+import type { RateLimiter } from "../common/rateLimiter";
+import type { Store } from "../storage/store";
 
 export interface Context {
   store: Store;
@@ -13,6 +13,8 @@ export interface Context {
   random: RandomBytes;
   mailer: Mailer;
   limiter: RateLimiter;
+  /** The addresses and domains that may make accounts and invite others to. Without it, anyone may. */
+  signUp?: string[];
   background: Background;
   log: FastifyBaseLogger;
 }

@@ -1,50 +1,82 @@
+import { DAY_MS } from "@smartlock/domain";
 import { uniq } from "es-toolkit";
-import { loadAccount } from "../queries/accounts";
-import { deleteInvite, findInvited, insertInvites } from "../queries/invites";
-import { Write } from "../storage/write";
+import type { Mail } from "../common/mail";
+import { loadAccount, type AccountRow } from "../queries/accounts";
+import {
+  deleteInvitesWaitingSince,
+  markInviteUnmailed,
+  ownersWithWaitingInvites,
+  queueInvites,
+  takeInvites,
+} from "../queries/invites";
+import type { Write } from "../storage/write";
 import type { GrantChange } from "./announce";
 import type { Context } from "./context";
+import { isListedForSignUp } from "./signUp";
 
-/** Returns the addresses to mail: each owner invites an address once, whatever the number of locks. */
-export async function recordInvites(
-  { limiter }: Context,
-  { db }: Write,
+const INVITES_PER_DAY = { firstWeek: 20, firstMonth: 200, later: 2000, toOneAddress: 5 };
+const INVITE_WAITS_MS = 7 * DAY_MS;
+
+/** Each owner invites an address once, whatever the number of locks. Returns whether mail waits. */
+export function recordInvites(
+  write: Write,
   ownerId: string,
   changes: GrantChange[]
-): Promise<string[]> {
-  const emails = uniq(
-    changes.flatMap(({ after: { intent, account } }) =>
-      intent.invite_email && !intent.revoked && account?.id !== ownerId ? [intent.invite_email] : []
-    )
+): Promise<boolean> {
+  const emails = changes.flatMap(({ after: { intent, account } }) =>
+    intent.invite_email && !intent.revoked && account?.id !== ownerId ? [intent.invite_email] : []
   );
-  const invited = await findInvited(db, ownerId, emails);
-  const fresh = emails.filter((email) => !invited.has(email) && limiter.allows("invites", ownerId));
-  await insertInvites(db, ownerId, fresh);
-  return fresh;
+  return queueInvites(write, ownerId, uniq(emails));
 }
 
-/** An invitation that cannot be mailed is forgotten, so that the next save of the grant tries again. */
-export async function mailInvites(
-  { store, mailer, log }: Context,
-  ownerId: string,
-  emails: string[]
-): Promise<void> {
+/** Mails what today's allowance has room for. The rest, and any that fail, go on waiting. */
+export async function mailInvites(context: Context, ownerId: string): Promise<void> {
+  const { store, mailer, log } = context;
   const owner = await loadAccount(store.db, ownerId);
-  // Anyone can choose a display name, so the proven address goes beside it.
-  const sender = owner.display_name ? `${owner.display_name} (${owner.email})` : owner.email;
+  if (!isListedForSignUp(context, owner.email)) return;
+  // One subject for all owners, since a recipient's allowance is shared among them.
+  const emails = await store.write("invitations", (write) =>
+    takeInvites(write, ownerId, {
+      since: write.now - DAY_MS,
+      fromOwner: dailyAllowance(write.now - owner.created_at),
+      toRecipient: INVITES_PER_DAY.toOneAddress,
+    })
+  );
   for (const email of emails) {
     try {
-      await mailer.send({
-        to: email,
-        subject: `${owner.display_name || owner.email} has given you access in Smart Lock Manager`,
-        text:
-          `${sender} has given you access to a door.\n\n` +
-          `Sign in to the Smart Lock Manager app as ${email}, and look under My access. ` +
-          "If you have no account yet, signing in makes one.",
-      });
+      await mailer.send(invitation(owner, email));
     } catch (err) {
       log.error({ err }, "An invitation could not be mailed");
-      await deleteInvite(store.db, ownerId, email);
+      await markInviteUnmailed(store.db, ownerId, email);
     }
   }
+}
+
+export async function mailWaitingInvites(context: Context): Promise<void> {
+  const { db } = context.store;
+  await deleteInvitesWaitingSince(db, context.clock.now() - INVITE_WAITS_MS);
+  for (const ownerId of await ownersWithWaitingInvites(db)) await mailInvites(context, ownerId);
+}
+
+function dailyAllowance(accountAgeMs: number): number {
+  if (accountAgeMs < 7 * DAY_MS) return INVITES_PER_DAY.firstWeek;
+  return accountAgeMs < 30 * DAY_MS ? INVITES_PER_DAY.firstMonth : INVITES_PER_DAY.later;
+}
+
+/** What a mail program might turn into a link or a number to call. */
+const LINK_LIKE = /[/:@]|[.。]\S|\d{3}/;
+
+function invitation({ display_name, email }: AccountRow, to: string): Mail {
+  // Anyone can choose a display name, so the proven address goes beside it.
+  const isPlainName = display_name && !LINK_LIKE.test(display_name.normalize("NFKC"));
+  const sender = isPlainName ? `${display_name} (${email})` : email;
+  return {
+    to,
+    subject: "You have been given access in Smart Lock Manager",
+    text:
+      `${sender} has given you access to a door.\n\n` +
+      `Sign in to the Smart Lock Manager app as ${to}, and look under My access. ` +
+      "If you have no account yet, signing in makes one.\n\n" +
+      "If you do not know the sender, ignore this mail. They cannot send you another.",
+  };
 }

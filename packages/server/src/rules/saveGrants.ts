@@ -13,7 +13,7 @@ import { findAccountsBy } from "../queries/accounts";
 import { findGrants, type StoredGrant } from "../queries/grants";
 import { changeLock, findLocks, type LockRecord, type StoredLock } from "../queries/locks";
 import { findReceipts, receiptKey } from "../queries/receipts";
-import { Write } from "../storage/write";
+import type { Write } from "../storage/write";
 import type { GrantChange } from "./announce";
 import { isAllowed, type Caller } from "./authorise";
 import type { Context } from "./context";
@@ -31,7 +31,7 @@ export async function saveGrants(
   saves: GrantSave[]
 ): Promise<(Grant | HttpError)[]> {
   const ownerId = caller.account_id;
-  const { results, invited } = await context.store.write(ownerId, async (write) => {
+  const { results, mailWaits } = await context.store.write(ownerId, async (write) => {
     const { db, now } = write;
     const intents = saves.map(({ grant }) => grant);
     const ids = intents.map(({ id }) => id);
@@ -66,9 +66,9 @@ export async function saveGrants(
     const changed = [...changes.values()];
     await storeGrants(write, changed);
     await writeLocks(write, withoutEntriesNowKnown(locks, changes));
-    return { results, invited: await recordInvites(context, write, ownerId, changed) };
+    return { results, mailWaits: await recordInvites(write, ownerId, changed) };
   });
-  if (invited.length > 0) context.background.run(() => mailInvites(context, ownerId, invited));
+  if (mailWaits) context.background.run(() => mailInvites(context, ownerId));
   return results;
 }
 

@@ -1,5 +1,4 @@
 import Sqlite from "better-sqlite3";
-import { zipObject } from "es-toolkit";
 import type { FastifyBaseLogger } from "fastify";
 import { Kysely, PostgresDialect, SqliteDialect, type SqliteStatement } from "kysely";
 import pg from "pg";
@@ -34,9 +33,11 @@ function openSqlite(path: string): Engine {
   // Kysely prepares every statement afresh, which costs more than running most of ours.
   const statements = new Map<string, SqliteStatement>();
   function prepare(sql: string): SqliteStatement {
+    // SQLite rolls back by itself on a full disk. A second rollback would fail, and hide that cause.
+    if (sql === "rollback" && !file.inTransaction) return prepare("select 1");
     const known = statements.get(sql);
     if (known) return known;
-    const statement = withQuickRows(file.prepare(sql));
+    const statement = file.prepare(sql);
     if (statements.size >= STATEMENT_CACHE.entries) statements.clear();
     if (sql.length <= STATEMENT_CACHE.longestSql) statements.set(sql, statement);
     return statement;
@@ -45,22 +46,6 @@ function openSqlite(path: string): Engine {
   const dialect = new SqliteDialect({ database: { prepare, close: () => void file.close() } });
   const db = new Kysely<Tables>({ dialect });
   return { db, postgres: null, close: () => db.destroy() };
-}
-
-/** The driver's own row objects take longer to make than a lookup by key takes to run. */
-function withQuickRows(statement: Sqlite.Statement): SqliteStatement {
-  if (!statement.reader) return statement;
-  const names = statement.columns().map(({ name }) => name);
-  const toRow = (values: unknown): object => zipObject(names, values as unknown[]);
-  statement.raw();
-  return {
-    reader: true,
-    all: (parameters) => statement.all(parameters).map(toRow),
-    run: (parameters) => statement.run(parameters),
-    *iterate(parameters) {
-      for (const values of statement.iterate(parameters)) yield toRow(values);
-    },
-  };
 }
 
 function openPostgres(url: string, log: FastifyBaseLogger): Engine {
