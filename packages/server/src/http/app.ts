@@ -1,3 +1,4 @@
+import compress from "@fastify/compress";
 import swagger from "@fastify/swagger";
 import { SIGNATURE_HEADER } from "@smartlock/protocol";
 import Fastify, { type FastifyInstance, type FastifyServerOptions } from "fastify";
@@ -28,6 +29,8 @@ export async function createApp({ trustProxy, logger }: AppOptions): Promise<Fas
   acceptJsonBodies(app);
   addSecurityHeaders(app);
 
+  // Replies only: a compressed request could unpack to any size.
+  await app.register(compress, { encodings: ["gzip"], globalDecompression: false });
   await app.register(swagger, {
     openapi: {
       openapi: "3.1.0",

@@ -19,8 +19,8 @@ export async function serveWebApp(
       root: resolve(webRoot),
       cacheControl: false,
       allowedPath: (path) => !NOT_THE_APP.test(path),
-      setHeaders: (response, path) =>
-        response.setHeader(
+      setHeaders: (reply, path) =>
+        reply.header(
           "cache-control",
           FINGERPRINTED.test(path) ? "public, max-age=31536000, immutable" : "no-cache"
         ),
