@@ -36,6 +36,8 @@ export interface ServerOptions extends AppOptions {
 export interface Server {
   /** Not yet ready, so that more plugins can be registered. */
   app: FastifyInstance;
+  /** There were no tables until this start. */
+  createdDatabase: boolean;
   acceptSocket(socket: PeerSocket): void;
   /** Finishes the requests and background work under way, then closes the database. */
   close(): Promise<void>;
@@ -48,8 +50,10 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   const engine = openEngine(options.database, app.log);
   let context: Context;
   let realtime: Realtime;
+  let createdDatabase: boolean;
   try {
-    const epoch = await migrate(engine, random);
+    const { epoch, created } = await migrate(engine, random);
+    createdDatabase = created;
     const store = new Store(engine, clock, random);
     const limiter = new RateLimiter((rate) => createRateCounter(engine, rate), options.rateLimits);
     context = { store, epoch, clock, random, mailer, limiter, signUp, background, log: app.log };
@@ -75,5 +79,10 @@ export async function createServer(options: ServerOptions): Promise<Server> {
       .catch((err: unknown) => app.log.error({ err }, "Gateways were left online"));
     await engine.close();
   });
-  return { app, acceptSocket: (socket) => realtime.accept(socket), close: once(() => app.close()) };
+  return {
+    app,
+    createdDatabase,
+    acceptSocket: (socket) => realtime.accept(socket),
+    close: once(() => app.close()),
+  };
 }

@@ -1,6 +1,7 @@
 import { Refusal } from "@smartlock/domain";
 import { backupDatabase, consoleMailer, smtpMailer } from "@smartlock/server";
 import { isIPv6 } from "node:net";
+import { resolve } from "node:path";
 import { causeOf, note } from "../output/terminal";
 import { claimData, listen, openServer, shutDown, type Running } from "./listen";
 import { readDatabase, readMail, readSignUp, readTrustProxy } from "./settings";
@@ -26,6 +27,12 @@ export async function serve({ port, host, data }: ServeOptions): Promise<Running
 
   try {
     const url = `http://${isIPv6(host) ? `[${host}]` : host}:${await listen(server, host, port)}`;
+    if (server.createdDatabase) {
+      const place = "sqlite" in database ? `in ${resolve(data)}` : "at DATABASE_URL";
+      note(
+        `Created an empty database ${place}. If you already have one, check --data and DATABASE_URL.`
+      );
+    }
     if (!mail) note("SMTP_URL is not set, so mail is printed here and not sent.");
     return { url, greeting: `Smart Lock Manager is at ${url}`, close };
   } catch (error) {

@@ -12,17 +12,20 @@ const SQLITE: ColumnTypes = { key: "text", serial: "integer primary key autoincr
 
 const POSTGRES: ColumnTypes = { key: 'text collate "C"', serial: "bigserial primary key" };
 
-/** Brings the schema up to date, all or nothing, and returns the feed's epoch. */
-export function migrate(engine: Engine, random: RandomBytes): Promise<string> {
+/** Brings the schema up to date, all or nothing. Says the feed's epoch, and if it made the tables. */
+export function migrate(
+  engine: Engine,
+  random: RandomBytes
+): Promise<{ epoch: string; created: boolean }> {
   // The migrator opens no transaction on SQLite, and refuses to run in one of Kysely's own.
   return engine.db.connection().execute(async (db) => {
     await sql`begin`.execute(db);
     try {
       if (engine.postgres) await lockDatabase(db);
-      await applySteps(db, engine.postgres ? POSTGRES : SQLITE);
+      const versionBefore = await applySteps(db, engine.postgres ? POSTGRES : SQLITE);
       const epoch = await findOrStartEpoch(db, random);
       await sql`commit`.execute(db);
-      return epoch;
+      return { epoch, created: versionBefore === 0 };
     } catch (error) {
       await Promise.allSettled([sql`rollback`.execute(db)]);
       throw error;
@@ -31,12 +34,12 @@ export function migrate(engine: Engine, random: RandomBytes): Promise<string> {
 }
 
 /** `schema_version` counts the applied steps. Every release reads it to refuse a newer database. */
-async function applySteps(db: Db, types: ColumnTypes): Promise<void> {
+async function applySteps(db: Db, types: ColumnTypes): Promise<number> {
   const latest = Object.keys(MIGRATIONS).length;
   await sql`create table if not exists schema_version (version integer not null)`.execute(db);
   const stored = await db.selectFrom("schema_version").select("version").executeTakeFirst();
   const version = stored?.version ?? 0;
-  if (version === latest) return;
+  if (version === latest) return version;
   if (version > latest) {
     throw new Error(
       `This database is from a newer release of Smart Lock Manager: its format is ${version}, ` +
@@ -63,6 +66,7 @@ async function applySteps(db: Db, types: ColumnTypes): Promise<void> {
   }
   await db.deleteFrom("schema_version").execute();
   await db.insertInto("schema_version").values({ version: latest }).execute();
+  return version;
 }
 
 /** Without the savepoint, PostgreSQL would refuse the migrator's clean-up and hide the cause. */
