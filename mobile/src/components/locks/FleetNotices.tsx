@@ -2,15 +2,34 @@ import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
 import { UnfinishedPairings } from "@/components/pairing/UnfinishedPairings";
 import { OpenTransfers } from "@/components/transfers/OpenTransfers";
+import { BluetoothOffer } from "@/components/unlock/BluetoothNotice";
+import { useClientState } from "@/hooks/useClient";
+import { setPreferences, usePreferences } from "@/stores/preferences";
+
+const BLUETOOTH_OFFER = "bluetooth";
 
 export function FleetNotices(): ReactElement {
   const router = useRouter();
   return (
     <>
+      <FleetBluetoothOffer />
       <OpenTransfers />
       <UnfinishedPairings
         onPairAgain={(lock) => router.push({ pathname: "/add-lock", params: { lock } })}
       />
     </>
+  );
+}
+
+/** A device that signs in to an account with locks has not been asked by pairing one. */
+function FleetBluetoothOffer(): ReactElement | null {
+  const hasLocks = useClientState(({ locks }) => locks.size > 0);
+  const dismissed = usePreferences((preferences) => preferences.dismissed);
+  if (!hasLocks || dismissed.includes(BLUETOOTH_OFFER)) return null;
+  return (
+    <BluetoothOffer
+      purpose="to open and update the locks near you"
+      onDismiss={() => setPreferences({ dismissed: [...dismissed, BLUETOOTH_OFFER] })}
+    />
   );
 }

@@ -5,6 +5,7 @@ import { GroupPicker } from "@/components/groups/GroupPicker";
 import { useMoveLocks } from "@/components/groups/useMoveLocks";
 import { JustPaired } from "@/components/pairing/JustPaired";
 import { Card, Chip, Column, Row, SwitchRow, Text } from "@/components/ui";
+import { BluetoothOffer } from "@/components/unlock/BluetoothNotice";
 import { UnlockButton } from "@/components/unlock/UnlockButton";
 import { useAction } from "@/hooks/useAction";
 import { useClient, useClientState } from "@/hooks/useClient";
@@ -22,6 +23,9 @@ export function LockSummary({ lockId }: { lockId: string }): ReactElement | null
       <JustPaired lockId={lockId} />
       <OfflineBanner />
       <LockProblems lock={lock} />
+      {lock.unlock.via === null && (
+        <BluetoothOffer purpose="to open this lock and send it changes" />
+      )}
       <UnlockButton lockId={lockId} route={lock.unlock} />
       <Card>
         <Row wrap justify="space-between" align="flex-start" gap="xs">

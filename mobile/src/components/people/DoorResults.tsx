@@ -15,6 +15,7 @@ import {
   Text,
   Touchable,
 } from "@/components/ui";
+import { BluetoothOffer } from "@/components/unlock/BluetoothNotice";
 import { useAction } from "@/hooks/useAction";
 import { useClient } from "@/hooks/useClient";
 import { useTheme } from "@/themes";
@@ -66,6 +67,9 @@ export function DoorResults(props: Props): ReactElement {
           tone={confirmed === total ? "success" : "accent"}
         />
       </Column>
+      {waiting.some(({ lock_id }) => locks.get(lock_id)?.unlock.via === null) && (
+        <BluetoothOffer purpose="to send this to the locks near you" />
+      )}
       {waitingNotes(grants, locks).map((note) => (
         <Banner key={note.title} {...note} />
       ))}

@@ -7,6 +7,7 @@ import { useGrantForm } from "@/components/grants/form/useGrantForm";
 import { OnceLoaded } from "@/components/shell/OnceLoaded";
 import { Button, EmptyState, ProblemLine, Screen, useLeaveGuard } from "@/components/ui";
 import { chosenLockIds } from "@/components/locks/lockChoice";
+import { BluetoothOffer } from "@/components/unlock/BluetoothNotice";
 import { asRefusal, useAction } from "@/hooks/useAction";
 import { useClient, useClientState } from "@/hooks/useClient";
 import { countOf } from "@/utils/countOf";
@@ -53,6 +54,9 @@ function GiveAccessSteps(): ReactElement {
   const [choosing, setChoosing] = useState(chosen.size === 0);
   const [given, setGiven] = useState<Given[] | null>(null);
   const lockIds = useClientState(({ locks }) => [...chosen].filter((id) => locks.has(id)));
+  const someUnreachable = useClientState(({ locks }) =>
+    lockIds.some((id) => locks.get(id)?.unlock.via === null)
+  );
   const form = useGrantForm({ lockIds, personId: params.person });
   useLeaveGuard(form.dirty && given === null);
 
@@ -108,6 +112,7 @@ function GiveAccessSteps(): ReactElement {
         </>
       }
     >
+      {someUnreachable && <BluetoothOffer purpose="to send this to the locks near you" />}
       <ChosenLocks lockIds={lockIds} onPress={() => setChoosing(true)} />
       <GrantFields form={form} />
     </Screen>

@@ -9,10 +9,11 @@ interface Props {
   purpose: string;
   /** Leaves a gap under it, in a list that has none. */
   spaced?: boolean;
+  onDismiss?: () => void;
 }
 
 /** Says why Bluetooth cannot be used, and offers the way to put that right. */
-export function BluetoothNotice({ purpose, spaced }: Props): ReactElement | null {
+export function BluetoothNotice({ purpose, spaced, onDismiss }: Props): ReactElement | null {
   const { space } = useTheme();
   const obstacle = useBluetoothObstacle();
   if (!obstacle) return null;
@@ -24,7 +25,13 @@ export function BluetoothNotice({ purpose, spaced }: Props): ReactElement | null
         title={title}
         message={`It is needed ${purpose}. ${advice}`}
         action={action}
+        onDismiss={onDismiss}
       />
     </View>
   );
+}
+
+/** For screens that also work without Bluetooth: it shows only while a permission is missing. */
+export function BluetoothOffer(props: Props): ReactElement | null {
+  return useBluetoothObstacle()?.action ? <BluetoothNotice {...props} /> : null;
 }

@@ -15,6 +15,7 @@ import {
   TextField,
   useToast,
 } from "@/components/ui";
+import { BluetoothOffer } from "@/components/unlock/BluetoothNotice";
 import { useClientState } from "@/hooks/useClient";
 import { describeCredential } from "../wording";
 import { EnrolDialog } from "./EnrolDialog";
@@ -95,6 +96,7 @@ export function CredentialFields({ form, lockId, kind }: Props): ReactElement {
         );
       })}
       {listed.length === 0 && <ProblemLine message={form.errors[kind]} />}
+      <BluetoothOffer purpose="to enrol at the lock" />
       <Button
         label="Enrol at lock"
         spokenLabel={`Enrol at lock: ${noun.toLowerCase()}`}
