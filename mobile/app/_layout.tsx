@@ -12,7 +12,7 @@ import { DemoBar } from "@/components/shell/DemoBar";
 import { DeviceGate } from "@/components/shell/DeviceGate";
 import { PageSurfaces } from "@/components/shell/PageSurfaces";
 import { OverlayHost } from "@/components/ui";
-import { SIGNED_IN_ROUTES, SIGNED_OUT_ROUTES } from "@/constants/routes";
+import { OPEN_ROUTES, SIGNED_IN_ROUTES, SIGNED_OUT_ROUTES } from "@/constants/routes";
 import { AppLockGate } from "@/context/AppLockGate";
 import { DataProvider } from "@/context/DataProvider";
 import { ThemeProvider } from "@/context/ThemeProvider";
@@ -59,6 +59,9 @@ function Routes(): ReactElement {
             <Stack.Screen key={name} name={name} />
           ))}
         </Stack.Protected>
+        {OPEN_ROUTES.map((name) => (
+          <Stack.Screen key={name} name={name} />
+        ))}
       </Stack>
     </NavigationTheme>
   );

@@ -1,4 +1,4 @@
-// The root stack's routes. One that is in neither list would be open to all, so a test checks them.
+// The root stack's routes. One that is in no list would be open to all, so a test checks them.
 // The first of each list is where its users land.
 export const SIGNED_IN_ROUTES = [
   "(tabs)",
@@ -14,3 +14,6 @@ export const SIGNED_IN_ROUTES = [
 ];
 
 export const SIGNED_OUT_ROUTES = ["sign-in", "forgot-password"];
+
+/** The stores link to these. */
+export const OPEN_ROUTES = ["privacy", "delete-account"];

@@ -1,6 +1,6 @@
 import { existsSync, readdirSync } from "node:fs";
 import { join } from "node:path";
-import { SIGNED_IN_ROUTES, SIGNED_OUT_ROUTES } from "@/constants/routes";
+import { OPEN_ROUTES, SIGNED_IN_ROUTES, SIGNED_OUT_ROUTES } from "@/constants/routes";
 
 /** A folder with a layout is one route of the root stack; the files of any other are each one. */
 function routesIn(folder, prefix = "") {
@@ -13,6 +13,6 @@ function routesIn(folder, prefix = "") {
 }
 
 test("no route escapes the sign-in guard", () => {
-  const guarded = [...SIGNED_IN_ROUTES, ...SIGNED_OUT_ROUTES];
+  const guarded = [...SIGNED_IN_ROUTES, ...SIGNED_OUT_ROUTES, ...OPEN_ROUTES];
   expect(guarded.sort()).toEqual(routesIn(join(__dirname, "../../app")).sort());
 });

@@ -1,5 +1,6 @@
+import { router } from "expo-router";
 import type { PropsWithChildren, ReactElement } from "react";
-import { Column, IconBadge, Screen, Text, type IconName } from "@/components/ui";
+import { Button, Column, IconBadge, Screen, Text, type IconName } from "@/components/ui";
 import { useTheme } from "@/themes";
 
 interface Props extends PropsWithChildren {
@@ -27,6 +28,7 @@ export function AuthPage({ icon, title, message, children }: Props): ReactElemen
           </Text>
         </Column>
         {children}
+        <Button label="Privacy" variant="quiet" compact onPress={() => router.push("/privacy")} />
       </Column>
     </Screen>
   );

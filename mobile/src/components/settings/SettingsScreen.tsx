@@ -1,6 +1,7 @@
+import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { ServerAddressRow } from "@/components/shell/ServerAddressRow";
-import { Expander, ListRow, Screen, SelectField } from "@/components/ui";
+import { Button, Expander, ListRow, Screen, SelectField } from "@/components/ui";
 import { APP_NAME, APP_VERSION } from "@/constants/app";
 import { setPreferences, usePreferences } from "@/stores/preferences";
 import { LOOKS } from "@/themes";
@@ -29,8 +30,14 @@ export function SettingsScreen(): ReactElement {
       <Expander icon="information-circle" title="About">
         <ListRow label={APP_NAME} detail={`Version ${APP_VERSION}`} />
         <ServerAddressRow />
+        <ListRow label="Privacy" onPress={() => router.push("/privacy")} />
       </Expander>
       <SignOutButton />
+      <Button
+        label="Delete account"
+        variant="quiet"
+        onPress={() => router.push("/delete-account")}
+      />
     </Screen>
   );
 }
