@@ -1,11 +1,11 @@
 import { useEffect, useState, type PropsWithChildren, type ReactElement } from "react";
 import { AppState, BackHandler, Keyboard, StyleSheet, View } from "react-native";
 import { EmptyState, Screen } from "@/components/ui";
-import { useOverlays } from "@/components/ui/overlayStore";
 import { APP_NAME } from "@/constants/app";
 import { reportError } from "@/platform/crashReports";
 import { canCheckOwner, checkOwner, isCheckingOwner } from "@/platform/ownerCheck";
 import { setScreenCaptureAllowed } from "@/platform/screenCapture";
+import { useOverlays } from "@/stores/overlayStore";
 import { usePreferences } from "@/stores/preferences";
 
 async function mayOpen(): Promise<boolean> {

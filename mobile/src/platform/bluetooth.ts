@@ -2,7 +2,7 @@ import { systemClock, type Radio } from "@smartlock/protocol";
 import { once } from "es-toolkit";
 import { AppState, Linking, Platform } from "react-native";
 import { BleManager } from "react-native-ble-plx";
-import { showToast } from "@/components/ui/overlayStore";
+import { showToast } from "@/stores/overlayStore";
 import { bluetoothPermission } from "./ble/permission";
 import { createBleRadio } from "./ble/radio";
 import { reportError } from "./crashReports";

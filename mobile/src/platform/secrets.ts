@@ -1,7 +1,7 @@
 import type { SecretStore } from "@smartlock/client";
 import * as SecureStore from "expo-secure-store";
 import pLimit from "p-limit";
-import { openDatabase } from "./database";
+import { openDatabase } from "@/stores/database";
 
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 /** The keychain cannot list its keys, so they are listed under this one. */

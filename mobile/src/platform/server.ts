@@ -3,12 +3,12 @@ import axios from "axios";
 import { Platform } from "react-native";
 import { z } from "zod";
 import { BUILD } from "@/constants/app";
+import type { Demo } from "@/stores/preferences";
 
 const HEALTH_TIMEOUT_MS = 5000;
 
 const demoSchema = z.object({ email: z.string().optional(), password: z.string().optional() });
 const healthSchema = z.object({ demo: demoSchema.nullish() });
-export type Demo = z.infer<typeof demoSchema>;
 
 /** The web app talks to the server that served it. */
 export const SERVER_IS_FIXED = Platform.OS === "web";

@@ -1,7 +1,7 @@
 import type { Storage } from "@smartlock/client";
 import { chunk, partition } from "es-toolkit";
 import sortedIndex from "es-toolkit/compat/sortedIndex";
-import { KEYS_PER_CALL, openDatabase } from "./database";
+import { KEYS_PER_CALL, openDatabase } from "@/stores/database";
 
 /** Resolves once no other copy of the app uses the storage. A phone runs only one. */
 export async function claimStorage(_onWaiting: () => void): Promise<void> {}

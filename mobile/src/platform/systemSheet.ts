@@ -1,5 +1,5 @@
 import { Platform } from "react-native";
-import { useOverlays } from "@/components/ui/overlayStore";
+import { useOverlays } from "@/stores/overlayStore";
 
 /**
  * Opens a share sheet or a picker, with our dialogs out of its way. iOS does not report every way

@@ -1,9 +1,14 @@
 import pLimit from "p-limit";
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
-import { openDatabase } from "@/platform/database";
-import type { Demo } from "@/platform/server";
 import type { Look } from "@/themes";
+import { openDatabase } from "./database";
+
+/** The account that a demo server offers. */
+export interface Demo {
+  email?: string;
+  password?: string;
+}
 
 /** Choices that belong to this device and outlast a sign-out. Nothing here is secret. */
 interface Preferences {

@@ -2,11 +2,11 @@ import { createClient } from "@smartlock/client";
 import { openLink, systemClock } from "@smartlock/protocol";
 import { Simulator } from "@smartlock/simulator/core";
 import axios from "axios";
-import { useOverlays } from "@/components/ui/overlayStore";
 import { openBluetooth } from "@/platform/bluetooth";
 import { withDemoControls } from "@/platform/demoRadio";
 import { openClient } from "@/platform/openClient";
 import { random } from "@/platform/random";
+import { useOverlays } from "@/stores/overlayStore";
 import { setPreferences, usePreferences } from "@/stores/preferences";
 
 jest.mock("@smartlock/client", () => ({ createClient: jest.fn() }));

@@ -1,8 +1,8 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { AppState, Platform, Share, View } from "react-native";
 import { Dialog, OverlayHost, TextField } from "@/components/ui";
-import { ask } from "@/components/ui/overlayStore";
 import { shareMessage } from "@/platform/share";
+import { ask } from "@/stores/overlayStore";
 
 const mockPresenter = { isClosing: false };
 

@@ -1,7 +1,7 @@
 import type { Gateway } from "@smartlock/domain";
 import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
-import { LockGone } from "@/components/locks-settings/LockGone";
+import { LockGone } from "@/components/shell/LockGone";
 import { Screen } from "@/components/ui";
 import { useClientState } from "@/hooks/useClient";
 import { goBack } from "@/utils/goBack";

@@ -1,7 +1,7 @@
 import { useNavigation, useRouter } from "expo-router";
 import type { ReactElement } from "react";
-import { LockGone } from "@/components/locks-settings/LockGone";
 import { BottomTabs, type TabSpec } from "@/components/shell/BottomTabs";
+import { LockGone } from "@/components/shell/LockGone";
 import { Screen } from "@/components/ui";
 import { useLockTitle } from "./useLockTitle";
 

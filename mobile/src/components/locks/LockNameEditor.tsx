@@ -1,10 +1,10 @@
 import type { LockView } from "@smartlock/client";
 import { useState, type ReactElement } from "react";
+import { LockNameField } from "@/components/forms/LockNameField";
 import { Column, IconButton, useLeaveGuard } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
 import { useClient } from "@/hooks/useClient";
 import { useTheme } from "@/themes";
-import { LockNameField } from "./LockNameField";
 
 export function LockNameEditor({
   lock,

@@ -1,8 +1,8 @@
 import type { LockProblem, LockView } from "@smartlock/client";
 import { useRouter } from "expo-router";
-import type { Offer } from "@/components/ui/Banner";
 import { useAction } from "@/hooks/useAction";
 import { useClient } from "@/hooks/useClient";
+import type { Offer } from "@/stores/overlayStore";
 
 /** The button that helps with a problem, for those that need more than a walk to the door. */
 export function useRemedies(lock: LockView): Partial<Record<LockProblem["kind"], Offer>> {

@@ -1,8 +1,8 @@
 import { lockByHardwareId } from "@smartlock/client";
 import { UNGROUPED } from "@smartlock/domain";
 import { useState, type ReactElement } from "react";
+import { LockNameField } from "@/components/forms/LockNameField";
 import { GroupPicker } from "@/components/groups/GroupPicker";
-import { LockNameField } from "@/components/locks/LockNameField";
 import { Banner, Button, Field, Screen } from "@/components/ui";
 import { ValueButton } from "@/components/ui/SelectField";
 import { BluetoothNotice } from "@/components/unlock/BluetoothNotice";

@@ -1,7 +1,7 @@
-import type { Offer } from "@/components/ui/Banner";
 import { useAction } from "@/hooks/useAction";
 import { useClient, useClientState } from "@/hooks/useClient";
 import { openSystemSettings } from "@/platform/systemSettings";
+import type { Offer } from "@/stores/overlayStore";
 
 interface Obstacle {
   title: string;

@@ -1,4 +1,5 @@
 import type { PropsWithChildren, ReactElement } from "react";
+import type { Offer } from "@/stores/overlayStore";
 import { useTheme, type Tone } from "@/themes";
 import { Button } from "./Button";
 import { Icon, type IconName } from "./Icon";
@@ -13,12 +14,6 @@ export const TONE_ICONS: Record<Tone, IconName> = {
   warning: "warning",
   danger: "alert-circle",
 };
-
-export interface Offer {
-  label: string;
-  onPress: () => void;
-  busy?: boolean;
-}
 
 interface Props extends PropsWithChildren {
   message: string;

@@ -1,7 +1,7 @@
 import { useEffect, useId, type ReactElement } from "react";
+import { useOverlays } from "@/stores/overlayStore";
 import { DialogFrame, type DialogFrameProps } from "./DialogFrame";
 import { OverlayHost } from "./OverlayHost";
-import { useOverlays } from "./overlayStore";
 
 interface Props extends DialogFrameProps {
   /** Leave it out to show the dialog for as long as it is rendered. */

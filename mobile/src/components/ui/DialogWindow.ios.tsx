@@ -8,8 +8,8 @@ import {
 } from "react";
 import { AppState, Keyboard, ScrollView, StyleSheet, View } from "react-native";
 import { FullWindowOverlay } from "react-native-screens";
+import { useOverlays } from "@/stores/overlayStore";
 import type { DialogWindowProps } from "./DialogWindow";
-import { useOverlays } from "./overlayStore";
 
 // Modal uses these two, so that a list in a dialog scrolls by itself and not with the list that the
 // dialog was opened from. React Native's types leave them out.

@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactElement } from "react";
 import { Modal, Platform } from "react-native";
-import { useOverlays } from "./overlayStore";
+import { useOverlays } from "@/stores/overlayStore";
 
 export interface DialogWindowProps extends PropsWithChildren {
   title: string;

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { useOverlays } from "@/stores/overlayStore";
 import { useTheme } from "@/themes";
 import { Button } from "./Button";
 import { DialogFrame } from "./DialogFrame";
-import { useOverlays } from "./overlayStore";
 import { Toast } from "./Toast";
 
 /**

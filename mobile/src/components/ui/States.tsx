@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement } from "react";
 import { ActivityIndicator, View } from "react-native";
+import type { Offer } from "@/stores/overlayStore";
 import { useTheme, type Tone } from "@/themes";
-import type { Offer } from "./Banner";
 import { Button } from "./Button";
 import { IconBadge, type IconName } from "./Icon";
 import { Column } from "./Layout";

@@ -1,12 +1,12 @@
 import { useEffect, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useOverlays, type ToastNote } from "@/stores/overlayStore";
 import { useTheme } from "@/themes";
 import { TONE_ICONS } from "./Banner";
 import { Button } from "./Button";
 import { Icon } from "./Icon";
 import { Row } from "./Layout";
-import { useOverlays, type ToastNote } from "./overlayStore";
 import { Text } from "./Text";
 
 const SHORTEST_MS = 3000;

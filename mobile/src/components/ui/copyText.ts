@@ -1,5 +1,5 @@
 import { setStringAsync } from "expo-clipboard";
-import { showToast } from "./overlayStore";
+import { showToast } from "@/stores/overlayStore";
 
 /** Copies `text`, and says in a toast whether `what` (such as "PIN") was copied. */
 export async function copyText(what: string, text: string): Promise<boolean> {

@@ -18,7 +18,7 @@ export { Column, Divider, Row, Section } from "./Layout";
 export { ListRow } from "./ListRow";
 export { OptionPicker, type Option } from "./OptionPicker";
 export { OverlayHost } from "./OverlayHost";
-export { useConfirm, useToast } from "./overlayStore";
+export { useConfirm, useToast } from "@/stores/overlayStore";
 export { ProblemLine } from "./ProblemLine";
 export { Screen } from "./Screen";
 export { SearchField } from "./SearchField";

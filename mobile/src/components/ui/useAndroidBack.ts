@@ -1,7 +1,7 @@
 import { useFocusEffect } from "expo-router";
 import { useCallback } from "react";
 import { BackHandler, Platform } from "react-native";
-import { useOverlays } from "./overlayStore";
+import { useOverlays } from "@/stores/overlayStore";
 
 /** While the screen is on top, Android's Back calls `onBack`. With null it leaves the screen. */
 export function useAndroidBack(onBack: (() => void) | null): void {

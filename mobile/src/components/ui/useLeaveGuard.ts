@@ -1,6 +1,6 @@
 import { useNavigation } from "expo-router";
 import { useEffect, useRef } from "react";
-import { useConfirm } from "./overlayStore";
+import { useConfirm } from "@/stores/overlayStore";
 
 /**
  * Asks before a screen with unsaved input is left. Returns `release`: call it after a save, just

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { OnceLoaded } from "@/components/shell/OnceLoaded";
 import { EmptyState, Screen } from "@/components/ui";
+import { OnceLoaded } from "./OnceLoaded";
 
 export function LockGone({ title }: { title: string }): ReactElement {
   return (

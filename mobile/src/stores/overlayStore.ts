@@ -1,7 +1,13 @@
 import { AccessibilityInfo } from "react-native";
 import { create } from "zustand";
 import type { Tone } from "@/themes";
-import type { Offer } from "./Banner";
+
+/** A button on a toast, banner or empty screen. */
+export interface Offer {
+  label: string;
+  onPress: () => void;
+  busy?: boolean;
+}
 
 export interface Question {
   title: string;
