@@ -4,7 +4,7 @@ import { GroupPicker } from "@/components/groups/GroupPicker";
 import { useMoveLocks } from "@/components/groups/useMoveLocks";
 import { startGiveAccess } from "@/components/people/startGiveAccess";
 import { Button, Row } from "@/components/ui";
-import { keepChoice } from "./lockChoice";
+import { keepChoice } from "@/utils/lockChoice";
 import type { LockSelection } from "./useLockSelection";
 
 export function SelectionActions({ selection }: { selection: LockSelection }): ReactElement {

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { keepChoice } from "@/components/locks/lockChoice";
+import { keepChoice } from "@/utils/lockChoice";
 
 /** Opens "Give access" with these locks chosen. */
 export function startGiveAccess(lockIds: string[]): void {

@@ -3,7 +3,6 @@ import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { EmailField } from "@/components/auth/AuthFields";
 import { FormProblem, problemOf } from "@/components/forms/FormProblem";
-import { chosenLockIds } from "@/components/locks/lockChoice";
 import { nameLocks } from "@/components/people/peopleWords";
 import { LockGone } from "@/components/shell/LockGone";
 import { Banner, Button, Screen, Text, useConfirm, useLeaveGuard, useToast } from "@/components/ui";
@@ -12,6 +11,7 @@ import { useClient, useClientState } from "@/hooks/useClient";
 import { ownerAllows } from "@/platform/ownerCheck";
 import { countOf } from "@/utils/countOf";
 import { goBack } from "@/utils/goBack";
+import { chosenLockIds } from "@/utils/lockChoice";
 import { TransferTerms } from "./TransferTerms";
 
 export function TransferLockScreen(): ReactElement {
