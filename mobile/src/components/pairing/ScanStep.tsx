@@ -1,10 +1,10 @@
 import { useEffect, useState, type ReactElement } from "react";
 import { CardList } from "@/components/lists/CardList";
 import { Button, Column, EmptyState, Loading, Row, Screen, Spinner, Text } from "@/components/ui";
+import { useBluetoothObstacle } from "@/hooks/useBluetoothObstacle";
 import { useTheme } from "@/themes";
 import { NearbyLockCard } from "./NearbyLockCard";
 import { UnfinishedPairings } from "./UnfinishedPairings";
-import { useBluetoothObstacle } from "./useBluetoothObstacle";
 import { useNearbyLocks } from "./useNearbyLocks";
 
 const PATIENCE_MS = 5000;

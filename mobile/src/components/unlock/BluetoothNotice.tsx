@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { useBluetoothObstacle } from "@/components/pairing/useBluetoothObstacle";
 import { Banner } from "@/components/ui";
+import { useBluetoothObstacle } from "@/hooks/useBluetoothObstacle";
 import { useTheme } from "@/themes";
 
 interface Props {

@@ -1,7 +1,7 @@
-import { useAction } from "@/hooks/useAction";
-import { useClient, useClientState } from "@/hooks/useClient";
 import { openSystemSettings } from "@/platform/systemSettings";
 import type { Offer } from "@/stores/overlayStore";
+import { useAction } from "./useAction";
+import { useClient, useClientState } from "./useClient";
 
 interface Obstacle {
   title: string;
