@@ -3,7 +3,7 @@ import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { FormProblem, problemOf } from "@/components/forms/FormProblem";
 import { Banner, Button, Screen, Text, TextField, useConfirm, useToast } from "@/components/ui";
-import type { Question } from "@/components/ui/overlayStore";
+import type { Question } from "@/stores/overlayStore";
 import { BluetoothOffer } from "@/components/unlock/BluetoothNotice";
 import { APP_NAME } from "@/constants/app";
 import { useAction } from "@/hooks/useAction";
