@@ -2,6 +2,8 @@ import {
   BASIC_CAPABILITIES,
   BASIC_FEATURES,
   clockErrorMinutes,
+  isClockWrong,
+  MINUTE_MS,
   type AccessEvent,
   type Cursor,
   type GrantIntent,
@@ -103,11 +105,31 @@ export function advanceCursor(cursor: Cursor, read: ReportBody["read"]): Cursor 
   return { rev: advance("rev"), seq: advance("seq") };
 }
 
+/** The carrier's time for a report, unless its clock was wrong: then the lock's own clock dates it. */
+export function timeOfReading(
+  lock: LockStatus,
+  { body }: Report,
+  readAt: number | null,
+  now: number
+): number {
+  if (readAt !== null && clockErrorMinutes(readAt, now) <= 0) return readAt;
+  return body ? Math.min(now, Math.max(0, body.now - lock.clock_error_minutes * MINUTE_MS)) : now;
+}
+
+export function eventClockError(event: LockEvent, body: ReportBody, readAt: number): number {
+  const { clock_correction: corrected } = body;
+  const reading =
+    corrected && event.seq <= corrected.seq
+      ? corrected
+      : { clock_error_minutes: clockErrorOf(body, readAt) };
+  return !event.unsure && isClockWrong(reading) ? reading.clock_error_minutes : 0;
+}
+
 export function toAccessEvent(
   lockId: string,
   event: LockEvent,
   holder: Pick<GrantIntent, "person_id" | "holder_name"> | undefined,
-  origin: Pick<AccessEvent, "source" | "lost_before">
+  origin: Pick<AccessEvent, "source" | "lost_before" | "clock_error_minutes">
 ): AccessEvent {
   return {
     // Every carrier of an event arrives at the same id, so only true repeats are dropped.
@@ -123,7 +145,7 @@ export function toAccessEvent(
     reason: event.reason ?? null,
     open: event.open ?? null,
     occurred_at: event.at,
-    time_unsure: event.unsure ?? false,
+    time_unsure: event.unsure || origin.clock_error_minutes !== 0,
     ...origin,
   };
 }

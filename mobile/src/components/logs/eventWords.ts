@@ -1,5 +1,7 @@
 import {
+  describeClockError,
   formatDoorTime,
+  isClockWrong,
   isKnownZone,
   isOwnersUnlock,
   isSameZone,
@@ -28,5 +30,7 @@ export function eventTime(event: AccessEvent, doorZone: string, viewerZone: stri
   const foreign = isKnownZone(doorZone) && !isSameZone(doorZone, viewerZone);
   const zone = foreign ? ` (${zoneName(doorZone)} time)` : "";
   const time = formatDoorTime(event.occurred_at, doorZone) + zone;
+  if (isClockWrong(event))
+    return `Time unsure: ${time}, by a clock found ${describeClockError(event)}`;
   return event.time_unsure ? `Time unsure: ${time} or later` : time;
 }

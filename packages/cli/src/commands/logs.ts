@@ -1,9 +1,11 @@
 import {
   count,
+  describeClockError,
   describeDenial,
   eventMethodSchema,
   eventResultSchema,
   formatDoorTime,
+  isClockWrong,
   isOwnersUnlock,
   parseDoorTime,
   type AccessEvent,
@@ -40,6 +42,7 @@ function eventFormat({ state }: Run): Format<AccessEvent> {
         "reason",
         "occurred_at",
         "time_unsure",
+        "clock_error_minutes",
         "source",
         "seq",
         "slot",
@@ -51,7 +54,10 @@ function eventFormat({ state }: Run): Format<AccessEvent> {
       const lock = state().locks.get(event.lock_id);
       const notes = [
         event.reason && describeDenial(event.reason),
-        event.time_unsure && "Time unsure: the lock had lost its clock",
+        event.time_unsure &&
+          (isClockWrong(event)
+            ? `Time unsure: the lock's clock was found ${describeClockError(event)}`
+            : "Time unsure: the lock had lost its clock"),
         event.lost_before > 0 && `${count(event.lost_before, "event")} lost before this`,
       ];
       return {

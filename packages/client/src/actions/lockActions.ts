@@ -11,6 +11,7 @@ import { withLockField } from "../rules/stamping";
 import { isRefusal } from "../serverLink/api";
 import { changeKey, refuseIfKeyChangesPileUp } from "../serverLink/changeKey";
 import { dropLock } from "../serverLink/mergeLock";
+import { changeSettings } from "./changeSettings";
 import type { ActionContext } from "./context";
 import { blankGrant } from "./editGrant";
 import type { LockActions } from "./types";
@@ -54,6 +55,8 @@ export function createLockActions(current: () => ActionContext): LockActions {
         "group_id",
         () => groupId && groupRecords(current(), groupId)[0]!.id
       ),
+
+    changeSettings: async (lockIds, changes) => changeSettings(current(), lockIds, changes),
 
     setToggleMode: async (lockId, on) => setField(current(), [lockId], "toggle_mode", () => on),
 

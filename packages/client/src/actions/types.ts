@@ -9,6 +9,7 @@ import type {
   CredentialKind,
   LogFilter,
   ScheduleDraft,
+  Settings,
   SignedInDevice,
   Transfer,
 } from "@smartlock/domain";
@@ -67,6 +68,8 @@ export interface UnlockResult {
 export interface LockActions {
   rename(lockId: string, name: string): Promise<void>;
   move(lockIds: string[], groupId: string | null): Promise<void>;
+  /** Changes all of the locks or, if one lacks a setting, none. */
+  changeSettings(lockIds: string[], changes: Partial<Settings>): Promise<void>;
   setToggleMode(lockId: string, on: boolean): Promise<void>;
   setTimeZone(lockId: string, timeZone: string): Promise<void>;
   /** For owners and app users. Resolves on the lock's own answer, and is never queued. */

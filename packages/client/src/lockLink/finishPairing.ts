@@ -1,4 +1,10 @@
-import { SETTINGS_FIELDS, ZERO_STAMP, type Lock, type LockIntent } from "@smartlock/domain";
+import {
+  DEFAULT_SETTINGS,
+  SETTINGS_FIELDS,
+  ZERO_STAMP,
+  type Lock,
+  type LockIntent,
+} from "@smartlock/domain";
 import {
   ask,
   blankStatus,
@@ -8,6 +14,7 @@ import {
   type Link,
   type Report,
 } from "@smartlock/protocol";
+import { mapValues, pick } from "es-toolkit";
 import type { KeyContext } from "../keys/context";
 import { reportReader } from "../keys/keyring";
 import { proveSetting } from "../keys/proofs";
@@ -32,15 +39,14 @@ export function pairedIntent(
 ): LockIntent {
   const { name, time_zone, stamp } = candidate;
   const intent = {
+    ...pick(known ?? DEFAULT_SETTINGS, SETTINGS_FIELDS),
     name,
     time_zone,
     group_id: known?.group_id ?? null,
-    toggle_mode: known?.toggle_mode ?? false,
     removing: false,
     stamps: {
+      ...mapValues(DEFAULT_SETTINGS, () => stamp),
       name: stamp,
-      time_zone: stamp,
-      toggle_mode: stamp,
       group_id: known?.stamps.group_id ?? ZERO_STAMP,
     },
   };

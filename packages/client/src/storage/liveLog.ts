@@ -1,5 +1,5 @@
 import { newestFirst, type AccessEvent } from "@smartlock/domain";
-import { toAccessEvent, type ReportBody } from "@smartlock/protocol";
+import { eventClockError, toAccessEvent, type ReportBody } from "@smartlock/protocol";
 import { uniqBy } from "es-toolkit";
 import type { StorageContext } from "./context";
 
@@ -42,6 +42,7 @@ export class LiveLog {
       toAccessEvent(lockId, event, db.tables.grant.get(event.grant ?? ""), {
         source: "ble_sync",
         lost_before: index === 0 ? body.lost : 0,
+        clock_error_minutes: eventClockError(event, body, this.context.now()),
       })
     );
     await this.remember(events);

@@ -20,6 +20,10 @@ export const pendingOpSchema = z.object({
   op: z.enum(["save", "pair"]),
   attempts: z.number(),
   error: z.string().nullable(),
+  /** The record's stamps as the server was last known to have them. Absent for a new record. */
+  base: z.record(z.string(), z.string()).optional(),
+  /** This device's clock was found to be wrong while the change waited. */
+  misdated: z.boolean().optional(),
 });
 export type PendingOp = z.infer<typeof pendingOpSchema>;
 

@@ -29,8 +29,10 @@ export const accessEventSchema = z.object({
   /** True if it left the door held open, false if it locked it; null if it did neither. */
   open: z.boolean().nullable().default(null),
   occurred_at: instantSchema,
-  /** The lock had lost its clock, so `occurred_at` is only a lower bound. */
+  /** The lock's clock was wrong, or else lost, which makes `occurred_at` a lower bound. */
   time_unsure: z.boolean(),
+  /** How far ahead a wrong clock was when that was found, which may be after the event; else 0. */
+  clock_error_minutes: z.int().default(0),
   /** Events just before this one that the lock overwrote before anyone read them. */
   lost_before: counterSchema,
   source: z.enum(["ble_sync", "gateway"]),

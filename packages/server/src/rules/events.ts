@@ -1,5 +1,5 @@
 import type { AccessEvent } from "@smartlock/domain";
-import { toAccessEvent, type ReportBody } from "@smartlock/protocol";
+import { eventClockError, toAccessEvent, type Report, type ReportBody } from "@smartlock/protocol";
 import { compact, sortBy, uniq, uniqBy } from "es-toolkit";
 import { correctLostCounts, findHolders, insertNewEvents } from "../queries/events";
 import type { LockRecord } from "../queries/locks";
@@ -12,12 +12,15 @@ const MOST_EVENTS_PUSHED = 100;
 export async function storeEvents(
   write: Write,
   lock: LockRecord,
-  bodies: ReportBody[],
+  readings: { report: Report; readAt: number }[],
   source: AccessEvent["source"]
 ): Promise<void> {
   const added: number[] = [];
-  for (const body of bodies) {
-    if (body.events.length > 0) added.push(...(await storeBatch(write, lock, body, source)));
+  for (const {
+    report: { body },
+    readAt,
+  } of readings) {
+    if (body?.events.length) added.push(...(await storeBatch(write, lock, body, readAt, source)));
   }
   if (added.length === 0) return;
   const seqs = added.length > MOST_EVENTS_PUSHED ? null : added;
@@ -28,6 +31,7 @@ async function storeBatch(
   { db }: Write,
   lock: LockRecord,
   body: ReportBody,
+  readAt: number,
   source: AccessEvent["source"]
 ): Promise<number[]> {
   const events = sortBy(
@@ -36,7 +40,11 @@ async function storeBatch(
   );
   const holderById = await findHolders(db, lock.id, compact(events.map(({ grant }) => grant)));
   const rows = events.map((event, index): Tables["events"] => {
-    const origin = { source, lost_before: index === 0 ? body.lost : 0 };
+    const origin = {
+      source,
+      lost_before: index === 0 ? body.lost : 0,
+      clock_error_minutes: eventClockError(event, body, readAt),
+    };
     const holder = holderById.get(event.grant ?? "");
     const { holder_name: _, ...row } = toAccessEvent(lock.id, event, holder, origin);
     const open = row.open === null ? null : Number(row.open);

@@ -51,6 +51,6 @@ export async function ingestReports(
   const bodies = compact(readings.map(({ report }) => report.body));
   const receipts = bodies.flatMap((body) => body.receipts);
   record = { ...record, unknown_entries: await applyReceipts(write, record, receipts) };
-  await storeEvents(write, record, bodies, source);
+  await storeEvents(write, record, readings, source);
   return saveLock(write, lock, { ...lock, record });
 }

@@ -2,6 +2,7 @@ import { firstTables } from "./001-first-tables";
 import { lockReach } from "./002-lock-reach";
 import { limitsAndBlocks } from "./003-limits-and-blocks";
 import { gatewayRemovals } from "./004-gateway-removals";
+import { eventClockError } from "./005-event-clock-error";
 import type { MigrationStep } from "./step";
 
 /** Applied in the order of their names. Never edit or rename a released step: add the next one. */
@@ -10,4 +11,5 @@ export const MIGRATIONS: Record<string, MigrationStep> = {
   "002-lock-reach": lockReach,
   "003-limits-and-blocks": limitsAndBlocks,
   "004-gateway-removals": gatewayRemovals,
+  "005-event-clock-error": eventClockError,
 };

@@ -1,0 +1,36 @@
+import {
+  accept,
+  LOCK_SETTINGS,
+  lockCan,
+  Refusal,
+  SETTINGS_FIELDS,
+  type Settings,
+  type SettingsField,
+} from "@smartlock/domain";
+import { withLockField } from "../rules/stamping";
+import type { ActionContext } from "./context";
+
+export function changeSettings(
+  context: ActionContext,
+  lockIds: string[],
+  changes: Partial<Settings>
+): Promise<void> {
+  const fields = SETTINGS_FIELDS.filter((field) => changes[field] !== undefined);
+  return context.db.transact((tx) => {
+    for (const id of lockIds) {
+      let lock = context.ownedLock(id);
+      for (const field of fields) {
+        if (!lockCan(lock, field)) {
+          throw new Refusal("unsupported", `${lock.name} does not have this setting.`, field);
+        }
+        const value = accept<Settings[SettingsField]>(
+          LOCK_SETTINGS[field].schema,
+          changes[field],
+          field
+        );
+        lock = withLockField(context, lock, field, value);
+      }
+      tx.save("lock", lock);
+    }
+  });
+}
