@@ -50,7 +50,7 @@ export class LockReach {
 
   private store(): void {
     const { context, lock, connection } = this;
-    const isReached = this.isHeard && this.unanswered <= MAX_RETRIES;
+    const isReached = this.isHeard === true && this.unanswered <= MAX_RETRIES;
     if (this.storing || isReached === this.stored || !connection.peer.isOpen) return;
     this.storing = true;
     context.background.run(async () => {
