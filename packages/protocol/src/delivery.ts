@@ -125,5 +125,3 @@ export class LockVisit<P extends Parcel> {
     return reply;
   }
 }
-
-export { LockVisit as Contact };

@@ -3,7 +3,7 @@
  * Status, Needs attention, reserved PINs, retries and the order of delivery all follow from it.
  */
 import { mapValues, pick, uniqBy } from "es-toolkit";
-import { admitsMore, ALWAYS, isExpired } from "../rules";
+import { admitsMore, ALWAYS, isExpired, lockTimeAt } from "../rules";
 import { DOOR_COLUMNS, earlierValues, type DoorValues } from "./earlierValues";
 import { heldBy, type GrantIntent, type GrantRecord, type Method } from "./grant";
 import { isReset, type Lock, type LockPairing } from "./lock";
@@ -11,7 +11,8 @@ import { DOOR_FIELDS, type DoorField, type Receipt } from "./receipt";
 import { ZERO_STAMP, type Stamp } from "./stamp";
 
 type TrackedGrant = GrantIntent & Pick<GrantRecord, "held" | "parked" | "reach">;
-export type LockAsReported = LockPairing & Pick<Lock, "contents" | "capacity" | "slots_used">;
+export type LockAsReported = LockPairing &
+  Pick<Lock, "contents" | "capacity" | "slots_used" | "clock_error_minutes">;
 
 /** One PIN, tag, finger or app account. */
 export interface WayIn {
@@ -53,10 +54,12 @@ export function stillOpens(
   // A row that is on hold opens nothing, and the next frame replaces it whatever its stamps.
   const row = held?.suspended ? null : held;
   const wanted = wantedValues(grant, row);
-  const possible = unwanted(grant, wanted, possibleRow(grant, row, refusal), now);
+  // A slow clock keeps access open past its end.
+  const from = Math.min(now, lockTimeAt(lock, now));
+  const possible = unwanted(grant, wanted, possibleRow(grant, row, refusal), from);
   if (!possible) return null;
   const reported = reportedRow(grant, row);
-  return { ...possible, confirmed: !!reported && !!unwanted(grant, wanted, reported, now) };
+  return { ...possible, confirmed: !!reported && !!unwanted(grant, wanted, reported, from) };
 }
 
 /** Drops the earlier values that no lock can hold any more. */

@@ -1,20 +1,22 @@
-import { heldBy, refusedAt, type ParkedFrame } from "@smartlock/domain";
+import { heldBy, refusedAt, type Grant, type ParkedFrame } from "@smartlock/domain";
 import { hashSecret } from "@smartlock/protocol";
-import type { FrameWithReceipt } from "../queries/frames";
+import type { FrameToCarry } from "../queries/frames";
 import type { LockRecord } from "../queries/locks";
 
 /** What a carrier takes to the lock: key changes in their order, then the rest as they came. */
 export function presentFrames(
   lock: LockRecord,
-  frames: FrameWithReceipt[],
+  frames: FrameToCarry[],
+  grants: Map<string | null, Grant>,
   ownGrantIds: string[]
 ): ParkedFrame[] {
   const keyChanges = lock.key_frames.map((envelope): ParkedFrame => {
     return { id: hashSecret(envelope), kind: "key", own: false, tried: null, envelope };
   });
-  const others = frames.map(({ id, kind, grant_id, version, envelope, receipt }) => {
+  const others = frames.map(({ id, kind, grant_id, version, envelope }) => {
+    const { held = null, still_opens = false } = grants.get(grant_id) ?? {};
     const own = grant_id !== null && ownGrantIds.includes(grant_id);
-    return { id, kind, own, tried: refusedAt(heldBy(lock, receipt), version), envelope };
+    return { id, kind, own, still_opens, tried: refusedAt(heldBy(lock, held), version), envelope };
   });
   return [...keyChanges, ...others];
 }

@@ -1,11 +1,10 @@
-import { idSchema, stampSchema, type Receipt, type Version } from "@smartlock/domain";
+import { idSchema, stampSchema, type Version } from "@smartlock/domain";
 import { sql } from "kysely";
 import { z } from "zod";
 import { jsonColumn } from "../storage/jsonColumn";
 import { prepared, preparedSlices } from "../storage/prepared";
 import type { Db, Tables } from "../storage/tables";
 import { inSlices } from "../storage/write";
-import { receiptColumn } from "./receipts";
 
 /** A parked frame, read without its envelope, or one that is about to be parked. */
 export type StoredFrame = Pick<Tables["frames"], "kind" | "grant_id"> & { version: Version } & (
@@ -80,27 +79,17 @@ export async function insertFrames(db: Db, frames: FrameWithEnvelope[]): Promise
   await inSlices(rows, (slice) => db.insertInto("frames").values(slice));
 }
 
-const framesWithReceipts = prepared((db, lockId) =>
+const framesOfLock = prepared((db, lockId) =>
   db
     .selectFrom("frames")
-    .leftJoin("receipts", (join) =>
-      join
-        .onRef("receipts.grant_id", "=", "frames.grant_id")
-        .onRef("receipts.lock_id", "=", "frames.lock_id")
-    )
-    .select(["id", "kind", "frames.grant_id", "version", "envelope", "receipt"])
-    .where("frames.lock_id", "=", lockId)
+    .select(["id", "kind", "grant_id", "version", "envelope"])
+    .where("lock_id", "=", lockId)
     .orderBy("position")
 );
 
-/** With the lock's newest receipt for the frame's grant. */
-export type FrameWithReceipt = Omit<FrameWithEnvelope, "lock_id"> & { receipt: Receipt | null };
+export type FrameToCarry = Omit<FrameWithEnvelope, "lock_id">;
 
 /** In the order in which they were parked. */
-export async function findFramesToCarry(db: Db, lockId: string): Promise<FrameWithReceipt[]> {
-  const rows = await framesWithReceipts(db, lockId);
-  return rows.map((row) => ({
-    ...fromRow(row),
-    receipt: row.receipt === null ? null : receiptColumn.read(row.receipt),
-  }));
+export async function findFramesToCarry(db: Db, lockId: string): Promise<FrameToCarry[]> {
+  return (await framesOfLock(db, lockId)).map(fromRow);
 }

@@ -4,8 +4,9 @@ import {
   type GrantSave,
   type Receipt,
 } from "@smartlock/domain";
-import { groupBy, uniq } from "es-toolkit";
+import { groupBy, omit, uniq } from "es-toolkit";
 import { sql, type Insertable } from "kysely";
+import { z } from "zod";
 import { jsonColumn } from "../storage/jsonColumn";
 import { preparedSlices } from "../storage/prepared";
 import type { Db, Owned, Tables } from "../storage/tables";
@@ -20,9 +21,20 @@ export interface StoredGrant {
   frames: StoredFrame[];
   /** The account at `invite_email`. */
   account: { id: string; public_key: string } | null;
+  /** The session that made the grant, until that sends it to the lock or anyone else is handed it. */
+  onlySession?: string;
 }
 
-const intentColumn = jsonColumn("grants.intent", grantIntentSchema);
+const intentColumn = jsonColumn(
+  "grants.intent",
+  grantIntentSchema.extend({ only_session: z.string().optional() })
+);
+
+function readIntent(text: string): Pick<StoredGrant, "intent" | "onlySession"> {
+  const intent = intentColumn.read(text);
+  const onlySession = intent.only_session;
+  return { intent: onlySession ? omit(intent, ["only_session"]) : intent, onlySession };
+}
 
 const grantsById = preparedSlices((db, slice) =>
   db
@@ -46,7 +58,7 @@ export async function findGrants(db: Db, ids: string[]): Promise<Map<string, Sto
     rows.map((row) => [
       row.id,
       {
-        intent: intentColumn.read(row.intent),
+        ...readIntent(row.intent),
         sealed: row.sealed_for ? { sealed_for: row.sealed_for, box: row.sealed_key! } : null,
         held: row.receipt === null ? null : receiptColumn.read(row.receipt),
         frames: frames[row.id] ?? [],
@@ -68,7 +80,7 @@ export async function findAppUserGrants(
     .where("invite_email", "=", email)
     .where("lock_id", "=", lockId)
     .execute();
-  return rows.map(({ intent }) => intentColumn.read(intent));
+  return rows.map(({ intent }) => readIntent(intent).intent);
 }
 
 /** In the order of their ids. */
@@ -132,13 +144,13 @@ export async function updateGrants(db: Db, grants: StoredGrant[]): Promise<void>
   );
 }
 
-function toRow({ intent, sealed }: StoredGrant): Insertable<Tables["grants"]> {
+function toRow({ intent, sealed, onlySession }: StoredGrant): Insertable<Tables["grants"]> {
   const { id, lock_id, person_id, holder_name, invite_email } = intent;
   return {
     ...{ id, lock_id, person_id, holder_name, invite_email },
     revoked: Number(intent.revoked),
     sealed_for: sealed?.sealed_for ?? null,
     sealed_key: sealed?.box ?? null,
-    intent: intentColumn.write(intent),
+    intent: intentColumn.write(onlySession ? { ...intent, only_session: onlySession } : intent),
   };
 }

@@ -10,6 +10,7 @@ import {
 import { findLock, type StoredLock } from "../queries/locks";
 import type { Context } from "../rules/context";
 import { listParkedFrames } from "../rules/frames";
+import { handOut } from "../rules/handOut";
 import { ingestReports, verifiedReport } from "../rules/reports";
 import type { Db } from "../storage/tables";
 
@@ -37,10 +38,20 @@ export class GatewayCourier implements Courier<ParkedFrame> {
   }
 
   async parcels(): Promise<ParkedFrame[]> {
-    const { db } = this.context.store;
-    const lock = await this.stillLinked(db);
-    this.lock = lock ?? this.lock;
-    this.waiting = lock ? await listParkedFrames(db, lock.record, this.ownGrantIds) : [];
+    const { store, clock } = this.context;
+    this.waiting = await handOut(store, () =>
+      store.read(async (db) => {
+        const lock = await this.stillLinked(db);
+        if (!lock) return { value: [], ownerId: this.lock.record.owner_id, unsentIds: [] };
+        this.lock = lock;
+        // New grants wait for a sign of the lock, so that they stay known as never sent.
+        const withUnsent = lock.online || this.lastReply !== null;
+        return listParkedFrames(db, lock.record, clock.now(), {
+          own: this.ownGrantIds,
+          withUnsent,
+        });
+      })
+    );
     return this.waiting;
   }
 

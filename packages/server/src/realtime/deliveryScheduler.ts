@@ -1,10 +1,11 @@
-import { isReset, MINUTE_MS, type ParkedFrame } from "@smartlock/domain";
+import { isReset, type ParkedFrame } from "@smartlock/domain";
 import {
   backoffMs,
-  Contact,
   isDue,
   isLinkProblem,
+  LockVisit,
   MAX_RETRIES,
+  SLOW_RETRY_MS,
   toBase64,
   type Link,
 } from "@smartlock/protocol";
@@ -16,8 +17,6 @@ import { saveLock } from "../rules/saveLock";
 import type { UnlockOrder, UnlockReply } from "../storage/notices";
 import { GatewayCourier } from "./courier";
 
-/** Once the retries are spent, the lock is still tried this often. */
-const SLOW_RETRY_MS = 5 * MINUTE_MS;
 /** How long the lock is kept free for the unlock that follows a challenge. */
 const UNLOCK_GRACE_MS = 3000;
 /** Contacts in a row that may be spent on refused frames that have become due. */
@@ -77,7 +76,7 @@ export class DeliveryScheduler {
       const own = grants.filter(({ revoked }) => !revoked).map(({ id }) => id);
       const courier = await this.courier(own);
       if (!courier) return null;
-      const contact = new Contact(this.link, courier);
+      const contact = new LockVisit(this.link, courier);
       if (envelope === null) {
         const { challenge } = await contact.deliverUrgent();
         this.startGrace();
@@ -159,7 +158,7 @@ export class DeliveryScheduler {
     const courier = await this.courier();
     if (!courier) return true;
     let yielded = false;
-    await new Contact(this.link, courier).deliverAll(() => (yielded = this.mustYield()));
+    await new LockVisit(this.link, courier).deliverAll(() => (yielded = this.mustYield()));
     const reply = courier.lastReply;
     if (yielded || !reply) return (this.wanted = true);
     this.repliedCounter = reply.news;
@@ -199,7 +198,7 @@ export class DeliveryScheduler {
     return this.context.store.writeAtLock(this.lockId, async (write) => {
       const lock = await findLock(write.db, this.lockId);
       if (lock?.record.gateway_id !== this.gatewayId) return;
-      const parcels = await listParkedFrames(write.db, lock.record, []);
+      const { value: parcels } = await listParkedFrames(write.db, lock.record, write.now);
       const delivery_failed = failed && parcels.some((p) => isDue(p, lock.record.contents));
       await saveLock(write, lock, changeLock(lock, { delivery_failed }));
     });

@@ -4,17 +4,20 @@ import { attempt } from "es-toolkit";
 import { conflict, HttpError, invalid } from "../common/errors";
 import { authorisedLockAndGrants, isAllowed } from "../rules/authorise";
 import { listParkedFrames } from "../rules/frames";
+import { handOut } from "../rules/handOut";
 import { ingestReports, verifiedReport } from "../rules/reports";
 import type { Handlers } from "./handler";
 
 /** The routes that a lock's app users share with its owner. */
 export const carrierHandlers: Handlers<"listFrames" | "uploadReports" | "remoteUnlock"> = {
-  listFrames: ({ store }, { id, caller }) =>
-    store.read(async (db) => {
-      const { lock, grants } = await authorisedLockAndGrants(db, caller, "lock.carryFrames", id);
-      const own = grants.map((grant) => grant.id);
-      return { frames: await listParkedFrames(db, lock.record, own) };
-    }),
+  listFrames: ({ store, clock }, { id, caller }) =>
+    handOut(store, () =>
+      store.read(async (db) => {
+        const { lock, grants } = await authorisedLockAndGrants(db, caller, "lock.carryFrames", id);
+        const own = grants.map((grant) => grant.id);
+        return listParkedFrames(db, lock.record, clock.now(), { own });
+      })
+    ).then((frames) => ({ frames })),
 
   uploadReports: ({ store }, { id, body, caller }) =>
     store.writeAtLock(id, async (write) => {

@@ -1,23 +1,43 @@
-import { CHANGES_PAGE_LIMIT } from "@smartlock/domain";
+import { CHANGES_PAGE_LIMIT, type Grant } from "@smartlock/domain";
 import { feedEntriesAfter, feedHead } from "../queries/feed";
+import { findGrants } from "../queries/grants";
 import { readFeedRecords } from "../rules/feed";
-import type { FeedKind } from "../storage/tables";
+import { handOut, isUnsent } from "../rules/handOut";
+import type { Db, FeedKind } from "../storage/tables";
 import type { Handlers } from "./handler";
+
+/** The device that made a grant says itself when it sends it. Any other might, and not say. */
+async function unsentByOthers(db: Db, grants: Grant[], sessionId: string): Promise<string[]> {
+  const stored = await findGrants(
+    db,
+    grants.filter(({ reach }) => reach).map(({ id }) => id)
+  );
+  return [...stored.values()]
+    .filter((grant) => isUnsent(grant) && grant.onlySession !== sessionId)
+    .map(({ intent }) => intent.id);
+}
 
 export const changeHandlers: Handlers<"changes"> = {
   changes: ({ store, epoch, clock }, { query, caller }) =>
-    store.read(async (db) => {
-      const head = await feedHead(db, caller.account_id);
-      const isOurCursor = (query.epoch ?? epoch) === epoch && query.since <= head;
-      const since = isOurCursor ? query.since : 0;
-      const now = clock.now();
-      const { limit = CHANGES_PAGE_LIMIT } = query;
-      const entries = await feedEntriesAfter(db, caller.account_id, since, limit + 1);
-      const more = entries.length > limit;
-      const page = entries.slice(0, limit);
-      const idsOf = (kind: FeedKind): string[] =>
-        page.filter((entry) => entry.kind === kind).map(({ record_id }) => record_id);
-      const cursor = page.at(-1)?.seq ?? head;
-      return { epoch, now, cursor, more, ...(await readFeedRecords(db, caller, idsOf, now)) };
-    }),
+    handOut(store, () =>
+      store.read(async (db) => {
+        const head = await feedHead(db, caller.account_id);
+        const isOurCursor = (query.epoch ?? epoch) === epoch && query.since <= head;
+        const since = isOurCursor ? query.since : 0;
+        const now = clock.now();
+        const { limit = CHANGES_PAGE_LIMIT } = query;
+        const entries = await feedEntriesAfter(db, caller.account_id, since, limit + 1);
+        const more = entries.length > limit;
+        const page = entries.slice(0, limit);
+        const idsOf = (kind: FeedKind): string[] =>
+          page.filter((entry) => entry.kind === kind).map(({ record_id }) => record_id);
+        const cursor = page.at(-1)?.seq ?? head;
+        const records = await readFeedRecords(db, caller, idsOf, now);
+        return {
+          value: { epoch, now, cursor, more, ...records },
+          ownerId: caller.account_id,
+          unsentIds: await unsentByOthers(db, records.grants, caller.id),
+        };
+      })
+    ),
 };

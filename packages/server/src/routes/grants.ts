@@ -2,7 +2,8 @@ import type { Grant, GrantSave } from "@smartlock/domain";
 import { HttpError, invalid } from "../common/errors";
 import { presentStoredGrant } from "../presenters/grants";
 import { findGrants, grantIdsOfLock } from "../queries/grants";
-import { authorisedLock, type Caller } from "../rules/authorise";
+import type { Session } from "../queries/sessions";
+import { authorisedLock } from "../rules/authorise";
 import type { Context } from "../rules/context";
 import { saveGrants } from "../rules/saveGrants";
 import type { Handlers } from "./handler";
@@ -37,7 +38,7 @@ export const grantHandlers: Handlers<"listGrants" | "saveGrant" | "revokeGrant" 
   },
 };
 
-async function saveOne(context: Context, caller: Caller, save: GrantSave): Promise<Grant> {
+async function saveOne(context: Context, caller: Session, save: GrantSave): Promise<Grant> {
   const [result] = await saveGrants(context, caller, [save]);
   if (result instanceof HttpError) throw result;
   return result!;

@@ -1,11 +1,14 @@
 import { covers, type ParkedFrame } from "@smartlock/domain";
 import { difference } from "es-toolkit";
 import { presentFrames } from "../presenters/frames";
+import { presentStoredGrant } from "../presenters/grants";
 import { deleteFrames, findFramesToCarry, insertFrames, type StoredFrame } from "../queries/frames";
+import { findGrants } from "../queries/grants";
 import type { LockRecord } from "../queries/locks";
 import type { Db } from "../storage/tables";
 import { Write } from "../storage/write";
 import { wakeGateway } from "./gatewayNotices";
+import { isUnsent, type Handout } from "./handOut";
 
 /** Adds a frame to one record's parked frames, keeping only those that no other makes redundant. */
 export function park(parked: StoredFrame[], frame: StoredFrame): StoredFrame[] {
@@ -33,10 +36,26 @@ export async function replaceFrames(
   return dropped.length + added.length > 0;
 }
 
+/** Call it within a transaction, and through `handOut` if the frames leave the server. */
 export async function listParkedFrames(
   db: Db,
   lock: LockRecord,
-  ownGrantIds: string[]
-): Promise<ParkedFrame[]> {
-  return presentFrames(lock, await findFramesToCarry(db, lock.id), ownGrantIds);
+  now: number,
+  { own = [], withUnsent = true }: { own?: string[]; withUnsent?: boolean } = {}
+): Promise<Handout<ParkedFrame[]>> {
+  const frames = await findFramesToCarry(db, lock.id);
+  const stored = [
+    ...(await findGrants(
+      db,
+      frames.flatMap(({ grant_id }) => grant_id ?? [])
+    )),
+  ];
+  const grants = new Map(stored.map(([id, grant]) => [id, presentStoredGrant(grant, lock, now)]));
+  const unsent = new Set(stored.filter(([, grant]) => isUnsent(grant)).map(([id]) => id));
+  const given = withUnsent ? frames : frames.filter(({ grant_id }) => !unsent.has(grant_id ?? ""));
+  return {
+    value: presentFrames(lock, given, grants, own),
+    ownerId: lock.owner_id,
+    unsentIds: withUnsent ? [...unsent] : [],
+  };
 }

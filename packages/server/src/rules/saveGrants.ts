@@ -15,7 +15,8 @@ import { changeLock, findLocks, type LockRecord, type StoredLock } from "../quer
 import { findReceipts, receiptKey } from "../queries/receipts";
 import type { Write } from "../storage/write";
 import type { GrantChange } from "./announce";
-import { isAllowed, type Caller } from "./authorise";
+import type { Session } from "../queries/sessions";
+import { isAllowed } from "./authorise";
 import type { Context } from "./context";
 import { park } from "./frames";
 import { mailInvites, recordInvites } from "./invites";
@@ -27,7 +28,7 @@ type Accounts = Map<string, NonNullable<StoredGrant["account"]>>;
 /** One transaction and a fixed number of statements, however many saves there are. */
 export async function saveGrants(
   context: Context,
-  caller: Caller,
+  caller: Session,
   saves: GrantSave[]
 ): Promise<(Grant | HttpError)[]> {
   const ownerId = caller.account_id;
@@ -55,9 +56,25 @@ export async function saveGrants(
       const lock = locks.get(lock_id)?.record;
       if (!lock || !isAllowed(caller, "lock.edit", lock)) return notFound("lock");
       const held = earlyReceipts.get(receiptKey(lock_id, id)) ?? null;
-      const blank = { intent: save.grant, sealed: null, held, frames: [], account: null };
+      // A gateway that reaches the lock is about to be handed the grant, so this saves a write.
+      const onlySession = locks.get(lock_id)?.online ? undefined : caller.id;
+      const blank = {
+        intent: save.grant,
+        sealed: null,
+        held,
+        frames: [],
+        account: null,
+        onlySession,
+      };
       const current = changes.get(id)?.after ?? stored.get(id) ?? blank;
-      const after = applySave(current, save, lock, accounts, now);
+      const isUnsent = save.unsent && current.onlySession === caller.id;
+      const after = applySave(
+        isUnsent ? current : { ...current, onlySession: undefined },
+        save,
+        lock,
+        accounts,
+        now
+      );
       if (after instanceof HttpError) return after;
       changes.set(id, { lock, before: stored.get(id), after });
       return presentStoredGrant(after, lock, now);

@@ -1,5 +1,6 @@
+import { pruneEarlierValues } from "@smartlock/domain";
 import { isEqual, uniq } from "es-toolkit";
-import { currentSealedKey, isFrameNeeded } from "../presenters/grants";
+import { currentSealedKey, isFrameNeeded, presentStoredGrant } from "../presenters/grants";
 import { copyPersonToEvents } from "../queries/events";
 import { insertGrants, updateGrants, type StoredGrant } from "../queries/grants";
 import type { LockRecord } from "../queries/locks";
@@ -15,14 +16,20 @@ export function reconcileGrant(grant: StoredGrant, lock: LockRecord, now: number
     ({ kind, version }) =>
       (kind === "delete" || !revoked) && isFrameNeeded(version, grant, lock, now)
   );
-  return { ...settled, frames, sealed: currentSealedKey(settled, lock) };
+  const { earlier } = pruneEarlierValues(presentStoredGrant({ ...settled, frames }, lock, now));
+  const intent = { ...settled.intent, earlier };
+  return { ...settled, intent, frames, sealed: currentSealedKey(settled, lock) };
 }
 
 /** Stores in bulk what differs, except receipts, and announces it. */
 export async function storeGrants(write: Write, all: GrantChange[]): Promise<void> {
   const changes = all.filter(({ before, after }) => !isEqual(before, after));
   const edited = changes.filter(
-    ({ before, after }) => !isEqual([before?.intent, before?.sealed], [after.intent, after.sealed])
+    ({ before, after }) =>
+      !isEqual(
+        [before?.intent, before?.sealed, before?.onlySession],
+        [after.intent, after.sealed, after.onlySession]
+      )
   );
   const added = edited.filter(({ before }) => !before).map(({ after }) => after);
   const updated = edited.filter(({ before }) => before).map(({ after }) => after);
