@@ -1,6 +1,6 @@
 import { base64 } from "@scure/base";
 import { v4 } from "uuid";
-import { reading } from "./errors";
+import { parseUntrusted } from "./errors";
 
 export { bytesToHex as toHex, concatBytes, hexToBytes as fromHex } from "@noble/hashes/utils.js";
 
@@ -10,7 +10,7 @@ export type RandomBytes = (length: number) => Uint8Array;
 export const toBase64: (bytes: Uint8Array) => string = base64.encode;
 /** The schemas let through base64 with stray padding bits, which is a ProtocolError here. */
 export const fromBase64 = (text: string): Uint8Array =>
-  reading("base64", () => base64.decode(text));
+  parseUntrusted("base64", () => base64.decode(text));
 
 const encoder = new TextEncoder();
 const decoder = new TextDecoder();

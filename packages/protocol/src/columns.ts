@@ -88,7 +88,7 @@ export function byColumn(rows: Fields[]): Fields[] | Table {
   return JSON.stringify(table).length < JSON.stringify(rows).length ? table : rows;
 }
 
-/** Reads a list in either form. Call it within `reading`, since a malformed table throws. */
+/** Reads a list in either form. Call it within `parseUntrusted`, since a malformed table throws. */
 export function inEitherForm<Rows>(list: z.ZodType<Rows>): z.ZodType<Rows> {
   return z.preprocess(
     (sent) => (isPlainObject(sent) ? rowsOf(tableSchema.parse(sent)) : sent),

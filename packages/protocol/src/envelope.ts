@@ -3,7 +3,7 @@ import aes from "aes-js";
 import { deflateSync, inflateSync } from "fflate";
 import type { z } from "zod";
 import { concatBytes, fromUtf8, toUtf8, type RandomBytes } from "./bytes";
-import { ProtocolError, reading } from "./errors";
+import { ProtocolError, parseUntrusted } from "./errors";
 import { KEY_BYTES, mac, subkey, type Key } from "./keys";
 
 const FORMAT = 1;
@@ -82,7 +82,7 @@ export function open(sealing: Sealing, envelope: Uint8Array): Uint8Array {
   const iv = Uint8Array.from(body.subarray(ivAt, ivAt + IV_BYTES));
   const plaintext = aesCtr(cipherKey(sealing), iv, body.subarray(ivAt + IV_BYTES));
   if (!(body[1]! & DEFLATED)) return plaintext;
-  const inflated = reading("envelope", () =>
+  const inflated = parseUntrusted("envelope", () =>
     inflateSync(plaintext, { out: new Uint8Array(MAX_PLAINTEXT_BYTES + 1) })
   );
   if (inflated.length > MAX_PLAINTEXT_BYTES) throw new ProtocolError("The envelope is too large");
@@ -102,7 +102,7 @@ export function sealJson(
 }
 
 export function openJson<T>(sealing: Sealing, envelope: Uint8Array, schema: z.ZodType<T>): T {
-  return reading(sealing.purpose, () =>
+  return parseUntrusted(sealing.purpose, () =>
     schema.parse(JSON.parse(fromUtf8(open(sealing, envelope))))
   );
 }

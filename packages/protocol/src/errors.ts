@@ -3,8 +3,8 @@ export class ProtocolError extends Error {
   override name = "ProtocolError";
 }
 
-/** Runs a reader of foreign bytes, so that every way of being malformed is one kind of error. */
-export function reading<T>(what: string, read: () => T): T {
+/** Runs a parser of received bytes, so that every way of being malformed is one kind of error. */
+export function parseUntrusted<T>(what: string, read: () => T): T {
   try {
     return read();
   } catch (cause) {

@@ -4,7 +4,7 @@ import { hkdf } from "@noble/hashes/hkdf.js";
 import { hmac } from "@noble/hashes/hmac.js";
 import { sha256 } from "@noble/hashes/sha2.js";
 import { toBase64, toHex, toUtf8, type RandomBytes } from "./bytes";
-import { reading } from "./errors";
+import { parseUntrusted } from "./errors";
 
 export type Key = Uint8Array;
 export const KEY_BYTES = 32;
@@ -16,7 +16,7 @@ export function derive(key: Key, label: string, length = KEY_BYTES, salt?: Uint8
 
 const subkeys = new WeakMap<Key, Map<string, Key>>();
 
-/** `derive`, remembered for as long as the key is: a phone without a JIT feels every HKDF. */
+/** `derive`, remembered for as long as the key is: HKDF is slow on a phone, which has no JIT. */
 export function subkey(key: Key, label: string, length = KEY_BYTES): Key {
   const known = subkeys.get(key) ?? new Map<string, Key>();
   const derived = known.get(label) ?? derive(key, label, length);
@@ -59,7 +59,7 @@ export function offerKey(random: RandomBytes): Offer {
   return {
     ephemeral: x25519.getPublicKey(secret),
     agree: (publicKey, exchange, salt) =>
-      reading("public key", () =>
+      parseUntrusted("public key", () =>
         agreed(secret, ed25519.utils.toMontgomery(publicKey), exchange, salt)
       ),
   };
@@ -71,7 +71,7 @@ export function acceptKey(
   exchange: Exchange,
   salt: Uint8Array
 ): Key {
-  return reading("public key", () =>
+  return parseUntrusted("public key", () =>
     agreed(ed25519.utils.toMontgomerySecret(secret), ephemeral, exchange, salt)
   );
 }

@@ -1,7 +1,7 @@
 import { decode, encode } from "@msgpack/msgpack";
 import { counterSchema, cursorSchema, keyIdSchema } from "@smartlock/domain";
 import { z } from "zod";
-import { ProtocolError, reading } from "./errors";
+import { ProtocolError, parseUntrusted } from "./errors";
 import { challengeSchema } from "./frames";
 
 export const MAX_MESSAGE_BYTES = 16_384;
@@ -35,8 +35,9 @@ const syncReplySchema = z.object({
   /** Where reading got to, and whether there is more. */
   cursor: cursorSchema.nullable(),
   more: z.boolean(),
+  /** Changes whenever a slot or PIN may have become free. */
   contents: z.string().max(40),
-  /** What the lock's advert now carries. */
+  /** The change counter that the lock's advert now carries. */
   news: counterSchema,
   report: binarySchema,
   answer: binarySchema.nullable(),
@@ -74,5 +75,5 @@ export function decodeMessage<T>(bytes: Uint8Array, schema: z.ZodType<T>): T {
   if (bytes.length > MAX_MESSAGE_BYTES) throw new ProtocolError("The message is too large");
   // A few bytes can claim billions of items, which the decoder would set room aside for.
   const limits = { maxArrayLength: MAX_ENVELOPES, maxMapLength: 32 };
-  return reading("message", () => schema.parse(decode(bytes, limits)));
+  return parseUntrusted("message", () => schema.parse(decode(bytes, limits)));
 }

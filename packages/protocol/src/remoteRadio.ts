@@ -62,7 +62,7 @@ interface Channel {
   closed(): void;
 }
 
-/** A simulator's air, reached over a socket that opens at first use. */
+/** A radio in a simulator, reached over a socket that opens at first use. */
 export function createRemoteRadio(options: RemoteRadioOptions): Radio & { close(): void } {
   const { clock } = options;
   const address = options.url.replace(/^http/, "ws").replace(/\/+$/, "") + RADIO_SOCKET_PATH;

@@ -15,7 +15,7 @@ import {
 import { z } from "zod";
 import { concatBytes, toUtf8, type RandomBytes } from "./bytes";
 import { byColumn, inEitherForm } from "./columns";
-import { ProtocolError, reading } from "./errors";
+import { ProtocolError, parseUntrusted } from "./errors";
 import { openJson, sealJson } from "./envelope";
 import { sign, verify, type Key, type Verify } from "./keys";
 import { binarySchema, decodeMessage, encodeMessage } from "./messages";
@@ -136,7 +136,9 @@ export function readReport(
   const { body, ...header } = decodeMessage(signedPart, signedPartSchema);
   const message = signedBytes(reader.hardwareId, signedPart);
   if (
-    !reading("report", () => isSigned(reader.publicKey, message, bytes.subarray(-SIGNATURE_BYTES)))
+    !parseUntrusted("report", () =>
+      isSigned(reader.publicKey, message, bytes.subarray(-SIGNATURE_BYTES))
+    )
   ) {
     throw new ProtocolError("The report is not signed by this lock");
   }

@@ -2,10 +2,10 @@ import { ConnectionSlot } from "@smartlock/firmware";
 import type { Advert, Clock } from "@smartlock/protocol";
 import { isEqual } from "es-toolkit";
 
-/** Phones and gateways each have their own range. */
+/** A lock can be in range of phones and not of gateways, or the reverse. */
 export type RadioKind = "phone" | "gateway";
 
-/** A device as radios meet it. */
+/** A lock or gateway, as a simulated radio sees it. */
 export interface Station {
   readonly hardwareId: string;
   readonly traffic: { round_trips: number; bytes: number };
@@ -27,7 +27,7 @@ interface Presence extends Record<RadioKind, Advert | null> {
   waiting: (() => void)[];
 }
 
-/** What is on the air, and who is listening. */
+/** The devices that are advertising, and the radios that scan for them. */
 export class Air {
   readonly present = new Map<string, Presence>();
   readonly receivers = new Set<Receiver>();

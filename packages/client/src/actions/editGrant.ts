@@ -16,8 +16,9 @@ import {
   type GrantRecord,
   type Lock,
 } from "@smartlock/domain";
-import { isEqual, union } from "es-toolkit";
+import { difference, isEqual, union } from "es-toolkit";
 import type { KeyContext } from "../keys/context";
+import { requireMethods } from "../rules/lockMethods";
 import { restamp, withChangeTime } from "../rules/stamping";
 import type { PinIndex } from "./pins";
 import type { GrantChanges } from "./types";
@@ -108,6 +109,7 @@ export function editGrant(
   if (grantMethods(grant).length === 0 && !changes.paused) {
     throw new Refusal("invalid", "Choose at least one method.", "methods");
   }
+  requireMethods(lock, difference(grantMethods(grant), grantMethods(before)));
   const live = grant.credentials.filter(({ removed }) => !removed);
   if (
     changes.add_credentials?.length &&

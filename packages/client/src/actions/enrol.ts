@@ -9,6 +9,7 @@ import { ENROL_TIMEOUT_MS, sleep, type LockVisit, type Enrolment } from "@smartl
 import { explainLinkProblem } from "../lockLink/linkProblems";
 import type { OwnerCourier } from "../lockLink/ownerCourier";
 import type { OwnerParcel } from "../lockLink/ownerParcels";
+import { requireMethods } from "../rules/lockMethods";
 import { STORAGE_FULL } from "../rules/receipts";
 import type { ActionContext } from "./context";
 import type { Enrolling } from "./types";
@@ -56,6 +57,7 @@ export async function enrol(
   const label = accept(labelSchema, typedLabel, "label");
   const credential = context.newId();
   const lock = context.ownedLock(lockId);
+  requireMethods(lock, [kind]);
   const courier = context.lockLink.ownerCourier(lock);
   const { state, slot, grant } = await context.lockLink
     .of(lockId)

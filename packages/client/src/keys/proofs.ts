@@ -4,6 +4,7 @@
  * carries a MAC under the admin key, and a field without one is never sent.
  */
 import {
+  DEFAULT_SETTINGS,
   DOOR_FIELDS,
   ZERO_STAMP,
   type DoorField,
@@ -13,6 +14,7 @@ import {
   type SettingsField,
 } from "@smartlock/domain";
 import { keyIdOf, mac, subkey, toBase64, toUtf8, type Key } from "@smartlock/protocol";
+import { isEqual } from "es-toolkit";
 import type { Keyring } from "./keyring";
 
 const GRANT_VALUES: Record<DoorField, (grant: GrantIntent) => unknown> = {
@@ -64,6 +66,7 @@ export function isGrantProven(keyring: Keyring, lock: Lock, grant: GrantIntent):
 }
 
 export function isSettingProven(keyring: Keyring, lock: Lock, field: SettingsField): boolean {
+  if (lock.stamps[field] === ZERO_STAMP) return isEqual(lock[field], DEFAULT_SETTINGS[field]);
   return holds(keyring.keysOf(lock), lock.proofs[field], (key) => proveSetting(key, lock, field));
 }
 

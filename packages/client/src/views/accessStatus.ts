@@ -1,4 +1,11 @@
-import { checkSchedule, isExpired, isKnownZone, zoneTable, type Access } from "@smartlock/domain";
+import {
+  checkSchedule,
+  isClockWrong,
+  isExpired,
+  isKnownZone,
+  zoneTable,
+  type Access,
+} from "@smartlock/domain";
 import type { AccessView } from "./state";
 
 const SCHEDULE_LABELS = {
@@ -14,6 +21,9 @@ export function accessStatus(access: Access, now: number): AccessView["status"] 
   if (access.paused) return { label: "Paused", tone: "warning" };
   if (access.sealed_key === null) return { label: "Waiting for the owner", tone: "warning" };
   if (!access.synced) return { label: "Waiting for the lock", tone: "warning" };
+  if (isClockWrong(access.lock) && access.schedule_type !== "always") {
+    return { label: "Lock's clock wrong", tone: "warning" };
+  }
   const zone = access.lock.time_zone;
   if (!isKnownZone(zone)) return { label: "Update the app to check your hours", tone: "neutral" };
   const denial = checkSchedule(access, now, zoneTable(zone, now));

@@ -83,6 +83,7 @@ export const lockStatusSchema = z.object({
   /** How far its clock was ahead of that of the device that read it; 0 while it is lost. */
   clock_error_minutes: z.int().default(0),
   lockout_until: instantSchema.nullable(),
+  /** Changes whenever a slot or PIN may have become free, so a refused grant is worth resending. */
   contents: z.string(),
   settings_held: heldSettingsSchema.nullable(),
   /** Null if the lock does not say which zone table it has. */

@@ -5,7 +5,7 @@ import { refuseCell } from "./refuse";
 
 type DateOrder = "dmy" | "mdy" | "ymd";
 
-/** What one cell can mean, before the rest of the file is heard. */
+/** What one cell can mean, before it is compared with the other dates in the file. */
 export interface DateCell {
   text: string;
   /** The separator of a date in numbers whose order is open to doubt, else null. */
@@ -101,7 +101,7 @@ export function readDateCell(text: string): DateCell {
 }
 
 /**
- * Settles cells by the orders that fit every date written in the same style in the file. The result
+ * Reads cells in the day and month order that fits every date written in the same style in the file. The result
  * is door-time text. It refuses a cell that can still mean two days.
  */
 export function dateSettler(

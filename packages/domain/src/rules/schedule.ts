@@ -126,7 +126,7 @@ export function admitsMore(schedule: Schedule, other: Schedule, now: number): bo
     .some((edge) => opensAt(schedule, edge) && !opensAt(other, edge));
 }
 
-/** Why the schedule keeps the door shut at an instant, or null if it opens. */
+/** Why the schedule denies access at an instant, or null if it opens. */
 export function checkSchedule(
   schedule: Schedule,
   instant: number,

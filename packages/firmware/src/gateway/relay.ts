@@ -10,7 +10,7 @@ interface Line {
   cancelHangUp(): void;
 }
 
-/** One link to each lock, with its messages in turn. Locks do not wait for each other. */
+/** One link to each lock, carrying one message at a time. Locks do not wait for each other. */
 export class Relay {
   private readonly lines = new Map<string, Line>();
   private isClosed = false;

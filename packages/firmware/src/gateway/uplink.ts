@@ -78,7 +78,7 @@ export class Uplink {
   private watch(watched: Set<string>, relay: Relay): void {
     this.stopWatching();
     const told = new Map<string, number>();
-    // A reply carries the news that its own request made; after it, the server knows it is old.
+    // Sent after any awaited reply, so that the server can tell a change that its own request made.
     const tell = (message: Extract<ToServer, { type: "news" | "lost" }>): void =>
       relay.afterReplies(message.hardware_id, () => {
         if (relay === this.relay) this.socket.send(message);

@@ -21,7 +21,7 @@ const CHANGES_PER_BOOT = 4099;
 /** Timers count in 32 bits, and the calendar clock may be set meanwhile. */
 const LONGEST_ALARM_MS = 3_600_000;
 
-/** What someone with the lock on a bench could see or measure. */
+/** The state that the simulator shows. No radio can read it. */
 export interface LockReadout {
   paired: boolean;
   setup: boolean;

@@ -14,7 +14,7 @@ const readingSchema = z.union([z.string().trim().min(1).max(100), z.int().transf
 });
 const mailQuerySchema = z.object({ to: z.string().optional() });
 
-/** The world's side of the devices. The page uses the same calls as scripts do. */
+/** Routes that act on a device physically, such as typing a PIN. The page uses the same calls as scripts do. */
 export function addControlRoutes(app: FastifyInstance, simulator: Simulator): void {
   const idOf = ({ params }: FastifyRequest): string => (params as { hw: string }).hw;
   const bodyOf = <T>({ body }: FastifyRequest, schema: z.ZodType<T>): T => schema.parse(body ?? {});

@@ -47,7 +47,7 @@ export function serveRadio(simulator: Simulator, socket: WebSocket): void {
       connections.set(id, connect(id, message.hardware_id));
     } else if (message.type === "packet") {
       const packet = fromBase64(message.data);
-      // A failed write has already been told as a close.
+      // The other end has already been sent a close for a failed write.
       await (await connection)?.write(packet).catch(() => {});
     } else {
       connections.delete(id);

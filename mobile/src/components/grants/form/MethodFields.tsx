@@ -1,6 +1,13 @@
-import { credentialKindSchema, emailSchema, methodSchema, type Method } from "@smartlock/domain";
+import {
+  credentialKindSchema,
+  emailSchema,
+  lockCan,
+  methodSchema,
+  type Method,
+} from "@smartlock/domain";
 import type { PropsWithChildren, ReactElement } from "react";
 import { Card, ProblemLine, SwitchRow, Text } from "@/components/ui";
+import { useClientState } from "@/hooks/useClient";
 import { METHODS } from "../methods";
 import { CredentialFields } from "./CredentialFields";
 import { FormTextField } from "./FormTextField";
@@ -16,9 +23,13 @@ const DETAILS: Record<Method, string> = {
 
 type CardProps = PropsWithChildren<{ form: GrantForm; method: Method }>;
 
-function MethodCard({ form, method, children }: CardProps): ReactElement {
+function MethodCard({ form, method, children }: CardProps): ReactElement | null {
   const { methods, contact, inviteEmail } = form.values;
   const on = methods.includes(method);
+  const isOffered = useClientState(({ locks }) =>
+    form.lockIds.flatMap((id) => locks.get(id) ?? []).every((lock) => lockCan(lock, method))
+  );
+  if (!isOffered && !on) return null;
 
   function toggle(): void {
     form.change({
