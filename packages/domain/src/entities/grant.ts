@@ -66,6 +66,8 @@ export const grantRecordSchema = grantIntentSchema.extend({
   account_public_key: bytes32Schema.nullable(),
   /** The `sealingLabel` of the grant key that the server holds for the app user. */
   sealed_for: z.string().nullable(),
+  /** The app user has taken this door out of their app. The grant itself still stands. */
+  app_user_left: z.boolean().optional(),
   /** The newest receipt. Read it through `heldBy`. */
   held: receiptSchema.nullable(),
   /** The server needs no frame: one that it has parked covers the grant, or none is outstanding. */

@@ -24,6 +24,7 @@ export function presentAccess(stored: StoredGrant, sources: AccessSources, now: 
       ...pick(lock, ["battery_pct", "battery_updated_at"]),
       online,
     },
+    owner_id: lock.owner_id,
     owner_name: sources.owner.display_name || sources.owner.email,
     ble_stamp: grant.stamps.ble,
     sealed_key: currentSealedKey(stored, lock)?.box ?? null,
