@@ -152,6 +152,10 @@ test("a gateway unlocks and delivers with Bluetooth off", async () => {
   expect(await away.json("gateways unlink", gateway, "--lock", "Back")).toMatchObject({
     lock_ids: [front.id],
   });
+  expect(await away.json("gateways remove", gateway)).toEqual([]);
+  await expect
+    .poll(() => demo.sim.call("GET", `/gateways/${gateway}`))
+    .toMatchObject({ setup: true });
 });
 
 test("an app user opens the door, and cannot change it or open it once revoked", async () => {

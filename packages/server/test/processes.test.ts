@@ -1,4 +1,7 @@
+import { sql } from "kysely";
+import pg from "pg";
 import { describe, expect, it } from "vitest";
+import { openEngine } from "../src/storage/engine";
 import { ENGINES, eventually, freshDatabase, runOnPostgres, startBackend } from "./support/backend";
 import { addGateway, Door, groupBody, tellNews } from "./support/door";
 
@@ -30,6 +33,25 @@ describe.each(ENGINES)("a phone and a gateway on separate servers, on %s", (engi
   });
 
   if (engine !== "postgres") return;
+
+  it("pass on the unlock of an app user who has hundreds of grants at the lock", async () => {
+    const { near, owner, door } = await setUp();
+    const user = await near.signUp();
+    const grants = Array.from({ length: 220 }, () => door.draft({ invite_email: user.email }));
+    await owner.call("saveGrants", {
+      body: { saves: grants.map((it) => door.saveBody(it, user)) },
+    });
+    await eventually(async () => expect((await door.stored(grants[0])).state).toBe("active"));
+    expect(await door.unlockRemotely(user, grants[0])).toEqual({ ok: true, open: true });
+  });
+
+  it("limit idle transactions without a startup parameter, which PgBouncer refuses", async () => {
+    const { db, postgres, close } = openEngine(await freshDatabase(engine), console);
+    const { rows } = await sql`show idle_in_transaction_session_timeout`.execute(db).finally(close);
+    expect(rows).toEqual([{ idle_in_transaction_session_timeout: "30s" }]);
+    const sentAtStartup = Object.keys(new pg.Client(postgres).getStartupConf());
+    expect(sentAtStartup).toEqual(["user", "database", "application_name"]);
+  });
 
   it("catch up on what was announced while their listeners were cut off", async () => {
     const { database, far, owner, door } = await setUp();
