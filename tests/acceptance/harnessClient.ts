@@ -1,6 +1,7 @@
 import { createClient } from "@smartlock/client";
 import { createRemoteRadio, toHex } from "@smartlock/protocol";
 import { nodePorts } from "../../packages/cli/src/device/openDevice";
+import { memoryStores } from "../support/memoryStores";
 
 /** Scrypt is slow on purpose, and tests use the same few passwords. */
 const derivedKeys = new Map<string, Promise<Uint8Array>>();
@@ -8,7 +9,6 @@ const derivedKeys = new Map<string, Promise<Uint8Array>>();
 /** The real client in this process, started, with its storage and keychain in memory. */
 export async function openMemoryClient(server: string, { background = false } = {}) {
   const ports = nodePorts(server);
-  const stored = new Map<string, string>();
   const secrets = new Map<string, string>();
   const radio = createRemoteRadio({ ...ports, url: `${server}/sim` });
   const client = createClient(
@@ -20,20 +20,7 @@ export async function openMemoryClient(server: string, { background = false } = 
         if (!derivedKeys.has(key)) derivedKeys.set(key, ports.scrypt(password, salt, cost));
         return derivedKeys.get(key);
       },
-      storage: {
-        read: async (prefix) => [...stored].filter(([key]) => key.startsWith(prefix)),
-        async write(entries) {
-          for (const [key, value] of entries) {
-            if (value === null) stored.delete(key);
-            else stored.set(key, value);
-          }
-        },
-      },
-      secrets: {
-        get: async (key) => secrets.get(key) ?? null,
-        set: async (key, value) => void secrets.set(key, value),
-        remove: async (key) => void secrets.delete(key),
-      },
+      ...memoryStores(new Map(), secrets),
     },
     { background }
   );
