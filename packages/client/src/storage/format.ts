@@ -1,22 +1,27 @@
 import { toHex } from "@smartlock/protocol";
-import { isPlainObject, memoize } from "es-toolkit";
+import { memoize } from "es-toolkit";
 import { z } from "zod";
 import type { ClientPorts } from "../platform/ports";
+import { structureChecker } from "./structureChecker";
 import type { Keyed } from "./table";
-import { structureOf } from "./structureOf";
 import { pendingOpSchema, TABLE_SCHEMAS, type Entry, type TableName } from "./tables";
-import { FORMAT, upgraded, type StoredRecord } from "./upgrades";
+import { FORMAT, upgraded } from "./upgrades";
 
 const DEVICE_KEY = "device";
 
 const deviceSchema = z.object({ format: z.int(), id: z.string().regex(/^[0-9a-f]{8}$/) });
 
-const entrySchema = z.object({
-  format: z.int().min(1).max(FORMAT).default(1),
-  record: z.custom<StoredRecord>(isPlainObject),
-  op: pendingOpSchema.nullable(),
-});
-const recordSchemaOf = memoize((table: TableName) => structureOf<Keyed>(TABLE_SCHEMAS[table]));
+/** Entries of format 1 do not name it. */
+const checkEntry = structureChecker(
+  z.object({
+    format: z.number().optional(),
+    record: z.looseObject({}),
+    op: pendingOpSchema.nullable(),
+  })
+);
+const recordCheckerOf = memoize((table: TableName) =>
+  structureChecker<Keyed>(TABLE_SCHEMAS[table])
+);
 
 /** Stored data that cannot be used. It is reported and left as it is. */
 export class UnreadableStorage extends Error {
@@ -37,8 +42,8 @@ export function encodeEntry({ record, op }: Entry<Keyed>): string {
 
 export function decodeEntry(table: TableName, text: string): Entry<Keyed> {
   return parseStored(table, text, (value) => {
-    const { format, record, op } = entrySchema.parse(value);
-    return { record: recordSchemaOf(table).parse(upgraded(table, record, format)), op };
+    const { format = 1, record, op } = checkEntry(value);
+    return { record: recordCheckerOf(table)(upgraded(table, record, format)), op };
   });
 }
 

@@ -1,6 +1,6 @@
 import type { TableName } from "./tables";
 
-export type StoredRecord = Record<string, unknown>;
+type StoredRecord = Record<string, unknown>;
 
 /** Turns one record of each table that it names into the next format. Other tables stay as they are. */
 type Upgrade = Partial<Record<TableName, (record: StoredRecord) => StoredRecord>>;
