@@ -1,7 +1,7 @@
 import { partition } from "es-toolkit";
 import { type ReactElement } from "react";
 import { CardList } from "@/components/lists/CardList";
-import { OfflineBanner } from "@/components/locks/OfflineBanner";
+import { OfflineBanner } from "@/components/shell/OfflineBanner";
 import { OnceLoaded } from "@/components/shell/OnceLoaded";
 import { EmptyState, Screen } from "@/components/ui";
 import { BluetoothNotice } from "@/components/unlock/BluetoothNotice";

@@ -4,6 +4,7 @@ import { sumBy } from "es-toolkit";
 import { useMemo, useState, type ReactElement } from "react";
 
 import { CardList } from "@/components/lists/CardList";
+import { OfflineBanner } from "@/components/shell/OfflineBanner";
 import { OnceLoaded } from "@/components/shell/OnceLoaded";
 import {
   Banner,
@@ -22,7 +23,6 @@ import { useClient, useClientState } from "@/hooks/useClient";
 import { useTheme } from "@/themes";
 import { countOf } from "@/utils/countOf";
 import { AttentionCard } from "./AttentionCard";
-import { OfflineBanner } from "./OfflineBanner";
 
 const EVERY_GROUP = "all";
 

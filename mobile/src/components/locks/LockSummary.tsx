@@ -4,6 +4,7 @@ import { useState, type ReactElement } from "react";
 import { GroupPicker } from "@/components/groups/GroupPicker";
 import { useMoveLocks } from "@/components/groups/useMoveLocks";
 import { JustPaired } from "@/components/pairing/JustPaired";
+import { OfflineBanner } from "@/components/shell/OfflineBanner";
 import { Card, Chip, Column, Row, SwitchRow, Text } from "@/components/ui";
 import { BluetoothOffer } from "@/components/unlock/BluetoothNotice";
 import { UnlockButton } from "@/components/unlock/UnlockButton";
@@ -12,7 +13,6 @@ import { useClient, useClientState } from "@/hooks/useClient";
 import { Fact } from "./Fact";
 import { LockNameEditor } from "./LockNameEditor";
 import { LockProblems } from "./LockProblems";
-import { OfflineBanner } from "./OfflineBanner";
 import { batteryReading, gatewayReading } from "./wording";
 
 export function LockSummary({ lockId }: { lockId: string }): ReactElement | null {

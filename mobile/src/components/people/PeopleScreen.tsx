@@ -10,7 +10,7 @@ import { router } from "expo-router";
 import { useDeferredValue, useMemo, useState, type ReactElement } from "react";
 import { CardList } from "@/components/lists/CardList";
 import { PastToggle } from "@/components/lists/PastToggle";
-import { OfflineBanner } from "@/components/locks/OfflineBanner";
+import { OfflineBanner } from "@/components/shell/OfflineBanner";
 import { OnceLoaded } from "@/components/shell/OnceLoaded";
 import {
   Button,

@@ -6,7 +6,7 @@ import { useState, type ReactElement } from "react";
 import { GrantCard } from "@/components/grants/GrantCard";
 import { CardList } from "@/components/lists/CardList";
 import { PastToggle } from "@/components/lists/PastToggle";
-import { OfflineBanner } from "@/components/locks/OfflineBanner";
+import { OfflineBanner } from "@/components/shell/OfflineBanner";
 import { OnceLoaded } from "@/components/shell/OnceLoaded";
 import {
   Banner,
