@@ -39,6 +39,7 @@ export function presentStoredGrant(grant: StoredGrant, lock: LockRecord, now: nu
     account_public_key: grant.account?.public_key ?? null,
     sealed_for: currentSealedKey(grant, lock)?.sealed_for ?? null,
     held: grant.held,
+    ...(grant.left && { app_user_left: true }),
     reach: grant.onlySession ? ("server" as const) : undefined,
     parked:
       !isFrameNeeded(version, grant, lock, now) ||

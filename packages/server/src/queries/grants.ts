@@ -9,7 +9,7 @@ import { sql, type Insertable } from "kysely";
 import { z } from "zod";
 import { jsonColumn } from "../storage/jsonColumn";
 import { preparedSlices } from "../storage/prepared";
-import type { Db, Owned, Tables } from "../storage/tables";
+import type { AppUserLeft, Db, Owned, Tables } from "../storage/tables";
 import { inSlices } from "../storage/write";
 import { findGrantFrames, type StoredFrame } from "./frames";
 import { receiptColumn } from "./receipts";
@@ -21,6 +21,7 @@ export interface StoredGrant {
   frames: StoredFrame[];
   /** The account at `invite_email`. */
   account: { id: string; public_key: string } | null;
+  left: AppUserLeft;
   /** The session that made the grant, until that sends it to the lock or anyone else is handed it. */
   onlySession?: string;
 }
@@ -45,7 +46,7 @@ const grantsById = preparedSlices((db, slice) =>
         .onRef("receipts.lock_id", "=", "grants.lock_id")
     )
     .leftJoin("accounts", "accounts.email", "grants.invite_email")
-    .select(["grants.id", "intent", "sealed_for", "sealed_key", "receipt"])
+    .select(["grants.id", "intent", "sealed_for", "sealed_key", "app_user_left", "receipt"])
     .select(["accounts.id as account_id", "public_key"])
     .where("grants.id", "in", slice)
 );
@@ -62,6 +63,7 @@ export async function findGrants(db: Db, ids: string[]): Promise<Map<string, Sto
         sealed: row.sealed_for ? { sealed_for: row.sealed_for, box: row.sealed_key! } : null,
         held: row.receipt === null ? null : receiptColumn.read(row.receipt),
         frames: frames[row.id] ?? [],
+        left: row.app_user_left ?? null,
         account: row.account_id ? { id: row.account_id, public_key: row.public_key! } : null,
       },
     ])
@@ -110,7 +112,8 @@ function selectAppUsersGrants(db: Db, lockIds: string[]) {
     .innerJoin("accounts", "accounts.email", "grants.invite_email")
     .select(["grants.id", "accounts.id as account_id"])
     .where("lock_id", "in", lockIds)
-    .where("invite_email", "is not", null);
+    .where("invite_email", "is not", null)
+    .where("app_user_left", "is", null);
 }
 
 export const appUsersGrants = {
@@ -139,16 +142,18 @@ export async function updateGrants(db: Db, grants: StoredGrant[]): Promise<void>
           sealed_for: eb.ref("excluded.sealed_for"),
           sealed_key: eb.ref("excluded.sealed_key"),
           intent: eb.ref("excluded.intent"),
+          app_user_left: eb.ref("excluded.app_user_left"),
         }))
       )
   );
 }
 
-function toRow({ intent, sealed, onlySession }: StoredGrant): Insertable<Tables["grants"]> {
+function toRow({ intent, sealed, left, onlySession }: StoredGrant): Insertable<Tables["grants"]> {
   const { id, lock_id, person_id, holder_name, invite_email } = intent;
   return {
     ...{ id, lock_id, person_id, holder_name, invite_email },
     revoked: Number(intent.revoked),
+    app_user_left: left,
     sealed_for: sealed?.sealed_for ?? null,
     sealed_key: sealed?.box ?? null,
     intent: intentColumn.write(onlySession ? { ...intent, only_session: onlySession } : intent),

@@ -10,7 +10,7 @@ import {
 import { lockIdsBy, locksOfGateways, locksOfGroup, type LockRecord } from "../queries/locks";
 import type { TransferRow } from "../queries/transfers";
 import type { FeedKind, Owned } from "../storage/tables";
-import { Write } from "../storage/write";
+import type { Write } from "../storage/write";
 
 type Change =
   | { type: "account"; accountId: string }
@@ -25,6 +25,8 @@ type Change =
   | { type: "lockStatus"; lockIds: string[] }
   | { type: "allGrantsOfLock"; lock: Owned }
   | { type: "grants"; changes: GrantChange[] }
+  /** An app user has left these grants, or taken them back. */
+  | { type: "appUserLeft"; accountId: string; ownerId: string; grantIds: string[] }
   | { type: "group"; group: LockGroup }
   | { type: "gateway"; gateway: Owned }
   /** These gateways came online or went offline, and their locks with them. */
@@ -68,9 +70,15 @@ export async function announce(write: Write, change: Change): Promise<void> {
     case "grants":
       for (const { lock, before, after } of change.changes) {
         write.addToFeed(lock.owner_id, "grant", after.intent.id);
-        for (const appUser of compact([before?.account, after.account])) {
-          write.addToFeed(appUser.id, "access", after.intent.id);
+        for (const { account, left } of compact([before, after])) {
+          if (account && !left) write.addToFeed(account.id, "access", after.intent.id);
         }
+      }
+      return;
+    case "appUserLeft":
+      for (const id of change.grantIds) {
+        write.addToFeed(change.ownerId, "grant", id);
+        write.addToFeed(change.accountId, "access", id);
       }
       return;
     case "group":

@@ -3,8 +3,10 @@ import { eventClockError, toAccessEvent, type Report, type ReportBody } from "@s
 import { compact, sortBy, uniq, uniqBy } from "es-toolkit";
 import { correctLostCounts, findHolders, insertNewEvents } from "../queries/events";
 import type { LockRecord } from "../queries/locks";
+import { addStorageUsed } from "../queries/storageUsed";
 import type { Tables } from "../storage/tables";
-import { Write } from "../storage/write";
+import type { Write } from "../storage/write";
+import { ROW_BYTES } from "./quotas";
 
 const MOST_EVENTS_PUSHED = 100;
 
@@ -23,6 +25,7 @@ export async function storeEvents(
     if (body?.events.length) added.push(...(await storeBatch(write, lock, body, readAt, source)));
   }
   if (added.length === 0) return;
+  await addStorageUsed(write.db, lock.owner_id, added.length * ROW_BYTES);
   const seqs = added.length > MOST_EVENTS_PUSHED ? null : added;
   write.notify({ type: "events", account: lock.owner_id, lock: lock.id, seqs });
 }

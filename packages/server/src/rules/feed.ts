@@ -1,5 +1,6 @@
-import type { Access, Changes } from "@smartlock/domain";
+import { isExpired, type Access, type Changes } from "@smartlock/domain";
 import { difference, uniq } from "es-toolkit";
+import { ACCOUNT_LIMITS } from "../common/limits";
 import { presentAccess } from "../presenters/access";
 import { presentAccount } from "../presenters/accounts";
 import { presentGateway } from "../presenters/gateways";
@@ -7,9 +8,10 @@ import { presentStoredGrant } from "../presenters/grants";
 import { presentLock } from "../presenters/locks";
 import { presentTransfer } from "../presenters/transfers";
 import { findAccountsBy } from "../queries/accounts";
+import { ownersWithMoreGrants } from "../queries/appUsers";
 import { countFrames } from "../queries/frames";
 import { findGateways } from "../queries/gateways";
-import { findGrants } from "../queries/grants";
+import { findGrants, type StoredGrant } from "../queries/grants";
 import { findGroups } from "../queries/groups";
 import { findLocks } from "../queries/locks";
 import { findTransfersBy } from "../queries/transfers";
@@ -83,8 +85,8 @@ async function readAccess(
   now: number
 ): Promise<Access[]> {
   const found = await findGrants(db, grantIds);
-  const grants = [...found.values()].filter(({ intent }) =>
-    isAllowed(caller, "access.read", { grants: [intent] })
+  const grants = [...found.values()].filter(
+    ({ intent, left }) => !left && isAllowed(caller, "access.read", { grants: [intent] })
   );
   const lockIds = uniq(grants.map(({ intent }) => intent.lock_id));
   const locks = await findLocks(db, lockIds);
@@ -92,9 +94,16 @@ async function readAccess(
   const ownerIds = [...locks.values()].map(({ record }) => record.owner_id);
   const owners = new Map((await findAccountsBy(db, "id", ownerIds)).map((row) => [row.id, row]));
 
-  return grants.map((grant) => {
+  // Only current grants are limited when they are saved, so ended ones could pile up without bound.
+  const hasEnded = ({ intent }: StoredGrant): boolean => intent.revoked || isExpired(intent, now);
+  const overLimit = grants.some(hasEnded)
+    ? await ownersWithMoreGrants(db, caller.email, ACCOUNT_LIMITS.grantsPerAppUser)
+    : [];
+
+  return grants.flatMap((grant) => {
     const lock = locks.get(grant.intent.lock_id)!;
     const { id, owner_id } = lock.record;
+    if (hasEnded(grant) && overLimit.includes(owner_id)) return [];
     const sources = { lock, owner: owners.get(owner_id)!, frameCount: frameCounts.get(id) ?? 0 };
     return presentAccess(grant, sources, now);
   });

@@ -6,14 +6,19 @@ import { deleteFrames, findFramesToCarry, insertFrames, type StoredFrame } from 
 import { findGrants } from "../queries/grants";
 import type { LockRecord } from "../queries/locks";
 import type { Db } from "../storage/tables";
-import { Write } from "../storage/write";
+import type { Write } from "../storage/write";
 import { wakeGateway } from "./gatewayNotices";
 import { isUnsent, type Handout } from "./handOut";
+
+/** Several arise only from edits on different devices, the next of which sends one for them all. */
+const MOST_FRAMES_PER_RECORD = 4;
 
 /** Adds a frame to one record's parked frames, keeping only those that no other makes redundant. */
 export function park(parked: StoredFrame[], frame: StoredFrame): StoredFrame[] {
   if (parked.some(({ version }) => covers(version, frame.version))) return parked;
-  return [...parked.filter(({ version }) => !covers(frame.version, version)), frame];
+  return [...parked.filter(({ version }) => !covers(frame.version, version)), frame].slice(
+    -MOST_FRAMES_PER_RECORD
+  );
 }
 
 /** Stores the differences, and returns whether there were any. */

@@ -1,9 +1,12 @@
 import { needsFreshFrame, newerReceipt, type Receipt } from "@smartlock/domain";
-import { isEqual, uniq } from "es-toolkit";
+import { isEqual, partition, uniq } from "es-toolkit";
+import { RECORD_LIMITS } from "../common/limits";
 import { findGrants } from "../queries/grants";
 import type { LockRecord } from "../queries/locks";
 import { findReceipts, receiptKey, upsertReceipts } from "../queries/receipts";
-import { Write } from "../storage/write";
+import { addStorageUsed } from "../queries/storageUsed";
+import type { Write } from "../storage/write";
+import { bytesOf, hasRoom, ROW_BYTES } from "./quotas";
 import { reconcileGrant, storeGrants } from "./storeGrants";
 
 /** Keeps the newest receipts, reconciles their grants, and returns the lock's unknown entries. */
@@ -17,14 +20,29 @@ export async function applyReceipts(
   const known = (id: string): Receipt | null => stored.get(receiptKey(lock.id, id)) ?? null;
   const newest = new Map<string, Receipt>();
   for (const receipt of receipts) {
+    if (bytesOf(receipt) > RECORD_LIMITS.receipt) continue;
     const { grant } = receipt;
     newest.set(grant, newerReceipt(newest.get(grant) ?? known(grant), receipt)!);
   }
 
-  const changed = [...newest.values()].filter((held) => !isEqual(held, known(held.grant)));
+  const grants = await findGrants(write.db, ids);
+  const isChanged = (held: Receipt): boolean => !isEqual(held, known(held.grant));
+  const withoutGrant = [...newest.values()].filter(
+    (held) => grants.get(held.grant)?.intent.lock_id !== lock.id && isChanged(held)
+  );
+  if (withoutGrant.length > 0 && (await hasRoom(write, lock.owner_id))) {
+    await addStorageUsed(
+      write.db,
+      lock.owner_id,
+      bytesOf(withoutGrant) + withoutGrant.length * ROW_BYTES
+    );
+  } else {
+    for (const { grant } of withoutGrant) newest.delete(grant);
+  }
+
+  const changed = [...newest.values()].filter(isChanged);
   await upsertReceipts(write.db, lock.id, changed);
 
-  const grants = await findGrants(write.db, ids);
   const unknown = new Map(lock.unknown_entries.map((receipt) => [receipt.grant, receipt]));
   const changes = [...newest.values()].flatMap((held) => {
     const grant = grants.get(held.grant);
@@ -32,12 +50,20 @@ export async function applyReceipts(
       const before = { ...grant, held: known(held.grant) };
       // Without a parked frame, the owner's next device sends one. A repeated refusal asks for none.
       const frames = needsFreshFrame(held) && changed.includes(held) ? [] : grant.frames;
-      return [{ lock, before, after: reconcileGrant({ ...grant, frames }, lock, write.now) }];
+      return [{ lock, before, after: reconcileGrant({ ...grant, held, frames }, lock, write.now) }];
     }
     if (held.deleted) unknown.delete(held.grant);
     else unknown.set(held.grant, held);
     return [];
   });
   await storeGrants(write, changes);
-  return [...unknown.values()];
+  return withinLimit([...unknown.values()]);
+}
+
+/** Entries that hold a slot are kept first, since only they can open the door. */
+function withinLimit(entries: Receipt[]): Receipt[] {
+  let bytes = 0;
+  return partition(entries, ({ slot }) => slot !== undefined)
+    .flat()
+    .filter((entry) => (bytes += bytesOf(entry)) <= RECORD_LIMITS.unknownEntries);
 }

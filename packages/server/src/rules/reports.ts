@@ -10,8 +10,9 @@ import {
 import { compact } from "es-toolkit";
 import { verifyNatively } from "../common/verifyNatively";
 import type { StoredLock } from "../queries/locks";
-import { Write } from "../storage/write";
+import type { Write } from "../storage/write";
 import { storeEvents } from "./events";
+import { hasRoom } from "./quotas";
 import { applyReceipts } from "./receipts";
 import { saveLock } from "./saveLock";
 
@@ -44,13 +45,17 @@ export async function ingestReports(
   source: AccessEvent["source"]
 ): Promise<StoredLock> {
   let { record } = lock;
+  // Without room the cursor stays, so the lock offers the same events again later.
+  const takesEvents =
+    !readings.some(({ report }) => report.body?.events.length) ||
+    (await hasRoom(write, record.owner_id));
   for (const { report, readAt } of readings) {
-    const cursor = advanceCursor(record.cursor, report.body?.read ?? null);
+    const cursor = advanceCursor(record.cursor, (takesEvents && report.body?.read) || null);
     record = { ...withStatus(record, report, Math.min(readAt, write.now), record.cursor), cursor };
   }
   const bodies = compact(readings.map(({ report }) => report.body));
   const receipts = bodies.flatMap((body) => body.receipts);
   record = { ...record, unknown_entries: await applyReceipts(write, record, receipts) };
-  await storeEvents(write, record, readings, source);
+  if (takesEvents) await storeEvents(write, record, readings, source);
   return saveLock(write, lock, { ...lock, record });
 }

@@ -13,13 +13,15 @@ import { findAccountsBy } from "../queries/accounts";
 import { findGrants, type StoredGrant } from "../queries/grants";
 import { changeLock, findLocks, type LockRecord, type StoredLock } from "../queries/locks";
 import { findReceipts, receiptKey } from "../queries/receipts";
-import type { Write } from "../storage/write";
-import type { GrantChange } from "./announce";
 import type { Session } from "../queries/sessions";
+import type { Write } from "../storage/write";
+import { hasOversizedFrame, prepareToAdmit } from "./admitGrants";
+import type { GrantChange } from "./announce";
 import { isAllowed } from "./authorise";
 import type { Context } from "./context";
 import { park } from "./frames";
 import { mailInvites, recordInvites } from "./invites";
+import { oversized } from "./quotas";
 import { writeLocks } from "./saveLock";
 import { reconcileGrant, storeGrants } from "./storeGrants";
 
@@ -50,6 +52,8 @@ export async function saveGrants(
       ...[...stored.values()].map(({ intent }) => intent.invite_email),
     ]);
 
+    const admit = await prepareToAdmit(write, ownerId, intents);
+
     const changes = new Map<string, GrantChange>();
     const results = saves.map((save) => {
       const { id, lock_id } = save.grant;
@@ -64,17 +68,20 @@ export async function saveGrants(
         held,
         frames: [],
         account: null,
+        left: null,
         onlySession,
       };
       const current = changes.get(id)?.after ?? stored.get(id) ?? blank;
       const isUnsent = save.unsent && current.onlySession === caller.id;
-      const after = applySave(
+      const merged = applySave(
         isUnsent ? current : { ...current, onlySession: undefined },
         save,
         lock,
         accounts,
         now
       );
+      if (merged instanceof HttpError) return merged;
+      const after = admit(current === blank ? undefined : current, merged);
       if (after instanceof HttpError) return after;
       changes.set(id, { lock, before: stored.get(id), after });
       return presentStoredGrant(after, lock, now);
@@ -98,6 +105,7 @@ function applySave(
 ): StoredGrant | HttpError {
   if (current.intent.lock_id !== lock.id) return notFound("grant");
   if (save.key_id !== lock.key_id) return keyChanged();
+  if (hasOversizedFrame(save)) return oversized("frame");
   const [flaw] = scheduleSchema.safeParse(save.grant).error?.issues ?? [];
   if (flaw) return invalid(flaw.message);
 

@@ -9,6 +9,7 @@ import {
   type Lock,
 } from "@smartlock/domain";
 import { isEqual, pick } from "es-toolkit";
+import { RECORD_LIMITS } from "../common/limits";
 import { awaitsKeyChange, presentLock } from "../presenters/locks";
 import { deleteGrantEntries } from "../queries/feed";
 import { countFrames, findLockFrames, type StoredFrame } from "../queries/frames";
@@ -21,11 +22,12 @@ import {
   type StoredLock,
 } from "../queries/locks";
 import { addTombstone } from "../queries/tombstones";
-import { Write } from "../storage/write";
+import type { Write } from "../storage/write";
 import { announce } from "./announce";
 import { cancelTransfers } from "./endTransfers";
 import { park, replaceFrames } from "./frames";
 import { refreshGateway, wakeGateway } from "./gatewayNotices";
+import { admitLockChange, oversized } from "./quotas";
 
 /** App users are told of the lock's cursor only this often: a stale one just makes them read more. */
 const CURSOR_STEP = 50;
@@ -60,13 +62,19 @@ export async function saveLock(
   return after;
 }
 
-/** `saveLock`, with the lock as its owner then sees it. */
+/** `saveLock` for what an owner sends: checked against the limits, and returned as they see it. */
 export async function saveAndPresent(
   write: Write,
   before: StoredLock,
   wanted: StoredLock,
   frame?: StoredFrame
 ): Promise<Lock> {
+  if (frame && "envelope" in frame) {
+    const most =
+      frame.kind === "wipe" ? RECORD_LIMITS.deleteOrWipeFrame : RECORD_LIMITS.settingsFrame;
+    if (frame.envelope.length > most) throw oversized("frame");
+  }
+  await admitLockChange(write, before.record, wanted.record);
   const after = await saveLock(write, before, wanted, frame);
   // Read back, because it may have moved into a deleted group.
   return presentLock((await findLock(write.db, after.record.id)) ?? after);

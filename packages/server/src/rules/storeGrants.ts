@@ -1,12 +1,14 @@
 import { pruneEarlierValues } from "@smartlock/domain";
-import { isEqual, uniq } from "es-toolkit";
+import { isEqual, sumBy, uniq } from "es-toolkit";
 import { currentSealedKey, isFrameNeeded, presentStoredGrant } from "../presenters/grants";
 import { copyPersonToEvents } from "../queries/events";
 import { insertGrants, updateGrants, type StoredGrant } from "../queries/grants";
 import type { LockRecord } from "../queries/locks";
-import { Write } from "../storage/write";
+import { addStorageUsed } from "../queries/storageUsed";
+import type { Write } from "../storage/write";
 import { announce, type GrantChange } from "./announce";
 import { replaceFrames } from "./frames";
+import { bytesOf, ROW_BYTES } from "./quotas";
 
 /** Applies what the lock holds: its delete is final, and frames that can change nothing go. */
 export function reconcileGrant(grant: StoredGrant, lock: LockRecord, now: number): StoredGrant {
@@ -21,7 +23,7 @@ export function reconcileGrant(grant: StoredGrant, lock: LockRecord, now: number
   return { ...settled, intent, frames, sealed: currentSealedKey(settled, lock) };
 }
 
-/** Stores in bulk what differs, except receipts, and announces it. */
+/** Stores in bulk what differs in one owner's grants, except receipts, and announces it. */
 export async function storeGrants(write: Write, all: GrantChange[]): Promise<void> {
   const changes = all.filter(({ before, after }) => !isEqual(before, after));
   const edited = changes.filter(
@@ -35,6 +37,11 @@ export async function storeGrants(write: Write, all: GrantChange[]): Promise<voi
   const updated = edited.filter(({ before }) => before).map(({ after }) => after);
   await insertGrants(write.db, added);
   await updateGrants(write.db, updated);
+  const growth = sumBy(
+    edited,
+    ({ before, after }) => bytesOf(after.intent) + (before ? -bytesOf(before.intent) : ROW_BYTES)
+  );
+  if (edited[0]) await addStorageUsed(write.db, edited[0].lock.owner_id, growth);
 
   // New grants count too, since a lock's events may reach the server before their grant does.
   const withNewPerson = edited
