@@ -7,6 +7,7 @@ import { Stack } from "expo-router";
 import type { ReactElement } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useReducedMotion } from "react-native-reanimated";
+import { NewRecoveryKey } from "@/components/settings/NewRecoveryKey";
 import { CrashBoundary } from "@/components/shell/CrashBoundary";
 import { DemoBar } from "@/components/shell/DemoBar";
 import { DeviceGate } from "@/components/shell/DeviceGate";
@@ -31,6 +32,7 @@ export default function RootLayout(): ReactElement {
                   <Routes />
                 </DemoBar>
                 <PageSurfaces />
+                <NewRecoveryKey />
               </DataProvider>
               <OverlayHost />
             </AppLockGate>

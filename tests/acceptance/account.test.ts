@@ -31,12 +31,13 @@ test("the recovery key brings the locks back after a forgotten password", async 
   const lock = await (await demo.device()).pairLock("Storage A");
   const app = await openSignedIn(demo);
   await app.press("Create recovery key");
+  await app.fill("Current password", PASSWORD);
   await app.press("Create key");
   const key = await app.page.getByTestId("recovery-key").innerText();
   await app.press("I have saved it");
   await app.press("Settings");
   await app.press(/^Account/);
-  await app.role("button", "Recovery key Created").waitFor();
+  await app.role("button", /^Recovery key Created .+ on /).waitFor();
   expect(await app.accessProblems()).toEqual([]);
   await app.press("Sign out");
   await app.role("dialog", "Sign out?").getByRole("button", { name: "Sign out" }).click();

@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { openApp, openDemo, openSignedIn } from "./harness";
+import { openApp, openDemo, openSignedIn, PASSWORD } from "./harness";
 
 async function signedInWithLock(options = {}) {
   const demo = await openDemo();
@@ -40,7 +40,7 @@ test("a session ended elsewhere leads from any screen to Sign-in", async () => {
   await app.press(/^Share/);
   await app.see("482915");
 
-  await owner.client.account.changePassword("another long password");
+  await owner.client.account.changePassword({ password: PASSWORD }, "another long password");
   await app.role("button", "Sign in").waitFor();
   await app.gone("482915");
   expect(await app.page.getByText("Storage A").count()).toBe(0);

@@ -54,7 +54,9 @@ test("serve has no simulator, and a backup taken while it runs can be served", a
   const folder = newFolder();
   copyFileSync(file, join(folder, "smartlock.sqlite"));
   const restored = await host(["serve"], {}, "0", folder);
-  const fresh = await terminal(restored.url, noRadio).signIn(email);
+  const fresh = await terminal(restored.url, noRadio).signIn(email, () =>
+    printedCode(restored, email)
+  );
   expect(await fresh.json("groups list")).toMatchObject([{ name: "North" }]);
 });
 

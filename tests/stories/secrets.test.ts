@@ -51,7 +51,9 @@ async function failWhileHolding(phone, grantId, { pin, password }) {
   phone.storageFault = storageFault;
   for (const fail of ["server_error", "lose_reply"]) {
     phone.network.switches.fail = fail;
-    await phone.act(({ account }) => account.changePassword(password)).catch(keep);
+    await phone
+      .act(({ account }) => account.changePassword({ password: PASSWORD }, password))
+      .catch(keep);
   }
   phone.setOnline(true);
   expect(failures).toHaveLength(3);
@@ -86,8 +88,10 @@ it("a full run leaves no PIN, key or password in the database, logs, traffic or 
   (await owner.linkGateway([lock])).radio.tap = tap;
   secrets.adminKey = adminKeyOf(world, owner, lock);
   secrets.grantKey = keyringOf(world, guest).openGrantKey(guest.state.access[0]);
-  secrets.recoveryKey = await owner.act(({ account }) => account.createRecoveryKey());
-  await owner.act(({ account }) => account.changePassword(secrets.newPassword));
+  const check = { password: PASSWORD };
+  await owner.act(({ account }) => account.createRecoveryKey(check));
+  secrets.recoveryKey = owner.state.unsavedRecoveryKey;
+  await owner.act(({ account }) => account.changePassword(check, secrets.newPassword));
   await unlock(guest, lock);
   owner.radio.setState("off");
   await edit(owner, id, { pin: secrets.nextPin });

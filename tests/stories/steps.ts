@@ -64,7 +64,7 @@ export const apiAs = (world, phone) =>
   apiWith(world, sessionOf(phone).token, fromBase64(sessionOf(phone).account_key));
 
 export const keyringOf = (world, phone) =>
-  new Keyring(fromBase64(sessionOf(phone).account_key), world.random);
+  new Keyring([fromBase64(sessionOf(phone).account_key)], world.random);
 
 export const adminKeyOf = (world, phone, lock) =>
   keyringOf(world, phone).adminKey(phone.lock(lock));

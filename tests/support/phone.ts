@@ -53,8 +53,8 @@ export class Phone {
         storage: this.storagePort(life),
         secrets: {
           get: async (key) => this.secrets.get(key) ?? null,
-          set: async (key, value) => void this.secrets.set(key, value),
-          remove: async (key) => void this.secrets.delete(key),
+          set: async (key, value) => void (life.dead || this.secrets.set(key, value)),
+          remove: async (key) => void (life.dead || this.secrets.delete(key)),
         },
         radio: this.options.wrapRadio?.(this.radio) ?? this.radio,
         clock: {

@@ -14,6 +14,7 @@ import { reportError } from "./crashReports";
 import { withDemoControls } from "./demoRadio";
 import { deviceName, deviceTimeZone } from "./device";
 import { notify } from "./notifications";
+import { canCheckOwner, checkOwner } from "./ownerCheck";
 import { random } from "./random";
 import { scrypt } from "./scrypt";
 import { openSecrets } from "./secrets";
@@ -54,6 +55,7 @@ export async function openClient(server: string): Promise<Client> {
     scrypt,
     openSocket,
     notify,
+    screenLock: { isSet: canCheckOwner, ask: checkOwner },
     onError: reportError,
   });
   return { ...client, stop: () => client.stop().finally(() => simulator?.close()) };

@@ -17,6 +17,7 @@ Settings for managing locks:
   SMARTLOCK_SERVER         the server's address (default: http://127.0.0.1:8787)
   SMARTLOCK_PROFILE        the folder of this device (default: ~/.config/smartlock)
   SMARTLOCK_PASSWORD       the account's password, in place of a prompt
+  SMARTLOCK_NEW_PASSWORD   for "change-password" and "lost-phone start", likewise
   SMARTLOCK_RADIO          a simulator's URL to use as Bluetooth (default: off)
   SMARTLOCK_WIFI_PASSWORD  for "gateways link", in place of a prompt
 

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { createAccountActions } from "./actions/accountActions";
 import type { ActionContext } from "./actions/context";
+import { createCredentialActions } from "./actions/credentialActions";
 import { createGatewayActions } from "./actions/gatewayActions";
 import { createGrantActions } from "./actions/grantActions";
 import { createGroupActions } from "./actions/groupActions";
@@ -11,6 +12,7 @@ import { createTransferActions } from "./actions/transferActions";
 import type {
   AccountActions,
   AuthActions,
+  CredentialActions,
   GatewayActions,
   GrantActions,
   GroupActions,
@@ -52,7 +54,7 @@ export interface Client {
   /** Online. Gives up the locks and gateways, then erases the account there and on this device. */
   deleteAccount(request: AccountDeletion): Promise<void>;
   auth: AuthActions;
-  account: AccountActions;
+  account: AccountActions & CredentialActions;
   pairing: PairingActions;
   locks: LockActions;
   groups: GroupActions;
@@ -85,7 +87,7 @@ export function createClient(ports: ClientPorts, options: ClientOptions = {}): C
       store.setState({ expiredEmail: null });
     },
     auth: createAuthActions(ports, sessions),
-    account: createAccountActions(current),
+    account: { ...createAccountActions(current), ...createCredentialActions(current) },
     pairing: createPairingActions(current),
     locks: createLockActions(current),
     groups: createGroupActions(current),

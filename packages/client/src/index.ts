@@ -9,6 +9,7 @@ export * from "./select/searchPeople";
 export { walkingList, type Concern, type WalkingRound } from "./select/attention";
 export * from "./select/people";
 export * from "./select/logFeed";
+export * from "./select/lostPhone";
 export { MIN_PASSWORD_LENGTH } from "./keys/accountKeys";
 export type { UnlockRoute } from "./rules/unlockRoute";
 export type { ShareMessage } from "./views/shareMessage";

@@ -84,12 +84,12 @@ describe.each(ENGINES)("secrets on %s", (engine) => {
     const { backend, users, door, gateway } = await busySite(engine, { logger });
     await gateway.connect(backend);
     const body = { secret: bytes32(), account_key_enc: bytes32() };
-    await users.owner.call("setPassword", users.owner.rewrap("setPassword", body));
+    for (const what of ["recovery", "password"])
+      await users.owner.call("changeCredentials", users.owner.replacing(what, body));
     const stored = JSON.stringify(await backend.dump());
     await sql`create unique index broken on accounts (recovery_key_enc)`.execute(backend.db);
-    await users.owner.call("setRecoveryKey", users.owner.rewrap("setRecoveryKey", body));
-    const clash = users.stranger.rewrap("setRecoveryKey", body);
-    expect(await users.stranger.outcome("setRecoveryKey", clash)).toBe("500 server_error");
+    const clash = users.stranger.replacing("recovery", body);
+    expect(await users.stranger.outcome("changeCredentials", clash)).toBe("500 server_error");
 
     const log = lines.join("");
     expect(log).toContain("The request failed");

@@ -8,8 +8,6 @@ import { busySite } from "./support/site";
 const OWNER_ONLY = { owner: "ok" };
 /** These name no record: each account reaches only its own. */
 const OWN_RECORDS = { signedIn: "ok" };
-/** The request is signed with the owner's key. */
-const KEY_HOLDER_ONLY = { owner: "ok", signedIn: "403 forbidden" };
 const open = (outcome) => ({ signedIn: outcome, signedOut: outcome });
 
 /** Unless listed, the signed-in get 404, and a gateway's token and nobody get 401. */
@@ -18,10 +16,12 @@ const OUTCOMES = {
   recover: open("403 wrong_recovery_key"),
   requestReset: open("ok"),
   reset: open("403 code_expired"),
+  checkSignedOut: open("ok"),
   signOut: OWN_RECORDS,
   editAccount: OWN_RECORDS,
-  setPassword: KEY_HOLDER_ONLY,
-  setRecoveryKey: KEY_HOLDER_ONLY,
+  getAccount: OWN_RECORDS,
+  requestChangeCode: OWN_RECORDS,
+  changeCredentials: { owner: "ok", signedIn: "403 wrong_current_password" },
   checkPassword: { signedIn: "403 wrong_password" },
   deleteAccount: { signedIn: "403 wrong_password" },
   listDevices: OWN_RECORDS,
@@ -63,6 +63,7 @@ const OUTCOMES = {
  * show a secret, nor take a door or anyone's access away. The lock signs its own reports.
  */
 const TOKEN_ALONE_READS = [
+  "getAccount",
   "listDevices",
   "listLocks",
   "getLock",

@@ -1,18 +1,11 @@
-import { execFileSync } from "node:child_process";
-import { copyFileSync, readFileSync, statSync } from "node:fs";
+import { readFileSync, statSync } from "node:fs";
 import { join } from "node:path";
 import Sqlite from "better-sqlite3";
 import { describe, expect, it } from "vitest";
 import { backupDatabase } from "../src";
 import { ENGINES, freshDatabase, runOnPostgres, startBackend, tempFolder } from "./support/backend";
 import { Door } from "./support/door";
-
-async function restore(engine, file) {
-  const database = await freshDatabase(engine);
-  if (engine === "sqlite") copyFileSync(file, database.sqlite);
-  else execFileSync("pg_restore", ["--no-owner", `--dbname=${database.postgres}`, file]);
-  return startBackend(engine, { database });
-}
+import { restoredDatabase } from "./support/restore";
 
 describe.each(ENGINES)("storage on %s", (engine) => {
   it("keeps everything, the feed's epoch too, across a restart", async () => {
@@ -40,7 +33,15 @@ describe.each(ENGINES)("storage on %s", (engine) => {
 
     const epochs = new Set([epoch]);
     for (let i = 0; i < 2; i++) {
-      door.owner = (await restore(engine, file)).caller(owner.token);
+      const restored = await startBackend(engine, {
+        database: await restoredDatabase(engine, file),
+      });
+      const signIn = (code) =>
+        restored.nobody.call("signIn", { body: { ...owner.credentials, code } });
+      expect(await restored.caller(owner.token).outcome("getAccount")).toBe("401 unauthorised");
+      expect(await signIn()).toEqual({ status: "restored" });
+      await signIn(restored.codeFor(owner.email));
+      door.owner = restored.caller((await signIn()).token, owner.identity);
       const changes = await door.owner.call("changes", { query: { since: cursor, epoch } });
       expect(changes.grants).toEqual([grant]);
       epochs.add(changes.epoch);

@@ -27,7 +27,7 @@ const WAYS = [
 ] as const;
 
 const EXPLANATIONS = {
-  key: "Your recovery key sets a new password and keeps your locks. So does any device that is still signed in, under Settings.",
+  key: "Your recovery key sets a new password and keeps your locks. So does a phone with a screen lock that is still signed in, under Settings.",
   mail: "A mailed code resets only an account that owns no locks, so that your mailbox alone never opens your doors.",
 };
 
@@ -41,25 +41,29 @@ export function ForgotPasswordScreen(): ReactElement {
   const [mailedTo, setMailedTo] = useState<string | null>(null);
   const [code, setCode] = useState("");
   const [chosen, setChosen] = useState(NO_PASSWORD);
-  const needsCode = way === "mail" && mailedTo !== email;
+  const hasMail = mailedTo === email;
+  const needsCode = way === "mail" && !hasMail;
 
   const submit = useAction(
     async (sendCode: boolean) => {
-      if (sendCode) {
+      if (sendCode && way === "mail") {
         await auth.requestReset(email);
         setMailedTo(email);
         return toast("If this address has an account, mail is on its way");
       }
-      if (way === "key") await auth.recover(email, recoveryKey, confirmedPassword(chosen));
-      else await auth.reset(email, mailedCode(code), confirmedPassword(chosen));
+      const password = confirmedPassword(chosen);
+      const typedCode = hasMail && !sendCode ? mailedCode(code) : undefined;
+      if (way === "mail") await auth.reset(email, mailedCode(code), password);
+      else if ((await auth.recover(email, recoveryKey, password, typedCode)) !== "signed_in") {
+        setMailedTo(email);
+        return toast("The server was restored from a backup, so enter the mailed code too");
+      }
       toast("Password changed");
     },
     { inline: true }
   );
   const { error } = submit;
-  const shownFields = needsCode
-    ? []
-    : [way === "key" ? "recovery_key" : "code", "password", "again"];
+  const shownFields = needsCode ? [] : ["recovery_key", "code", "password", "again"];
 
   return (
     <Screen
@@ -84,6 +88,7 @@ export function ForgotPasswordScreen(): ReactElement {
           value={way}
           onChange={(next) => {
             setWay(next);
+            setMailedTo(null);
             submit.clearError();
           }}
         />
@@ -100,7 +105,7 @@ export function ForgotPasswordScreen(): ReactElement {
             autoCorrect={false}
           />
         )}
-        {way === "mail" && !needsCode && (
+        {hasMail && (
           <Column gap="xs">
             <MailedCodeField value={code} onChange={setCode} error={error} />
             <Button

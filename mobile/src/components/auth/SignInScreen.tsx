@@ -1,3 +1,4 @@
+import type { SignInStatus } from "@smartlock/client";
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { FormProblem, problemOf } from "@/components/forms/FormProblem";
@@ -9,7 +10,7 @@ import { useClient, useClientState } from "@/hooks/useClient";
 import { useDemo } from "@/hooks/useDemo";
 import { EmailField } from "./AuthFields";
 import { AuthPage } from "./AuthPage";
-import { NewAccount } from "./NewAccount";
+import { SignInCode } from "./SignInCode";
 
 export function SignInScreen(): ReactElement {
   const { auth } = useClient();
@@ -17,15 +18,23 @@ export function SignInScreen(): ReactElement {
   const expiredEmail = useClientState((state) => state.expiredEmail);
   const [email, setEmail] = useState(expiredEmail ?? "");
   const [password, setPassword] = useState("");
-  const [isNew, setIsNew] = useState(false);
+  const [status, setStatus] = useState<SignInStatus | null>(null);
 
-  const signIn = useAction(
-    async () => setIsNew((await auth.signIn(email, password)) === "code_sent"),
-    { inline: true }
-  );
+  const signIn = useAction(async () => setStatus(await auth.signIn(email, password)), {
+    inline: true,
+  });
   const tryDemo = useAction(() => auth.signIn(demo?.email ?? "", demo?.password ?? ""));
 
-  if (isNew) return <NewAccount email={email} password={password} onBack={() => setIsNew(false)} />;
+  if (status && status !== "signed_in") {
+    return (
+      <SignInCode
+        reason={status}
+        email={email}
+        password={password}
+        onBack={() => setStatus(null)}
+      />
+    );
+  }
   return (
     <AuthPage icon="lock-closed" title={APP_NAME} message="Your doors, and who can open them.">
       {expiredEmail && (

@@ -5,6 +5,7 @@ import { Banner } from "@/components/ui";
 /** The server's refusals name no field. */
 const FIELDS_BY_CODE: Record<string, string> = {
   wrong_password: "password",
+  wrong_current_password: "current_password",
   wrong_recovery_key: "recovery_key",
   wrong_code: "code",
   code_expired: "code",

@@ -18,6 +18,7 @@ const NOTICE_LABELS: Record<GrantNotice["kind"], string> = {
   key_changed: "Account changed",
   enrol_again: "Enrol again",
   inherited_pin: "Previous owner knows the PIN",
+  lost_pin: "PIN was on a lost phone",
   not_uploaded: "Only on this device",
 };
 

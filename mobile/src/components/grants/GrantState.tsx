@@ -32,6 +32,7 @@ export function GrantState({ grant }: { grant: GrantView }): ReactElement {
   const offers: Partial<Record<GrantNotice["kind"], Offer>> = {
     key_changed: { label: "Trust this account", onPress: () => void trust.run() },
     enrol_again: { label: "Enrol again", onPress: edit },
+    lost_pin: { label: "Replace PIN", onPress: edit },
     inherited_pin: { label: "Replace PIN", onPress: edit },
     not_uploaded: status.canRetry ? undefined : retrying,
   };

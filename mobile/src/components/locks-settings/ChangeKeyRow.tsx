@@ -4,8 +4,8 @@ import { ListRow, useConfirm, useToast } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
 import { useClient } from "@/hooks/useClient";
 
-export const KEY_CHANGE_EFFECT =
-  "First sign the lost device out in Settings. Its key works at the door until the lock syncs. PINs, tags and fingerprints keep working, and app users get new keys by themselves.";
+const KEY_CHANGE_EFFECT =
+  "After a lost phone, use “I lost a phone” in Settings instead. The old key works at the door until the lock syncs. PINs, tags and fingerprints keep working, and app users get new keys by themselves.";
 
 export function ChangeKeyRow({ lock }: { lock: LockView }): ReactElement {
   const { locks } = useClient();
@@ -26,7 +26,7 @@ export function ChangeKeyRow({ lock }: { lock: LockView }): ReactElement {
     <ListRow
       icon="key-outline"
       label="Change key"
-      detail={waiting?.text ?? "After a phone is lost or stolen"}
+      detail={waiting?.text ?? "Retires this lock’s key and its app users’ keys"}
       disabled={change.busy}
       onPress={change.run}
     />

@@ -1,5 +1,6 @@
 import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
+import { LostPhoneNotice } from "@/components/settings/lost-phone/LostPhoneNotice";
 import { UnfinishedPairings } from "@/components/pairing/UnfinishedPairings";
 import { OpenTransfers } from "@/components/transfers/OpenTransfers";
 import { BluetoothOffer } from "@/components/unlock/BluetoothNotice";
@@ -13,6 +14,7 @@ export function FleetNotices(): ReactElement {
   return (
     <>
       <FleetBluetoothOffer />
+      <LostPhoneNotice />
       <OpenTransfers />
       <UnfinishedPairings
         onPairAgain={(lock) => router.push({ pathname: "/add-lock", params: { lock } })}

@@ -1,9 +1,11 @@
+import { describeRecoveryKey } from "@smartlock/domain";
 import { useState, type ReactElement } from "react";
-import { confirmedPassword, NewPasswordFields, NO_PASSWORD } from "@/components/auth/AuthFields";
 import { FormDialog } from "@/components/forms/FormDialog";
-import { Expander, ListRow, TextField, useToast } from "@/components/ui";
+import { Expander, ListRow, TextField } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
 import { useClient, useClientState } from "@/hooks/useClient";
+import { deviceTimeZone } from "@/platform/device";
+import { PasswordDialog } from "./PasswordDialog";
 import { RecoveryKeyDialog } from "./RecoveryKeyDialog";
 
 export function AccountCard(): ReactElement {
@@ -26,7 +28,11 @@ export function AccountCard(): ReactElement {
       <ListRow
         icon="shield-checkmark-outline"
         label="Recovery key"
-        detail={account?.has_recovery_key ? "Created" : "Not created yet"}
+        detail={
+          account?.has_recovery_key
+            ? describeRecoveryKey(account.recovery, deviceTimeZone())
+            : "Not created yet"
+        }
         onPress={() => setEditing("recovery")}
       />
       {editing === "name" && <NameDialog present={account?.display_name ?? ""} onClose={close} />}
@@ -50,36 +56,6 @@ function NameDialog({ present, onClose }: { present: string; onClose: () => void
         onSubmitEditing={() => save.run()}
         autoComplete="name"
         autoFocus
-      />
-    </FormDialog>
-  );
-}
-
-function PasswordDialog({ onClose }: { onClose: () => void }): ReactElement {
-  const { account } = useClient();
-  const toast = useToast();
-  const [chosen, setChosen] = useState(NO_PASSWORD);
-  const save = useAction(
-    async () => {
-      await account.changePassword(confirmedPassword(chosen));
-      onClose();
-      toast("Password changed");
-    },
-    { inline: true }
-  );
-  return (
-    <FormDialog
-      title="Change password"
-      message="Your other devices will be signed out."
-      submit={save}
-      fields={["password", "again"]}
-      onClose={onClose}
-    >
-      <NewPasswordFields
-        value={chosen}
-        onChange={setChosen}
-        error={save.error}
-        onSubmit={save.run}
       />
     </FormDialog>
   );

@@ -3,25 +3,26 @@ import { format } from "date-fns";
 import { useEffect, useState, type ReactElement } from "react";
 import { Badge, Banner, Button, ListRow, Spinner, useConfirm, useToast } from "@/components/ui";
 import { asRefusal, useAction } from "@/hooks/useAction";
-import { useClient } from "@/hooks/useClient";
-import { ChangeAllKeys } from "./ChangeAllKeys";
+import { useClient, useClientState } from "@/hooks/useClient";
 
 export function DeviceList(): ReactElement {
   const { account } = useClient();
   const confirm = useConfirm();
   const toast = useToast();
+  const lastChange = useClientState((state) => state.account?.last_change_id);
   const [devices, setDevices] = useState<SignedInDevice[] | null>(null);
   const [problem, setProblem] = useState<string | null>(null);
 
   useEffect(() => {
     if (problem) return;
     account.devices().then(setDevices, (error) => setProblem(asRefusal(error).message));
-  }, [account, problem]);
+  }, [account, problem, lastChange]);
 
   const signOut = useAction(async ({ id, name }: SignedInDevice) => {
     const sure = await confirm({
       title: `Sign out ${name}?`,
-      message: "If it is lost or stolen, also change your password and your locks’ keys.",
+      message:
+        "Its keys still open your doors. If it is lost or stolen, use “I lost a phone” instead.",
       confirmLabel: "Sign out",
       danger: true,
     });
@@ -67,7 +68,6 @@ export function DeviceList(): ReactElement {
           }
         />
       ))}
-      <ChangeAllKeys />
     </>
   );
 }

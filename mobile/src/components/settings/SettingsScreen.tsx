@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { ServerAddressRow } from "@/components/shell/ServerAddressRow";
-import { Button, Expander, ListRow, Screen, SelectField } from "@/components/ui";
+import { Button, Card, Expander, ListRow, Screen, SelectField } from "@/components/ui";
 import { APP_NAME, APP_VERSION } from "@/constants/app";
 import { setPreferences, usePreferences } from "@/stores/preferences";
 import { LOOKS } from "@/themes";
@@ -18,6 +18,14 @@ export function SettingsScreen(): ReactElement {
       <Expander icon="phone-portrait" title="Devices">
         <DeviceList />
       </Expander>
+      <Card>
+        <ListRow
+          icon="alert-circle"
+          label="I lost a phone"
+          detail="Shut it out of your account and your doors"
+          onPress={() => router.push("/lost-phone")}
+        />
+      </Card>
       <AppLockCard />
       <Expander icon="color-palette" title="Appearance">
         <SelectField

@@ -4,6 +4,8 @@ import { onDevice } from "../device/run";
 import { readSecret } from "../device/secretInput";
 import { recordOf } from "../output/records";
 import { note } from "../output/terminal";
+import { addCredentialCommands } from "./credentials";
+import { addLostPhoneCommands } from "./lostPhone";
 
 const EXIT_CODE_SENT = 3;
 
@@ -16,10 +18,11 @@ async function signIn(
   const password = await readSecret("SMARTLOCK_PASSWORD", `Password for ${email}`);
   await onDevice(command, async ({ client, print, state, sync }) => {
     const status = await client.auth.signIn(email, password, options.code?.trim());
-    if (status === "code_sent") {
+    if (status !== "signed_in") {
       process.exitCode = EXIT_CODE_SENT;
-      const text = `A code was mailed to ${email}. Run this command again with --code.`;
-      return print.result({ status, email }, text);
+      const why = status === "restored" ? "The server was restored from a backup. " : "";
+      const text = `${why}A code was mailed to ${email}. Run this command again with --code.`;
+      return print.result({ status: "code_sent", email }, text);
     }
     await sync([]);
     const { account } = state();
@@ -47,4 +50,6 @@ export function addAccountCommands(program: Command): void {
     .option("--code <digits>", "the mailed code")
     .action(signIn);
   program.command("signout").description("sign this profile out").action(signOut);
+  addCredentialCommands(program);
+  addLostPhoneCommands(program);
 }

@@ -7,7 +7,10 @@ import type { Transaction } from "../storage/database";
 import type { LiveLog } from "../storage/liveLog";
 
 export interface ActionContext extends ServerContext {
-  ports: Pick<ClientPorts, keyof ServerContext["ports"] | "radio" | "scrypt" | "timeZone">;
+  ports: Pick<
+    ClientPorts,
+    keyof ServerContext["ports"] | "radio" | "scrypt" | "screenLock" | "timeZone"
+  >;
   server: ServerLink;
   lockLink: LockLink;
   links: LinkStatus;

@@ -8,6 +8,7 @@ import { editGrant } from "./editGrant";
 import { enrol } from "./enrol";
 import { Issuer } from "./issuer";
 import { PinIndex } from "./pins";
+import { replacePins } from "./replacePins";
 import type { GrantActions } from "./types";
 
 function recordOf(context: ActionContext, grantId: string): GrantRecord {
@@ -84,6 +85,8 @@ export function createGrantActions(current: () => ActionContext): GrantActions {
             tx.save("grant", withChangeTime(context, { ...grant, revoked: true }));
         }
       }),
+
+    replacePins: (grantIds) => change((context, tx) => replacePins(context, tx, grantIds)),
 
     trustInvitee: (grantId) =>
       change((context, tx) => {

@@ -16,10 +16,18 @@ import type {
 import type { RadioState } from "@smartlock/protocol";
 
 /** All online. */
+/** The last two ask for the same call with a mailed code: for a new address, and after a restore. */
+export type SignInStatus = "signed_in" | "code_sent" | "restored";
+
 export interface AuthActions {
   /** `code_sent`: the address is new; call again with the mailed code. */
-  signIn(email: string, password: string, code?: string): Promise<"signed_in" | "code_sent">;
-  recover(email: string, recoveryKey: string, newPassword: string): Promise<void>;
+  signIn(email: string, password: string, code?: string): Promise<SignInStatus>;
+  recover(
+    email: string,
+    recoveryKey: string,
+    newPassword: string,
+    code?: string
+  ): Promise<SignInStatus>;
   requestReset(email: string): Promise<void>;
   /** Only for an account that owns no locks. */
   reset(email: string, code: string, newPassword: string): Promise<void>;
@@ -30,12 +38,34 @@ export interface AuthActions {
 /** All online. */
 export interface AccountActions {
   setDisplayName(name: string): Promise<void>;
-  /** Signs the other devices out. */
-  changePassword(newPassword: string): Promise<void>;
-  /** Returns the new key, which is shown once, and retires any earlier one. */
-  createRecoveryKey(): Promise<string>;
   devices(): Promise<SignedInDevice[]>;
   signOutDevice(deviceId: string): Promise<void>;
+}
+
+/** The current password, or the code from `requestCode`. */
+export type IdentityCheck = { password: string } | { code: string };
+
+/**
+ * All online, and behind the screen lock. A new recovery key appears as `unsavedRecoveryKey` in the
+ * state. A refusal with the code `unconfirmed` means that the change may have been made.
+ */
+export interface CredentialActions {
+  /** For a forgotten password. Refuses on a device without a screen lock. */
+  requestCode(): Promise<void>;
+  /** Signs the other devices out, and replaces any recovery key unless told to keep it. */
+  changePassword(
+    check: IdentityCheck,
+    newPassword: string,
+    options?: { keepRecoveryKey?: boolean }
+  ): Promise<void>;
+  createRecoveryKey(check: IdentityCheck): Promise<void>;
+  /**
+   * Signs the other devices out and replaces the password, recovery key and account key, all or
+   * nothing. Syncing then changes every lock's key, and `selectLostPhone` shows what is left.
+   */
+  lockOutLostPhone(check: IdentityCheck, newPassword: string): Promise<void>;
+  /** Erases `unsavedRecoveryKey` from this device. */
+  markRecoveryKeySaved(): Promise<void>;
 }
 
 export type PairingStep = "connecting" | "exchanging_keys" | "saving_key" | "confirming";
@@ -140,6 +170,8 @@ export interface GrantActions {
   /** Checks all, then saves all. */
   edit(grantIds: string[], changes: GrantChanges): Promise<void>;
   revoke(grantIds: string[]): Promise<void>;
+  /** Generates a new PIN for each of these, at every door where its person uses the old one. */
+  replacePins(grantIds: string[]): Promise<void>;
   /** Accepts the changed account key behind a `key_changed` notice. */
   trustInvitee(grantId: string): Promise<void>;
   /** For one new person with several drafts. */

@@ -1,12 +1,19 @@
-import { Refusal, type RouteBody } from "@smartlock/domain";
 import {
+  accept,
+  mailedCodeSchema,
+  MAX_PAST_ACCOUNT_KEYS,
+  Refusal,
+  type Account,
+  type KeptKey,
+} from "@smartlock/domain";
+import {
+  concatBytes,
   derive,
   fromBase64,
-  hashSecret,
+  keptKeyClaim,
   KEY_BYTES,
   open,
   publicKeyOf,
-  rewrapClaim,
   seal,
   sign,
   subkey,
@@ -14,9 +21,10 @@ import {
   toUtf8,
   type Key,
   type RandomBytes,
-  type RewrapRoute,
+  type Sealing,
 } from "@smartlock/protocol";
 import { base32crockford } from "@scure/base";
+import { chunk, uniqBy } from "es-toolkit";
 import type { Scrypt } from "../platform/ports";
 
 const SCRYPT_COST = { N: 2 ** 16, r: 8, p: 2, dkLen: KEY_BYTES };
@@ -43,11 +51,12 @@ function wrapperOf(root: Key): Wrapper {
 export async function passwordWrapper(
   scrypt: Scrypt,
   email: string,
-  password: string
+  password: string,
+  field = "password"
 ): Promise<Wrapper> {
   if (password.length < MIN_PASSWORD_LENGTH || password.length > MAX_PASSWORD_LENGTH) {
     const message = `A password has ${MIN_PASSWORD_LENGTH} to ${MAX_PASSWORD_LENGTH} characters.`;
-    throw new Refusal("invalid", message, "password");
+    throw new Refusal("invalid", message, field);
   }
   // Keyboards differ in how they compose the same letters.
   const typed = toUtf8(password.normalize("NFKC"));
@@ -70,25 +79,76 @@ export function recoveryWrapper(recoveryKey: string): Wrapper {
 /** The secret half of the key pair that others seal keys to. */
 export const identityOf = (accountKey: Key): Key => subkey(accountKey, "identity");
 
+export const accountPublicKey = (accountKey: Key): string =>
+  toBase64(publicKeyOf(identityOf(accountKey)));
+
 export function newAccountKeys(
   wrapper: Wrapper,
   random: RandomBytes
 ): { public_key: string; account_key_enc: string } {
   const accountKey = random(KEY_BYTES);
   return {
-    public_key: toBase64(publicKeyOf(identityOf(accountKey))),
+    public_key: accountPublicKey(accountKey),
     account_key_enc: wrapper.wrap(accountKey, random),
   };
 }
 
-/** The request that gives the server a newly wrapped copy of the account key. */
-export function rewrap(
-  route: RewrapRoute,
+export function acceptCode(typed: string): string {
+  return accept(mailedCodeSchema, typed.replace(/[\s-]/g, ""), "code");
+}
+
+export function wrappedCopy(
   wrapper: Wrapper,
-  { token, accountKey }: { token: string; accountKey: Key },
+  accountKey: Key,
   random: RandomBytes
-): { body: RouteBody<RewrapRoute> } {
-  const wrapped = { secret: wrapper.secret, account_key_enc: wrapper.wrap(accountKey, random) };
-  const signature = sign(identityOf(accountKey), rewrapClaim(route, hashSecret(token), wrapped));
-  return { body: { ...wrapped, signature: toBase64(signature) } };
+): { secret: string; account_key_enc: string } {
+  return { secret: wrapper.secret, account_key_enc: wrapper.wrap(accountKey, random) };
+}
+
+/** The current key, then earlier ones from the newest. Those only open; nothing is sealed under them. */
+export type AccountKeys = readonly [current: Key, ...past: Key[]];
+
+export function withPastKeys(current: Key, past: readonly Key[]): AccountKeys {
+  return [
+    current,
+    ...uniqBy([current, ...past], (key) => toBase64(key)).slice(1, MAX_PAST_ACCOUNT_KEYS + 1),
+  ];
+}
+
+export const splitKeys = (bytes: Uint8Array): Key[] =>
+  chunk([...bytes], KEY_BYTES).map((key) => Uint8Array.from(key));
+
+const pastKeysSealing = (key: Key): Sealing => ({ key, purpose: "account-key", scope: "past" });
+
+export function openPastKeys(current: Key, pastKeysEnc: string | null): Key[] {
+  return pastKeysEnc ? splitKeys(open(pastKeysSealing(current), fromBase64(pastKeysEnc))) : [];
+}
+
+/** What the server may know of the account's keys. */
+export function publishedKeys(
+  [current, ...past]: AccountKeys,
+  random: RandomBytes
+): { public_key: string; past_keys_enc: string } {
+  return {
+    public_key: accountPublicKey(current),
+    past_keys_enc: toBase64(seal(pastKeysSealing(current), concatBytes(...past), random)),
+  };
+}
+
+/** Signed by every key, since a restored server may know any one of them. */
+export function offerKeptKey(
+  account: Account,
+  keys: AccountKeys,
+  password: Wrapper,
+  random: RandomBytes
+): KeptKey {
+  const offer = {
+    ...publishedKeys(keys, random),
+    account_id: account.id,
+    account_key_enc: password.wrap(keys[0], random),
+    recovery: account.recovery,
+    key_replaced_at: account.key_replaced_at,
+  };
+  const claim = keptKeyClaim(password.secret, offer);
+  return { ...offer, signatures: keys.map((key) => toBase64(sign(identityOf(key), claim))) };
 }

@@ -5,7 +5,6 @@ import {
   fromBase64,
   fromUtf8,
   grantKeyOf,
-  KEY_BYTES,
   keyIdOf,
   open,
   openBox,
@@ -21,35 +20,63 @@ import {
   type ReportReader,
   type Sealing,
 } from "@smartlock/protocol";
-import { chunk, memoize, uniqBy } from "es-toolkit";
-import { identityOf } from "./accountKeys";
+import { memoize, uniq, uniqBy } from "es-toolkit";
+import { identityOf, splitKeys, type AccountKeys } from "./accountKeys";
 
 /** Keys are bound to the lock's own identity, so the server cannot swap that for another. */
 export type LockIdentity = Pick<Lock, "hardware_id" | "public_key">;
 const scopeOf = (lock: LockIdentity): string => `${lock.hardware_id}/${lock.public_key}`;
 
+/** Labels a wrapped admin key that a lost phone knew, once it is under the new account key. */
+const LOST_LABEL = "lost";
+const NO_KEY_IDS: readonly string[] = [];
+
 /** Opens and seals all that the account key guards. Nothing is decrypted until it is needed. */
 export class Keyring {
   private readonly opened = new Map<string, Key[]>();
+  private readonly lost = new WeakSet<Key>();
   private readonly pins = new Map<string, string>();
   private readonly sealerFor: (publicKey: string) => BoxSealer;
 
   constructor(
-    readonly accountKey: Key,
+    public accountKeys: AccountKeys,
     private readonly random: RandomBytes
   ) {
     this.sealerFor = memoize((publicKey: string) => boxSealer(fromBase64(publicKey), random));
   }
 
+  get accountKey(): Key {
+    return this.accountKeys[0];
+  }
+
+  useAccountKeys(keys: AccountKeys): void {
+    this.accountKeys = keys;
+    this.opened.clear();
+  }
+
   /** Every admin key that the lock has had and that this account can read. */
   keysOf(lock: Lock): Key[] {
+    return uniqBy(this.copiesOfKeys(lock), keyIdOf);
+  }
+
+  /** The admin keys that were ever under an earlier account key, and so on a lost phone. */
+  lostKeyIds(lock: Lock): readonly string[] {
+    if (this.accountKeys.length === 1) return NO_KEY_IDS;
+    return uniq(
+      this.copiesOfKeys(lock)
+        .filter((key) => this.lost.has(key))
+        .map(keyIdOf)
+    );
+  }
+
+  private copiesOfKeys(lock: Lock): Key[] {
     const wrapped = [lock.admin_key_enc ?? [], lock.past_keys_enc].flat();
     const own = wrapped.flatMap((text) => this.cached(lock, text, () => [this.unwrap(lock, text)]));
     const { handover } = lock;
     const inherited = handover
       ? this.cached(lock, handover, () => this.openHandover(lock, handover))
       : [];
-    return uniqBy([...own, ...inherited], keyIdOf);
+    return [...own, ...inherited];
   }
 
   keyById(lock: Lock, keyId: string | null): Key | undefined {
@@ -72,17 +99,21 @@ export class Keyring {
       : new Refusal("no_key", `The transfer of ${lock.name} finishes once this device is online.`);
   }
 
-  wrap(lock: LockIdentity, adminKey: Key): string {
-    return toBase64(seal(this.wrapping(lock), adminKey, this.random));
+  wrap(lock: LockIdentity, adminKey: Key, label = ""): string {
+    return toBase64(seal({ ...wrapping(this.accountKey, lock), label }, adminKey, this.random));
   }
 
   /** The lock's keys, as `past_keys_enc` holds them once a new one has come. */
   retire(lock: Lock, keys: Key[] = this.keysOf(lock)): string[] {
-    return keys.map((key) => this.wrap(lock, key));
+    const lost = this.lostKeyIds(lock);
+    return keys.map((key) => this.wrap(lock, key, lost.includes(keyIdOf(key)) ? LOST_LABEL : ""));
   }
 
   unwrap(lock: LockIdentity, adminKeyEnc: string): Key {
-    return open(this.wrapping(lock), fromBase64(adminKeyEnc));
+    const wrapped = fromBase64(adminKeyEnc);
+    const key = this.openKeys((accountKey) => open(wrapping(accountKey, lock), wrapped))[0]!;
+    if (readHeader(wrapped).label === LOST_LABEL) this.lost.add(key);
+    return key;
   }
 
   sealPin(lock: Lock, grantId: string, pin: string, key: Key = this.adminKey(lock)): string {
@@ -120,12 +151,18 @@ export class Keyring {
   }
 
   private openHandover(lock: Lock, handover: string): Key[] {
-    const bytes = openBox(identityOf(this.accountKey), scopeOf(lock), fromBase64(handover));
-    return chunk([...bytes], KEY_BYTES).map((key) => Uint8Array.from(key));
+    return this.openKeys((key) => openBox(identityOf(key), scopeOf(lock), fromBase64(handover)));
   }
 
-  private wrapping(lock: LockIdentity): Sealing {
-    return { key: this.accountKey, purpose: "lock-key", scope: scopeOf(lock) };
+  /** Tries each account key from the newest, and throws as `read` does if none fits. */
+  private openKeys(read: (accountKey: Key) => Uint8Array, age = 0): Key[] {
+    const accountKey = this.accountKeys[age]!;
+    const isLast = age === this.accountKeys.length - 1;
+    const bytes = isLast ? read(accountKey) : unlessForged(null, () => read(accountKey));
+    if (!bytes) return this.openKeys(read, age + 1);
+    const keys = splitKeys(bytes);
+    if (age > 0) for (const key of keys) this.lost.add(key);
+    return keys;
   }
 
   private cached(lock: Lock, sealed: string, read: () => Key[]): Key[] {
@@ -148,6 +185,10 @@ export function reportReader(lock: LockIdentity, adminKey: Key): ReportReader {
     keyId: keyIdOf(adminKey),
     reportKey: reportKeyOf(adminKey),
   };
+}
+
+function wrapping(accountKey: Key, lock: LockIdentity): Sealing {
+  return { key: accountKey, purpose: "lock-key", scope: scopeOf(lock) };
 }
 
 function pinSealing(adminKey: Key, grantId: string): Sealing {

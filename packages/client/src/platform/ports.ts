@@ -46,6 +46,8 @@ export interface ClientPorts {
   openSocket: OpenSocket;
   /** Resolves to whether it was shown. The client asks at most once a day for each lock. */
   notify?: (notice: LowBatteryNotice) => Promise<boolean>;
+  /** The device's face, fingerprint or passcode check, where it can have one. */
+  screenLock?: { isSet(): Promise<boolean>; ask(prompt: string): Promise<boolean> };
   /** An unexpected failure of background work. */
   onError?: (error: unknown) => void;
   /** Replaces axios's transport. */

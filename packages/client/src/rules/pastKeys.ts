@@ -44,10 +44,12 @@ function movedToKeptKey(
   fields: DoorField[],
   kept: Key[]
 ): GrantRecord {
-  // A PIN's key is how the app tells that a previous owner knows the PIN, so that must not change.
-  const isInherited = (id: string | null): boolean => lock.inherited_key_ids.includes(id ?? "");
-  const wasInherited = isInherited(grant.code_enc && pinKeyId(grant.code_enc));
-  const key = kept.find((key) => isInherited(keyIdOf(key)) === wasInherited) ?? kept[0]!;
+  // A PIN's key is how the app tells that a previous owner or a lost phone knows it, so that must stay.
+  const known = [lock.inherited_key_ids, context.keyring.lostKeyIds(lock)];
+  const before = (grant.code_enc && pinKeyId(grant.code_enc)) ?? "";
+  const isAlike = (key: Key): boolean =>
+    known.every((ids) => ids.includes(keyIdOf(key)) === ids.includes(before));
+  const key = kept.find(isAlike) ?? kept[0]!;
   const pin = fields.includes("pin") && context.keyring.openPin(lock, grant);
   const code_enc = pin ? context.keyring.sealPin(lock, grant.id, pin, key) : grant.code_enc;
   return restamp(context, key, { ...grant, code_enc }, fields);

@@ -1,6 +1,7 @@
 import {
   grantVersion,
   isExpired,
+  isReset,
   Refusal,
   SETTINGS_FIELDS,
   type GrantRecord,
@@ -12,11 +13,14 @@ import {
   keyIdOf,
   MAX_ACCEPTED_GRANTS,
   offerKey,
+  readHeader,
   reportKeyOf,
   sealCommands,
   toBase64,
+  unlessForged,
   type Key,
 } from "@smartlock/protocol";
+import type { Keyring } from "../keys/keyring";
 import { isGrantProven, isSettingProven } from "../keys/proofs";
 import { retireKeys } from "../rules/pastKeys";
 import { withLockField, restamp } from "../rules/stamping";
@@ -30,6 +34,16 @@ export function refuseIfKeyChangesPileUp({ name, key_frames }: Lock): void {
   if (key_frames.length < MAX_UNCONFIRMED_KEY_CHANGES) return;
   const message = `${name} has not confirmed its last ${key_frames.length} key changes. Let it sync first.`;
   throw new Refusal("unconfirmed", message);
+}
+
+/** The key that the lock is under, if no key change leads on from it, as a restore can leave it. */
+export function strandedKey(keyring: Keyring, lock: Lock): Key | undefined {
+  const { door_key_id, key_id, key_frames } = lock;
+  if (door_key_id === key_id || isReset(lock)) return undefined;
+  const leadsOn = key_frames.some(
+    (frame) => unlessForged(null, () => readHeader(fromBase64(frame)).label) === door_key_id
+  );
+  return leadsOn ? undefined : keyring.keyById(lock, door_key_id);
 }
 
 function grantsInForce(context: ServerContext, lock: Lock): GrantRecord[] {
@@ -68,8 +82,9 @@ export async function changeKey(context: ServerContext, lockId: string): Promise
   if (lock.removing) throw new Refusal("removing", "This lock is being removed.");
   const past_keys_enc = await context.db.transact((tx) => retireKeys(context, tx, lock));
   await restampForNewKey(context, lockId, oldKey);
+  const doorKey = strandedKey(keyring, lock) ?? oldKey;
   const { ephemeral, agree } = offerKey(ports.random);
-  const newKey = agree(fromBase64(lock.public_key), "key-change", oldKey);
+  const newKey = agree(fromBase64(lock.public_key), "key-change", doorKey);
   const accepted = grantsInForce(context, lock).map((grant) =>
     grantDigest(newKey, {
       grant: grant.id,
@@ -87,7 +102,7 @@ export async function changeKey(context: ServerContext, lockId: string): Promise
     admin_key_enc: keyring.wrap(lock, newKey),
     past_keys_enc,
     report_key: toBase64(reportKeyOf(newKey)),
-    frame: toBase64(sealCommands(oldKey, lock.hardware_id, [frame], ports.random)),
+    frame: toBase64(sealCommands(doorKey, lock.hardware_id, [frame], ports.random)),
   };
   const changed = await context.api("changeLockKey", { id: lockId, body });
   await context.db.transact((tx) => mergeServerLock(context, tx, changed));

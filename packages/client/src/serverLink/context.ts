@@ -1,4 +1,4 @@
-import type { KeyContext } from "../keys/context";
+import type { AccountSecrets, KeyContext } from "../keys/context";
 import type { BackgroundWork } from "../platform/background";
 import type { ClientPorts } from "../platform/ports";
 import type { Api } from "./api";
@@ -7,4 +7,5 @@ export interface ServerContext extends KeyContext, BackgroundWork {
   ports: Pick<ClientPorts, "server" | "openSocket" | "clock" | "random">;
   api: Api;
   token: string;
+  secrets: AccountSecrets;
 }

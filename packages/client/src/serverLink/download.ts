@@ -22,6 +22,7 @@ export async function download(context: ServerContext): Promise<void> {
       query: { since: cursor, epoch: epoch ?? undefined, limit },
     });
     const offset = changes.now - context.ports.clock.now();
+    if (changes.account) await context.secrets.follow(changes.account);
     if (epoch !== null && epoch !== changes.epoch) await markAllUnsent(context);
     await context.db.transact((tx) => apply(context, tx, changes));
     // Its own write, so that the cursor is never stored without the records before it.

@@ -1,11 +1,13 @@
-import type { Lock } from "@smartlock/domain";
+import { isReset, type Lock } from "@smartlock/domain";
 import { backoffMs } from "@smartlock/protocol";
+import { renewRecords } from "../rules/afterLostPhone";
 import { ServerRefusal } from "./api";
-import { changeKey } from "./changeKey";
+import { changeKey, strandedKey } from "./changeKey";
 import type { ServerContext } from "./context";
 
 /**
- * Changes the keys that must change without being asked: those that a previous owner knows. Each try
+ * Changes the keys that must change without being asked: those that a previous owner or a lost phone
+ * knows, and those that the lock has no way to reach. Each try
  * saves records, which starts another sync, so a lock that failed waits here or it would loop.
  */
 export class KeyRenewals {
@@ -16,6 +18,7 @@ export class KeyRenewals {
   /** One lock's refusal holds up no other. Being offline rejects. */
   async runDue(): Promise<void> {
     const { db, ports } = this.context;
+    await renewRecords(this.context);
     const lockIds = db.tables.lock
       .all()
       .filter((lock) => this.needsNewKey(lock))
@@ -44,6 +47,13 @@ export class KeyRenewals {
   }
 
   private needsNewKey(lock: Lock): boolean {
-    return !!lock.handover && !!this.context.keyring.keyById(lock, lock.key_id);
+    const { keyring, db } = this.context;
+    if (lock.handover) return !!keyring.keyById(lock, lock.key_id);
+    const isUnknownToServer = db.tables.lock.entry(lock.id)?.op?.op === "pair";
+    if (lock.removing || isReset(lock) || isUnknownToServer) return false;
+    return (
+      keyring.lostKeyIds(lock).includes(lock.key_id) ||
+      (!!strandedKey(keyring, lock) && !!keyring.usableKey(lock))
+    );
   }
 }

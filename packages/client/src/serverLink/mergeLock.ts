@@ -5,6 +5,7 @@ import {
   lockIntentSchema,
   lockKeysSchema,
   lockStatusSchema,
+  MAX_PAST_KEYS,
   mergeLockIntents,
   settingsVersion,
   type Lock,
@@ -12,6 +13,7 @@ import {
 } from "@smartlock/domain";
 import { pick, union } from "es-toolkit";
 import type { KeyContext } from "../keys/context";
+import type { Keyring } from "../keys/keyring";
 import { isRemovalProven } from "../keys/proofs";
 import { mergeUnknownEntries } from "../rules/receipts";
 import { canSendSettings } from "../rules/wantedFrames";
@@ -21,21 +23,26 @@ const INTENT_FIELDS = lockIntentSchema.keyof().options;
 const KEY_FIELDS = lockKeysSchema.keyof().options;
 const STATUS_FIELDS = lockStatusSchema.keyof().options;
 
-function mergeLocks(ours: Lock, theirs: Lock, hasUnsentReports: boolean): Lock {
+function mergeLocks(keyring: Keyring, ours: Lock, theirs: Lock, hasUnsentReports: boolean): Lock {
   const oursNewer = hasNewerKeys(ours, theirs);
   const [keys, replaced] = oursNewer ? [ours, theirs] : [theirs, ours];
   const pairings = ours.paired_rev - theirs.paired_rev;
   // A status from before the newer pairing would make the lock look reset.
   const status = (pairings || ours.status_serial - theirs.status_serial) > 0 ? ours : theirs;
   const intent = mergeLockIntents(ours, theirs);
-  const retired =
-    replaced.key_id === keys.key_id ? [] : [replaced.admin_key_enc ?? [], replaced.past_keys_enc];
+  // After a restore, each side may have a key that the other never saw.
+  const isIncluded = replaced.key_id === keys.key_id || !!keyring.keyById(keys, replaced.key_id);
+  // A restored server hears from a phone, with no report, that the lock took the newer key.
+  const tookTheirKey =
+    !oursNewer && ours.door_key_id === ours.key_id && theirs.door_key_id === theirs.key_id;
+  const retired = isIncluded ? [] : [replaced.admin_key_enc ?? [], replaced.past_keys_enc];
   return {
     ...theirs,
     ...pick(intent, INTENT_FIELDS),
     ...pick(keys, KEY_FIELDS),
     ...pick(status, STATUS_FIELDS),
-    past_keys_enc: oursNewer ? union(keys.past_keys_enc, retired.flat()) : keys.past_keys_enc,
+    past_keys_enc: union(keys.past_keys_enc, retired.flat()).slice(0, MAX_PAST_KEYS),
+    ...(tookTheirKey && { door_key_id: theirs.key_id }),
     removing: pairings === 0 ? intent.removing : keys.removing,
     // A transfer clears the group without a stamp.
     ...(theirs.stamps.group_id >= ours.stamps.group_id && { group_id: theirs.group_id }),
@@ -62,7 +69,7 @@ export function mergeServerLock(
   const entry = tx.entry("lock", reply.id);
   const theirs = withoutUnprovenRemoval(context, reply, entry?.record);
   const hasUnsentReports = context.db.tables.report.ofLock(theirs.id).length > 0;
-  const lock = entry ? mergeLocks(entry.record, theirs, hasUnsentReports) : theirs;
+  const lock = entry ? mergeLocks(context.keyring, entry.record, theirs, hasUnsentReports) : theirs;
   if (entry?.op && entry.op.id !== sent?.opId) return tx.put("lock", lock);
   if (!sent && hasNewerKeys(lock, theirs)) return tx.save("lock", lock, "pair");
 

@@ -84,6 +84,11 @@ export class ServerLink {
     if (this.context.db.unsent > 0) await this.run();
   }
 
+  /** Runs an action with no sync alongside, and waits for none to be made first. */
+  alone<T>(action: () => Promise<T>): Promise<T> {
+    return this.inTurn(action);
+  }
+
   /** An action that needs the server: it runs between two full syncs, with none alongside. */
   async online<T>(action: () => Promise<T>): Promise<T> {
     const result = await this.inTurn(async () => {

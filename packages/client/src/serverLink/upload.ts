@@ -109,6 +109,7 @@ async function uploadLock(
       ...intent,
       ...pick(lock, ["public_key", "paired_rev", "key_changes", "past_keys_enc", "created_at"]),
       ...{ id, key_id, hardware_id },
+      ...(lock.key_changes > 0 && pick(lock, ["door_key_id", "key_frames"])),
       admin_key_enc: lock.admin_key_enc!,
       report_key: toBase64(reportKeyOf(adminKey)),
     };

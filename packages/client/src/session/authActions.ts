@@ -1,63 +1,84 @@
+import { accept, emailSchema, personNameSchema, type RouteReply } from "@smartlock/domain";
+import { randomId, withDeadline } from "@smartlock/protocol";
+import type { AuthActions, SignInStatus } from "../actions/types";
 import {
-  accept,
-  emailSchema,
-  mailedCodeSchema,
-  personNameSchema,
-  type RouteReply,
-} from "@smartlock/domain";
-import { withDeadline } from "@smartlock/protocol";
-import type { AuthActions } from "../actions/types";
-import {
+  acceptCode,
   newAccountKeys,
+  offerKeptKey,
+  openPastKeys,
   passwordWrapper,
   recoveryWrapper,
-  rewrap,
+  wrappedCopy,
   type Wrapper,
 } from "../keys/accountKeys";
 import type { ClientPorts } from "../platform/ports";
+import { askScreenLock } from "../platform/screenLock";
 import { createApi } from "../serverLink/api";
+import { keysIn } from "./keychain";
 import type { Sessions } from "./sessions";
 
 /** Signing out does not wait longer than this for a server that cannot be reached. */
 const SIGN_OUT_WAIT_MS = 5000;
 
-function acceptCode(typed: string): string {
-  return accept(mailedCodeSchema, typed.replace(/[\s-]/g, ""), "code");
-}
-
 export function createAuthActions(ports: ClientPorts, sessions: Sessions): AuthActions {
   const api = createApi(ports);
   const device_name = personNameSchema.safeParse(ports.deviceName).data ?? "Device";
 
-  function enter(reply: RouteReply<"recover">, wrapper: Wrapper): Promise<void> {
-    return sessions.begin(reply.token, reply.account, wrapper.unwrap(reply.account_key_enc));
+  function enter(reply: RouteReply<"reset">, wrapper: Wrapper): Promise<void> {
+    const key = wrapper.unwrap(reply.account_key_enc);
+    return sessions.begin(reply.token, reply.account, [
+      key,
+      ...openPastKeys(key, reply.past_keys_enc),
+    ]);
+  }
+
+  async function signIn(email: string, wrapper: Wrapper, code?: string): Promise<SignInStatus> {
+    const saved = await sessions.heldFor(email);
+    // With a code, the kept key gets in without the password.
+    if (saved && code) await askScreenLock(ports, "Sign in with the keys on this device");
+    const kept = saved
+      ? offerKeptKey(saved.account, keysIn(saved), wrapper, ports.random)
+      : undefined;
+    const keys = code === undefined ? undefined : newAccountKeys(wrapper, ports.random);
+    const body = { email, secret: wrapper.secret, device_name, code, keys, kept };
+    const reply = await api("signIn", { body });
+    if (reply.status === "signed_in") await enter(reply, wrapper);
+    return reply.status;
   }
 
   return {
     async signIn(typedEmail, password, typedCode) {
       const email = accept(emailSchema, typedEmail, "email");
       const code = typedCode === undefined ? undefined : acceptCode(typedCode);
-      const wrapper = await passwordWrapper(ports.scrypt, email, password);
-      const keys = code === undefined ? undefined : newAccountKeys(wrapper, ports.random);
-      const body = { email, secret: wrapper.secret, device_name, code, keys };
-      const reply = await api("signIn", { body });
-      if (reply.status === "signed_in") await enter(reply, wrapper);
-      return reply.status;
+      return signIn(email, await passwordWrapper(ports.scrypt, email, password), code);
     },
 
-    async recover(typedEmail, recoveryKey, newPassword) {
+    async recover(typedEmail, recoveryKey, newPassword, typedCode) {
       const email = accept(emailSchema, typedEmail, "email");
+      const code = typedCode === undefined ? undefined : acceptCode(typedCode);
       const recovery = recoveryWrapper(recoveryKey);
+      const { secret } = recovery;
       const wrapper = await passwordWrapper(ports.scrypt, email, newPassword);
-      const reply = await api("recover", { body: { email, secret: recovery.secret, device_name } });
-      const holder = { token: reply.token, accountKey: recovery.unwrap(reply.account_key_enc) };
+      const reply = await api("recover", { body: { email, secret, device_name, code } });
+      if (reply.status !== "signed_in") return reply.status;
+
+      const accountKey = recovery.unwrap(reply.account_key_enc);
       const signedIn = createApi(ports, {
         token: reply.token,
-        accountKey: () => holder.accountKey,
+        accountKey: () => accountKey,
         onUnauthorised: () => {},
       });
-      await signedIn("setPassword", rewrap("setPassword", wrapper, holder, ports.random));
+      const password = wrappedCopy(wrapper, accountKey, ports.random);
+      await signedIn("changeCredentials", {
+        body: { id: randomId(ports.random), check: { secret }, password },
+      });
+      if (await sessions.heldFor(email)) {
+        // This device's key may be newer than a restored server's, and only signing in offers it.
+        await signedIn("signOut");
+        return signIn(email, wrapper);
+      }
       await enter(reply, recovery);
+      return reply.status;
     },
 
     async requestReset(typedEmail) {

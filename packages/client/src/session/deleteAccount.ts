@@ -2,6 +2,7 @@ import { count, Refusal } from "@smartlock/domain";
 import { createGatewayActions } from "../actions/gatewayActions";
 import { createLockActions } from "../actions/lockActions";
 import { passwordWrapper } from "../keys/accountKeys";
+import { askScreenLock } from "../platform/screenLock";
 import type { Session } from "./session";
 import type { Sessions } from "./sessions";
 
@@ -42,6 +43,7 @@ export async function deleteAccount(sessions: Sessions, request: AccountDeletion
   const { secret } = await passwordWrapper(context.ports.scrypt, email, request.password);
   // First, so that no lock is wiped for someone who only found the device signed in.
   await context.api("checkPassword", { body: { secret } });
+  await askScreenLock(context.ports, "Delete your account");
   await giveUpLocks(session, request.locks);
   // Only the owner's order returns a gateway to setup mode.
   const gateways = createGatewayActions(() => context);

@@ -1,8 +1,8 @@
 import { Refusal, type Account } from "@smartlock/domain";
-import type { Key } from "@smartlock/protocol";
 import type { StoreApi } from "zustand/vanilla";
 import type { ActionContext } from "../actions/context";
-import { Keyring } from "../keys/keyring";
+import type { AccountSecrets } from "../keys/context";
+import type { Keyring } from "../keys/keyring";
 import type { LockLinkListener } from "../lockLink/context";
 import { LockLink } from "../lockLink/lockLink";
 import type { ClientPorts } from "../platform/ports";
@@ -23,7 +23,8 @@ export interface SessionSetup {
   deviceId: string;
   account: Account;
   token: string;
-  accountKey: Key;
+  keyring: Keyring;
+  secrets: AccountSecrets;
   background: boolean;
   /** Whether the app is on the screen when the session opens. */
   foreground: boolean;
@@ -42,16 +43,15 @@ export class Session {
   private closed = false;
 
   constructor(private readonly setup: SessionSetup) {
-    const { ports, token, background } = setup;
+    const { ports, token, background, keyring, secrets } = setup;
     this.storage = createStorageContext(ports, setup.deviceId, setup.account);
-    const keyring = new Keyring(setup.accountKey, ports.random);
     const shared = { ...this.storage, keyring, ports, background, detach: this.detach };
     const api = createApi(ports, {
       token,
       accountKey: () => keyring.accountKey,
       onUnauthorised: setup.onUnauthorised,
     });
-    const serverContext = { ...shared, token, api };
+    const serverContext = { ...shared, token, api, secrets };
     this.log = new LiveLog(this.storage);
     this.server = new ServerLink(serverContext, this.serverListener());
     this.lockLink = new LockLink({ ...shared, listener: this.lockListener() });
@@ -98,6 +98,11 @@ export class Session {
     await this.lockLink.syncNow(lockIds);
     this.views.flush();
     await this.server.uploadNow();
+  }
+
+  /** After the account's key has been replaced, which changes what every lock and PIN shows. */
+  redraw(): void {
+    this.views.invalidate(this.storage.db.tables.lock.all().map(({ id }) => id));
   }
 
   setForeground(active: boolean): void {

@@ -1,26 +1,23 @@
-import { accountSchema, Refusal, type Account } from "@smartlock/domain";
-import { fromBase64, toBase64, type Key } from "@smartlock/protocol";
+import { Refusal, type Account } from "@smartlock/domain";
+import { hashSecret } from "@smartlock/protocol";
 import pLimit from "p-limit";
-import { z } from "zod";
 import type { StoreApi } from "zustand/vanilla";
+import { withPastKeys, type AccountKeys } from "../keys/accountKeys";
+import { Keyring } from "../keys/keyring";
 import type { ClientPorts } from "../platform/ports";
-import { openDevice, parseStored, UnreadableStorage } from "../storage/format";
+import { createApi } from "../serverLink/api";
+import { openDevice, UnreadableStorage } from "../storage/format";
+import { moveRecords } from "../storage/moveRecords";
 import { EMPTY_FLEET, type ClientState } from "../views/state";
+import { HeldSecrets } from "./heldSecrets";
+import { Keychain, keyFields, keysIn, type SavedSession } from "./keychain";
 import { Session } from "./session";
-
-const SESSION_KEY = "session";
-
-const savedSessionSchema = z.object({
-  host: z.string(),
-  token: z.string(),
-  account_key: z.base64(),
-  account: accountSchema,
-});
-type SavedSession = z.infer<typeof savedSessionSchema>;
 
 /** Opens, keeps and ends the device's one session. */
 export class Sessions {
   open: Session | null = null;
+  private readonly keychain: Keychain;
+  private secrets: HeldSecrets | null = null;
   private foreground = true;
   private readonly inTurn = pLimit(1);
 
@@ -28,7 +25,9 @@ export class Sessions {
     private readonly ports: ClientPorts,
     private readonly store: StoreApi<ClientState>,
     private readonly background: boolean
-  ) {}
+  ) {
+    this.keychain = new Keychain(ports);
+  }
 
   readonly current = (): Session => {
     if (!this.open) throw new Refusal("signed_out", "Sign in to continue.");
@@ -36,17 +35,30 @@ export class Sessions {
   };
 
   resume(): Promise<void> {
-    return this.load(async () => {
-      const text = await this.ports.secrets.get(SESSION_KEY);
-      const saved = text === null ? null : parseStored("session", text, savedSessionSchema.parse);
-      // A token goes only to the host that issued it.
-      return saved?.host === this.host ? saved : null;
-    });
+    return this.load(() => this.keychain.session());
   }
 
-  async begin(token: string, account: Account, accountKey: Key): Promise<void> {
-    const saved = { host: this.host, token, account, account_key: toBase64(accountKey) };
-    await this.ports.secrets.set(SESSION_KEY, JSON.stringify(saved));
+  heldFor(email: string): Promise<SavedSession | null> {
+    return this.inTurn(() => this.keychain.heldFor(email));
+  }
+
+  /** Keys and records that this device kept join the account's, whatever the server knows of them. */
+  async begin(token: string, account: Account, [current, ...past]: AccountKeys): Promise<void> {
+    const { keychain } = this;
+    const saved = await this.inTurn(async () => {
+      await this.closeOpen();
+      const kept = await keychain.heldFor(account.email);
+      if (kept && kept.account.id !== account.id)
+        await moveRecords(this.ports, kept.account.id, account);
+      const saved: SavedSession = {
+        ...{ host: keychain.host, token, account },
+        ...keyFields(withPastKeys(current, [...(kept ? keysIn(kept) : []), ...past])),
+        new_recovery_key: kept?.new_recovery_key ?? null,
+      };
+      await keychain.setSession(saved);
+      if (kept) await keychain.setKept(account.email, null);
+      return saved;
+    });
     await this.load(async () => saved);
     const { storageProblem } = this.store.getState();
     if (storageProblem) throw new Refusal("storage", storageProblem);
@@ -55,11 +67,13 @@ export class Sessions {
   /** Unsent work, and the keys of unfinished pairings, wait for the account's next sign-in. */
   end(session: Session, cause: "expired" | "signed_out"): Promise<void> {
     return this.inTurn(async () => {
-      if (session !== this.open) return;
+      const { secrets } = this;
+      if (session !== this.open || !secrets) return;
       await this.closeOpen();
       const expiredEmail = cause === "expired" ? session.storage.profile().account.email : null;
       this.store.setState({ ...EMPTY_FLEET, phase: "signed_out", expiredEmail });
-      await this.ports.secrets.remove(SESSION_KEY);
+      if (cause === "expired") await this.keepKeysUnlessSignedOut(secrets.saved);
+      await this.keychain.setSession(null);
       if (cause === "signed_out" && session.storage.db.unsent === 0) {
         await session.storage.db.erase(["pairing", "invitee", "note"]);
       }
@@ -75,14 +89,21 @@ export class Sessions {
     this.open?.setForeground(active);
   }
 
-  private get host(): string {
-    return new URL(this.ports.server).hostname;
+  /**
+   * A server that was restored, or started on the wrong data, refuses sessions too, and this may be
+   * the last copy of the key to the account's locks. So only a sign-out on purpose erases it.
+   */
+  private async keepKeysUnlessSignedOut(saved: SavedSession): Promise<void> {
+    const body = { token_hash: hashSecret(saved.token) };
+    const reply = await createApi(this.ports)("checkSignedOut", { body }).catch(() => null);
+    if (!reply?.on_purpose)
+      await this.keychain.setKept(saved.account.email, { ...saved, token: "" });
   }
 
   private async closeOpen(): Promise<void> {
-    const session = this.open;
-    this.open = null;
-    await session?.close();
+    const { open, secrets } = this;
+    this.open = this.secrets = null;
+    await Promise.all([open?.close(), secrets?.close()]);
   }
 
   private load(find: () => Promise<SavedSession | null>): Promise<void> {
@@ -105,6 +126,16 @@ export class Sessions {
 
   private async start(deviceId: string, saved: SavedSession): Promise<void> {
     const { ports, store, background } = this;
+    const onUnauthorised = (): void => session.detach(this.end(session, "expired"));
+    const keyring = new Keyring(keysIn(saved), ports.random);
+    const secrets = new HeldSecrets(this.keychain, saved, {
+      onUnauthorised,
+      onUnsavedRecoveryKey: (unsavedRecoveryKey) => store.setState({ unsavedRecoveryKey }),
+      onKeys(keys) {
+        keyring.useAccountKeys(keys);
+        session.redraw();
+      },
+    });
     const session: Session = new Session({
       ports,
       store,
@@ -113,11 +144,13 @@ export class Sessions {
       deviceId,
       account: saved.account,
       token: saved.token,
-      accountKey: fromBase64(saved.account_key),
-      onUnauthorised: () => session.detach(this.end(session, "expired")),
+      keyring,
+      secrets,
+      onUnauthorised,
     });
     this.open = session;
-    store.setState(EMPTY_FLEET);
+    this.secrets = secrets;
+    store.setState({ ...EMPTY_FLEET, unsavedRecoveryKey: secrets.unsavedRecoveryKey });
     await session.start();
   }
 }

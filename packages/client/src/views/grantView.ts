@@ -92,6 +92,10 @@ function noticesOf(
   ) {
     notices.push({ kind: "inherited_pin", text: "The previous owner knows this PIN." });
   }
+  const mayBeLost = context.profile().account.key_replaced_at && !lock.removing;
+  if (codeEnc && mayBeLost && context.keyring.lostKeyIds(lock).includes(pinKeyId(codeEnc) ?? "")) {
+    notices.push({ kind: "lost_pin", text: "This PIN was on a lost phone. Replace it." });
+  }
   if (op?.error && hasFailed(op)) {
     notices.push({
       kind: "not_uploaded",

@@ -21,6 +21,7 @@ export function lockView(
         !context.db.tables.grant.get(entry.grant)
     ),
     battery: batteryLevel(lock.battery_pct, lock.battery_updated_at, now),
+    lost_key_ids: context.keyring.lostKeyIds(lock),
     in_range: context.links.adverts.has(lock.hardware_id),
     unlock: isReset(lock)
       ? noRoute("The lock was reset. Pair it again.")

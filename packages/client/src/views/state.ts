@@ -47,8 +47,14 @@ export interface GrantStatus {
 }
 
 export interface GrantNotice {
-  /** `key_changed` is answered by `grants.trustInvitee`, `inherited_pin` by a new PIN. */
-  kind: "invitee_unregistered" | "key_changed" | "enrol_again" | "inherited_pin" | "not_uploaded";
+  /** `key_changed` is answered by `grants.trustInvitee`, `inherited_pin` and `lost_pin` by a new PIN. */
+  kind:
+    | "invitee_unregistered"
+    | "key_changed"
+    | "enrol_again"
+    | "inherited_pin"
+    | "lost_pin"
+    | "not_uploaded";
   text: string;
 }
 
@@ -88,6 +94,8 @@ export interface LockView extends Lock {
   /** The group's name. `group_id` is always the id of a listed group, or null. */
   group: string | null;
   battery: BatteryLevel;
+  /** Its admin keys that were on a lost phone. */
+  lost_key_ids: readonly string[];
   in_range: boolean;
   unlock: UnlockRoute;
   /** While this phone delivers changes to it. */
@@ -125,6 +133,8 @@ export interface ClientState {
   /** The address whose session the server ended. Its waiting work is kept. */
   expiredEmail: string | null;
   account: Account | null;
+  /** A recovery key that is in force, and that the user has yet to save. */
+  unsavedRecoveryKey: string | null;
   connection: Connection;
   /** Null until this device has first fetched the account's records. */
   lastSyncAt: number | null;
@@ -153,6 +163,7 @@ export const OFFLINE_BANNER = "Offline – showing last sync";
 
 export const EMPTY_FLEET = {
   account: null,
+  unsavedRecoveryKey: null,
   connection: "connecting",
   lastSyncAt: null,
   grantsLoaded: false,

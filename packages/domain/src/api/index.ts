@@ -4,7 +4,7 @@ import { fleetRoutes } from "./fleet";
 import { grantRoutes } from "./grants";
 import { lockRoutes } from "./locks";
 
-export { mailedCodeSchema } from "./accounts";
+export { type KeptKey, MAX_PAST_ACCOUNT_KEYS, mailedCodeSchema } from "./accounts";
 export { CHANGES_PAGE_LIMIT, type Changes } from "./fleet";
 export { type GrantSave, GRANT_BATCH_LIMIT } from "./grants";
 export { REPORT_BATCH_LIMIT, UNLOCK_TIMEOUT_MESSAGE, UNLOCK_TIMEOUT_MS } from "./locks";

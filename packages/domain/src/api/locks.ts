@@ -17,6 +17,7 @@ import {
 import { doneSchema, pageQuerySchema, pageSchema, type Route } from "./route";
 
 export const REPORT_BATCH_LIMIT = 20;
+const MAX_KEY_FRAMES = 40;
 export const UNLOCK_TIMEOUT_MS = 15_000;
 export const UNLOCK_TIMEOUT_MESSAGE = "Lock did not respond";
 
@@ -46,6 +47,9 @@ export const lockRoutes = {
       public_key: bytes32Schema,
       paired_rev: counterSchema,
       key_changes: counterSchema,
+      /** For a restored server: the key that the lock last confirmed, and the changes since. */
+      door_key_id: keyIdSchema.nullish(),
+      key_frames: lockKeysSchema.shape.key_frames.max(MAX_KEY_FRAMES).optional(),
       ...newKeyShape,
       created_at: instantSchema,
     }),

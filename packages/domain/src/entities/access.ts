@@ -35,6 +35,8 @@ export const accessSchema = z.object({
   ble_stamp: stampSchema,
   /** Null until the owner's app has sealed the current grant key, and once the grant is revoked. */
   sealed_key: sealedSecretSchema.nullable(),
+  /** The lock may still take a grant key from a phone that this account has lost. */
+  lost_key_opens: z.boolean().optional(),
   /** How many parked frames the lock has; 0 once the grant is revoked. */
   frames_waiting: counterSchema,
 });

@@ -68,6 +68,8 @@ export const grantRecordSchema = grantIntentSchema.extend({
   sealed_for: z.string().nullable(),
   /** The app user has taken this door out of their app. The grant itself still stands. */
   app_user_left: z.boolean().optional(),
+  /** The current grant key was on a phone that the app user has lost. */
+  key_lost: z.boolean().optional(),
   /** The newest receipt. Read it through `heldBy`. */
   held: receiptSchema.nullable(),
   /** The server needs no frame: one that it has parked covers the grant, or none is outstanding. */

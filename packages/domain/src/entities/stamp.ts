@@ -15,6 +15,9 @@ function stampCounter(stamp: Stamp): number {
   return parseInt(stamp.slice(0, 10), 16);
 }
 
+/** Roughly when a stamp was made. */
+export const stampTime = (stamp: Stamp): number => stampCounter(stamp) * 1000;
+
 export interface Stamped<Field extends string> {
   stamps: Record<Field, Stamp>;
   /** The owner's MAC of a field's value and stamp, which travels with them. */

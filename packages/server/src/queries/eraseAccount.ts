@@ -14,7 +14,10 @@ export async function eraseAccount(db: Db, { id, email }: AccountRow): Promise<v
   await db.deleteFrom("lock_groups").where("owner_id", "=", id).execute();
   await db.deleteFrom("invites").where("owner_id", "=", id).execute();
   await db.deleteFrom("feed").where("account_id", "=", id).execute();
-  await db.deleteFrom("codes").where("email", "=", email).execute();
+  await db
+    .deleteFrom("codes")
+    .where("email", "in", [email, `password ${email}`, `recovery_key ${email}`])
+    .execute();
   const transfers = db.updateTable("transfers");
   await transfers
     .set({ from_email: "deleted@account.invalid" })
@@ -30,6 +33,13 @@ export async function eraseAccount(db: Db, { id, email }: AccountRow): Promise<v
     account_key_enc: "",
     recovery_hash: null,
     recovery_key_enc: null,
+    recovery_created_at: null,
+    recovery_device: null,
+    past_keys_enc: null,
+    key_replaced_at: null,
+    last_change_id: null,
+    password_restored: 0,
+    recovery_restored: 0,
     created_at: 0,
   };
   await updateAccount(db, id, blank);

@@ -25,7 +25,7 @@ export async function insertTransfer(db: Db, transfer: TransferRow): Promise<voi
 /** Ends the pending transfers that match, destroys their sealed keys, and returns them. */
 export function closePendingTransfers(
   db: Db,
-  column: "id" | "lock_id" | "to_id",
+  column: "id" | "lock_id" | "from_id" | "to_id",
   value: string,
   state: Exclude<Transfer["state"], "pending">
 ): Promise<TransferRow[]> {

@@ -1,29 +1,32 @@
-import type { RouteBody, RouteReply } from "@smartlock/domain";
+import type { RouteBody } from "@smartlock/domain";
 import { hashSecret } from "@smartlock/protocol";
-import { conflict, HttpError, invalid } from "../common/errors";
-import { presentAccount } from "../presenters/accounts";
-import { findAccount, insertAccount, updateAccount, type AccountRow } from "../queries/accounts";
+import { conflict, invalid } from "../common/errors";
+import {
+  findAccount,
+  findAccountsBy,
+  insertAccount,
+  updateAccount,
+  type AccountRow,
+} from "../queries/accounts";
 import { lockIdsBy } from "../queries/locks";
+import { hasTombstone } from "../queries/tombstones";
 import { announce } from "../rules/announce";
 import { checkCode, mailCode, spendCode } from "../rules/codes";
 import type { Context } from "../rules/context";
-import { cancelTransfers } from "../rules/endTransfers";
-import { endSessions, startSession } from "../rules/sessions";
+import { recoveryColumns, retireAccountKey } from "../rules/credentials";
+import { keptColumns } from "../rules/keptKeys";
+import { endSessions } from "../rules/sessions";
+import { mailSecurityNotice } from "../rules/securityMail";
+import { signedIn, signInBy } from "../rules/signIn";
 import { requireSignUpAllowed } from "../rules/signUp";
 import type { Write } from "../storage/write";
 import type { Handlers } from "./handler";
 
-type SignedIn = RouteReply<"recover">;
-type Credentials = RouteBody<"recover">;
-
-const SECRETS = {
-  password: { hash: "secret_hash", key: "account_key_enc", name: "password" },
-  recovery_key: { hash: "recovery_hash", key: "recovery_key_enc", name: "recovery key" },
-} as const;
-
-export const authHandlers: Handlers<"signIn" | "recover" | "requestReset" | "reset" | "signOut"> = {
+export const authHandlers: Handlers<
+  "signIn" | "recover" | "requestReset" | "reset" | "signOut" | "checkSignedOut"
+> = {
   async signIn(context, { body, caller }) {
-    const { email, code, keys } = body;
+    const { email, code, keys, kept } = body;
     if (await findAccount(context.store.db, email)) return signInBy("password", context, body);
     await requireSignUpAllowed(context, email);
     if (code === undefined) {
@@ -36,15 +39,16 @@ export const authHandlers: Handlers<"signIn" | "recover" | "requestReset" | "res
     return context.store.writeExclusive(async (write) => {
       await spendCode(write, email, code);
       const account: AccountRow = {
-        id: write.newId(),
+        id: await idForNewAccount(write, kept?.account_id),
         email,
         display_name: "",
         ...freshKeys(body.secret, keys),
+        ...(kept && keptColumns(kept)),
         created_at: write.now,
       };
       await insertAccount(write.db, account);
       await announce(write, { type: "publicKey", account });
-      return signedIn(context, write, account, body);
+      return signedIn(context, write, account, body.device_name);
     });
   },
 
@@ -58,7 +62,7 @@ export const authHandlers: Handlers<"signIn" | "recover" | "requestReset" | "res
 
   async reset(context, { body }) {
     await checkCode(context, body.email, body.code);
-    return context.store.writeExclusive(async (write) => {
+    const reply = await context.store.writeExclusive(async (write) => {
       const known = await findAccount(write.db, body.email);
       if (!known) throw conflict("no_account", "This address has no account. Sign in to make one.");
       if ((await lockIdsBy(write.db, "owner_id", known.id)).length > 0) {
@@ -71,11 +75,16 @@ export const authHandlers: Handlers<"signIn" | "recover" | "requestReset" | "res
       await spendCode(write, body.email, body.code);
       const account = await updateAccount(write.db, known.id, freshKeys(body.secret, body.keys));
       await endSessions(write, account.id, {});
-      await cancelTransfers(write, "to_id", account.id);
-      await announce(write, { type: "publicKey", account });
-      return signedIn(context, write, account, body);
+      await retireAccountKey(write, account);
+      return signedIn(context, write, account, body.device_name);
     });
+    mailSecurityNotice(context, "reset", body.email, body.device_name);
+    return reply;
   },
+
+  checkSignedOut: async ({ store }, { body }) => ({
+    on_purpose: await hasTombstone(store.db, { kind: "session", id: body.token_hash }),
+  }),
 
   async signOut({ store }, { caller }) {
     const { account_id, id } = caller;
@@ -97,43 +106,20 @@ function freshKeys(
   secret: string,
   keys: RouteBody<"reset">["keys"]
 ): Omit<AccountRow, "id" | "email" | "display_name" | "created_at"> {
-  return { ...keys, secret_hash: hashSecret(secret), recovery_hash: null, recovery_key_enc: null };
-}
-
-async function signInBy(
-  kind: keyof typeof SECRETS,
-  context: Context,
-  credentials: Credentials
-): Promise<SignedIn> {
-  const { store, limiter } = context;
-  const { hash, key, name } = SECRETS[kind];
-  const { email, secret } = credentials;
-  // Counted first and given back on success, so that guesses sent at once cannot all slip through.
-  await limiter.spend("wrongSecrets", `${kind} ${email}`);
-  const known = await findAccount(store.db, email);
-  const reply = await store.write(known?.id ?? email, async (write) => {
-    // Read again under the account's lock: a session must not outlive a password being changed.
-    const account = await findAccount(write.db, email);
-    if (account?.[hash] !== hashSecret(secret)) {
-      throw new HttpError(403, `wrong_${kind}`, `That ${name} is not right for this address.`);
-    }
-    const session = await signedIn(context, write, account, credentials);
-    return { ...session, account_key_enc: account[key]! };
-  });
-  await limiter.refund("wrongSecrets", `${kind} ${email}`);
-  return reply;
-}
-
-async function signedIn(
-  context: Context,
-  write: Write,
-  account: AccountRow,
-  { device_name }: Credentials
-): Promise<SignedIn> {
   return {
-    status: "signed_in",
-    token: await startSession(context, write, account.id, device_name),
-    account: presentAccount(account),
-    account_key_enc: account.account_key_enc,
+    ...keys,
+    ...recoveryColumns(null),
+    secret_hash: hashSecret(secret),
+    past_keys_enc: null,
+    key_replaced_at: null,
+    last_change_id: null,
+    password_restored: 0,
+    recovery_restored: 0,
   };
+}
+
+/** An account that a restore lost gets its id back, under which its devices hold its records. */
+async function idForNewAccount(write: Write, wanted: string | undefined): Promise<string> {
+  const isFree = wanted && (await findAccountsBy(write.db, "id", [wanted])).length === 0;
+  return isFree ? wanted : write.newId();
 }

@@ -4,6 +4,7 @@ import { accountDeletionHandlers } from "./accountDeletion";
 import { authHandlers } from "./auth";
 import { carrierHandlers } from "./carriers";
 import { changeHandlers } from "./changes";
+import { credentialHandlers } from "./credentials";
 import { gatewayHandlers } from "./gateways";
 import { grantHandlers } from "./grants";
 import { groupHandlers } from "./groups";
@@ -16,6 +17,7 @@ import { transferHandlers } from "./transfers";
 export const handlers: Handlers<RouteName> = {
   ...authHandlers,
   ...accountHandlers,
+  ...credentialHandlers,
   ...accountDeletionHandlers,
   ...changeHandlers,
   ...lockHandlers,

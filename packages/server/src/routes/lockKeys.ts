@@ -34,7 +34,7 @@ export const lockKeyHandlers: Handlers<"pairLock" | "changeLockKey"> = {
       // Within a pairing a wipe is ordered by an edit, which brings its frame.
       const merged = changeLock(known, mergeLockIntents(record, { ...body, removing: false }));
       if (!hasNewerKeys({ ...record, ...body }, record))
-        return saveAndPresent(write, known, merged);
+        return saveAndPresent(write, known, withPastKeys(merged, body));
       await deleteFramesOfLock(write.db, record.id);
       const rekeyed = withNewerKeys(merged, body);
       const isNewPairing = body.paired_rev > record.paired_rev;
@@ -60,14 +60,14 @@ export const lockKeyHandlers: Handlers<"pairLock" | "changeLockKey"> = {
 };
 
 async function addLock(write: Write, ownerId: string, pairing: Pairing): Promise<Lock> {
-  const { report_key, ...shown } = pairing;
+  const { report_key, door_key_id, key_frames = [], ...shown } = pairing;
   if (await hasTombstone(write.db, { kind: "lock", id: pairing.id })) throw notFound("lock");
   const lock: StoredLock = {
     record: {
       ...shown,
-      ...blankStatus(pairing.paired_rev, pairing.key_id),
+      ...blankStatus(pairing.paired_rev, door_key_id ?? pairing.key_id),
       owner_id: ownerId,
-      key_frames: [],
+      key_frames,
       handover: null,
       inherited_key_ids: [],
       gateway_id: null,
@@ -100,12 +100,31 @@ function withKey(
 
 /** After a new pairing, or when a phone brings keys that a restored backup lacks. */
 function withNewerKeys(lock: StoredLock, pairing: Pairing): StoredLock {
-  const { past_keys_enc, admin_key_enc } = lock.record;
-  const pastKeys = uniq(compact([...past_keys_enc, ...pairing.past_keys_enc, admin_key_enc]));
+  const { past_keys_enc, admin_key_enc, door_key_id } = lock.record;
+  const isNews = (keyId: string | null | undefined): keyId is string =>
+    !!keyId && !lock.keyIds.includes(keyId);
   return changeLock(withKey(lock, pairing), {
     key_changes: pairing.key_changes,
-    past_keys_enc: pastKeys.slice(-MAX_PAST_KEYS),
+    past_keys_enc: joinPastKeys(admin_key_enc, ...pairing.past_keys_enc, ...past_keys_enc),
+    key_frames: pairing.key_frames ?? [],
+    door_key_id:
+      isNews(pairing.door_key_id) && !isNews(door_key_id) ? pairing.door_key_id : door_key_id,
   });
+}
+
+/** After a restore two devices can each have changed the key, and the lock may have taken either. */
+function withPastKeys(lock: StoredLock, pairing: Pairing): StoredLock {
+  const current = lock.keyIds.includes(pairing.key_id) ? null : pairing.admin_key_enc;
+  const past_keys_enc = joinPastKeys(
+    ...lock.record.past_keys_enc,
+    current,
+    ...pairing.past_keys_enc
+  );
+  return changeLock(lock, { past_keys_enc });
+}
+
+function joinPastKeys(...wrapped: (string | null)[]): string[] {
+  return uniq(compact(wrapped)).slice(0, MAX_PAST_KEYS);
 }
 
 function pairedAgain(lock: StoredLock, pairing: Pairing): StoredLock {

@@ -13,18 +13,27 @@ const TRIES_PER_CODE = 5;
 /** Over all the codes mailed to an address, so that asking for a new one does not reset guessing. */
 const WRONG_GUESSES_PER_DAY = 20;
 
-const USES = { "sign-in": "create your account", reset: "reset your password" };
+const USES = {
+  "sign-in": "create your account",
+  reset: "reset your password",
+  change: "change your password or recovery key",
+  restored: "sign in again, since the server was restored from a backup",
+};
 
-/** An address has one live code. It is for a reset if it has an account, and else for signing in. */
+/**
+ * Each `holder` has one live code, and its own count of wrong guesses. The address's own code is for
+ * a reset if it has an account, and else for signing in.
+ */
 export async function mailCode(
   context: Context,
   email: string,
-  use: keyof typeof USES
+  use: keyof typeof USES,
+  holder = email
 ): Promise<void> {
   // The remainder of 128 random bits has no bias that could be measured.
   const code = String(BigInt(`0x${toHex(context.random(16))}`) % 1_000_000n).padStart(6, "0");
   const now = context.clock.now();
-  const { wrong_guesses, counted_since } = await guessesToday(context.store.db, email, now);
+  const { wrong_guesses, counted_since } = await guessesToday(context.store.db, holder, now);
   if (wrong_guesses >= WRONG_GUESSES_PER_DAY) {
     throw tooMany("wrong codes", counted_since + DAY_MS - now);
   }
@@ -46,32 +55,32 @@ export async function mailCode(
     );
   }
   // Only now, so that a mail that fails leaves the code in the last one working.
-  await context.store.write(email, async ({ db, now }) =>
+  await context.store.write(holder, async ({ db, now }) =>
     putCode(db, {
-      email,
+      email: holder,
       code_hash: hashSecret(code),
       expires_at: now + CODE_LIFETIME_MINUTES * MINUTE_MS,
       tries: 0,
-      ...(await guessesToday(db, email, now)),
+      ...(await guessesToday(db, holder, now)),
     })
   );
 }
 
 async function guessesToday(
   db: Db,
-  email: string,
+  holder: string,
   now: number
 ): Promise<{ wrong_guesses: number; counted_since: number }> {
-  const known = await findCode(db, email);
+  const known = await findCode(db, holder);
   return known && known.counted_since > now - DAY_MS
     ? { wrong_guesses: known.wrong_guesses, counted_since: known.counted_since }
     : { wrong_guesses: 0, counted_since: now };
 }
 
 /** Throws unless the code is right. A wrong guess is counted in a transaction of its own. */
-export async function checkCode(context: Context, email: string, code: string): Promise<void> {
-  const refusal = await context.store.write(email, async ({ db, now }) => {
-    const row = await findCode(db, email);
+export async function checkCode(context: Context, holder: string, code: string): Promise<void> {
+  const refusal = await context.store.write(holder, async ({ db, now }) => {
+    const row = await findCode(db, holder);
     if (
       !row?.code_hash ||
       now >= row.expires_at ||
@@ -88,8 +97,8 @@ export async function checkCode(context: Context, email: string, code: string): 
 }
 
 /** Uses a checked code up, together with the change that it allows. */
-export async function spendCode({ db }: Write, email: string, code: string): Promise<void> {
-  if (!(await clearCode(db, email, hashSecret(code)))) throw codeExpired();
+export async function spendCode({ db }: Write, holder: string, code: string): Promise<void> {
+  if (!(await clearCode(db, holder, hashSecret(code)))) throw codeExpired();
 }
 
 function codeExpired(): HttpError {

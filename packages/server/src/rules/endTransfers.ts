@@ -14,7 +14,7 @@ export async function endTransfer(
 
 export async function cancelTransfers(
   write: Write,
-  column: "lock_id" | "to_id",
+  column: "lock_id" | "from_id" | "to_id",
   value: string
 ): Promise<void> {
   const transfers = await closePendingTransfers(write.db, column, value, "cancelled");

@@ -8,6 +8,7 @@ import {
   type Session,
   type SessionChoice,
 } from "../queries/sessions";
+import { addTombstone } from "../queries/tombstones";
 import { Write } from "../storage/write";
 import type { Context } from "./context";
 
@@ -49,6 +50,9 @@ export async function endSessions(
   which: SessionChoice
 ): Promise<number> {
   const ended = await deleteSessions(write.db, accountId, which);
+  // A device erases the account's key only once it hears that its session was ended on purpose.
+  for (const { token_hash } of ended)
+    await addTombstone(write.db, { kind: "session", id: token_hash });
   if (ended.length > 0) write.notify({ type: "signed_out", account: accountId });
   return ended.length;
 }

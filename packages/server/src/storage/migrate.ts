@@ -2,6 +2,7 @@ import { randomId, type RandomBytes } from "@smartlock/protocol";
 import { mapValues } from "es-toolkit";
 import { Migrator, sql, type Migration } from "kysely";
 import { lockDatabase } from "./advisoryLocks";
+import { distrustRestoredSecrets } from "./afterRestore";
 import type { Engine } from "./engine";
 import { MIGRATIONS } from "./migrations";
 import { firstTables } from "./migrations/001-first-tables";
@@ -84,6 +85,7 @@ async function applyStep(db: Db, step: MigrationStep, types: ColumnTypes): Promi
 async function findOrStartEpoch(db: Db, random: RandomBytes): Promise<string> {
   const known = await db.selectFrom("feed_epoch").select("epoch").executeTakeFirst();
   if (known) return known.epoch;
+  await distrustRestoredSecrets(db);
   const epoch = randomId(random);
   await db.insertInto("feed_epoch").values({ epoch }).execute();
   return epoch;

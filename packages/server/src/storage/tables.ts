@@ -29,6 +29,14 @@ export interface Tables {
     account_key_enc: string;
     recovery_hash: string | null;
     recovery_key_enc: string | null;
+    recovery_created_at: number | null;
+    recovery_device: string | null;
+    past_keys_enc: string | null;
+    key_replaced_at: number | null;
+    last_change_id: string | null;
+    /** It came from a backup, and signs in only together with a mailed code. */
+    password_restored: Flag;
+    recovery_restored: Flag;
     created_at: number;
   };
   sessions: {
@@ -74,7 +82,7 @@ export interface Tables {
     key_ids: Json;
     record: Json;
   };
-  tombstones: { kind: "lock" | "gateway"; id: string };
+  tombstones: { kind: "lock" | "gateway" | "session"; id: string };
   grants: {
     id: string;
     lock_id: string;
@@ -84,6 +92,8 @@ export interface Tables {
     revoked: Flag;
     sealed_for: string | null;
     sealed_key: string | null;
+    /** The Bluetooth stamp whose grant key was on a phone that the app user has lost. */
+    lost_stamp?: string | null;
     app_user_left: Generated<AppUserLeft>;
     intent: Json;
   };

@@ -8,8 +8,6 @@ import { apiErrorSchema, fromServerSchema, needsSignature, routes } from "@smart
 import {
   hashSecret,
   publicKeyOf,
-  rewrapClaim,
-  sign,
   SIGNATURE_HEADER,
   signRequest,
   toBase64,
@@ -114,7 +112,10 @@ export async function startBackend(engine, options = {}) {
   }
 
   const nobody = caller(null);
-  const codeFor = (email) => /\d{6}/.exec(mails.findLast(({ to }) => to === email).text)[0];
+  const codeFor = (email) =>
+    /\d{6}/.exec(
+      mails.findLast(({ to, subject }) => to === email && /^\d{6}/.test(subject)).text
+    )[0];
 
   async function signUp(email = `${randomUUID()}@example.com`) {
     const credentials = { email, secret: bytes32(), device_name: "Phone" };
@@ -124,10 +125,9 @@ export async function startBackend(engine, options = {}) {
     const body = { ...credentials, keys, code: codeFor(email) };
     const { token, account } = await nobody.call("signIn", { body });
     const user = { ...caller(token, identity), ...account, credentials, keys, cursor: 0 };
-    user.rewrap = (route, wrapped = { secret: bytes32(), account_key_enc: bytes32() }) => {
-      const signature = toBase64(sign(identity, rewrapClaim(route, hashSecret(token), wrapped)));
-      return { body: { ...wrapped, signature } };
-    };
+    user.replacing = (what, wrapped = { secret: bytes32(), account_key_enc: bytes32() }) => ({
+      body: { id: randomUUID(), check: { secret: credentials.secret }, [what]: wrapped },
+    });
     /** What has changed since this was last called. */
     user.news = async () => {
       const changes = await user.call("changes", { query: { since: user.cursor } });

@@ -16,7 +16,9 @@ export function familiarPin(client: Client, person: Person, lockIds: string[]): 
   const current = currentGrants(person);
   const newest = current
     .filter(({ methods }) => methods.includes("pin"))
-    .filter(({ notices }) => !notices.some(({ kind }) => kind === "inherited_pin"))
+    .filter(
+      ({ notices }) => !notices.some(({ kind }) => kind === "inherited_pin" || kind === "lost_pin")
+    )
     .sort((a, b) => b.created_at - a.created_at)[0];
   const pin = newest ? client.grants.pinOf(newest.id) : null;
   const theirs = current.map(({ id }) => id);

@@ -3,6 +3,7 @@ import { lockReach } from "./002-lock-reach";
 import { limitsAndBlocks } from "./003-limits-and-blocks";
 import { gatewayRemovals } from "./004-gateway-removals";
 import { eventClockError } from "./005-event-clock-error";
+import { accountKeys } from "./006-account-keys";
 import type { MigrationStep } from "./step";
 
 /** Applied in the order of their names. Never edit or rename a released step: add the next one. */
@@ -12,4 +13,5 @@ export const MIGRATIONS: Record<string, MigrationStep> = {
   "003-limits-and-blocks": limitsAndBlocks,
   "004-gateway-removals": gatewayRemovals,
   "005-event-clock-error": eventClockError,
+  "006-account-keys": accountKeys,
 };

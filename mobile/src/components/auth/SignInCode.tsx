@@ -6,13 +6,22 @@ import { useClient } from "@/hooks/useClient";
 import { confirmedPassword, mailedCode, MailedCodeField, NewPasswordFields } from "./AuthFields";
 import { AuthPage } from "./AuthPage";
 
+const WORDS = {
+  code_sent: { why: "has no account yet", submit: "Create account" },
+  restored: {
+    why: "must be confirmed once, because the server was restored from a backup",
+    submit: "Sign in",
+  },
+};
+
 interface Props {
+  reason: keyof typeof WORDS;
   email: string;
   password: string;
   onBack: () => void;
 }
 
-export function NewAccount({ email, password, onBack }: Props): ReactElement {
+export function SignInCode({ reason, email, password, onBack }: Props): ReactElement {
   const { auth } = useClient();
   const toast = useToast();
   const [code, setCode] = useState("");
@@ -34,7 +43,7 @@ export function NewAccount({ email, password, onBack }: Props): ReactElement {
     <AuthPage
       icon="mail"
       title="Check your e-mail"
-      message={`${email.trim()} has no account yet. Enter the six-digit code that was just sent there.`}
+      message={`${email.trim()} ${WORDS[reason].why}. Enter the six-digit code that was just sent there.`}
     >
       <MailedCodeField value={code} onChange={setCode} error={create.error} />
       <NewPasswordFields
@@ -46,7 +55,7 @@ export function NewAccount({ email, password, onBack }: Props): ReactElement {
       />
       <FormProblem error={create.error} fields={["code", "password", "again"]} />
       <Column gap="xs">
-        <Button label="Create account" busy={create.busy} onPress={create.run} />
+        <Button label={WORDS[reason].submit} busy={create.busy} onPress={create.run} />
         <Button
           label="Send a new code"
           variant="quiet"

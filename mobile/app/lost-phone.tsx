@@ -1,0 +1,1 @@
+export { LostPhoneScreen as default } from "@/components/settings/lost-phone/LostPhoneScreen";

@@ -1,0 +1,66 @@
+import type { LostPhoneProgress } from "@smartlock/client";
+import { format } from "date-fns";
+import { router } from "expo-router";
+import type { PropsWithChildren, ReactElement } from "react";
+import { Banner, ListRow } from "@/components/ui";
+import { PersonRow } from "./PersonRow";
+import { PinSteps } from "./PinSteps";
+import { StepCard } from "./StepCard";
+
+type Props = PropsWithChildren<{ progress: LostPhoneProgress }>;
+
+export function LostPhoneSteps({ progress, children }: Props): ReactElement {
+  const { startedAt, remaining, locks, sharedDoors, toReview } = progress;
+  return (
+    <>
+      <Banner
+        tone={remaining ? "warning" : "success"}
+        message={remaining ?? "No key or PIN that was on the lost phone opens a door."}
+      />
+      <StepCard
+        title="Your account"
+        text={`Other devices were signed out, and the password and keys replaced, on ${format(startedAt, "d MMM yyyy 'at' HH:mm")}.`}
+        items={[]}
+      >
+        {children}
+      </StepCard>
+      <StepCard
+        title="Lock keys"
+        text={
+          locks.length > 0
+            ? "The lost phone opens these until they sync. Take this phone to each, or bring its gateway online."
+            : "Every lock has confirmed its new key."
+        }
+        items={locks}
+        row={({ id, name, detail }) => (
+          <ListRow
+            key={id}
+            label={name}
+            detail={detail}
+            onPress={() => router.push(`/lock/${id}`)}
+          />
+        )}
+      />
+      {sharedDoors.length > 0 && (
+        <StepCard
+          title="Doors shared with you"
+          text="The lost phone opens these until their owner’s app has been online and the lock has synced. Ask the owner to trust your new keys."
+          items={sharedDoors}
+          row={({ id, lock, owner_name }) => (
+            <ListRow key={id} label={lock.name} detail={owner_name} />
+          )}
+        />
+      )}
+      {toReview.length > 0 && (
+        <StepCard
+          title="Check recent changes"
+          text="Their access was given or changed in the 30 days before you shut the phone out. Revoke any that was not your doing."
+          items={toReview}
+          uncounted
+          row={(person) => <PersonRow key={person.id} person={person} />}
+        />
+      )}
+      <PinSteps progress={progress} />
+    </>
+  );
+}

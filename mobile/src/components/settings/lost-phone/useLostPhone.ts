@@ -1,0 +1,10 @@
+import { selectLostPhone, type LostPhoneProgress } from "@smartlock/client";
+import { useMemo } from "react";
+import { useClientState } from "@/hooks/useClient";
+
+export function useLostPhone(): LostPhoneProgress | null {
+  const fleet = useClientState(({ account, locks, grants, access }) =>
+    account?.key_replaced_at ? { account, locks, grants, access } : null
+  );
+  return useMemo(() => fleet && selectLostPhone(fleet), [fleet]);
+}

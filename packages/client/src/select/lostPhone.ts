@@ -1,0 +1,121 @@
+import { compareNames, count, DAY_MS, isReset, stampTime } from "@smartlock/domain";
+import { compact } from "es-toolkit";
+import { pinKeyId } from "../keys/keyring";
+import type { AccessView, ClientState, GrantView, LockView } from "../views/state";
+import { selectPeople, type Person } from "./people";
+
+/** What is left to do after a lost phone. It follows from the records, so any device can go on with it. */
+export interface LostPhoneProgress {
+  startedAt: number;
+  /** A sentence on what still opens a door, or null once nothing does. */
+  remaining: string | null;
+  /** The locks that have not confirmed a key which the lost phone never had. */
+  locks: { id: string; name: string; detail: string }[];
+  /** Other owners' doors that still take the lost phone's key. */
+  sharedDoors: AccessView[];
+  /** Each of these people comes with only the grants concerned. */
+  pinsToReplace: Person[];
+  awaitingLocks: Person[];
+  pinsToShare: Person[];
+  /** Whoever held the phone may have given or changed their access. */
+  toReview: Person[];
+}
+
+const REVIEW_MS = 30 * DAY_MS;
+
+const hasForeignKey = ({ problems }: LockView): boolean =>
+  problems.some(({ kind }) => kind === "foreign_key");
+
+function mayOpenForLostPhone(lock: LockView): boolean {
+  return (
+    !isReset(lock) && (lock.lost_key_ids.includes(lock.door_key_id ?? "") || hasForeignKey(lock))
+  );
+}
+
+function lockDetail(lock: LockView): string {
+  const { removing, online, in_range } = lock;
+  if (hasForeignKey(lock)) {
+    return "It has a key that this device lacks. Reset it and pair it again.";
+  }
+  if (removing) return "Being removed, and not wiped yet";
+  return online || in_range ? "Waiting for it to sync" : "Needs a visit";
+}
+
+export function selectLostPhone(
+  state: Pick<ClientState, "account" | "locks" | "grants" | "access">
+): LostPhoneProgress | null {
+  const startedAt = state.account?.key_replaced_at;
+  if (!startedAt) return null;
+  const live = [...state.grants.values()].flatMap((grants) => grants.filter(({ past }) => !past));
+  const peopleWith = (test: (grant: GrantView) => boolean): Person[] =>
+    selectPeople(new Map([["", live.filter(test)]]));
+  const hasLostPin = ({ notices }: GrantView): boolean =>
+    notices.some(({ kind }) => kind === "lost_pin");
+  function stillOpensForLostPin({
+    still_opens,
+    lock_id,
+    code_enc,
+    earlier = [],
+  }: GrantView): boolean {
+    if (!still_opens) return false;
+    const lost = state.locks.get(lock_id)?.lost_key_ids ?? [];
+    const pins = compact([code_enc, ...earlier.map(({ values }) => values?.code_enc)]);
+    return pins.some((pin) => lost.includes(pinKeyId(pin) ?? ""));
+  }
+  const wasOnPhone = ({ created_at }: GrantView): boolean => created_at <= startedAt;
+
+  const locks = [...state.locks.values()]
+    .filter(mayOpenForLostPhone)
+    .map((lock) => ({ id: lock.id, name: lock.name, detail: lockDetail(lock) }))
+    .sort((a, b) => compareNames(a.name, b.name));
+  const sharedDoors = state.access.filter(
+    ({ lost_key_opens, lock_id }) => lost_key_opens && !state.locks.has(lock_id)
+  );
+  const pinsToReplace = peopleWith(hasLostPin);
+  const awaitingLocks = peopleWith((grant) => stillOpensForLostPin(grant) && !hasLostPin(grant));
+  const doors = locks.length + sharedDoors.length;
+  const remaining = compact([
+    doors > 0 && `It still opens ${count(doors, "door")}.`,
+    pinsToReplace.length > 0 &&
+      `Replace the PIN of ${count(pinsToReplace.length, "person", "people")}.`,
+    awaitingLocks.length > 0 &&
+      `The old PIN of ${count(awaitingLocks.length, "person", "people")} works until the locks sync.`,
+  ]);
+  return {
+    ...{ startedAt, locks, sharedDoors, pinsToReplace, awaitingLocks },
+    remaining: remaining.join(" ") || null,
+    // Getters, since the notice on the Locks screen needs neither.
+    get pinsToShare() {
+      return peopleWith(
+        (grant) =>
+          wasOnPhone(grant) &&
+          !grant.revoked &&
+          grant.code_enc !== null &&
+          !hasLostPin(grant) &&
+          (grant.shared_at ?? 0) <= startedAt
+      );
+    },
+    get toReview() {
+      return peopleWith(
+        (grant) =>
+          !grant.revoked &&
+          wasOnPhone(grant) &&
+          wasChangedBetween(grant, startedAt - REVIEW_MS, startedAt)
+      );
+    },
+  };
+}
+
+/** By the stamps too, since a new PIN moves `changed_at`. */
+function wasChangedBetween(
+  { stamps, credentials, changed_at }: GrantView,
+  from: number,
+  to: number
+): boolean {
+  const times = [
+    changed_at,
+    ...Object.values(stamps).map(stampTime),
+    ...credentials.map(({ enrolled_at }) => enrolled_at),
+  ];
+  return times.some((time) => time >= from && time <= to);
+}
