@@ -8,6 +8,7 @@ import { doorUse } from "./doorUse";
 import { ownership } from "./ownership";
 import { replays } from "./replays";
 import { savedWork } from "./savedWork";
+import { stillOpens } from "./stillOpens";
 
 /**
  * A topic is called once for each history, when its locks and devices are set up. It returns any of:
@@ -30,6 +31,7 @@ export const TOPICS = [
   clocks,
   replays,
   claims,
+  stillOpens,
   convergence,
   savedWork,
 ];

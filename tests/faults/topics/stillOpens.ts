@@ -1,0 +1,98 @@
+import assert from "node:assert/strict";
+import { isDeepStrictEqual } from "node:util";
+import { grantsOn } from "../actors";
+import { FIELDS } from "../grantValues";
+
+/** A phone's idea of the server's time can be this far out. */
+const LEEWAY_MS = 5000;
+
+const workingTags = (row) => row.credentials.filter((id) => !row.missing.includes(id));
+
+/** Whether the row opens, now or later, for anything that the grant does not allow. */
+function opensTooMuch(row, grant, pin, now) {
+  if (!row || row.slot === null || row.suspended || row.paused) return false;
+  const [held, tags] = [row.schedule, workingTags(row)];
+  if (now >= (held.valid_to ?? Infinity)) return false;
+  if (row.code === null && !row.ble && tags.length === 0) return false;
+  const isBehind = (field) => row.stamps[field] <= grant.stamps[field];
+  const hasMoreTimes =
+    Math.max(now, held.valid_from ?? 0) < (grant.valid_from ?? 0) ||
+    (held.valid_to ?? Infinity) > (grant.valid_to ?? Infinity) ||
+    // No two of the windows that the steps choose overlap.
+    (grant.weekly_windows.length > 0 &&
+      !isDeepStrictEqual(held.weekly_windows, grant.weekly_windows));
+  return (
+    grant.revoked ||
+    (isBehind("paused") && grant.paused) ||
+    (isBehind("schedule") && hasMoreTimes) ||
+    (isBehind("pin") && row.code !== null && row.code !== pin) ||
+    (isBehind("ble") && row.ble && grant.invite_email === null) ||
+    grant.credentials.some(({ id, removed }) => removed && tags.includes(id))
+  );
+}
+
+/** "Still opens" is said of every door that opens for what was ended, and of no other. */
+export function stillOpens(history) {
+  /** By phone, each stamped value and tag that it has shown. */
+  const seen = new Map();
+  let worstSkewMs = 0;
+  const partsOf = (id, stamps, tags) =>
+    [...FIELDS.map((field) => field + stamps[field]), ...tags].map((part) => id + part);
+
+  function checkGrant(lock, phone, grant) {
+    const { flash } = lock;
+    const { id, held, status, stamps, credentials } = grant;
+    if (!seen.has(phone)) seen.set(phone, new Set());
+    const known = seen.get(phone);
+    for (const part of partsOf(
+      id,
+      stamps,
+      credentials.map(({ id }) => id)
+    ))
+      known.add(part);
+    assert.equal(grant.still_opens, status.kind === "still_opens");
+
+    const [now, pin, row] = [phone.client.now(), phone.client.grants.pinOf(id), flash.rows.get(id)];
+    // The card may have been drawn before the phone's own clock was last moved.
+    worstSkewMs = Math.max(worstSkewMs, Math.abs(phone.clockSkewMs));
+    const leeway = LEEWAY_MS + 2 * worstSkewMs;
+    const lockLag = Math.max(0, -phone.lock(lock).clock_error_minutes * 60_000);
+    if (status.detail?.startsWith("Still opens")) {
+      assert.ok(
+        opensTooMuch(flash.rowAtRev.get(held.rev), grant, pin, now - leeway - lockLag),
+        `"Still opens" for a door that refused: ${status.detail}`
+      );
+    } else if (!grant.still_opens && opensTooMuch(row, grant, pin, now + leeway)) {
+      const isFromElsewhere = partsOf(id, row.stamps, workingTags(row)).some(
+        (part) => !known.has(part)
+      );
+      const gotInSinceRefusal = held?.err && held.rev < row.rev && status.since !== null;
+      assert.ok(
+        isFromElsewhere || gotInSinceRefusal,
+        `"${status.label}" for a door that still opens`
+      );
+    }
+  }
+
+  return {
+    check(lock) {
+      for (const phone of history.phones) {
+        const grants = grantsOn(phone, lock);
+        for (const grant of grants) checkGrant(lock, phone, grant);
+        if (grants.length === 0) continue;
+        assert.equal(
+          phone.lock(lock).problems.some(({ kind }) => kind === "still_opens"),
+          grants.some(({ still_opens }) => still_opens)
+        );
+      }
+    },
+
+    checkEnd(lock, owners) {
+      for (const phone of owners)
+        assert.ok(
+          !grantsOn(phone, lock).some(({ still_opens }) => still_opens),
+          "A warning is left over"
+        );
+    },
+  };
+}
