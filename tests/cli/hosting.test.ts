@@ -58,6 +58,8 @@ test("serve has no simulator, and a backup taken while it runs can be served", a
     printedCode(restored, email)
   );
   expect(await fresh.json("groups list")).toMatchObject([{ name: "North" }]);
+  expect(server.output.stderr).toContain(`Created an empty database in ${server.data}.`);
+  expect(restored.output.stderr).not.toContain("Created");
 });
 
 test("a wrong setting stops the start with its name, and shows no password", async () => {

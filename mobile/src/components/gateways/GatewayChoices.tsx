@@ -83,7 +83,7 @@ function OwnGateway({ gateway, onPress }: { gateway: Gateway; onPress: () => voi
   const remove = useAction(async () => {
     const sure = await confirm({
       title: `Remove ${gateway.name}?`,
-      message: `${countOf(linked, "lock")} will be unlinked. To use this gateway again, reset it and set it up anew.`,
+      message: `${countOf(linked, "lock")} will be unlinked. The gateway forgets its Wi-Fi when it is next online, and can then be set up anew.`,
       confirmLabel: "Remove",
       danger: true,
     });
