@@ -10,13 +10,75 @@ const MAY_IMPORT = {
   mobile: ["domain", "protocol", "client"],
 };
 
+/**
+ * The parts of each source folder, from the ground up. A part imports only itself and the layers
+ * before its own. Parts that share a layer, with a space between them, do not import each other.
+ * `*.ts` is the files that lie directly in the folder and are not named in another layer.
+ */
+const FOLDER_LAYERS = {
+  "packages/domain/src": ["rules", "entities", "api importing", "index.ts"],
+  "packages/protocol/src": ["*.ts", "index.ts"],
+  "packages/client/src": [
+    "platform",
+    "storage",
+    "keys",
+    "rules",
+    "serverLink lockLink",
+    "actions",
+    "views",
+    "session",
+    "client.ts",
+    "select importing",
+    "index.ts",
+  ],
+  "packages/server/src": [
+    "common",
+    "storage",
+    "queries",
+    "presenters",
+    "rules",
+    "realtime",
+    "routes",
+    "http",
+    "server.ts",
+    "fake index.ts",
+  ],
+  "packages/firmware/src": ["*.ts", "lock gateway", "index.ts"],
+  "packages/simulator/src": ["*.ts", "core.ts http", "index.ts"],
+  "packages/cli/src": [
+    "*.ts",
+    "output",
+    "device",
+    "hosting",
+    "commands",
+    "program.ts",
+    "main.ts index.ts",
+  ],
+  "mobile/src": [
+    "constants themes utils",
+    "stores",
+    "platform",
+    "components/ui",
+    "hooks",
+    "components/forms components/lists components/shell",
+    "components/unlock",
+    "components/auth components/grants components/groups",
+    "components/access components/pairing components/people",
+    "components/gateways components/importing components/logs components/transfers",
+    "components/locks-settings",
+    "components/settings",
+    "components/locks",
+    "context",
+  ],
+};
+
 const WORKSPACES = "^(packages|mobile)/";
 const SOURCE = "^(packages/[^/]+/src|mobile/app|mobile/src)/";
 const PORTABLE = "^packages/(domain|protocol|client|firmware)/src/";
 const TESTS = ["^(tests|bench)/", "/(test|tests|__tests__|__mocks__)/", "\\.test\\.tsx?$"];
 const LIBRARIES = "node_modules/";
 
-const layerRules = Object.entries(MAY_IMPORT).map(([workspace, allowed]) => ({
+const workspaceRules = Object.entries(MAY_IMPORT).map(([workspace, allowed]) => ({
   name: `layer-${workspace.replace("packages/", "")}`,
   comment: `${workspace} may import ${allowed.join(", ") || "no other workspace"}.`,
   from: { path: `^${workspace}/(src|app)/`, pathNot: TESTS },
@@ -25,6 +87,27 @@ const layerRules = Object.entries(MAY_IMPORT).map(([workspace, allowed]) => ({
     pathNot: [LIBRARIES, `^${workspace}/`, ...allowed.map((name) => `^packages/${name}/`)],
   },
 }));
+
+const folderRules = Object.entries(FOLDER_LAYERS).flatMap(([root, names]) => {
+  const layers = names.map((layer) => layer.split(" "));
+  const namedFiles = layers.flat().filter((part) => /^\w+\.ts$/.test(part));
+  const pathOf = (part) =>
+    part === "*.ts" ? `^${root}/(?!${namedFiles.join("|")})[^/]+$` : `^${root}/${part}(?:/|$)`;
+  return [
+    ...layers.flatMap((layer, level) =>
+      layer.map((part) => ({
+        name: "no-upward-import",
+        from: { path: pathOf(part) },
+        to: { path: `^${root}/`, pathNot: [part, ...layers.slice(0, level).flat()].map(pathOf) },
+      }))
+    ),
+    {
+      name: "add-it-to-FOLDER_LAYERS",
+      from: {},
+      to: { path: `^${root}/`, pathNot: layers.flat().map(pathOf) },
+    },
+  ];
+});
 
 const otherRules = [
   {
@@ -46,15 +129,19 @@ const otherRules = [
     to: { path: `${LIBRARIES}@react-navigation/` },
   },
   {
+    name: "routes-are-not-imported",
+    from: { path: "^mobile/src/" },
+    to: { path: "^mobile/app/" },
+  },
+  {
     name: "no-test-code-in-source",
     from: { path: SOURCE, pathNot: TESTS },
     to: { path: TESTS, pathNot: LIBRARIES },
   },
   {
     name: "no-cycles",
-    comment: "A cycle that a type-only import closes is gone at run time, and is allowed.",
     from: { path: WORKSPACES },
-    to: { circular: true, viaOnly: { dependencyTypesNot: ["type-only"] } },
+    to: { circular: true },
   },
   {
     name: "no-unresolved",
@@ -65,7 +152,10 @@ const otherRules = [
 ];
 
 module.exports = {
-  forbidden: [...layerRules, ...otherRules].map((rule) => ({ severity: "error", ...rule })),
+  forbidden: [...workspaceRules, ...folderRules, ...otherRules].map((rule) => ({
+    severity: "error",
+    ...rule,
+  })),
   options: {
     doNotFollow: { path: LIBRARIES },
     exclude: { path: ["^(packages/[^/]+|mobile)/dist/", "^mobile/(\\.expo|android|ios)/"] },

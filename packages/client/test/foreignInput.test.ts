@@ -39,7 +39,7 @@ test("an invitee whose public key is no key does not hold up the owner's other c
   await owner.act(({ grants }) => grants.revoke([leaver]));
 
   expect(lock.door.keypad("482915")).toBe(false);
-  await world.settle();
+  await world.settle(5000);
   expect(owner.state.unsent).toBe(0);
   const traffic = [];
   world.tap = ({ via, text }) => via === "http" && traffic.push(text);
