@@ -4,7 +4,7 @@ import { transformAsync } from "@babel/core";
 import { build } from "esbuild";
 import assert from "node:assert/strict";
 import { execFileSync } from "node:child_process";
-import { existsSync, mkdirSync, writeFileSync } from "node:fs";
+import { existsSync, mkdirSync } from "node:fs";
 import { join } from "node:path";
 import { ROOT, run } from "../../scripts/lib/run.mjs";
 import { World } from "../support/world";

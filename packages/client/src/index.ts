@@ -12,5 +12,4 @@ export * from "./select/logFeed";
 export * from "./select/lostPhone";
 export { MIN_PASSWORD_LENGTH } from "./keys/accountKeys";
 export type { UnlockRoute } from "./rules/unlockRoute";
-export type { ShareMessage } from "./views/shareMessage";
 export type { AccountDeletion } from "./session/deleteAccount";

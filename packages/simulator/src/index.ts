@@ -1,3 +1,3 @@
 export * from "./core";
-export { simulatorPlugin, type SimulatorPluginOptions } from "./http/plugin";
+export { simulatorPlugin } from "./http/plugin";
 export { openSimulatorStore } from "./sqliteStore";

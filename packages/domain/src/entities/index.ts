@@ -1,6 +1,6 @@
 export * from "./access";
 export * from "./account";
-export { mergeEarlierValues, type EarlierValue } from "./earlierValues";
+export { mergeEarlierValues } from "./earlierValues";
 export * from "./capabilities";
 export * from "./event";
 export * from "./fields";

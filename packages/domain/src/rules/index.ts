@@ -23,5 +23,4 @@ export {
   zoneName,
   zoneSummarySchema,
   zoneTable,
-  type ZoneTable,
 } from "./zone";
