@@ -7,7 +7,7 @@ import { FlashWatch } from "./flashWatch";
 import { TOPICS } from "./topics";
 
 const STEP_COUNTS = [6, 8, 10, 12, 24];
-const LOCK_COUNTS = [1, 2, 2, 3];
+const LOCK_COUNTS = [1, 1, 2, 3];
 const CAPACITY = 3;
 /** Longer than any timeout or backoff that a fault can have left running. */
 const CALM_MS = 31_000;
