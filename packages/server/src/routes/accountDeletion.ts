@@ -48,9 +48,9 @@ async function requirePassword(
   { account_id }: Session,
   secret: string
 ): Promise<void> {
-  limiter.spend("wrongSecrets", `session of ${account_id}`);
+  await limiter.spend("wrongSecrets", `session of ${account_id}`);
   if ((await loadAccount(store.db, account_id)).secret_hash !== hashSecret(secret)) {
     throw new HttpError(403, "wrong_password", "That password is not right.");
   }
-  limiter.refund("wrongSecrets", `session of ${account_id}`);
+  await limiter.refund("wrongSecrets", `session of ${account_id}`);
 }
