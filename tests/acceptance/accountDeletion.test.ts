@@ -24,7 +24,7 @@ test("an account is deleted after its locks are wiped, and the stores' pages nee
   await app.see("Your account is deleted");
   await app.screenshot("deleted");
 
-  await app.press("Privacy");
+  await app.press("Privacy policy");
   await app.page.reload();
   await app.see("What the server keeps");
   expect(await app.accessProblems()).toEqual([]);

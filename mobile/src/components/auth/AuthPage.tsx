@@ -28,7 +28,12 @@ export function AuthPage({ icon, title, message, children }: Props): ReactElemen
           </Text>
         </Column>
         {children}
-        <Button label="Privacy" variant="quiet" compact onPress={() => router.push("/privacy")} />
+        <Button
+          label="Privacy policy"
+          variant="quiet"
+          compact
+          onPress={() => router.push("/privacy")}
+        />
       </Column>
     </Screen>
   );

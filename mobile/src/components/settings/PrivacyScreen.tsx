@@ -30,7 +30,7 @@ const TOPICS = {
 export function PrivacyScreen(): ReactElement {
   const { address } = useServerAddress();
   return (
-    <Screen title="Privacy" back scroll>
+    <Screen title="Privacy policy" back scroll>
       <Text>
         {`${APP_NAME} keeps your data on your devices and on the server at ${address}. Whoever operates that server is responsible for it, and is the one to ask about it.`}
       </Text>

@@ -38,7 +38,7 @@ export function SettingsScreen(): ReactElement {
       <Expander icon="information-circle" title="About">
         <ListRow label={APP_NAME} detail={`Version ${APP_VERSION}`} />
         <ServerAddressRow />
-        <ListRow label="Privacy" onPress={() => router.push("/privacy")} />
+        <ListRow label="Privacy policy" onPress={() => router.push("/privacy")} />
       </Expander>
       <SignOutButton />
       <Button

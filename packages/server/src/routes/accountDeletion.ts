@@ -45,12 +45,12 @@ export const accountDeletionHandlers: Handlers<"checkPassword" | "deleteAccount"
 
 async function requirePassword(
   { store, limiter }: Context,
-  { account_id }: Session,
+  { id, account_id }: Session,
   secret: string
 ): Promise<void> {
-  await limiter.spend("wrongSecrets", `session of ${account_id}`);
+  await limiter.spend("wrongSecrets", `session ${id}`);
   if ((await loadAccount(store.db, account_id)).secret_hash !== hashSecret(secret)) {
     throw new HttpError(403, "wrong_password", "That password is not right.");
   }
-  await limiter.refund("wrongSecrets", `session of ${account_id}`);
+  await limiter.refund("wrongSecrets", `session ${id}`);
 }
