@@ -87,7 +87,7 @@ test("a night shift is read back as the lock enforces it, and is paused and give
   await app.see(pin);
   expect([await keypad("482915"), await keypad(pin)]).toEqual([false, true]);
 
-  await app.press("Pause");
+  await app.role("button", "Pause").dblclick({ delay: 60 });
   await cardText(app, "Dana Weiss").toContain("Paused");
   expect(await keypad(pin)).toBe(false);
   await app.press("Resume");

@@ -323,3 +323,34 @@ describe("ending access gets through", () => {
     }
   );
 });
+
+it("pauses the other doors when one cannot be, and says so", async () => {
+  const { owner, lock, door } = await scene();
+  const other = await owner.pair("Storage B");
+  const ids = [
+    await owner.give(other, "Dana", { pin: PIN }),
+    await owner.give(lock, "Dana", { pin: PIN }),
+  ];
+  await revoke(owner, ids[0]);
+  await expect(owner.act(({ grants }) => grants.edit(ids, { paused: true }))).rejects.toThrow(
+    "Paused at only 1 of 2 locks. Revoked access cannot be changed."
+  );
+  await owner.act((client) => client.sync());
+  expect(door.keypad(PIN)).toBe(false);
+});
+
+it("does not take the server's word for what the lock holds", async () => {
+  const { world, owner, lock } = await scene();
+  const id = await owner.give(lock, "Dana", { pin: PIN });
+  owner.radio.setState("off");
+  await edit(owner, id, { pin: NEW_PIN });
+  const oldPin = JSON.stringify(owner.grant(id).earlier[0].values.code_enc);
+  const tablet = await world.phone(owner.email, { radio: { state: "off" }, signedOut: true });
+  const { adapter } = tablet.network;
+  tablet.network.adapter = async (config) => {
+    const response = await adapter(config);
+    return { ...response, data: response.data.replace(oldPin, "null") };
+  };
+  await tablet.signIn();
+  expect(tablet.grant(id).status.label).toBe("May still open");
+});
