@@ -46,6 +46,7 @@ const PROBLEMS: Record<LockProblem["kind"], [IconName, string]> = {
   unknown_entries: ["help-circle", "Unknown access"],
   waiting: ["hourglass", "Changes waiting"],
   clock_lost: ["time", "Clock lost"],
+  clock_wrong: ["time", "Clock wrong"],
   battery: ["battery-dead", "Low battery"],
   lockout: ["keypad", "Keypad blocked"],
 };

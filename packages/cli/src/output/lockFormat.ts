@@ -33,6 +33,8 @@ function ownRecord(lock: LockView): object {
       "slots_used",
       "people",
       "clock_lost",
+      "clock_error_minutes",
+      "capabilities",
       "removing",
       "created_at",
     ]),

@@ -1,4 +1,4 @@
-import { DAY_MS, Refusal } from "@smartlock/domain";
+import { DAY_MS, isClockWrong, MINUTE_MS, Refusal } from "@smartlock/domain";
 import {
   backoffMs,
   endsAccess,
@@ -21,6 +21,8 @@ import { OwnerCourier } from "./ownerCourier";
 
 /** A lock that stays in range with no change is still asked for its battery this often. */
 const CHECK_IN_MS = DAY_MS;
+/** A clock that will not be set is worth a visit of its own no more often than this. */
+const CLOCK_RETRY_MS = 10 * MINUTE_MS;
 
 interface PhoneCourier extends Courier<Parcel> {
   /** What a visit would deliver. Unlike `parcels`, asking records nothing. */
@@ -40,6 +42,7 @@ export class LockSync {
   progress: DeliveryProgress | null = null;
   /** An advert's change markers (`news`) that the last visit covered. Adverts lag, so there are several. */
   private readonly syncedMarkers = new Set<number>();
+  private clockTriedAt = -Infinity;
   private lastReplyAt = 0;
   /** Changes whenever the grants on the lock do, so a refused frame is worth another try. */
   private contentsDigest: string | undefined;
@@ -68,7 +71,13 @@ export class LockSync {
     if (!this.radio.isAutomatic() || !advert || this.visits.size > 0 || this.cancelBackoff) return;
     const courier = this.courier();
     if (!courier) return;
-    if (!this.syncedMarkers.has(advert.news) || this.isCheckInDue || this.due(courier).length > 0) {
+    if (
+      !this.syncedMarkers.has(advert.news) ||
+      this.isCheckInDue ||
+      this.canSetClock ||
+      this.due(courier).length > 0
+    ) {
+      if (this.canSetClock) this.clockTriedAt = this.context.ports.clock.uptime();
       this.context.detach(this.sync());
     }
   }
@@ -122,6 +131,13 @@ export class LockSync {
         work(this.startVisit(link, courier), shouldYield)
       )
     );
+  }
+
+  private get canSetClock(): boolean {
+    const { db, serverTime, ports } = this.context;
+    const lock = db.tables.lock.get(this.lockId);
+    const isRetryDue = ports.clock.uptime() - this.clockTriedAt > CLOCK_RETRY_MS;
+    return !!lock && isClockWrong(lock) && serverTime.isFresh() && isRetryDue;
   }
 
   private get advert(): Advert | undefined {

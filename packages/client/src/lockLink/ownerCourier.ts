@@ -2,6 +2,8 @@ import type { Cursor, GrantRecord, Lock } from "@smartlock/domain";
 import {
   fromBase64,
   readReport,
+  reportKeyOf,
+  sealClockCorrection,
   sealCommands,
   type Courier,
   type Frame,
@@ -10,11 +12,10 @@ import {
   type SyncReply,
 } from "@smartlock/protocol";
 import { reportReader } from "../keys/keyring";
+import { clockCorrectionFor, type ClockCorrection } from "./clockCorrection";
 import type { LockLinkContext } from "./context";
 import { isUnsent, ownerParcels, type OwnerParcel } from "./ownerParcels";
 import { readingCursor, recordReport } from "./storedReports";
-
-const CLOCK_DRIFT_MS = 30_000;
 
 /** The owner's phone at the door. It seals what is wanted, and reads the lock's reports itself. */
 export class OwnerCourier implements Courier<OwnerParcel> {
@@ -23,7 +24,7 @@ export class OwnerCourier implements Courier<OwnerParcel> {
   readonly adminKey: Key;
   /** The last report received. */
   report: Report | null = null;
-  private clockIsWrong = false;
+  private clockCorrection: ClockCorrection = null;
 
   constructor(
     private readonly context: LockLinkContext,
@@ -70,8 +71,7 @@ export class OwnerCourier implements Courier<OwnerParcel> {
     const report = readReport(reportReader(this.lock, this.adminKey), reply.report);
     const { body } = report;
     this.report = report;
-    this.clockIsWrong =
-      !!body && (body.clock_lost || Math.abs(body.now - context.now()) > CLOCK_DRIFT_MS);
+    this.clockCorrection = body && clockCorrectionFor(context, this.lock, body);
     await context.db.transact((tx) =>
       recordReport(context, tx, this.lock.id, report, reply.report)
     );
@@ -79,8 +79,16 @@ export class OwnerCourier implements Courier<OwnerParcel> {
   }
 
   correctClock(challenge: string): Uint8Array | null {
-    return this.clockIsWrong
-      ? this.seal([{ op: "set_clock", challenge, now: this.context.now() }])
-      : null;
+    const { context, lock, clockCorrection } = this;
+    if (!clockCorrection) return null;
+    const time = { challenge, now: context.now() };
+    return clockCorrection === "unlimited"
+      ? this.seal([{ op: "set_clock", ...time }])
+      : sealClockCorrection(
+          reportKeyOf(this.adminKey),
+          lock.hardware_id,
+          time,
+          context.ports.random
+        );
   }
 }

@@ -8,6 +8,8 @@ import {
   type ReportBody,
 } from "@smartlock/protocol";
 import { isEqual, omit } from "es-toolkit";
+import type { KeyContext } from "../keys/context";
+import { keepEndedAccess } from "../rules/misdatedEdits";
 import { mergeUnknownEntries, withReceipt } from "../rules/receipts";
 import type { StorageContext } from "../storage/context";
 import type { Transaction } from "../storage/database";
@@ -57,7 +59,7 @@ export function readingCursor(context: StorageContext, lockId: string, fetched: 
 
 /** Applies a report that the owner's phone has read, and keeps it for the server if it says anything new. */
 export function recordReport(
-  context: StorageContext,
+  context: KeyContext,
   tx: Transaction,
   lockId: string,
   report: Report,
@@ -79,7 +81,10 @@ export function recordReport(
   const unknown = receipts.filter((receipt) => {
     const grant = tx.get("grant", receipt.grant);
     if (grant?.lock_id !== lockId) return true;
-    tx.put("grant", withReceipt(grant, receipt));
+    const received = withReceipt(grant, receipt);
+    const kept = keepEndedAccess(context, lock, grant, received);
+    if (kept === received) tx.put("grant", kept);
+    else tx.save("grant", kept);
     return false;
   });
   tx.put("lock", { ...lock, unknown_entries: mergeUnknownEntries(lock.unknown_entries, unknown) });

@@ -17,6 +17,7 @@ const CONCERN_OF: Record<LockProblem["kind"], Concern> = {
   unknown_entries: "behind",
   waiting: "behind",
   clock_lost: "upkeep",
+  clock_wrong: "upkeep",
   battery: "upkeep",
   lockout: "upkeep",
 };

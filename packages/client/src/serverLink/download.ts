@@ -1,5 +1,6 @@
 import { CHANGES_PAGE_LIMIT, type Changes } from "@smartlock/domain";
 import type { Transaction } from "../storage/database";
+import { adoptServerTime } from "./adoptServerTime";
 import { ServerRefusal } from "./api";
 import type { ServerContext } from "./context";
 import { mergeServerGrant } from "./mergeGrant";
@@ -8,8 +9,6 @@ import { dropLock, mergeServerLock } from "./mergeLock";
 import { eachInParallel } from "./parallel";
 import { planGatewayRestores } from "./restoreGateways";
 
-/** Smaller differences from the server's time are the request's own delay. */
-const CLOCK_TOLERANCE_MS = 2000;
 /** The time of the last sync is worth a write only this often. */
 const SYNCED_AT_STEP_MS = 60_000;
 
@@ -21,7 +20,7 @@ export async function download(context: ServerContext): Promise<void> {
     const changes = await context.api("changes", {
       query: { since: cursor, epoch: epoch ?? undefined, limit },
     });
-    const offset = changes.now - context.ports.clock.now();
+    await adoptServerTime(context, changes.now);
     if (changes.account) await context.secrets.follow(changes.account);
     if (epoch !== null && epoch !== changes.epoch) await markAllUnsent(context);
     await context.db.transact((tx) => apply(context, tx, changes));
@@ -34,7 +33,7 @@ export async function download(context: ServerContext): Promise<void> {
         account: changes.account ?? account,
         epoch: changes.epoch,
         cursor: changes.cursor,
-        clock_offset: Math.abs(offset - clock_offset) > CLOCK_TOLERANCE_MS ? offset : clock_offset,
+        clock_offset,
         synced_at: stale && !changes.more ? changes.now : synced_at,
       });
     });

@@ -2,7 +2,6 @@ import {
   covers,
   grantVersion,
   isReset,
-  mergeGrants,
   sealingLabel,
   type Grant,
   type GrantIntent,
@@ -13,6 +12,7 @@ import {
 import { omit } from "es-toolkit";
 import type { KeyContext } from "../keys/context";
 import { provenEarlierValues, isGrantProven } from "../keys/proofs";
+import { keepEndedAccess, mergeWithUnsentEdits } from "../rules/misdatedEdits";
 import { withReceipt } from "../rules/receipts";
 import type { Transaction } from "../storage/database";
 
@@ -56,7 +56,9 @@ export function mergeServerGrant(
   theirs.earlier = provenEarlierValues(context.keyring, lock, theirs);
   const entry = tx.entry("grant", theirs.id);
   const seenAtDoor = lock.unknown_entries.find(({ grant }) => grant === theirs.id) ?? null;
-  const intent = entry ? mergeGrants(entry.record, theirs) : { ...theirs, held: seenAtDoor };
+  const intent = entry
+    ? mergeWithUnsentEdits(context, lock, entry, theirs)
+    : { ...theirs, held: seenAtDoor };
   const sameInvitee = intent.invite_email === theirs.invite_email;
   // Only the device that made the grant knows whether it has tried to give it to the lock itself.
   const isUnsentHere = entry ? !!entry.record.reach : theirs.revoked;
@@ -69,13 +71,16 @@ export function mergeServerGrant(
     parked: theirs.parked && covers(grantVersion(theirs), grantVersion(intent)),
     reach: isUnsentHere ? theirs.reach : undefined,
   };
-  const grant = withReceipt(merged, theirs.held);
+  const received = withReceipt(merged, theirs.held);
+  const grant = entry ? keepEndedAccess(context, lock, entry.record, received) : received;
 
   const { invite_email: email, account_public_key: publicKey } = grant;
   if (email && publicKey && !tx.get("invitee", email)) {
     tx.put("invitee", { id: email, public_key: publicKey });
   }
-  if (entry?.op && entry.op.id !== sent?.opId) return tx.put("grant", grant);
+  if (entry?.op && entry.op.id !== sent?.opId) {
+    return tx.put("grant", grant, { ...entry.op, base: theirs.stamps });
+  }
 
   const seal = missingSeal(lock, grant, email ? tx.get("invitee", email)?.public_key : undefined);
   const needsSeal = seal !== null && seal !== sent?.seal;

@@ -2,12 +2,14 @@ import { Refusal, type AccessEvent, type FromServer } from "@smartlock/domain";
 import { backoffMs, connectToServer, type ServerSocket } from "@smartlock/protocol";
 import pLimit from "p-limit";
 import type { Connection } from "../rules/linkStatus";
-import { isRefusal } from "./api";
+import { hasDatedWork } from "./adoptServerTime";
+import { isRefusal, ServerRefusal } from "./api";
 import type { ServerContext } from "./context";
 import { download } from "./download";
 import { KeyRenewals } from "./keyRenewals";
 import { Retries } from "./retries";
 import { upload } from "./upload";
+import { ZoneRenewals } from "./zoneRenewals";
 
 /** Merging a download can leave more to upload, so a pass repeats, up to this many times. */
 const MAX_ROUNDS = 4;
@@ -24,6 +26,7 @@ export class ServerLink {
   connection: Connection = "connecting";
   private readonly retries: Retries;
   private readonly keyRenewals: KeyRenewals;
+  private readonly zoneRenewals: ZoneRenewals;
   private readonly inTurn = pLimit(1);
   private socket: ServerSocket | null = null;
   private listening = false;
@@ -39,6 +42,7 @@ export class ServerLink {
   ) {
     this.retries = new Retries(context.ports.clock, () => context.now());
     this.keyRenewals = new KeyRenewals(context);
+    this.zoneRenewals = new ZoneRenewals(context);
   }
 
   start(): void {
@@ -149,6 +153,12 @@ export class ServerLink {
   /** Returns whether it left new work to upload. */
   private async round(): Promise<boolean> {
     const { context } = this;
+    if ((this.failures > 0 || !context.serverTime.isFresh()) && hasDatedWork(context)) {
+      // A server that refuses downloads must still get the work.
+      await download(context).catch((error: unknown) => {
+        if (!(error instanceof ServerRefusal)) throw error;
+      });
+    }
     const before = context.db.saves;
     const refusals = await upload(context, this.retries);
     const keyChanged = refusals.some(({ code }) => code === "key_changed");
@@ -158,6 +168,7 @@ export class ServerLink {
       await download(context);
       if (keyChanged) this.retries.makeAllDue();
       await this.keyRenewals.runDue();
+      await this.zoneRenewals.runDue();
     }
     return keyChanged || context.db.saves !== before;
   }

@@ -1,4 +1,4 @@
-import { Refusal, type Account } from "@smartlock/domain";
+import { isClockWrong, Refusal, type Account } from "@smartlock/domain";
 import type { StoreApi } from "zustand/vanilla";
 import type { ActionContext } from "../actions/context";
 import type { AccountSecrets } from "../keys/context";
@@ -68,6 +68,10 @@ export class Session {
     this.viewContext = { ...shared, links };
     this.views = new Publisher(this.viewContext, setup.store);
     this.storage.db.onChange((changes) => this.onStored(changes));
+    this.storage.serverTime.onFreshAgain(() => {
+      for (const { id } of this.storage.db.tables.lock.all().filter(isClockWrong))
+        lockLink.of(id).syncIfNeeded();
+    });
   }
 
   async start(): Promise<void> {
@@ -148,6 +152,11 @@ export class Session {
     );
     this.views.publishChanges(new Set(changes.map(({ table }) => table)), lockIds);
     if (changes.some(({ entry }) => entry?.op?.attempts === 0)) this.server.uploadSoon();
+    // Only the server's time can tell whether it is the lock or this device that is wrong.
+    const locks = changes.flatMap(
+      ({ table, record }) => (table === "lock" && this.storage.db.tables.lock.get(record.id)) || []
+    );
+    if (locks.some(isClockWrong) && !this.storage.serverTime.isFresh()) this.server.refreshSoon();
     for (const lockId of lockIds) this.lockLink.of(lockId).syncIfNeeded();
   }
 }

@@ -3,6 +3,7 @@ import { randomId } from "@smartlock/protocol";
 import { union } from "es-toolkit";
 import type { ClientPorts } from "../platform/ports";
 import { Database } from "./database";
+import { ServerTime } from "./serverTime";
 import { blankNote, blankProfile, type LockNote, type Profile } from "./tables";
 
 /** One account's records on this device, and the time, ids and stamps that changes to them need. */
@@ -11,6 +12,7 @@ export interface StorageContext {
   profile(): Profile;
   /** The server's time where it is known, else the device's. */
   now(): number;
+  serverTime: ServerTime;
   newId(): string;
   /** A stamp of this device that wins over all of `seen`. */
   stampAfter(...seen: (Stamp | undefined)[]): Stamp;
@@ -36,6 +38,7 @@ export function createStorageContext(
     db,
     profile,
     now,
+    serverTime: new ServerTime(ports.clock),
     newId,
     noteOf,
 

@@ -137,7 +137,9 @@ export class Database {
       // A pairing that the server has not heard of stays a pairing, whatever is edited after it.
       save: (table, record, op = tx.entry(table, record.id)?.op?.op ?? "save") => {
         this.saves++;
-        tx.put(table, record, { id: this.newId(), op, attempts: 0, error: null });
+        const before: Entry<Keyed> | undefined = tx.entry(table, record.id);
+        const origin = before?.op ?? { base: before?.record.stamps };
+        tx.put(table, record, { ...origin, id: this.newId(), op, attempts: 0, error: null });
       },
       remove: (table, id) => {
         const record = tx.get(table, id);

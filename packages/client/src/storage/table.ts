@@ -2,6 +2,7 @@ import type { Entry, PendingOp } from "./tables";
 
 export interface Keyed {
   id: string;
+  stamps?: { [field: string]: string };
   lock_id?: string;
   hardware_id?: string;
   lock?: { hardware_id: string };

@@ -1,4 +1,4 @@
-import { compareNames, type Lock } from "@smartlock/domain";
+import { compareNames, lockTimeAt, type Lock } from "@smartlock/domain";
 import type { ViewContext } from "./context";
 import { grantView } from "./grantView";
 import { reuseList } from "./reuse";
@@ -38,6 +38,8 @@ export class GrantLists {
     const moments = views
       .flatMap((view) => [view, ...(view.earlier ?? []).map(({ values }) => values)])
       .flatMap((schedule) => [schedule?.valid_from ?? null, schedule?.valid_to ?? null]);
+    const lockLag = now - lockTimeAt(lock, now);
+    if (lockLag > 0) moments.push(...moments.map((at) => at && at + lockLag));
     const list = { views: reuseList(shown, views), drawnAt: now, until: firstAfter(now, moments) };
     this.lists.set(lock.id, list);
     return list;

@@ -1,6 +1,8 @@
 import {
   covers,
+  describeClockError,
   grantVersion,
+  isClockWrong,
   isReset,
   stillOpens,
   type Grant,
@@ -55,6 +57,10 @@ export function grantStatus(situation: GrantSituation): GrantStatus {
   }
   const opening =
     grant.still_opens && (situation.proven || grant.revoked) && stillOpens(grant, lock, now);
+  if (opening && grant.synced) {
+    const detail = `The lock's clock is ${describeClockError(lock)}, so this has not ended there.`;
+    return { ...status("still_opens", "danger", "Still opens", detail), since: grant.valid_to };
+  }
   if (opening) return undeliveredStatus(situation, stillOpensWords(grant, opening));
   if (situation.foreignKey && !grant.revoked) {
     const detail = "The lock has a key that this device lacks, so this access cannot be checked.";
@@ -108,6 +114,11 @@ function confirmedStatus({ grant, lock, held, now }: GrantSituation): GrantStatu
   if (lock.clock_lost && grant.schedule_type !== "always") {
     const detail = "The lock has lost its clock, so this opens nothing until the lock syncs.";
     return status("unconfirmed", "warning", "Clock lost", detail);
+  }
+  if (isClockWrong(lock) && grant.schedule_type !== "always") {
+    const effect = lock.clock_error_minutes > 0 ? "early" : "late";
+    const detail = `The lock's clock is ${describeClockError(lock)}, so this starts and ends ${effect}.`;
+    return status("unconfirmed", "warning", "Clock wrong", detail);
   }
   const hasWorkingTag = held?.credentials?.some((id) => !held.missing?.includes(id));
   if (!grant.code_enc && !grant.invite_email && !hasWorkingTag) {

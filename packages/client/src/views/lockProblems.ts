@@ -1,4 +1,4 @@
-import { count, firstFew, isReset } from "@smartlock/domain";
+import { count, describeClockError, firstFew, isClockWrong, isReset } from "@smartlock/domain";
 import { STORAGE_FULL } from "../rules/receipts";
 import { hasFailed } from "../serverLink/retries";
 import type { ViewContext } from "./context";
@@ -74,7 +74,7 @@ export function lockProblems(
   }
   const toCheck = grants.filter(
     ({ status, notices, synced }) =>
-      (status.kind === "unconfirmed" && !(synced && lock.clock_lost)) ||
+      (status.kind === "unconfirmed" && !(synced && (lock.clock_lost || isClockWrong(lock)))) ||
       notices.some(({ kind }) => kind === "enrol_again" || kind === "key_changed")
   );
   if (toCheck.length > 0) add("unconfirmed", "warning", `Check the access of ${namesOf(toCheck)}`);
@@ -87,6 +87,13 @@ export function lockProblems(
     );
   const waiting = having("waiting", "syncing").length + Number(lock.settings_waiting && !failed);
   if (waiting > 0) add("waiting", "warning", `${count(waiting, "change")} waiting to sync`);
+  if (isClockWrong(lock)) {
+    const remedy =
+      context.links.connection() === "offline"
+        ? "Or this device's is wrong: go online to check."
+        : "To set it, bring this device near the lock while online.";
+    add("clock_wrong", "danger", `Clock ${describeClockError(lock)}. ${remedy}`);
+  }
   if (lock.clock_lost)
     add("clock_lost", "danger", "Clock lost. Only permanent access opens until the lock syncs.");
   if (lock.battery === "low" || lock.battery === "critical") {

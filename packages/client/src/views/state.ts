@@ -80,6 +80,7 @@ export const PROBLEM_KINDS = [
   "unknown_entries",
   "waiting",
   "clock_lost",
+  "clock_wrong",
   "battery",
   "lockout",
 ] as const;
@@ -100,7 +101,7 @@ export interface LockView extends Lock {
   unlock: UnlockRoute;
   /** While this phone delivers changes to it. */
   progress: DeliveryProgress | null;
-  /** The lock has not confirmed `toggle_mode` or `time_zone`. */
+  /** The lock has not confirmed some setting. `unconfirmedSettings` says which. */
   settings_waiting: boolean;
   /** Grants that are not past. */
   people: number;

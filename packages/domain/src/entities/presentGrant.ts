@@ -1,4 +1,4 @@
-import { isExpired } from "../rules";
+import { isClockWrong, isExpired } from "../rules";
 import { grantMethods, grantVersion, heldBy, type Grant, type GrantRecord } from "./grant";
 import { isOutstanding } from "./receipt";
 import { covers } from "./stamp";
@@ -17,6 +17,6 @@ export function presentGrant(grant: GrantRecord, lock: LockAsReported, now: numb
     state: grant.revoked ? "revoked" : expired ? "expired" : inForce,
     slot_no: held?.slot ?? null,
     synced,
-    still_opens: !synced && stillOpens(grant, lock, now) !== null,
+    still_opens: (!synced || isClockWrong(lock)) && stillOpens(grant, lock, now) !== null,
   } as const);
 }

@@ -11,6 +11,21 @@ export function nextStamp(seen: Stamp[], deviceId: string, now: number): Stamp {
   return `${counter.toString(16).padStart(10, "0")}.${deviceId}`;
 }
 
+export function stampJustAbove(stamp: Stamp): Stamp {
+  return nextStamp([stamp], stampDevice(stamp), 0);
+}
+
+export function stampDevice(stamp: Stamp): string {
+  return stamp.slice(11);
+}
+
+const MOST_SECONDS_AHEAD = 120;
+
+/** A fast clock made this stamp or one before it, so it does not say when its edit was made. */
+export function isStampAhead(stamp: Stamp, now: number): boolean {
+  return stampCounter(stamp) > now / 1000 + MOST_SECONDS_AHEAD;
+}
+
 function stampCounter(stamp: Stamp): number {
   return parseInt(stamp.slice(0, 10), 16);
 }

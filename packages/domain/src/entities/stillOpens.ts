@@ -55,11 +55,11 @@ export function stillOpens(
   const row = held?.suspended ? null : held;
   const wanted = wantedValues(grant, row);
   // A slow clock keeps access open past its end.
-  const from = Math.min(now, lockTimeAt(lock, now));
-  const possible = unwanted(grant, wanted, possibleRow(grant, row, refusal), from);
+  const time = { now, atLock: Math.min(now, lockTimeAt(lock, now)) };
+  const possible = unwanted(grant, wanted, possibleRow(grant, row, refusal), time);
   if (!possible) return null;
   const reported = reportedRow(grant, row);
-  return { ...possible, confirmed: !!reported && !!unwanted(grant, wanted, reported, from) };
+  return { ...possible, confirmed: !!reported && !!unwanted(grant, wanted, reported, time) };
 }
 
 /** Drops the earlier values that no lock can hold any more. */
@@ -164,9 +164,9 @@ function unwanted(
   grant: GrantIntent,
   wanted: DoorValues,
   row: PossibleRow,
-  now: number
+  { now, atLock }: { now: number; atLock: number }
 ): Omit<StillOpens, "confirmed"> | null {
-  const schedules = row.schedule.filter((schedule) => !isExpired(schedule, now));
+  const schedules = row.schedule.filter((schedule) => !isExpired(schedule, atLock));
   if (schedules.length === 0 || row.paused.every(({ paused }) => paused)) return null;
 
   const isWithdrawn = ({ method, value }: WayIn): boolean => {
@@ -175,7 +175,10 @@ function unwanted(
     return grant.credentials.some(({ id, removed }) => id === value && removed);
   };
   const admitsTooMuch =
-    grant.revoked || wanted.paused || schedules.some((held) => admitsMore(held, wanted, now));
+    grant.revoked ||
+    wanted.paused ||
+    isExpired(wanted, now) ||
+    schedules.some((held) => admitsMore(held, wanted, now));
   const ways = waysIn(row);
   const withdrawn = ways.filter(isWithdrawn);
   const unrestricted = admitsTooMuch ? ways.filter((way) => !isWithdrawn(way)) : [];

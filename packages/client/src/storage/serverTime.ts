@@ -1,0 +1,31 @@
+import { DAY_MS } from "@smartlock/domain";
+import type { Clock } from "@smartlock/protocol";
+
+const FRESH_FOR_MS = DAY_MS;
+const JUMP_MS = 5000;
+
+/** Knows whether this device's time has been checked against the server's, and has not jumped since. */
+export class ServerTime {
+  private checkedAt: { now: number; uptime: number } | null = null;
+  private listener = (): void => {};
+
+  constructor(private readonly clock: Clock) {}
+
+  /** A phone's uptime may stop while it sleeps, which looks like a jump and so errs on the safe side. */
+  isFresh(): boolean {
+    if (!this.checkedAt) return false;
+    const elapsed = this.clock.uptime() - this.checkedAt.uptime;
+    const jump = this.clock.now() - this.checkedAt.now - elapsed;
+    return elapsed < FRESH_FOR_MS && Math.abs(jump) < JUMP_MS;
+  }
+
+  markChecked(): void {
+    const wasFresh = this.isFresh();
+    this.checkedAt = { now: this.clock.now(), uptime: this.clock.uptime() };
+    if (!wasFresh) this.listener();
+  }
+
+  onFreshAgain(listener: () => void): void {
+    this.listener = listener;
+  }
+}
