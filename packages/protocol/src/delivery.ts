@@ -34,6 +34,8 @@ function rank({ kind, still_opens, own }: Parcel): number {
 /** Such a parcel goes before any unlock, and no carrier gives up on it. */
 export const endsAccess = (parcel: Parcel): boolean => rank(parcel) < OWN_RANK;
 
+export const byUrgency = (a: Parcel, b: Parcel): number => rank(a) - rank(b);
+
 /** Batches start small and grow, so that a link which keeps dropping still makes progress. */
 const FIRST_BATCH = 8;
 const BATCH_GROWTH = 4;
@@ -103,7 +105,7 @@ export class LockVisit<P extends Parcel> {
     const limit = this.last && !this.isOurs() ? RANK.key : lowestRank;
     return (await this.courier.parcels())
       .filter((p) => rank(p) <= limit && !this.sent.has(p.id) && isDue(p, this.last?.contents))
-      .sort((a, b) => rank(a) - rank(b))
+      .sort(byUrgency)
       .slice(0, this.batchSize);
   }
 

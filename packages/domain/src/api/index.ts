@@ -1,18 +1,31 @@
 import type { z } from "zod";
 import { accountRoutes } from "./accounts";
+import { blockRoutes } from "./blocks";
 import { fleetRoutes } from "./fleet";
 import { grantRoutes } from "./grants";
 import { lockRoutes } from "./locks";
 
 export { type KeptKey, MAX_PAST_ACCOUNT_KEYS, mailedCodeSchema } from "./accounts";
+export { type BlockedOwner } from "./blocks";
 export { CHANGES_PAGE_LIMIT, type Changes } from "./fleet";
 export { type GrantSave, GRANT_BATCH_LIMIT } from "./grants";
-export { REPORT_BATCH_LIMIT, UNLOCK_TIMEOUT_MESSAGE, UNLOCK_TIMEOUT_MS } from "./locks";
+export {
+  CARRIED_BYTES_PER_LOCK,
+  REPORT_BATCH_LIMIT,
+  UNLOCK_TIMEOUT_MESSAGE,
+  UNLOCK_TIMEOUT_MS,
+} from "./locks";
 export * from "./route";
 export * from "./socket";
 
 /** Every route under `/api`. The server registers them from here and the client calls them by name. */
-export const routes = { ...accountRoutes, ...lockRoutes, ...grantRoutes, ...fleetRoutes };
+export const routes = {
+  ...accountRoutes,
+  ...lockRoutes,
+  ...grantRoutes,
+  ...fleetRoutes,
+  ...blockRoutes,
+};
 
 export type RouteName = keyof typeof routes;
 type Part<Name extends RouteName, Key extends string> =

@@ -18,6 +18,8 @@ import { doneSchema, pageQuerySchema, pageSchema, type Route } from "./route";
 
 export const REPORT_BATCH_LIMIT = 20;
 const MAX_KEY_FRAMES = 40;
+/** The most that an app user's phone is given to carry to one lock. */
+export const CARRIED_BYTES_PER_LOCK = 256 * 1024;
 export const UNLOCK_TIMEOUT_MS = 15_000;
 export const UNLOCK_TIMEOUT_MESSAGE = "Lock did not respond";
 
@@ -89,6 +91,7 @@ export const lockRoutes = {
     method: "GET",
     path: "/locks/:id/frames",
     summary: "Fetch the parked frames, to carry them to the door",
+    query: z.object({ max_bytes: z.coerce.number().int().min(0).optional() }),
     reply: z.object({ frames: z.array(parkedFrameSchema) }),
   },
   uploadReports: {

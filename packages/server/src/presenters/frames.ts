@@ -1,5 +1,5 @@
 import { heldBy, refusedAt, type Grant, type ParkedFrame } from "@smartlock/domain";
-import { hashSecret } from "@smartlock/protocol";
+import { byUrgency, hashSecret } from "@smartlock/protocol";
 import type { FrameToCarry } from "../queries/frames";
 import type { LockRecord } from "../queries/locks";
 
@@ -19,4 +19,12 @@ export function presentFrames(
     return { id, kind, own, still_opens, tried: refusedAt(heldBy(lock, held), version), envelope };
   });
   return [...keyChanges, ...others];
+}
+
+/** The most urgent frames that fit, in the order that they had. */
+export function framesWithin(frames: ParkedFrame[], maxBytes: number): ParkedFrame[] {
+  let bytes = 0;
+  const fits = (frame: ParkedFrame): boolean => (bytes += JSON.stringify(frame).length) <= maxBytes;
+  const kept = new Set(frames.toSorted(byUrgency).filter(fits));
+  return frames.filter((frame) => kept.has(frame));
 }

@@ -1,6 +1,7 @@
 import type { Db, Tables } from "../storage/tables";
 import { inSlices } from "../storage/write";
 import type { AccountRow } from "./accounts";
+import type { TransferRow } from "./transfers";
 
 type Block = Tables["blocks"];
 
@@ -40,4 +41,18 @@ export async function findBlockers(db: Db, ownerId: string, emails: string[]): P
       .where("email", "in", slice)
   );
   return rows.map(({ email }) => email);
+}
+
+export function declineTransfersFrom(
+  db: Db,
+  { account_id, owner_id }: Block
+): Promise<TransferRow[]> {
+  return db
+    .updateTable("transfers")
+    .set({ state: "declined", handover: null })
+    .where("to_id", "=", account_id)
+    .where("from_id", "=", owner_id)
+    .where("state", "=", "pending")
+    .returningAll()
+    .execute();
 }

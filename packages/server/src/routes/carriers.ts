@@ -1,7 +1,13 @@
-import { describeDenial, UNLOCK_TIMEOUT_MESSAGE, type GrantIntent } from "@smartlock/domain";
+import {
+  CARRIED_BYTES_PER_LOCK,
+  describeDenial,
+  UNLOCK_TIMEOUT_MESSAGE,
+  type GrantIntent,
+} from "@smartlock/domain";
 import { readHeader } from "@smartlock/protocol";
 import { attempt } from "es-toolkit";
 import { conflict, HttpError, invalid } from "../common/errors";
+import { framesWithin } from "../presenters/frames";
 import { authorisedLockAndGrants, isAllowed } from "../rules/authorise";
 import { listParkedFrames } from "../rules/frames";
 import { handOut } from "../rules/handOut";
@@ -10,12 +16,19 @@ import type { Handlers } from "./handler";
 
 /** The routes that a lock's app users share with its owner. */
 export const carrierHandlers: Handlers<"listFrames" | "uploadReports" | "remoteUnlock"> = {
-  listFrames: ({ store, clock }, { id, caller }) =>
+  listFrames: ({ store, clock }, { id, query, caller }) =>
     handOut(store, () =>
       store.read(async (db) => {
         const { lock, grants } = await authorisedLockAndGrants(db, caller, "lock.carryFrames", id);
         const own = grants.map((grant) => grant.id);
-        return listParkedFrames(db, lock.record, clock.now(), { own });
+        const most = isAllowed(caller, "lock.read", lock.record)
+          ? Infinity
+          : CARRIED_BYTES_PER_LOCK;
+        const listed = await listParkedFrames(db, lock.record, clock.now(), { own });
+        return {
+          ...listed,
+          value: framesWithin(listed.value, Math.min(most, query.max_bytes ?? most)),
+        };
       })
     ).then((frames) => ({ frames })),
 

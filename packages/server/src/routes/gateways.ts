@@ -14,6 +14,7 @@ import { announce } from "../rules/announce";
 import { authorise } from "../rules/authorise";
 import { refreshGateway } from "../rules/gatewayNotices";
 import { deleteGateway, relinkLocks } from "../rules/gateways";
+import { admitRecord } from "../rules/quotas";
 import type { Handlers } from "./handler";
 
 export const gatewayHandlers: Handlers<"addGateway" | "linkLocks" | "removeGateway"> = {
@@ -43,6 +44,7 @@ export const gatewayHandlers: Handlers<"addGateway" | "linkLocks" | "removeGatew
       const replaced = await findGatewaysByHardware(db, owner_id, hardware_id);
       const offline = { process_id: null, connection_id: null, last_seen_at: null };
       const gateway = { ...body, owner_id, ...offline };
+      await admitRecord(write, owner_id, gateway);
       await insertGateway(db, gateway);
       for (const older of replaced) await deleteGateway(write, older, id);
       return presentGateway(gateway);

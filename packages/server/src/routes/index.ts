@@ -2,6 +2,7 @@ import type { RouteName } from "@smartlock/domain";
 import { accountHandlers } from "./account";
 import { accountDeletionHandlers } from "./accountDeletion";
 import { authHandlers } from "./auth";
+import { blockHandlers } from "./blocks";
 import { carrierHandlers } from "./carriers";
 import { changeHandlers } from "./changes";
 import { credentialHandlers } from "./credentials";
@@ -28,4 +29,5 @@ export const handlers: Handlers<RouteName> = {
   ...gatewayHandlers,
   ...logHandlers,
   ...transferHandlers,
+  ...blockHandlers,
 };

@@ -15,8 +15,9 @@ import { changeLock, findLock, insertLock, type StoredLock } from "../queries/lo
 import { hasTombstone } from "../queries/tombstones";
 import { announce } from "../rules/announce";
 import { authorise, authorisedLock } from "../rules/authorise";
+import { admitLock } from "../rules/quotas";
 import { saveAndPresent } from "../rules/saveLock";
-import { Write } from "../storage/write";
+import type { Write } from "../storage/write";
 import type { Handlers } from "./handler";
 
 type Pairing = RouteBody<"pairLock">;
@@ -82,6 +83,7 @@ async function addLock(write: Write, ownerId: string, pairing: Pairing): Promise
     online: false,
     groupDeleted: false,
   };
+  await admitLock(write, lock.record);
   await insertLock(write.db, lock);
   await announce(write, { type: "locks", locks: [lock.record] });
   return presentLock((await findLock(write.db, pairing.id))!);

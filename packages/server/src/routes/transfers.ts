@@ -1,7 +1,9 @@
 import { isTransferOpen, type Transfer } from "@smartlock/domain";
 import { conflict, keyChanged, lockRemoving, type HttpError } from "../common/errors";
+import { RECORD_LIMITS } from "../common/limits";
 import { presentTransfer } from "../presenters/transfers";
 import { findAccount, type AccountRow } from "../queries/accounts";
+import { findBlockers } from "../queries/blocks";
 import type { Session } from "../queries/sessions";
 import {
   findTransfer,
@@ -14,6 +16,7 @@ import { authorise, authorisedLock, type Action } from "../rules/authorise";
 import type { Context } from "../rules/context";
 import { endTransfer } from "../rules/endTransfers";
 import { handOver } from "../rules/handOver";
+import { admitRecord, oversized } from "../rules/quotas";
 import type { Db } from "../storage/tables";
 import type { Handlers } from "./handler";
 
@@ -37,6 +40,7 @@ export const transferHandlers: Handlers<
       const { record: lock } = await authorisedLock(db, caller, "lock.transfer", body.lock_id);
       const recipient = await recipientAt(db, body.to_email, caller);
       if (lock.removing) throw lockRemoving();
+      if (body.handover.length > RECORD_LIMITS.handover) throw oversized("set of keys");
       if (body.key_id !== lock.key_id) throw keyChanged();
       if (body.to_public_key !== recipient.public_key) {
         throw conflict(
@@ -65,6 +69,7 @@ export const transferHandlers: Handlers<
         handover: body.handover,
         created_at: now,
       };
+      await admitRecord(write, caller.account_id, transfer);
       await insertTransfer(db, transfer);
       await announce(write, { type: "transfers", transfers: [transfer] });
       return presentTransfer(transfer);
@@ -95,6 +100,9 @@ export const transferHandlers: Handlers<
 async function recipientAt(db: Db, email: string, caller: Session): Promise<AccountRow> {
   if (email === caller.email) throw conflict("own_account", "This lock is already yours.");
   const account = await findAccount(db, email);
+  if ((await findBlockers(db, caller.account_id, [email])).length > 0) {
+    throw conflict("blocked", "That account does not take locks from you.");
+  }
   if (account) return account;
   throw conflict("no_account", "That address has no account yet. Ask them to sign in first.");
 }

@@ -38,6 +38,7 @@ const PERMISSIONS = {
   /** A revoked app user is let this far to be told why the unlock is refused. */
   "lock.requestUnlock": ["owner", "appUser", "revokedAppUser"],
   "lock.unlockWithoutGrant": ["owner"],
+  "lock.leave": ["appUser", "revokedAppUser"],
   "access.read": ["appUser", "revokedAppUser"],
   "group.edit": ["owner"],
   "gateway.edit": ["owner"],
