@@ -191,6 +191,28 @@ describe.each(ENGINES)("a backup restored on %s", (engine) => {
     }
   );
 
+  it("undoes a transfer only on the server, where sending it again finishes it", async () => {
+    const { backUp, device, owner, lock, door, ada } = await withAda();
+    const buyer = await device("buyer@example.com");
+    async function transfer() {
+      const { id } = await owner.act(({ transfers }) => transfers.send(lock.id, buyer.email));
+      await buyer.act(({ transfers }) => transfers.accept(id));
+      await sync(buyer);
+    }
+    const restore = await backUp();
+    await transfer();
+    await restore();
+    await signInAgain(owner, buyer);
+    await expect(unlock(owner, lock)).rejects.toThrow();
+    await revoke(buyer, ada);
+    await sync(buyer);
+    expect(door.keypad("482915")).toBe(false);
+
+    await transfer();
+    expect([buyer.state.unsent, buyer.lock(lock).problems]).toEqual([0, []]);
+    expect(await unlock(buyer, lock)).toMatchObject({ open: true });
+  });
+
   it("is not needed after a start on an empty database, even if the owner signed in there", async () => {
     const { database, serve, owner, door, ada } = await withAda();
     await serve(await freshDatabase(engine));

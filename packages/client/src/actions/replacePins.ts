@@ -1,4 +1,11 @@
-import { generatePin, PIN_LENGTH, type GrantRecord, type Lock } from "@smartlock/domain";
+import {
+  generatePin,
+  isReset,
+  PIN_LENGTH,
+  Refusal,
+  type GrantRecord,
+  type Lock,
+} from "@smartlock/domain";
 import { groupBy, uniqBy } from "es-toolkit";
 import { isGrantProven } from "../keys/proofs";
 import { mapInSlices } from "../platform/slices";
@@ -15,26 +22,45 @@ export async function replacePins(
 ): Promise<void> {
   const { db, keyring, ports } = context;
   const chosen = new Set(grantIds);
-  const lockOf = ({ lock_id }: GrantRecord): Lock => context.ownedLock(lock_id);
-  const changeable = db.tables.grant
-    .all()
-    .filter((grant) => grant.code_enc && !grant.revoked && !lockOf(grant).removing);
-  const sharingPin = Object.values(
-    groupBy(changeable, (grant) => `${grant.person_id} ${keyring.openPin(lockOf(grant), grant)}`)
-  ).filter((grants) => grants.some(({ id }) => chosen.has(id)));
-
   const pins = new PinIndex(context);
-  await mapInSlices(ports.clock, sharingPin, (grants) => {
+  const lockOf = ({ lock_id }: GrantRecord): Lock => context.ownedLock(lock_id);
+  const chosenGroups = (
+    grants: GrantRecord[],
+    keyOf: (grant: GrantRecord) => string
+  ): GrantRecord[][] =>
+    Object.values(groupBy(grants, keyOf)).filter((group) => group.some(({ id }) => chosen.has(id)));
+
+  function giveOneNewPin(grants: GrantRecord[]): void {
     const length = Math.max(...grants.map(({ pin_length }) => pin_length ?? PIN_LENGTH.max));
     const isTaken = (pin: string): boolean =>
       grants.some((grant) => pins.on(lockOf(grant)).has(pin));
     const pin = generatePin(ports.random, isTaken, length);
     for (const grant of uniqBy(grants, ({ lock_id }) => lock_id)) {
       const lock = lockOf(grant);
-      // Until the lock has a new key, the lost phone's would open the new PIN too.
-      if (keyring.lostKeyIds(lock).includes(lock.key_id)) continue;
+      // The lost phone's key would open the new PIN too.
+      if (keyring.lostKeyIds(lock).includes(lock.key_id)) {
+        throw new Refusal(
+          "offline",
+          `${lock.name} has no new key yet. Go online, and try again in a moment.`
+        );
+      }
       if (isGrantProven(keyring, lock, grant))
         tx.save("grant", editGrant(context, grant, { pin }, { pins }));
     }
-  });
+  }
+
+  const changeable = db.tables.grant
+    .all()
+    .filter(
+      (grant) =>
+        grant.code_enc && !grant.revoked && !lockOf(grant).removing && !isReset(lockOf(grant))
+    );
+  await mapInSlices(
+    ports.clock,
+    chosenGroups(changeable, ({ person_id }) => person_id),
+    (ofPerson) =>
+      chosenGroups(ofPerson, (grant) => keyring.openPin(lockOf(grant), grant) ?? "").forEach(
+        giveOneNewPin
+      )
+  );
 }

@@ -27,9 +27,7 @@ const hasForeignKey = ({ problems }: LockView): boolean =>
   problems.some(({ kind }) => kind === "foreign_key");
 
 function mayOpenForLostPhone(lock: LockView): boolean {
-  return (
-    !isReset(lock) && (lock.lost_key_ids.includes(lock.door_key_id ?? "") || hasForeignKey(lock))
-  );
+  return lock.lost_key_ids.includes(lock.door_key_id ?? "") || hasForeignKey(lock);
 }
 
 function lockDetail(lock: LockView): string {
@@ -46,7 +44,8 @@ export function selectLostPhone(
 ): LostPhoneProgress | null {
   const startedAt = state.account?.key_replaced_at;
   if (!startedAt) return null;
-  const live = [...state.grants.values()].flatMap((grants) => grants.filter(({ past }) => !past));
+  const paired = [...state.locks.values()].filter((lock) => !isReset(lock));
+  const live = paired.flatMap(({ id }) => state.grants.get(id) ?? []).filter(({ past }) => !past);
   const peopleWith = (test: (grant: GrantView) => boolean): Person[] =>
     selectPeople(new Map([["", live.filter(test)]]));
   const hasLostPin = ({ notices }: GrantView): boolean =>
@@ -64,7 +63,7 @@ export function selectLostPhone(
   }
   const wasOnPhone = ({ created_at }: GrantView): boolean => created_at <= startedAt;
 
-  const locks = [...state.locks.values()]
+  const locks = paired
     .filter(mayOpenForLostPhone)
     .map((lock) => ({ id: lock.id, name: lock.name, detail: lockDetail(lock) }))
     .sort((a, b) => compareNames(a.name, b.name));

@@ -4,11 +4,12 @@ import { renewRecords } from "../rules/afterLostPhone";
 import { ServerRefusal } from "./api";
 import { changeKey, strandedKey } from "./changeKey";
 import type { ServerContext } from "./context";
+import { eachInParallel } from "./parallel";
 
 /**
  * Changes the keys that must change without being asked: those that a previous owner or a lost phone
- * knows, and those that the lock has no way to reach. Each try
- * saves records, which starts another sync, so a lock that failed waits here or it would loop.
+ * knows, and those that the lock has no way to reach. Each try saves records, which starts another
+ * sync, so a lock that failed waits here or it would loop.
  */
 export class KeyRenewals {
   private readonly failed = new Map<string, { attempts: number; notBefore: number }>();
@@ -24,9 +25,9 @@ export class KeyRenewals {
       .filter((lock) => this.needsNewKey(lock))
       .map(({ id }) => id);
     for (const id of this.failed.keys()) if (!lockIds.includes(id)) this.failed.delete(id);
-    for (const id of lockIds) {
+    await eachInParallel(lockIds, async (id) => {
       const { attempts = 0, notBefore = 0 } = this.failed.get(id) ?? {};
-      if (notBefore > ports.clock.uptime()) continue;
+      if (notBefore > ports.clock.uptime()) return;
       try {
         await changeKey(this.context, id);
         this.failed.delete(id);
@@ -37,7 +38,7 @@ export class KeyRenewals {
         });
         if (!(error instanceof ServerRefusal)) throw error;
       }
-    }
+    });
   }
 
   /** Infinity when none is waiting. */

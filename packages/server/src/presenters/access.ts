@@ -11,6 +11,11 @@ interface AccessSources {
   frameCount: number;
 }
 
+function lostKeyOpens({ lostStamp, intent, held }: StoredGrant): boolean {
+  if (!lostStamp || held?.deleted) return false;
+  return (held?.stamps ?? intent.stamps).ble <= lostStamp;
+}
+
 /** A grant as its app user sees it. */
 export function presentAccess(stored: StoredGrant, sources: AccessSources, now: number): Access {
   const { record: lock, online } = sources.lock;
@@ -28,6 +33,7 @@ export function presentAccess(stored: StoredGrant, sources: AccessSources, now: 
     owner_name: sources.owner.display_name || sources.owner.email,
     ble_stamp: grant.stamps.ble,
     sealed_key: currentSealedKey(stored, lock)?.box ?? null,
+    lost_key_opens: lostKeyOpens(stored) || undefined,
     frames_waiting: grant.revoked ? 0 : sources.frameCount + lock.key_frames.length,
   };
 }

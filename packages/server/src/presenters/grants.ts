@@ -38,6 +38,7 @@ export function presentStoredGrant(grant: StoredGrant, lock: LockRecord, now: nu
     account_id: grant.account?.id ?? null,
     account_public_key: grant.account?.public_key ?? null,
     sealed_for: currentSealedKey(grant, lock)?.sealed_for ?? null,
+    key_lost: grant.lostStamp === grant.intent.stamps.ble || undefined,
     held: grant.held,
     ...(grant.left && { app_user_left: true }),
     reach: grant.onlySession ? ("server" as const) : undefined,

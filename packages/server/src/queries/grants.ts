@@ -17,6 +17,8 @@ import { receiptColumn } from "./receipts";
 export interface StoredGrant {
   intent: GrantIntent;
   sealed: GrantSave["sealed_key"];
+  /** The Bluetooth stamp whose grant key was on a phone that the app user has lost. */
+  lostStamp?: string | null;
   held: Receipt | null;
   frames: StoredFrame[];
   /** The account at `invite_email`. */
@@ -46,7 +48,15 @@ const grantsById = preparedSlices((db, slice) =>
         .onRef("receipts.lock_id", "=", "grants.lock_id")
     )
     .leftJoin("accounts", "accounts.email", "grants.invite_email")
-    .select(["grants.id", "intent", "sealed_for", "sealed_key", "app_user_left", "receipt"])
+    .select([
+      "grants.id",
+      "intent",
+      "sealed_for",
+      "sealed_key",
+      "lost_stamp",
+      "app_user_left",
+      "receipt",
+    ])
     .select(["accounts.id as account_id", "public_key"])
     .where("grants.id", "in", slice)
 );
@@ -61,6 +71,7 @@ export async function findGrants(db: Db, ids: string[]): Promise<Map<string, Sto
       {
         ...readIntent(row.intent),
         sealed: row.sealed_for ? { sealed_for: row.sealed_for, box: row.sealed_key! } : null,
+        lostStamp: row.lost_stamp,
         held: row.receipt === null ? null : receiptColumn.read(row.receipt),
         frames: frames[row.id] ?? [],
         left: row.app_user_left ?? null,
