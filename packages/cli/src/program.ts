@@ -1,5 +1,6 @@
 import { Command } from "commander";
 import { version } from "../package.json";
+import { addAccessCommands } from "./commands/access";
 import { addAccountCommands } from "./commands/account";
 import { addDeleteAccountCommand } from "./commands/deleteAccount";
 import { addDoorCommands } from "./commands/doors";
@@ -41,6 +42,7 @@ export function createProgram(): Command {
   addGroupCommands(program);
   addGrantCommands(program);
   addTransferCommands(program);
+  addAccessCommands(program);
   addGatewayCommands(program);
   addDoorCommands(program);
   addLogCommand(program);

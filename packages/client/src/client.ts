@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import { createAccountActions } from "./actions/accountActions";
 import type { ActionContext } from "./actions/context";
 import { createCredentialActions } from "./actions/credentialActions";
+import { createBlockActions, type BlockActions } from "./actions/blockActions";
 import { createGatewayActions } from "./actions/gatewayActions";
 import { createGrantActions } from "./actions/grantActions";
 import { createGroupActions } from "./actions/groupActions";
@@ -62,6 +63,7 @@ export interface Client {
   logs: LogActions;
   gateways: GatewayActions;
   transfers: TransferActions;
+  blocks: BlockActions;
 }
 
 export function createClient(ports: ClientPorts, options: ClientOptions = {}): Client {
@@ -98,5 +100,6 @@ export function createClient(ports: ClientPorts, options: ClientOptions = {}): C
     logs: createLogActions(current),
     gateways: createGatewayActions(current),
     transfers: createTransferActions(current),
+    blocks: createBlockActions(current),
   };
 }

@@ -3,7 +3,9 @@ import { connect } from "node:net";
 import { setImmediate as nextTurn } from "node:timers/promises";
 import { expect, it, onTestFinished } from "vitest";
 import WebSocket from "ws";
-import { startBackend } from "./support/backend";
+import { UNREAD_LIMITS } from "../src/common/limits";
+import { eventually, startBackend } from "./support/backend";
+import { Door } from "./support/door";
 
 async function listening() {
   const backend = await startBackend("sqlite");
@@ -69,3 +71,24 @@ it.each(["keep-alive", "close"])(
     expect(String((await once(connection, "data"))[0])).toMatch(/^HTTP\/1.1 413 .*too_large/s);
   }
 );
+
+it("holds only so many unread replies for an account, and frees them with the connection", async () => {
+  const { backend, user, openConnection, head } = await listening();
+  const usual = { ...UNREAD_LIMITS };
+  UNREAD_LIMITS.repliesOfAccountBytes = 500_000;
+  onTestFinished(() => Object.assign(UNREAD_LIMITS, usual));
+  const door = await Door.paired(backend, user);
+  const saves = Array.from({ length: 100 }, () =>
+    door.saveBody(door.draft({ holder_name: "👩‍👩‍👧".repeat(60) }))
+  );
+  await user.call("saveGrants", { body: { saves } });
+  const download = () => user.outcome("changes", { query: { since: 0 } });
+
+  const connection = openConnection().pause();
+  await eventually(async () => {
+    connection.write(head("GET /api/changes?since=0").repeat(5));
+    expect(await download()).toBe("429 rate_limited");
+  });
+  connection.destroy();
+  await eventually(async () => expect(await download()).toBe("ok"));
+});

@@ -5,6 +5,7 @@ import type { ReactElement } from "react";
 import { Badge, Card, Column, IconBadge, LabelledValue, Row, Text } from "@/components/ui";
 import { UnlockButton } from "@/components/unlock/UnlockButton";
 import { deviceTimeZone } from "@/platform/device";
+import { LeaveMenu } from "./LeaveMenu";
 
 export function AccessCard({ access }: { access: AccessView }): ReactElement {
   const { lock, past, status } = access;
@@ -17,6 +18,7 @@ export function AccessCard({ access }: { access: AccessView }): ReactElement {
           <Text variant="small" tone="secondary">{`From ${access.owner_name}`}</Text>
           <Badge label={status.label} tone={status.tone === "good" ? "success" : status.tone} />
         </Column>
+        <LeaveMenu access={access} />
       </Row>
       {!access.revoked && (
         <LabelledValue

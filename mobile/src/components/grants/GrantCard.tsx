@@ -15,6 +15,7 @@ import { METHODS } from "./methods";
 
 const NOTICE_LABELS: Record<GrantNotice["kind"], string> = {
   invitee_unregistered: "No account yet",
+  invitee_left: "Left this door",
   key_changed: "Account changed",
   enrol_again: "Enrol again",
   inherited_pin: "Previous owner knows the PIN",

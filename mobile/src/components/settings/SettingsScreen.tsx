@@ -7,6 +7,7 @@ import { setPreferences, usePreferences } from "@/stores/preferences";
 import { LOOKS } from "@/themes";
 import { AccountCard } from "./AccountCard";
 import { AppLockCard } from "./AppLockCard";
+import { BlockedOwners } from "./BlockedOwners";
 import { DeviceList } from "./DeviceList";
 import { SignOutButton } from "./SignOutButton";
 
@@ -27,6 +28,9 @@ export function SettingsScreen(): ReactElement {
         />
       </Card>
       <AppLockCard />
+      <Expander icon="ban" title="Blocked owners">
+        <BlockedOwners />
+      </Expander>
       <Expander icon="color-palette" title="Appearance">
         <SelectField
           label="Look"

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from "react";
 import { listNames } from "@/components/people/peopleWords";
 import { Banner, Button, useConfirm, useToast } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
+import { useBlockOwner } from "@/hooks/useBlockOwner";
 import { useClient } from "@/hooks/useClient";
 import { firstDeadline, transferSubject } from "./transferWords";
 
@@ -22,7 +23,7 @@ export function IncomingTransfers({ offers }: { offers: Transfer[] }): ReactElem
 }
 
 function Offer({ offers, onSplit }: { offers: Transfer[]; onSplit?: () => void }): ReactElement {
-  const { transfers } = useClient();
+  const { transfers, blocks } = useClient();
   const confirm = useConfirm();
   const toast = useToast();
   const many = offers.length > 1;
@@ -42,7 +43,8 @@ function Offer({ offers, onSplit }: { offers: Transfer[]; onSplit?: () => void }
     });
     if (sure) for (const { id } of offers) await transfers.decline(id);
   });
-  const busy = accept.busy || decline.busy;
+  const block = useBlockOwner(sender!, () => blocks.blockSenderOf(offers[0]!.id));
+  const busy = accept.busy || decline.busy || block.busy;
   const what = many
     ? `${listNames(offers.map(({ lock_name }) => lock_name))} to you, with their people and logs`
     : "this lock to you, with its people and its log";
@@ -68,6 +70,14 @@ function Offer({ offers, onSplit }: { offers: Transfer[]; onSplit?: () => void }
         compact
         disabled={busy}
         onPress={decline.run}
+      />
+      <Button
+        label="Block"
+        spokenLabel={`Block ${sender}`}
+        variant="quiet"
+        compact
+        disabled={busy}
+        onPress={block.run}
       />
       {many && onSplit && (
         <Button

@@ -1,12 +1,12 @@
 import { CHANGES_PAGE_LIMIT, type Changes } from "@smartlock/domain";
 import type { Transaction } from "../storage/database";
 import { adoptServerTime } from "./adoptServerTime";
-import { ServerRefusal } from "./api";
+import { fetchCarriedFrames } from "./carriedFrames";
 import type { ServerContext } from "./context";
 import { mergeServerGrant } from "./mergeGrant";
 import { mergeServerGroup } from "./mergeGroup";
 import { dropLock, mergeServerLock } from "./mergeLock";
-import { eachInParallel } from "./parallel";
+
 import { planGatewayRestores } from "./restoreGateways";
 
 /** The time of the last sync is worth a write only this often. */
@@ -73,16 +73,5 @@ function markAllUnsent(context: ServerContext): Promise<void> {
     planGatewayRestores(context, tx);
     for (const { id } of transfer.all()) tx.remove("transfer", id);
     for (const { id } of access.all()) tx.remove("access", id);
-  });
-}
-
-async function fetchCarriedFrames(context: ServerContext): Promise<void> {
-  const stale = context.db.tables.carried.all().filter(({ stale }) => stale);
-  await eachInParallel(stale, async ({ id }) => {
-    const { frames } = await context.api("listFrames", { id }).catch((error: unknown) => {
-      if (error instanceof ServerRefusal && !error.temporary) return { frames: [] };
-      throw error;
-    });
-    await context.db.transact((tx) => tx.put("carried", { id, frames, stale: false }));
   });
 }

@@ -70,6 +70,10 @@ function noticesOf(
       : `Bluetooth works once ${email} has signed up and this app has been online since.`;
     notices.push({ kind: "invitee_unregistered", text });
   }
+  if (email && grant.app_user_left) {
+    const text = `${email} has taken this door out of their app. To invite them again, turn the app off for them here, save, and turn it on.`;
+    notices.push({ kind: "invitee_left", text });
+  }
   const pinnedKey = context.db.tables.invitee.get(email ?? "")?.public_key;
   if (publicKey && pinnedKey && publicKey !== pinnedKey) {
     const text = `The account ${email} has new keys, as after a password reset. Check with them before you trust it.`;

@@ -50,6 +50,7 @@ export interface GrantNotice {
   /** `key_changed` is answered by `grants.trustInvitee`, `inherited_pin` and `lost_pin` by a new PIN. */
   kind:
     | "invitee_unregistered"
+    | "invitee_left"
     | "key_changed"
     | "enrol_again"
     | "inherited_pin"
