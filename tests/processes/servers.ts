@@ -39,7 +39,7 @@ export async function phoneOn(server: Host, world?: { url: string }, background 
 
 export async function givePin(client, lock_id: string, holder_name: string) {
   const schedule = { from: null, to: null, weekly: [] };
-  const pin = client.grants.generatePin([lock_id], 8);
+  const pin = client.grants.generatePin([lock_id], { length: 8 });
   const draft = { holder_name, contact: null, pin, invite_email: null, schedule };
   const [id] = await client.grants.create([{ lock_id, draft }]);
   return { id, pin };

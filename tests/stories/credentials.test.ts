@@ -174,7 +174,7 @@ describe("at the lock", () => {
     expect(await unlock(owner, lock)).toEqual({ via: "ble", open: false });
   });
 
-  it("warns of a low battery once a day, across restarts, until the reading is 7 days old", async () => {
+  it("warns of a low battery once a day, across restarts, and when the reading is over 7 days old", async () => {
     const { world, owner, lock, door } = await scene();
     door.set({ battery_pct: 15 });
     await world.settle();
@@ -188,8 +188,8 @@ describe("at the lock", () => {
     await world.clock.jump(DAY);
     expect(owner.notices).toHaveLength(2);
     await world.clock.jump(6 * DAY);
-    expect(owner.lock(lock)).toMatchObject({ battery: "unknown", problems: [] });
-    expect(owner.notices).toHaveLength(2);
+    expect(owner.lock(lock)).toMatchObject({ battery: "unknown", problems: [{ kind: "battery" }] });
+    expect(owner.notices).toHaveLength(3);
   });
 
   it("opens, and says so, on a phone whose storage is full", async () => {

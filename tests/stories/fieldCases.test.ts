@@ -50,7 +50,11 @@ describe("revoking", () => {
       kind: "still_opens",
       label: "Sync failed – retry",
     });
-    expect(owner.lock(lock).problems.map(({ kind }) => kind)).toEqual(["still_opens", "failed"]);
+    expect(owner.lock(lock).problems.map(({ kind }) => kind)).toEqual([
+      "still_opens",
+      "failed",
+      "gateway_offline",
+    ]);
 
     owner.kill();
     await world.clock.jump(2 * HOUR);

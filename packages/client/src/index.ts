@@ -13,3 +13,5 @@ export * from "./select/lostPhone";
 export { MIN_PASSWORD_LENGTH } from "./keys/accountKeys";
 export type { UnlockRoute } from "./rules/unlockRoute";
 export type { AccountDeletion } from "./session/deleteAccount";
+export { describeLogGap } from "./select/logGap";
+export { describeBolt, mayBeHeldOpen } from "./views/lockCondition";

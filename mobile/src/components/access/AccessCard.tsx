@@ -27,7 +27,14 @@ export function AccessCard({ access }: { access: AccessView }): ReactElement {
           value={upperFirst(describeSchedule(access, lock.time_zone, deviceTimeZone()))}
         />
       )}
-      {!past && <UnlockButton lockId={access.lock_id} route={access.unlock} lockName={lock.name} />}
+      {!past && (
+        <UnlockButton
+          lockId={access.lock_id}
+          route={access.unlock}
+          open={lock.toggle_mode ? null : false}
+          lockName={lock.name}
+        />
+      )}
     </Card>
   );
 }

@@ -28,6 +28,7 @@ const EVERY_GROUP = "all";
 
 const TITLES: Record<Concern, string> = {
   exposed: "Access not ended yet",
+  open: "Left open",
   behind: "Changes not on the lock",
   upkeep: "Upkeep",
 };
@@ -133,7 +134,7 @@ export function AttentionList(): ReactElement {
               title={
                 filtered ? `Nothing needs attention in ${chosen.label}` : "Nothing needs attention"
               }
-              message="Unconfirmed changes, lost clocks and low batteries are listed here."
+              message="Unconfirmed changes, doors left open, offline locks and low batteries are listed here."
             />
           </OnceLoaded>
         }

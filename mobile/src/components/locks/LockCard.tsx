@@ -1,11 +1,13 @@
+import { describeBolt, mayBeHeldOpen } from "@smartlock/client";
 import { UNGROUPED } from "@smartlock/domain";
 import { uniqBy } from "es-toolkit";
 import type { ReactElement } from "react";
 import { Badge, Card, Column, Icon, IconBadge, Row, Text } from "@/components/ui";
-import { useClientState } from "@/hooks/useClient";
+import { useClient, useClientState } from "@/hooks/useClient";
 import { useTheme } from "@/themes";
+import { BoltFact } from "./AgedFacts";
 import { Fact } from "./Fact";
-import { batteryReading, gatewayReading, problemReading, type Reading } from "./wording";
+import { batteryReading, boltIcon, gatewayReading, problemReading, type Reading } from "./wording";
 
 const NEARBY: Reading = { icon: "bluetooth", label: "Nearby", tone: "accent" };
 const TOGGLE_MODE: Reading = { icon: "toggle", label: "Toggle mode", tone: "accent" };
@@ -31,6 +33,7 @@ export function LockCard({
   onLongPress,
 }: Props): ReactElement | null {
   const { size, space } = useTheme();
+  const client = useClient();
   const lock = useClientState((state) => state.locks.get(lockId));
   if (!lock) return null;
 
@@ -40,7 +43,8 @@ export function LockCard({
   const problems = uniqBy(lock.problems, ({ kind }) => kind).map(problemReading);
   const badges = lock.toggle_mode ? [...problems, TOGGLE_MODE] : problems;
 
-  const spoken = [lock.name, group, person, `battery ${battery.label}`]
+  const bolt = mayBeHeldOpen(lock) ? describeBolt(lock, client.now()) : null;
+  const spoken = [lock.name, group, person, bolt, `battery ${battery.label}`]
     .concat([...links, ...badges].map(({ label }) => label))
     .filter(Boolean)
     .join(", ");
@@ -56,7 +60,7 @@ export function LockCard({
       <Row gap="md">
         {selected === undefined ? (
           <IconBadge
-            icon="lock-closed"
+            icon={boltIcon(lock)}
             tone={problems[0]?.tone === "danger" ? "danger" : "accent"}
           />
         ) : (
@@ -82,6 +86,7 @@ export function LockCard({
               <Fact key={fact.label} {...fact} />
             ))}
           </Row>
+          {bolt ? <BoltFact lock={lock} /> : null}
           {person ? <Fact icon="person" label={person} tone="accent" /> : null}
           {badges.length > 0 && (
             <Row wrap gap="xs" style={{ marginTop: space.xs }}>

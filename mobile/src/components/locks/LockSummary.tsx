@@ -1,4 +1,4 @@
-import type { LockView } from "@smartlock/client";
+import { mayBeHeldOpen, type LockView } from "@smartlock/client";
 import { RELOCK_MS, UNGROUPED } from "@smartlock/domain";
 import { useState, type ReactElement } from "react";
 import { GroupPicker } from "@/components/groups/GroupPicker";
@@ -10,6 +10,7 @@ import { BluetoothOffer } from "@/components/unlock/BluetoothNotice";
 import { UnlockButton } from "@/components/unlock/UnlockButton";
 import { useAction } from "@/hooks/useAction";
 import { useClient, useClientState } from "@/hooks/useClient";
+import { BoltFact, LastSyncedFact } from "./AgedFacts";
 import { Fact } from "./Fact";
 import { LockNameEditor } from "./LockNameEditor";
 import { LockProblems } from "./LockProblems";
@@ -26,7 +27,7 @@ export function LockSummary({ lockId }: { lockId: string }): ReactElement | null
       {lock.unlock.via === null && (
         <BluetoothOffer purpose="to open this lock and send it changes" />
       )}
-      <UnlockButton lockId={lockId} route={lock.unlock} />
+      <UnlockButton lockId={lockId} route={lock.unlock} open={lock.open_now} />
       <Card>
         <Row wrap justify="space-between" align="flex-start" gap="xs">
           <Vital label="Battery">
@@ -38,6 +39,10 @@ export function LockSummary({ lockId }: { lockId: string }): ReactElement | null
           <Vital label="Firmware">
             <Fact icon="hardware-chip-outline" label={lock.firmware} tone="neutral" />
           </Vital>
+        </Row>
+        <Row wrap justify="space-between" gap="xs">
+          {mayBeHeldOpen(lock) && <BoltFact lock={lock} />}
+          <LastSyncedFact lock={lock} />
         </Row>
         <Column gap="xs">
           <NameAndGroup lock={lock} />

@@ -1,4 +1,5 @@
 import type { AccessView } from "@smartlock/client";
+import { batteryWarning } from "@smartlock/domain";
 import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
 import { Badge, Card, Column, IconBadge, Row, Text } from "@/components/ui";
@@ -9,6 +10,7 @@ export function SharedLockCard({ access }: { access: AccessView }): ReactElement
   const router = useRouter();
   const { name, battery_pct, online, toggle_mode } = access.lock;
   const battery = batteryReading({ battery: access.battery, battery_pct });
+  const warning = batteryWarning(battery_pct);
   return (
     <Card onPress={() => router.navigate("/access")}>
       <Row gap="md">
@@ -27,7 +29,13 @@ export function SharedLockCard({ access }: { access: AccessView }): ReactElement
             ) : (
               <Fact icon="cloud-offline-outline" label="Offline" tone="neutral" />
             )}
-            {battery.tone !== "neutral" && <Badge {...battery} label="Low battery" />}
+            {warning && (
+              <Badge
+                icon="battery-dead"
+                label="Low battery"
+                tone={warning === "low" ? "warning" : "danger"}
+              />
+            )}
             {toggle_mode && <Badge icon="toggle" label="Toggle mode" tone="accent" />}
           </Row>
         </Column>

@@ -34,6 +34,12 @@ export function gatewayReading({ gateway_id, online }: LockView): Reading {
     : { icon: "cloud-offline-outline", label: "No gateway", tone: "neutral" };
 }
 
+/** A padlock is drawn open or closed only when that is known. */
+export function boltIcon({ open_now }: LockView): IconName {
+  if (open_now === null) return "help";
+  return open_now ? "lock-open" : "lock-closed";
+}
+
 const PROBLEMS: Record<LockProblem["kind"], [IconName, string]> = {
   still_opens: ["alert-circle", "Still opens"],
   key_change: ["key", "Old key still works"],
@@ -47,6 +53,9 @@ const PROBLEMS: Record<LockProblem["kind"], [IconName, string]> = {
   waiting: ["hourglass", "Changes waiting"],
   clock_lost: ["time", "Clock lost"],
   clock_wrong: ["time", "Clock wrong"],
+  left_open: ["lock-open", "Left open"],
+  gateway_offline: ["cloud-offline", "Gateway offline"],
+  unreachable: ["cloud-offline", "Not responding"],
   battery: ["battery-dead", "Low battery"],
   lockout: ["keypad", "Keypad blocked"],
 };

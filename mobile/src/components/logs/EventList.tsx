@@ -1,6 +1,7 @@
-import { OFFLINE_BANNER } from "@smartlock/client";
+import { describeLogGap, OFFLINE_BANNER } from "@smartlock/client";
 import type { LogFilter } from "@smartlock/domain";
 import { isKnownZone } from "@smartlock/domain";
+import { compact } from "es-toolkit";
 import { useMemo, useState, type ReactElement } from "react";
 import { CardList } from "@/components/lists/CardList";
 import { OnceLoaded } from "@/components/shell/OnceLoaded";
@@ -47,12 +48,21 @@ export function EventList({ lockId }: { lockId?: string }): ReactElement {
   const problem = useMemo(() => (error ? asRefusal(error).message : null), [error]);
   const filtered = Object.values({ ...filter, lock_id: choices.lock_id }).some(Boolean);
 
+  const gap = useClientState(({ locks }) =>
+    describeLogGap(
+      shownLockId ? compact([locks.get(shownLockId)]) : [...locks.values()],
+      filter,
+      zone
+    )
+  );
+
   const header = (
     <Column style={{ paddingBottom: space.md }}>
       <LogFilters lockId={lockId} choices={choices} onChange={setChoices} />
       {loaded && (cached || offline) && (
         <Banner tone="warning" icon="cloud-offline" message={OFFLINE_BANNER} />
       )}
+      {gap && <Banner tone="neutral" icon="sync" message={gap} />}
     </Column>
   );
   const empty = loading ? (

@@ -1,4 +1,4 @@
-import { describeDenial, type AccessEvent } from "@smartlock/domain";
+import { describeBoltMove, describeDenial, type AccessEvent } from "@smartlock/domain";
 import type { ReactElement } from "react";
 import { doorName } from "@/components/people/doorName";
 import { Badge, Banner, Card, Column, IconBadge, Row, Text } from "@/components/ui";
@@ -28,7 +28,9 @@ export function EventRow({ event, viewerZone }: Props): ReactElement {
               <Text variant="strong">{eventPerson(event)}</Text>
               <Badge label={EVENT_RESULTS[event.result]} tone={granted ? "success" : "danger"} />
             </Row>
-            <Text variant="small" tone="secondary">{`${lockName} · ${method.label}`}</Text>
+            <Text variant="small" tone="secondary">
+              {[lockName, method.label, describeBoltMove(event)].filter(Boolean).join(" · ")}
+            </Text>
             {event.reason && (
               <Text variant="small" tone="danger">
                 {describeDenial(event.reason)}

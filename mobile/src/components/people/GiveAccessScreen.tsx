@@ -69,6 +69,11 @@ function GiveAccessSteps(): ReactElement {
       .then(setGiven, (error) => form.refuse(asRefusal(error)));
   });
 
+  function finishChoosing(): void {
+    form.suggestPinAgain();
+    setChoosing(false);
+  }
+
   if (given) return <AccessGiven given={given} />;
   if (choosing) {
     const any = lockIds.length > 0;
@@ -76,14 +81,14 @@ function GiveAccessSteps(): ReactElement {
       <Screen
         title={TITLE}
         subtitle={form.person ? `Choose locks for ${form.person.name}` : "Choose locks or groups"}
-        back={form.dirty && any ? () => setChoosing(false) : true}
+        back={form.dirty && any ? finishChoosing : true}
         footer={
           <Button
             label={
               any ? `Continue with ${countOf(lockIds.length, "lock")}` : "Choose at least one lock"
             }
             disabled={!any}
-            onPress={() => setChoosing(false)}
+            onPress={finishChoosing}
           />
         }
       >

@@ -55,10 +55,10 @@ export function PersonActions({ person, onOutcome }: Props): ReactElement {
       confirmLabel: "Replace PIN",
     });
     if (!sure) return;
-    const length = Math.max(...withPin.map(({ pin_length }) => pin_length ?? 0));
+    const minLength = Math.max(...withPin.map(({ pin_length }) => pin_length ?? 0));
     const pin = client.grants.generatePin(
       withPin.map(({ lock_id }) => lock_id),
-      length
+      { minLength }
     );
     await client.grants.edit(idsOf(withPin), { pin });
     onOutcome({ title: "New PIN", grantIds: idsOf(withPin) });

@@ -1,11 +1,11 @@
-import { OFFLINE_BANNER } from "@smartlock/client";
+import { OFFLINE_BANNER, STORAGE_FULL_BANNER } from "@smartlock/client";
 import type { ReactElement } from "react";
 import { Banner } from "@/components/ui";
 import { useClientState } from "@/hooks/useClient";
 
 export function OfflineBanner(): ReactElement | null {
-  const offline = useClientState(
-    (state) => state.connection === "offline" && state.lastSyncAt !== null
-  );
-  return offline ? <Banner tone="warning" icon="cloud-offline" message={OFFLINE_BANNER} /> : null;
+  const connection = useClientState((state) => state.lastSyncAt !== null && state.connection);
+  if (connection === "storage_full") return <Banner tone="warning" message={STORAGE_FULL_BANNER} />;
+  if (connection !== "offline") return null;
+  return <Banner tone="warning" icon="cloud-offline" message={OFFLINE_BANNER} />;
 }

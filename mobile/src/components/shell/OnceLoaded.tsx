@@ -1,8 +1,14 @@
+import type { ClientState } from "@smartlock/client";
 import type { PropsWithChildren, ReactNode } from "react";
 import { EmptyState, Loading } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
 import { useClient, useClientState } from "@/hooks/useClient";
 import { useLoaded } from "@/hooks/useLoaded";
+
+const OBSTACLES: Partial<Record<ClientState["connection"], string>> = {
+  offline: "This device cannot reach the server. It keeps trying.",
+  storage_full: "This device's storage is full. Free some space.",
+};
 
 interface Props extends PropsWithChildren {
   /** Follows "Loading". */
@@ -13,16 +19,16 @@ interface Props extends PropsWithChildren {
 export function OnceLoaded({ what, children }: Props): ReactNode {
   const client = useClient();
   const loaded = useLoaded();
-  const stuck = useClientState((state) => state.connection === "offline" && !state.lastSyncAt);
+  const obstacle = useClientState((state) => !state.lastSyncAt && OBSTACLES[state.connection]);
   const sync = useAction(() => client.sync());
 
   if (loaded) return children;
-  if (!stuck) return <Loading label={`Loading ${what}…`} />;
+  if (!obstacle) return <Loading label={`Loading ${what}…`} />;
   return (
     <EmptyState
       icon="cloud-offline-outline"
       title={`Could not load ${what}`}
-      message="This device cannot reach the server. It keeps trying."
+      message={obstacle}
       action={{ label: "Try again", busy: sync.busy, onPress: sync.run }}
     />
   );

@@ -11,9 +11,14 @@ const WAYS = {
   remote: { icon: "wifi", words: "through the gateway" },
 } as const;
 
+const MOVE_ICONS = { Unlock: "lock-open", Lock: "lock-closed" } as const;
+type Move = keyof typeof MOVE_ICONS;
+
 interface Props {
   lockId: string;
   route: UnlockRoute;
+  /** Whether the door is held open. With null it may be, so Unlock and Lock are both offered. */
+  open: boolean | null;
   /** Tells the buttons of a list apart for screen readers. */
   lockName?: string;
 }
@@ -23,13 +28,17 @@ export function UnlockButton(props: Props): ReactElement {
   return <DoorButton key={props.lockId} {...props} />;
 }
 
-function DoorButton({ lockId, route, lockName }: Props): ReactElement {
+function DoorButton({ lockId, route, open, lockName }: Props): ReactElement {
   const { locks } = useClient();
   const [answer, setAnswer] = useState<UnlockResult | null>(null);
-  const unlock = useAction(
-    async () => {
+  const [pressed, setPressed] = useState<Move | null>(null);
+  const action = useAction(
+    async (move: Move) => {
+      setPressed(move);
       setAnswer(null);
-      setAnswer(await locks.unlock(lockId));
+      setAnswer(
+        await (move === "Lock" ? locks.lock(lockId) : locks.unlock(lockId, { keepOpen: true }))
+      );
     },
     { inline: true }
   );
@@ -41,35 +50,48 @@ function DoorButton({ lockId, route, lockName }: Props): ReactElement {
   }, [answer]);
 
   function note(): [IconName, Tone, string] {
-    if (unlock.busy) return ["time-outline", "neutral", "Waiting for the lock…"];
+    if (action.busy) return ["time-outline", "neutral", "Waiting for the lock…"];
     if (answer) {
       const done = `${answer.open ? "Unlocked" : "Locked"} ${WAYS[answer.via].words}`;
       return ["checkmark-circle", "success", done];
     }
     if (route.via === null) return ["information-circle-outline", "neutral", route.reason];
-    return [WAYS[route.via].icon, "neutral", `Opens ${WAYS[route.via].words}`];
+    return [
+      WAYS[route.via].icon,
+      "neutral",
+      `${open ? "Locks" : "Opens"} ${WAYS[route.via].words}`,
+    ];
   }
   const [icon, tone, text] = note();
+  const moves: Move[] = open === null ? ["Unlock", "Lock"] : [open ? "Lock" : "Unlock"];
 
   return (
     <Column gap="sm">
-      <Button
-        label="Unlock"
-        spokenLabel={lockName && `Unlock ${lockName}`}
-        icon="lock-open"
-        busy={unlock.busy}
-        disabled={route.via === null}
-        onPress={unlock.run}
-      />
-      {unlock.error && (
+      <Row>
+        {moves.map((move, place) => (
+          // Keyed by place, so that focus stays on the button when Unlock turns into Lock.
+          <Button
+            key={place}
+            label={move}
+            spokenLabel={lockName && `${move} ${lockName}`}
+            icon={MOVE_ICONS[move]}
+            variant={place > 0 ? "tinted" : undefined}
+            grow
+            busy={action.busy && move === pressed}
+            disabled={route.via === null}
+            onPress={() => action.run(move)}
+          />
+        ))}
+      </Row>
+      {action.error && (
         <Row role="alert" gap="xs" justify="center" align="flex-start">
           <Icon name="alert-circle" tone="danger" size={18} />
           <Text variant="label" tone="danger">
-            {unlock.error.message}
+            {action.error.message}
           </Text>
         </Row>
       )}
-      {unlock.error?.message !== text && (
+      {action.error?.message !== text && (
         <Row role="status" aria-live="polite" gap="xs" justify="center" align="flex-start">
           <Icon name={icon} tone={tone} size={18} />
           <Text variant={answer ? "label" : "small"} tone={tone}>

@@ -18,11 +18,12 @@ async function syncAll({ print, state, sync }: Run): Promise<void> {
   await print.result({ online, unsent, problems }, lines.join("\n"));
 }
 
-async function unlock(run: Run, text: string): Promise<void> {
+async function moveBolt(run: Run, text: string, move: "unlock" | "lock"): Promise<void> {
   const { id, name } = findKnownLock(run, text);
-  const { via, open } = await run.client.locks.unlock(id);
+  const { via, open } = await run.client.locks[move](id);
   const way = via === "ble" ? "over Bluetooth" : "through its gateway";
-  const done = open ? `Unlocked ${name} ${way}.` : `Locked ${name} ${way}: it is in toggle mode.`;
+  const why = move === "unlock" && !open ? ": it is in toggle mode" : "";
+  const done = `${open ? "Unlocked" : "Locked"} ${name} ${way}${why}.`;
   await run.print.result({ lock_id: id, lock_name: name, via, open }, done);
   await run.client.sync([]);
 }
@@ -35,5 +36,9 @@ export function addDoorCommands(program: Command): void {
   program
     .command("unlock <lock>")
     .description("open a lock over Bluetooth, or else through its gateway")
-    .action(signedIn(unlock));
+    .action(signedIn((run, text: string) => moveBolt(run, text, "unlock")));
+  program
+    .command("lock <lock>")
+    .description("lock a door that is open, over Bluetooth or else through its gateway")
+    .action(signedIn((run, text: string) => moveBolt(run, text, "lock")));
 }

@@ -1,5 +1,7 @@
+import { describeLogGap } from "@smartlock/client";
 import {
   count,
+  describeBoltMove,
   describeClockError,
   describeDenial,
   eventMethodSchema,
@@ -40,6 +42,7 @@ function eventFormat({ state }: Run): Format<AccessEvent> {
         "method",
         "result",
         "reason",
+        "open",
         "occurred_at",
         "time_unsure",
         "clock_error_minutes",
@@ -53,6 +56,7 @@ function eventFormat({ state }: Run): Format<AccessEvent> {
     row(event) {
       const lock = state().locks.get(event.lock_id);
       const notes = [
+        describeBoltMove(event),
         event.reason && describeDenial(event.reason),
         event.time_unsure &&
           (isClockWrong(event)
@@ -96,9 +100,18 @@ async function* pages(run: Run, filter: LogFilter, limit: number): AsyncIterable
   } while (after && left > 0);
 }
 
-function showLogs(run: Run, options: LogOptions): Promise<void> {
-  const events = pages(run, readFilter(run, options), options.limit ?? Infinity);
-  return run.print.pages(eventFormat(run), events, "No activity recorded");
+async function showLogs(run: Run, options: LogOptions): Promise<void> {
+  const filter = readFilter(run, options);
+  const events = pages(run, filter, options.limit ?? Infinity);
+  await run.print.pages(eventFormat(run), events, "No activity recorded");
+  const { locks } = run.state();
+  const lock = locks.get(filter.lock_id ?? "");
+  const gap = describeLogGap(
+    lock ? [lock] : [...locks.values()],
+    filter,
+    lock?.time_zone ?? localZone()
+  );
+  if (gap) run.print.remark(gap);
 }
 
 export function addLogCommand(program: Command): void {

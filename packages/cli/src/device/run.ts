@@ -1,4 +1,9 @@
-import { OFFLINE_BANNER, type Client, type ClientState } from "@smartlock/client";
+import {
+  OFFLINE_BANNER,
+  STORAGE_FULL_BANNER,
+  type Client,
+  type ClientState,
+} from "@smartlock/client";
 import { Refusal } from "@smartlock/domain";
 import type { Command } from "commander";
 import { createPrinter, type Printer } from "../output/printer";
@@ -44,6 +49,7 @@ export async function onDevice(command: Command, work: (run: Run) => Promise<voi
       const waiting = unsent > 0 ? '. Changes are saved here until "smartlock sync".' : "";
       note(OFFLINE_BANNER + waiting);
     }
+    if (connection === "storage_full") note(STORAGE_FULL_BANNER);
     await close();
   }
 }

@@ -1,5 +1,5 @@
-import type { AccessView, LockView } from "@smartlock/client";
-import { UNGROUPED, type BatteryLevel } from "@smartlock/domain";
+import { describeBolt, type AccessView, type LockView } from "@smartlock/client";
+import { describeAge, UNGROUPED, type BatteryLevel } from "@smartlock/domain";
 import type { Advert } from "@smartlock/protocol";
 import type { Format } from "./printer";
 import { recordOf } from "./records";
@@ -29,6 +29,9 @@ function ownRecord(lock: LockView): object {
       "online",
       "in_range",
       "last_seen_at",
+      "synced_at",
+      "open",
+      "open_since",
       "capacity",
       "slots_used",
       "people",
@@ -79,6 +82,8 @@ export const lockFormat: Format<LockView | AccessView> = {
       Battery: batteryText(item.battery, lock.battery_pct),
       Gateway: lock.online ? "online" : own?.gateway_id ? "offline" : "none",
       Toggle: (lock.toggle_mode ? "on" : "off") + (own?.settings_waiting ? " (unconfirmed)" : ""),
+      Door: own && describeBolt(own, Date.now()),
+      "Last synced": own?.synced_at && describeAge(own.synced_at, Date.now()),
       People: own?.people,
       Notes: notes(item),
     };

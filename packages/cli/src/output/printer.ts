@@ -12,6 +12,8 @@ export interface Format<Item> {
 export interface Printer {
   /** One record, or else this text. */
   result(record: object, text: string): Promise<void>;
+  /** An aside for a person, on standard error. A script gets none: the records say the same. */
+  remark(text: string): void;
   one<Item>(format: Format<Item>, item: Item): Promise<void>;
   list<Item>(format: Format<Item>, items: readonly Item[], whenEmpty: string): Promise<void>;
   /** Prints page by page, so that a long list is never held whole. */
@@ -54,6 +56,7 @@ function fields(row: Record<string, Cell>): string {
 export function createPrinter(json: boolean): Printer {
   const printer: Printer = {
     result: (record, text) => say(json ? JSON.stringify(record, null, 2) : text),
+    remark: (text) => void (json || note(text)),
     one: (format, item) => printer.result(format.record(item), fields(format.row(item))),
     list: (format, items, whenEmpty) => printer.pages(format, [items], whenEmpty),
     async pages(format, pages, whenEmpty) {

@@ -1,4 +1,4 @@
-import { generatePin, Refusal, type GrantRecord } from "@smartlock/domain";
+import { generatePin, PIN_LENGTH, Refusal, type GrantRecord } from "@smartlock/domain";
 import { isEqual } from "es-toolkit";
 import { isGrantProven } from "../keys/proofs";
 import { mapInSlices } from "../platform/slices";
@@ -7,8 +7,8 @@ import { transacting, type ActionContext } from "./context";
 import { editGrant } from "./editGrant";
 import { enrol } from "./enrol";
 import { Issuer } from "./issuer";
-import { PinIndex } from "./pins";
 import { replacePins } from "./replacePins";
+import { PinIndex, pinLengthAt } from "./pins";
 import type { GrantActions } from "./types";
 
 function recordOf(context: ActionContext, grantId: string): GrantRecord {
@@ -112,12 +112,13 @@ export function createGrantActions(current: () => ActionContext): GrantActions {
       return new Map([...pins].map(([pin, grant]) => [pin, grant.id]));
     },
 
-    generatePin(lockIds, length) {
+    generatePin(lockIds, { length, minLength = PIN_LENGTH.min } = {}) {
       const context = current();
       const pins = new PinIndex(context);
       const isTaken = (pin: string): boolean =>
         lockIds.some((id) => pins.on(context.ownedLock(id)).has(pin));
-      return generatePin(context.ports.random, isTaken, length);
+      const needed = lockIds.map((id) => pinLengthAt(context, id));
+      return generatePin(context.ports.random, isTaken, length ?? Math.max(minLength, ...needed));
     },
 
     pinProblem(lockIds, pin, exceptGrantIds) {

@@ -15,7 +15,7 @@ import { changeSettings } from "./changeSettings";
 import type { ActionContext } from "./context";
 import { blankGrant } from "./editGrant";
 import type { LockActions } from "./types";
-import { unlock } from "./unlock";
+import { moveBolt } from "./unlock";
 
 function setField<Field extends LockField>(
   context: ActionContext,
@@ -63,7 +63,10 @@ export function createLockActions(current: () => ActionContext): LockActions {
     setTimeZone: async (lockId, zone) =>
       setField(current(), [lockId], "time_zone", () => accept(timeZoneSchema, zone, "time_zone")),
 
-    unlock: async (lockId) => unlock(current(), lockId),
+    unlock: async (lockId, options) =>
+      moveBolt(current(), lockId, { op: "unlock", keep_open: options?.keepOpen }),
+
+    lock: async (lockId) => moveBolt(current(), lockId, { op: "lock" }),
 
     retry: async (lockId) => retry(current(), lockId),
 
@@ -112,7 +115,7 @@ export function createLockActions(current: () => ActionContext): LockActions {
       const context = current();
       await context.server.online(async () => {
         // Begun offline, it would retire the app users' keys with no way to send them new ones.
-        if (context.links.connection() !== "online") {
+        if (context.links.connection() === "offline") {
           throw new Refusal(
             "offline",
             "Changing a lock's key needs the server. Go online and try again."

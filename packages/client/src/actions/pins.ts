@@ -1,5 +1,22 @@
-import { accept, pinSchema, Refusal, type GrantRecord, type Lock } from "@smartlock/domain";
+import {
+  accept,
+  isExpired,
+  pinLengthFor,
+  pinSchema,
+  Refusal,
+  type GrantRecord,
+  type Lock,
+} from "@smartlock/domain";
 import type { KeyContext } from "../keys/context";
+
+/** How long a generated PIN must be on this lock, once one more person has access to it. */
+export function pinLengthAt(context: KeyContext, lockId: string): number {
+  const now = context.now();
+  const grants = context.db.tables.grant.ofLock(lockId);
+  return pinLengthFor(
+    grants.filter((grant) => !grant.revoked && !isExpired(grant, now)).length + 1
+  );
+}
 
 /** The PINs on some locks, decrypted once for however many checks follow. */
 export class PinIndex {

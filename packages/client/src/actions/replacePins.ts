@@ -6,13 +6,13 @@ import {
   type GrantRecord,
   type Lock,
 } from "@smartlock/domain";
-import { groupBy, uniqBy } from "es-toolkit";
+import { groupBy, memoize, uniqBy } from "es-toolkit";
 import { isGrantProven } from "../keys/proofs";
 import { mapInSlices } from "../platform/slices";
 import type { Transaction } from "../storage/database";
 import type { ActionContext } from "./context";
 import { editGrant } from "./editGrant";
-import { PinIndex } from "./pins";
+import { PinIndex, pinLengthAt } from "./pins";
 
 /** Replaces each of these PINs at every door where its person uses it, so that they still have one. */
 export async function replacePins(
@@ -31,7 +31,10 @@ export async function replacePins(
     Object.values(groupBy(grants, keyOf)).filter((group) => group.some(({ id }) => chosen.has(id)));
 
   function giveOneNewPin(grants: GrantRecord[]): void {
-    const length = Math.max(...grants.map(({ pin_length }) => pin_length ?? PIN_LENGTH.max));
+    const length = Math.max(
+      ...grants.map(({ pin_length }) => pin_length ?? PIN_LENGTH.max),
+      ...grants.map(({ lock_id }) => lengthAt(lock_id))
+    );
     const isTaken = (pin: string): boolean =>
       grants.some((grant) => pins.on(lockOf(grant)).has(pin));
     const pin = generatePin(ports.random, isTaken, length);
@@ -55,6 +58,7 @@ export async function replacePins(
       (grant) =>
         grant.code_enc && !grant.revoked && !lockOf(grant).removing && !isReset(lockOf(grant))
     );
+  const lengthAt = memoize((lockId: string) => pinLengthAt(context, lockId));
   await mapInSlices(
     ports.clock,
     chosenGroups(changeable, ({ person_id }) => person_id),

@@ -102,8 +102,12 @@ export interface LockActions {
   changeSettings(lockIds: string[], changes: Partial<Settings>): Promise<void>;
   setToggleMode(lockId: string, on: boolean): Promise<void>;
   setTimeZone(lockId: string, timeZone: string): Promise<void>;
-  /** For owners and app users. Resolves on the lock's own answer, and is never queued. */
-  unlock(lockId: string): Promise<UnlockResult>;
+  /**
+   * For owners and app users. Resolves on the lock's own answer, and is never queued. Like any
+   * credential it locks a door that toggle mode holds open, unless `keepOpen` is set.
+   */
+  unlock(lockId: string, options?: { keepOpen: boolean }): Promise<UnlockResult>;
+  lock(lockId: string): Promise<UnlockResult>;
   /** Starts everything that has failed for this lock afresh. */
   retry(lockId: string): Promise<void>;
   /** Deletes an entry of `unknown_entries` from the lock. */
@@ -180,8 +184,8 @@ export interface GrantActions {
   pinOf(grantId: string): string | null;
   /** The PINs that a new grant on this lock may not use, with the id of the grant that has each. */
   pinsInUse(lockId: string): Map<string, string>;
-  /** A PIN that is free on all of these locks. */
-  generatePin(lockIds: string[], length?: number): string;
+  /** A PIN that is free on all of these locks. Without `length`, it is as long as the busiest needs. */
+  generatePin(lockIds: string[], digits?: { length?: number; minLength?: number }): string;
   /** Why this PIN would be refused on these locks, or null. */
   pinProblem(lockIds: string[], pin: string, exceptGrantIds?: string[]): string | null;
   markShared(grantIds: string[]): Promise<void>;

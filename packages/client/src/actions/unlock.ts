@@ -30,6 +30,9 @@ import type { UnlockResult } from "./types";
 /** The lock must open this long before the deadline, so that its answer can still arrive. */
 const ANSWER_MARGIN_MS = 1000;
 
+/** What the lock is asked to do. Without `keep_open`, an unlock locks a door that is held open. */
+type BoltOrder = { op: "lock" } | { op: "unlock"; keep_open?: boolean };
+
 interface Opener {
   lock: Lock | Access["lock"];
   key: Key;
@@ -92,7 +95,8 @@ class Attempt {
   constructor(
     private readonly context: ActionContext,
     private readonly lockId: string,
-    private readonly opener: Opener
+    private readonly opener: Opener,
+    private readonly order: BoltOrder
   ) {
     this.deadline = context.ports.clock.uptime() + UNLOCK_TIMEOUT_MS;
   }
@@ -135,7 +139,7 @@ class Attempt {
     this.sent = true;
     return sealJson(
       { key, purpose: "unlock", scope: lock.hardware_id, label },
-      [{ op: "unlock", challenge, within_ms, via }],
+      [{ ...this.order, challenge, within_ms, via }],
       random
     );
   }
@@ -162,12 +166,16 @@ class Attempt {
 
 const noResponse = (): Refusal => new Refusal("no_response", UNLOCK_TIMEOUT_MESSAGE);
 
-export async function unlock(context: ActionContext, lockId: string): Promise<UnlockResult> {
+export async function moveBolt(
+  context: ActionContext,
+  lockId: string,
+  order: BoltOrder
+): Promise<UnlockResult> {
   if (!context.background) await context.lockLink.nearby.scan();
   const opener = openerOf(context, lockId);
-  const route = unlockRoute(context.links, opener.lock);
+  const route = unlockRoute(context, opener.lock);
   if (!route.via) throw new Refusal("unreachable", route.reason);
-  const attempt = new Attempt(context, lockId, opener);
+  const attempt = new Attempt(context, lockId, opener, order);
   const opening =
     route.via === "remote"
       ? attempt.throughGateway()

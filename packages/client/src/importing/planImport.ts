@@ -1,4 +1,4 @@
-import { readImportFile, Refusal, type ImportRow } from "@smartlock/domain";
+import { pinLengthFor, readImportFile, Refusal, type ImportRow } from "@smartlock/domain";
 import { sumBy, uniq } from "es-toolkit";
 import type { GrantDraft } from "../actions/types";
 import type { Client } from "../client";
@@ -49,7 +49,7 @@ function noting(entry: Entry, step: () => void): void {
   }
 }
 
-/** One PIN for all of a person's rows that leave it empty: the one they have, if it is free. */
+/** One PIN for all of a person's rows that leave it empty: theirs, if it is free and long enough. */
 function choosePin(client: Client, ledger: Ledger, key: string, entries: Entry[]): string | null {
   const open = entries.filter(({ row }) => row.pin === null);
   const tallies = open.flatMap(({ missing }) => missing.map(({ id }) => ledger.tallyOf(id)));
@@ -63,7 +63,9 @@ function choosePin(client: Client, ledger: Ledger, key: string, entries: Entry[]
       : open.flatMap(({ saved }) => saved.map(({ pin }) => pin))
   );
   let pin = known.length === 1 ? known[0] : null;
-  while (!pin || !isFree(pin)) pin = client.grants.generatePin([]);
+  const length = pinLengthFor(Math.max(...tallies.map(({ count }) => count)));
+  while (!pin || pin.length < length || !isFree(pin))
+    pin = client.grants.generatePin([], { length });
   for (const tally of tallies) tally.pins.set(pin, row.name);
   return pin;
 }

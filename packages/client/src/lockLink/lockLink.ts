@@ -64,6 +64,10 @@ export class LockLink {
     return lockSync;
   }
 
+  isFollowing(lockId: string): boolean {
+    return this.syncs.get(lockId)?.isFollowing ?? false;
+  }
+
   progressOf(lockId: string): DeliveryProgress | null {
     return this.syncs.get(lockId)?.progress ?? null;
   }

@@ -48,6 +48,7 @@ export class LockSync {
   private contentsDigest: string | undefined;
   private readonly visits = new Set<Promise<unknown>>();
   private failures = 0;
+  private lastSyncWorked = false;
   /** Set while it waits for a retry or, with none left, for the lock to come back into range or change. */
   private cancelBackoff: (() => void) | null = null;
 
@@ -65,6 +66,10 @@ export class LockSync {
     return this.failures > MAX_RETRIES;
   }
 
+  get isFollowing(): boolean {
+    return this.lastSyncWorked && this.advert !== undefined;
+  }
+
   /** Starts a sync if the lock is in range and either side has something new. */
   syncIfNeeded(): void {
     const { advert } = this;
@@ -79,11 +84,14 @@ export class LockSync {
     ) {
       if (this.canSetClock) this.clockTriedAt = this.context.ports.clock.uptime();
       this.context.detach(this.sync());
+    } else {
+      this.setSyncWorked(true);
     }
   }
 
   /** Ends any wait for a retry. */
   endBackoff(): void {
+    this.setSyncWorked(false);
     this.cancelBackoff?.();
     this.cancelBackoff = null;
     this.syncIfNeeded();
@@ -196,6 +204,7 @@ export class LockSync {
 
   /** A visit that delivered anything starts the count again; being out of range adds nothing to it. */
   private async recordOutcome(failure: unknown): Promise<void> {
+    this.setSyncWorked(!failure);
     const due = this.due(this.courier());
     const left = due.length;
     const worked = !failure || left < (this.progress?.total ?? 0);
@@ -216,6 +225,12 @@ export class LockSync {
     if (outOfRange || !this.isOutOfRetries)
       this.cancelBackoff = retryAfter(backoffMs(this.failures));
     else this.cancelBackoff = due.some(endsAccess) ? retryAfter(SLOW_RETRY_MS) : () => {};
+  }
+
+  private setSyncWorked(worked: boolean): void {
+    if (this.lastSyncWorked === worked) return;
+    this.lastSyncWorked = worked;
+    this.context.listener.onProgress(this.lockId);
   }
 
   private setProgress(progress: DeliveryProgress | null): void {

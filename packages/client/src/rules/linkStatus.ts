@@ -1,6 +1,7 @@
 import type { Advert, RadioState } from "@smartlock/protocol";
 
-export type Connection = "connecting" | "online" | "offline";
+/** `storage_full`: the server answers, but this device cannot keep what it sends. */
+export type Connection = "connecting" | "online" | "offline" | "storage_full";
 
 export interface DeliveryProgress {
   done: number;
@@ -15,6 +16,8 @@ export interface LinkStatus {
   adverts: ReadonlyMap<string, Advert>;
   /** Null unless this phone is delivering changes to the lock. */
   progressOf(lockId: string): DeliveryProgress | null;
+  /** The lock is in range, and this phone has kept up with it since it came into range. */
+  isFollowing(lockId: string): boolean;
 }
 
 const BLUETOOTH_PROBLEMS = {

@@ -1,4 +1,5 @@
 import { describeDenial, type Access, type Lock } from "@smartlock/domain";
+import type { Database } from "../storage/database";
 import { bluetoothProblem, type Connection, type LinkStatus } from "./linkStatus";
 
 /** How the door would be opened now, or why it cannot be. */
@@ -6,14 +7,23 @@ export type UnlockRoute = { via: "ble" | "remote"; reason: null } | { via: null;
 
 export const noRoute = (reason: string): UnlockRoute => ({ via: null, reason });
 
-export function unlockRoute(links: LinkStatus, lock: Lock | Access["lock"]): UnlockRoute {
+export function unlockRoute(
+  { links, db }: { links: LinkStatus; db: Database },
+  lock: Lock | Access["lock"]
+): UnlockRoute {
   const problem = bluetoothProblem(links.radio());
   if (!problem && links.adverts.has(lock.hardware_id)) return { via: "ble", reason: null };
   const offline = links.connection() === "offline";
-  if (lock.online && !offline) return { via: "remote", reason: null };
   // An app user knows of a gateway only while it is online.
   const hasGateway = "gateway_id" in lock ? lock.gateway_id !== null : lock.online;
-  const remote = offline ? "this device is offline" : "the gateway is offline";
+  // With storage full, `online` may be out of date, so the server is left to say.
+  const isWorthTrying = links.connection() === "storage_full" ? hasGateway : lock.online;
+  if (isWorthTrying && !offline) return { via: "remote", reason: null };
+  const gateway = "gateway_id" in lock ? db.tables.gateway.get(lock.gateway_id ?? "") : undefined;
+  const gatewayProblem = gateway?.online
+    ? "the gateway cannot reach the lock"
+    : "the gateway is offline";
+  const remote = offline ? "this device is offline" : gatewayProblem;
   return noRoute(
     `${problem ?? "Out of Bluetooth range"} and ${hasGateway ? remote : "no gateway is available"}.`
   );

@@ -18,7 +18,9 @@ const unlessEmpty = <T>(list: T[] | undefined): T[] | undefined =>
   list?.length ? list : undefined;
 
 export function grantFrame(keyring: Keyring, lock: Lock, grant: GrantRecord): Frame {
-  if (grant.revoked) return { op: "delete_grant", grant: grant.id };
+  // The downloaded cursor: only with it has this device heard of every deletion up to there.
+  const seen_rev = lock.cursor.rev;
+  if (grant.revoked) return { op: "delete_grant", grant: grant.id, seen_rev };
   const { credentials, dropped } = grantVersion(grant);
   const { pin, schedule, paused, ble } = grant.stamps;
   const code = keyring.openPin(lock, grant);
@@ -34,6 +36,7 @@ export function grantFrame(keyring: Keyring, lock: Lock, grant: GrantRecord): Fr
     credentials: unlessEmpty(credentials),
     dropped: unlessEmpty(dropped),
     stamps: { pin, schedule, paused, ble },
+    seen_rev,
   };
 }
 

@@ -2,12 +2,13 @@ import { compareNames, UNGROUPED } from "@smartlock/domain";
 import { PROBLEM_KINDS, type ClientState, type LockProblem, type LockView } from "../views/state";
 
 /** `exposed`: the door may open for someone it should not. `behind`: changes have not arrived. */
-const CONCERNS = ["exposed", "behind", "upkeep"] as const;
+const CONCERNS = ["exposed", "open", "behind", "upkeep"] as const;
 export type Concern = (typeof CONCERNS)[number];
 
 const CONCERN_OF: Record<LockProblem["kind"], Concern> = {
   still_opens: "exposed",
   key_change: "exposed",
+  left_open: "open",
   reset: "behind",
   foreign_key: "behind",
   removing: "exposed",
@@ -18,6 +19,8 @@ const CONCERN_OF: Record<LockProblem["kind"], Concern> = {
   waiting: "behind",
   clock_lost: "upkeep",
   clock_wrong: "upkeep",
+  gateway_offline: "upkeep",
+  unreachable: "upkeep",
   battery: "upkeep",
   lockout: "upkeep",
 };

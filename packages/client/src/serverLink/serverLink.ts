@@ -138,7 +138,7 @@ export class ServerLink {
       this.failures++;
       this.needsDownload = true;
       if (!(error instanceof Refusal) || isRefusal(error, "signed_out")) throw error;
-      this.setConnection("offline");
+      this.setConnection(isRefusal(error, "storage") ? "storage_full" : "offline");
     } finally {
       const waitMs =
         this.failures > 0

@@ -63,6 +63,7 @@ export class Session {
       radio: () => ports.radio?.state() ?? "unsupported",
       adverts: lockLink.nearby.adverts,
       progressOf: (lockId) => lockLink.progressOf(lockId),
+      isFollowing: (lockId) => lockLink.isFollowing(lockId),
     };
     this.actionContext = { ...serverContext, server, lockLink, links, log };
     this.viewContext = { ...shared, links };

@@ -24,6 +24,6 @@ export function accessView(context: ViewContext, access: Access, now: number): A
     status: accessStatus(access, now),
     battery: batteryLevel(lock.battery_pct, lock.battery_updated_at, now),
     past: access.revoked || isExpired(access, now),
-    unlock: block ? noRoute(block) : unlockRoute(context.links, lock),
+    unlock: block ? noRoute(block) : unlockRoute(context, lock),
   };
 }

@@ -4,6 +4,7 @@ import { hasFailed } from "../serverLink/retries";
 import type { ViewContext } from "./context";
 import { SYNC_FAILED } from "./grantStatus";
 import { deliveryHasFailed } from "./grantView";
+import { conditionProblems } from "./lockCondition";
 import { PROBLEM_KINDS } from "./state";
 import type { GrantStatusKind, GrantView, LockProblem, LockView, Tone } from "./state";
 
@@ -96,13 +97,7 @@ export function lockProblems(
   }
   if (lock.clock_lost)
     add("clock_lost", "danger", "Clock lost. Only permanent access opens until the lock syncs.");
-  if (lock.battery === "low" || lock.battery === "critical") {
-    add(
-      "battery",
-      lock.battery === "low" ? "warning" : "danger",
-      `Low battery: ${lock.battery_pct}%`
-    );
-  }
+  problems.push(...conditionProblems(context, lock, now));
   if ((lock.lockout_until ?? 0) > now)
     add("lockout", "warning", "Keypad shut after too many wrong tries");
   return problems.sort((a, b) => PROBLEM_KINDS.indexOf(a.kind) - PROBLEM_KINDS.indexOf(b.kind));

@@ -1,6 +1,7 @@
 import { batteryLevel, heldBy, isReset, settingsOutstanding, type Lock } from "@smartlock/domain";
 import { noRoute, unlockRoute } from "../rules/unlockRoute";
 import type { ViewContext } from "./context";
+import { isLive, mayBeHeldOpen } from "./lockCondition";
 import { lockProblems } from "./lockProblems";
 import type { GrantView, GroupView, LockView } from "./state";
 
@@ -10,6 +11,8 @@ export function lockView(
   options: { group: GroupView | undefined; grants: readonly GrantView[] | null; now: number }
 ): LockView {
   const { group, grants, now } = options;
+  // Under another key the lock's reports cannot be read.
+  const live = isLive(context, lock) && lock.door_key_id === lock.key_id;
   // A spread followed by new fields takes four times as long, and a start draws every lock.
   const view: LockView = Object.assign({}, lock, {
     group_id: group?.id ?? null,
@@ -23,9 +26,11 @@ export function lockView(
     battery: batteryLevel(lock.battery_pct, lock.battery_updated_at, now),
     lost_key_ids: context.keyring.lostKeyIds(lock),
     in_range: context.links.adverts.has(lock.hardware_id),
+    live,
+    open_now: mayBeHeldOpen(lock) && (live ? lock.open : null),
     unlock: isReset(lock)
       ? noRoute("The lock was reset. Pair it again.")
-      : unlockRoute(context.links, lock),
+      : unlockRoute(context, lock),
     progress: context.links.progressOf(lock.id),
     settings_waiting: settingsOutstanding(lock),
     people: grants?.filter(({ past }) => !past).length ?? 0,

@@ -1,10 +1,4 @@
-import {
-  BATTERY_STALE_MS,
-  compareNames,
-  isTransferOpen,
-  MINUTE_MS,
-  type Lock,
-} from "@smartlock/domain";
+import { compareNames, isTransferOpen, MINUTE_MS, type Lock } from "@smartlock/domain";
 import { uniqBy } from "es-toolkit";
 import type { StoreApi } from "zustand/vanilla";
 import { mapInSlices } from "../platform/slices";
@@ -14,6 +8,7 @@ import { accessView } from "./accessView";
 import { BatteryNotices } from "./batteryNotices";
 import type { ViewContext } from "./context";
 import { firstAfter, GrantLists } from "./grantLists";
+import { conditionChangesAt } from "./lockCondition";
 import { isGone, lockView } from "./lockView";
 import { CopyOnWrite, reuse, reuseList } from "./reuse";
 import type { AccessView, ClientState, GrantView, LockView } from "./state";
@@ -187,8 +182,7 @@ export class Publisher {
   }
 
   private watchTime(lock: Lock, grantsUntil: number | null, now: number): void {
-    const batteryStale = lock.battery_updated_at && lock.battery_updated_at + BATTERY_STALE_MS + 1;
-    const next = firstAfter(now, [grantsUntil, lock.lockout_until, batteryStale]);
+    const next = firstAfter(now, [grantsUntil, lock.lockout_until, ...conditionChangesAt(lock)]);
     this.changesAt.set(lock.id, next);
     this.wakeBy(next, now);
   }

@@ -72,6 +72,7 @@ export interface GrantView extends Grant {
 export const PROBLEM_KINDS = [
   "still_opens",
   "key_change",
+  "left_open",
   "reset",
   "foreign_key",
   "removing",
@@ -82,6 +83,8 @@ export const PROBLEM_KINDS = [
   "waiting",
   "clock_lost",
   "clock_wrong",
+  "gateway_offline",
+  "unreachable",
   "battery",
   "lockout",
 ] as const;
@@ -99,6 +102,10 @@ export interface LockView extends Lock {
   /** Its admin keys that were on a lost phone. */
   lost_key_ids: readonly string[];
   in_range: boolean;
+  /** This device hears at once of what happens at the door, over Bluetooth or through the gateway. */
+  live: boolean;
+  /** Null when the door may have been opened or locked since `open` was reported. */
+  open_now: boolean | null;
   unlock: UnlockRoute;
   /** While this phone delivers changes to it. */
   progress: DeliveryProgress | null;
@@ -162,6 +169,8 @@ export interface ClientState {
 }
 
 export const OFFLINE_BANNER = "Offline – showing last sync";
+export const STORAGE_FULL_BANNER =
+  "This device's storage is full – showing last sync. Free some space.";
 
 export const EMPTY_FLEET = {
   account: null,

@@ -40,7 +40,9 @@ export function PinField({ form }: { form: GrantForm }): ReactElement {
           compact
           onPress={() => {
             setReplacing(true);
-            form.change({ pin: client.grants.generatePin(lockIds, grant.pin_length ?? undefined) });
+            form.change({
+              pin: client.grants.generatePin(lockIds, { minLength: grant.pin_length ?? 0 }),
+            });
           }}
         />
       </>

@@ -20,7 +20,7 @@ export function PinGeneratorDialog({ lockIds, onUse, onClose }: Props): ReactEle
   const { grants } = useClient();
   const { type } = useTheme();
   const [pin, setPin] = useState(() => grants.generatePin(lockIds));
-  const draw = (length: number): void => setPin(grants.generatePin(lockIds, length));
+  const draw = (length: number): void => setPin(grants.generatePin(lockIds, { length }));
 
   function accept(): void {
     onUse(pin);

@@ -22,7 +22,9 @@ export function familiarPin(client: Client, person: Person, lockIds: string[]): 
     .sort((a, b) => b.created_at - a.created_at)[0];
   const pin = newest ? client.grants.pinOf(newest.id) : null;
   const theirs = current.map(({ id }) => id);
-  return pin && !client.grants.pinProblem(lockIds, pin, theirs) ? pin : null;
+  // A short PIN from a quiet door would make a busy one easier to guess.
+  if (!pin || pin.length < client.grants.generatePin(lockIds).length) return null;
+  return !client.grants.pinProblem(lockIds, pin, theirs) ? pin : null;
 }
 
 export function personValues(person: Person | undefined): Partial<GrantValues> {

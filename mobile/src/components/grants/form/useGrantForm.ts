@@ -41,6 +41,8 @@ export interface GrantForm {
   attention: { field: GrantFieldName } | null;
   change(changes: Partial<GrantValues>): void;
   choosePerson(person: Person | undefined): void;
+  /** For when the locks have changed: the suggested PIN may be taken there, or too short. */
+  suggestPinAgain: () => void;
   leave(field: GrantFieldName): void;
   submit(): GrantDraft | null;
   refuse(refusal: Refusal): void;
@@ -124,6 +126,13 @@ export function useGrantForm(subject: FormSubject): GrantForm {
       if (pinChosen && !borrowed) return;
       const pin = chosen && familiarPin(client, chosen, lockIds);
       apply({ pin: pin ?? client.grants.generatePin(lockIds) });
+    },
+    suggestPinAgain() {
+      if (pinChosen) return;
+      const pin =
+        (person && familiarPin(client, person, lockIds)) ?? client.grants.generatePin(lockIds);
+      if (values.pin === baseline.pin) setBaseline({ ...baseline, pin });
+      apply({ pin });
     },
     leave: (field) => setLeft(uniq([...left, field])),
     submit() {
