@@ -47,6 +47,7 @@ test("a PIN opens the door from the lock's receipt of it until its receipt of th
   expect(await owner.json("grants revoke", grant.id)).toMatchObject({
     state: "revoked",
     synced: false,
+    still_opens: true,
   });
   expect(await owner.text("grants list", lock.id)).toMatch(/still opens/i);
   await demo.sim.setLock(hw, { in_range: true });

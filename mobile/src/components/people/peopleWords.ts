@@ -86,5 +86,8 @@ export function waitingNotes(grants: GrantView[], locks: ClientState["locks"]): 
 export function doorProgress(grants: GrantView[]): { confirmed: number; total: number } {
   const count = (some: GrantView[]): number => new Set(some.map(({ lock_id }) => lock_id)).size;
   const total = count(grants);
-  return { confirmed: total - count(grants.filter(awaitsLock)), total };
+  const unconfirmed = grants.filter(
+    (grant) => awaitsLock(grant) || grant.status.kind === "revoked"
+  );
+  return { confirmed: total - count(unconfirmed), total };
 }

@@ -68,7 +68,8 @@ export function grantStatus(situation: GrantSituation): GrantStatus {
   }
   if (grant.synced) return confirmedStatus(situation);
   if (grant.revoked) {
-    const detail = "The lock is not known to open for this. It confirms at its next sync.";
+    const detail =
+      "As far as is known, this was not opening the door. The lock confirms at its next sync.";
     return { ...status("revoked", "neutral", "Revoked", detail), since: grant.changed_at };
   }
   if (!situation.proven) {
@@ -92,7 +93,7 @@ export function grantStatus(situation: GrantSituation): GrantStatus {
         "refused",
         "danger",
         STORAGE_FULL,
-        "This does not open the door. Revoke someone else to make room."
+        "This does not open the door, as of the lock's last sync. Revoke someone else to make room."
       );
     case "duplicate":
       return status(
@@ -167,8 +168,8 @@ function undeliveredStatus(
 
 function effectUntilSync({ grant, held }: GrantSituation): string {
   if (held?.slot !== undefined) return "The earlier settings apply until the lock syncs";
-  // Once the grant has been handed to anyone, it may have arrived with its receipt still on the way.
-  return `Does not open the door yet${grant.reach ? "" : ", as far as is known"}`;
+  // Once the grant has left this device, it may have arrived with its receipt still on the way.
+  return `Does not open the door yet${grant.reach === "device" ? "" : ", as far as is known"}`;
 }
 
 function describeWait({ lock, uploaded }: GrantSituation): string {

@@ -22,7 +22,7 @@ function endedAs(grant: Grant): string | null {
   return grant.paused ? "Pausing" : null;
 }
 
-/** A badge, and a sentence without its full stop that names all that opens. */
+/** A badge, and text without its last full stop that names all that opens. */
 export function stillOpensWords(
   grant: Grant,
   { withdrawn, unrestricted, confirmed }: StillOpens
@@ -34,8 +34,10 @@ export function stillOpensWords(
     ...unrestricted.map((way) => nameOf(grant, way, false)),
   ]);
   const times = !ended && unrestricted.length > 0 ? ", at the earlier times" : "";
+  const awaitsPin = !ended && grant.code_enc && grant.stamps.pin > (grant.held?.stamps?.pin ?? "");
+  const newPin = awaitsPin ? ". The lock has not confirmed the new PIN" : "";
   return {
     label: ended ?? opens,
-    effect: `${opens} the door until the lock syncs: ${listWithAnd(names)}${times}`,
+    effect: `${opens} the door until the lock syncs: ${listWithAnd(names)}${times}${newPin}`,
   };
 }
