@@ -1,3 +1,6 @@
+import { mkdtempSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
 import { Refusal } from "@smartlock/domain";
 import { ALWAYS } from "../support/phone";
 import { seededRandom, World } from "../support/world";
@@ -166,7 +169,11 @@ class HistoryFailure extends Error {
 /** Runs the seeds of one world from its first up to `last`, so a seed always means the same history. */
 export async function runWorldUpTo(last) {
   const first = last - (last % HISTORIES_PER_WORLD);
-  const world = await World.create({ seed: first, server: { rateLimits: false } });
+  // Only a database in a file can be backed up, and that is slower, so every third world has one.
+  const folder = first % 3 === 0 ? mkdtempSync(join(tmpdir(), "smartlock-faults-")) : null;
+  const database = { sqlite: folder ? join(folder, "first") : ":memory:" };
+  const world = await World.create({ seed: first, server: { rateLimits: false, database } });
+  Object.assign(world, { folder, database });
   try {
     for (let seed = first; seed <= last; seed++) {
       const history = new History(world, seed);
@@ -180,5 +187,6 @@ export async function runWorldUpTo(last) {
   } finally {
     for (const phone of world.phones) phone.errors.length = 0;
     await world.close();
+    if (folder) rmSync(folder, { recursive: true });
   }
 }

@@ -7,6 +7,7 @@ import { crashes } from "./crashes";
 import { doorUse } from "./doorUse";
 import { ownership } from "./ownership";
 import { replays } from "./replays";
+import { restores } from "./restores";
 import { savedWork } from "./savedWork";
 import { stillOpens } from "./stillOpens";
 
@@ -30,6 +31,7 @@ export const TOPICS = [
   crashes,
   clocks,
   replays,
+  restores,
   claims,
   stillOpens,
   convergence,
