@@ -48,6 +48,7 @@ export function stillOpens(
 ): StillOpens | null {
   const held = heldBy(lock, grant.held);
   if (isReset(lock) || held?.deleted || wasNeverSent(grant)) return null;
+  if (!held && isAsIssued(grant, now)) return null;
   const refusal = held && refusalStands(held, lock) ? held.err : undefined;
   if (refusal === "slot_full") return null;
 
@@ -68,6 +69,13 @@ export function pruneEarlierValues<Grant extends TrackedGrant>(grant: Grant): Gr
   const row = held?.suspended ? null : held;
   const listed = held?.deleted || wasNeverSent(grant) ? [] : earlierValues(grant);
   return { ...grant, earlier: listed.filter(({ field, stamp }) => stamp >= stampOf(row, field)) };
+}
+
+/** Nothing of it has ended. Most waiting grants are like this, so they skip the work below. */
+function isAsIssued(grant: GrantIntent, now: number): boolean {
+  const isEdited =
+    earlierValues(grant).length > 0 || grant.credentials.some(({ removed }) => removed);
+  return !grant.revoked && !isEdited && !isExpired(grant, now);
 }
 
 /** Nobody has taken the grant to the lock, and nobody can still take an older state of it. */
