@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS } from "@smartlock/domain";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "@smartlock/domain";
 import { hashSecret } from "@smartlock/protocol";
 import { mapValues } from "es-toolkit";
 import {
@@ -15,6 +15,7 @@ const RATES = {
   wrongSecrets: { max: 30, windowMs: 15 * MINUTE_MS, what: "wrong tries" },
   codesByEmail: { max: 10, windowMs: HOUR_MS, what: "codes for this address" },
   codesByClient: { max: 500, windowMs: HOUR_MS, what: "codes" },
+  invitesByRecipient: { max: 5, windowMs: DAY_MS, what: "invitations to this address" },
   /** The rest are by account. */
 
   transfers: { max: 10_000, windowMs: HOUR_MS, what: "transfer requests" },

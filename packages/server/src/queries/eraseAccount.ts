@@ -13,6 +13,7 @@ export function remainingGateways(db: Db, accountId: string): Promise<GatewayRow
 export async function eraseAccount(db: Db, { id, email }: AccountRow): Promise<void> {
   await db.deleteFrom("lock_groups").where("owner_id", "=", id).execute();
   await db.deleteFrom("invites").where("owner_id", "=", id).execute();
+  await db.deleteFrom("blocks").where("owner_id", "=", id).execute();
   for (const table of ["feed", "blocks", "storage_used"] as const) {
     await db.deleteFrom(table).where("account_id", "=", id).execute();
   }

@@ -1,3 +1,4 @@
+import { DAY_MS } from "@smartlock/domain";
 import type { Db } from "../storage/tables";
 import { inSlices, type Write } from "../storage/write";
 
@@ -30,38 +31,23 @@ export async function ownersWithWaitingInvites(db: Db): Promise<string[]> {
   return rows.map(({ owner_id }) => owner_id);
 }
 
-interface Allowance {
-  since: number;
-  fromOwner: number;
-  toRecipient: number;
-}
-
 /** Marks as mailed the oldest waiting invitations that fit and still have a grant, and returns them. */
 export async function takeInvites(
   { db, now }: Write,
   ownerId: string,
-  { since, fromOwner, toRecipient }: Allowance
+  perDay: number
 ): Promise<string[]> {
   const mailed = await db
     .selectFrom("invites")
     .select((eb) => eb.fn.countAll<number>().as("count"))
     .where("owner_id", "=", ownerId)
-    .where("mailed_at", ">", since)
+    .where("mailed_at", ">", now - DAY_MS)
     .executeTakeFirstOrThrow();
-  if (mailed.count >= fromOwner) return [];
+  if (mailed.count >= perDay) return [];
   const due = selectWaiting(db)
     .select("email")
     .where("owner_id", "=", ownerId)
-    .where(
-      (eb) =>
-        eb
-          .selectFrom("invites as mailed")
-          .select(eb.fn.countAll<number>().as("count"))
-          .whereRef("mailed.email", "=", "invites.email")
-          .where("mailed.mailed_at", ">", since),
-      "<",
-      toRecipient
-    )
+
     .where((eb) =>
       eb.exists(
         eb
@@ -75,7 +61,7 @@ export async function takeInvites(
       )
     )
     .orderBy("created_at")
-    .limit(fromOwner - mailed.count);
+    .limit(perDay - mailed.count);
   const taken = await db
     .updateTable("invites")
     .set({ mailed_at: now })

@@ -1,5 +1,6 @@
 import { DAY_MS } from "@smartlock/domain";
 import { uniq } from "es-toolkit";
+import { HttpError } from "../common/errors";
 import type { Mail } from "../common/mail";
 import { loadAccount, type AccountRow } from "../queries/accounts";
 import {
@@ -14,7 +15,7 @@ import type { GrantChange } from "./announce";
 import type { Context } from "./context";
 import { isListedForSignUp } from "./signUp";
 
-const INVITES_PER_DAY = { firstWeek: 20, firstMonth: 200, later: 2000, toOneAddress: 5 };
+const INVITES_PER_DAY = { firstWeek: 20, firstMonth: 200, later: 2000 };
 const INVITE_WAITS_MS = 7 * DAY_MS;
 
 /** Each owner invites an address once, whatever the number of locks. Returns whether mail waits. */
@@ -31,24 +32,28 @@ export function recordInvites(
 
 /** Mails what today's allowance has room for. The rest, and any that fail, go on waiting. */
 export async function mailInvites(context: Context, ownerId: string): Promise<void> {
-  const { store, mailer, log } = context;
+  const { store } = context;
   const owner = await loadAccount(store.db, ownerId);
   if (!isListedForSignUp(context, owner.email)) return;
-  // One subject for all owners, since a recipient's allowance is shared among them.
-  const emails = await store.write("invitations", (write) =>
-    takeInvites(write, ownerId, {
-      since: write.now - DAY_MS,
-      fromOwner: dailyAllowance(write.now - owner.created_at),
-      toRecipient: INVITES_PER_DAY.toOneAddress,
-    })
+  const emails = await store.write(ownerId, (write) =>
+    takeInvites(write, ownerId, dailyAllowance(write.now - owner.created_at))
   );
   for (const email of emails) {
-    try {
-      await mailer.send(invitation(owner, email));
-    } catch (err) {
-      log.error({ err }, "An invitation could not be mailed");
+    if (!(await trySending(context, invitation(owner, email))))
       await markInviteUnmailed(store.db, ownerId, email);
-    }
+  }
+}
+
+async function trySending({ limiter, mailer, log }: Context, mail: Mail): Promise<boolean> {
+  try {
+    await limiter.spend("invitesByRecipient", mail.to);
+    await mailer.send(mail);
+    return true;
+  } catch (err) {
+    if (err instanceof HttpError) return false;
+    log.error({ err }, "An invitation could not be mailed");
+    await limiter.refund("invitesByRecipient", mail.to);
+    return false;
   }
 }
 
@@ -77,6 +82,6 @@ function invitation({ display_name, email }: AccountRow, to: string): Mail {
       `${sender} has given you access to a door.\n\n` +
       `Sign in to the Smart Lock Manager app as ${to}, and look under My access. ` +
       "If you have no account yet, signing in makes one.\n\n" +
-      "If you do not know the sender, ignore this mail. They cannot send you another.",
+      "If you do not know the sender, ignore this mail.",
   };
 }
