@@ -76,7 +76,7 @@ onIos("the app switcher shows no dialog, and what was typed is there afterwards"
   );
   fireEvent.changeText(screen.getByLabelText("PIN"), "482915");
   become("inactive");
-  expect(screen.getByText("New PIN", { includeHiddenElements: true })).not.toBeVisible();
+  expect(screen.queryByText("New PIN")).toBeNull();
   become("active");
   expect(screen.getByDisplayValue("482915")).toBeOnTheScreen();
 });
