@@ -116,6 +116,12 @@ test("groups, names and removal reach a second profile", async () => {
     toggle_mode: true,
     settings_waiting: false,
   });
+  await owner.text("unlock", id);
+  expect(await tablet.json("locks list")).toMatchObject([
+    { open: true, synced_at: expect.stringMatching(/Z$/) },
+  ]);
+  expect(await tablet.json("lock", id)).toMatchObject({ via: "ble", open: false });
+  expect(await owner.text("logs")).toMatch(/Owner .* Locked\n.* Owner .* Held open/);
   expect(await tablet.json("groups list")).toMatchObject([{ name: "倉庫 🚪", lock_count: 1 }]);
   await tablet.text("groups delete", "倉庫 🚪");
   expect(await owner.json("locks list")).toMatchObject([{ group: null, group_id: null }]);

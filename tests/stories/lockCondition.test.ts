@@ -109,7 +109,7 @@ describe("a door in toggle mode", () => {
     expect(words()).toBe("Locked");
     door.keypad(PIN);
     await pass(world, 11 * HOUR);
-    expect([words(), problemsOf(owner, lock)]).toEqual(["Open since 11 hours ago", []]);
+    expect([words(), problemsOf(owner, lock)]).toEqual(["Open for 11 hours", []]);
     await pass(world, HOUR);
     expect(problemsOf(owner, lock)).toEqual(["left_open"]);
 
@@ -135,6 +135,16 @@ describe("a door in toggle mode", () => {
     expect(owner.lock(lock).problems[0].text).toContain("May have been left open");
     await walkUp(world, owner);
     expect(owner.lock(lock)).toMatchObject({ open: false, open_now: false, problems: [] });
+  });
+
+  it("is not called left open because its clock is slow", async () => {
+    const { world, owner, lock, door } = await inToggleMode(scene);
+    owner.radio.setState("off");
+    await pass(world, DAY);
+    door.set({ clock: world.clock.now() - 20 * HOUR });
+    door.keypad(PIN);
+    await walkUp(world, owner);
+    expect(owner.lock(lock)).toMatchObject({ open_now: true, problems: [] });
   });
 
   it("is not called left open if it was locked and opened again unseen", async () => {

@@ -49,9 +49,11 @@ function clockErrorOf(body: ReportBody, readAt: number): number {
 
 /** The lock's own time for the opening, unless that cannot be right; else when it was first seen. */
 function openSince(before: LockStatus, body: ReportBody, readAt: number): number {
-  if (body.open_since === undefined || body.open_since > readAt) return before.open_since ?? readAt;
+  const { open_since = Infinity } = body;
+  if (open_since > body.now) return before.open_since ?? readAt;
+  const reported = Math.min(readAt, open_since - clockErrorOf(body, readAt) * MINUTE_MS);
   const lastSeenLocked = before.open === false ? before.last_seen_at : null;
-  return Math.max(body.open_since, before.open_since ?? lastSeenLocked ?? 0);
+  return Math.max(reported, before.open_since ?? lastSeenLocked ?? 0);
 }
 
 /** Whether the report holds every event that follows `cursor`. */

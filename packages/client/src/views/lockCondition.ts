@@ -2,6 +2,7 @@ import {
   BATTERY_STALE_MS,
   batteryWarning,
   describeAge,
+  describeDuration,
   formatDoorTime,
   HOUR_MS,
   unconfirmedSettings,
@@ -27,7 +28,7 @@ export function isLive({ links }: ViewContext, lock: Lock): boolean {
 /** Open or locked, with its age. */
 export function describeBolt(lock: LockView, now: number): string {
   if (lock.open_now === false) return "Locked";
-  if (lock.open_now) return `Open since ${describeAge(lock.open_since ?? now, now)}`;
+  if (lock.open_now) return `Open for ${describeDuration(now - (lock.open_since ?? now))}`;
   if (lock.open === null || lock.last_seen_at === null) return "Open or locked: unknown";
   return `${lock.open ? "Open" : "Locked"} when last seen, ${describeAge(lock.last_seen_at, now)}`;
 }

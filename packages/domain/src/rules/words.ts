@@ -17,8 +17,14 @@ export function count(amount: number, one: string, many = `${one}s`): string {
   return `${amount} ${amount === 1 ? one : many}`;
 }
 
-/** "just now", "5 minutes ago", "3 days ago". */
+/** "under a minute", "5 minutes", "3 days". */
+export function describeDuration(ms: number): string {
+  return ms < MINUTE_MS
+    ? "under a minute"
+    : formatDistanceStrict(0, ms, { roundingMethod: "floor" });
+}
+
+/** "just now", "5 minutes ago". */
 export function describeAge(instant: number, now: number): string {
-  if (now - instant < MINUTE_MS) return "just now";
-  return formatDistanceStrict(instant, now, { addSuffix: true, roundingMethod: "floor" });
+  return now - instant < MINUTE_MS ? "just now" : `${describeDuration(now - instant)} ago`;
 }
