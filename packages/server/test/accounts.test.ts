@@ -1,6 +1,6 @@
 import { describe, expect, it, onTestFinished, vi } from "vitest";
 import { bytes32, DAY, ENGINES, eventually, startBackend } from "./support/backend";
-import { Door } from "./support/door";
+import { LockFixture } from "./support/lockFixture";
 
 const newKeys = () => ({ public_key: bytes32(), account_key_enc: bytes32() });
 const other = (code) => String((Number(code) + 1) % 1e6).padStart(6, "0");
@@ -112,7 +112,7 @@ describe.each(ENGINES)("accounts on %s", (engine) => {
   it("resets by mail only an account with no locks, and lets what was sealed to it lapse", async () => {
     const backend = await startBackend(engine);
     const [owner, guest] = [await backend.signUp(), await backend.signUp()];
-    const door = await Door.paired(backend, owner);
+    const door = await LockFixture.paired(backend, owner);
     const grant = await door.give({ invite_email: guest.email }, guest);
     const transfer = await owner.call("sendTransfer", { body: door.transferBody(guest) });
     await eventually(() => expect(backend.mails).toHaveLength(3));

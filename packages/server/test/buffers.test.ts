@@ -5,7 +5,7 @@ import { expect, it, onTestFinished } from "vitest";
 import WebSocket from "ws";
 import { UNREAD_LIMITS } from "../src/common/limits";
 import { eventually, startBackend } from "./support/backend";
-import { Door } from "./support/door";
+import { LockFixture } from "./support/lockFixture";
 
 async function listening() {
   const backend = await startBackend("sqlite");
@@ -77,7 +77,7 @@ it("holds only so many unread replies for an account, and frees them with the co
   const usual = { ...UNREAD_LIMITS };
   UNREAD_LIMITS.repliesOfAccountBytes = 500_000;
   onTestFinished(() => Object.assign(UNREAD_LIMITS, usual));
-  const door = await Door.paired(backend, user);
+  const door = await LockFixture.paired(backend, user);
   const saves = Array.from({ length: 100 }, () =>
     door.saveBody(door.draft({ holder_name: "👩‍👩‍👧".repeat(60) }))
   );

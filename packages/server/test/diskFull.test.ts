@@ -2,7 +2,7 @@ import Sqlite from "better-sqlite3";
 import { sql } from "kysely";
 import { expect, it, vi } from "vitest";
 import { ENGINES, startBackend } from "./support/backend";
-import { Door } from "./support/door";
+import { LockFixture } from "./support/lockFixture";
 
 async function setUp(engine) {
   const log = [];
@@ -18,7 +18,7 @@ it("names a full SQLite disk in the reply, the log and the health check, and rec
   const [serversFile] = pragma.mock.contexts;
   pragma.mockRestore();
   const owner = await backend.signUp();
-  const door = await Door.paired(backend, owner);
+  const door = await LockFixture.paired(backend, owner);
   const body = { saves: Array.from({ length: 50 }, () => door.saveBody(door.draft())) };
 
   serversFile.pragma("max_page_count = 1");

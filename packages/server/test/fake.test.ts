@@ -11,7 +11,7 @@ import axios from "axios";
 import { expect, it, onTestFinished } from "vitest";
 import { createApiFake } from "../src/fake";
 import { bytes32, eventually, testClock } from "./support/backend";
-import { groupBody } from "./support/door";
+import { groupBody } from "./support/lockFixture";
 
 async function setUp() {
   const [clock, mails] = [testClock(), []];

@@ -1,13 +1,13 @@
 import { setImmediate } from "node:timers/promises";
 import { describe, expect, it } from "vitest";
 import { ENGINES, eventually, startBackend } from "./support/backend";
-import { Door, groupBody } from "./support/door";
+import { LockFixture, groupBody } from "./support/lockFixture";
 
 describe.each(ENGINES)("the change feed on %s", (engine) => {
   async function setUp() {
     const backend = await startBackend(engine);
     const owner = await backend.signUp();
-    return { backend, owner, door: await Door.paired(backend, owner) };
+    return { backend, owner, door: await LockFixture.paired(backend, owner) };
   }
 
   it("moves for no write that changes nothing", async () => {
@@ -55,7 +55,8 @@ describe.each(ENGINES)("the change feed on %s", (engine) => {
   it("skips nothing for a reader that follows many writers", async () => {
     const { backend, owner, door } = await setUp();
     const doors = [door];
-    for (let i = 0; i < 3; i++) doors.push(await Door.paired(backend, await backend.signUp()));
+    for (let i = 0; i < 3; i++)
+      doors.push(await LockFixture.paired(backend, await backend.signUp()));
     const guests = [owner, doors[1].owner];
     const writes = Array.from({ length: 80 }, (_, i) =>
       doors[i % 4].give({ invite_email: guests[Math.floor(i / 4) % 2].email })

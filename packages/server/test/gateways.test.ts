@@ -1,13 +1,13 @@
 import { decodeMessage, fromBase64, requestSchema } from "@smartlock/protocol";
 import { describe, expect, it } from "vitest";
 import { bytes32, DAY, ENGINES, eventually, startBackend } from "./support/backend";
-import { addGateway, Door, edited, stamp, tellNews } from "./support/door";
+import { addGateway, LockFixture, edited, stamp, tellNews } from "./support/lockFixture";
 
 describe.each(ENGINES)("gateways on %s", (engine) => {
   async function setUp(limits) {
     const backend = await startBackend(engine);
     const owner = await backend.signUp();
-    const door = await Door.paired(backend, owner, limits);
+    const door = await LockFixture.paired(backend, owner, limits);
     const gateway = await addGateway(owner, [door]);
     const socket = await gateway.connect(backend);
     const synced = (grant) =>
@@ -188,7 +188,7 @@ describe.each(ENGINES)("gateways on %s", (engine) => {
 
 it("reads a quiet lock's battery once a day", async () => {
   const backend = await startBackend("sqlite");
-  const door = await Door.paired(backend, await backend.signUp());
+  const door = await LockFixture.paired(backend, await backend.signUp());
   const socket = await (await addGateway(door.owner, [door])).connect(backend);
   door.battery = 15;
   for (let passed = 0; passed < DAY; passed += 20_000) {

@@ -1,13 +1,13 @@
 import { randomUUID } from "node:crypto";
 import { describe, expect, it } from "vitest";
 import { ENGINES, eventually, startBackend } from "./support/backend";
-import { Door, edited, stamp } from "./support/door";
+import { LockFixture, edited, stamp } from "./support/lockFixture";
 
 describe.each(ENGINES)("grants on %s", (engine) => {
   async function setUp(options) {
     const backend = await startBackend(engine, options);
     const owner = await backend.signUp();
-    return { backend, owner, door: await Door.paired(backend, owner) };
+    return { backend, owner, door: await LockFixture.paired(backend, owner) };
   }
 
   it("calls a grant active, and a revocation done, only on the lock's receipt", async () => {
@@ -61,7 +61,7 @@ describe.each(ENGINES)("grants on %s", (engine) => {
 
   it("ignores reports that are altered, from another lock, or replayed", async () => {
     const { backend, owner, door } = await setUp();
-    const neighbour = await Door.paired(backend, owner);
+    const neighbour = await LockFixture.paired(backend, owner);
     const grant = await door.give({ pin: "482915" });
     const { report: added } = await door.sync([door.saveBody(grant).frame]);
     const altered = added.map((byte, index) => (index === 60 ? byte ^ 1 : byte));
@@ -104,7 +104,7 @@ describe.each(ENGINES)("grants on %s", (engine) => {
   it("gives each save of a batch its own result, and stores only the good ones", async () => {
     const { backend, owner, door } = await setUp();
     const stranger = await backend.signUp();
-    const foreign = await Door.paired(backend, stranger);
+    const foreign = await LockFixture.paired(backend, stranger);
     const theirs = await foreign.give();
     const good = door.draft();
     const saves = [
@@ -137,7 +137,7 @@ describe.each(ENGINES)("grants on %s", (engine) => {
 
   it("waits for an invitee, mails them once, and shows them only their own grant", async () => {
     const { backend, owner, door } = await setUp();
-    const second = await Door.paired(backend, owner);
+    const second = await LockFixture.paired(backend, owner);
     const invite_email = "guest@example.com";
     const grant = await door.give({ invite_email, pin: "482915" });
     await second.give({ invite_email });

@@ -1,6 +1,6 @@
 import { describe, expect, it } from "vitest";
 import { DAY, ENGINES, eventually, startBackend } from "./support/backend";
-import { Door } from "./support/door";
+import { LockFixture } from "./support/lockFixture";
 
 const invitations = ({ mails }) => mails.filter(({ subject }) => /given access/.test(subject));
 
@@ -9,7 +9,7 @@ describe.each(ENGINES)("invitations on %s", (engine) => {
     const backend = await startBackend(engine);
     const owner = await backend.signUp();
     await owner.call("editAccount", { body: { display_name: "Claim it at prize.example" } });
-    const door = await Door.paired(backend, owner);
+    const door = await LockFixture.paired(backend, owner);
     const grants = Array.from({ length: 30 }, (_, i) =>
       door.draft({ invite_email: `guest${i}@example.com` })
     );
@@ -36,7 +36,7 @@ describe.each(ENGINES)("invitations on %s", (engine) => {
   it("reach one address five times a day whoever sends them, and hold up no code", async () => {
     const backend = await startBackend(engine);
     for (let i = 0; i < 7; i++) {
-      const door = await Door.paired(backend, await backend.signUp());
+      const door = await LockFixture.paired(backend, await backend.signUp());
       await door.give({ invite_email: "guest@example.com" });
     }
     await backend.signUp("guest@example.com");
@@ -52,7 +52,7 @@ describe.each(ENGINES)("invitations on %s", (engine) => {
     expect(backend.mails).toEqual([]);
     await backend.signUp("ben@example.org");
     const invite = async (owner, invite_email) =>
-      (await Door.paired(backend, owner)).give({ invite_email });
+      (await LockFixture.paired(backend, owner)).give({ invite_email });
     await invite(await backend.signUp("ada@example.com"), "guest@example.com");
     await eventually(() => expect(invitations(backend)).toHaveLength(1));
     await invite(await backend.signUp("guest@example.com"), "friend@example.com");

@@ -1,13 +1,13 @@
 import { randomUUID } from "node:crypto";
 import { describe, expect, it } from "vitest";
 import { bytes32, ENGINES, startBackend } from "./support/backend";
-import { Door, edited, groupBody, stamp } from "./support/door";
+import { LockFixture, edited, groupBody, stamp } from "./support/lockFixture";
 
 describe.each(ENGINES)("locks on %s", (engine) => {
   async function setUp() {
     const backend = await startBackend(engine);
     const owner = await backend.signUp();
-    const door = await Door.paired(backend, owner);
+    const door = await LockFixture.paired(backend, owner);
     await owner.news();
     return { backend, owner, door };
   }
@@ -55,7 +55,7 @@ describe.each(ENGINES)("locks on %s", (engine) => {
     expect((await owner.news()).locks).toMatchObject([{ id: door.id, group_id: null }]);
     const renamed = edited(group, { name: stamp(9) }, { name: "Site 2" });
     expect(await owner.call("saveGroup", { body: renamed })).toMatchObject({ deleted: true });
-    const late = await Door.paired(backend, owner);
+    const late = await LockFixture.paired(backend, owner);
     expect((await late.edit({ group_id: stamp(2) }, { group_id: group.id })).group_id).toBe(null);
     expect(await owner.call("listGroups")).toEqual([]);
   });

@@ -6,13 +6,13 @@ import { sql } from "kysely";
 import { describe, expect, it } from "vitest";
 import { logQuery } from "../src/queries/logs";
 import { ENGINES, eventually, startBackend } from "./support/backend";
-import { Door, edited, stamp } from "./support/door";
+import { LockFixture, edited, stamp } from "./support/lockFixture";
 
 describe.each(ENGINES)("logs on %s", (engine) => {
   async function setUp(limits) {
     const backend = await startBackend(engine);
     const owner = await backend.signUp();
-    const door = await Door.paired(backend, owner, limits);
+    const door = await LockFixture.paired(backend, owner, limits);
     const grant = await door.give({ pin: "482915" });
     await door.visit();
     const open = (times) => Array.from({ length: times }, () => door.lock.enterPin("482915"));
@@ -32,7 +32,7 @@ describe.each(ENGINES)("logs on %s", (engine) => {
 
   /** Rows straight into the table, with many ties in time and in sequence. */
   async function fill({ backend, owner, door }, count) {
-    const locks = [door.id, (await Door.paired(backend, owner)).id];
+    const locks = [door.id, (await LockFixture.paired(backend, owner)).id];
     const people = Array.from({ length: 7 }, () => randomUUID());
     const events = Array.from({ length: count }, (_, i) => ({
       ...{ id: randomUUID(), lock_id: locks[i % 2], seq: i >> 1, person_id: people[i % 9] ?? null },

@@ -1,6 +1,6 @@
 import { expect, it } from "vitest";
 import { bytes32, eventually, startBackend } from "./support/backend";
-import { Door } from "./support/door";
+import { LockFixture } from "./support/lockFixture";
 import { startSmtp } from "./support/smtp";
 
 function subjectOf({ headers }) {
@@ -23,7 +23,7 @@ it.each(["Zoë 🔑 שלום", '"><b>Ada</b>, eve@example.com', "Ada\r\nBcc: eve
     const owner = await backend.signUp();
     expect(subjectOf(received[0])).toContain(backend.codeFor(owner.email));
     const { display_name } = await owner.call("editAccount", { body: { display_name: name } });
-    await (await Door.paired(backend, owner)).give({ invite_email: "o'brien@example.com" });
+    await (await LockFixture.paired(backend, owner)).give({ invite_email: "o'brien@example.com" });
     await eventually(() => expect(received).toHaveLength(2));
     expect(received[1].to).toEqual(["o'brien@example.com"]);
     expect(subjectOf(received[1])).toBe("You have been given access in Smart Lock Manager");

@@ -1,7 +1,7 @@
 import { setTimeout as pause } from "node:timers/promises";
 import { expect, it } from "vitest";
 import { bytes32, eventually, startBackend } from "./support/backend";
-import { Door } from "./support/door";
+import { LockFixture } from "./support/lockFixture";
 import { startSmtp } from "./support/smtp";
 
 const STAGES = ["greeting", "sign-in", "sender", "recipient", "message"];
@@ -58,7 +58,7 @@ it("still takes the code in the newest mail after a later one could not be sent"
 
 it("saves a grant while its invitation hangs, and invites again after a refusal", async () => {
   const { smtp, backend, log } = await setUp();
-  const door = await Door.paired(backend, await backend.signUp());
+  const door = await LockFixture.paired(backend, await backend.signUp());
   let release;
   const released = new Promise((resolve) => (release = resolve));
   smtp.before = () => released.then(() => refuse(421));

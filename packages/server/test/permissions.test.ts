@@ -2,7 +2,7 @@ import { routes, toServerSchema } from "@smartlock/domain";
 import { toBase64 } from "@smartlock/protocol";
 import { describe, expect, it } from "vitest";
 import { ENGINES, eventually } from "./support/backend";
-import { addGateway, Door } from "./support/door";
+import { addGateway, LockFixture } from "./support/lockFixture";
 import { busySite } from "./support/site";
 
 const OWNER_ONLY = { owner: "ok" };
@@ -182,7 +182,7 @@ describe.each(ENGINES)("who may do what on %s", (engine) => {
   it("is not moved by a stranger's deleted group that has the id of a lock's group", async () => {
     const { backend, users, group } = await busySite(engine);
     await users.owner.call("saveGroup", { body: { ...group, deleted: true } });
-    const door = new Door(backend, users.stranger);
+    const door = new LockFixture(backend, users.stranger);
     door.intent.group_id = group.id;
     await door.pair();
     expect((await door.record()).group_id).toBe(group.id);

@@ -3,7 +3,7 @@ import pg from "pg";
 import { describe, expect, it } from "vitest";
 import { openEngine } from "../src/storage/engine";
 import { ENGINES, eventually, freshDatabase, runOnPostgres, startBackend } from "./support/backend";
-import { addGateway, Door, groupBody, tellNews } from "./support/door";
+import { addGateway, LockFixture, groupBody, tellNews } from "./support/lockFixture";
 
 // Only PostgreSQL serves several processes; on SQLite the same story runs through one.
 describe.each(ENGINES)("a phone and a gateway on separate servers, on %s", (engine) => {
@@ -14,7 +14,7 @@ describe.each(ENGINES)("a phone and a gateway on separate servers, on %s", (engi
       engine === "sqlite" ? [start()] : [start(), start()]
     );
     const owner = await near.signUp();
-    const door = await Door.paired(near, owner);
+    const door = await LockFixture.paired(near, owner);
     const socket = await (await addGateway(owner, [door])).connect(far);
     return { database, near, far, owner, door, socket };
   }

@@ -3,7 +3,7 @@ import { CARRIED_BYTES_PER_LOCK } from "@smartlock/domain";
 import { describe, expect, it, onTestFinished } from "vitest";
 import { ACCOUNT_LIMITS } from "../src/common/limits";
 import { DAY, ENGINES, startBackend } from "./support/backend";
-import { Door, edited, groupBody, stamp } from "./support/door";
+import { LockFixture, edited, groupBody, stamp } from "./support/lockFixture";
 
 const filler = (bytes) => randomBytes(bytes).toString("base64");
 
@@ -22,7 +22,7 @@ describe.each(ENGINES)("what an account may store on %s", (engine) => {
   async function setUp() {
     const backend = await startBackend(engine);
     const owner = await backend.signUp();
-    const door = await Door.paired(backend, owner);
+    const door = await LockFixture.paired(backend, owner);
     const used = async () =>
       (await backend.db.selectFrom("storage_used").selectAll().execute())[0].bytes;
     return { backend, owner, door, used };
@@ -66,7 +66,7 @@ describe.each(ENGINES)("what an account may store on %s", (engine) => {
   it("is limited in locks", async () => {
     const { backend, owner } = await setUp();
     lowerLimits({ locks: 1 });
-    await expect(Door.paired(backend, owner)).rejects.toThrow("too_many_locks");
+    await expect(LockFixture.paired(backend, owner)).rejects.toThrow("too_many_locks");
   });
 
   it("when used up, still lets access end, and loses no event", async () => {
@@ -75,7 +75,7 @@ describe.each(ENGINES)("what an account may store on %s", (engine) => {
     await door.visit();
     lowerLimits({ bytesAtFirst: await used(), bytesPerLock: 0 });
     await expect(door.give()).rejects.toThrow("account_full");
-    await expect(Door.paired(backend, owner)).rejects.toThrow("account_full");
+    await expect(LockFixture.paired(backend, owner)).rejects.toThrow("account_full");
     expect(await owner.outcome("saveGroup", { body: groupBody() })).toBe("409 account_full");
 
     door.lock.enterPin("482915");

@@ -1,12 +1,15 @@
 import { describe, expect, it } from "vitest";
 import { ENGINES, startBackend } from "./support/backend";
-import { Door } from "./support/door";
+import { LockFixture } from "./support/lockFixture";
 
 describe.each(ENGINES)("a recorded signature on %s", (engine) => {
   it("holds for its own route, record, body and session, and for five minutes", async () => {
     const backend = await startBackend(engine);
     const owner = await backend.signUp();
-    const [door, other] = [await Door.paired(backend, owner), await Door.paired(backend, owner)];
+    const [door, other] = [
+      await LockFixture.paired(backend, owner),
+      await LockFixture.paired(backend, owner),
+    ];
     const tablet = await backend.nobody.call("signIn", { body: owner.credentials });
     const thief = backend.caller(owner.token);
     const recorded = (name, request) => ({ ...request, headers: owner.signatureOf(name, request) });

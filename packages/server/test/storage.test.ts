@@ -4,14 +4,14 @@ import { join } from "node:path";
 import { describe, expect, it } from "vitest";
 import { backupDatabase } from "../src";
 import { ENGINES, startBackend, tempFolder } from "./support/backend";
-import { Door } from "./support/door";
+import { LockFixture } from "./support/lockFixture";
 import { restoredDatabase } from "./support/restore";
 
 describe.each(ENGINES)("storage on %s", (engine) => {
   it("keeps everything, the feed's epoch too, across a restart", async () => {
     const backend = await startBackend(engine);
     const owner = await backend.signUp();
-    await (await Door.paired(backend, owner)).give({ pin: "482915" });
+    await (await LockFixture.paired(backend, owner)).give({ pin: "482915" });
     const everything = await owner.news();
     await backend.server.close();
     const restarted = await startBackend(engine, { database: backend.database });
@@ -22,7 +22,7 @@ describe.each(ENGINES)("storage on %s", (engine) => {
   it("restores a backup made while running, under a new epoch each time", async () => {
     const backend = await startBackend(engine);
     const owner = await backend.signUp();
-    const door = await Door.paired(backend, owner);
+    const door = await LockFixture.paired(backend, owner);
     const grant = await door.give({ pin: "482915" });
     const { epoch, cursor } = await owner.news();
     const file = join(tempFolder(), "backup");

@@ -1,12 +1,12 @@
 import { describe, expect, it } from "vitest";
 import { bytes32, DAY, ENGINES, eventually, startBackend } from "./support/backend";
-import { addGateway, Door, groupBody, stamp } from "./support/door";
+import { addGateway, LockFixture, groupBody, stamp } from "./support/lockFixture";
 
 describe.each(ENGINES)("transfers on %s", (engine) => {
   async function setUp() {
     const backend = await startBackend(engine);
     const [seller, buyer] = [await backend.signUp(), await backend.signUp()];
-    const door = await Door.paired(backend, seller);
+    const door = await LockFixture.paired(backend, seller);
     async function send() {
       const body = door.transferBody(buyer);
       await seller.call("sendTransfer", { body });

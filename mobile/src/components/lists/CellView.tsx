@@ -1,2 +1,2 @@
-// The web's needs a repair, and has a file of its own.
+// A list row is a plain View on phones. CellView.web.tsx works around how browsers measure hidden rows.
 export { View as CellView } from "react-native";

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { bytes32, eventually, startBackend } from "./backend";
-import { addGateway, Door, groupBody } from "./door";
+import { addGateway, LockFixture, groupBody } from "./lockFixture";
 import { expect } from "vitest";
 
 /** One lock, with someone in every role towards it. */
@@ -18,7 +18,7 @@ export async function busySite(engine, options) {
     users[role] = await backend.signUp(`${role.toLowerCase()}@example.com`);
   }
   const { previousOwner, owner, appUser, revokedUser, recipient } = users;
-  const door = await Door.paired(backend, previousOwner);
+  const door = await LockFixture.paired(backend, previousOwner);
   const sale = await previousOwner.call("sendTransfer", { body: door.transferBody(owner) });
   await owner.call("acceptTransfer", sale);
   door.owner = owner;

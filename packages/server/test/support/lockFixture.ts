@@ -43,7 +43,7 @@ export const edited = (record, newStamps, fields) => ({
 });
 
 /** The reference lock, with as much of its owner's phone as it takes to drive the API by hand. */
-export class Door {
+export class LockFixture {
   id = randomUUID();
   hardwareId = `L-${randomBytes(4).toString("hex")}`;
   battery = 90;
@@ -79,7 +79,7 @@ export class Door {
   }
 
   static async paired(backend, owner, limits) {
-    const door = new Door(backend, owner, limits);
+    const door = new LockFixture(backend, owner, limits);
     await door.pair();
     return door;
   }
