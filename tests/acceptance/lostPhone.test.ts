@@ -33,7 +33,7 @@ test("“I lost a phone” goes on after a reload, until no old key or PIN opens
 
   await app.press("Back");
   await app.page.reload();
-  await app.see("It still opens 1 door. Replace the PIN of 2 people.");
+  await app.see("The phone still opens 1 door. Replace the PIN of 2 people.");
   await app.press("Continue");
   await app.press("Replace all");
   await app
@@ -44,4 +44,10 @@ test("“I lost a phone” goes on after a reload, until no old key or PIN opens
   await demo.sim.setLock(lock.hardware_id, { in_range: true });
   await app.see("No key or PIN that was on the lost phone opens a door.");
   expect(await demo.sim.keypad(lock.hardware_id, "482915")).toBe(false);
+
+  await app.press("Back");
+  await app.press("Settings");
+  await app.press(/^I lost a phone/);
+  await app.press("See what is left");
+  await app.see("New PINs to send");
 });

@@ -40,12 +40,14 @@ it("leaves nothing on the lost phone that opens a door, reads a PIN or gets back
   await expect(
     lost.act(({ auth }) => auth.recover(lost.email, recoveryKey, "the finder's password"))
   ).rejects.toMatchObject({ code: "wrong_recovery_key" });
-  expect(progressOf(owner).remaining).toBe("It still opens 1 door. Replace the PIN of 1 person.");
+  expect(progressOf(owner).remaining).toBe(
+    "The phone still opens 1 door. Replace the PIN of 1 person."
+  );
   expect(noticesOf(owner, ada)).toEqual(["lost_pin"]);
 
   await owner.act(({ grants }) => grants.replacePins([ada]));
   expect(progressOf(owner).remaining).toBe(
-    "It still opens 1 door. The old PIN of 1 person works until the locks sync."
+    "The phone still opens 1 door. The old PIN of 1 person works until the locks sync."
   );
   await walkUp(world, guest);
   expect(progressOf(owner).remaining).toBeNull();
@@ -108,7 +110,7 @@ it("retires an app user's keys to other owners' doors", async () => {
   owner.setOnline(false);
   const guest = await world.phone(lost.email);
   await lockOut(guest);
-  expect(progressOf(guest).remaining).toBe("It still opens 1 door.");
+  expect(progressOf(guest).remaining).toBe("The phone still opens 1 door.");
 
   await goOnline(world, owner);
   expect(progressOf(guest).remaining).toBeNull();

@@ -1,7 +1,7 @@
 import { describe, expect, it } from "vitest";
 import { PASSWORD } from "../support/phone";
 import { scene } from "../support/scene";
-import { edit, goOnline, HOUR, remotePhone, revoke, unlock, walkUp } from "./steps";
+import { goOnline, HOUR, remotePhone, revoke, walkUp } from "./steps";
 
 async function awayFromLock(options) {
   const setting = await scene(options);

@@ -74,7 +74,7 @@ export function selectLostPhone(
   const awaitingLocks = peopleWith((grant) => stillOpensForLostPin(grant) && !hasLostPin(grant));
   const doors = locks.length + sharedDoors.length;
   const remaining = compact([
-    doors > 0 && `It still opens ${count(doors, "door")}.`,
+    doors > 0 && `The phone still opens ${count(doors, "door")}.`,
     pinsToReplace.length > 0 &&
       `Replace the PIN of ${count(pinsToReplace.length, "person", "people")}.`,
     awaitingLocks.length > 0 &&

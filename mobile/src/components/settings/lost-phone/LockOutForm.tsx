@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import { useState, type PropsWithChildren, type ReactElement } from "react";
 import { confirmedPassword, NewPasswordFields, NO_PASSWORD } from "@/components/auth/AuthFields";
 import { FormProblem } from "@/components/forms/FormProblem";
 import { IDENTITY_FIELDS, IdentityFields, NO_CHECK } from "@/components/settings/IdentityFields";
@@ -6,7 +6,7 @@ import { Banner, Button, Screen, Text } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
 import { useClient } from "@/hooks/useClient";
 
-export function LockOutForm(): ReactElement {
+export function LockOutForm({ children }: PropsWithChildren): ReactElement {
   const { account } = useClient();
   const [check, setCheck] = useState(NO_CHECK);
   const [chosen, setChosen] = useState(NO_PASSWORD);
@@ -26,6 +26,7 @@ export function LockOutForm(): ReactElement {
         </>
       }
     >
+      {children}
       <Text tone="secondary">
         This signs out every other device, cancels open transfers, and replaces your password, your
         recovery key and every lock’s key. Then you replace the PINs that the phone could show.

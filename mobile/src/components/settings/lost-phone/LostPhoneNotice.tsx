@@ -11,7 +11,7 @@ export function LostPhoneNotice(): ReactElement | null {
       tone="warning"
       title="Lost phone"
       message={remaining}
-      action={{ label: "Continue", onPress: () => router.push("/lost-phone") }}
+      action={{ label: "Continue", onPress: () => router.push("/lost-phone?resume=1") }}
     />
   );
 }

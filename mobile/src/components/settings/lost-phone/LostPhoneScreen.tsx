@@ -1,27 +1,35 @@
+import { format } from "date-fns";
+import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { OnceLoaded } from "@/components/shell/OnceLoaded";
-import { Button, Screen } from "@/components/ui";
+import { Banner, Screen } from "@/components/ui";
 import { LockOutForm } from "./LockOutForm";
 import { LostPhoneSteps } from "./LostPhoneSteps";
 import { useLostPhone } from "./useLostPhone";
 
 export function LostPhoneScreen(): ReactElement {
+  const { resume } = useLocalSearchParams<{ resume?: string }>();
   const progress = useLostPhone();
-  // The start of the run that the user left to begin another.
-  const [leftRun, setLeftRun] = useState<number | null>(null);
-  if (!progress || progress.startedAt === leftRun) return <LockOutForm />;
+  // Someone who has lost a second phone must not be greeted by the first one's "Done".
+  const [earlierStart, setEarlierStart] = useState(resume ? undefined : progress?.startedAt);
+  if (progress && progress.startedAt !== earlierStart) {
+    return (
+      <Screen title="Lost phone" back scroll>
+        <OnceLoaded what="your locks">
+          <LostPhoneSteps progress={progress} />
+        </OnceLoaded>
+      </Screen>
+    );
+  }
   return (
-    <Screen title="Lost phone" back scroll>
-      <OnceLoaded what="your locks">
-        <LostPhoneSteps progress={progress}>
-          <Button
-            label="I lost another phone"
-            variant="outline"
-            compact
-            onPress={() => setLeftRun(progress.startedAt)}
-          />
-        </LostPhoneSteps>
-      </OnceLoaded>
-    </Screen>
+    <LockOutForm>
+      {progress && (
+        <Banner
+          tone="neutral"
+          message={`You shut a phone out on ${format(progress.startedAt, "d MMM yyyy")}. Go on below only if you have lost another.`}
+          action={{ label: "See what is left", onPress: () => setEarlierStart(undefined) }}
+        />
+      )}
+    </LockOutForm>
   );
 }

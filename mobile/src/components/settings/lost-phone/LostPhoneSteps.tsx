@@ -1,15 +1,13 @@
 import type { LostPhoneProgress } from "@smartlock/client";
 import { format } from "date-fns";
 import { router } from "expo-router";
-import type { PropsWithChildren, ReactElement } from "react";
+import type { ReactElement } from "react";
 import { Banner, ListRow } from "@/components/ui";
 import { PersonRow } from "./PersonRow";
 import { PinSteps } from "./PinSteps";
 import { StepCard } from "./StepCard";
 
-type Props = PropsWithChildren<{ progress: LostPhoneProgress }>;
-
-export function LostPhoneSteps({ progress, children }: Props): ReactElement {
+export function LostPhoneSteps({ progress }: { progress: LostPhoneProgress }): ReactElement {
   const { startedAt, remaining, locks, sharedDoors, toReview } = progress;
   return (
     <>
@@ -21,9 +19,7 @@ export function LostPhoneSteps({ progress, children }: Props): ReactElement {
         title="Your account"
         text={`Other devices were signed out, and the password and keys replaced, on ${format(startedAt, "d MMM yyyy 'at' HH:mm")}.`}
         items={[]}
-      >
-        {children}
-      </StepCard>
+      />
       <StepCard
         title="Lock keys"
         text={
