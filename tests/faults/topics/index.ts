@@ -5,6 +5,7 @@ import { connections } from "./connections";
 import { convergence } from "./convergence";
 import { crashes } from "./crashes";
 import { doorUse } from "./doorUse";
+import { lockCondition } from "./lockCondition";
 import { ownership } from "./ownership";
 import { replays } from "./replays";
 import { restores } from "./restores";
@@ -26,6 +27,7 @@ import { stillOpens } from "./stillOpens";
 export const TOPICS = [
   access,
   doorUse,
+  lockCondition,
   ownership,
   connections,
   crashes,
