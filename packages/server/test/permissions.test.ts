@@ -100,9 +100,10 @@ async function expectStolenTokensToChangeNothing({ backend, users, door, request
 /** What each message gets from a socket that has not said who it is, a phone's and a gateway's. */
 const SOCKET_OUTCOMES = {
   phone: { message: { token: "unknown" }, nobody: 4401, phone: 1008, gateway: 1008 },
-  gateway: { message: { token: "unknown" }, nobody: 4401, phone: 1008, gateway: 1008 },
+  gateway: { message: { token: "unknown" }, nobody: 4404, phone: 1008, gateway: 1008 },
   ping: { message: {}, nobody: 4401, phone: null, gateway: null },
   relayed: { message: { id: 1, data: null }, nobody: 4401, phone: 1008, gateway: null },
+  lost: { message: { hardware_id: "L-0" }, nobody: 4401, phone: 1008, gateway: null },
   news: { message: { hardware_id: "L-0", news: 1 }, nobody: 4401, phone: 1008, gateway: null },
 };
 
@@ -162,7 +163,8 @@ describe.each(ENGINES)("who may do what on %s", (engine) => {
     for (const [type, token] of Object.entries(hellos)) {
       const socket = backend.openSocket();
       socket.send({ type, token });
-      await eventually(() => expect(socket).toMatchObject({ closedWith: 4401, received: [] }));
+      const closedWith = SOCKET_OUTCOMES[type].nobody;
+      await eventually(() => expect(socket).toMatchObject({ closedWith, received: [] }));
     }
   });
 
