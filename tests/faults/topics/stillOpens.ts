@@ -1,7 +1,9 @@
 import assert from "node:assert/strict";
 import { isDeepStrictEqual } from "node:util";
+import { ALWAYS } from "../../support/phone";
 import { grantsOn } from "../actors";
 import { FIELDS } from "../grantValues";
+import { PINS } from "./access";
 
 /** A phone's idea of the server's time can be this far out. */
 const LEEWAY_MS = 5000;
@@ -31,6 +33,31 @@ function opensTooMuch(row, grant, pin, now) {
   );
 }
 
+/** Gives or widens access, and ends it again while its receipt cannot have come back. */
+async function endUnconfirmed(history, lock) {
+  const { dice, phones, gateway, world, start } = history;
+  const owner = dice.pick(phones.filter((phone) => !phone.isDead && phone.lock(lock)));
+  if (!owner) return;
+  const { grants } = owner.client;
+  const values = { pin: dice.pick(PINS.slice(2)), schedule: ALWAYS };
+  const draft = { ...values, holder_name: "Someone", contact: null, invite_email: null };
+  let ids = dice.sample(grantsOn(owner, lock), dice.below(2)).map(({ id }) => id);
+  const radios = [...phones, gateway].filter(Boolean).map(({ radio }) => [radio, radio.fault]);
+  for (const [radio] of radios) radio.fault = () => "disconnect_after";
+  dice.pick(phones).radio.setState("on");
+
+  if (ids.length > 0) start(grants.edit(ids, { ...values, paused: false }));
+  else start(grants.create([{ lock_id: lock.id, draft }]).then((made) => (ids = made)));
+  await world.settle(300);
+  history.tell("check", lock);
+  const change = dice.pick([null, { paused: true }, { pin: "60271948" }]);
+  if (!owner.isDead) start(change ? grants.edit(ids, change) : grants.revoke(ids));
+  for (const [radio] of radios) radio.fault = () => "disconnect";
+  await world.settle(60);
+  history.tell("check", lock);
+  for (const [radio, fault] of radios) radio.fault = fault;
+}
+
 /** "Still opens" is said of every door that opens for what was ended, and of no other. */
 export function stillOpens(history) {
   /** By phone, each stamped value and tag that it has shown. */
@@ -57,6 +84,8 @@ export function stillOpens(history) {
     worstSkewMs = Math.max(worstSkewMs, Math.abs(phone.clockSkewMs));
     const leeway = LEEWAY_MS + 2 * worstSkewMs;
     const lockLag = Math.max(0, -phone.lock(lock).clock_error_minutes * 60_000);
+    if (status.detail?.startsWith("Does not open the door yet."))
+      assert.equal(row, undefined, "Said not to open, but it is on the lock");
     if (status.detail?.startsWith("Still opens")) {
       assert.ok(
         opensTooMuch(flash.rowAtRev.get(held.rev), grant, pin, now - leeway - lockLag),
@@ -75,6 +104,8 @@ export function stillOpens(history) {
   }
 
   return {
+    steps: { endUnconfirmed: [5, endUnconfirmed] },
+
     check(lock) {
       for (const phone of history.phones) {
         const grants = grantsOn(phone, lock);
