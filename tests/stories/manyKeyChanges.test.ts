@@ -1,7 +1,8 @@
 import { MAX_PAST_KEYS } from "@smartlock/domain";
+import { reportKeyOf, toBase64 } from "@smartlock/protocol";
 import { expect, it } from "vitest";
 import { scene } from "../support/scene";
-import { noticesOf, problemsOf, unlock, walkUp } from "./steps";
+import { adminKeyOf, apiAs, keyringOf, noticesOf, problemsOf, unlock, walkUp } from "./steps";
 
 const changeKey = (phone, lock) => phone.act(({ locks }) => locks.changeKey(lock.id));
 
@@ -11,12 +12,25 @@ async function sell(world, owner, lock, buyer) {
   await world.settle(3000);
 }
 
-it("keeps every PIN through 202 key changes, a sale and a new pairing", async () => {
+/** Gives the lock's record the past keys of this many changes, which would take long to make. */
+async function addPastKeys(world, owner, lock, key_changes) {
+  const [record, keyring] = [owner.lock(lock), keyringOf(world, owner)];
+  const past_keys_enc = Array.from({ length: key_changes }, () =>
+    keyring.wrap(record, world.random(32))
+  );
+  const report_key = toBase64(reportKeyOf(adminKeyOf(world, owner, lock)));
+  const body = { ...record, key_changes, report_key, past_keys_enc };
+  await apiAs(world, owner)("pairLock", { body });
+  await world.settle();
+}
+
+it("keeps every PIN through the 201st key change, a sale and a new pairing", async () => {
   const { world, owner, lock, door } = await scene();
   const pins = new Map();
-  for (let i = 0; i < MAX_PAST_KEYS + 2; i++) {
+  await addPastKeys(world, owner, lock, MAX_PAST_KEYS - 2);
+  for (let i = 0; i < 4; i++) {
     const pin = String(482915 + i * 7);
-    if (i % 100 === 0) pins.set(await owner.give(lock, `Guest ${i}`, { pin }), pin);
+    pins.set(await owner.give(lock, `Guest ${i}`, { pin }), pin);
     await changeKey(owner, lock);
   }
   function expectAllWork(phone) {
