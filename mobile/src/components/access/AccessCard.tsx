@@ -14,11 +14,15 @@ export function AccessCard({ access }: { access: AccessView }): ReactElement {
       <Row gap="md">
         <IconBadge icon={past ? "key-outline" : "key"} tone={past ? "neutral" : "accent"} />
         <Column grow gap="xs">
-          <Text variant="subheading">{lock.name}</Text>
+          <Row>
+            <Column grow>
+              <Text variant="subheading">{lock.name}</Text>
+            </Column>
+            <LeaveMenu access={access} />
+          </Row>
           <Text variant="small" tone="secondary">{`From ${access.owner_name}`}</Text>
           <Badge label={status.label} tone={status.tone === "good" ? "success" : status.tone} />
         </Column>
-        <LeaveMenu access={access} />
       </Row>
       {!access.revoked && (
         <LabelledValue

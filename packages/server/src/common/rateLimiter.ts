@@ -17,7 +17,6 @@ const RATES = {
   codesByClient: { max: 500, windowMs: HOUR_MS, what: "codes" },
   invitesByRecipient: { max: 5, windowMs: DAY_MS, what: "invitations to this address" },
   /** The rest are by account. */
-
   transfers: { max: 10_000, windowMs: HOUR_MS, what: "transfer requests" },
   unlocks: { max: 6000, windowMs: MINUTE_MS, what: "unlock requests" },
 };

@@ -1,7 +1,6 @@
 import type { FastifyInstance } from "fastify";
 import helmet from "helmet";
 
-// Built once: Fastify's own helmet plugin builds this again for every request.
 const pageHeaders = helmet({
   contentSecurityPolicy: {
     directives: {

@@ -2,7 +2,7 @@ import websocket from "@fastify/websocket";
 import { SOCKET_PATH } from "@smartlock/domain";
 import type { FastifyInstance } from "fastify";
 import { SIZE_LIMITS } from "../common/limits";
-import { Realtime } from "../realtime/realtime";
+import type { Realtime } from "../realtime/realtime";
 import { SendBacklog } from "../realtime/sendBacklog";
 
 /** Shutdown waits this long for a peer that does not answer the closing handshake. */

@@ -1,6 +1,6 @@
 import type { RouteBody, RouteName, RouteQuery, RouteReply, routes } from "@smartlock/domain";
 import type { Session } from "../queries/sessions";
-import { Realtime } from "../realtime/realtime";
+import type { Realtime } from "../realtime/realtime";
 import type { Context } from "../rules/context";
 
 export interface Services extends Context {

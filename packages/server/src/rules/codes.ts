@@ -3,7 +3,7 @@ import { hashSecret, toHex } from "@smartlock/protocol";
 import { HttpError, tooMany } from "../common/errors";
 import { clearCode, findCode, putCode } from "../queries/codes";
 import type { Db } from "../storage/tables";
-import { Write } from "../storage/write";
+import type { Write } from "../storage/write";
 import type { Context } from "./context";
 
 const CODE_LIFETIME_MINUTES = 10;

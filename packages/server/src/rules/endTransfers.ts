@@ -1,6 +1,6 @@
 import type { Transfer } from "@smartlock/domain";
 import { closePendingTransfers } from "../queries/transfers";
-import { Write } from "../storage/write";
+import type { Write } from "../storage/write";
 import { announce } from "./announce";
 
 export async function endTransfer(

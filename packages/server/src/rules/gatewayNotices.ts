@@ -1,5 +1,5 @@
 import type { Lock } from "@smartlock/domain";
-import { Write } from "../storage/write";
+import type { Write } from "../storage/write";
 
 type LinkedLock = Pick<Lock, "id" | "gateway_id">;
 

@@ -1,7 +1,7 @@
 import { deleteGatewayRow, type GatewayRow } from "../queries/gateways";
 import { changeLock, findLocks, lockIdsBy, type StoredLock } from "../queries/locks";
 import { addTombstone } from "../queries/tombstones";
-import { Write } from "../storage/write";
+import type { Write } from "../storage/write";
 import { announce } from "./announce";
 import { refreshGateway } from "./gatewayNotices";
 import { writeLocks } from "./saveLock";

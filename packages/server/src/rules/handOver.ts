@@ -3,7 +3,7 @@ import { moveEventsToOwner } from "../queries/events";
 import { findAppUserGrants, findGrants } from "../queries/grants";
 import { changeLock } from "../queries/locks";
 import type { TransferRow } from "../queries/transfers";
-import { Write } from "../storage/write";
+import type { Write } from "../storage/write";
 import { authorisedLock } from "./authorise";
 import { detachFromOwner, saveLock } from "./saveLock";
 import { reconcileGrant, storeGrants } from "./storeGrants";

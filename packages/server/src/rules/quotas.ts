@@ -1,4 +1,5 @@
 import { DAY_MS } from "@smartlock/domain";
+import { isEqual } from "es-toolkit";
 import { conflict, tooLarge, type HttpError } from "../common/errors";
 import { ACCOUNT_LIMITS, RECORD_LIMITS } from "../common/limits";
 import type { LockRecord } from "../queries/locks";
@@ -48,7 +49,12 @@ export async function admitLockChange(
   before: LockRecord,
   after: LockRecord
 ): Promise<void> {
-  if (before.key_id === after.key_id) return;
+  const keysOf = (lock: LockRecord): unknown => [
+    lock.admin_key_enc,
+    lock.past_keys_enc,
+    lock.key_frames,
+  ];
+  if (isEqual(keysOf(before), keysOf(after))) return;
   requireRealKeySizes(after);
   await addStorageUsed(db, after.owner_id, bytesOf(after) - bytesOf(before));
 }

@@ -9,7 +9,7 @@ import {
   type SessionChoice,
 } from "../queries/sessions";
 import { addTombstone } from "../queries/tombstones";
-import { Write } from "../storage/write";
+import type { Write } from "../storage/write";
 import type { Context } from "./context";
 
 const LAST_SEEN_PRECISION_MS = 10 * MINUTE_MS;

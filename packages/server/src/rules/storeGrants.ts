@@ -37,11 +37,8 @@ export async function storeGrants(write: Write, all: GrantChange[]): Promise<voi
   const updated = edited.filter(({ before }) => before).map(({ after }) => after);
   await insertGrants(write.db, added);
   await updateGrants(write.db, updated);
-  const growth = sumBy(
-    edited,
-    ({ before, after }) => bytesOf(after.intent) + (before ? -bytesOf(before.intent) : ROW_BYTES)
-  );
-  if (edited[0]) await addStorageUsed(write.db, edited[0].lock.owner_id, growth);
+  if (changes[0])
+    await addStorageUsed(write.db, changes[0].lock.owner_id, sumBy(changes, bytesAdded));
 
   // New grants count too, since a lock's events may reach the server before their grant does.
   const withNewPerson = edited
@@ -58,4 +55,11 @@ export async function storeGrants(write: Write, all: GrantChange[]): Promise<voi
     lockIds: uniq(frameChanges.map(({ lock }) => lock.id)),
   });
   await announce(write, { type: "grants", changes });
+}
+
+/** A grant's first frame counts with it. Later ones count only when they are parked beside another. */
+function bytesAdded({ before, after }: GrantChange): number {
+  if (!before) return bytesOf([after.intent, after.frames]) + ROW_BYTES;
+  const furtherFrames = after.frames.slice(Math.max(1, before.frames.length));
+  return bytesOf(after.intent) - bytesOf(before.intent) + sumBy(furtherFrames, bytesOf);
 }

@@ -1,6 +1,6 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
 import { chunk } from "es-toolkit";
-import { Write } from "./write";
+import type { Write } from "./write";
 
 type Work<T> = (write: Write) => Promise<T>;
 
