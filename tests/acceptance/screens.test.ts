@@ -74,11 +74,13 @@ test("a device that does not know a lock's time zone changes no times there, and
   const schedule = { from: null, to: "2090-03-01T11:00", weekly: [] };
   await owner.givePin([lock.id], "Ada", "482915", { schedule });
   const app = await openApp(demo);
-  await app.context.addInitScript(`{
-    const construct = (Format, [locale, options]) =>
-      new Format(locale, options?.timeZone === "Asia/Tokyo" ? { timeZone: "Nowhere" } : options);
-    Intl.DateTimeFormat = new Proxy(Intl.DateTimeFormat, { construct });
-  }`);
+  await app.context.route("**/_expo/**/*.js", async (route) => {
+    const script = await (await route.fetch()).text();
+    await route.fulfill({
+      contentType: "text/javascript",
+      body: script.replaceAll("Asia/Tokyo|", "Asia/Other|"),
+    });
+  });
   await app.page.reload();
   await app.signIn();
 

@@ -1,4 +1,4 @@
-import { HOUR_MS, type Cursor } from "@smartlock/domain";
+import { clockErrorMinutes, HOUR_MS, type Cursor } from "@smartlock/domain";
 import {
   advanceCursor,
   isFromEarlierPairing,
@@ -32,12 +32,13 @@ export function keepReport(
   read: ReportBody["read"]
 ): void {
   const earlier = context.db.tables.report.ofLock(lockId);
+  const isBeforeLastSync = clockErrorMinutes(context.now(), context.profile().synced_at ?? 0) < 0;
   tx.save("report", {
     id: context.newId(),
     lock_id: lockId,
     report: toBase64(report),
     read,
-    read_at: context.now(),
+    read_at: isBeforeLastSync ? null : context.now(),
     order: earlier.reduce((last, { order }) => Math.max(last, order), 0) + 1,
   });
 }

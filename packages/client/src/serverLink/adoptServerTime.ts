@@ -13,6 +13,7 @@ export async function adoptServerTime(context: StorageContext, serverNow: number
       if (isClockWrong({ clock_error_minutes: clockErrorMinutes(error, 0) })) {
         for (const { record, op } of db.tables.grant.pending())
           tx.put("grant", record, { ...op, misdated: true });
+        for (const report of db.tables.report.all()) tx.put("report", { ...report, read_at: null });
       }
       const profile = context.profile();
       tx.put("profile", { ...profile, clock_offset: profile.clock_offset - error });

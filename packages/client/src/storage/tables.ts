@@ -39,7 +39,8 @@ const storedReportSchema = z.object({
   report: z.string(),
   /** The stretch of the lock's changes and events that the report covers. */
   read: z.object({ from: cursorSchema, to: cursorSchema }).nullable(),
-  read_at: z.number(),
+  /** Null if this device's clock was wrong. */
+  read_at: z.number().nullable(),
   order: z.number(),
 });
 export type StoredReport = z.infer<typeof storedReportSchema>;

@@ -101,8 +101,9 @@ export const lockRoutes = {
       "Hand in the lock's signed reports, oldest first; those that prove nothing are ignored",
     unsigned: true,
     body: z.object({
+      /** `read_at` is null if the carrier has found that its clock was wrong. */
       reports: z
-        .array(z.object({ report: sealedMessageSchema, read_at: instantSchema }))
+        .array(z.object({ report: sealedMessageSchema, read_at: instantSchema.nullable() }))
         .min(1)
         .max(REPORT_BATCH_LIMIT),
     }),

@@ -4,7 +4,7 @@ import {
   UNLOCK_TIMEOUT_MESSAGE,
   type GrantIntent,
 } from "@smartlock/domain";
-import { readHeader } from "@smartlock/protocol";
+import { readHeader, timeOfReading } from "@smartlock/protocol";
 import { attempt } from "es-toolkit";
 import { conflict, HttpError, invalid } from "../common/errors";
 import { framesWithin } from "../presenters/frames";
@@ -37,7 +37,9 @@ export const carrierHandlers: Handlers<"listFrames" | "uploadReports" | "remoteU
       const { lock } = await authorisedLockAndGrants(write.db, caller, "lock.uploadReports", id);
       const readings = body.reports.flatMap(({ report: text, read_at }) => {
         const report = verifiedReport(lock, Buffer.from(text, "base64"));
-        return report ? [{ report, readAt: read_at }] : [];
+        return report
+          ? [{ report, readAt: timeOfReading(lock.record, report, read_at, write.now) }]
+          : [];
       });
       const { record } = await ingestReports(write, lock, readings, "ble_sync");
       return { cursor: record.cursor };
