@@ -164,7 +164,7 @@ describe("at the lock", () => {
   it("shows toggle mode as waiting until the lock confirms it", async () => {
     const { world, owner, lock, door } = await scene();
     owner.radio.setState("off");
-    await owner.act(({ locks }) => locks.setToggleMode(lock.id, true));
+    await owner.act(({ locks }) => locks.changeSettings([lock.id], { toggle_mode: true }));
     expect(owner.lock(lock)).toMatchObject({ toggle_mode: true, settings_waiting: true });
     await walkUp(world, owner);
     expect(owner.lock(lock).settings_waiting).toBe(false);

@@ -96,7 +96,9 @@ describe("a door in toggle mode", () => {
   async function inToggleMode(makeScene) {
     const made = await makeScene();
     await made.owner.give(made.lock, "Ada", { pin: PIN });
-    await made.owner.act(({ locks }) => locks.setToggleMode(made.lock.id, true));
+    await made.owner.act(({ locks }) =>
+      locks.changeSettings([made.lock.id], { toggle_mode: true })
+    );
     await made.world.settle(3000);
     return {
       ...made,
@@ -130,7 +132,7 @@ describe("a door in toggle mode", () => {
     expect(owner.lock(lock).problems[0].text).toBe("Left open since Mon 1 Mar 2027, 10:00");
 
     owner.radio.setState("off");
-    await owner.act(({ locks }) => locks.setToggleMode(lock.id, false));
+    await owner.act(({ locks }) => locks.changeSettings([lock.id], { toggle_mode: false }));
     expect(owner.lock(lock).open_now).toBeNull();
     expect(owner.lock(lock).problems[0].text).toContain("May have been left open");
     await walkUp(world, owner);

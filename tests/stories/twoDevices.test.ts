@@ -25,7 +25,7 @@ it("loses nothing when two devices are offline in turn", async () => {
   await goOnline(world, tablet);
   await edit(owner, ada, { holder_name: "Ada L." });
   await revoke(owner, ben);
-  await owner.act(({ locks }) => locks.setToggleMode(lock.id, true));
+  await owner.act(({ locks }) => locks.changeSettings([lock.id], { toggle_mode: true }));
   await goOnline(world, owner);
 
   for (const phone of both) {

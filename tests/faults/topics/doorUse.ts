@@ -18,7 +18,7 @@ export const doorUse = () => ({
     toggleMode: [
       1,
       byOwner(({ dice }, lock, { client }) =>
-        client.locks.setToggleMode(lock.id, dice.chance(0.5))
+        client.locks.changeSettings([lock.id], { toggle_mode: dice.chance(0.5) })
       ),
     ],
   },

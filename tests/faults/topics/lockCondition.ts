@@ -35,7 +35,9 @@ export const lockCondition = (history) => ({
     holdOpen: [
       2,
       async (_, lock) => {
-        byOwner((_, __, { client }) => client.locks.setToggleMode(lock.id, true))(history, lock);
+        byOwner((_, __, { client }) =>
+          client.locks.changeSettings([lock.id], { toggle_mode: true })
+        )(history, lock);
         await history.world.settle(1500);
         lock.door.keypad(PINS[0]);
       },

@@ -20,7 +20,7 @@ export function TimeZoneRow({ lock }: { lock: LockView }): ReactElement {
           "Weekly hours follow the new zone. Start and end dates stay the same moments, so their clock times may read differently.",
         confirmLabel: "Change zone",
       }));
-    if (sure) await locks.setTimeZone(lock.id, zone);
+    if (sure) await locks.changeSettings([lock.id], { time_zone: zone });
   });
 
   return (

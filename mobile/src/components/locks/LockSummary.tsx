@@ -1,5 +1,5 @@
 import { mayBeHeldOpen, type LockView } from "@smartlock/client";
-import { RELOCK_MS, UNGROUPED } from "@smartlock/domain";
+import { lockCan, RELOCK_MS, unconfirmedSettings, UNGROUPED } from "@smartlock/domain";
 import { useState, type ReactElement } from "react";
 import { GroupPicker } from "@/components/groups/GroupPicker";
 import { useMoveLocks } from "@/components/groups/useMoveLocks";
@@ -46,7 +46,7 @@ export function LockSummary({ lockId }: { lockId: string }): ReactElement | null
         </Row>
         <Column gap="xs">
           <NameAndGroup lock={lock} />
-          <ToggleModeRow lock={lock} />
+          {lockCan(lock, "toggle_mode") && <ToggleModeRow lock={lock} />}
         </Column>
       </Card>
     </Column>
@@ -94,9 +94,10 @@ function NameAndGroup({ lock }: { lock: LockView }): ReactElement {
 
 function ToggleModeRow({ lock }: { lock: LockView }): ReactElement {
   const client = useClient();
-  const change = useAction((on: boolean) => client.locks.setToggleMode(lock.id, on));
-  const waiting =
-    lock.settings_waiting && lock.settings_held?.toggle_mode !== lock.stamps.toggle_mode;
+  const change = useAction((on: boolean) =>
+    client.locks.changeSettings([lock.id], { toggle_mode: on })
+  );
+  const waiting = unconfirmedSettings(lock, lock.settings_held).includes("toggle_mode");
   const behaviour = lock.toggle_mode
     ? "Each use opens the door or locks it again."
     : `The door relocks after ${RELOCK_MS / 1000} seconds.`;

@@ -79,7 +79,7 @@ export function addLockCommands(program: Command): void {
     .description("on: each use flips the lock between open and locked; off: it relocks after 5 s")
     .action(
       changing("lock", (run, { id }, mode: string) =>
-        run.client.locks.setToggleMode(id, mode === "on")
+        run.client.locks.changeSettings([id], { toggle_mode: mode === "on" })
       )
     );
   locks

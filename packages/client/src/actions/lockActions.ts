@@ -1,11 +1,4 @@
-import {
-  accept,
-  lockNameSchema,
-  Refusal,
-  timeZoneSchema,
-  type Lock,
-  type LockField,
-} from "@smartlock/domain";
+import { accept, lockNameSchema, Refusal, type Lock, type LockField } from "@smartlock/domain";
 import { groupRecords } from "../rules/groups";
 import { withLockField } from "../rules/stamping";
 import { isRefusal } from "../serverLink/api";
@@ -57,11 +50,6 @@ export function createLockActions(current: () => ActionContext): LockActions {
       ),
 
     changeSettings: async (lockIds, changes) => changeSettings(current(), lockIds, changes),
-
-    setToggleMode: async (lockId, on) => setField(current(), [lockId], "toggle_mode", () => on),
-
-    setTimeZone: async (lockId, zone) =>
-      setField(current(), [lockId], "time_zone", () => accept(timeZoneSchema, zone, "time_zone")),
 
     unlock: async (lockId, options) =>
       moveBolt(current(), lockId, { op: "unlock", keep_open: options?.keepOpen }),

@@ -100,8 +100,6 @@ export interface LockActions {
   move(lockIds: string[], groupId: string | null): Promise<void>;
   /** Changes all of the locks or, if one lacks a setting, none. */
   changeSettings(lockIds: string[], changes: Partial<Settings>): Promise<void>;
-  setToggleMode(lockId: string, on: boolean): Promise<void>;
-  setTimeZone(lockId: string, timeZone: string): Promise<void>;
   /**
    * For owners and app users. Resolves on the lock's own answer, and is never queued. Like any
    * credential it locks a door that toggle mode holds open, unless `keepOpen` is set.
