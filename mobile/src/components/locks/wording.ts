@@ -27,10 +27,11 @@ export function batteryReading({
   return { icon: "battery-dead", label, tone: battery === "low" ? "warning" : "danger" };
 }
 
-export function gatewayReading({ gateway_id, online }: LockView): Reading {
+export function gatewayReading({ gateway_id, online, problems }: LockView): Reading {
   if (online) return { icon: "wifi", label: "Online", tone: "success" };
+  const label = problems.some(({ kind }) => kind === "unreachable") ? "Out of reach" : "Offline";
   return gateway_id
-    ? { icon: "cloud-offline-outline", label: "Offline", tone: "warning" }
+    ? { icon: "cloud-offline-outline", label, tone: "warning" }
     : { icon: "cloud-offline-outline", label: "No gateway", tone: "neutral" };
 }
 
