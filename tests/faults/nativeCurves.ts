@@ -2,20 +2,30 @@
 import crypto from "node:crypto";
 import { ed25519 as noble } from "@noble/curves/ed25519.js";
 
-const text = (bytes) => Buffer.from(bytes).toString("base64url");
+/** A secret key goes in as PKCS #8, since newer Nodes refuse a JWK without its public half. */
+const PKCS8_PREFIXES = {
+  Ed25519: "302e020100300506032b657004220420",
+  X25519: "302e020100300506032b656e04220420",
+};
 const keys = new Map();
 
-function keyOf(crv, { d, x }) {
-  const name = `${crv} ${d} ${x}`;
+function keyOf(create, input) {
+  const name = JSON.stringify(input.key);
   if (keys.size > 1000) keys.clear();
-  const create = d ? crypto.createPrivateKey : crypto.createPublicKey;
-  if (!keys.has(name))
-    keys.set(name, create({ format: "jwk", key: { kty: "OKP", crv, d, x: x ?? "" } }));
+  if (!keys.has(name)) keys.set(name, create(input));
   return keys.get(name);
 }
 
-const secretKey = (crv, secret) => keyOf(crv, { d: text(secret) });
-const publicKey = (crv, bytes) => keyOf(crv, { x: text(bytes) });
+function secretKey(crv, secret) {
+  const key = PKCS8_PREFIXES[crv] + Buffer.from(secret).toString("hex");
+  return keyOf(crypto.createPrivateKey, { key, format: "der", type: "pkcs8", encoding: "hex" });
+}
+
+function publicKey(crv, bytes) {
+  const key = { kty: "OKP", crv, x: Buffer.from(bytes).toString("base64url") };
+  return keyOf(crypto.createPublicKey, { key, format: "jwk" });
+}
+
 const publicHalf = (crv) => (secret) =>
   Uint8Array.from(Buffer.from(secretKey(crv, secret).export({ format: "jwk" }).x, "base64url"));
 
