@@ -25,7 +25,11 @@ export async function busySite(engine, options) {
   await owner.call("changeLockKey", { id: door.id, body: door.keyChangeBody() });
 
   const grant = await door.give({ invite_email: appUser.email, pin: "482915" }, appUser);
-  await door.revoke(await door.give({ invite_email: revokedUser.email }, revokedUser));
+  const ended = await door.give({ invite_email: revokedUser.email }, revokedUser);
+  // An invitation that is still waiting is not mailed once its grant is revoked.
+  const invites = () => backend.mails.filter(({ subject }) => /access/.test(subject));
+  await eventually(() => expect(invites()).toHaveLength(2));
+  await door.revoke(ended);
   await door.edit();
   await door.visit();
   door.lock.enterPin("482915");
@@ -35,8 +39,6 @@ export async function busySite(engine, options) {
   const transfer = await owner.call("sendTransfer", { body: door.transferBody(recipient) });
   await backend.nobody.call("signIn", { body: { ...owner.credentials, device_name: "Tablet" } });
   const device = (await owner.call("listDevices")).find(({ current }) => !current);
-  const invites = () => backend.mails.filter(({ subject }) => /access/.test(subject));
-  await eventually(() => expect(invites()).toHaveLength(2));
 
   const { id, key } = door;
   const keyChange = door.keyChangeBody();
