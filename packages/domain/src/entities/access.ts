@@ -53,7 +53,7 @@ export const parkedFrameSchema = z.object({
   own: z.boolean(),
   /** Until it arrives, the lock may open for something that the owner has ended. */
   still_opens: z.boolean().optional(),
-  /** The lock refused it while its contents were this. */
+  /** The lock's `contents` when it refused this frame. It is sent again once that changes. */
   tried: z.string().nullable(),
   envelope: sealedMessageSchema,
 });
