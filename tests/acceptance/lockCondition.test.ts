@@ -5,7 +5,7 @@ test("a door held open is locked from afar, and then goes out of its gateway's r
   const demo = await openDemo();
   const owner = await demo.device();
   const lock = await owner.pairLock("Storage A", "Site 1");
-  await owner.client.locks.setToggleMode(lock.id, true);
+  await owner.client.locks.changeSettings([lock.id], { toggle_mode: true });
   await owner.client.sync();
   await owner.client.locks.unlock(lock.id);
   await owner.linkGateway([lock.id]);
