@@ -49,8 +49,8 @@ export function clocks({ world, locks, phones }) {
 
     check(lock) {
       const [before, after] = [lastSeen.get(lock), look(lock)];
-      // Pairing takes the time of the phone that does it.
-      if (before.pairing === after.pairing)
+      // Pairing takes the time of the phone that does it, and a dead battery loses it.
+      if (before.pairing === after.pairing && after.errorMs < Infinity)
         assert.ok(after.errorMs <= before.errorMs + SLACK_MS, "A running clock was made worse");
       for (const phone of phones) {
         const timed = grantsOn(phone, lock).filter(
