@@ -149,3 +149,22 @@ describe("weekly hours as text", () => {
     expect(() => parseWeekly(text)).toThrow(cause);
   });
 });
+
+describe("weekly hours between dates", () => {
+  const weekend = { from: "2027-03-27", to: "2027-03-28" };
+
+  it.each([
+    { ...weekend, weekly: "mon-fri 00:00-23:59" },
+    { from: "2027-03-22T17:00", to: "2027-03-23T09:00", weekly: "mon-fri 09:00-17:00" },
+  ])("are refused when they could never open: %o", (given) => {
+    expect(() => schedule(given)).toThrow("never open");
+  });
+
+  it.each([
+    { ...weekend, weekly: "fri 22:00-06:00" },
+    { ...weekend, weekly: "sun 23:00-23:59" },
+    { from: "2027-03-22T17:00", to: "2027-03-29T09:01", weekly: "mon 09:00-17:00" },
+  ])("are accepted when they open at all: %o", (given) => {
+    expect(schedule(given).schedule_type).toBe("weekly");
+  });
+});

@@ -1,5 +1,6 @@
 export * from "./battery";
 export { DAY_MS, HOUR_MS, MINUTE_MS } from "./calendar";
+export * from "./contact";
 export * from "./denial";
 export * from "./describeSchedule";
 export * from "./doorTime";

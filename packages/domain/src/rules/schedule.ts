@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { MINUTE_MS } from "./calendar";
 import { DOOR_YEARS } from "./doorTime";
-import { offsetAt, type ZoneTable } from "./zone";
+import { offsetAt, wallClock, type ZoneTable } from "./zone";
 
 /** Day 0 is Sunday. The start is included and the end is not; an earlier end is on the next day. */
 export interface WeeklyWindow {
@@ -141,4 +141,18 @@ export function checkSchedule(
     isWithin(window, clock.getUTCDay(), minute)
   );
   return open ? null : "outside_hours";
+}
+
+/** False when none of the weekly hours falls between the dates, such as weekdays within a weekend. */
+export function everOpens(schedule: Schedule, timeZone: string): boolean {
+  const { valid_from: from, valid_to: to, weekly_windows: windows } = schedule;
+  if (from === null || to === null || windows.length === 0) return true;
+  const start = wallClock(from, timeZone);
+  const lastsMinutes = (wallClock(to - 1, timeZone).getTime() - start.getTime()) / MINUTE_MS;
+  const [day, minute] = [start.getUTCDay(), start.getUTCHours() * 60 + start.getUTCMinutes()];
+  const minutesUntil = (window: WeeklyWindow): number =>
+    ((window.day - day + 7) * DAY_MINUTES + minutesOf(window.start) - minute) % (7 * DAY_MINUTES);
+  return windows.some(
+    (window) => isWithin(window, day, minute) || minutesUntil(window) <= lastsMinutes
+  );
 }

@@ -1,7 +1,7 @@
 import { uniqBy } from "es-toolkit";
 import { parseDoorTime, toDoorTime } from "./doorTime";
 import { Refusal } from "./refusal";
-import { ALWAYS, scheduleSchema, type Schedule, type WeeklyWindow } from "./schedule";
+import { ALWAYS, everOpens, scheduleSchema, type Schedule, type WeeklyWindow } from "./schedule";
 
 /** A schedule as a form holds it: door-time text, which fits locks in any zone. */
 export interface ScheduleDraft {
@@ -9,6 +9,9 @@ export interface ScheduleDraft {
   to: string | null;
   weekly: WeeklyWindow[];
 }
+
+const NEVER_OPENS =
+  "This would never open: none of these days and hours falls between the start and the end.";
 
 function resolveDate(typed: string | null, field: "from" | "to", timeZone: string): number | null {
   const text = typed?.trim();
@@ -42,7 +45,10 @@ export function amendSchedule(
     valid_to: to,
     weekly_windows: uniqBy(weekly, ({ day, start, end }) => `${day} ${start} ${end}`),
   });
-  if (result.success) return result.data;
+  if (result.success) {
+    if (everOpens(result.data, timeZone)) return result.data;
+    throw new Refusal("invalid", NEVER_OPENS, "weekly");
+  }
   const issue = result.error.issues[0];
   const field = issue?.path[0] === "weekly_windows" ? "weekly" : "to";
   throw new Refusal("invalid", issue?.message ?? "This schedule is not valid.", field);
