@@ -40,7 +40,7 @@ test("a PIN opens the door from the lock's receipt of it until its receipt of th
   expect(JSON.stringify([lock, grant])).not.toMatch(/_enc|key|proof|stamp/);
   expect(await demo.sim.keypad(hw, "048291")).toBe(true);
   expect(await owner.text("grants share", grant.id)).toBe(
-    "Your access code for Storage A: 048291. Valid always.\n"
+    "Your access code for Storage A: 048291. Valid always.\nAt the door, type the code and press #.\n"
   );
 
   await demo.sim.setLock(hw, { in_range: false });

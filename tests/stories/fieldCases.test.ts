@@ -103,7 +103,7 @@ describe("giving", () => {
     await world.settle(20_000);
     expect(owner.grant(id).state).toBe("pending_sync");
     expect(owner.client.grants.shareMessage([id])).toEqual({
-      text: "Your access code for Storage A: 591837. Valid always.",
+      text: "Your access code for Storage A: 591837. Valid always.\nAt the door, type the code and press #.",
       warning: expect.stringContaining("does not work yet"),
     });
   });

@@ -71,7 +71,7 @@ it.each([
   expect(tablet.lock(lock)).toMatchObject({ name, group: name });
   expect(await tablet.logs()).toMatchObject([{ holder_name: name }]);
   expect(tablet.client.grants.shareMessage([id]).text).toBe(
-    `Your access code for ${name}: 482915. Valid always.`
+    `Your access code for ${name}: 482915. Valid always.\nAt the door, type the code and press #.`
   );
   expect(guest.state.access).toMatchObject([{ owner_name: name, lock: { name } }]);
 });

@@ -59,7 +59,8 @@ test("a paired lock takes a PIN, the share sheet carries it, and a revocation en
   await press("Share");
   expect(screen.getByText("Active")).toBeVisible();
   expect(share).toHaveBeenCalledWith({
-    message: "Your access code for Storage A: 482915. Valid always.",
+    message:
+      "Your access code for Storage A: 482915. Valid always.\nAt the door, type the code and press #.",
   });
   expect(await act(async () => lock.keypad("482915"))).toBe(true);
 

@@ -15,3 +15,4 @@ export type { UnlockRoute } from "./rules/unlockRoute";
 export type { AccountDeletion } from "./session/deleteAccount";
 export { describeLogGap } from "./select/logGap";
 export { describeBolt, mayBeHeldOpen } from "./views/lockCondition";
+export { doorName } from "./views/doorName";

@@ -1,6 +1,7 @@
 import {
   awaitsLock,
   countStatuses,
+  doorName,
   type ClientState,
   type GrantStatusKind,
   type GrantView,
@@ -9,7 +10,6 @@ import { compareNames, listWithAnd } from "@smartlock/domain";
 import { uniq } from "es-toolkit";
 import type { Tone } from "@/themes";
 import { countOf } from "@/utils/countOf";
-import { doorName } from "./doorName";
 
 /** "Unit 1, Unit 2 and 10 more". */
 export function listNames(unsorted: string[], most = 3): string {

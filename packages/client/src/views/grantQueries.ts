@@ -23,6 +23,7 @@ export function createGrantQueries(
     shareMessage: (grantIds) =>
       shareMessage(
         current(),
+        state().locks,
         grantIds.flatMap((id) => find(id) ?? [])
       ),
   };

@@ -1,7 +1,14 @@
-import { describeSchedule, listWithAnd, pinMessage, Refusal } from "@smartlock/domain";
-import { groupBy } from "es-toolkit";
+import {
+  compareNames,
+  describeSchedule,
+  listWithAnd,
+  pinMessage,
+  Refusal,
+} from "@smartlock/domain";
+import { groupBy, uniq } from "es-toolkit";
 import type { ViewContext } from "./context";
-import type { GrantView } from "./state";
+import { doorName } from "./doorName";
+import type { ClientState, GrantView } from "./state";
 
 export interface ShareMessage {
   text: string;
@@ -10,20 +17,31 @@ export interface ShareMessage {
 }
 
 const NAMES_IN_WARNING = 3;
+const HOW_TO_ENTER = "At the door, type the code and press #.";
 
-export function shareMessage(context: ViewContext, grants: GrantView[]): ShareMessage {
-  const codes = grants.flatMap((grant) => {
-    const lock = context.ownedLock(grant.lock_id);
-    const code = grant.revoked ? null : context.keyring.openPin(lock, grant);
-    const window = describeSchedule(grant, lock.time_zone, context.ports.timeZone);
-    return code ? [{ grant, lockName: lock.name, code, window }] : [];
-  });
+export function shareMessage(
+  context: ViewContext,
+  locks: ClientState["locks"],
+  grants: GrantView[]
+): ShareMessage {
+  const codes = grants
+    .flatMap((grant) => {
+      const lock = context.ownedLock(grant.lock_id);
+      const code = grant.revoked ? null : context.keyring.openPin(lock, grant);
+      const window = describeSchedule(grant, lock.time_zone, context.ports.timeZone);
+      return code ? [{ grant, lockName: doorName(lock.id, locks) ?? lock.name, code, window }] : [];
+    })
+    .sort(
+      (a, b) =>
+        (a.grant.valid_from ?? 0) - (b.grant.valid_from ?? 0) ||
+        compareNames(a.lockName, b.lockName)
+    );
   if (codes.length === 0) throw new Refusal("no_pin", "There is no PIN to share.");
-  const text = Object.values(groupBy(codes, ({ code, window }) => `${code} ${window}`))
-    .map((same) =>
-      pinMessage({ ...same[0]!, lockName: listWithAnd(same.map(({ lockName }) => lockName)) })
-    )
-    .join("\n");
+  const lines = Object.values(groupBy(codes, ({ code, window }) => `${code} ${window}`)).map(
+    (same) =>
+      pinMessage({ ...same[0]!, lockName: listWithAnd(uniq(same.map(({ lockName }) => lockName))) })
+  );
+  const text = [...lines, HOW_TO_ENTER].join("\n");
 
   const notWorking = codes.filter(
     ({ grant }) => grant.status.kind !== "active" && grant.status.kind !== "upcoming"

@@ -1,0 +1,21 @@
+import { UNGROUPED } from "@smartlock/domain";
+import type { ClientState } from "./state";
+
+type Locks = ClientState["locks"];
+
+const repeatedNames = new WeakMap<Locks, Set<string>>();
+
+function findRepeated(locks: Locks): Set<string> {
+  const [seen, repeated] = [new Set<string>(), new Set<string>()];
+  for (const { name } of locks.values()) (seen.has(name) ? repeated : seen).add(name);
+  repeatedNames.set(locks, repeated);
+  return repeated;
+}
+
+/** A lock's name, with its group when another lock has the same one: every site has a Unit 1. */
+export function doorName(lockId: string, locks: Locks): string | undefined {
+  const lock = locks.get(lockId);
+  if (!lock) return undefined;
+  const repeated = repeatedNames.get(locks) ?? findRepeated(locks);
+  return repeated.has(lock.name) ? `${lock.name} (${lock.group ?? UNGROUPED})` : lock.name;
+}
