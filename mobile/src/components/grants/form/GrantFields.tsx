@@ -1,26 +1,26 @@
 import type { ReactElement } from "react";
 import { Section } from "@/components/ui";
 import { MethodFields } from "./MethodFields";
-import { PersonFields } from "./PersonFields";
+import { ContactField, PersonField } from "./PersonFields";
+import { PinField } from "./PinField";
 import { ScheduleFields } from "./ScheduleFields";
 import type { GrantForm } from "./useGrantForm";
 
+/** Name, PIN and times fit a small phone together, so that nobody saves without seeing the times. */
 export function GrantFields({ form }: { form: GrantForm }): ReactElement {
   return (
     <>
-      <Section title="Person">
-        <PersonFields form={form} />
-      </Section>
+      <PersonField form={form} />
+      <PinField form={form} />
+      <ScheduleFields
+        value={form.values.schedule}
+        onChange={(schedule) => form.change({ schedule })}
+        errors={form.errors}
+        timeZones={form.timeZones}
+      />
+      <ContactField form={form} />
       <Section title="Methods">
         <MethodFields form={form} />
-      </Section>
-      <Section title="Schedule">
-        <ScheduleFields
-          value={form.values.schedule}
-          onChange={(schedule) => form.change({ schedule })}
-          errors={form.errors}
-          timeZones={form.timeZones}
-        />
       </Section>
     </>
   );

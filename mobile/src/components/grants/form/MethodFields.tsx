@@ -6,12 +6,11 @@ import {
   type Method,
 } from "@smartlock/domain";
 import type { PropsWithChildren, ReactElement } from "react";
-import { Card, ProblemLine, SwitchRow, Text } from "@/components/ui";
+import { Card, Divider, ProblemLine, SwitchRow, Text } from "@/components/ui";
 import { useClientState } from "@/hooks/useClient";
 import { METHODS } from "../methods";
 import { CredentialFields } from "./CredentialFields";
 import { FormTextField } from "./FormTextField";
-import { PinField } from "./PinField";
 import type { GrantForm } from "./useGrantForm";
 
 const DETAILS: Record<Method, string> = {
@@ -21,9 +20,9 @@ const DETAILS: Record<Method, string> = {
   ble: "Their phone, with this app",
 };
 
-type CardProps = PropsWithChildren<{ form: GrantForm; method: Method }>;
+type SwitchProps = PropsWithChildren<{ form: GrantForm; method: Method }>;
 
-function MethodCard({ form, method, children }: CardProps): ReactElement | null {
+function MethodSwitch({ form, method, children }: SwitchProps): ReactElement | null {
   const { methods, contact, inviteEmail } = form.values;
   const on = methods.includes(method);
   const isOffered = useClientState(({ locks }) =>
@@ -35,16 +34,18 @@ function MethodCard({ form, method, children }: CardProps): ReactElement | null 
     form.change({
       methods: methodSchema.options.filter((one) => (one === method ? !on : methods.includes(one))),
     });
+    if (method === "pin" && !on && !form.values.pin) form.suggestPinAgain();
     if (method === "ble" && !on && !inviteEmail) {
       form.change({ inviteEmail: emailSchema.safeParse(contact).data ?? "" });
     }
   }
 
   return (
-    <Card>
+    <>
+      {method !== "pin" && <Divider />}
       <SwitchRow {...METHODS[method]} detail={DETAILS[method]} value={on} onChange={toggle} />
       {on && children}
-    </Card>
+    </>
   );
 }
 
@@ -52,18 +53,16 @@ export function MethodFields({ form }: { form: GrantForm }): ReactElement {
   const { lockIds, values } = form;
   const lockId = lockIds.length === 1 ? lockIds[0] : undefined;
   return (
-    <>
+    <Card>
       <ProblemLine message={form.errors.methods} />
-      <MethodCard form={form} method="pin">
-        <PinField form={form} />
-      </MethodCard>
+      <MethodSwitch form={form} method="pin" />
       {lockId &&
         credentialKindSchema.options.map((kind) => (
-          <MethodCard key={kind} form={form} method={kind}>
+          <MethodSwitch key={kind} form={form} method={kind}>
             <CredentialFields form={form} lockId={lockId} kind={kind} />
-          </MethodCard>
+          </MethodSwitch>
         ))}
-      <MethodCard form={form} method="ble">
+      <MethodSwitch form={form} method="ble">
         <FormTextField
           form={form}
           field="invite_email"
@@ -74,12 +73,12 @@ export function MethodFields({ form }: { form: GrantForm }): ReactElement {
           keyboardType="email-address"
           autoCapitalize="none"
         />
-      </MethodCard>
+      </MethodSwitch>
       {lockIds.length > 1 && (
         <Text variant="small" tone="muted">
           NFC tags and fingerprints are enrolled at each lock. Add them there afterwards.
         </Text>
       )}
-    </>
+    </Card>
   );
 }

@@ -34,7 +34,7 @@ function nameHint({ grant, person, values, baseline }: GrantForm): string | unde
   return `The name and contact also change at this person's ${countOf(others, "other lock")}.`;
 }
 
-export function PersonFields({ form }: { form: GrantForm }): ReactElement {
+export function PersonField({ form }: { form: GrantForm }): ReactElement {
   const { grant, lockIds, people, person, values } = form;
   const [picking, setPicking] = useState(false);
 
@@ -112,16 +112,6 @@ export function PersonFields({ form }: { form: GrantForm }): ReactElement {
           ))}
         </Card>
       )}
-      <FormTextField
-        form={form}
-        field="contact"
-        label="Contact (optional)"
-        placeholder="Phone number or e-mail"
-        value={values.contact}
-        onChangeText={(contact) => form.change({ contact })}
-        keyboardType="email-address"
-        autoCapitalize="none"
-      />
       {picking && (
         <OptionPicker
           title="Choose a person"
@@ -131,5 +121,21 @@ export function PersonFields({ form }: { form: GrantForm }): ReactElement {
         />
       )}
     </>
+  );
+}
+
+export function ContactField({ form }: { form: GrantForm }): ReactElement | null {
+  if (form.person && !form.grant) return null;
+  return (
+    <FormTextField
+      form={form}
+      field="contact"
+      label="Contact (optional)"
+      placeholder="Phone number or e-mail"
+      value={form.values.contact}
+      onChangeText={(contact) => form.change({ contact })}
+      keyboardType="email-address"
+      autoCapitalize="none"
+    />
   );
 }

@@ -1,6 +1,6 @@
 import { PIN_LENGTH } from "@smartlock/domain";
 import { useState, type ReactElement } from "react";
-import { Button, IconButton } from "@/components/ui";
+import { Button, IconButton, TextField } from "@/components/ui";
 import { useClient } from "@/hooks/useClient";
 import { MaskedPin } from "../MaskedPin";
 import { FormTextField } from "./FormTextField";
@@ -26,7 +26,12 @@ export function PinField({ form }: { form: GrantForm }): ReactElement {
     if (!grant && person && familiarPin(client, person, lockIds) === values.pin) {
       return `The PIN that ${person.name} already uses.`;
     }
-    return `${PIN_LENGTH.min} to ${PIN_LENGTH.max} digits. At the door, end it with\u00a0#.`;
+    return `${PIN_LENGTH.min} to ${PIN_LENGTH.max} digits, then # at the door.`;
+  }
+
+  if (!values.methods.includes("pin")) {
+    // It keeps its room, so that the switch further down does not move under the thumb.
+    return <TextField label="No PIN" value="" hint="Switch it on under Methods." readOnly />;
   }
 
   if (kept && !taken && !replacing) {

@@ -128,10 +128,10 @@ export function useGrantForm(subject: FormSubject): GrantForm {
       apply({ pin: pin ?? client.grants.generatePin(lockIds) });
     },
     suggestPinAgain() {
-      if (pinChosen) return;
+      if (pinChosen && values.pin) return;
       const pin =
         (person && familiarPin(client, person, lockIds)) ?? client.grants.generatePin(lockIds);
-      if (values.pin === baseline.pin) setBaseline({ ...baseline, pin });
+      if (!grant && values.pin === baseline.pin) setBaseline({ ...baseline, pin });
       apply({ pin });
     },
     leave: (field) => setLeft(uniq([...left, field])),
