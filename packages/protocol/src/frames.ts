@@ -4,10 +4,10 @@ import {
   CREDENTIAL_LIMITS,
   credentialKindSchema,
   denialReasonSchema,
+  doorCodeSchema,
   doorStampsSchema,
   idSchema,
   instantSchema,
-  pinSchema,
   scheduleShape,
   settingsShape,
   settingsStampsSchema,
@@ -43,6 +43,8 @@ const grantShape = {
   from: instantSchema.optional(),
   to: instantSchema.optional(),
   weekly: scheduleShape.weekly_windows.min(1).optional(),
+  /** Part of the schedule: the first opening deletes the grant. */
+  once: z.boolean().optional(),
   paused: z.boolean().optional(),
   ble: z.boolean().optional(),
   credentials: credentialIds.optional(),
@@ -70,7 +72,7 @@ export const wireSettingsShape = {
 };
 
 export const frameSchema = z.discriminatedUnion("op", [
-  z.object({ op: z.literal("add_pin"), code: pinSchema, ...grantShape }),
+  z.object({ op: z.literal("add_pin"), code: doorCodeSchema, ...grantShape }),
   z.object({ op: z.literal("add_grant"), ...grantShape }),
   z.object({ op: z.literal("delete_grant"), grant: idSchema, seen_rev: seenRev }),
   z.object({ op: z.literal("set_settings"), ...wireSettingsShape }),

@@ -1,12 +1,18 @@
 import { z } from "zod";
-import { contactSchema, labelSchema, personNameSchema } from "../rules";
+import {
+  contactSchema,
+  INSTANT_CODE_LENGTH,
+  labelSchema,
+  personNameSchema,
+  PIN_LENGTH,
+} from "../rules";
 import {
   DOOR_COLUMNS,
   doorValuesSchema,
   earlierValuesSchema,
   mergeEarlierValues,
 } from "./earlierValues";
-import { bytes32Schema, counterSchema, idSchema, instantSchema } from "./fields";
+import { bytes32Schema, counterSchema, idSchema, instantSchema, keyIdSchema } from "./fields";
 import { isReset, type LockPairing } from "./lock";
 import { doorStampsSchema, receiptSchema, type Receipt } from "./receipt";
 import { mergeStamped, proofSchema, stampSchema, type Version } from "./stamp";
@@ -30,6 +36,21 @@ export const credentialSchema = z.object({
 });
 export type Credential = z.infer<typeof credentialSchema>;
 
+/**
+ * Marks a grant that began as an instant code. The digits and times that the lock works out by itself
+ * are the grant's earlier values under the zero stamp.
+ */
+const instantOriginSchema = z.object({
+  /** The admin key and the settings that the code was worked out from. */
+  key_id: keyIdSchema,
+  time_zone: z.string().max(64),
+  /** Null unless it is for a stay. */
+  check_in: z.string().max(5).nullable(),
+  check_out: z.string().max(5).nullable(),
+  first_use_by: instantSchema,
+});
+export type InstantOrigin = z.infer<typeof instantOriginSchema>;
+
 /** What the owner wants. Any two copies merge to the same result, in any order. */
 export const grantIntentSchema = z.object({
   id: idSchema,
@@ -38,7 +59,8 @@ export const grantIntentSchema = z.object({
   holder_name: personNameSchema,
   contact: contactSchema.nullable(),
   ...doorValuesSchema.shape,
-  pin_length: z.int().min(6).max(8).nullable(),
+  pin_length: z.int().min(PIN_LENGTH.min).max(INSTANT_CODE_LENGTH).nullable(),
+  instant: instantOriginSchema.optional(),
   credentials: z.array(credentialSchema).max(CREDENTIAL_LIMITS.ever),
   revoked: z.boolean(),
   stamps: doorStampsSchema.extend({ holder: stampSchema }),
@@ -102,6 +124,7 @@ export function mergeGrants<Ours extends GrantIntent>(ours: Ours, theirs: GrantI
     stamps.pin === merged.stamps.pin ? (shared_at ?? 0) : 0;
   return {
     ...merged,
+    ...(!ours.instant && theirs.instant && { instant: theirs.instant }),
     earlier: mergeEarlierValues(ours, theirs),
     credentials: [...credentials.values()].sort(
       (a, b) => a.enrolled_at - b.enrolled_at || (a.id < b.id ? -1 : 1)

@@ -1,6 +1,6 @@
 import { mapValues, pick } from "es-toolkit";
 import { z } from "zod";
-import { timeZoneSchema } from "../rules";
+import { timeZoneSchema, typedTimeSchema } from "../rules";
 import { stampSchema, ZERO_STAMP, type Version } from "./stamp";
 
 interface Setting<Value, Audience> {
@@ -22,6 +22,10 @@ const setting = <Value, Audience extends "owner" | "app_users">(
 export const LOCK_SETTINGS = {
   toggle_mode: setting({ schema: z.boolean(), default: false, seenBy: "app_users" }),
   time_zone: setting({ schema: timeZoneSchema, default: "UTC", seenBy: "app_users" }),
+  /** When a stay that is given by its dates alone starts and ends, in door time. */
+  check_in: setting({ schema: typedTimeSchema, default: "15:00", seenBy: "owner" }),
+  check_out: setting({ schema: typedTimeSchema, default: "11:00", seenBy: "owner" }),
+  instant_codes: setting({ schema: z.boolean(), default: true, seenBy: "owner" }),
 };
 
 type Table = typeof LOCK_SETTINGS;

@@ -1,6 +1,7 @@
-import { DAY_MS, MINUTE_MS, shortDayName, shortMonthName } from "./calendar";
+import { z } from "zod";
+import { DAY_MS, hourOfDay, MINUTE_MS, shortDayName, shortMonthName, twoDigits } from "./calendar";
 import { quoted, Refusal } from "./refusal";
-import { instantsOf, isKnownZone, jumpOver, wallClock } from "./zone";
+import { instantOfReading, isKnownZone, wallClock, zoneTable } from "./zone";
 
 type Edge = "start" | "end";
 
@@ -9,6 +10,23 @@ export const DOOR_YEARS = { first: 2000, last: 2099 } as const;
 
 const DOOR_TIME =
   /^(\d{4})-(\d\d?)-(\d\d?)(?:(?:T|\s+)(\d\d?):(\d\d)(?::(\d\d)(?:\.\d+)?)?\s?(Z|[+-](?:0\d|1[0-4])(?::?[0-5]\d)?)?)?$/i;
+
+const NOT_A_TIME = "Give a time from 00:00 to 23:59, such as 15:00 or 3 pm.";
+const TYPED_TIME = /^(\d\d?)(?:[:.h](\d\d))?\s?(?:([ap])\.?m\.?)?$/i;
+
+/** An hour alone could be either half of the day, so it is left as it is. */
+function tidyTime(typed: string): string {
+  const [, hour, minute, half] = TYPED_TIME.exec(typed.trim()) ?? [];
+  if (!minute && !half) return typed;
+  const ofDay = half ? hourOfDay(Number(hour), half) : Number(hour);
+  return ofDay === null ? typed : `${twoDigits(ofDay)}:${minute ?? "00"}`;
+}
+
+/** A time of day as people type it, which comes out as "15:00". */
+export const typedTimeSchema = z
+  .string(NOT_A_TIME)
+  .overwrite(tidyTime)
+  .regex(/^([01]\d|2[0-3]):[0-5]\d$/, NOT_A_TIME);
 
 function refuse(text: string, cause: string): never {
   throw new Refusal("invalid", `${quoted(text)} ${cause}`);
@@ -49,9 +67,7 @@ function readClock(text: string, edge: Edge): { reading: number; offset: string 
 export function parseDoorTime(text: string, timeZone: string, edge: Edge): number {
   const { reading, offset } = readClock(text, edge);
   if (offset) return reading - statedOffsetMs(offset);
-  if (edge === "start") return instantsOf(reading, timeZone)[0] ?? jumpOver(reading, timeZone);
-  const lastIncluded = instantsOf(reading - 1, timeZone).pop();
-  return lastIncluded === undefined ? jumpOver(reading - 1, timeZone) : lastIncluded + 1;
+  return instantOfReading(reading, zoneTable(timeZone, reading), edge);
 }
 
 function readingAt(instant: number, timeZone: string, edge: Edge): Date {

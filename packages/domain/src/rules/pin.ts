@@ -2,6 +2,8 @@ import { z } from "zod";
 import { Refusal } from "./refusal";
 
 export const PIN_LENGTH = { min: 6, max: 8 } as const;
+/** Longer than any PIN that can be typed or generated, so the two never clash. */
+export const INSTANT_CODE_LENGTH = 10;
 
 const WRONG_LENGTH = `A PIN needs ${PIN_LENGTH.min} to ${PIN_LENGTH.max} digits.`;
 const MAX_TYPED_LENGTH = 64;
@@ -40,6 +42,17 @@ export const pinSchema = z
     if (message) context.addIssue({ code: "custom", message });
   });
 
+/** What a lock takes as a PIN. */
+export const doorCodeSchema = z.union([
+  pinSchema,
+  z.string().length(INSTANT_CODE_LENGTH).regex(/^\d+$/),
+]);
+
+/** An instant code is shown as "123 456 7890", and any other PIN as it is. */
+export function formatPin(pin: string): string {
+  return pin.replace(/^(\d{3})(\d{3})(\d{4})$/, "$1 $2 $3");
+}
+
 /** Each PIN on a lock is one more that a guess can hit, so a busy lock gets the longest. */
 export function pinLengthFor(peopleOnLock: number): number {
   return peopleOnLock > MOST_PEOPLE_WITH_SHORT_PINS ? PIN_LENGTH.max : PIN_LENGTH.min;
@@ -68,5 +81,5 @@ export function generatePin(
 }
 
 export function pinMessage(parts: { lockName: string; code: string; window: string }): string {
-  return `Your access code for ${parts.lockName}: ${parts.code}. Valid ${parts.window}.`;
+  return `Your access code for ${parts.lockName}: ${formatPin(parts.code)}. Valid ${parts.window}.`;
 }

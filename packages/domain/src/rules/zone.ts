@@ -123,16 +123,24 @@ export function wallClock(instant: number, timeZone: string): Date {
   return new Date(instant + offsetMs(timeZone, instant));
 }
 
-/** The instants at which a clock in the zone shows a reading: two if repeated, none if skipped. */
-export function instantsOf(reading: number, timeZone: string): number[] {
-  const offsets = new Set([-DAY_MS, DAY_MS].map((shift) => offsetMs(timeZone, reading + shift)));
+/** The instants at which a clock shows a reading: two if repeated, none if skipped. */
+function instantsOf(reading: number, table: ZoneTable): number[] {
+  const aheadMs = (instant: number): number => offsetAt(table, instant) * MINUTE_MS;
+  const offsets = new Set([-DAY_MS, DAY_MS].map((shift) => aheadMs(reading + shift)));
   return Array.from(offsets, (offset) => reading - offset).filter(
-    (instant) => instant + offsetMs(timeZone, instant) === reading
+    (instant) => instant + aheadMs(instant) === reading
   );
 }
 
 /** The instant at which the clocks jump over a reading that they skip. */
-export function jumpOver(reading: number, timeZone: string): number {
-  const changes = zoneTable(timeZone, reading).map(([fromSeconds]) => fromSeconds * 1000);
+function jumpOver(reading: number, table: ZoneTable): number {
+  const changes = table.map(([fromSeconds]) => fromSeconds * 1000);
   return changes.find((instant) => instant > reading - DAY_MS)!;
+}
+
+/** When a clock shows a reading, by the rules of `parseDoorTime`. A lock has only the table. */
+export function instantOfReading(reading: number, table: ZoneTable, edge: "start" | "end"): number {
+  if (edge === "start") return instantsOf(reading, table)[0] ?? jumpOver(reading, table);
+  const lastIncluded = instantsOf(reading - 1, table).pop();
+  return lastIncluded === undefined ? jumpOver(reading - 1, table) : lastIncluded + 1;
 }
