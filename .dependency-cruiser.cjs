@@ -6,7 +6,8 @@ const MAY_IMPORT = {
   "packages/server": ["domain", "protocol"],
   "packages/firmware": ["domain", "protocol"],
   "packages/simulator": ["domain", "protocol", "firmware"],
-  "packages/cli": ["domain", "protocol", "client", "server", "firmware", "simulator"],
+  "packages/hub": ["domain", "protocol", "firmware"],
+  "packages/cli": ["domain", "protocol", "client", "server", "firmware", "simulator", "hub"],
   mobile: ["domain", "protocol", "client"],
 };
 
@@ -45,6 +46,7 @@ const FOLDER_LAYERS = {
   ],
   "packages/firmware/src": ["*.ts", "lock gateway", "index.ts"],
   "packages/simulator/src": ["*.ts", "core.ts http", "index.ts"],
+  "packages/hub/src": ["driver.ts", "standIn matter", "*.ts simulated", "index.ts"],
   "packages/cli/src": [
     "*.ts",
     "output",

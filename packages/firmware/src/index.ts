@@ -1,6 +1,13 @@
 export { ConnectionSlot } from "./connectionSlot";
-export { type Flash, type FlashBatch } from "./flash";
+export { errorReply } from "./device";
+export { Journal, type Cell, type Flash, type FlashBatch, type Table } from "./flash";
 export { ReferenceGateway } from "./gateway/gateway";
+export { Challenges } from "./lock/challenges";
+export { EnvelopeHandler } from "./lock/envelopes";
 export { ReferenceLock, type LockReadout } from "./lock/lock";
 export { isAccessEntry } from "./lock/memory";
+export { wipe } from "./lock/ownership";
+export { assemble, type LockParts } from "./lock/parts";
 export { LOCK_LIMITS } from "./lock/ports";
+export { blankRow, receiptOf, type Row } from "./lock/row";
+export { syncReply } from "./lock/sync";

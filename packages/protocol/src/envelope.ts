@@ -24,6 +24,8 @@ const PURPOSES = [
   "lock-key",
   "account-key",
   "box",
+  "hub-order",
+  "hub-answer",
 ] as const;
 export type Purpose = (typeof PURPOSES)[number];
 

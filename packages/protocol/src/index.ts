@@ -8,6 +8,8 @@ export * from "./envelope";
 export * from "./errors";
 export * from "./frames";
 export * from "./grantDigest";
+export * from "./hubOrders";
+export * from "./hubSetupCode";
 export * from "./keptKey";
 export * from "./keys";
 export * from "./link";

@@ -41,6 +41,8 @@ const syncReplySchema = z.object({
   news: counterSchema,
   report: binarySchema,
   answer: binarySchema.nullable(),
+  /** From a hub: it has stored the frames and is still writing to the lock. `news` will change. */
+  applying: z.boolean().optional(),
 });
 export type SyncReply = z.infer<typeof syncReplySchema>;
 

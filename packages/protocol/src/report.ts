@@ -6,6 +6,7 @@ import {
   eventMethodSchema,
   eventResultSchema,
   heldSettingsSchema,
+  hubStatusSchema,
   idSchema,
   instantSchema,
   keyIdSchema,
@@ -43,6 +44,8 @@ export const lockEventSchema = z.object({
   unsure: z.boolean().optional(),
   /** True if it left the door held open, false if it locked it; absent for a brief opening. */
   open: z.boolean().optional(),
+  /** An unknown number of events, perhaps none, are missing before this one. */
+  gap: z.boolean().optional(),
 });
 export type LockEvent = z.infer<typeof lockEventSchema>;
 
@@ -62,7 +65,8 @@ const reportBodySchema = z.object({
   /** With `clock_lost`, the last time that the lock knew plus its uptime since. */
   now: instantSchema,
   clock_lost: z.boolean(),
-  battery_pct: z.int().min(0).max(100),
+  /** Null from a Matter lock that does not tell. */
+  battery_pct: z.int().min(0).max(100).nullable(),
   firmware: z.string().regex(/^[ -~]{1,40}$/),
   capacity: counterSchema,
   /** Slots of grants that have not expired. */
@@ -81,6 +85,7 @@ const reportBodySchema = z.object({
   /** Events up to `seq` were timed by a clock that was then found this far ahead, and set. */
   clock_correction: clockCorrectionSchema.optional(),
   enrolment: enrolmentSchema.optional(),
+  hub: hubStatusSchema.optional(),
   /** One for each grant in the request, and for each that changed within `read`. */
   receipts: inEitherForm(z.array(receiptSchema)),
   events: z.array(lockEventSchema),

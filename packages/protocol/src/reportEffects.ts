@@ -35,6 +35,7 @@ export function blankStatus(pairedRev: number, keyId: string): LockStatus {
     settings_held: null,
     zone_held: null,
     capabilities: BASIC_CAPABILITIES,
+    hub: null,
   };
 }
 
@@ -94,6 +95,7 @@ export function withStatus<T extends LockStatus>(
       contents: body.contents,
       settings_held: body.settings,
       zone_held: body.zone ?? null,
+      hub: body.hub ?? null,
       capabilities: [...(body.features ?? BASIC_FEATURES), ...Object.keys(body.settings)],
     }),
   };
@@ -148,6 +150,7 @@ export function toAccessEvent(
     open: event.open ?? null,
     occurred_at: event.at,
     time_unsure: event.unsure || origin.clock_error_minutes !== 0,
+    gap_before: event.gap ?? false,
     ...origin,
   };
 }

@@ -29,6 +29,8 @@ export interface ServerSocketOptions {
   openSocket: OpenSocket;
   clock: Clock;
   random: RandomBytes;
+  /** The wait after this many failures in a row, in place of the usual backoff. */
+  retryMs?(failures: number): number;
   /** `ready` comes first on every connection. */
   onMessage(message: FromServer): void;
   onDrop(): void;
@@ -44,7 +46,7 @@ export interface ServerSocket {
 
 /** A phone's or gateway's socket to the server: heartbeat, and reconnection with jittered backoff. */
 export function connectToServer(options: ServerSocketOptions): ServerSocket {
-  const { clock } = options;
+  const { clock, retryMs = backoffMs } = options;
   let current: Socket | null = null;
   let isOpen = false;
   let failures = 0;
@@ -65,7 +67,7 @@ export function connectToServer(options: ServerSocketOptions): ServerSocket {
   function reconnect(): void {
     close();
     const jitter = 0.5 + options.random(1)[0]! / 510;
-    cancelTimer = clock.after(backoffMs(++failures) * jitter, connect);
+    cancelTimer = clock.after(retryMs(++failures) * jitter, connect);
     options.onDrop();
   }
 

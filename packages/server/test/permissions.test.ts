@@ -56,6 +56,7 @@ const OUTCOMES = {
   addGateway: OWNER_ONLY,
   linkLocks: OWNER_ONLY,
   removeGateway: OWNER_ONLY,
+  orderHub: { owner: "409 needs_hub" },
   findRecipient: OWNER_ONLY,
   sendTransfer: OWNER_ONLY,
   acceptTransfer: { recipient: "ok" },

@@ -49,6 +49,13 @@ export function EventRow({ event, viewerZone }: Props): ReactElement {
           message={`The memory of ${lockName} filled up before it synced.`}
         />
       )}
+      {event.gap_before && (
+        <Banner
+          tone="warning"
+          title="Events may be missing"
+          message={`${lockName} restarted, and lost any that it had not yet told its hub.`}
+        />
+      )}
     </Column>
   );
 }

@@ -18,6 +18,8 @@ export const EVENT_METHODS: Record<EventMethod, { label: string; icon: IconName 
   ble: { label: "Bluetooth", icon: "bluetooth" },
   remote: { label: "Remote", icon: "wifi" },
   keypad_invalid: { label: "Invalid PIN", icon: "keypad" },
+  manual: { label: "Key or knob", icon: "key" },
+  other_app: { label: "Another app", icon: "apps" },
 };
 
 export const EVENT_RESULTS = { granted: "Granted", denied: "Denied" } as const;

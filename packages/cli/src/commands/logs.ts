@@ -50,6 +50,7 @@ function eventFormat({ state }: Run): Format<AccessEvent> {
         "seq",
         "slot",
         "lost_before",
+        "gap_before",
       ]),
       lock_name: state().locks.get(event.lock_id)?.name ?? null,
     }),
@@ -63,6 +64,7 @@ function eventFormat({ state }: Run): Format<AccessEvent> {
             ? `Time unsure: the lock's clock was found ${describeClockError(event)}`
             : "Time unsure: the lock had lost its clock"),
         event.lost_before > 0 && `${count(event.lost_before, "event")} lost before this`,
+        event.gap_before && "Events may be missing before this: the lock restarted",
       ];
       return {
         "Door time": formatDoorTime(event.occurred_at, lock?.time_zone ?? localZone()),

@@ -72,7 +72,14 @@ async function setUp(context: ActionContext, setup: GatewaySetup): Promise<strin
       const { key } = await agreeOnKey(link, ports.random);
       // The server must know the token before the gateway tries it.
       await api("addGateway", {
-        body: { id, hardware_id, name, token_hash: hashSecret(token), removal_key_enc },
+        body: {
+          id,
+          hardware_id,
+          name,
+          token_hash: hashSecret(token),
+          removal_key_enc,
+          hub_key_enc: null,
+        },
       });
       registered = true;
       const envelope = sealJson({ key, purpose: "wifi", scope: hardware_id }, wifi, ports.random);

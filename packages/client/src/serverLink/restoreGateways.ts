@@ -31,7 +31,12 @@ export async function restoreGateway(context: ServerContext, plan: GatewayRestor
     if (!isKnown) {
       const isReplaced = gateways.all().some((it) => it.hardware_id === hardware_id && it.online);
       if (isReplaced || !token_hash) return await finish();
-      const body = { id, hardware_id, token_hash, ...pick(plan, ["name", "removal_key_enc"]) };
+      const body = {
+        id,
+        hardware_id,
+        token_hash,
+        ...pick(plan, ["name", "removal_key_enc", "hub_key_enc"]),
+      };
       await api("addGateway", { body });
     }
     if (link.length > 0) await api("linkLocks", { id, body: { link, unlink: [] } });

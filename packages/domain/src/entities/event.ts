@@ -9,6 +9,9 @@ export const eventMethodSchema = z.enum([
   "ble",
   "remote",
   "keypad_invalid",
+  // At Matter locks only: a key or the knob, and whatever another app controls.
+  "manual",
+  "other_app",
 ]);
 export type EventMethod = z.infer<typeof eventMethodSchema>;
 export const eventResultSchema = z.enum(["granted", "denied"]);
@@ -35,6 +38,8 @@ export const accessEventSchema = z.object({
   clock_error_minutes: z.int().default(0),
   /** Events just before this one that the lock overwrote before anyone read them. */
   lost_before: counterSchema,
+  /** A Matter lock restarted before this event, and may have lost others. */
+  gap_before: z.boolean().default(false),
   source: z.enum(["ble_sync", "gateway"]),
 });
 export type AccessEvent = z.infer<typeof accessEventSchema>;

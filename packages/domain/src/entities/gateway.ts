@@ -18,5 +18,7 @@ export const gatewaySchema = z.object({
   token_hash: bytes32Schema.nullable().default(null),
   /** The key that makes it forget its settings, sealed by the owner. Null if 0.1.0 set it up. */
   removal_key_enc: sealedSecretSchema.nullable().default(null),
+  /** Only a hub has one: the key of the orders that it takes, sealed by the owner. */
+  hub_key_enc: sealedSecretSchema.nullable().default(null),
 });
 export type Gateway = z.infer<typeof gatewaySchema>;

@@ -7,6 +7,7 @@ export * from "./fields";
 export * from "./gateway";
 export * from "./grant";
 export * from "./group";
+export * from "./hub";
 export * from "./lock";
 export * from "./presentGrant";
 export * from "./receipt";

@@ -12,6 +12,7 @@ import {
   sealedMessageSchema,
   sealedSecretSchema,
 } from "./fields";
+import { hubStatusSchema } from "./hub";
 import { receiptSchema } from "./receipt";
 import {
   heldSettingsSchema,
@@ -90,6 +91,8 @@ export const lockStatusSchema = z.object({
   zone_held: zoneSummarySchema.nullable().default(null),
   /** Its features and the settings that it has. Ask with `lockCan`. */
   capabilities: capabilitiesSchema.default(BASIC_CAPABILITIES),
+  /** Null unless it is a Matter lock, for which a hub answers. */
+  hub: hubStatusSchema.nullable().default(null),
 });
 export type LockStatus = z.infer<typeof lockStatusSchema>;
 

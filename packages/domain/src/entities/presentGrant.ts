@@ -11,12 +11,13 @@ export function presentGrant(grant: GrantRecord, lock: LockAsReported, now: numb
   const expired = isExpired(grant, now);
   const synced = held !== null && !isOutstanding(version, held, expired) && covers(version, held);
   const inForce = synced ? "active" : "pending_sync";
+  const mayLag = !synced || isClockWrong(lock) || (expired && !!lock.hub);
   // Several times quicker than a spread of this many fields, which shows at 20,000 grants.
   return Object.assign({}, grant, {
     methods: grantMethods(grant),
     state: grant.revoked ? "revoked" : expired ? "expired" : inForce,
     slot_no: held?.slot ?? null,
     synced,
-    still_opens: (!synced || isClockWrong(lock)) && stillOpens(grant, lock, now) !== null,
+    still_opens: mayLag && stillOpens(grant, lock, now) !== null,
   } as const);
 }

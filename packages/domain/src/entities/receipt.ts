@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { counterSchema, idSchema } from "./fields";
+import { MATTER_TEXT_LENGTH } from "./hub";
 import { covers, stampSchema, type Version } from "./stamp";
 
 export const doorStampsSchema = z.object({
@@ -31,6 +32,8 @@ export const receiptSchema = z.object({
   suspended: z.boolean().optional(),
   /** With `err`, in answer to a frame: the lock's `contents` at the time of the refusal. */
   tried: z.string().max(40).optional(),
+  /** This is no grant, but a user that another app gave a Matter lock: its name there, or empty. */
+  other_app: z.string().max(MATTER_TEXT_LENGTH).optional(),
 });
 export type Receipt = z.infer<typeof receiptSchema>;
 

@@ -12,7 +12,7 @@ import { ZERO_STAMP, type Stamp } from "./stamp";
 
 type TrackedGrant = GrantIntent & Pick<GrantRecord, "held" | "parked" | "reach">;
 export type LockAsReported = LockPairing &
-  Pick<Lock, "contents" | "capacity" | "slots_used" | "clock_error_minutes">;
+  Pick<Lock, "contents" | "capacity" | "slots_used" | "clock_error_minutes" | "hub">;
 
 /** One PIN, tag, finger or app account. */
 export interface WayIn {
@@ -55,8 +55,9 @@ export function stillOpens(
   // A row that is on hold opens nothing, and the next frame replaces it whatever its stamps.
   const row = held?.suspended ? null : held;
   const wanted = wantedValues(grant, row);
-  // A slow clock keeps access open past its end.
-  const time = { now, atLock: Math.min(now, lockTimeAt(lock, now)) };
+  // A slow clock keeps access open past its end, and so does a hub that has not cleared the PIN.
+  const appliedAt = lock.hub?.schedules_applied_at ?? now;
+  const time = { now, atLock: Math.min(now, lockTimeAt(lock, now), appliedAt) };
   const possible = unwanted(grant, wanted, possibleRow(grant, row, refusal), time);
   if (!possible) return null;
   const reported = reportedRow(grant, row);

@@ -10,6 +10,7 @@ export const DENIAL_REASONS = [
   "locked_out",
   "not_synced",
   "too_late",
+  "lock_refused",
 ] as const;
 
 export type DenialReason = (typeof DENIAL_REASONS)[number];
@@ -26,6 +27,7 @@ const DESCRIPTIONS: Record<DenialReason, string> = {
   locked_out: "Keypad shut after too many wrong tries",
   not_synced: "Access has not reached the lock yet",
   too_late: "The request reached the lock too late",
+  lock_refused: "The lock refused, or its bolt did not move",
 };
 
 /** A short phrase with no full stop, for a log row or for the person at the door. */

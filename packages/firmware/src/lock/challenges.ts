@@ -6,7 +6,7 @@ const KEPT = 32;
 export class Challenges {
   private readonly issuedAt = new Map<string, number>();
 
-  constructor(private readonly ports: DevicePorts) {}
+  constructor(private readonly ports: Pick<DevicePorts, "clock" | "random">) {}
 
   issue(): string {
     const challenge = toHex(this.ports.random(8));
@@ -17,11 +17,15 @@ export class Challenges {
 
   /** A challenge is `unknown` from its second use on. */
   spend(challenge: string, withinMs = CHALLENGE_LIFETIME_MS): "fresh" | "stale" | "unknown" {
-    const issuedAt = this.issuedAt.get(challenge);
-    if (issuedAt === undefined) return "unknown";
-    this.issuedAt.delete(challenge);
-    const age = this.ports.clock.uptime() - issuedAt;
-    return age <= Math.min(withinMs, CHALLENGE_LIFETIME_MS) ? "fresh" : "stale";
+    const msLeft = this.msLeft(challenge, withinMs);
+    if (!this.issuedAt.delete(challenge)) return "unknown";
+    return msLeft >= 0 ? "fresh" : "stale";
+  }
+
+  /** Until the challenge is stale. */
+  msLeft(challenge: string, withinMs: number): number {
+    const age = this.ports.clock.uptime() - (this.issuedAt.get(challenge) ?? -Infinity);
+    return Math.min(withinMs, CHALLENGE_LIFETIME_MS) - age;
   }
 
   clear(): void {

@@ -16,8 +16,6 @@ import { assemble, type LockParts } from "./parts";
 import type { LockPorts } from "./ports";
 import { sync } from "./sync";
 
-/** Far more than the battery and clock can change in one run, so a restart always changes the advert. */
-const CHANGES_PER_BOOT = 4099;
 /** Timers count in 32 bits, and the calendar clock may be set meanwhile. */
 const LONGEST_ALARM_MS = 3_600_000;
 
@@ -37,8 +35,6 @@ export interface LockReadout {
 
 export class ReferenceLock {
   private readonly parts: LockParts;
-  private reports = 0;
-  private condition = { text: "", changes: 0 };
   private cancelTimer = (): void => {};
 
   /** Throws a StorageError if the flash is damaged, newer, or cannot count this start. */
@@ -108,10 +104,7 @@ export class ReferenceLock {
 
   private answer(request: Request): Reply {
     const { memory, offer } = this.parts;
-    if (request.t === "sync") {
-      const serial = memory.counters.get().boots * 2 ** 32 + ++this.reports;
-      return sync(this.parts, request, { serial, changeCount: () => this.changeCount() });
-    }
+    if (request.t === "sync") return sync(this.parts, request, () => this.changeCount());
     if (request.t === "wifi") throw new ProtocolError("A lock has no Wi-Fi");
     if (memory.mode.get().name !== "setup") throw new DeviceError("not_in_setup");
     if (request.t === "pair") return offer.answer(request.ephemeral);
@@ -158,12 +151,8 @@ export class ReferenceLock {
   }
 
   private changeCount(): number {
-    const { time, grants, memory } = this.parts;
-    const text = [this.ports.batteryPct(), time.isLost(), grants.awaitedExpiry()].join();
-    const changes = this.condition.changes + Number(text !== this.condition.text);
-    this.condition = { text, changes };
-    const { boots, rev, seq } = memory.counters.get();
-    return (boots * CHANGES_PER_BOOT + rev + seq + changes) % 2 ** 16;
+    const { time, grants, counters } = this.parts;
+    return counters.changeCount([this.ports.batteryPct(), time.isLost(), grants.awaitedExpiry()]);
   }
 
   private isFlat(): boolean {

@@ -6,6 +6,7 @@ import { Grants } from "./grants";
 import { Keypad } from "./keypad";
 import { LockMemory } from "./memory";
 import type { LockPorts } from "./ports";
+import { ReplyCounters } from "./replyCounters";
 import { LockTime } from "./time";
 
 export interface LockParts {
@@ -18,6 +19,7 @@ export interface LockParts {
   grants: Grants;
   bolt: Bolt;
   keypad: Keypad;
+  counters: ReplyCounters;
 }
 
 export function assemble(ports: LockPorts): LockParts {
@@ -29,5 +31,6 @@ export function assemble(ports: LockPorts): LockParts {
   const keypad = new Keypad(ports.clock, memory, time, grants, bolt);
   const offer = new KeyOffer(ports, memory.secret);
   const challenges = new Challenges(ports);
-  return { ports, memory, time, offer, challenges, credentials, grants, bolt, keypad };
+  const counters = new ReplyCounters(memory);
+  return { ports, memory, time, offer, challenges, credentials, grants, bolt, keypad, counters };
 }

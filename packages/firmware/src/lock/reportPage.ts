@@ -10,6 +10,27 @@ export interface Page {
   bytes: number;
 }
 
+export interface Receipts {
+  /** For the grants that the request named. */
+  answered: Receipt[];
+  /** In the order of their revs. */
+  changedAfter(rev: number): Iterable<Receipt>;
+}
+
+export function rowReceipts({ rows }: LockMemory, answered: Receipt[]): Receipts {
+  return {
+    // A later frame of the same request may have changed the row, by reclaiming it for one.
+    answered: answered.map((receipt) => {
+      const row = rows.entries.get(receipt.grant);
+      return row && row.rev !== receipt.rev ? receiptOf(row) : receipt;
+    }),
+    *changedAfter(rev) {
+      const changed = [...rows.entries.values()].filter((row) => row.rev > rev);
+      for (const row of changed.sort((a, b) => a.rev - b.rev)) yield receiptOf(row);
+    },
+  };
+}
+
 /** Takes items in order until one does not fit. The first always does, so reading always advances. */
 class Budget {
   spent = 0;
@@ -28,14 +49,12 @@ class Budget {
 /** The request's own receipts, then changed rows by rev, then events, within `limit` bytes. */
 export function readPage(
   memory: LockMemory,
-  answered: ReadonlyMap<string, Receipt>,
+  source: Receipts,
   cursor: Cursor | null,
   limit: number
 ): Page {
   const budget = new Budget(limit);
-  const receipts = [...answered.values()]
-    .map((receipt) => current(memory, receipt))
-    .filter((receipt) => budget.takes(receipt));
+  const receipts = source.answered.filter((receipt) => budget.takes(receipt));
   if (!cursor) {
     return {
       body: { receipts, events: [], lost: 0, read: null },
@@ -44,7 +63,10 @@ export function readPage(
     };
   }
   const counters = memory.counters.get();
-  const rev = addRows(memory, cursor.rev, receipts, budget);
+  const rev =
+    cursor.rev < counters.rev
+      ? (addChanged(source.changedAfter(cursor.rev), receipts, budget) ?? counters.rev)
+      : counters.rev;
   const { events, lost, seq } = readEvents(memory, cursor.seq, budget);
   return {
     body: { receipts, events, lost, read: { from: cursor, to: { rev, seq } } },
@@ -53,26 +75,19 @@ export function readPage(
   };
 }
 
-/** A later frame of the same request may have changed the row, by reclaiming it for one. */
-function current(memory: LockMemory, receipt: Receipt): Receipt {
-  const row = memory.rows.entries.get(receipt.grant);
-  return row && row.rev !== receipt.rev ? receiptOf(row) : receipt;
-}
-
-/** Returns the rev up to which every change is now among the receipts. */
-function addRows(memory: LockMemory, after: number, receipts: Receipt[], budget: Budget): number {
-  const { rev } = memory.counters.get();
-  if (after >= rev) return rev;
+/** If not all fit, returns the rev up to which every change is now among the receipts. */
+function addChanged(
+  changed: Iterable<Receipt>,
+  receipts: Receipt[],
+  budget: Budget
+): number | null {
   const included = new Set(receipts.map(({ grant }) => grant));
-  const changed = [...memory.rows.entries.values()]
-    .filter((row) => row.rev > after && !included.has(row.grant))
-    .sort((a, b) => a.rev - b.rev);
-  for (const row of changed) {
-    const receipt = receiptOf(row);
-    if (!budget.takes(receipt)) return row.rev - 1;
+  for (const receipt of changed) {
+    if (included.has(receipt.grant)) continue;
+    if (!budget.takes(receipt)) return receipt.rev - 1;
     receipts.push(receipt);
   }
-  return rev;
+  return null;
 }
 
 function readEvents(

@@ -11,7 +11,7 @@ import {
 } from "@smartlock/protocol";
 import { isEqual } from "es-toolkit";
 import { EnvelopeHandler } from "./envelopes";
-import { readPage, type Page } from "./reportPage";
+import { readPage, rowReceipts, type Page, type Receipts } from "./reportPage";
 import type { LockParts } from "./parts";
 
 const FIRMWARE_VERSION = "1.0.0";
@@ -22,36 +22,48 @@ const REPORT_BYTES = MAX_MESSAGE_BYTES - 2048;
 /** Someone is waiting at the door for this reply, so a long log must not hold it up. */
 const PAGE_BYTES_WITH_ANSWER = 4096;
 
-export interface ReplyCounters {
-  serial: number;
-  changeCount(): number;
+/** What came of a request's envelopes. */
+interface SyncOutcome extends Pick<SyncReply, "results" | "answer" | "news"> {
+  receipts: Receipts;
+  /** What a hub knows better of the lock that it answers for. */
+  status?: Partial<ReportBody>;
 }
 
 export function sync(
   parts: LockParts,
   request: Extract<Request, { t: "sync" }>,
-  counters: ReplyCounters
+  changeCount: () => number
 ): SyncReply {
   const handler = new EnvelopeHandler(parts);
   const results = request.envelopes.map((envelope) => handler.handle(envelope));
+  const receipts = rowReceipts(parts.memory, [...handler.receipts.values()]);
+  const outcome = { results, receipts, answer: handler.answer, news: changeCount() };
+  return syncReply(parts, outcome, request.cursor);
+}
+
+export function syncReply(
+  parts: LockParts,
+  outcome: SyncOutcome,
+  cursor: Cursor | null
+): SyncReply {
   return {
     t: "synced",
     challenge: parts.challenges.issue(),
-    results,
+    results: outcome.results,
     contents: parts.grants.occupancyVersion(),
-    news: counters.changeCount(),
-    answer: handler.answer,
-    ...report(parts, handler, request.cursor, counters.serial),
+    news: outcome.news,
+    answer: outcome.answer,
+    ...report(parts, outcome, cursor),
   };
 }
 
 function report(
   parts: LockParts,
-  handler: EnvelopeHandler,
-  cursor: Cursor | null,
-  serial: number
+  outcome: SyncOutcome,
+  cursor: Cursor | null
 ): Pick<SyncReply, "key_id" | "report" | "cursor" | "more"> {
   const { memory, ports } = parts;
+  const serial = parts.counters.nextSerial();
   const signer = { hardwareId: ports.hardwareId, secret: memory.secret };
   const mode = memory.mode.get();
   const adminKey = memory.adminKey();
@@ -61,11 +73,12 @@ function report(
     return { key_id: null, report: receipt, cursor: null, more: false };
   }
   const header = { serial, pairing: mode.rev, key_id: keyIdOf(adminKey) };
-  let limit = handler.answer ? PAGE_BYTES_WITH_ANSWER : PAGE_BYTES;
+  let limit = outcome.answer ? PAGE_BYTES_WITH_ANSWER : PAGE_BYTES;
   // How well a page deflates is known only afterwards.
   for (;;) {
-    const page = readPage(memory, handler.receipts, cursor, limit);
-    const sealed = { reportKey: reportKeyOf(adminKey), body: bodyOf(parts, page) };
+    const page = readPage(memory, outcome.receipts, cursor, limit);
+    const body = { ...bodyOf(parts, page), ...outcome.status };
+    const sealed = { reportKey: reportKeyOf(adminKey), body };
     const signed = writeReport(signer, header, sealed, ports.random);
     if (signed.length <= REPORT_BYTES) {
       const readTo = page.body.read?.to ?? null;

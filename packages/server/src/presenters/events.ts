@@ -6,5 +6,6 @@ export function presentEvent({ owner_id: _, ...row }: EventRow): AccessEvent {
     ...row,
     open: row.open === null ? null : row.open === 1,
     time_unsure: row.time_unsure === 1,
+    gap_before: row.gap_before === 1,
   };
 }

@@ -167,6 +167,8 @@ export class DeliveryScheduler {
     const parcels = isReset(courier.lock.record) ? [] : courier.waiting;
     const due = parcels.filter((parcel) => isDue(parcel, reply.contents));
     if (due.length > 0) {
+      // A hub that is still writing to its lock uses up no retry. It sends news when it is done.
+      if (reply.applying && due.every(({ id }) => courier.sent.has(id))) return true;
       const isStuck = ({ id, tried }: ParkedFrame): boolean => courier.sent.get(id) === tried;
       if (reply.key_id !== courier.keyId || due.every(isStuck)) return false;
       const isRepeat = due.some(({ id }) => courier.sent.has(id));

@@ -1,4 +1,4 @@
-import { DAY_MS, UNLOCK_TIMEOUT_MS, type ToServer } from "@smartlock/domain";
+import { DAY_MS, hubEnvelopeSchema, UNLOCK_TIMEOUT_MS, type ToServer } from "@smartlock/domain";
 import { LinkError, toBase64, withDeadline, type Link } from "@smartlock/protocol";
 import { isEqual, uniq } from "es-toolkit";
 import { Mutex } from "es-toolkit/promise";
@@ -42,6 +42,13 @@ export class GatewayConnection {
   async scheduler(lockId: string): Promise<DeliveryScheduler | undefined> {
     if (!this.schedulers.has(lockId)) await this.refresh();
     return this.schedulers.get(lockId);
+  }
+
+  /** A hub takes a message to its own hardware ID as an order. Null if it gave no answer. */
+  async askHub(envelope: string): Promise<string | null> {
+    const link = this.linkTo(this.gateway.hardware_id);
+    const answer = await link.exchange(Buffer.from(envelope, "base64")).then(toBase64, () => null);
+    return hubEnvelopeSchema.safeParse(answer).data ?? null;
   }
 
   /** Rereads the gateway and its locks. `wake` says which locks with frames to start delivering to. */

@@ -2,7 +2,7 @@ import { UNLOCK_TIMEOUT_MS } from "@smartlock/domain";
 import { backoffMs, hashSecret, randomId } from "@smartlock/protocol";
 import { findGateway, type GatewayRow } from "../queries/gateways";
 import type { Context } from "../rules/context";
-import type { UnlockOrder, UnlockReply } from "../storage/notices";
+import type { GatewayOrder, GatewayReply } from "../storage/notices";
 import { GatewayConnection } from "./gatewayConnection";
 import { CLOSE, Peer } from "./peer";
 import { markOffline, markOnline } from "./presence";
@@ -11,7 +11,7 @@ import { refuseGateway } from "./refuseGateway";
 /** The gateways whose sockets this process holds, and the way to those that others hold. */
 export class Gateways {
   private readonly connections = new Map<string, GatewayConnection>();
-  private readonly unlocks = new Map<string, (reply: UnlockReply | null) => void>();
+  private readonly orders = new Map<string, (reply: GatewayReply | null) => void>();
   private closing = false;
 
   constructor(private readonly context: Context) {}
@@ -55,39 +55,41 @@ export class Gateways {
   /** At shutdown the gateways go offline in one write, and not one each. */
   prepareToClose(): void {
     this.closing = true;
-    for (const settle of this.unlocks.values()) settle(null);
+    for (const settle of this.orders.values()) settle(null);
   }
 
-  /** Null when the lock has not answered in time. */
-  async unlock(order: UnlockOrder): Promise<UnlockReply | null> {
+  /** Null when the lock or hub has not answered in time. */
+  async ask(order: GatewayOrder): Promise<GatewayReply | null> {
     const { store, clock, random } = this.context;
     const id = randomId(random);
     let cancelTimer = (): void => {};
     try {
-      return await new Promise<UnlockReply | null>((settle, fail) => {
-        this.unlocks.set(id, settle);
+      return await new Promise<GatewayReply | null>((settle, fail) => {
+        this.orders.set(id, settle);
         cancelTimer = clock.after(UNLOCK_TIMEOUT_MS, () => settle(null));
-        if (this.connections.has(order.gateway)) this.unlockHere(order).then(settle, fail);
-        else store.tellOtherProcesses({ type: "unlock", id, order }).catch(fail);
+        if (this.connections.has(order.gateway)) this.askHere(order).then(settle, fail);
+        else store.tellOtherProcesses({ type: "order", id, order }).catch(fail);
       });
     } finally {
       cancelTimer();
-      this.unlocks.delete(id);
+      this.orders.delete(id);
     }
   }
 
-  async unlockForOtherProcess(id: string, order: UnlockOrder): Promise<void> {
+  async askForOtherProcess(id: string, order: GatewayOrder): Promise<void> {
     if (!this.connections.has(order.gateway)) return;
-    const reply = await this.unlockHere(order);
-    await this.context.store.tellOtherProcesses({ type: "unlocked", id, reply });
+    const reply = await this.askHere(order);
+    await this.context.store.tellOtherProcesses({ type: "reply", id, reply });
   }
 
-  settleUnlock(id: string, reply: UnlockReply | null): void {
-    this.unlocks.get(id)?.(reply);
+  settleOrder(id: string, reply: GatewayReply | null): void {
+    this.orders.get(id)?.(reply);
   }
 
-  private async unlockHere(order: UnlockOrder): Promise<UnlockReply | null> {
-    const scheduler = await this.connections.get(order.gateway)?.scheduler(order.lock);
+  private async askHere(order: GatewayOrder): Promise<GatewayReply | null> {
+    const connection = this.connections.get(order.gateway);
+    if ("forHub" in order) return connection?.askHub(order.forHub) ?? null;
+    const scheduler = await connection?.scheduler(order.lock);
     return scheduler?.unlock(order) ?? null;
   }
 

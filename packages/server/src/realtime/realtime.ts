@@ -1,6 +1,6 @@
 import { HEARTBEAT_MS, SOCKET_UNAUTHORISED } from "@smartlock/domain";
 import type { Context } from "../rules/context";
-import type { Notice, UnlockOrder, UnlockReply } from "../storage/notices";
+import type { GatewayOrder, GatewayReply, Notice } from "../storage/notices";
 import { Gateways } from "./gateways";
 import { NoticeListener } from "./noticeListener";
 import { CLOSE, Peer, type PeerSocket } from "./peer";
@@ -68,8 +68,8 @@ export class Realtime {
     };
   }
 
-  unlock(order: UnlockOrder): Promise<UnlockReply | null> {
-    return this.gateways.unlock(order);
+  ask<Order extends GatewayOrder>(order: Order): Promise<GatewayReply<Order> | null> {
+    return this.gateways.ask(order) as Promise<GatewayReply<Order> | null>;
   }
 
   closeSockets(): void {
@@ -95,10 +95,10 @@ export class Realtime {
         return this.gateways.refresh(notice.gateway);
       case "work":
         return this.gateways.wake(notice.gateway, notice.lock);
-      case "unlock":
-        return this.gateways.unlockForOtherProcess(notice.id, notice.order);
-      case "unlocked":
-        return this.gateways.settleUnlock(notice.id, notice.reply);
+      case "order":
+        return this.gateways.askForOtherProcess(notice.id, notice.order);
+      case "reply":
+        return this.gateways.settleOrder(notice.id, notice.reply);
     }
   }
 }

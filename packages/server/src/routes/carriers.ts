@@ -61,7 +61,7 @@ export const carrierHandlers: Handlers<"listFrames" | "uploadReports" | "remoteU
       const reason = gateway ? "This lock's gateway is offline." : "This lock has no gateway.";
       throw conflict("gateway_offline", reason);
     }
-    const reply = await realtime.unlock({ gateway, lock: id, callerEmail: caller.email, envelope });
+    const reply = await realtime.ask({ gateway, lock: id, callerEmail: caller.email, envelope });
     if (!reply) throw new HttpError(504, "no_response", UNLOCK_TIMEOUT_MESSAGE);
     return reply;
   },

@@ -1,4 +1,4 @@
-import { isTransferOpen, type Transfer } from "@smartlock/domain";
+import { isTransferOpen, MATTER_TRANSFER_REFUSAL, type Transfer } from "@smartlock/domain";
 import { conflict, keyChanged, lockRemoving, type HttpError } from "../common/errors";
 import { RECORD_LIMITS } from "../common/limits";
 import { presentTransfer } from "../presenters/transfers";
@@ -40,6 +40,7 @@ export const transferHandlers: Handlers<
       const { record: lock } = await authorisedLock(db, caller, "lock.transfer", body.lock_id);
       const recipient = await recipientAt(db, body.to_email, caller);
       if (lock.removing) throw lockRemoving();
+      if (lock.hub) throw conflict("needs_hub", MATTER_TRANSFER_REFUSAL);
       if (body.handover.length > RECORD_LIMITS.handover) throw oversized("set of keys");
       if (body.key_id !== lock.key_id) throw keyChanged();
       if (body.to_public_key !== recipient.public_key) {

@@ -51,7 +51,8 @@ async function storeBatch(
     const holder = holderById.get(event.grant ?? "");
     const { holder_name: _, ...row } = toAccessEvent(lock.id, event, holder, origin);
     const open = row.open === null ? null : Number(row.open);
-    return { ...row, owner_id: lock.owner_id, open, time_unsure: Number(row.time_unsure) };
+    const flags = { time_unsure: Number(row.time_unsure), gap_before: Number(row.gap_before) };
+    return { ...row, owner_id: lock.owner_id, open, ...flags };
   });
   const added = await insertNewEvents(db, rows);
   if (added.length === 0) return [];

@@ -12,6 +12,7 @@ import { verifyNatively } from "../common/verifyNatively";
 import type { StoredLock } from "../queries/locks";
 import type { Write } from "../storage/write";
 import { storeEvents } from "./events";
+import { linkedToItsHub } from "./hubs";
 import { hasRoom } from "./quotas";
 import { applyReceipts } from "./receipts";
 import { saveLock } from "./saveLock";
@@ -57,5 +58,5 @@ export async function ingestReports(
   const receipts = bodies.flatMap((body) => body.receipts);
   record = { ...record, unknown_entries: await applyReceipts(write, record, receipts) };
   if (takesEvents) await storeEvents(write, record, readings, source);
-  return saveLock(write, lock, { ...lock, record });
+  return saveLock(write, lock, { ...lock, record: await linkedToItsHub(write, record) });
 }

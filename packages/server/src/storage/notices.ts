@@ -15,15 +15,24 @@ export interface UnlockReply {
   answer: string | null;
 }
 
-/** What one process tells all of them, itself included. Only an unlock is not also in the tables. */
+export interface HubOrder {
+  gateway: string;
+  forHub: string;
+}
+
+/** What someone waits for, and only the process that holds the gateway's socket can do. */
+export type GatewayOrder = UnlockOrder | HubOrder;
+export type GatewayReply<Order = GatewayOrder> = Order extends HubOrder ? string : UnlockReply;
+
+/** What one process tells all of them, itself included. Only an order is not also in the tables. */
 export type Notice =
   | { type: "changed"; account: string }
   | { type: "events"; account: string; lock: string; seqs: number[] | null }
   | { type: "signed_out"; account: string }
   | { type: "gateway"; gateway: string }
   | { type: "work"; gateway: string; lock: string }
-  | { type: "unlock"; id: string; order: UnlockOrder }
-  | { type: "unlocked"; id: string; reply: UnlockReply | null };
+  | { type: "order"; id: string; order: GatewayOrder }
+  | { type: "reply"; id: string; reply: GatewayReply | null };
 
 export interface NoticeMessage {
   from: string;

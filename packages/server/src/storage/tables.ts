@@ -107,10 +107,11 @@ export interface Tables {
     version: Json;
     envelope: string;
   };
-  events: Omit<AccessEvent, "holder_name" | "open" | "time_unsure"> & {
+  events: Omit<AccessEvent, "holder_name" | "open" | "time_unsure" | "gap_before"> & {
     owner_id: string;
     open: Flag | null;
     time_unsure: Flag;
+    gap_before: Flag;
   };
   /** Kept for a removed gateway, which may connect only much later. */
   gateway_removals: { token_hash: string; removal_key: string | null };
@@ -121,6 +122,7 @@ export interface Tables {
     name: string;
     token_hash: string;
     removal_key_enc: string | null;
+    hub_key_enc: string | null;
     /** The process that holds its socket, and that socket; both null while it is offline. */
     process_id: string | null;
     connection_id: string | null;

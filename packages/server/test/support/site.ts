@@ -88,6 +88,7 @@ export async function busySite(engine, options) {
     addGateway: { body: { ...gateway.body, name: "Porch" } },
     linkLocks: { id: gateway.id, body: { link: [id], unlink: [] } },
     removeGateway: { id: gateway.id, body: { removal_key: null } },
+    orderHub: { id: gateway.id, body: { envelope: "AAAA" } },
     findRecipient: { id, body: { email: recipient.email } },
     sendTransfer: { body: { ...door.transferBody(recipient), id: transfer.id } },
     acceptTransfer: { id: transfer.id },

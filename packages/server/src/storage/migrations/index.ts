@@ -4,6 +4,7 @@ import { limitsAndBlocks } from "./003-limits-and-blocks";
 import { gatewayRemovals } from "./004-gateway-removals";
 import { eventClockError } from "./005-event-clock-error";
 import { accountKeys } from "./006-account-keys";
+import { hubs } from "./007-hubs";
 import type { MigrationStep } from "./step";
 
 /** Applied in the order of their names. Never edit or rename a released step: add the next one. */
@@ -14,4 +15,5 @@ export const MIGRATIONS: Record<string, MigrationStep> = {
   "004-gateway-removals": gatewayRemovals,
   "005-event-clock-error": eventClockError,
   "006-account-keys": accountKeys,
+  "007-hubs": hubs,
 };
