@@ -55,8 +55,8 @@ export interface LockObserver {
   /** `isConnected` has changed. */
   connection(): void;
   factsChanged(): void;
-  /** The table may differ from what the answered commands have left. */
-  usersChanged(): void;
+  /** The table may differ from what the answered commands have left, at this slot or anywhere. */
+  usersChanged(slot: number | null): void;
   event(event: DoorEvent): void;
   /** The lock restarted, and lost any events that it had not told. */
   restarted(number: bigint): void;

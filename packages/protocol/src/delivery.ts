@@ -11,6 +11,8 @@ export interface Courier<P extends Parcel> {
   /** The admin key that the parcels are sealed under, key changes aside. */
   keyId: string;
   cursor: Cursor;
+  /** For a lock behind a hub only. */
+  seenContents?: string;
   /** Asked before every round trip, so a revocation made meanwhile goes next. Key changes in order. */
   parcels(): P[] | Promise<P[]>;
   pack(batch: P[]): Uint8Array[];
@@ -117,7 +119,8 @@ export class LockVisit<P extends Parcel> {
     }
     const envelopes = [...packed, ...extra];
     const cursor = read ? this.cursor : null;
-    const reply = await ask(this.link, { t: "sync", envelopes, cursor }, "synced");
+    const seen = this.courier.seenContents && { seen_contents: this.courier.seenContents };
+    const reply = await ask(this.link, { t: "sync", envelopes, cursor, ...seen }, "synced");
     for (const { id } of fitting) this.sent.add(id);
     if (batch.length > 0) this.batchSize = Math.min(this.batchSize * BATCH_GROWTH, LARGEST_BATCH);
     this.last = reply;

@@ -16,6 +16,8 @@ export const requestSchema = z.discriminatedUnion("t", [
     envelopes: z.array(binarySchema).max(MAX_ENVELOPES),
     /** Also report the changes and events after this; null asks for neither. */
     cursor: cursorSchema.nullable(),
+    /** For a hub: the newest `contents` known, by which it finds that it was restored from a backup. */
+    seen_contents: z.string().max(40).optional(),
   }),
   z.object({ t: z.literal("identify") }),
   z.object({ t: z.literal("pair"), ephemeral: keySchema }),

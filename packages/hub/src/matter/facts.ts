@@ -3,6 +3,7 @@ import { BasicInformationClient } from "@matter/main/behaviors/basic-information
 import { DoorLockClient } from "@matter/main/behaviors/door-lock";
 import { PowerSourceClient } from "@matter/main/behaviors/power-source";
 import { DoorLock } from "@matter/main/clusters/door-lock";
+import { MATTER_TEXT_LENGTH } from "@smartlock/domain";
 import type { LockFacts } from "../driver";
 
 export function doorOf(node: ClientNode): Endpoint | undefined {
@@ -31,7 +32,7 @@ export function readFacts(node: ClientNode): LockFacts {
     .map((endpoint) => endpoint.maybeStateOf(PowerSourceClient)?.batPercentRemaining)
     .find((value) => typeof value === "number");
   return {
-    model: [about?.vendorName, about?.productName].join(" ").trim(),
+    model: [about?.vendorName, about?.productName].join(" ").trim().slice(0, MATTER_TEXT_LENGTH),
     firmware: about?.softwareVersionString ?? "",
     serial: about?.serialNumber ?? "",
     batteryPct: halfPercent === undefined ? null : Math.min(100, Math.floor(halfPercent / 2)),

@@ -19,6 +19,7 @@ const COMMAND_MS = 10_000;
 /** A command that got no answer may wait this long in a router for a sleeping lock. */
 const LATE_COMMAND_MS = 120_000;
 const BOLT_POLL_MS = 500;
+const ALL_USERS = 0xfffe;
 
 const commandsOf = (door: Endpoint) => door.commandsOf(DoorLockClient);
 type Commands = ReturnType<typeof commandsOf>;
@@ -117,7 +118,9 @@ export class MatterDriver implements LockDriver {
     if (event.name === "StartUp") this.observer?.restarted(number);
     if (event.name === "LockUserChange") {
       const mayBeLate = performance.now() - this.lastUnansweredAt < LATE_COMMAND_MS;
-      if (mayBeLate || payload?.fabricIndex !== this.ownFabric) this.observer?.usersChanged();
+      const { fabricIndex, userIndex } = payload as unknown as DoorLock.LockUserChangeEvent;
+      const slot = userIndex === ALL_USERS ? null : userIndex;
+      if (mayBeLate || fabricIndex !== this.ownFabric) this.observer?.usersChanged(slot);
     }
     if (event.name !== "LockOperation" && event.name !== "LockOperationError") return;
     const operation = describeOperation(payload as unknown as Operation, this.ownFabric);

@@ -1,4 +1,5 @@
 import { DoorLock } from "@matter/main/clusters/door-lock";
+import { MATTER_TEXT_LENGTH } from "@smartlock/domain";
 import type { LockUser } from "../driver";
 
 const { CredentialRule, CredentialType, UserStatus, UserType } = DoorLock;
@@ -17,7 +18,7 @@ export function hubsUser(slot: number, pinIndexes: number[]): LockUser {
 export function toLockUser(user: DoorLock.GetUserResponse, ownFabric: number): LockUser {
   const { userIndex: slot, creatorFabricIndex, userUniqueId } = user;
   if (creatorFabricIndex !== ownFabric) {
-    const name = user.userName ?? "";
+    const name = user.userName?.slice(0, MATTER_TEXT_LENGTH) ?? "";
     const identity = [creatorFabricIndex, userUniqueId, name].join("/");
     return { slot, identity, name, origin: "other_app" };
   }

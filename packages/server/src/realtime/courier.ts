@@ -37,6 +37,11 @@ export class GatewayCourier implements Courier<ParkedFrame> {
     return this.lock.record.key_id;
   }
 
+  get seenContents(): string | undefined {
+    const { hub, contents } = this.lock.record;
+    return hub ? contents : undefined;
+  }
+
   async parcels(): Promise<ParkedFrame[]> {
     const { store, clock } = this.context;
     this.waiting = await handOut(store, () =>
