@@ -6,6 +6,7 @@ import { createBlockActions, type BlockActions } from "./actions/blockActions";
 import { createGatewayActions } from "./actions/gatewayActions";
 import { createGrantActions } from "./actions/grantActions";
 import { createGroupActions } from "./actions/groupActions";
+import { createHubActions, type HubActions } from "./actions/hubActions";
 import { createLockActions } from "./actions/lockActions";
 import { createLogActions } from "./actions/logActions";
 import { createPairingActions } from "./actions/pairingActions";
@@ -62,6 +63,7 @@ export interface Client {
   grants: GrantActions & GrantQueries;
   logs: LogActions;
   gateways: GatewayActions;
+  hubs: HubActions;
   transfers: TransferActions;
   blocks: BlockActions;
 }
@@ -99,6 +101,7 @@ export function createClient(ports: ClientPorts, options: ClientOptions = {}): C
     },
     logs: createLogActions(current),
     gateways: createGatewayActions(current),
+    hubs: createHubActions(current),
     transfers: createTransferActions(current),
     blocks: createBlockActions(current),
   };

@@ -1,4 +1,4 @@
-import { hardwareIdSchema } from "@smartlock/domain";
+import { hardwareIdSchema, MATTER_ID_PREFIX } from "@smartlock/domain";
 import { Journal, type Cell } from "@smartlock/firmware";
 import { hashSecret, toHex, type HubOrder, type HubResult } from "@smartlock/protocol";
 import { z } from "zod";
@@ -83,7 +83,7 @@ export class Locks {
   }
 
   private add(): string {
-    const id = `MT-${toHex(this.ports.random(4)).toUpperCase()}`;
+    const id = MATTER_ID_PREFIX + toHex(this.ports.random(4)).toUpperCase();
     this.journal.transact(() => this.ids.set([...this.ids.get(), id]));
     this.load(id);
     return id;

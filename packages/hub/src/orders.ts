@@ -55,8 +55,6 @@ export class Orders {
       }
       case "commission":
         return this.commission(order);
-      case "reset":
-        return { t: (await standIns.get(order.hardware_id)?.reset()) ? "done" : "working" };
       case "relay": {
         const reply = await standIns
           .get(order.hardware_id)

@@ -13,9 +13,7 @@ const orderSchema = z.discriminatedUnion("op", [
     code: pairingCodeSchema,
     address: z.object({ host: z.string().max(253), port: z.int().min(1).max(65_535) }).optional(),
   }),
-  /** Clears the hub's PINs from a lock, and lets it be paired. */
-  z.object({ op: z.literal("reset"), hardware_id: hardwareIdSchema }),
-  /** One message for a lock. A hub takes `pair` in no other way. */
+  /** One message for a lock. A hub takes `pair` in no other way, and clears its own PINs first. */
   z.object({ op: z.literal("relay"), hardware_id: hardwareIdSchema, message: z.base64() }),
 ]);
 export type HubOrder = z.infer<typeof orderSchema>;
@@ -33,7 +31,6 @@ const resultSchema = z.discriminatedUnion("t", [
   /** Nothing was done. The order must come again, with the answer's challenge. */
   z.object({ t: z.literal("stale") }),
   z.object({ t: z.literal("working") }),
-  z.object({ t: z.literal("done") }),
   z.object({
     t: z.literal("locks"),
     locks: z.array(z.object({ hardware_id: hardwareIdSchema, model: z.string() })),

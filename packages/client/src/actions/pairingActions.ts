@@ -21,6 +21,7 @@ import { reportReader } from "../keys/keyring";
 import { finishPairings, knownLock, pairedIntent, settlePairings } from "../lockLink/finishPairing";
 import { explainLinkProblem } from "../lockLink/linkProblems";
 import { settingsFrame } from "../rules/wantedFrames";
+import { HubChannel } from "../serverLink/hubChannel";
 import type { PairingCandidate } from "../storage/tables";
 import type { ActionContext } from "./context";
 import type { PairingActions, PairingRequest } from "./types";
@@ -80,8 +81,11 @@ async function pair(context: ActionContext, typed: PairingRequest): Promise<stri
     group: typed.group?.trim() ? accept(groupNameSchema, typed.group, "group") : null,
     time_zone: typed.time_zone ? accept(timeZoneSchema, typed.time_zone, "time_zone") : undefined,
   };
-  const { connections } = context.lockLink;
-  const id = request.hardware_id;
+  const { hardware_id: id, hub_id } = request;
+  const withLink = <T>(work: (link: Link) => Promise<T>): Promise<T> =>
+    hub_id
+      ? work(new HubChannel(context, hub_id).linkTo(id))
+      : context.lockLink.connections.forUser(id, work);
   const keysBefore = new Set(context.db.tables.lock.all().map(({ key_id }) => key_id));
   let committing = false;
   const onStep: PairingRequest["onStep"] = (step) => {
@@ -90,14 +94,12 @@ async function pair(context: ActionContext, typed: PairingRequest): Promise<stri
   };
   try {
     onStep("connecting");
-    return await connections.forUser(id, (link) =>
-      exchangeAndCommit(context, link, { ...request, onStep })
-    );
+    return await withLink((link) => exchangeAndCommit(context, link, { ...request, onStep }));
   } catch (error) {
     if (!committing || !isLinkProblem(error) || error instanceof DeviceError) {
       throw explainLinkProblem(error, "lock");
     }
-    await connections.forUser(id, (link) => finishPairings(context, id, link)).catch(() => null);
+    await withLink((link) => finishPairings(context, id, link)).catch(() => null);
     // The lock's changed advert may have had the pairing finished in the background first.
     const paired = context.db.tables.lock
       .all()

@@ -72,6 +72,8 @@ export type PairingStep = "connecting" | "exchanging_keys" | "saving_key" | "con
 
 export interface PairingRequest {
   hardware_id: string;
+  /** For a Matter lock, which this hub has found. */
+  hub_id?: string;
   name: string;
   /** A group's name; it is created if it is new. */
   group?: string | null;

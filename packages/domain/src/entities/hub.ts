@@ -1,6 +1,8 @@
 import { z } from "zod";
 import { counterSchema, hardwareIdSchema, instantSchema } from "./fields";
 
+/** Starts the hardware ID that a hub makes up for a Matter lock. */
+export const MATTER_ID_PREFIX = "MT-";
 /** The most characters kept of a name that a Matter lock supplies. */
 export const MATTER_TEXT_LENGTH = 65;
 
