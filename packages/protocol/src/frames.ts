@@ -150,12 +150,13 @@ export function sealClockCorrection(
 /** The label of an app user's unlock, from which the lock derives their grant key. */
 export const unlockLabel = (grantId: string, bleStamp: string): string => `${grantId}/${bleStamp}`;
 
-export function frameSchedule({ from, to, weekly = [] }: GrantFrame): Schedule {
+export function frameSchedule({ from, to, weekly = [], once = false }: GrantFrame): Schedule {
   const dated = from === undefined && to === undefined ? "always" : "range";
   return {
     schedule_type: weekly.length > 0 ? "weekly" : dated,
     valid_from: from ?? null,
     valid_to: to ?? null,
     weekly_windows: weekly,
+    once,
   };
 }

@@ -10,6 +10,7 @@ export * from "./frames";
 export * from "./grantDigest";
 export * from "./hubOrders";
 export * from "./hubSetupCode";
+export * from "./instantCode";
 export * from "./keptKey";
 export * from "./keys";
 export * from "./link";

@@ -71,6 +71,8 @@ const reportBodySchema = z.object({
   capacity: counterSchema,
   /** Slots of grants that have not expired. */
   slots_used: counterSchema,
+  /** Rows that an instant code could take. Absent while there are more than `capacity`. */
+  spare_rows: counterSchema.optional(),
   /** How much longer the keypad stays shut. */
   lockout_ms: z.int32().min(0),
   /** Whether toggle mode holds the door open, and since when if the lock is sure of that. */

@@ -13,7 +13,7 @@ export function recordOf<Item extends object>(item: Item, names: readonly (keyof
 }
 
 export function scheduleRecord(schedule: Schedule): object {
-  return recordOf(schedule, ["schedule_type", "valid_from", "valid_to", "weekly_windows"]);
+  return recordOf(schedule, ["schedule_type", "valid_from", "valid_to", "weekly_windows", "once"]);
 }
 
 export function localZone(): string {

@@ -23,6 +23,8 @@ const GRANT_VALUES: Record<DoorField, (grant: GrantIntent) => unknown> = {
     grant.valid_from,
     grant.valid_to,
     grant.weekly_windows.map(({ day, start, end }) => [day, start, end]),
+    // Left out when false, so that proofs from before it existed still hold.
+    ...(grant.once ? ["once"] : []),
   ],
   paused: (grant) => grant.paused,
   ble: (grant) => grant.invite_email,

@@ -31,6 +31,7 @@ export function grantFrame(keyring: Keyring, lock: Lock, grant: GrantRecord): Fr
     from: grant.valid_from ?? undefined,
     to: grant.valid_to ?? undefined,
     weekly: unlessEmpty(grant.weekly_windows),
+    once: grant.once || undefined,
     paused: grant.paused || undefined,
     ble: grant.invite_email !== null || undefined,
     credentials: unlessEmpty(credentials),

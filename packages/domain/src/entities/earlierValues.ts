@@ -21,7 +21,7 @@ export type DoorValues = z.infer<typeof doorValuesSchema>;
 
 export const DOOR_COLUMNS: Record<DoorField, readonly (keyof DoorValues)[]> = {
   pin: ["code_enc"],
-  schedule: ["schedule_type", "valid_from", "valid_to", "weekly_windows"],
+  schedule: ["schedule_type", "valid_from", "valid_to", "weekly_windows", "once"],
   paused: ["paused"],
   ble: ["invite_email"],
 };

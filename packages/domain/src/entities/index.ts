@@ -8,6 +8,7 @@ export * from "./gateway";
 export * from "./grant";
 export * from "./group";
 export * from "./hub";
+export * from "./instantCode";
 export * from "./lock";
 export * from "./presentGrant";
 export * from "./receipt";

@@ -80,6 +80,8 @@ export const lockStatusSchema = z.object({
   firmware: z.string(),
   capacity: counterSchema,
   slots_used: counterSchema,
+  /** Grants that its table still has room for without forgetting one. Null while it is plenty. */
+  spare_rows: counterSchema.nullable().default(null),
   clock_lost: z.boolean(),
   /** How far its clock was ahead of that of the device that read it; 0 while it is lost. */
   clock_error_minutes: z.int().default(0),

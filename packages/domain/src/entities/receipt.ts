@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { counterSchema, idSchema } from "./fields";
+import { counterSchema, idSchema, instantSchema } from "./fields";
 import { MATTER_TEXT_LENGTH } from "./hub";
 import { covers, stampSchema, type Version } from "./stamp";
 
@@ -23,6 +23,9 @@ export const receiptSchema = z.object({
   /** The lock's change counter when this row last changed. It never falls, not even on a reset. */
   rev: counterSchema,
   deleted: z.boolean().optional(),
+  /** With `deleted`: its one opening did that, at this time unless the clock was lost. */
+  used: z.boolean().optional(),
+  used_at: instantSchema.optional(),
   stamps: doorStampsSchema.optional(),
   credentials: z.array(idSchema).optional(),
   dropped: z.array(idSchema).optional(),

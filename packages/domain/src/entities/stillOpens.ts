@@ -32,7 +32,7 @@ export interface StillOpens {
 
 export const UNKNOWN_VALUE = "?";
 
-/** What a field is under the zero stamp. */
+/** What a field is under the zero stamp, unless an instant code has filled it. */
 const BLANK: DoorValues = { code_enc: null, ...ALWAYS, paused: false, invite_email: null };
 /** What a field must be taken for when its value is not known: whatever opens most. */
 const WIDEST: DoorValues = { ...BLANK, code_enc: UNKNOWN_VALUE, invite_email: UNKNOWN_VALUE };
@@ -113,7 +113,8 @@ function valuesAt(grant: GrantIntent, field: DoorField, stamp: Stamp): DoorValue
 
 function heldValues(grant: GrantIntent, row: Receipt, field: DoorField): DoorValues {
   const stamp = stampOf(row, field);
-  const isEmpty = stamp === ZERO_STAMP || (field === "pin" && row.err === "duplicate");
+  const isUnset = stamp === ZERO_STAMP && !grant.instant;
+  const isEmpty = isUnset || (field === "pin" && row.err === "duplicate");
   return isEmpty ? BLANK : valuesAt(grant, field, stamp);
 }
 

@@ -52,10 +52,16 @@ export function describeSchedule(
   timeZone: string,
   viewerZone?: string
 ): string {
+  const times = describeTimes(schedule, timeZone, viewerZone);
+  if (!schedule.once) return times ?? "always";
+  return times ? `once, ${times}` : "once";
+}
+
+function describeTimes(schedule: Schedule, timeZone: string, viewerZone?: string): string | null {
   const text = [describeWeek(schedule.weekly_windows), describeDates(schedule, timeZone)]
     .filter(Boolean)
     .join(", ");
-  if (!text) return "always";
+  if (!text) return null;
   if (viewerZone === undefined || isSameZone(timeZone, viewerZone)) return text;
   const isAllUtc = !isKnownZone(timeZone) && schedule.weekly_windows.length === 0;
   return isAllUtc ? text : `${text} (${zoneName(timeZone)} time)`;

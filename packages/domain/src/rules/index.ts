@@ -4,6 +4,8 @@ export * from "./contact";
 export * from "./denial";
 export * from "./describeSchedule";
 export * from "./doorTime";
+export * from "./instantOffer";
+export * from "./instantTerms";
 export * from "./lockClock";
 export * from "./nameOrder";
 export * from "./names";

@@ -15,6 +15,8 @@ export interface Schedule {
   valid_from: number | null;
   valid_to: number | null;
   weekly_windows: WeeklyWindow[];
+  /** The first opening ends the access for good. */
+  once: boolean;
 }
 
 export type ScheduleDenial = "not_started" | "expired" | "outside_hours";
@@ -24,7 +26,11 @@ export const ALWAYS: Schedule = {
   valid_from: null,
   valid_to: null,
   weekly_windows: [],
+  once: false,
 };
+
+/** For this long after its opening, a one-time PIN opens again. */
+export const ONCE_GRACE_MS = 2 * MINUTE_MS;
 
 const MAX_WEEKLY_WINDOWS = 42;
 
@@ -59,6 +65,7 @@ export const scheduleShape = {
   weekly_windows: z
     .array(windowSchema)
     .max(MAX_WEEKLY_WINDOWS, `A week can have at most ${MAX_WEEKLY_WINDOWS} time windows.`),
+  once: z.boolean().default(false),
 };
 
 function mismatch(schedule: Schedule): [field: keyof Schedule, message: string] | null {
@@ -88,7 +95,7 @@ export const scheduleSchema = z.object(scheduleShape).superRefine((schedule, con
   if (found) context.addIssue({ code: "custom", path: [found[0]], message: found[1] });
 });
 
-function minutesOf(time: string): number {
+export function minutesOf(time: string): number {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 }
 
@@ -112,6 +119,7 @@ export function isExpired(schedule: Pick<Schedule, "valid_to">, now: number): bo
 /** Whether, from `now` on, `schedule` has any date or any hour of the week that `other` lacks. */
 export function admitsMore(schedule: Schedule, other: Schedule, now: number): boolean {
   if (schedule === other || isExpired(schedule, now)) return false;
+  if (other.once && !schedule.once) return true;
   if (Math.max(now, schedule.valid_from ?? 0) < (other.valid_from ?? 0)) return true;
   if ((schedule.valid_to ?? Infinity) > (other.valid_to ?? Infinity)) return true;
 

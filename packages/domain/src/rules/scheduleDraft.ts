@@ -8,6 +8,7 @@ export interface ScheduleDraft {
   from: string | null;
   to: string | null;
   weekly: WeeklyWindow[];
+  once?: boolean;
 }
 
 const NEVER_OPENS =
@@ -44,6 +45,7 @@ export function amendSchedule(
     valid_from: from,
     valid_to: to,
     weekly_windows: uniqBy(weekly, ({ day, start, end }) => `${day} ${start} ${end}`),
+    once: draft.once ?? before.once,
   });
   if (result.success) {
     if (everOpens(result.data, timeZone)) return result.data;
@@ -60,5 +62,6 @@ export function toScheduleDraft(schedule: Schedule, timeZone: string): ScheduleD
     from: from === null ? null : toDoorTime(from, timeZone),
     to: to === null ? null : toDoorTime(to, timeZone, "end"),
     weekly: schedule.weekly_windows.map((window) => ({ ...window })),
+    ...(schedule.once && { once: true }),
   };
 }

@@ -10,6 +10,7 @@ import type { Clock, LockEvent, UnlockAnswer } from "@smartlock/protocol";
 import type { Cell } from "../flash";
 import type { Credentials } from "./credentials";
 import type { LockMemory } from "./memory";
+import { OneTimeUse } from "./oneTimeUse";
 import type { Row } from "./row";
 import type { LockTime } from "./time";
 
@@ -20,6 +21,7 @@ export type BoltMove = "toggle" | "open" | "lock";
 
 /** The bolt, and the rules that every way of unlocking shares. */
 export class Bolt {
+  readonly oneTime: OneTimeUse;
   private readonly relocksAt: Cell<number>;
 
   constructor(
@@ -29,6 +31,7 @@ export class Bolt {
     private readonly credentials: Credentials
   ) {
     this.relocksAt = memory.journal.volatile(-Infinity);
+    this.oneTime = new OneTimeUse(clock, memory, time, credentials);
   }
 
   isOpen(): boolean {
@@ -83,7 +86,12 @@ export class Bolt {
     reason: DenialReason | null,
     move: BoltMove = "toggle"
   ): UnlockAnswer {
-    const open = reason ? undefined : this.lastingStateAfter(move);
+    let open = reason ? undefined : this.lastingStateAfter(move);
+    if (holder && !reason && open !== false && this.oneTime.isOneTime(holder.grant)) {
+      this.oneTime.spend(holder.grant);
+      // Its holder could never lock the door again, so toggle mode does not hold it open.
+      open = undefined;
+    }
     this.memory.putEvent({
       at: this.time.now(),
       method,

@@ -122,8 +122,10 @@ export class EnvelopeHandler {
     switch (frame.op) {
       case "add_pin":
       case "add_grant":
+        if (frame.paused) this.parts.bolt.oneTime.endGrace(frame.grant);
         return this.note(grants.apply(frame));
       case "delete_grant":
+        this.parts.bolt.oneTime.endGrace(frame.grant);
         return this.note(grants.delete(frame));
       case "set_settings":
         this.applySettings(frame);

@@ -44,8 +44,26 @@ export class Grants {
 
   delete(frame: FrameOf<"delete_grant">): Receipt {
     return this.change(frame, (held) =>
-      this.save(held, { ...blankRow(held.grant), deleted: true })
+      held.deleted ? held : this.save(held, { ...blankRow(held.grant), deleted: true })
     );
+  }
+
+  /**
+   * Stores the row of an instant code, or returns null if there is no room. A table that has ever
+   * been full may have forgotten this code's deletion, so nothing is forgotten for its sake.
+   */
+  addInstant(row: Row): Row | null {
+    const hasSlot = this.slotsUsed() < this.memory.limits.slots;
+    if (!hasSlot || !this.makeRoomFor(row.grant, 0)) return null;
+    return this.memory.putRow({ ...row, slot: this.takeSlot(undefined, true) });
+  }
+
+  /** How many instant codes the table has room for; undefined while that is more than its slots. */
+  scarceSpareRows(): number | undefined {
+    const { rows, limits } = this.memory;
+    const empty = limits.rows - rows.entries.size;
+    if (empty > limits.slots) return undefined;
+    return empty + [...rows.entries.values()].filter(isClearedByKeyChange).length;
   }
 
   private change(

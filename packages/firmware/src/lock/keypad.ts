@@ -1,8 +1,11 @@
+import type { DenialReason } from "@smartlock/domain";
 import type { Clock } from "@smartlock/protocol";
 import type { Cell } from "../flash";
 import type { Bolt } from "./bolt";
 import type { Grants } from "./grants";
+import { instantCodeRow } from "./instantCodes";
 import type { LockMemory } from "./memory";
+import type { Row } from "./row";
 import type { LockTime } from "./time";
 
 const MISSES_ALLOWED = 5;
@@ -15,6 +18,13 @@ const QUIET_MS_PER_FORGIVEN_MISS = 5 * 60_000;
 
 function lockoutMs(lockouts: number): number {
   return Math.min(FIRST_LOCKOUT_MS * 2 ** (lockouts - 1), LONGEST_LOCKOUT_MS);
+}
+
+/** Why an instant code does not open when the lock already has a row for its grant. */
+function supersededReason(held: Row): DenialReason {
+  if (held.used) return "used";
+  if (held.reclaimed) return "expired";
+  return held.err ? "not_synced" : "revoked";
 }
 
 export class Keypad {
@@ -49,9 +59,13 @@ export class Keypad {
   }
 
   enter(code: string): boolean {
-    const row = this.grants.holderOfPin(code);
+    const row =
+      this.grants.holderOfPin(code) ??
+      this.bolt.oneTime.inGrace().find((used) => used.code === code);
     const method = row ? "pin" : "keypad_invalid";
     if (this.lockoutLeftMs() > 0) return this.bolt.decide(method, row, "locked_out").ok;
+    const instant = !row && instantCodeRow(this.memory, this.time, code);
+    if (instant) return this.enterInstantCode(instant);
     const { ok } = this.bolt.decide(
       method,
       row,
@@ -60,6 +74,15 @@ export class Keypad {
     // A valid PIN lowers no count: on a busy door, each entry would give a guesser more tries.
     if (!row) this.countMiss();
     return ok;
+  }
+
+  /** Any row for the grant says more than the code does, so a replaced or revoked code stays shut. */
+  private enterInstantCode(row: Row): boolean {
+    const held = this.memory.rows.entries.get(row.grant);
+    const reason = held ? supersededReason(held) : this.bolt.denial(row);
+    if (reason) return this.bolt.decide("pin", held ?? row, reason).ok;
+    const stored = this.grants.addInstant(row);
+    return this.bolt.decide("pin", stored ?? row, stored ? null : "not_synced").ok;
   }
 
   /** The stored counts, less what time has forgiven while the keypad was usable and had no miss. */

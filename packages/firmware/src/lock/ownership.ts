@@ -45,6 +45,7 @@ export function changeKey(parts: LockParts, frame: FrameOf<"change_key">): boole
   }
   parts.credentials.dropUnclaimed();
   parts.challenges.clear();
+  parts.bolt.oneTime.endGrace();
   return true;
 }
 
@@ -61,5 +62,6 @@ export function wipe(parts: LockParts, mode: "wiped" | "setup"): void {
   parts.bolt.hold(false);
   parts.credentials.dropUnclaimed();
   parts.challenges.clear();
+  parts.bolt.oneTime.endGrace();
   parts.offer.drop();
 }

@@ -26,6 +26,8 @@ export const rowSchema = z.object({
   missing: z.array(idSchema),
   err: receiptSchema.shape.err.unwrap().nullable(),
   deleted: z.boolean(),
+  /** With `deleted`: its one opening did that. `at` is null if the clock was lost. */
+  used: z.object({ at: counterSchema.nullable() }).optional(),
   suspended: z.boolean(),
   /** Gave up its slot after it expired. */
   reclaimed: z.boolean(),
@@ -57,7 +59,10 @@ export function isClearedByKeyChange(row: Row): boolean {
 
 export function receiptOf(row: Row): Receipt {
   const { grant, rev, err, slot, stamps, credentials, dropped, missing } = row;
-  if (row.deleted) return { ok: true, grant, rev, deleted: true };
+  if (row.deleted) {
+    const used = row.used && { used: true, used_at: row.used.at ?? undefined };
+    return { ok: true, grant, rev, deleted: true, ...used };
+  }
   // What differs from row to row comes together, which leaves deflate one long run to repeat.
   return {
     ok: err === null,

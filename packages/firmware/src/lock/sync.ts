@@ -1,4 +1,4 @@
-import { BASIC_FEATURES, LOCK_FEATURES, summariseZone, type Cursor } from "@smartlock/domain";
+import { LOCK_FEATURES, summariseZone, type Cursor } from "@smartlock/domain";
 import {
   keyIdOf,
   MAX_MESSAGE_BYTES,
@@ -9,7 +9,6 @@ import {
   type Request,
   type SyncReply,
 } from "@smartlock/protocol";
-import { isEqual } from "es-toolkit";
 import { EnvelopeHandler } from "./envelopes";
 import { readPage, rowReceipts, type Page, type Receipts } from "./reportPage";
 import type { LockParts } from "./parts";
@@ -99,13 +98,14 @@ function bodyOf(parts: LockParts, page: Page): ReportBody {
     firmware: FIRMWARE_VERSION,
     capacity: memory.limits.slots,
     slots_used: grants.slotsUsed(),
+    spare_rows: grants.scarceSpareRows(),
     lockout_ms: parts.keypad.lockoutLeftMs(),
     open: memory.heldOpen.get(),
     open_since: bolt.heldOpenSince(),
     contents: grants.occupancyVersion(),
     settings: stamps,
     zone: summariseZone(zone_rules, zone),
-    ...(!isEqual(LOCK_FEATURES, BASIC_FEATURES) && { features: [...LOCK_FEATURES] }),
+    features: [...LOCK_FEATURES],
     ...(correction &&
       page.body.events.some(({ seq }) => seq <= correction.seq) && {
         clock_correction: correction,

@@ -22,7 +22,7 @@ export function presentAccess(stored: StoredGrant, sources: AccessSources, now: 
   const grant = presentStoredGrant(stored, lock, now);
   return {
     ...pick(grant, ["id", "lock_id", "methods", "paused", "revoked", "synced"]),
-    ...pick(grant, ["schedule_type", "valid_from", "valid_to", "weekly_windows"]),
+    ...pick(grant, ["schedule_type", "valid_from", "valid_to", "weekly_windows", "once"]),
     lock: {
       ...pick(lock, ["name", "hardware_id", "key_id", "cursor", "clock_error_minutes"]),
       ...pick(lock, SHARED_SETTINGS),
