@@ -24,7 +24,7 @@ interface Props {
 }
 
 export function GatewayChoices({ onOwn, onNew }: Props): ReactElement {
-  const gateways = useClientState((state) => state.gateways);
+  const gateways = useClientState((state) => state.gateways.filter((it) => !it.hub_key_enc));
   const scanning = useClientState((state) => state.radio === "on");
   const found = useClientState(({ nearby }) =>
     [...nearby.values()]

@@ -10,6 +10,7 @@ import { useClient, useClientState } from "@/hooks/useClient";
 import { countOf } from "@/utils/countOf";
 
 export function otherGatewayNote(lock: LockView, gatewayId?: string): string | undefined {
+  if (lock.hub) return "A Matter lock, which stays on its hub";
   return lock.gateway_id && lock.gateway_id !== gatewayId ? "Now on another gateway" : undefined;
 }
 

@@ -5,6 +5,10 @@ import { Button, Card, ListRow, Text, useConfirm, useToast } from "@/components/
 import { useAction } from "@/hooks/useAction";
 import { useClient } from "@/hooks/useClient";
 
+function labelOf({ other_app }: Receipt): string {
+  return other_app === undefined ? "Unknown entry" : other_app || "Unnamed user";
+}
+
 export function UnknownEntries({ lock }: { lock: LockView }): ReactElement | null {
   const client = useClient();
   const confirm = useConfirm();
@@ -26,20 +30,21 @@ export function UnknownEntries({ lock }: { lock: LockView }): ReactElement | nul
   return (
     <Card>
       <Text variant="small" tone="secondary">
-        The lock holds access that this app has no record of, and that may open the door. If you use
-        another phone or tablet, bring it online first: it may have added this.
+        {lock.unknown_entries.every(({ other_app }) => other_app !== undefined)
+          ? "Another app put these on the lock. They may open the door at any time, even in a lockdown, and are left alone unless you remove them."
+          : "The lock holds access that this app has no record of, and that may open the door. If you use another phone or tablet, bring it online first: it may have added this."}
       </Text>
       {lock.unknown_entries.map((entry) => (
         <ListRow
           key={entry.grant}
-          icon="help-circle"
-          tone="warning"
-          label="Unknown entry"
+          icon={entry.other_app === undefined ? "help-circle" : "apps"}
+          tone={entry.other_app === undefined ? "warning" : undefined}
+          label={labelOf(entry)}
           detail={entry.slot === undefined ? undefined : `Slot ${entry.slot}`}
           trailing={
             <Button
               label="Remove"
-              spokenLabel={`Remove unknown entry ${entry.slot ?? ""}`.trim()}
+              spokenLabel={`Remove ${entry.other_app || labelOf(entry).toLowerCase()} ${entry.slot ?? ""}`.trim()}
               variant="danger"
               compact
               onPress={() => void remove.run(entry)}

@@ -5,6 +5,7 @@ import { Card, Divider, ListRow, Screen } from "@/components/ui";
 import { useClientState } from "@/hooks/useClient";
 import { ChangeKeyRow } from "./ChangeKeyRow";
 import { GatewayRow } from "./GatewayRow";
+import { HubRows } from "./HubRows";
 import { RemoveLock } from "./RemoveLock";
 import { TimeZoneRow } from "./TimeZoneRow";
 
@@ -19,12 +20,12 @@ export function LockSettings({ lockId }: { lockId: string }): ReactElement | nul
       {!lock.removing && (
         <>
           <Card>
-            <GatewayRow lock={lock} />
+            {lock.hub ? <HubRows lock={lock} status={lock.hub} /> : <GatewayRow lock={lock} />}
             <Divider />
             <TimeZoneRow lock={lock} />
           </Card>
           <Card>
-            {!transfer && (
+            {!transfer && !lock.hub && (
               <>
                 <ListRow
                   icon="swap-horizontal"

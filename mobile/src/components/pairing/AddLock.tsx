@@ -1,6 +1,8 @@
+import { lockByHardwareId } from "@smartlock/client";
 import { useEffect, useState, type ReactElement } from "react";
 import { useClient } from "@/hooks/useClient";
 import { reportError } from "@/platform/crashReports";
+import { MatterSteps } from "./matter/MatterSteps";
 import { NameStep } from "./NameStep";
 import { PairingProgress } from "./PairingProgress";
 import { ScanStep } from "./ScanStep";
@@ -10,18 +12,33 @@ import { usePairing } from "./usePairing";
 export function AddLock({ hardwareId }: { hardwareId?: string }): ReactElement {
   const client = useClient();
   const [picked, setPicked] = useState(hardwareId);
-  const pairing = usePairing(picked ?? "");
+  const [hubId, setHubId] = useState(() => {
+    const known = lockByHardwareId(client.store.getState().locks, hardwareId ?? "");
+    return (known?.hub && known.gateway_id) ?? undefined;
+  });
+  const [isMatter, setIsMatter] = useState(false);
+  const pairing = usePairing(picked ?? "", hubId);
+
+  function pick(id: string, hub?: string): void {
+    setPicked(id);
+    setHubId(hub);
+  }
 
   useEffect(() => {
     if (client.store.getState().radio !== "permission_needed") return;
     client.pairing.requestBluetooth().catch(reportError);
   }, [client]);
 
-  if (pairing.step) return <PairingProgress name={pairing.draft.name} step={pairing.step} />;
-  if (!picked) return <ScanStep onPick={setPicked} />;
+  if (pairing.step)
+    return (
+      <PairingProgress name={pairing.draft.name} step={pairing.step} viaHub={hubId !== undefined} />
+    );
+  if (!picked && isMatter) return <MatterSteps onFound={pick} onBack={() => setIsMatter(false)} />;
+  if (!picked) return <ScanStep onPick={pick} onMatter={() => setIsMatter(true)} />;
   return (
     <NameStep
       hardwareId={picked}
+      viaHub={hubId !== undefined}
       pairing={pairing}
       onChooseAnother={() => {
         pairing.clearError();

@@ -13,14 +13,15 @@ import type { Pairing } from "./usePairing";
 
 interface Props {
   hardwareId: string;
+  viaHub: boolean;
   pairing: Pairing;
   onChooseAnother: () => void;
 }
 
-export function NameStep({ hardwareId, pairing, onChooseAnother }: Props): ReactElement {
+export function NameStep({ hardwareId, viaHub, pairing, onChooseAnother }: Props): ReactElement {
   const { draft, edit, error, pair } = pairing;
   const [picking, setPicking] = useState(false);
-  const pairable = useClientState(({ nearby }) => nearby.get(hardwareId)?.setup ?? false);
+  const pairable = useClientState(({ nearby }) => viaHub || !!nearby.get(hardwareId)?.setup);
   const knownId = useClientState(({ locks }) => lockByHardwareId(locks, hardwareId)?.id);
   const group = useClientState(({ groups }) => groups.find(({ id }) => id === draft.groupId));
   const failure = error && error.field !== "name" ? error.message : null;
@@ -34,7 +35,11 @@ export function NameStep({ hardwareId, pairing, onChooseAnother }: Props): React
         <Button label={failure ? "Try again" : "Pair lock"} disabled={!pairable} onPress={pair} />
       }
     >
-      <NearbyLockCard hardwareId={hardwareId} />
+      {viaHub ? (
+        <Banner tone="success" message="The hub has found the lock." />
+      ) : (
+        <NearbyLockCard hardwareId={hardwareId} />
+      )}
       {!pairable && <Unreachable hardwareId={hardwareId} onChooseAnother={onChooseAnother} />}
       {pairable && failure && <Banner tone="danger" title="Not paired yet" message={failure} />}
       {pairable && knownId && (
@@ -77,7 +82,10 @@ export function NameStep({ hardwareId, pairing, onChooseAnother }: Props): React
 }
 
 /** Why the chosen lock cannot be paired at this moment. */
-function Unreachable({ hardwareId, onChooseAnother }: Omit<Props, "pairing">): ReactElement {
+function Unreachable({
+  hardwareId,
+  onChooseAnother,
+}: Omit<Props, "pairing" | "viaHub">): ReactElement {
   const scanning = useClientState(({ radio }) => radio === "on");
   const inRange = useClientState(({ nearby }) => nearby.has(hardwareId));
   const owned = useClientState(({ locks }) => lockByHardwareId(locks, hardwareId) !== undefined);

@@ -11,16 +11,22 @@ const STEPS: Record<PairingStep, string> = {
   confirming: "Confirming with the lock",
 };
 
-export function PairingProgress({ name, step }: { name: string; step: PairingStep }): ReactElement {
+interface Props {
+  name: string;
+  step: PairingStep;
+  viaHub: boolean;
+}
+
+export function PairingProgress({ name, step, viaHub }: Props): ReactElement {
   const { space } = useTheme();
   const reached = Object.keys(STEPS).indexOf(step);
   return (
     <Screen back title="Add lock" scroll>
       <Column align="center" style={{ paddingVertical: space.xl }}>
-        <IconBadge icon="bluetooth" size={96} />
+        <IconBadge icon={viaHub ? "git-network" : "bluetooth"} size={96} />
         <Text variant="heading" centered>{`Pairing ${name.trim()}`}</Text>
         <Text tone="muted" centered>
-          Stay next to the lock.
+          {viaHub ? "Through the hub." : "Stay next to the lock."}
         </Text>
       </Column>
       <Card>

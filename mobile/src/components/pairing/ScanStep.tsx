@@ -13,11 +13,16 @@ interface Props {
   onPick: (hardwareId: string) => void;
 }
 
-export function ScanStep({ onPick }: Props): ReactElement {
+type ScanProps = Props & { footer: ReactElement };
+
+export function ScanStep({ onPick, onMatter }: Props & { onMatter: () => void }): ReactElement {
   const obstacle = useBluetoothObstacle();
-  if (!obstacle) return <Scan onPick={onPick} />;
+  const footer = (
+    <Button label="A Matter lock" icon="git-network" variant="outline" onPress={onMatter} />
+  );
+  if (!obstacle) return <Scan onPick={onPick} footer={footer} />;
   return (
-    <Screen back title="Add lock" scroll>
+    <Screen back footer={footer} title="Add lock" scroll>
       <EmptyState
         icon="bluetooth"
         tone="accent"
@@ -29,12 +34,12 @@ export function ScanStep({ onPick }: Props): ReactElement {
   );
 }
 
-function Scan({ onPick }: Props): ReactElement {
+function Scan({ onPick, footer }: ScanProps): ReactElement {
   const { size, space } = useTheme();
   const { hardwareIds, stale, resort } = useNearbyLocks();
-  if (hardwareIds.length === 0) return <NothingYet onPick={onPick} />;
+  if (hardwareIds.length === 0) return <NothingYet onPick={onPick} footer={footer} />;
   return (
-    <Screen back title="Add lock">
+    <Screen back footer={footer} title="Add lock">
       <CardList
         data={hardwareIds}
         keyExtractor={(hardwareId) => hardwareId}
@@ -65,7 +70,7 @@ function Scan({ onPick }: Props): ReactElement {
   );
 }
 
-function NothingYet({ onPick }: Props): ReactElement {
+function NothingYet({ onPick, footer }: ScanProps): ReactElement {
   const [overdue, setOverdue] = useState(false);
   useEffect(() => {
     const timer = setTimeout(() => setOverdue(true), PATIENCE_MS);
@@ -73,7 +78,7 @@ function NothingYet({ onPick }: Props): ReactElement {
   }, []);
 
   return (
-    <Screen back title="Add lock" scroll>
+    <Screen back footer={footer} title="Add lock" scroll>
       <UnfinishedPairings onPairAgain={onPick} />
       {overdue ? (
         <EmptyState

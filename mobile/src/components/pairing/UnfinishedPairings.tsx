@@ -1,4 +1,5 @@
 import type { UnfinishedPairing } from "@smartlock/client";
+import { MATTER_ID_PREFIX } from "@smartlock/domain";
 import type { ReactElement } from "react";
 import { Banner } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
@@ -24,6 +25,9 @@ function Notice({ pairing, onPairAgain }: Props & { pairing: UnfinishedPairing }
   const { id, name, hardware_id } = pairing;
   const pairable = useClientState(({ nearby }) => nearby.get(hardware_id)?.setup ?? false);
   const dismiss = useAction(() => client.pairing.dismiss(id));
+  const advice = hardware_id.startsWith(MATTER_ID_PREFIX)
+    ? `In Add lock, choose “A Matter lock”, and then ${hardware_id}.`
+    : `Stand next to ${hardware_id} with Bluetooth on, and the app will pick up where it stopped.`;
   const pairAgain = (): void => onPairAgain(hardware_id);
 
   return (
@@ -31,11 +35,7 @@ function Notice({ pairing, onPairAgain }: Props & { pairing: UnfinishedPairing }
       tone="warning"
       icon="bluetooth"
       title={`Pairing “${name}” did not finish`}
-      message={
-        pairable
-          ? `${hardware_id} is nearby and ready to be paired again.`
-          : `Stand next to ${hardware_id} with Bluetooth on, and the app will pick up where it stopped.`
-      }
+      message={pairable ? `${hardware_id} is nearby and ready to be paired again.` : advice}
       action={pairable ? { label: "Pair again", onPress: pairAgain } : undefined}
       onDismiss={dismiss.run}
     />

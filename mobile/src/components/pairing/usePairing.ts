@@ -42,7 +42,7 @@ function startingDraft({ locks, unfinishedPairings }: ClientState, hardwareId: s
 }
 
 /** The form and the exchange. What was typed survives a failure, and a change of lock. */
-export function usePairing(hardwareId: string): Pairing {
+export function usePairing(hardwareId: string, hubId?: string): Pairing {
   const client = useClient();
   const router = useRouter();
   const [edits, setEdits] = useState<Partial<Draft>>({});
@@ -62,6 +62,7 @@ export function usePairing(hardwareId: string): Pairing {
       setStep("connecting");
       await client.pairing.pair({
         hardware_id: hardwareId,
+        hub_id: hubId,
         name,
         group: groups.find(({ id }) => id === draft.groupId)?.name ?? null,
         time_zone: draft.timeZone,

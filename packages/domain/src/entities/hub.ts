@@ -42,3 +42,7 @@ export const pairingCodeSchema = z
 
 export const MATTER_TRANSFER_REFUSAL =
   "A Matter lock cannot be transferred, because your hub holds its key. Remove it, and the new owner can add it to their own hub.";
+export const NOT_CERTIFIED =
+  "It is not certified for Matter: the hub could not confirm who made it.";
+export const TAKES_NO_PINS =
+  "This lock takes no PINs over Matter. You can lock it, unlock it and read its log here; give out PINs in its maker's app.";
