@@ -133,6 +133,8 @@ describe.each(ENGINES)("gateways on %s", (engine) => {
 
   it("unlocks before the adds that wait, and logs it as remote", async () => {
     const { backend, owner, door, gateway, socket, synced, lockShows } = await setUp();
+    await synced(await door.give({ pin: "482915" }));
+    await eventually(lockShows({ online: true }));
     socket.close();
     await eventually(lockShows({ online: false }));
     expect(await owner.outcome("remoteUnlock", { id: door.id, body: {} })).toBe(
