@@ -5,6 +5,8 @@ export * from "./views/state";
 export * from "./importing";
 export * from "./select/locks";
 export * from "./select/searchLocks";
+export { filterByWords } from "./select/searchWords";
+export { describeByGroup } from "./select/describeByGroup";
 export * from "./select/searchPeople";
 export { walkingList, type Concern, type WalkingRound } from "./select/attention";
 export * from "./select/people";

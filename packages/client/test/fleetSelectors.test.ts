@@ -1,8 +1,10 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import { walkingList } from "../src/select/attention";
+import { describeByGroup } from "../src/select/describeByGroup";
 import { createLockOutline } from "../src/select/locks";
 import { createLockSearch } from "../src/select/searchLocks";
+import { filterByWords } from "../src/select/searchWords";
 
 const groups = [
   { id: "north", name: "North", owner_id: "me", sort: 0 },
@@ -81,8 +83,12 @@ describe("search", () => {
   const find = (query) => createLockSearch()(fleet, query);
 
   it.each([
-    ["unit 12", ["Unit 12", "Unit 120"]],
-    ["UNIT12 ", ["Unit 12", "Unit 120"]],
+    ["unit 12", ["Unit 12"]],
+    ["UNIT12 ", ["Unit 12"]],
+    ["unit 1", ["Unit 12", "Unit 13", "Unit 120"]],
+    ["north 12", ["Unit 12"]],
+    ["storage 7", ["Storage B7"]],
+    ["ann l", ["Unit 13"]],
     ["harbour unit", ["Unit 13"]],
     ["harb", ["Storage B7", "Unit 13"]],
     ["b 7", ["Storage B7"]],
@@ -112,6 +118,40 @@ describe("search", () => {
     const first = search(fleet, "unit");
     const locks = new Map(fleet.locks).set("Unit 12", lock("Unit 12", "north", having("battery")));
     expect(search({ ...fleet, locks }, "unit")).toBe(first);
+  });
+});
+
+describe("among blocks of units with the same numbers", () => {
+  const blocks = ["1", "2", "3", "21", "A", "B"].map((id) => ({ id, name: `Block ${id}` }));
+  const locks = blocks.flatMap((block) =>
+    Array.from({ length: /\d/.test(block.id) ? 18 : 2 }, (_, i) => {
+      const name = `${/\d/.test(block.id) ? "Unit" : "Attic"} ${i + 1}`;
+      return lock(name, block.id, { id: `${block.id}/${i + 1}`, group: block.name });
+    })
+  );
+  const fleet = { locks: byId(...locks), grants: new Map(), groups: blocks };
+  const idsOf = (block) => locks.filter((it) => it.group_id === block).map(({ id }) => id);
+
+  it.each([
+    ["Block 2", idsOf("2")],
+    ["blo 2", idsOf("2")],
+    ["Block 2 Unit 3", ["2/3"]],
+    ["unit 1 block 3", ["3/1"]],
+    ["Block 2 3", ["2/3"]],
+    ["Block 4", []],
+    ["Block A", idsOf("A")],
+  ])("%j keeps each number with its word, in every list", (query, expected) => {
+    const { matches } = createLockSearch()(fleet, query);
+    expect(matches.map(({ lockId }) => lockId)).toEqual(expected);
+    const filtered = filterByWords(locks, query, ({ name, group }) => [name, group]);
+    expect(filtered.map(({ id }) => id)).toEqual(expected);
+  });
+
+  it("a stray lock in a choice has a line of its own", () => {
+    expect(describeByGroup(fleet, [...idsOf("2"), "1/2"])).toEqual([
+      "Block 1: Unit 2",
+      "Block 2: all 18 locks",
+    ]);
   });
 });
 

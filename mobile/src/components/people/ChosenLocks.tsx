@@ -1,8 +1,7 @@
 import type { ReactElement } from "react";
+import { LocksByGroup } from "@/components/lists/LocksByGroup";
 import { Card, Column, IconBadge, Row, Text } from "@/components/ui";
-import { useClientState } from "@/hooks/useClient";
 import { countOf } from "@/utils/countOf";
-import { nameLocks } from "./peopleWords";
 
 interface Props {
   lockIds: string[];
@@ -10,7 +9,6 @@ interface Props {
 }
 
 export function ChosenLocks({ lockIds, onPress }: Props): ReactElement {
-  const locks = useClientState((state) => state.locks);
   const count = countOf(lockIds.length, "lock");
   return (
     <Card label={`Change locks: ${count} chosen`} onPress={onPress}>
@@ -18,9 +16,7 @@ export function ChosenLocks({ lockIds, onPress }: Props): ReactElement {
         <IconBadge icon="lock-closed" size={40} />
         <Column grow gap="none">
           <Text variant="strong">{count}</Text>
-          <Text variant="small" tone="secondary">
-            {nameLocks(lockIds, locks)}
-          </Text>
+          <LocksByGroup lockIds={lockIds} />
         </Column>
         <Text variant="label" tone="accent">
           Change

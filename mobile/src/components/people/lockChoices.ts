@@ -1,7 +1,6 @@
-import type { GroupView, LockView } from "@smartlock/client";
+import { filterByWords, type GroupView, type LockView } from "@smartlock/client";
 import { compareNames, UNGROUPED } from "@smartlock/domain";
 import { groupBy } from "es-toolkit";
-import { matcher } from "@/utils/matcher";
 
 export type ChoiceRow =
   | { kind: "group"; id: string; name: string; lockIds: string[]; open: boolean }
@@ -14,8 +13,7 @@ export function choiceRows(
   query: string,
   isOpen: (groupId: string) => boolean
 ): ChoiceRow[] {
-  const matches = matcher(query);
-  const matching = locks.filter((lock) => matches(`${lock.name} ${lock.group ?? UNGROUPED}`));
+  const matching = filterByWords(locks, query, (lock) => [lock.name, lock.group ?? UNGROUPED]);
   const byGroup = groupBy(matching, (lock) => lock.group_id ?? UNGROUPED);
   return [...groups, { id: UNGROUPED, name: UNGROUPED }].flatMap(({ id, name }): ChoiceRow[] => {
     const members = byGroup[id]?.sort((a, b) => compareNames(a.name, b.name));

@@ -3,6 +3,7 @@ import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { EmailField } from "@/components/auth/AuthFields";
 import { FormProblem, problemOf } from "@/components/forms/FormProblem";
+import { LocksByGroup } from "@/components/lists/LocksByGroup";
 import { nameLocks } from "@/components/people/peopleWords";
 import { LockGone } from "@/components/shell/LockGone";
 import { Banner, Button, Screen, Text, useConfirm, useLeaveGuard, useToast } from "@/components/ui";
@@ -82,7 +83,11 @@ function TransferForm({ lockIds }: { lockIds: string[] }): ReactElement {
         )
       }
     >
-      <Text variant="strong">{nameLocks(owned, locks)}</Text>
+      {owned.length > 1 ? (
+        <LocksByGroup lockIds={owned} />
+      ) : (
+        <Text variant="strong">{nameLocks(owned, locks)}</Text>
+      )}
       {unsent.length > 0 && (
         <EmailField
           label="Recipient’s e-mail"

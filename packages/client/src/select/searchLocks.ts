@@ -1,7 +1,16 @@
-import { compareNames, foldName, UNGROUPED } from "@smartlock/domain";
-import { deburr, isEqual, memoize } from "es-toolkit";
+import { compareNames, UNGROUPED } from "@smartlock/domain";
+import { isEqual, memoize } from "es-toolkit";
 import MiniSearch from "minisearch";
 import type { ClientState, GrantView, LockView } from "../views/state";
+import {
+  isNumber,
+  queryWords,
+  readingsOf,
+  spaced,
+  splitWords,
+  wordTest,
+  type Reading,
+} from "./searchWords";
 
 export interface LockMatch {
   lockId: string;
@@ -28,19 +37,7 @@ interface Entry {
   bare: { name: string; group: string; hardwareId: string };
 }
 
-/** For each word of the query, the spellings that count as it, each with its leading space. */
-type Spellings = string[][];
-
-const LONGEST_QUERY = 80;
 const RANKS = ["name", "group", "words", "beginnings", "person", "fragment"] as const;
-
-// Letters and digits part ways, so that "B12" and "b 12" find each other.
-const split = (text: string): string[] => deburr(foldName(text)).match(/\d+|[^\d\s\p{P}]+/gu) ?? [];
-const isNumber = (word: string): boolean => /^\d/.test(word);
-
-function holds(spaced: string, spellings: Spellings): boolean {
-  return spellings.every((word) => word.some((spelling) => spaced.includes(spelling)));
-}
 
 /**
  * MiniSearch holds only the distinct words, to mend typos. Given the locks themselves it scores each
@@ -55,11 +52,11 @@ class LockIndex {
   version = 0;
 
   private readonly spaced = memoize((text: string): string => {
-    const words = split(text);
+    const words = splitWords(text);
     for (const id of words) {
       if (!isNumber(id) && !this.vocabulary.has(id)) this.vocabulary.add({ id });
     }
-    return ` ${words.join(" ")} `;
+    return spaced(words);
   });
 
   catchUp({ locks, grants }: Fleet): void {
@@ -96,35 +93,37 @@ class LockIndex {
       bare: {
         name: name.replaceAll(" ", ""),
         group: group.replaceAll(" ", ""),
-        hardwareId: split(lock.hardware_id).join(""),
+        hardwareId: splitWords(lock.hardware_id).join(""),
       },
     });
   }
 
   /** A number is never taken for a typo: Unit 12 is not Unit 13. */
-  private spellings(word: string, typos: number): string[] {
-    if (typos === 0 || isNumber(word) || word.length < typos + 2) return [` ${word}`];
-    const similar = this.vocabulary.search(word, { fuzzy: typos });
-    return [` ${word}`, ...similar.map(({ id }) => ` ${id} `)];
+  private similarTo(word: string, typos: number): string[] {
+    if (typos === 0 || isNumber(word) || word.length < typos + 2) return [];
+    return this.vocabulary.search(word, { fuzzy: typos }).map(({ id }) => id);
   }
 
-  find(words: string[], typos: number): LockMatch[] {
+  find(words: string[], reading: Reading, typos: number): LockMatch[] {
     const typed = words.join("");
-    const whole = words.map((word) => [` ${word} `]);
-    const spellings = words.map((word) => this.spellings(word, typos));
+    const whole = words.map((word) => spaced([word]));
+    const holds = wordTest(words, reading, (word) => this.similarTo(word, typos));
+    const ignoresSpaces = reading === "unfinished";
     // One or two Latin letters are inside almost everything; in Chinese they are a whole word.
-    const telling = typos === 0 && !/^[a-z\d]{1,2}$/.test(typed);
+    const telling = ignoresSpaces && typos === 0 && !/^[a-z\d]{1,2}$/.test(typed);
     const ranked = new Map(RANKS.map((rank) => [rank, [] as LockMatch[]]));
 
     for (const { lock, texts, words, bare } of this.inNameOrder) {
       let rank: (typeof RANKS)[number] | undefined;
       let person: string | undefined;
-      if (bare.name.startsWith(typed)) rank = "name";
-      else if (bare.group === typed) rank = "group";
-      else if (holds(words.place, spellings)) {
-        rank = holds(words.place, whole) ? "words" : "beginnings";
-      } else if (holds(words.everyone, spellings)) {
-        person = texts.slice(2)[words.people.findIndex((name) => holds(name, spellings))];
+      const isInPlace = holds(words.place);
+      const mayMatch = isInPlace || ignoresSpaces;
+      if (mayMatch && bare.name.startsWith(typed)) rank = "name";
+      else if (mayMatch && bare.group === typed) rank = "group";
+      else if (isInPlace) {
+        rank = whole.every((word) => words.place.includes(word)) ? "words" : "beginnings";
+      } else if (holds(words.everyone)) {
+        person = texts.slice(2)[words.people.findIndex(holds)];
         if (person) rank = "person";
       }
       if (!rank && telling && (bare.name.includes(typed) || bare.hardwareId.includes(typed))) {
@@ -145,10 +144,12 @@ export function createLockSearch(): (fleet: Fleet, query: string) => LockSearchR
   let last: { query: string; version: number; result: LockSearchResult } | null = null;
 
   function run(query: string): LockSearchResult {
-    const words = split(query.slice(0, LONGEST_QUERY));
+    const words = queryWords(query);
     for (const typos of words.length > 0 ? [0, 1, 2] : []) {
-      const matches = index.find(words, typos);
-      if (matches.length > 0) return { matches, approximate: typos > 0 };
+      for (const reading of readingsOf(words)) {
+        const matches = index.find(words, reading, typos);
+        if (matches.length > 0) return { matches, approximate: typos > 0 };
+      }
     }
     return { matches: [], approximate: false };
   }

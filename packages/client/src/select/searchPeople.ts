@@ -3,12 +3,13 @@ import { deburr } from "es-toolkit";
 import MiniSearch from "minisearch";
 import type { ClientState } from "../views/state";
 import type { Person } from "./people";
+import { filterByWords } from "./searchWords";
 
 const fold = (text: string): string => deburr(foldName(text));
 const digitsOf = (text: string): string => text.replace(/\D/g, "");
 
 /**
- * Finds people by any part of their name, contact or account, or of the name of a lock that they
+ * Finds people by any part of their name, contact or account, or by the name or group of a lock that they
  * can open. Only when that finds nobody are typing errors in a name forgiven.
  */
 export function searchPeople(
@@ -21,7 +22,9 @@ export function searchPeople(
   const words = wanted.split(" ");
   const phone = /^[\d ()+./-]{4,}$/.test(wanted) ? digitsOf(wanted) : "";
   const lockIds = new Set(
-    [...locks.values()].filter(({ name }) => fold(name).includes(wanted)).map(({ id }) => id)
+    filterByWords([...locks.values()], query, ({ name, group }) => [name, group ?? ""]).map(
+      ({ id }) => id
+    )
   );
   const found = people.filter((person) => {
     const text = searchTextOf(person);
