@@ -8,6 +8,7 @@ import { createGrantActions } from "./actions/grantActions";
 import { createGroupActions } from "./actions/groupActions";
 import { createHubActions, type HubActions } from "./actions/hubActions";
 import { createLockActions } from "./actions/lockActions";
+import { createLockdownActions, type LockdownActions } from "./actions/lockdownActions";
 import { createLogActions } from "./actions/logActions";
 import { createPairingActions } from "./actions/pairingActions";
 import { createTransferActions } from "./actions/transferActions";
@@ -59,6 +60,7 @@ export interface Client {
   account: AccountActions & CredentialActions;
   pairing: PairingActions;
   locks: LockActions;
+  lockdown: LockdownActions;
   groups: GroupActions;
   grants: GrantActions & GrantQueries;
   logs: LogActions;
@@ -94,6 +96,7 @@ export function createClient(ports: ClientPorts, options: ClientOptions = {}): C
     account: { ...createAccountActions(current), ...createCredentialActions(current) },
     pairing: createPairingActions(current),
     locks: createLockActions(current),
+    lockdown: createLockdownActions(current),
     groups: createGroupActions(current),
     grants: {
       ...createGrantActions(current),

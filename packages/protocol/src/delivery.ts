@@ -1,4 +1,4 @@
-import type { Cursor, ParcelKind, ParkedFrame } from "@smartlock/domain";
+import { lockdownState, type Cursor, type ParcelKind, type ParkedFrame } from "@smartlock/domain";
 import { fromBase64 } from "./bytes";
 import { ask, type Link } from "./link";
 import { MAX_MESSAGE_BYTES, type SyncReply } from "./messages";
@@ -25,12 +25,25 @@ export interface Courier<P extends Parcel> {
 export const packParked = (batch: ParkedFrame[]): Uint8Array[] =>
   batch.map(({ envelope }) => fromBase64(envelope));
 
-const RANK: Record<ParcelKind, number> = { key: 0, wipe: 1, delete: 3, settings: 5, grant: 6 };
-const STILL_OPENS_RANK = 2;
-const OWN_RANK = 4;
+const RANK: Record<ParcelKind, number> = { key: 0, wipe: 1, delete: 4, settings: 6, grant: 7 };
+const STILL_OPENS_RANK = 3;
+const OWN_RANK = 5;
+/** A lockdown ends only after the revocations made during it, but before the carrier's unlock. */
+const LOCKDOWN_RANK = { starting: 2, ending: OWN_RANK };
 
-function rank({ kind, still_opens, own }: Parcel): number {
-  return Math.min(RANK[kind], still_opens ? STILL_OPENS_RANK : Infinity, own ? OWN_RANK : Infinity);
+function rank({ kind, still_opens, own, lockdown }: Parcel): number {
+  return Math.min(
+    RANK[kind],
+    lockdown ? LOCKDOWN_RANK[lockdown] : Infinity,
+    still_opens ? STILL_OPENS_RANK : Infinity,
+    own ? OWN_RANK : Infinity
+  );
+}
+
+/** The `lockdown` mark of this lock's settings parcel. */
+export function lockdownMark(lock: Parameters<typeof lockdownState>[0]): Pick<Parcel, "lockdown"> {
+  const lockdown = lockdownState(lock);
+  return lockdown === "starting" || lockdown === "ending" ? { lockdown } : {};
 }
 
 /** Such a parcel goes before any unlock, and no carrier gives up on it. */

@@ -5,6 +5,7 @@ import {
   denialReasonSchema,
   eventMethodSchema,
   eventResultSchema,
+  heldLockdownSchema,
   heldSettingsSchema,
   hubStatusSchema,
   idSchema,
@@ -81,6 +82,7 @@ const reportBodySchema = z.object({
   /** Changes whenever a refused grant might now fit. */
   contents: z.string().regex(/^[ -~]{1,40}$/),
   settings: heldSettingsSchema,
+  lockdown: heldLockdownSchema.optional(),
   zone: zoneSummarySchema.optional(),
   /** Absent for `BASIC_FEATURES`. */
   features: capabilitiesSchema.max(64).optional(),

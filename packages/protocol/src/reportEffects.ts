@@ -34,6 +34,7 @@ export function blankStatus(pairedRev: number, keyId: string): LockStatus {
     lockout_until: null,
     contents: "",
     settings_held: null,
+    lockdown_held: null,
     zone_held: null,
     capabilities: BASIC_CAPABILITIES,
     hub: null,
@@ -82,6 +83,7 @@ export function withStatus<T extends LockStatus>(
     door_key_id: report.key_id,
     last_seen_at: readAt,
     synced_at: body && completesLog(body, cursor) ? readAt : lock.synced_at,
+    lockdown_held: report.pairing === lock.door_pairing ? lock.lockdown_held : null,
     open: body?.open ?? null,
     open_since: body?.open ? openSince(lock, body, readAt) : null,
     ...(body && {
@@ -96,6 +98,7 @@ export function withStatus<T extends LockStatus>(
       lockout_until: body.lockout_ms > 0 ? readAt + body.lockout_ms : null,
       contents: body.contents,
       settings_held: body.settings,
+      lockdown_held: body.lockdown ?? null,
       zone_held: body.zone ?? null,
       hub: body.hub ?? null,
       capabilities: [...(body.features ?? BASIC_FEATURES), ...Object.keys(body.settings)],

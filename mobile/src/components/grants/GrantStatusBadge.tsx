@@ -7,6 +7,7 @@ const ICONS: Record<GrantStatusKind, IconName> = {
   active: "checkmark-circle",
   upcoming: "calendar",
   paused: "pause-circle",
+  locked_down: "shield",
   expired: "hourglass",
   revoked: "remove-circle",
   removed: "remove-circle",

@@ -35,6 +35,7 @@ const STATUS_WORDS: Record<GrantStatusKind, [string, Tone]> = {
   syncing: ["Syncing", "neutral"],
   active: ["Active", "success"],
   upcoming: ["Starts later", "success"],
+  locked_down: ["Locked down", "warning"],
   paused: ["Paused", "neutral"],
   expired: ["Expired", "neutral"],
   revoked: ["Revoked", "neutral"],

@@ -1,5 +1,6 @@
 import {
   DEFAULT_SETTINGS,
+  RESTAMPED_SETTINGS,
   SETTINGS_FIELDS,
   ZERO_STAMP,
   type Lock,
@@ -45,13 +46,15 @@ export function pairedIntent(
     group_id: known?.group_id ?? null,
     removing: false,
     stamps: {
-      ...mapValues(DEFAULT_SETTINGS, () => stamp),
+      ...mapValues(DEFAULT_SETTINGS, (_, field) =>
+        RESTAMPED_SETTINGS.includes(field) ? stamp : (known?.stamps[field] ?? ZERO_STAMP)
+      ),
       name: stamp,
       group_id: known?.stamps.group_id ?? ZERO_STAMP,
     },
   };
-  const proofs = SETTINGS_FIELDS.map((field) => [field, proveSetting(key, intent, field)]);
-  return { ...intent, proofs: Object.fromEntries(proofs) };
+  const proofs = RESTAMPED_SETTINGS.map((field) => [field, proveSetting(key, intent, field)]);
+  return { ...intent, proofs: { ...known?.proofs, ...Object.fromEntries(proofs) } };
 }
 
 function pairedLock(

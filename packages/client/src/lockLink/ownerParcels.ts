@@ -11,7 +11,7 @@ import {
   type GrantRecord,
   type Lock,
 } from "@smartlock/domain";
-import type { Frame, Parcel } from "@smartlock/protocol";
+import { lockdownMark, type Frame, type Parcel } from "@smartlock/protocol";
 import type { KeyContext } from "../keys/context";
 import { isGrantProven } from "../keys/proofs";
 import { canSendSettings, grantFrame, settingsFrame } from "../rules/wantedFrames";
@@ -40,7 +40,13 @@ export function ownerParcels(context: KeyContext, lock: Lock): OwnerParcel[] {
   const now = context.now();
   if (settingsOutstanding(lock) && canSendSettings(keyring, lock)) {
     const id = JSON.stringify(settingsVersion(lock));
-    parcels.push({ ...PLAIN, id, kind: "settings", frame: () => settingsFrame(lock, now) });
+    parcels.push({
+      ...PLAIN,
+      ...lockdownMark(lock),
+      id,
+      kind: "settings",
+      frame: () => settingsFrame(lock, now),
+    });
   }
   for (const grant of db.tables.grant.ofLock(lock.id)) {
     const version = grantVersion(grant);

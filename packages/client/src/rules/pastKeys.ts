@@ -28,6 +28,7 @@ function surplusKeyIds(lock: Lock, newestFirst: Key[], grants: GrantRecord[]): s
     .slice(lock.key_frames.length + 1)
     .map(keyIdOf)
     .filter((id) => id !== lock.door_key_id && id !== lock.key_id)
+    .filter((id) => !Object.values(lock.proofs).some((proof) => proof.startsWith(id)))
     .reverse();
   return sortBy(
     candidates.map((id) => ({ id, uses: uses[id] ?? 0 })),

@@ -6,6 +6,9 @@ const CONCERNS = ["exposed", "open", "behind", "upkeep"] as const;
 export type Concern = (typeof CONCERNS)[number];
 
 const CONCERN_OF: Record<LockProblem["kind"], Concern> = {
+  lockdown_starting: "exposed",
+  lockdown_ending: "behind",
+  lockdown: "upkeep",
   still_opens: "exposed",
   key_change: "exposed",
   left_open: "open",

@@ -55,6 +55,7 @@ const STATUS_ORDER: GrantStatusKind[] = [
   "waiting",
   "syncing",
   "active",
+  "locked_down",
   "upcoming",
   "paused",
   "expired",

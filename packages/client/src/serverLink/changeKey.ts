@@ -3,7 +3,7 @@ import {
   isExpired,
   isReset,
   Refusal,
-  SETTINGS_FIELDS,
+  RESTAMPED_SETTINGS,
   type GrantRecord,
   type Lock,
 } from "@smartlock/domain";
@@ -66,7 +66,7 @@ function restampForNewKey(context: ServerContext, lockId: string, oldKey: Key): 
     for (const grant of grantsInForce(context, lock)) {
       if (grant.invite_email) tx.save("grant", restamp(context, oldKey, grant, ["ble"]));
     }
-    for (const field of SETTINGS_FIELDS) {
+    for (const field of RESTAMPED_SETTINGS) {
       if (isSettingProven(context.keyring, lock, field))
         lock = withLockField(context, lock, field, lock[field], oldKey);
     }

@@ -19,6 +19,7 @@ export function accessStatus(access: Access, now: number): AccessView["status"] 
   if (access.revoked) return { label: "Revoked", tone: "neutral" };
   if (isExpired(access, now)) return { label: SCHEDULE_LABELS.expired, tone: "neutral" };
   if (access.paused) return { label: "Paused", tone: "warning" };
+  if (access.locked_down) return { label: "Locked down", tone: "warning" };
   if (access.sealed_key === null) return { label: "Waiting for the owner", tone: "warning" };
   if (!access.synced) return { label: "Waiting for the lock", tone: "warning" };
   if (isClockWrong(access.lock) && access.schedule_type !== "always") {

@@ -3,7 +3,10 @@ import {
   describeClockError,
   grantVersion,
   isClockWrong,
+  isLockdownOvertaken,
+  isLockedDownFor,
   isReset,
+  lockdownState,
   stillOpens,
   type Grant,
   type Lock,
@@ -57,6 +60,10 @@ export function grantStatus(situation: GrantSituation): GrantStatus {
   }
   const opening =
     grant.still_opens && (situation.proven || grant.revoked) && stillOpens(grant, lock, now);
+  if (opening && isLockedDownFor(lock, grant)) {
+    const effect = "Only the lockdown stops this until the lock syncs";
+    return undeliveredStatus(situation, { label: "Not ended yet", effect });
+  }
   if (opening && grant.synced) {
     const detail = `The lock's clock is ${describeClockError(lock)}, so this has not ended there.`;
     return { ...status("still_opens", "danger", "Still opens", detail), since: grant.valid_to };
@@ -112,6 +119,8 @@ function confirmedStatus({ grant, lock, held, now }: GrantSituation): GrantStatu
   if (grant.revoked) return status("removed", "neutral", "Removed");
   if (grant.state === "expired") return status("expired", "neutral", "Expired");
   if (grant.paused) return status("paused", "neutral", "Paused");
+  const lockedDown = lockdownStatus(grant, lock);
+  if (lockedDown) return lockedDown;
   if (lock.clock_lost && grant.schedule_type !== "always") {
     const detail = "The lock has lost its clock, so this opens nothing until the lock syncs.";
     return status("unconfirmed", "warning", "Clock lost", detail);
@@ -132,6 +141,25 @@ function confirmedStatus({ grant, lock, held, now }: GrantSituation): GrantStatu
   }
   if ((grant.valid_from ?? 0) > now) return status("upcoming", "good", "Starts later");
   return status("active", "good", "Active");
+}
+
+function lockdownStatus(grant: Grant, lock: Lock): GrantStatus | null {
+  if (isLockedDownFor(lock, grant)) {
+    return status(
+      "locked_down",
+      "warning",
+      "Locked down",
+      "Opens nothing until the lockdown ends."
+    );
+  }
+  const state = lockdownState(lock);
+  if (state === "ending") {
+    const detail = "The lock has not confirmed the end of the lockdown.";
+    return status("locked_down", "warning", "May be locked down", detail);
+  }
+  if (state !== "on" || !isLockdownOvertaken(lock)) return null;
+  const detail = "Another device locked this door down. Who is exempt shows once it is online.";
+  return status("locked_down", "warning", "May be locked down", detail);
 }
 
 function undeliveredStatus(

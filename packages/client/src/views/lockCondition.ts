@@ -5,6 +5,7 @@ import {
   describeDuration,
   formatDoorTime,
   HOUR_MS,
+  MINUTE_MS,
   unconfirmedSettings,
   type Lock,
 } from "@smartlock/domain";
@@ -47,7 +48,12 @@ export function conditionProblems(
   lock: LockView,
   now: number
 ): LockProblem[] {
-  return compact([leftOpen(lock, now), outOfReach(context, lock), lowBattery(lock)]);
+  return compact([
+    leftOpen(lock, now),
+    outOfReach(context, lock),
+    lowBattery(lock),
+    keypadShut(lock, now),
+  ]);
 }
 
 function leftOpen(lock: LockView, now: number): LockProblem | null {
@@ -82,6 +88,15 @@ function lowBattery(lock: LockView): LockProblem | null {
       : "";
   const tone = warning === "low" ? "warning" : "danger";
   return { kind: "battery", tone, text: `Low battery: ${lock.battery_pct}%${age}` };
+}
+
+function keypadShut(lock: Lock, now: number): LockProblem | null {
+  if (lock.lockout_until === null || lock.lockout_until <= now) return null;
+  const until = doorTime(lock, Math.ceil(lock.lockout_until / MINUTE_MS) * MINUTE_MS);
+  const isClearing = unconfirmedSettings(lock, lock.settings_held).includes("keypad_cleared_at");
+  const clearing = isClearing ? " It is cleared when the lock syncs." : "";
+  const text = `Keypad shut after too many wrong tries, until ${until}.${clearing}`;
+  return { kind: "lockout", tone: "warning", text };
 }
 
 function doorTime(lock: Lock, instant: number | null): string {

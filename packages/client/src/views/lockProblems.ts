@@ -1,10 +1,19 @@
-import { count, describeClockError, firstFew, isClockWrong, isReset } from "@smartlock/domain";
+import {
+  count,
+  describeClockError,
+  firstFew,
+  isClockWrong,
+  isLockedDownFor,
+  isReset,
+  unconfirmedSettings,
+} from "@smartlock/domain";
 import { STORAGE_FULL } from "../rules/receipts";
 import { hasFailed } from "../serverLink/retries";
 import type { ViewContext } from "./context";
 import { SYNC_FAILED } from "./grantStatus";
 import { deliveryHasFailed } from "./grantView";
 import { conditionProblems } from "./lockCondition";
+import { lockdownProblem } from "./lockdownWords";
 import { PROBLEM_KINDS } from "./state";
 import type { GrantStatusKind, GrantView, LockProblem, LockView, Tone } from "./state";
 
@@ -38,13 +47,16 @@ export function lockProblems(
     ];
   }
 
+  const lockdown = lockdownProblem(lock);
+  if (lockdown) problems.push(lockdown);
+
   const stillOpen = having("still_opens");
-  if (stillOpen.length > 0)
-    add(
-      "still_opens",
-      "danger",
-      `${namesOf(stillOpen)} can still open the door until the lock syncs`
-    );
+  if (stillOpen.length > 0) {
+    const effect = stillOpen.every((grant) => isLockedDownFor(lock, grant))
+      ? "would open the door but for the lockdown,"
+      : "can still open the door";
+    add("still_opens", "danger", `${namesOf(stillOpen)} ${effect} until the lock syncs`);
+  }
   const keyBehind = lock.door_key_id !== lock.key_id || !lock.admin_key_enc;
   if (keyBehind && lock.inherited_key_ids.includes(lock.door_key_id ?? "")) {
     add("key_change", "danger", "Previous owner's key works at the door until the lock syncs");
@@ -86,7 +98,9 @@ export function lockProblems(
       "warning",
       `${count(unknown, "unknown entry", "unknown entries")} on the lock`
     );
-  const waiting = having("waiting", "syncing").length + Number(lock.settings_waiting && !failed);
+  const settings = unconfirmedSettings(lock, lock.settings_held);
+  const hasOtherSettings = settings.some((field) => field !== "lockdown");
+  const waiting = having("waiting", "syncing").length + Number(hasOtherSettings && !failed);
   if (waiting > 0) add("waiting", "warning", `${count(waiting, "change")} waiting to sync`);
   if (isClockWrong(lock)) {
     const remedy =
@@ -98,7 +112,6 @@ export function lockProblems(
   if (lock.clock_lost)
     add("clock_lost", "danger", "Clock lost. Only permanent access opens until the lock syncs.");
   problems.push(...conditionProblems(context, lock, now));
-  if ((lock.lockout_until ?? 0) > now)
-    add("lockout", "warning", "Keypad shut after too many wrong tries");
+
   return problems.sort((a, b) => PROBLEM_KINDS.indexOf(a.kind) - PROBLEM_KINDS.indexOf(b.kind));
 }

@@ -18,6 +18,7 @@ export type GrantStatusKind =
   | "active"
   | "upcoming"
   | "paused"
+  | "locked_down"
   | "expired"
   | "removed"
   /** The lock has not confirmed it, but was refusing this access already. */
@@ -70,12 +71,15 @@ export interface GrantView extends Grant {
 
 /** In order of urgency. */
 export const PROBLEM_KINDS = [
+  "lockdown_starting",
   "still_opens",
   "key_change",
   "left_open",
   "reset",
   "foreign_key",
   "removing",
+  "lockdown_ending",
+  "lockdown",
   "failed",
   "refused",
   "unconfirmed",

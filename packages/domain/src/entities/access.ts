@@ -32,6 +32,8 @@ export const accessSchema = z.object({
   paused: z.boolean(),
   revoked: z.boolean(),
   synced: z.boolean(),
+  /** The lock has confirmed a lockdown that shuts this grant out. */
+  locked_down: z.boolean().optional(),
   ble_stamp: stampSchema,
   /** Null until the owner's app has sealed the current grant key, and once the grant is revoked. */
   sealed_key: sealedSecretSchema.nullable(),
@@ -53,6 +55,8 @@ export const parkedFrameSchema = z.object({
   own: z.boolean(),
   /** Until it arrives, the lock may open for something that the owner has ended. */
   still_opens: z.boolean().optional(),
+  /** It holds an order to start or end a lockdown, which the lock has not confirmed. */
+  lockdown: z.enum(["starting", "ending"]).optional(),
   /** The lock's `contents` when it refused this frame. It is sent again once that changes. */
   tried: z.string().nullable(),
   envelope: sealedMessageSchema,

@@ -10,6 +10,7 @@ export * from "./group";
 export * from "./hub";
 export * from "./instantCode";
 export * from "./lock";
+export * from "./lockdown";
 export * from "./presentGrant";
 export * from "./receipt";
 export * from "./settings";

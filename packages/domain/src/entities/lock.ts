@@ -13,6 +13,7 @@ import {
   sealedSecretSchema,
 } from "./fields";
 import { hubStatusSchema } from "./hub";
+import { heldLockdownSchema } from "./lockdown";
 import { receiptSchema } from "./receipt";
 import {
   heldSettingsSchema,
@@ -89,6 +90,8 @@ export const lockStatusSchema = z.object({
   /** Changes whenever a slot or PIN may have become free, so a refused grant is worth resending. */
   contents: z.string(),
   settings_held: heldSettingsSchema.nullable(),
+  /** Read it through `lockdownState`. */
+  lockdown_held: heldLockdownSchema.nullable().default(null),
   /** Null if the lock does not say which zone table it has. */
   zone_held: zoneSummarySchema.nullable().default(null),
   /** Its features and the settings that it has. Ask with `lockCan`. */

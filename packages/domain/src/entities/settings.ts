@@ -1,6 +1,8 @@
 import { mapValues, pick } from "es-toolkit";
 import { z } from "zod";
 import { timeZoneSchema, typedTimeSchema } from "../rules";
+import { instantSchema } from "./fields";
+import { lockdownSchema } from "./lockdown";
 import { stampSchema, ZERO_STAMP, type Version } from "./stamp";
 
 interface Setting<Value, Audience> {
@@ -9,6 +11,8 @@ interface Setting<Value, Audience> {
   /** What a lock does until the owner sets it. Stored data relies on it, so it never changes. */
   default: NoInfer<Value>;
   seenBy: Audience;
+  /** Not stamped afresh by a key change or a pairing, which could undo another device's later order. */
+  keepsStamp?: true;
 }
 
 const setting = <Value, Audience extends "owner" | "app_users">(
@@ -26,6 +30,19 @@ export const LOCK_SETTINGS = {
   check_in: setting({ schema: typedTimeSchema, default: "15:00", seenBy: "owner" }),
   check_out: setting({ schema: typedTimeSchema, default: "11:00", seenBy: "owner" }),
   instant_codes: setting({ schema: z.boolean(), default: true, seenBy: "owner" }),
+  lockdown: setting({
+    schema: lockdownSchema.nullable(),
+    default: null,
+    seenBy: "owner",
+    keepsStamp: true,
+  }),
+  /** Each new value ends the keypad's lockout once. */
+  keypad_cleared_at: setting({
+    schema: instantSchema,
+    default: 0,
+    seenBy: "owner",
+    keepsStamp: true,
+  }),
 };
 
 type Table = typeof LOCK_SETTINGS;
@@ -36,6 +53,10 @@ type SharedField = {
 }[SettingsField];
 
 export const SETTINGS_FIELDS = Object.keys(LOCK_SETTINGS) as SettingsField[];
+export const RESTAMPED_SETTINGS = SETTINGS_FIELDS.filter(
+  (field) => !LOCK_SETTINGS[field].keepsStamp
+);
+
 export const SHARED_SETTINGS = SETTINGS_FIELDS.filter(
   (field): field is SharedField => LOCK_SETTINGS[field].seenBy === "app_users"
 );

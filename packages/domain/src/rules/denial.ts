@@ -11,6 +11,7 @@ export const DENIAL_REASONS = [
   "locked_out",
   "not_synced",
   "too_late",
+  "lockdown",
   "lock_refused",
 ] as const;
 
@@ -29,6 +30,7 @@ const DESCRIPTIONS: Record<DenialReason, string> = {
   locked_out: "Keypad shut after too many wrong tries",
   not_synced: "Access has not reached the lock yet",
   too_late: "The request reached the lock too late",
+  lockdown: "The door is locked down",
   lock_refused: "The lock refused, or its bolt did not move",
 };
 

@@ -1,6 +1,7 @@
 import {
   checkSchedule,
   RELOCK_MS,
+  shutsOut,
   type CredentialKind,
   type DenialReason,
   type EventMethod,
@@ -53,6 +54,7 @@ export class Bolt {
 
   /** Why a row that holds a slot keeps the door shut now, or null if it opens. */
   denial(row: Row): DenialReason | null {
+    if (shutsOut(this.memory.settings.get().lockdown, row.grant)) return "lockdown";
     if (row.suspended) return "suspended";
     if (row.paused) return "paused";
     if (this.time.isLost() && row.schedule.schedule_type !== "always") return "clock_lost";
@@ -121,7 +123,8 @@ export class Bolt {
   /** Whether the door is then held open or locked; undefined if it opens and relocks by itself. */
   private lastingStateAfter(move: BoltMove): boolean | undefined {
     if (move === "lock") return false;
-    if (!this.memory.settings.get().toggle_mode) return undefined;
+    const { toggle_mode, lockdown } = this.memory.settings.get();
+    if (!toggle_mode || lockdown?.on) return undefined;
     return move === "open" || !this.memory.heldOpen.get();
   }
 

@@ -166,12 +166,14 @@ export class EnvelopeHandler {
   }
 
   private applySettings(frame: FrameOf<"set_settings">): void {
-    const { memory, bolt } = this.parts;
+    const { memory, bolt, keypad } = this.parts;
     const held = memory.settings.get();
     const merged = mergeSettings(held, frame);
     if (isEqual(merged, held)) return;
     memory.settings.set(merged);
     memory.next("rev");
+    if (merged.lockdown?.on && !held.lockdown?.on) bolt.hold(false);
     if (!merged.toggle_mode) bolt.release();
+    if (merged.keypad_cleared_at !== held.keypad_cleared_at) keypad.endLockout();
   }
 }

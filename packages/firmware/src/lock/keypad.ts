@@ -58,6 +58,12 @@ export class Keypad {
     if (this.lockoutLeftMs() === 0) tries.set({ ...tries.get(), shut_until: null });
   }
 
+  /** On the owner's order. The count of lockouts stays, so a guesser gains only one round of tries. */
+  endLockout(): void {
+    const { tries } = this.memory;
+    tries.set({ ...tries.get(), shut_until: null });
+  }
+
   enter(code: string): boolean {
     const row =
       this.grants.holderOfPin(code) ??

@@ -11,7 +11,7 @@ import {
 import { NO_TRIES } from "./memory";
 import type { LockParts } from "./parts";
 import { blankRow, isClearedByKeyChange } from "./row";
-import { FACTORY_SETTINGS } from "./settings";
+import { FACTORY_SETTINGS, stampsAfterKeyChange } from "./settings";
 
 export function commit({ memory, time }: LockParts, adminKey: Key, now: number): void {
   const { seq } = memory.counters.get();
@@ -29,8 +29,9 @@ export function changeKey(parts: LockParts, frame: FrameOf<"change_key">): boole
   if (!key || mode.name !== "paired") return false;
   memory.mode.set({ ...mode, admin_key: toBase64(key) });
   memory.next("rev");
-  // The old key could have left stamps that nothing can beat, so none is trusted unless accepted.
-  memory.settings.set({ ...memory.settings.get(), stamps: FACTORY_SETTINGS.stamps });
+  const settings = memory.settings.get();
+  memory.settings.set({ ...settings, stamps: stampsAfterKeyChange(settings, parts.time.now()) });
+  // The old key could have left any row, so none is trusted unless accepted.
   const accepted = new Set(frame.accepted);
   const isCrowded = memory.rows.entries.size > memory.limits.rows / 2;
   for (const row of [...memory.rows.entries.values()]) {

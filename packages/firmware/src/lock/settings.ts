@@ -1,4 +1,4 @@
-import { LOCK_SETTINGS, mergeStamped } from "@smartlock/domain";
+import { isStampAhead, LOCK_SETTINGS, mergeStamped, ZERO_STAMP } from "@smartlock/domain";
 import { wireSettingsShape } from "@smartlock/protocol";
 import { mapValues } from "es-toolkit";
 import { z } from "zod";
@@ -17,4 +17,11 @@ const COLUMNS = mapValues(LOCK_SETTINGS, (_, field): (keyof Settings)[] =>
 
 export function mergeSettings(held: Settings, sent: Settings): Settings {
   return mergeStamped(held, sent, COLUMNS);
+}
+
+/** An old key could have left stamps that nothing can beat, so one from the future is never kept. */
+export function stampsAfterKeyChange({ stamps }: Settings, now: number): Settings["stamps"] {
+  return mapValues(stamps, (stamp, field) =>
+    LOCK_SETTINGS[field].keepsStamp && !isStampAhead(stamp, now) ? stamp : ZERO_STAMP
+  );
 }

@@ -89,7 +89,7 @@ function report(
 
 function bodyOf(parts: LockParts, page: Page): ReportBody {
   const { memory, time, grants, bolt } = parts;
-  const { stamps, zone, zone_rules } = memory.settings.get();
+  const { stamps, zone, zone_rules, lockdown } = memory.settings.get();
   const { correction } = memory.clock.get();
   return {
     now: time.now(),
@@ -104,6 +104,7 @@ function bodyOf(parts: LockParts, page: Page): ReportBody {
     open_since: bolt.heldOpenSince(),
     contents: grants.occupancyVersion(),
     settings: stamps,
+    ...(lockdown && { lockdown: { on: lockdown.on, ordered_at: lockdown.ordered_at } }),
     zone: summariseZone(zone_rules, zone),
     features: [...LOCK_FEATURES],
     ...(correction &&

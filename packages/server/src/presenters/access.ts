@@ -1,4 +1,4 @@
-import { SHARED_SETTINGS, type Access } from "@smartlock/domain";
+import { isLockedDownFor, SHARED_SETTINGS, type Access } from "@smartlock/domain";
 import { pick } from "es-toolkit";
 import type { AccountRow } from "../queries/accounts";
 import type { StoredGrant } from "../queries/grants";
@@ -31,6 +31,7 @@ export function presentAccess(stored: StoredGrant, sources: AccessSources, now: 
     },
     owner_id: lock.owner_id,
     owner_name: sources.owner.display_name || sources.owner.email,
+    locked_down: isLockedDownFor(lock, grant) || undefined,
     ble_stamp: grant.stamps.ble,
     sealed_key: currentSealedKey(stored, lock)?.box ?? null,
     lost_key_opens: lostKeyOpens(stored) || undefined,

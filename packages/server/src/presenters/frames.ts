@@ -1,5 +1,5 @@
 import { heldBy, refusedAt, type Grant, type ParkedFrame } from "@smartlock/domain";
-import { byUrgency, hashSecret } from "@smartlock/protocol";
+import { byUrgency, hashSecret, lockdownMark } from "@smartlock/protocol";
 import type { FrameToCarry } from "../queries/frames";
 import type { LockRecord } from "../queries/locks";
 
@@ -16,7 +16,16 @@ export function presentFrames(
   const others = frames.map(({ id, kind, grant_id, version, envelope }) => {
     const { held = null, still_opens = false } = grants.get(grant_id) ?? {};
     const own = grant_id !== null && ownGrantIds.includes(grant_id);
-    return { id, kind, own, still_opens, tried: refusedAt(heldBy(lock, held), version), envelope };
+    const tried = refusedAt(heldBy(lock, held), version);
+    return {
+      id,
+      kind,
+      own,
+      still_opens,
+      tried,
+      envelope,
+      ...(kind === "settings" && lockdownMark(lock)),
+    };
   });
   return [...keyChanges, ...others];
 }

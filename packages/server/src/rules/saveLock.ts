@@ -140,6 +140,7 @@ function shownToAppUsers(lock: LockRecord): unknown {
   return [
     pick(lock, SHARED_SETTINGS),
     lock.clock_error_minutes,
+    lock.lockdown_held,
     lock.key_frames.length,
     lock.battery_pct,
     Math.floor((lock.battery_updated_at ?? 0) / DAY_MS),

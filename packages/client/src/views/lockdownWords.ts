@@ -1,0 +1,42 @@
+import {
+  formatDoorTime,
+  isLockdownOvertaken,
+  isReset,
+  lockCan,
+  lockdownState,
+  type Lock,
+} from "@smartlock/domain";
+import type { LockProblem } from "./state";
+
+/** The one wording of a door's lockdown; null if it has none. */
+export function lockdownProblem(lock: Lock): LockProblem | null {
+  const state = lockdownState(lock);
+  const isFromElsewhere = isLockdownOvertaken(lock);
+  if (state === "off") {
+    const text = "Not locked down: another device ended the lockdown at the door";
+    return lock.lockdown?.on ? { kind: "lockdown_starting", tone: "danger", text } : null;
+  }
+  if (state === "on") {
+    const since = formatDoorTime(lock.lockdown_held!.ordered_at, lock.time_zone);
+    const text = `Locked down, as ordered on ${since}${isFromElsewhere ? " by another device" : ""}`;
+    return { kind: "lockdown", tone: "warning", text };
+  }
+  if (state === "ending" && isReset(lock)) return null;
+  return state === "starting"
+    ? {
+        kind: "lockdown_starting",
+        tone: "danger",
+        text: `Lockdown not confirmed, so it may open as usual. ${describeWait(lock)}`,
+      }
+    : {
+        kind: "lockdown_ending",
+        tone: "warning",
+        text: `May still be locked down. ${describeWait(lock)}`,
+      };
+}
+
+function describeWait(lock: Lock): string {
+  if (isReset(lock)) return "The lock was reset.";
+  if (!lockCan(lock, "lockdown")) return "At its last sync, its firmware had no lockdown.";
+  return lock.online ? "Waiting for the gateway to deliver it." : "Take a phone to the lock.";
+}
