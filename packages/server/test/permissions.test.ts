@@ -51,6 +51,8 @@ const OUTCOMES = {
   saveGrant: OWNER_ONLY,
   revokeGrant: OWNER_ONLY,
   saveGrants: OWNER_ONLY,
+  // The site's lock is on offer.
+  reserveInstantCodes: { owner: "409 no_instant_code" },
   saveGroup: OWNER_ONLY,
   listLogs: OWNER_ONLY,
   addGateway: OWNER_ONLY,

@@ -2,13 +2,17 @@ import { z } from "zod";
 import {
   grantIntentSchema,
   grantSchema,
+  idSchema,
   keyIdSchema,
   sealedMessageSchema,
   sealedSecretSchema,
+  settingsStampsSchema,
 } from "../entities";
+import { INSTANT_KINDS } from "../rules";
 import { apiErrorSchema, pageQuerySchema, pageSchema, type Route } from "./route";
 
 export const GRANT_BATCH_LIMIT = 250;
+const MOST_VARIANTS = Math.max(...Object.values(INSTANT_KINDS).map(({ variants }) => variants));
 
 const grantSaveSchema = z.object({
   grant: grantIntentSchema,
@@ -22,6 +26,14 @@ const grantSaveSchema = z.object({
   unsent: z.boolean().optional(),
 });
 export type GrantSave = z.infer<typeof grantSaveSchema>;
+
+const reservationSchema = z.object({
+  /** The admin key and the settings that the codes were worked out from. */
+  key_id: keyIdSchema,
+  stamps: settingsStampsSchema,
+  /** For each code that is wanted, the grant ids of its variants. */
+  choices: z.array(z.array(idSchema).max(MOST_VARIANTS)).min(1).max(GRANT_BATCH_LIMIT),
+});
 
 export const grantRoutes = {
   listGrants: {
@@ -51,5 +63,12 @@ export const grantRoutes = {
     summary: "Save or revoke many grants; each has its own result, in the same order",
     body: z.object({ saves: z.array(grantSaveSchema).min(1).max(GRANT_BATCH_LIMIT) }),
     reply: z.object({ results: z.array(z.union([grantSchema, apiErrorSchema])) }),
+  },
+  reserveInstantCodes: {
+    method: "POST",
+    path: "/locks/:id/instant-codes",
+    summary: "Reserve one id of each choice for this device, for good; null where all are taken",
+    body: reservationSchema,
+    reply: z.object({ ids: z.array(idSchema.nullable()) }),
   },
 } satisfies Record<string, Route>;

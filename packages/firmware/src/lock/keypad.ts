@@ -24,7 +24,7 @@ function lockoutMs(lockouts: number): number {
 function supersededReason(held: Row): DenialReason {
   if (held.used) return "used";
   if (held.reclaimed) return "expired";
-  return held.err ? "not_synced" : "revoked";
+  return held.err === "slot_full" ? "not_synced" : "revoked";
 }
 
 export class Keypad {

@@ -10,6 +10,7 @@ import { gatewayHandlers } from "./gateways";
 import { grantHandlers } from "./grants";
 import { groupHandlers } from "./groups";
 import type { Handlers } from "./handler";
+import { instantCodeHandlers } from "./instantCodes";
 import { lockKeyHandlers } from "./lockKeys";
 import { lockHandlers } from "./locks";
 import { logHandlers } from "./logs";
@@ -25,6 +26,7 @@ export const handlers: Handlers<RouteName> = {
   ...lockKeyHandlers,
   ...carrierHandlers,
   ...grantHandlers,
+  ...instantCodeHandlers,
   ...groupHandlers,
   ...gatewayHandlers,
   ...logHandlers,

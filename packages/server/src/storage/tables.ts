@@ -83,6 +83,8 @@ export interface Tables {
     record: Json;
   };
   tombstones: { kind: "lock" | "gateway" | "session"; id: string };
+  /** The id of an instant code, and the only session that may give it out. */
+  reservations: { lock_id: string; grant_id: string; session_id: string };
   grants: {
     id: string;
     lock_id: string;

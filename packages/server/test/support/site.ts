@@ -81,6 +81,10 @@ export async function busySite(engine, options) {
     saveGrant: { id, body: door.saveBody(door.draft({ contact: "555 0100" })) },
     revokeGrant: { id: grant.id, body: door.saveBody({ ...grant, revoked: true }) },
     saveGrants: { body: { saves: [door.saveBody(door.draft())] } },
+    reserveInstantCodes: {
+      id,
+      body: { key_id: door.keyId, stamps: {}, choices: [[randomUUID()]] },
+    },
     changes: { query: { since: 0, epoch: "another" } },
     listGroups: {},
     saveGroup: { body: { ...group, deleted: true } },

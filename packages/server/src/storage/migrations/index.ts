@@ -5,6 +5,7 @@ import { gatewayRemovals } from "./004-gateway-removals";
 import { eventClockError } from "./005-event-clock-error";
 import { accountKeys } from "./006-account-keys";
 import { hubs } from "./007-hubs";
+import { instantCodes } from "./008-instant-codes";
 import type { MigrationStep } from "./step";
 
 /** Applied in the order of their names. Never edit or rename a released step: add the next one. */
@@ -16,4 +17,5 @@ export const MIGRATIONS: Record<string, MigrationStep> = {
   "005-event-clock-error": eventClockError,
   "006-account-keys": accountKeys,
   "007-hubs": hubs,
+  "008-instant-codes": instantCodes,
 };
