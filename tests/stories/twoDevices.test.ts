@@ -94,3 +94,23 @@ it("shows a group that both devices made as one, and renames and deletes it as o
   await tablet.act(({ groups }) => groups.remove(twin));
   expect(groupsSeen()).toEqual(Array(4).fill(null));
 });
+
+it("keeps apart two groups that were renamed alike, and says so until one is renamed", async () => {
+  const { world, owner, tablet, both, prepared } = await twoDevices(async ({ owner }) => [
+    await owner.pair("Unit 1", { group: "Site 1" }),
+    await owner.pair("Unit 2", { group: "Site 2" }),
+  ]);
+  const [first, second] = owner.state.groups;
+  await owner.act(({ groups }) => groups.rename(first.id, "North"));
+  await world.settle(5000);
+  await tablet.act(({ groups }) => groups.rename(second.id, "North"));
+  await goOnline(world, tablet);
+  for (const phone of both) {
+    expect(prepared.map((lock) => phone.lock(lock).group)).toEqual(["North", "North (2)"]);
+    expect(phone.state.groups[1].contested_name).toBe("North");
+  }
+  await owner.act(({ groups }) => groups.rename(second.id, "South"));
+  await goOnline(world, tablet);
+  expect(prepared.map((lock) => tablet.lock(lock).group)).toEqual(["North", "South"]);
+  expect(tablet.state.groups[1].contested_name).toBeUndefined();
+});

@@ -2,6 +2,7 @@ import type { Gateway } from "@smartlock/domain";
 import type { ReactElement } from "react";
 import {
   Badge,
+  Button,
   Card,
   Column,
   Icon,
@@ -20,16 +21,18 @@ import { countOf } from "@/utils/countOf";
 
 interface Props {
   onOwn: (gateway: Gateway) => void;
+  onWifi: (gateway: Gateway) => void;
   onNew: (hardwareId: string) => void;
 }
 
-export function GatewayChoices({ onOwn, onNew }: Props): ReactElement {
+export function GatewayChoices({ onOwn, onWifi, onNew }: Props): ReactElement {
   const gateways = useClientState((state) => state.gateways.filter((it) => !it.hub_key_enc));
   const scanning = useClientState((state) => state.radio === "on");
-  const found = useClientState(({ nearby }) =>
+  const found = useClientState(({ nearby, gateways: own }) =>
     [...nearby.values()]
       .filter(({ kind, setup }) => kind === "gateway" && setup)
       .map(({ hardware_id }) => hardware_id)
+      .filter((hardwareId) => !own.some((it) => it.hardware_id === hardwareId))
       .sort()
   );
   return (
@@ -41,7 +44,12 @@ export function GatewayChoices({ onOwn, onNew }: Props): ReactElement {
       {gateways.length > 0 && (
         <Section title="Your gateways">
           {gateways.map((gateway) => (
-            <OwnGateway key={gateway.id} gateway={gateway} onPress={() => onOwn(gateway)} />
+            <OwnGateway
+              key={gateway.id}
+              gateway={gateway}
+              onPress={() => onOwn(gateway)}
+              onWifi={() => onWifi(gateway)}
+            />
           ))}
         </Section>
       )}
@@ -74,7 +82,15 @@ export function GatewayChoices({ onOwn, onNew }: Props): ReactElement {
   );
 }
 
-function OwnGateway({ gateway, onPress }: { gateway: Gateway; onPress: () => void }): ReactElement {
+interface OwnProps {
+  gateway: Gateway;
+  onPress: () => void;
+  onWifi: () => void;
+}
+
+function OwnGateway({ gateway, onPress, onWifi }: OwnProps): ReactElement {
+  const needsWifi = useClientState(({ nearby }) => nearby.get(gateway.hardware_id)?.setup);
+  const offline = needsWifi ? "Needs Wi-Fi" : "Offline";
   const { gateways } = useClient();
   const confirm = useConfirm();
   const linked = useClientState(
@@ -90,27 +106,38 @@ function OwnGateway({ gateway, onPress }: { gateway: Gateway; onPress: () => voi
     if (sure) await gateways.remove(gateway.id);
   });
   return (
-    <Card
-      onPress={onPress}
-      trailing={
-        <IconButton icon="trash-outline" label={`Remove ${gateway.name}`} onPress={remove.run} />
-      }
-    >
-      <Row gap="md">
-        <IconBadge icon="wifi" tone={gateway.online ? "accent" : "neutral"} />
-        <Column grow gap="xs">
-          <Text variant="strong">{gateway.name}</Text>
-          <Row wrap>
-            <Badge
-              label={gateway.online ? "Online" : "Offline"}
-              tone={gateway.online ? "success" : "warning"}
-            />
-            <Text variant="small" tone="secondary">
-              {countOf(linked, "lock")}
-            </Text>
-          </Row>
-        </Column>
+    <Column gap="none" align="stretch">
+      <Card
+        onPress={needsWifi ? onWifi : onPress}
+        trailing={
+          <IconButton icon="trash-outline" label={`Remove ${gateway.name}`} onPress={remove.run} />
+        }
+      >
+        <Row gap="md">
+          <IconBadge icon="wifi" tone={gateway.online ? "accent" : "neutral"} />
+          <Column grow gap="xs">
+            <Text variant="strong">{gateway.name}</Text>
+            <Row wrap>
+              <Badge
+                label={gateway.online ? "Online" : offline}
+                tone={gateway.online ? "success" : "warning"}
+              />
+              <Text variant="small" tone="secondary">
+                {countOf(linked, "lock")}
+              </Text>
+            </Row>
+          </Column>
+        </Row>
+      </Card>
+      <Row justify="flex-end">
+        <Button
+          label="Change Wi-Fi"
+          spokenLabel={`Change Wi-Fi of ${gateway.name}`}
+          variant="quiet"
+          compact
+          onPress={onWifi}
+        />
       </Row>
-    </Card>
+    </Column>
   );
 }

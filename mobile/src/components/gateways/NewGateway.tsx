@@ -7,6 +7,7 @@ import { useAction } from "@/hooks/useAction";
 import { useClient } from "@/hooks/useClient";
 import { countOf } from "@/utils/countOf";
 import { otherGatewayNote } from "./GatewayLocks";
+import { NO_WIFI, WifiFields } from "./WifiFields";
 
 interface Props {
   hardwareId: string;
@@ -18,12 +19,11 @@ interface Props {
 export function NewGateway({ hardwareId, lockId, onBack, onDone }: Props): ReactElement {
   const { gateways } = useClient();
   const toast = useToast();
-  const [ssid, setSsid] = useState("");
-  const [password, setPassword] = useState("");
+  const [wifi, setWifi] = useState(NO_WIFI);
   const [name, setName] = useState("");
   const [chosen, setChosen] = useState<ReadonlySet<string>>(new Set([lockId]));
   const [choosing, setChoosing] = useState(false);
-  const typed = [ssid, password, name].some(Boolean);
+  const typed = [wifi.ssid, wifi.password, name].some(Boolean);
   const release = useLeaveGuard(typed);
 
   const setUp = useAction(
@@ -31,8 +31,7 @@ export function NewGateway({ hardwareId, lockId, onBack, onDone }: Props): React
       await gateways.setUp({
         hardware_id: hardwareId,
         name: name.trim() || undefined,
-        ssid,
-        password,
+        ...wifi,
         lock_ids: [...chosen],
       });
       toast(`Gateway linked to ${countOf(chosen.size, "lock")}`);
@@ -73,24 +72,7 @@ export function NewGateway({ hardwareId, lockId, onBack, onDone }: Props): React
       }
     >
       <Column gap="lg">
-        <TextField
-          label="Wi-Fi network name"
-          value={ssid}
-          onChangeText={setSsid}
-          error={problemOf(setUp.error, "ssid")}
-          autoCapitalize="none"
-          autoCorrect={false}
-          autoComplete="off"
-        />
-        <TextField
-          label="Wi-Fi password"
-          hint="It goes encrypted to the gateway, and nowhere else."
-          value={password}
-          onChangeText={setPassword}
-          error={problemOf(setUp.error, "password")}
-          secret
-          autoComplete="off"
-        />
+        <WifiFields value={wifi} onChange={setWifi} error={setUp.error} />
         <TextField
           label="Gateway name (optional)"
           value={name}

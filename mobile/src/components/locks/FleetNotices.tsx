@@ -1,5 +1,6 @@
 import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
+import { ContestedNames } from "@/components/groups/ContestedNames";
 import { LostPhoneNotice } from "@/components/settings/lost-phone/LostPhoneNotice";
 import { UnfinishedPairings } from "@/components/pairing/UnfinishedPairings";
 import { OpenTransfers } from "@/components/transfers/OpenTransfers";
@@ -16,6 +17,7 @@ export function FleetNotices(): ReactElement {
       <FleetBluetoothOffer />
       <LostPhoneNotice />
       <OpenTransfers />
+      <ContestedNames />
       <UnfinishedPairings
         onPairAgain={(lock) => router.push({ pathname: "/add-lock", params: { lock } })}
       />

@@ -31,7 +31,12 @@ export function AddLock({ hardwareId }: { hardwareId?: string }): ReactElement {
 
   if (pairing.step)
     return (
-      <PairingProgress name={pairing.draft.name} step={pairing.step} viaHub={hubId !== undefined} />
+      <PairingProgress
+        name={pairing.draft.name}
+        step={pairing.step}
+        onStop={pairing.stop}
+        viaHub={hubId !== undefined}
+      />
     );
   if (!picked && isMatter) return <MatterSteps onFound={pick} onBack={() => setIsMatter(false)} />;
   if (!picked) return <ScanStep onPick={pick} onMatter={() => setIsMatter(true)} />;

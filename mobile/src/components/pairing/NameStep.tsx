@@ -1,5 +1,5 @@
 import { lockByHardwareId } from "@smartlock/client";
-import { UNGROUPED } from "@smartlock/domain";
+import { isReset, UNGROUPED } from "@smartlock/domain";
 import { useState, type ReactElement } from "react";
 import { LockNameField } from "@/components/forms/LockNameField";
 import { GroupPicker } from "@/components/groups/GroupPicker";
@@ -24,7 +24,8 @@ export function NameStep({ hardwareId, viaHub, pairing, onChooseAnother }: Props
   const pairable = useClientState(({ nearby }) => viaHub || !!nearby.get(hardwareId)?.setup);
   const knownId = useClientState(({ locks }) => lockByHardwareId(locks, hardwareId)?.id);
   const group = useClientState(({ groups }) => groups.find(({ id }) => id === draft.groupId));
-  const failure = error && error.field !== "name" ? error.message : null;
+  const failure =
+    error && error.field !== "name" && error.code !== "cancelled" ? error.message : null;
 
   return (
     <Screen
@@ -32,7 +33,12 @@ export function NameStep({ hardwareId, viaHub, pairing, onChooseAnother }: Props
       title="Add lock"
       scroll
       footer={
-        <Button label={failure ? "Try again" : "Pair lock"} disabled={!pairable} onPress={pair} />
+        <Button
+          label={failure ? "Try again" : "Pair lock"}
+          disabled={!pairable}
+          busy={pairing.stopping}
+          onPress={pair}
+        />
       }
     >
       {viaHub ? (
@@ -88,7 +94,8 @@ function Unreachable({
 }: Omit<Props, "pairing" | "viaHub">): ReactElement {
   const scanning = useClientState(({ radio }) => radio === "on");
   const inRange = useClientState(({ nearby }) => nearby.has(hardwareId));
-  const owned = useClientState(({ locks }) => lockByHardwareId(locks, hardwareId) !== undefined);
+  const known = useClientState(({ locks }) => lockByHardwareId(locks, hardwareId));
+  const owned = known !== undefined && !isReset(known);
   const begun = useClientState(({ unfinishedPairings }) =>
     unfinishedPairings.some(({ hardware_id }) => hardware_id === hardwareId)
   );

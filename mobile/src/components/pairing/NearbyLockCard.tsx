@@ -1,4 +1,5 @@
 import { lockByHardwareId } from "@smartlock/client";
+import { isPairedElsewhere } from "@smartlock/domain";
 import type { ReactElement } from "react";
 import { Badge, Button, Card, Column, Icon, Row, Text, useToast } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
@@ -14,7 +15,7 @@ export function NearbyLockCard({ hardwareId, onPick }: Props): ReactElement {
   const client = useClient();
   const toast = useToast();
   const advert = useClientState(({ nearby }) => nearby.get(hardwareId));
-  const ownName = useClientState(({ locks }) => lockByHardwareId(locks, hardwareId)?.name);
+  const known = useClientState(({ locks }) => lockByHardwareId(locks, hardwareId));
   const identify = useAction(async () => {
     await client.pairing.identify(hardwareId);
     toast(`${hardwareId} is beeping`, { tone: "accent" });
@@ -52,7 +53,12 @@ export function NearbyLockCard({ hardwareId, onPick }: Props): ReactElement {
             {advert ? "Already paired" : "Out of range"}
           </Text>
         )}
-        {ownName !== undefined && <Badge label={`Yours: ${ownName}`} tone="accent" />}
+        {known &&
+          (isPairedElsewhere(known) && !pairable ? (
+            <Badge label={`Was yours: ${known.name}`} tone="neutral" />
+          ) : (
+            <Badge label={`Yours: ${known.name}`} tone="accent" />
+          ))}
       </Column>
     </Card>
   );

@@ -1,7 +1,7 @@
 import type { PairingStep } from "@smartlock/client";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { Card, Column, Icon, IconBadge, Row, Screen, Spinner, Text } from "@/components/ui";
+import { Button, Card, Column, Icon, IconBadge, Row, Screen, Spinner, Text } from "@/components/ui";
 import { useTheme } from "@/themes";
 
 const STEPS: Record<PairingStep, string> = {
@@ -14,14 +14,27 @@ const STEPS: Record<PairingStep, string> = {
 interface Props {
   name: string;
   step: PairingStep;
+  onStop: () => void;
   viaHub: boolean;
 }
 
-export function PairingProgress({ name, step, viaHub }: Props): ReactElement {
+export function PairingProgress({ name, step, onStop, viaHub }: Props): ReactElement {
   const { space } = useTheme();
   const reached = Object.keys(STEPS).indexOf(step);
   return (
-    <Screen back title="Add lock" scroll>
+    <Screen
+      back={step === "confirming" || onStop}
+      footer={
+        <Button
+          label="Cancel"
+          variant="outline"
+          disabled={step === "confirming"}
+          onPress={onStop}
+        />
+      }
+      title="Add lock"
+      scroll
+    >
       <Column align="center" style={{ paddingVertical: space.xl }}>
         <IconBadge icon={viaHub ? "git-network" : "bluetooth"} size={96} />
         <Text variant="heading" centered>{`Pairing ${name.trim()}`}</Text>

@@ -1,6 +1,6 @@
 import { lockByHardwareId, type ClientState, type PairingStep } from "@smartlock/client";
-import { accept, lockNameSchema, suggestNextName, type Refusal } from "@smartlock/domain";
-import { useRouter } from "expo-router";
+import { accept, foldName, lockNameSchema, suggestNextName, type Refusal } from "@smartlock/domain";
+import { useNavigation, useRouter } from "expo-router";
 import { useEffect, useMemo, useState } from "react";
 import { useLeaveGuard } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
@@ -24,34 +24,52 @@ export interface Pairing {
   error: Refusal | null;
   clearError: () => void;
   pair: () => void;
+  stop: () => void;
+  /** A stopped attempt has yet to let go of the lock. */
+  stopping: boolean;
 }
 
-/** A lock seen before starts as it was; any other, as the sequel of the last one paired. */
-function startingDraft({ locks, unfinishedPairings }: ClientState, hardwareId: string): Draft {
-  const known = lockByHardwareId(locks, hardwareId);
-  if (known) return { name: known.name, groupId: known.group_id, timeZone: known.time_zone };
-  const last = locks.get(usePairingRun.getState().lastLockId ?? "");
+/** What was last entered for this very lock: in a pairing that was cut off, or before its reset. */
+function earlierDraft(
+  { locks, groups, unfinishedPairings }: ClientState,
+  hardwareId: string
+): Draft | undefined {
   const begun = unfinishedPairings.find(({ hardware_id }) => hardware_id === hardwareId);
+  if (begun) {
+    const groupId = groups.find(({ name }) => name === begun.group)?.id ?? null;
+    return { name: begun.name, groupId, timeZone: begun.time_zone };
+  }
+  const known = lockByHardwareId(locks, hardwareId);
+  return known && { name: known.name, groupId: known.group_id, timeZone: known.time_zone };
+}
+
+/** A new lock follows the last one paired. */
+function nextDraft({ locks }: ClientState): Draft {
+  const last = locks.get(usePairingRun.getState().lastLockId ?? "");
   const siblings = [...locks.values()].filter((lock) => lock.group_id === last?.group_id);
   const taken = siblings.map(({ name }) => name);
   return {
-    name: begun?.name ?? (last && suggestNextName(last.name, taken)) ?? "",
+    name: (last && suggestNextName(last.name, taken)) ?? "",
     groupId: last?.group_id ?? null,
     timeZone: last?.time_zone ?? deviceTimeZone(),
   };
 }
 
-/** The form and the exchange. What was typed survives a failure, and a change of lock. */
+/** The form and the exchange. What was typed survives a failure, and a change between new locks. */
 export function usePairing(hardwareId: string, hubId?: string): Pairing {
   const client = useClient();
   const router = useRouter();
-  const [edits, setEdits] = useState<Partial<Draft>>({});
+  const navigation = useNavigation();
+  const [editsBySubject, setEditsBySubject] = useState<Record<string, Partial<Draft>>>({});
+  const [stopper, setStopper] = useState<AbortController | null>(null);
   const [step, setStep] = useState<PairingStep>("connecting");
   const [attempt, setAttempt] = useState<{ hardwareId: string; oldKeyId?: string }>();
-  const fresh = useMemo(
-    () => startingDraft(client.store.getState(), hardwareId),
-    [client, hardwareId]
-  );
+  const { fresh, subject } = useMemo(() => {
+    const state = client.store.getState();
+    const earlier = earlierDraft(state, hardwareId);
+    return { fresh: earlier ?? nextDraft(state), subject: earlier ? hardwareId : "a new lock" };
+  }, [client, hardwareId]);
+  const edits = editsBySubject[subject] ?? {};
   const draft = { ...fresh, ...edits };
 
   const pair = useAction(
@@ -60,6 +78,8 @@ export function usePairing(hardwareId: string, hubId?: string): Pairing {
       const { locks, groups } = client.store.getState();
       setAttempt({ hardwareId, oldKeyId: lockByHardwareId(locks, hardwareId)?.key_id });
       setStep("connecting");
+      const controller = new AbortController();
+      setStopper(controller);
       await client.pairing.pair({
         hardware_id: hardwareId,
         hub_id: hubId,
@@ -67,6 +87,7 @@ export function usePairing(hardwareId: string, hubId?: string): Pairing {
         group: groups.find(({ id }) => id === draft.groupId)?.name ?? null,
         time_zone: draft.timeZone,
         onStep: setStep,
+        signal: controller.signal,
       });
     },
     { inline: true }
@@ -77,7 +98,18 @@ export function usePairing(hardwareId: string, hubId?: string): Pairing {
     const lock = attempt && lockByHardwareId(locks, attempt.hardwareId);
     return lock && lock.key_id !== attempt.oldKeyId ? lock.id : null;
   });
-  useLeaveGuard(draft.name !== fresh.name && !pairedId);
+  // Once the lock may have the key, the entries are stored with it and there is nothing to discard.
+  const isStored = useClientState(({ unfinishedPairings }) =>
+    unfinishedPairings.some(
+      (it) => it.hardware_id === hardwareId && foldName(it.name) === foldName(draft.name)
+    )
+  );
+  useLeaveGuard(draft.name !== fresh.name && !pairedId && !isStored);
+  // At the first move to leave, or the lock would be paired while the question is still open.
+  useEffect(
+    () => navigation.addListener("beforeRemove", () => stopper?.abort()),
+    [navigation, stopper]
+  );
   useEffect(() => {
     if (!pairedId) return;
     usePairingRun.setState({ lastLockId: pairedId, offering: true });
@@ -88,13 +120,18 @@ export function usePairing(hardwareId: string, hubId?: string): Pairing {
   return {
     draft,
     edit: (change) => {
-      setEdits({ ...edits, ...change });
+      setEditsBySubject({ ...editsBySubject, [subject]: { ...edits, ...change } });
       if (pair.error?.field) pair.clearError();
     },
     suggested: draft.name !== "" && edits.name === undefined,
-    step: pair.busy || pairedId ? step : null,
+    step: (pair.busy && stopper) || pairedId ? step : null,
     error: pair.error,
     clearError: pair.clearError,
     pair: pair.run,
+    stop: () => {
+      stopper?.abort();
+      setStopper(null);
+    },
+    stopping: pair.busy && !stopper,
   };
 }

@@ -1,3 +1,4 @@
+import type { GatewaySetup } from "@smartlock/client";
 import { foldName, Refusal, type Gateway } from "@smartlock/domain";
 import type { Command } from "commander";
 import { findLock } from "../device/find";
@@ -50,6 +51,12 @@ async function show(run: Run, id: string): Promise<void> {
   await run.print.one(gatewayFormat(run), findGateway(run, id));
 }
 
+async function setUp(run: Run, setup: Omit<GatewaySetup, "password">): Promise<void> {
+  requireRadio(run);
+  const password = await readSecret("SMARTLOCK_WIFI_PASSWORD", `Wi-Fi password for ${setup.ssid}`);
+  await show(run, await run.client.gateways.setUp({ ...setup, password }));
+}
+
 async function link(run: Run, typedId: string, options: LinkOptions): Promise<void> {
   const hardware_id = advertisedId(run, typedId);
   const lock_ids = options.lock.map((text) => findLock(run, text).id);
@@ -60,9 +67,11 @@ async function link(run: Run, typedId: string, options: LinkOptions): Promise<vo
     return show(run, known.id);
   }
   if (!ssid) throw new Refusal("invalid", "A new gateway needs --ssid, the Wi-Fi network's name.");
-  requireRadio(run);
-  const password = await readSecret("SMARTLOCK_WIFI_PASSWORD", `Wi-Fi password for ${ssid}`);
-  await show(run, await run.client.gateways.setUp({ hardware_id, name, ssid, password, lock_ids }));
+  await setUp(run, { hardware_id, name, ssid, lock_ids });
+}
+
+async function changeWifi(run: Run, text: string, { ssid }: { ssid: string }): Promise<void> {
+  await setUp(run, { hardware_id: findGateway(run, text).hardware_id, ssid, lock_ids: [] });
 }
 
 async function unlink(run: Run, text: string, options: { lock: string[] }): Promise<void> {
@@ -95,6 +104,11 @@ export function addGatewayCommands(program: Command): void {
     .option("--name <name>", "a name for a new gateway")
     .requiredOption("--lock <lock...>", "the locks")
     .action(signedIn(link));
+  gateways
+    .command("wifi <hardware-id>")
+    .description("change a gateway's Wi-Fi, after its button is pressed")
+    .requiredOption("--ssid <network>", "the network; its password is SMARTLOCK_WIFI_PASSWORD")
+    .action(signedIn(changeWifi));
   gateways
     .command("unlink <hardware-id>")
     .description("take locks off a gateway")

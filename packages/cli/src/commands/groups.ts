@@ -6,6 +6,7 @@ import { findGroup } from "../device/find";
 import { signedIn, type Run } from "../device/run";
 import type { Format } from "../output/printer";
 import { recordOf } from "../output/records";
+import { note } from "../output/terminal";
 
 function groupFormat({ state }: Run): Format<GroupView> {
   const sizes = countBy([...state().locks.values()], (lock) => lock.group_id ?? "");
@@ -19,6 +20,10 @@ function groupFormat({ state }: Run): Format<GroupView> {
 }
 
 function list(run: Run): Promise<void> {
+  for (const { name, contested_name } of run.state().groups) {
+    if (contested_name)
+      note(`Two devices each named a group "${contested_name}". Rename "${name}".`);
+  }
   return run.print.list(groupFormat(run), run.state().groups, "No groups yet.");
 }
 

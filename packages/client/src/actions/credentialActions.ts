@@ -2,6 +2,7 @@ import { Refusal, type Account, type RouteBody } from "@smartlock/domain";
 import { KEY_BYTES } from "@smartlock/protocol";
 import {
   acceptCode,
+  acceptNewPassword,
   newRecoveryKey,
   passwordWrapper,
   publishedKeys,
@@ -77,7 +78,11 @@ async function change(context: ActionContext, check: IdentityCheck, wanted: Chan
   const password =
     newPassword === undefined
       ? null
-      : await passwordWrapper(ports.scrypt, context.profile().account.email, newPassword);
+      : await passwordWrapper(
+          ports.scrypt,
+          context.profile().account.email,
+          acceptNewPassword(newPassword)
+        );
   if ("secret" in proof && proof.secret === password?.secret) {
     throw new Refusal("invalid", "Choose a password other than the current one.", "password");
   }

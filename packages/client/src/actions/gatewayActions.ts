@@ -2,9 +2,11 @@ import { accept, hardwareIdSchema, lockNameSchema, Refusal, type Gateway } from 
 import {
   agreeOnKey,
   ask,
+  DeviceError,
   hashSecret,
   KEY_BYTES,
   sealJson,
+  sleep,
   toBase64,
   toUtf8,
   unlessForged,
@@ -14,6 +16,9 @@ import type { LockIdentity } from "../keys/keyring";
 import { explainLinkProblem } from "../lockLink/linkProblems";
 import type { ActionContext } from "./context";
 import type { GatewayActions, GatewaySetup } from "./types";
+
+/** How long a gateway may take to join its Wi-Fi and reach the server. */
+const JOINING_MS = 15_000;
 
 function checkWifi({ ssid, password }: GatewaySetup): void {
   if (ssid === "" || toUtf8(ssid).length > WIFI_LIMITS.ssid) {
@@ -45,15 +50,25 @@ function removalKeyOf({ db, keyring }: ActionContext, id: string): string | null
   return unlessForged(null, () => toBase64(keyring.unwrap(keyScope(gateway), sealed)));
 }
 
+async function comesOnline({ db, ports, server }: ActionContext, id: string): Promise<boolean> {
+  const deadline = ports.clock.uptime() + JOINING_MS;
+  while (ports.clock.uptime() < deadline) {
+    await sleep(ports.clock, 1000);
+    await server.syncNow();
+    if (db.tables.gateway.get(id)?.online) return true;
+  }
+  return false;
+}
+
 async function setUp(context: ActionContext, setup: GatewaySetup): Promise<string> {
   const { api, ports, server } = context;
   const hardware_id = accept(hardwareIdSchema, setup.hardware_id.trim(), "hardware_id");
-  const name = accept(lockNameSchema, setup.name?.trim() || `Gateway ${hardware_id}`, "name");
+  const [known] = context.db.tables.gateway.ofHardware(hardware_id);
+  const usualName = known?.name ?? `Gateway ${hardware_id}`;
+  const name = accept(lockNameSchema, setup.name?.trim() || usualName, "name");
   checkWifi(setup);
   for (const lockId of setup.lock_ids) context.ownedLock(lockId);
-  const isNew = !context.db.tables.gateway
-    .all()
-    .some((gateway) => gateway.hardware_id === hardware_id);
+
   const id = context.newId();
   const token = toBase64(ports.random(KEY_BYTES));
   const removalKey = ports.random(KEY_BYTES);
@@ -86,10 +101,20 @@ async function setUp(context: ActionContext, setup: GatewaySetup): Promise<strin
       await ask(link, { t: "wifi", envelope }, "done");
     });
   } catch (error) {
-    // If only its reply was lost, this returns the gateway to setup mode.
-    if (registered && isNew)
-      await api("removeGateway", { id, body: { removal_key } }).catch(() => null);
-    throw explainLinkProblem(error, "gateway");
+    const isRefused = error instanceof DeviceError;
+    if (known && !registered && isRefused && error.code === "not_in_setup") {
+      throw new Refusal(
+        "taken",
+        `${known.name} is yours, and already set up. To change its Wi-Fi, press its button first.`
+      );
+    }
+    const onlyReplyWasLost = registered && !isRefused && (await comesOnline(context, id));
+    if (!onlyReplyWasLost) {
+      // Should it connect later after all, this returns it to setup mode.
+      if (registered && !known)
+        await api("removeGateway", { id, body: { removal_key } }).catch(() => null);
+      throw explainLinkProblem(error, "gateway");
+    }
   }
   await server.online(() => api("linkLocks", { id, body: { link: setup.lock_ids, unlink: [] } }));
   return id;

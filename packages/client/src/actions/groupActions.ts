@@ -45,7 +45,8 @@ export function createGroupActions(current: () => ActionContext): GroupActions {
           name,
           records.map(({ id }) => id)
         );
-        for (const group of records) saveField(context, tx, group, "name", name);
+        for (const group of records)
+          saveField(context, tx, { ...group, renamed_as: groupId }, "name", name);
       }),
 
     reorder: (groupIds) =>

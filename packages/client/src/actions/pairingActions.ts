@@ -2,6 +2,7 @@ import {
   accept,
   groupNameSchema,
   hardwareIdSchema,
+  isUngrouped,
   lockNameSchema,
   Refusal,
   timeZoneSchema,
@@ -26,6 +27,14 @@ import type { PairingCandidate } from "../storage/tables";
 import type { ActionContext } from "./context";
 import type { PairingActions, PairingRequest } from "./types";
 
+const cancelled = (): Refusal =>
+  new Refusal("cancelled", "Pairing was stopped. The lock is as it was.");
+
+function acceptGroup(typed: PairingRequest["group"]): PairingRequest["group"] {
+  if (typed === undefined) return undefined;
+  return typed?.trim() && !isUngrouped(typed) ? accept(groupNameSchema, typed, "group") : null;
+}
+
 async function exchangeAndCommit(
   context: ActionContext,
   link: Link,
@@ -44,6 +53,7 @@ async function exchangeAndCommit(
   const identity = { hardware_id, public_key: toBase64(publicKey) };
   const { serial } = readReport(reportReader(identity, key), status.report);
 
+  if (request.signal?.aborted) throw cancelled();
   onStep?.("saving_key");
   const known = knownLock(context, identity.public_key);
   const candidate: PairingCandidate = {
@@ -52,6 +62,7 @@ async function exchangeAndCommit(
     admin_key_enc: keyring.wrap(identity, key),
     name: request.name,
     group: request.group ?? null,
+    ungroups: request.group === null,
     time_zone:
       request.time_zone ?? known?.time_zone ?? accept(timeZoneSchema, ports.timeZone, "time_zone"),
     stamp: context.stampAfter(...Object.values(known?.stamps ?? {})),
@@ -62,6 +73,10 @@ async function exchangeAndCommit(
   // Stored before the lock hears of it, so that no crash leaves the lock with a key that nobody has.
   await context.db.transact((tx) => tx.put("pairing", candidate));
 
+  if (request.signal?.aborted) {
+    await context.db.transact((tx) => tx.remove("pairing", candidate.id));
+    throw cancelled();
+  }
   onStep?.("confirming");
   const now = context.now();
   const settings = settingsFrame(pairedIntent(candidate, key, known), now);
@@ -78,7 +93,7 @@ async function pair(context: ActionContext, typed: PairingRequest): Promise<stri
     ...typed,
     hardware_id: accept(hardwareIdSchema, typed.hardware_id.trim(), "hardware_id"),
     name: accept(lockNameSchema, typed.name, "name"),
-    group: typed.group?.trim() ? accept(groupNameSchema, typed.group, "group") : null,
+    group: acceptGroup(typed.group),
     time_zone: typed.time_zone ? accept(timeZoneSchema, typed.time_zone, "time_zone") : undefined,
   };
   const { hardware_id: id, hub_id } = request;

@@ -75,10 +75,12 @@ export interface PairingRequest {
   /** For a Matter lock, which this hub has found. */
   hub_id?: string;
   name: string;
-  /** A group's name; it is created if it is new. */
+  /** A group's name, created if it is new, or null for none. Left out, a reset lock keeps its group. */
   group?: string | null;
   time_zone?: string;
   onStep?: (step: PairingStep) => void;
+  /** Stops the pairing and leaves the lock as it was, unless it has reached `confirming`. */
+  signal?: AbortSignal;
 }
 
 /** Pairable devices are the `nearby` ones with `setup`. */
@@ -222,7 +224,10 @@ export interface GatewaySetup {
 
 /** All online. */
 export interface GatewayActions {
-  /** Needs Bluetooth range of a gateway in setup mode. Returns its id. */
+  /**
+   * Needs Bluetooth range of a gateway in setup mode. Returns its id. One that the account already
+   * has keeps its name and locks, which is how its Wi-Fi is changed.
+   */
   setUp(setup: GatewaySetup): Promise<string>;
   link(gatewayId: string, lockIds: string[]): Promise<void>;
   unlink(gatewayId: string, lockIds: string[]): Promise<void>;

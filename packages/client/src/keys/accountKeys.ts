@@ -48,16 +48,25 @@ function wrapperOf(root: Key): Wrapper {
   };
 }
 
+function wrongLength(field: string): Refusal {
+  const message = `A password has ${MIN_PASSWORD_LENGTH} to ${MAX_PASSWORD_LENGTH} characters.`;
+  return new Refusal("invalid", message, field);
+}
+
+/** Only for a password that is being chosen. One that is being checked is just wrong. */
+export function acceptNewPassword(password: string): string {
+  if (password.length < MIN_PASSWORD_LENGTH) throw wrongLength("password");
+  return password;
+}
+
 export async function passwordWrapper(
   scrypt: Scrypt,
   email: string,
   password: string,
   field = "password"
 ): Promise<Wrapper> {
-  if (password.length < MIN_PASSWORD_LENGTH || password.length > MAX_PASSWORD_LENGTH) {
-    const message = `A password has ${MIN_PASSWORD_LENGTH} to ${MAX_PASSWORD_LENGTH} characters.`;
-    throw new Refusal("invalid", message, field);
-  }
+  if (password === "") throw new Refusal("invalid", "Enter your password.", field);
+  if (password.length > MAX_PASSWORD_LENGTH) throw wrongLength(field);
   // Keyboards differ in how they compose the same letters.
   const typed = toUtf8(password.normalize("NFKC"));
   return wrapperOf(await scrypt(typed, toUtf8(`smartlock/1/password/${email}`), SCRYPT_COST));

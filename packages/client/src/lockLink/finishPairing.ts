@@ -74,8 +74,8 @@ function pairedLock(
     hardware_id,
     public_key,
     ...intent,
-    ...(group && {
-      group_id: ensureGroup(context, tx, group),
+    ...((group || candidate.ungroups) && {
+      group_id: group && ensureGroup(context, tx, group),
       stamps: { ...intent.stamps, group_id: stamp },
     }),
     ...blankStatus(pairing, candidate.id),

@@ -1,4 +1,5 @@
-import { compareNames, foldName, Refusal, type LockGroup } from "@smartlock/domain";
+import { compareNames, foldName, NAME_LIMITS, Refusal, type LockGroup } from "@smartlock/domain";
+import { groupBy, sortBy } from "es-toolkit";
 import type { StorageContext } from "../storage/context";
 import type { Transaction } from "../storage/database";
 
@@ -7,6 +8,8 @@ export interface ListedGroup {
   owner_id: string;
   name: string;
   sort: number;
+  /** Set when another group took this one's name first. `name` then has a number added. */
+  contested_name?: string;
 }
 
 export interface FoldedGroups {
@@ -15,17 +18,42 @@ export interface FoldedGroups {
   byId: Map<string, ListedGroup>;
 }
 
-/** Two offline devices can each create "Site 1". Groups with one name are shown, and changed, as one group. */
+/** "North (2)", or the next number that is free. */
+function numberedName(name: string, taken: Set<string>): string {
+  for (let number = 2; ; number++) {
+    const suffix = ` (${number})`;
+    const numbered =
+      [...name]
+        .slice(0, NAME_LIMITS.group - suffix.length)
+        .join("")
+        .trimEnd() + suffix;
+    if (!taken.has(foldName(numbered))) return numbered;
+  }
+}
+
+/**
+ * Two offline devices can each create "Site 1": those are shown, and changed, as one group. Groups
+ * that came to share a name by renaming were meant to differ, and stay apart.
+ */
 export function foldGroups(groups: LockGroup[]): FoldedGroups {
+  const live = sortBy(
+    groups.filter(({ deleted }) => !deleted),
+    ["id"]
+  );
+  const sets = Object.values(groupBy(live, (it) => `${it.renamed_as} ${foldName(it.name)}`));
+  const taken = new Set(live.map(({ name }) => foldName(name)));
   const byName = new Map<string, ListedGroup>();
   const byId = new Map<string, ListedGroup>();
-  for (const { id, owner_id, name, sort, deleted } of groups.sort((a, b) =>
-    a.id < b.id ? -1 : 1
-  )) {
-    if (deleted) continue;
-    const view = byName.get(foldName(name)) ?? { id, owner_id, name, sort };
-    byName.set(foldName(name), view);
-    byId.set(id, view);
+  for (const records of sortBy(sets, [([first]) => first!.stamps.name])) {
+    const { id, owner_id, name, sort } = records[0]!;
+    const view: ListedGroup = { id, owner_id, name, sort };
+    if (byName.has(foldName(name))) {
+      view.name = numberedName(name, taken);
+      view.contested_name = name;
+      taken.add(foldName(view.name));
+    }
+    byName.set(foldName(view.name), view);
+    for (const record of records) byId.set(record.id, view);
   }
   const listed = [...byName.values()].sort(
     (a, b) => a.sort - b.sort || compareNames(a.name, b.name)
@@ -56,6 +84,7 @@ export function ensureGroup(context: StorageContext, tx: Transaction, name: stri
     owner_id: context.profile().account.id,
     name,
     sort: context.db.tables.group.all().reduce((next, { sort }) => Math.max(next, sort + 1), 0),
+    renamed_as: null,
     deleted: false,
     stamps: { name: stamp, sort: stamp },
   };

@@ -3,6 +3,7 @@ import { randomId, withDeadline } from "@smartlock/protocol";
 import type { AuthActions, SignInStatus } from "../actions/types";
 import {
   acceptCode,
+  acceptNewPassword,
   newAccountKeys,
   offerKeptKey,
   openPastKeys,
@@ -50,7 +51,14 @@ export function createAuthActions(ports: ClientPorts, sessions: Sessions): AuthA
     async signIn(typedEmail, password, typedCode) {
       const email = accept(emailSchema, typedEmail, "email");
       const code = typedCode === undefined ? undefined : acceptCode(typedCode);
-      return signIn(email, await passwordWrapper(ports.scrypt, email, password), code);
+      if (code) acceptNewPassword(password);
+      const status = await signIn(
+        email,
+        await passwordWrapper(ports.scrypt, email, password),
+        code
+      );
+      if (status === "code_sent") acceptNewPassword(password);
+      return status;
     },
 
     async recover(typedEmail, recoveryKey, newPassword, typedCode) {
@@ -58,7 +66,7 @@ export function createAuthActions(ports: ClientPorts, sessions: Sessions): AuthA
       const code = typedCode === undefined ? undefined : acceptCode(typedCode);
       const recovery = recoveryWrapper(recoveryKey);
       const { secret } = recovery;
-      const wrapper = await passwordWrapper(ports.scrypt, email, newPassword);
+      const wrapper = await passwordWrapper(ports.scrypt, email, acceptNewPassword(newPassword));
       const reply = await api("recover", { body: { email, secret, device_name, code } });
       if (reply.status !== "signed_in") return reply.status;
 
@@ -88,7 +96,7 @@ export function createAuthActions(ports: ClientPorts, sessions: Sessions): AuthA
     async reset(typedEmail, typedCode, newPassword) {
       const email = accept(emailSchema, typedEmail, "email");
       const code = acceptCode(typedCode);
-      const wrapper = await passwordWrapper(ports.scrypt, email, newPassword);
+      const wrapper = await passwordWrapper(ports.scrypt, email, acceptNewPassword(newPassword));
       const keys = newAccountKeys(wrapper, ports.random);
       const body = { email, secret: wrapper.secret, device_name, code, keys };
       await enter(await api("reset", { body }), wrapper);

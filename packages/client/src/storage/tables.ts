@@ -54,6 +54,8 @@ const pairingCandidateSchema = z.object({
   admin_key_enc: z.string(),
   name: z.string(),
   group: z.string().nullable(),
+  /** No group was chosen, so a reset lock leaves the one that it had. */
+  ungroups: z.boolean().default(false),
   time_zone: z.string(),
   stamp: z.string(),
   /** A report with a higher serial is from after the lock was last seen in setup mode. */

@@ -4,6 +4,7 @@ import {
   firstFew,
   isClockWrong,
   isLockedDownFor,
+  isPairedElsewhere,
   isReset,
   unconfirmedSettings,
 } from "@smartlock/domain";
@@ -42,7 +43,9 @@ export function lockProblems(
       {
         kind: "reset",
         tone: "danger",
-        text: "This lock was reset. Pair it again to restore its access.",
+        text: isPairedElsewhere(lock)
+          ? "This lock was reset, and someone has paired it since. If that was not you, reset it and pair it again."
+          : "This lock was reset. Pair it again to restore its access.",
       },
     ];
   }

@@ -1,5 +1,5 @@
 import { compareNames, isTransferOpen, MINUTE_MS, type Lock } from "@smartlock/domain";
-import { uniqBy } from "es-toolkit";
+import { pick, uniqBy } from "es-toolkit";
 import type { StoreApi } from "zustand/vanilla";
 import { mapInSlices } from "../platform/slices";
 import { foldGroups, type FoldedGroups } from "../rules/groups";
@@ -109,7 +109,10 @@ export class Publisher {
     const before = { ...this.state, ...patch };
     const { gateway, transfer, pairing } = context.db.tables;
     const now = context.now();
-    const unfinished = pairing.all().filter(({ dismissed }) => !dismissed);
+    const unfinished = pairing
+      .all()
+      .filter(({ dismissed }) => !dismissed)
+      .sort((a, b) => b.created_at - a.created_at);
     const next: ClientState = {
       ...before,
       ...this.redrawLocks(before, now),
@@ -127,11 +130,9 @@ export class Publisher {
       ),
       unfinishedPairings: reuseList(
         before.unfinishedPairings,
-        uniqBy(unfinished, (item) => item.hardware_id).map(({ id, hardware_id, name }) => ({
-          id,
-          hardware_id,
-          name,
-        }))
+        uniqBy(unfinished, (item) => item.hardware_id).map((item) =>
+          pick(item, ["id", "hardware_id", "name", "group", "time_zone"])
+        )
       ),
       unsent: context.db.unsent,
     };

@@ -136,6 +136,9 @@ export interface UnfinishedPairing {
   id: string;
   hardware_id: string;
   name: string;
+  /** The group's name. */
+  group: string | null;
+  time_zone: string;
 }
 
 /** A view keeps its identity until something in it changes. */

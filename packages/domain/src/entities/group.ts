@@ -6,6 +6,8 @@ import { mergeStamped, stampSchema } from "./stamp";
 export const groupIntentSchema = z.object({
   id: idSchema,
   name: groupNameSchema,
+  /** Shared by the records that were renamed together. Null if it still has its first name. */
+  renamed_as: idSchema.nullable().default(null),
   sort: z.int32(),
   /** Final. Locks that name a deleted group are ungrouped. */
   deleted: z.boolean(),
@@ -18,7 +20,7 @@ export type LockGroup = z.infer<typeof groupSchema>;
 
 export function mergeGroups<Ours extends GroupIntent>(ours: Ours, theirs: GroupIntent): Ours {
   return {
-    ...mergeStamped(ours, theirs, { name: ["name"], sort: ["sort"] }),
+    ...mergeStamped(ours, theirs, { name: ["name", "renamed_as"], sort: ["sort"] }),
     deleted: ours.deleted || theirs.deleted,
   };
 }

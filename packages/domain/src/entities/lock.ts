@@ -135,6 +135,11 @@ export function isReset(lock: LockPairing): boolean {
   return lock.door_pairing !== lock.paired_rev;
 }
 
+/** It was reset, and has since been paired with a key that this record lacks. */
+export function isPairedElsewhere(lock: LockPairing): boolean {
+  return isReset(lock) && lock.door_pairing !== null;
+}
+
 export function hasNewerKeys(lock: LockKeys, other: LockKeys): boolean {
   return (lock.paired_rev - other.paired_rev || lock.key_changes - other.key_changes) > 0;
 }
