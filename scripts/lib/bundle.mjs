@@ -4,7 +4,7 @@ import { ROOT } from "./run.mjs";
 
 /**
  * Writes `smartlock.js`, its chunks and the simulator's page. The root's dependencies stay outside,
- * or with `withLibraries` only the native one.
+ * or with `withLibraries` only the native one and Matter.
  */
 export async function bundleCommand(outdir, { withLibraries = false } = {}) {
   const { build } = await import("esbuild");
@@ -19,7 +19,7 @@ export async function bundleCommand(outdir, { withLibraries = false } = {}) {
     format: "esm",
     platform: "node",
     target: "node20",
-    external: withLibraries ? ["better-sqlite3"] : Object.keys(dependencies),
+    external: withLibraries ? ["better-sqlite3", "@matter/*"] : Object.keys(dependencies),
     define: { IS_BUNDLED: "true" },
     // Bundled CommonJS libraries require Node's own modules.
     banner: {

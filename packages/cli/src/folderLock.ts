@@ -1,3 +1,4 @@
+import { Refusal } from "@smartlock/domain";
 import Database from "better-sqlite3";
 import { mkdirSync } from "node:fs";
 import { join } from "node:path";
@@ -17,4 +18,14 @@ export function claimFolder(folder: string, waitMs: number): (() => void) | null
     if (error instanceof Database.SqliteError && error.code === "SQLITE_BUSY") return null;
     throw error;
   }
+}
+
+/** Long enough for a process that is stopping. */
+const DATA_WAIT_MS = 3000;
+
+/** SQLite serves one process: a second would not hear of the first's changes. */
+export function claimData(folder: string): () => void {
+  const release = claimFolder(folder, DATA_WAIT_MS);
+  if (release) return release;
+  throw new Refusal("busy", `Another smartlock is using ${folder}. Choose another with --data.`);
 }

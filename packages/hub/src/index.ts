@@ -1,1 +1,2 @@
 export { startHub, type Hub } from "./hub";
+export type { HubPorts } from "./ports";

@@ -64,7 +64,7 @@ export class Locks {
   }
 
   private async openNetwork(): Promise<LockNetwork> {
-    const network = (this.network = await this.ports.openNetwork());
+    const network = (this.network = await this.ports.openNetwork(this.ports.flashOf("network")));
     const unclaimed = new Map<string, LockDriver>(network.drivers());
     for (const standIn of this.standIns.values()) {
       const node = standIn.binding.node ?? "";

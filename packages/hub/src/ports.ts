@@ -9,7 +9,7 @@ export interface HubPorts {
   openSocket: OpenSocket;
   flashOf(area: string): Flash;
   /** Called only once there is a lock, since loading Matter takes seconds. */
-  openNetwork(): Promise<LockNetwork>;
+  openNetwork(flash: Flash): Promise<LockNetwork>;
   /** A line for whoever runs the hub. It never holds a PIN, key or code. */
   log(line: string): void;
 }

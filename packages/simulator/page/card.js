@@ -43,7 +43,7 @@ export function deviceCard(kind, hardwareId, actions = {}) {
   }
 
   function show(device) {
-    element.classList.toggle("beeping", device.beeping);
+    element.classList.toggle("beeping", device.beeping === true);
     for (const input of inputs.filter((input) => !beingChanged.has(input))) {
       input[VALUE_OF[input.type] ?? "value"] = device[input.name];
     }

@@ -8,7 +8,7 @@ export async function call(method, path, body) {
   const response = await fetch(`/sim${path}`, {
     method,
     body: JSON.stringify(body),
-    signal: AbortSignal.timeout(10_000),
+    signal: AbortSignal.timeout(method === "GET" ? 10_000 : 60_000),
   });
   const answer = await response.json();
   if (!response.ok) throw new Error(answer.message);

@@ -39,7 +39,15 @@
             <option value="paired">Paired</option>
             <option value="away">Out of range</option>
           </select>
+          <button id="add-matter">Add a Matter lock</button>
           <button id="add-lock" class="primary">Add lock</button>
+        </div>
+        <div id="matter" class="stack" hidden>
+          <p>
+            <span id="hub-state" class="badge"></span> Its setup code is
+            <strong id="setup-code"></strong>
+          </p>
+          <div id="matter-locks" class="grid"></div>
         </div>
         <p id="no-locks" class="empty" hidden></p>
         <div id="locks" class="grid"></div>
@@ -112,6 +120,28 @@
             <button data-action="factory-reset" class="danger">Factory reset</button>
           </div>
         </details>
+      </article>
+    </template>
+
+    <template id="matter-lock-template">
+      <article class="card lock">
+        <header>
+          <h3 data-part="name"></h3>
+          <span class="badge" data-part="mode"></span>
+        </header>
+        <div class="door">
+          <div class="body">
+            <div class="display" data-part="display" role="status"></div>
+            <div class="keys" data-part="keys" role="group" aria-label="Keypad"></div>
+          </div>
+          <div class="gap" aria-hidden="true"><span class="bolt"></span></div>
+          <div class="frame">
+            <strong data-part="bolt" role="status"></strong>
+            <span class="muted" data-part="users"></span>
+          </div>
+        </div>
+        <p>Pairing code <strong data-part="code"></strong></p>
+        <label class="check"><input type="checkbox" name="powered" /> Has power</label>
       </article>
     </template>
 

@@ -120,3 +120,7 @@
 .battery span[data-tone="danger"] {
   background: var(--danger);
 }
+
+#matter {
+  margin-bottom: 16px;
+}

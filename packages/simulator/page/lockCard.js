@@ -1,16 +1,9 @@
 import { deviceCard, write } from "./card.js";
 import { act, toast } from "./control.js";
-
-const KEYS = [..."123456789*0#"];
-const KEY_NAMES = { "*": "Clear", "#": "Enter" };
-const MAX_DIGITS = 12;
-const VERDICT_MS = 2500;
+import { keypad } from "./keypad.js";
 
 export function lockCard(first) {
   let lock = first;
-  let typed = "";
-  let verdict = null;
-  let verdictTimer;
 
   const card = deviceCard("lock", lock.hardware_id, {
     tag: () => attempt("tag", { uid: parts.uid.value }),
@@ -28,45 +21,18 @@ export function lockCard(first) {
     },
   });
   const { element, parts, path } = card;
+  const { showDisplay, announce } = keypad(parts, {
+    enter: (code) => attempt("keypad", { code }),
+    idle: () => idleDisplay(lock),
+    hasPower: () => lock.battery_pct > 0,
+  });
 
   async function attempt(reader, body) {
     const isEnrolling = lock.enrolling === { tag: "nfc", finger: "fingerprint" }[reader];
     const answer = await act("POST", `${path}/${reader}`, body);
     if (!answer) return;
-    if (isEnrolling) verdict = ["Read. See the app"];
-    else verdict = answer.granted ? ["Accepted", "success"] : ["Refused", "danger"];
-    clearTimeout(verdictTimer);
-    verdictTimer = setTimeout(() => {
-      verdict = null;
-      showDisplay();
-    }, VERDICT_MS);
-    showDisplay();
-  }
-
-  function press(key) {
-    if (key === "#" && typed) attempt("keypad", { code: typed });
-    typed = key in KEY_NAMES ? "" : (typed + key).slice(0, MAX_DIGITS);
-    verdict = null;
-    showDisplay();
-  }
-
-  for (const key of KEYS) {
-    const button = Object.assign(document.createElement("button"), { textContent: key });
-    if (key in KEY_NAMES) button.setAttribute("aria-label", `${key} ${KEY_NAMES[key]}`);
-    button.addEventListener("click", () => press(key));
-    parts.keys.append(button);
-  }
-  parts.keys.addEventListener("keydown", (event) => {
-    if (event.ctrlKey || event.metaKey) return;
-    if (KEYS.includes(event.key)) press(event.key);
-    // Enter then finishes a typed code, and does not repeat the key that was last clicked.
-    if (/^\d$/.test(event.key)) parts.keys.lastChild.focus();
-    if (event.key === "Backspace" || event.key === "Escape") press("*");
-  });
-
-  function showDisplay() {
-    const shown = lock.battery_pct === 0 ? ["No power", "danger"] : typed ? [typed] : verdict;
-    write(parts.display, ...(shown ?? idleDisplay(lock)));
+    if (isEnrolling) announce(true, "Read. See the app");
+    else announce(answer.granted);
   }
 
   function show(next) {

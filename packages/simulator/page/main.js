@@ -1,6 +1,7 @@
 import { cardList, deviceCard, fromTemplate, write } from "./card.js";
 import { act, call, toast, world } from "./control.js";
 import { lockCard } from "./lockCard.js";
+import { showMatter } from "./matter.js";
 
 const REFRESH_MS = 500;
 const LOCKS_AT_A_TIME = 24;
@@ -77,11 +78,12 @@ function render() {
 async function refresh() {
   const turn = ++refreshes;
   clearTimeout(timer);
-  const reads = ["/locks", "/gateways", "/mail"].map((path) => call("GET", path));
+  const reads = ["/locks", "/gateways", "/mail", "/matter-locks"].map((path) => call("GET", path));
   const answers = await Promise.all(reads).catch(() => null);
   if (turn !== refreshes) return;
   byId("offline").hidden = answers !== null;
   if (answers) latest = { locks: answers[0], gateways: answers[1], mail: answers[2] };
+  if (answers) showMatter(answers[3]);
   render();
   if (!document.hidden) timer = setTimeout(refresh, REFRESH_MS);
 }

@@ -1,3 +1,5 @@
 export * from "./core";
 export { simulatorPlugin } from "./http/plugin";
-export { openSimulatorStore } from "./sqliteStore";
+export { SimulatorError } from "./simulator";
+export type { MatterLocks, MatterLockSnapshot } from "./http/matter";
+export { matterLockSchema } from "./http/matter";

@@ -4,12 +4,15 @@ import type { FlashBatch } from "@smartlock/firmware";
 import Database from "better-sqlite3";
 import type { SimulatorStore } from "./store";
 
-/** Keeps the devices in `simulator.sqlite` in a data folder. */
-export function openSimulatorStore(folder: string): SimulatorStore {
+export { flashIn, type SimulatorStore } from "./store";
+
+/** Keeps devices' memory in one file of a data folder. */
+export function openDeviceStore(folder: string, file = "simulator.sqlite"): SimulatorStore {
   mkdirSync(folder, { recursive: true, mode: 0o700 });
-  const db = new Database(join(folder, "simulator.sqlite"));
+  const db = new Database(join(folder, file));
   db.pragma("journal_mode = WAL");
   db.pragma("synchronous = FULL");
+  db.pragma("secure_delete = ON");
   db.exec(`CREATE TABLE IF NOT EXISTS entries (
     area TEXT NOT NULL, key TEXT NOT NULL, value TEXT NOT NULL, PRIMARY KEY (area, key))`);
   const select = db

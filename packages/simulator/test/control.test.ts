@@ -4,7 +4,7 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { expect, onTestFinished, test } from "vitest";
 import { Bench, grant, HOUR, paired, pinOf, START } from "../../firmware/test/bench";
-import { openSimulatorStore } from "../src";
+import { openDeviceStore } from "../src/sqliteStore";
 import { createSimulator, openSocket, serveSimulator } from "./rigs";
 
 async function serve(simulator = createSimulator()) {
@@ -142,13 +142,13 @@ test("the page and every file that it names are served, with nothing inline", as
 test("devices outlast the process, and their clocks run on meanwhile", () => {
   const folder = mkdtempSync(join(tmpdir(), "simulator-"));
   onTestFinished(() => rmSync(folder, { recursive: true }));
-  const before = paired({ store: openSimulatorStore(folder), capacity: 7 });
+  const before = paired({ store: openDeviceStore(folder), capacity: 7 });
   before.send(grant(1, { to: START + HOUR }), grant(2, { to: START + 3 * HOUR }));
   before.lock.set({ battery_pct: 15 });
   before.simulator.addGateway({ hardware_id: "GW-1" }).set({ delay_ms: 50 });
   before.simulator.close();
 
-  const after = new Bench({ store: openSimulatorStore(folder), start: START + 2 * HOUR, seed: 2 });
+  const after = new Bench({ store: openDeviceStore(folder), start: START + 2 * HOUR, seed: 2 });
   expect([after.lock.keypad(pinOf(1)), after.lock.keypad(pinOf(2))]).toEqual([false, true]);
   expect(after.lock.snapshot()).toMatchObject({ battery_pct: 15, capacity: 7, clock_lost: false });
   expect(after.simulator.gateway("GW-1").snapshot().delay_ms).toBe(50);

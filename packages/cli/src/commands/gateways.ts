@@ -6,6 +6,7 @@ import { signedIn, type Run } from "../device/run";
 import { readSecret } from "../device/secretInput";
 import type { Format } from "../output/printer";
 import { recordOf } from "../output/records";
+import { syncUntil } from "./matter";
 import { advertisedId, requireRadio, scanFor } from "./scan";
 
 interface LinkOptions {
@@ -20,6 +21,7 @@ function gatewayFormat({ state }: Run): Format<Gateway> {
   return {
     record: (gateway) => ({
       ...recordOf(gateway, ["id", "owner_id", "hardware_id", "name", "online", "last_seen_at"]),
+      hub: gateway.hub_key_enc !== null,
       lock_ids: locksOf(gateway).map(({ id }) => id),
     }),
     row: (gateway) => ({
@@ -74,6 +76,12 @@ async function changeWifi(run: Run, text: string, { ssid }: { ssid: string }): P
   await setUp(run, { hardware_id: findGateway(run, text).hardware_id, ssid, lock_ids: [] });
 }
 
+async function linkHub(run: Run, setupCode: string, { name }: { name?: string }): Promise<void> {
+  const id = await run.client.hubs.link(setupCode, name);
+  await syncUntil(run, () => findGateway(run, id).online);
+  await show(run, id);
+}
+
 async function unlink(run: Run, text: string, options: { lock: string[] }): Promise<void> {
   const { id } = findGateway(run, text);
   const lockIds = options.lock.map((lock) => findLock(run, lock).id);
@@ -109,6 +117,11 @@ export function addGatewayCommands(program: Command): void {
     .description("change a gateway's Wi-Fi, after its button is pressed")
     .requiredOption("--ssid <network>", "the network; its password is SMARTLOCK_WIFI_PASSWORD")
     .action(signedIn(changeWifi));
+  gateways
+    .command("link-hub <setup-code>")
+    .description('link a hub for Matter locks, by the code that "smartlock hub" prints')
+    .option("--name <name>", "a name for it")
+    .action(signedIn(linkHub));
   gateways
     .command("unlink <hardware-id>")
     .description("take locks off a gateway")

@@ -33,8 +33,8 @@ function stopSignal(): Promise<void> {
 
 async function runUntilStopped(command: Command, start: () => Promise<Running>): Promise<void> {
   const stopped = stopSignal();
-  const { url, greeting, close } = await start();
-  await createPrinter(command.optsWithGlobals().json).result({ url }, greeting);
+  const { url, details, greeting, close } = await start();
+  await createPrinter(command.optsWithGlobals().json).result({ url, ...details }, greeting);
   await stopped;
   await close();
 }
@@ -59,6 +59,17 @@ export function addHostingCommands(program: Command): void {
     .addHelpText("after", SERVE_HELP)
     .action((options, command: Command) =>
       runUntilStopped(command, async () => (await import("../hosting/serve")).serve(options))
+    );
+  program
+    .command("hub")
+    .description("run the Matter locks on this network, for the server at SMARTLOCK_SERVER")
+    .option("--data <folder>", "where its keys and PINs are kept", ".data/hub")
+    .option(
+      "--unicast <address>",
+      "use only this IP address and no mDNS; pair locks with --address"
+    )
+    .action((options, command: Command) =>
+      runUntilStopped(command, async () => (await import("../hosting/hub")).runHub(options))
     );
   program
     .command("backup <file>")

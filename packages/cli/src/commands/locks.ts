@@ -4,6 +4,7 @@ import { Argument, type Command } from "commander";
 import { findLock, grantedLocks } from "../device/find";
 import { signedIn, type Run } from "../device/run";
 import { lockFormat } from "../output/lockFormat";
+import { addPairMatterCommand } from "./matter";
 import { advertisedId, requireRadio, scanFor } from "./scan";
 
 async function list({ state, print }: Run): Promise<void> {
@@ -65,6 +66,7 @@ export function addLockCommands(program: Command): void {
     .option("--group <group>", "made if it is new")
     .option("--tz <zone>", "the door's time zone, such as Europe/Berlin (default: this computer's)")
     .action(signedIn(pair));
+  addPairMatterCommand(locks);
   locks
     .command("rename <lock> <name>")
     .description("give a lock a new name")
@@ -80,6 +82,14 @@ export function addLockCommands(program: Command): void {
     .action(
       changing("lock", (run, { id }, mode: string) =>
         run.client.locks.changeSettings([id], { toggle_mode: mode === "on" })
+      )
+    );
+  locks
+    .command("remove-entry <lock> <entry-id>")
+    .description("delete one of a lock's unknown_entries, such as a PIN that another app put there")
+    .action(
+      changing("lock", (run, { id }, entry: string) =>
+        run.client.locks.removeUnknownEntry(id, entry)
       )
     );
   locks

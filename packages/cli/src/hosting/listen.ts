@@ -1,12 +1,11 @@
 import { Refusal } from "@smartlock/domain";
 import { createServer, type Server, type ServerOptions } from "@smartlock/server";
 import type { AddressInfo } from "node:net";
-import { claimFolder } from "../folderLock";
 import { causeOf } from "../output/terminal";
 import { findWebRoot } from "./assets";
 import { readLogLevel } from "./settings";
 
-/** How long a stopping server waits for open connections, or a starting one for its folder. */
+/** How long a stopping server waits for open connections. */
 const GRACE_MS = 3000;
 
 const LISTEN_PROBLEMS: Record<string, string> = {
@@ -19,14 +18,9 @@ const LISTEN_PROBLEMS: Record<string, string> = {
 export interface Running {
   url: string;
   greeting: string;
+  /** Printed beside `url` with --json. */
+  details?: object;
   close(): Promise<void>;
-}
-
-/** SQLite serves one process: a second would not hear of the first's changes. */
-export function claimData(folder: string): () => void {
-  const release = claimFolder(folder, GRACE_MS);
-  if (release) return release;
-  throw new Refusal("busy", `Another smartlock is using ${folder}. Choose another with --data.`);
 }
 
 export async function openServer(options: ServerOptions): Promise<Server> {

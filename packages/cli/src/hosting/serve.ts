@@ -2,8 +2,9 @@ import { Refusal } from "@smartlock/domain";
 import { backupDatabase, consoleMailer, smtpMailer } from "@smartlock/server";
 import { isIPv6 } from "node:net";
 import { resolve } from "node:path";
+import { claimData } from "../folderLock";
 import { causeOf, note } from "../output/terminal";
-import { claimData, listen, openServer, shutDown, type Running } from "./listen";
+import { listen, openServer, shutDown, type Running } from "./listen";
 import { readDatabase, readMail, readSignUp, readTrustProxy } from "./settings";
 
 interface ServeOptions {

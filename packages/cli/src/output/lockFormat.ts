@@ -42,6 +42,21 @@ function ownRecord(lock: LockView): object {
       "created_at",
     ]),
     owned: true,
+    hub:
+      lock.hub &&
+      recordOf(lock.hub, [
+        "hardware_id",
+        "model",
+        "certified",
+        "pin_digits",
+        "schedules_applied_at",
+        "crowded_at",
+      ]),
+    unknown_entries: lock.unknown_entries.map(({ grant, slot, other_app = null }) => ({
+      id: grant,
+      slot,
+      other_app,
+    })),
     problems: lock.problems.map(({ kind, text }) => ({ kind, text })),
   };
 }
@@ -68,7 +83,11 @@ function grantedRecord({ lock_id, lock, battery, owner_name }: AccessView): obje
 
 function notes(item: LockView | AccessView): string {
   if ("lock" in item) return `Owned by ${item.owner_name}`;
-  return item.problems.map(({ text }) => text).join("; ");
+  const others = item.unknown_entries.flatMap(({ other_app: name }) =>
+    name === undefined ? [] : [name || "unnamed"]
+  );
+  const otherApps = others.length > 0 ? [`Users of another app: ${others.join(", ")}`] : [];
+  return [...item.problems.map(({ text }) => text), ...otherApps].join("; ");
 }
 
 export const lockFormat: Format<LockView | AccessView> = {

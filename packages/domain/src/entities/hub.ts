@@ -17,7 +17,7 @@ export const hubStatusSchema = z.object({
   /** The lock has no schedules. Its PINs were last made to match them at this time. */
   schedules_applied_at: instantSchema,
   /** The first moment ahead when more PINs may be needed than it has room for. */
-  crowded_from: instantSchema.nullable(),
+  crowded_at: instantSchema.nullable(),
 });
 export type HubStatus = z.infer<typeof hubStatusSchema>;
 

@@ -4,7 +4,7 @@ import { gatewayChangesSchema, type SimulatedGateway } from "../gateway";
 import { lockChangesSchema, type SimulatedLock } from "../lock";
 import { newGatewaySchema, newLockSchema, type Simulator } from "../simulator";
 
-const keypadSchema = z.object({
+export const keypadSchema = z.object({
   code: z
     .string("Give the code as text, so that it keeps a leading zero.")
     .regex(/^\d{0,32}#?$/, "A keypad has only the digits 0 to 9, and # at the end."),

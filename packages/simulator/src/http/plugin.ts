@@ -6,10 +6,12 @@ import type { FastifyError, FastifyInstance } from "fastify";
 import { ZodError } from "zod";
 import { SimulatorError, type Simulator } from "../simulator";
 import { addControlRoutes } from "./control";
+import { addMatterRoutes, type MatterLocks } from "./matter";
 import { serveRadio } from "./radioSocket";
 
 export interface SimulatorPluginOptions {
   simulator: Simulator;
+  matter?: MatterLocks;
   /** The folder with the page's files, for a build that has moved them. */
   pageRoot?: string;
 }
@@ -20,7 +22,7 @@ const LOOPBACK = ["localhost", "127.0.0.1", "[::1]"];
 /** Register it with the prefix `/sim`, on an app that has @fastify/websocket. */
 export async function simulatorPlugin(
   app: FastifyInstance,
-  { simulator, pageRoot }: SimulatorPluginOptions
+  { simulator, matter, pageRoot }: SimulatorPluginOptions
 ): Promise<void> {
   const root = pageRoot ?? fileURLToPath(new URL("../../page", import.meta.url));
 
@@ -46,6 +48,7 @@ export async function simulatorPlugin(
   );
 
   addControlRoutes(app, simulator);
+  if (matter) addMatterRoutes(app, matter);
   app.get(RADIO_SOCKET_PATH, { websocket: true }, (socket) => serveRadio(simulator, socket));
   await app.register(async (page) => {
     const decorateReply = !page.hasReplyDecorator("sendFile");
