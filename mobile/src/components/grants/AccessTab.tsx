@@ -19,11 +19,10 @@ import {
 } from "@/components/ui";
 import { useClientState } from "@/hooks/useClient";
 import { useTheme } from "@/themes";
-import { accessRows, type AccessRow } from "./accessRows";
+import { accessRows, cardKey, type AccessRow } from "./accessRows";
 import { editorRoute } from "./editorRoute";
-import { GrantCard } from "./GrantCard";
+import { HolderCard } from "./HolderCard";
 import { useSavedGrant } from "./savedGrant";
-import { SwipeToRevoke } from "./SwipeToRevoke";
 import { UnknownEntries } from "./UnknownEntries";
 import { useRevealRow } from "./useRevealRow";
 import { describeSlots } from "./wording";
@@ -56,8 +55,8 @@ export function AccessTab({ lockId, header }: Props): ReactElement {
     setShownSave(lastSave);
     const saved = grants.find(({ id }) => id === lastSave.grantId);
     if (saved) {
-      setOpenId(saved.id);
-      reveal({ key: saved.id, returning: true });
+      setOpenId(cardKey(saved));
+      reveal({ key: cardKey(saved), returning: true });
       setQuery("");
       setShowPast(showPast || saved.past);
     }
@@ -73,13 +72,12 @@ export function AccessTab({ lockId, header }: Props): ReactElement {
       case "grant":
         return (
           // The key keeps a half-swiped card or a busy button from being recycled for another person.
-          <SwipeToRevoke key={row.key} grant={row.grant}>
-            <GrantCard
-              grant={row.grant}
-              open={row.key === openId}
-              onToggle={(open) => toggle(row.key, open)}
-            />
-          </SwipeToRevoke>
+          <HolderCard
+            key={row.key}
+            stays={row.stays}
+            open={row.key === openId}
+            onToggle={(open) => toggle(row.key, open)}
+          />
         );
       case "past":
         return (

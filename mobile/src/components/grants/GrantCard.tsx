@@ -1,11 +1,12 @@
 import type { GrantNotice, GrantView } from "@smartlock/client";
 import { describeSchedule } from "@smartlock/domain";
 import { upperFirst } from "es-toolkit";
-import type { ReactElement } from "react";
+import type { PropsWithChildren, ReactElement } from "react";
 import { Badge, Expander, Icon, Row, Text } from "@/components/ui";
 import { useClientState } from "@/hooks/useClient";
 import { deviceTimeZone } from "@/platform/device";
 import { useTheme } from "@/themes";
+import { countOf } from "@/utils/countOf";
 import { GrantActions } from "./GrantActions";
 import { GrantCredentials } from "./GrantCredentials";
 import { GrantLink } from "./GrantLink";
@@ -23,8 +24,9 @@ const NOTICE_LABELS: Record<GrantNotice["kind"], string> = {
   not_uploaded: "Only on this device",
 };
 
-interface Props {
+interface Props extends PropsWithChildren {
   grant: GrantView;
+  otherStays?: number;
   open: boolean;
   onToggle: (open: boolean) => void;
   /** Whose name heads the card: the holder's in a lock's list, the lock's in a person's. */
@@ -56,6 +58,8 @@ export function GrantCard({
   open,
   onToggle,
   titled = "holder",
+  otherStays = 0,
+  children,
 }: Props): ReactElement | null {
   const lockName = useClientState(({ locks }) => locks.get(grant.lock_id)?.name);
   const timeZone = useClientState(({ locks }) => locks.get(grant.lock_id)?.time_zone);
@@ -74,6 +78,9 @@ export function GrantCard({
       }
       summary={
         <>
+          {otherStays > 0 && (
+            <Text variant="small" tone="accent">{`and ${countOf(otherStays, "more stay")}`}</Text>
+          )}
           <Summary grant={grant} />
           {!open && grant.status.tone === "danger" && grant.status.detail && (
             <Text variant="small" tone="danger">
@@ -85,6 +92,7 @@ export function GrantCard({
       open={open}
       onToggle={onToggle}
     >
+      {children}
       <GrantState grant={grant} />
       <GrantCredentials grant={grant} withContact={byHolder} />
       <GrantActions grant={grant} />

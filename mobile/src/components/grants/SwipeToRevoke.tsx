@@ -53,21 +53,22 @@ function Underlay(): ReactElement {
 
 /** A swipe to the left asks whether to revoke, and the card slides back once that is answered. */
 export function SwipeToRevoke({
-  grant,
+  grants,
   children,
-}: PropsWithChildren<{ grant: GrantView }>): ReactElement {
+}: PropsWithChildren<{ grants: GrantView[] }>): ReactElement {
   const row = useRef<SwipeableMethods>(null);
   const revoke = useRevokeGrant();
+  const standing = grants.filter(({ revoked, past }) => !revoked && !past);
 
   async function ask(): Promise<void> {
-    await revoke.run(grant);
+    await revoke.run(...standing);
     row.current?.close();
   }
 
   return (
     <Swipeable
       ref={row}
-      enabled={!grant.revoked && !grant.past}
+      enabled={standing.length > 0}
       overshootRight={false}
       renderRightActions={() => <Underlay />}
       onSwipeableWillOpen={() => void ask()}

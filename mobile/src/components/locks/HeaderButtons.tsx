@@ -2,7 +2,6 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { Button, IconButton } from "@/components/ui";
 import { useTightLayout } from "@/hooks/useLayout";
-import type { LockSelection } from "./useLockSelection";
 
 const SETTINGS = {
   label: "Settings",
@@ -33,27 +32,6 @@ export function FleetButtons({ allClosed, onToggleGroups }: FleetProps): ReactEl
       ) : (
         <Button {...SETTINGS} variant="outline" compact />
       )}
-    </>
-  );
-}
-
-interface SelectingProps {
-  selection: LockSelection;
-  listedIds: string[];
-}
-
-export function SelectingButtons({ selection, listedIds }: SelectingProps): ReactElement {
-  const all = selection.hasAll(listedIds);
-  return (
-    <>
-      <Button
-        label={all ? "None" : "All"}
-        spokenLabel={all ? "Deselect all" : "Select all"}
-        variant="outline"
-        compact
-        onPress={() => selection.toggle(listedIds)}
-      />
-      <IconButton icon="close" label="Stop selecting" outlined onPress={selection.end} />
     </>
   );
 }

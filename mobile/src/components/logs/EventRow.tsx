@@ -1,6 +1,6 @@
+import { doorName } from "@smartlock/client";
 import { describeBoltMove, describeDenial, type AccessEvent } from "@smartlock/domain";
 import type { ReactElement } from "react";
-import { doorName } from "@/components/people/doorName";
 import { Badge, Banner, Card, Column, IconBadge, Row, Text } from "@/components/ui";
 import { useClientState } from "@/hooks/useClient";
 import { countOf } from "@/utils/countOf";

@@ -5,18 +5,14 @@ import { View } from "react-native";
 import { Row, Text, Touchable } from "@/components/ui";
 import { useTheme } from "@/themes";
 
-const WORKDAYS = [1, 2, 3, 4, 5];
-const WEEKEND = [6, 0];
+const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
 
 interface Props {
   days: number[];
   onChange: (days: number[]) => void;
 }
 
-/**
- * For use in a Card. It reaches into the card's padding, so that a week fits one row of a phone.
- * On the narrowest, the weekend goes under Monday and Tuesday.
- */
+/** For use in a Card. It reaches into the card's padding, so that a week fits a 320-wide phone. */
 export function DayPicker({ days, onChange }: Props): ReactElement {
   const { colors, radius, size, space } = useTheme();
   const side = size.target - space.xs - 2;
@@ -31,7 +27,7 @@ export function DayPicker({ days, onChange }: Props): ReactElement {
         aria-checked={chosen}
         aria-label={name}
         onPress={() => onChange(xor(days, [day]))}
-        style={{ flexGrow: 1, alignItems: "center", justifyContent: "center" }}
+        style={{ flex: 1, minWidth: side, alignItems: "center", justifyContent: "center" }}
       >
         <View
           style={{
@@ -58,13 +54,8 @@ export function DayPicker({ days, onChange }: Props): ReactElement {
   }
 
   return (
-    <Row wrap gap="none" style={{ marginHorizontal: -space.sm - 2 }}>
-      <Row gap="none" style={{ flexGrow: WORKDAYS.length }}>
-        {WORKDAYS.map(drawDay)}
-      </Row>
-      <Row gap="none" style={{ flexGrow: WEEKEND.length, maxWidth: "40%" }}>
-        {WEEKEND.map(drawDay)}
-      </Row>
+    <Row gap="none" style={{ marginHorizontal: -space.md }}>
+      {MONDAY_FIRST.map(drawDay)}
     </Row>
   );
 }

@@ -1,0 +1,24 @@
+import type { ReactElement } from "react";
+import { Button, IconButton } from "@/components/ui";
+import type { Selection } from "./useSelection";
+
+interface Props {
+  selection: Selection;
+  listedIds: string[];
+}
+
+export function SelectingButtons({ selection, listedIds }: Props): ReactElement {
+  const all = selection.hasAll(listedIds);
+  return (
+    <>
+      <Button
+        label={all ? "None" : "All"}
+        spokenLabel={all ? "Deselect all" : "Select all"}
+        variant="outline"
+        compact
+        onPress={() => selection.toggle(listedIds)}
+      />
+      <IconButton icon="close" label="Stop selecting" outlined onPress={selection.end} />
+    </>
+  );
+}

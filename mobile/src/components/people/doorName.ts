@@ -1,1 +1,0 @@
-export { doorName } from "@smartlock/client";
