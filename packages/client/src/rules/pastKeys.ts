@@ -18,11 +18,24 @@ function keyIdsNeededBy({ proofs, code_enc }: GrantRecord, field: DoorField): st
   return compact([proofs[field]?.split(".")[0], field === "pin" && code_enc && pinKeyId(code_enc)]);
 }
 
+/** Replaced and revoked values that the lock may still hold. They cannot move to another key. */
+function keyIdsOfEndedValues({ earlier = [], revoked, held, code_enc }: GrantRecord): string[] {
+  const pins = [
+    revoked && !held?.deleted && code_enc,
+    ...earlier.map(({ values }) => values?.code_enc),
+  ];
+  return compact([
+    ...compact(pins).map(pinKeyId),
+    ...earlier.map(({ proof }) => proof?.split(".")[0]),
+  ]);
+}
+
 /** The least used go first, and of those the oldest. A key that the lock itself may be under stays. */
 function surplusKeyIds(lock: Lock, newestFirst: Key[], grants: GrantRecord[]): string[] {
-  const needed = grants.flatMap((grant) =>
-    DOOR_FIELDS.flatMap((field) => keyIdsNeededBy(grant, field))
-  );
+  const needed = grants
+    .filter(({ revoked }) => !revoked)
+    .flatMap((grant) => DOOR_FIELDS.flatMap((field) => keyIdsNeededBy(grant, field)));
+  const unmovable = new Set(grants.flatMap(keyIdsOfEndedValues));
   const uses = countBy(needed, (id) => id);
   const candidates = newestFirst
     .slice(lock.key_frames.length + 1)
@@ -31,8 +44,8 @@ function surplusKeyIds(lock: Lock, newestFirst: Key[], grants: GrantRecord[]): s
     .filter((id) => !Object.values(lock.proofs).some((proof) => proof.startsWith(id)))
     .reverse();
   return sortBy(
-    candidates.map((id) => ({ id, uses: uses[id] ?? 0 })),
-    ["uses"]
+    candidates.map((id) => ({ id, isUnmovable: unmovable.has(id), uses: uses[id] ?? 0 })),
+    ["isUnmovable", "uses"]
   )
     .slice(0, newestFirst.length - MAX_PAST_KEYS)
     .map(({ id }) => id);
@@ -65,10 +78,9 @@ export function retireKeys(context: KeyContext, tx: Transaction, lock: Lock): st
   const keys = keyring.keysOf(lock);
   if (keys.length <= MAX_PAST_KEYS) return keyring.retire(lock);
 
-  const grants = db.tables.grant
-    .ofLock(lock.id)
-    .filter((grant) => !grant.revoked && isGrantProven(keyring, lock, grant));
-  const dropped = surplusKeyIds(lock, keys, grants);
+  const all = db.tables.grant.ofLock(lock.id);
+  const grants = all.filter((grant) => !grant.revoked && isGrantProven(keyring, lock, grant));
+  const dropped = surplusKeyIds(lock, keys, all);
   const kept = keys.filter((key) => !dropped.includes(keyIdOf(key)));
   for (const grant of grants) {
     const fields = DOOR_FIELDS.filter((field) =>
