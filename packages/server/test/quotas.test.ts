@@ -2,6 +2,7 @@ import { randomBytes, randomUUID } from "node:crypto";
 import { CARRIED_BYTES_PER_LOCK } from "@smartlock/domain";
 import { describe, expect, it, onTestFinished } from "vitest";
 import { ACCOUNT_LIMITS } from "../src/common/limits";
+import { allowanceAt } from "../src/rules/quotas";
 import { DAY, ENGINES, startBackend } from "./support/backend";
 import { LockFixture, edited, groupBody, stamp } from "./support/lockFixture";
 
@@ -21,6 +22,7 @@ const tags = (label) =>
 describe.each(ENGINES)("what an account may store on %s", (engine) => {
   async function setUp() {
     const backend = await startBackend(engine);
+    await backend.signUp("operator@example.com");
     const owner = await backend.signUp();
     const door = await LockFixture.paired(backend, owner);
     const used = async () =>
@@ -54,13 +56,24 @@ describe.each(ENGINES)("what an account may store on %s", (engine) => {
     expect((await door.revoke(door.draft({ credentials }))).revoked).toBe(true);
   });
 
-  it("has room on its first day for 20,000 locks with ten people each", async () => {
-    const { door, used } = await setUp();
-    const proof = `${door.keyId}.${filler(16)}`;
-    const proofs = { pin: proof, schedule: proof, paused: proof, ble: proof };
-    for (let i = 0; i < 10; i++) await door.give({ proofs, code_enc: filler(75), pin_length: 8 });
-    expect(await used()).toBeLessThan(ACCOUNT_LIMITS.bytesPerLock);
-    expect(ACCOUNT_LIMITS.locks).toBeGreaterThan(20_000);
+  it("is 5 MB at once, however many locks it invents, and 5 MB more a minute later", async () => {
+    const { backend, owner, door, used } = await setUp();
+    for (let n = 0; n < 20; n++) await LockFixture.paired(backend, owner);
+    const large = () => door.saveBody(door.draft({ credentials: tags("🔑".repeat(40)) }));
+    for (const megabytes of [5, 10]) {
+      const saves = Array.from({ length: 170 }, large);
+      const { results } = await owner.call("saveGrants", { body: { saves } });
+      expect(results.at(-1).error).toBe("account_full");
+      expect((await used()) / 1e6).toBeCloseTo(megabytes, 1);
+      backend.clock.jump(60_000);
+    }
+  });
+
+  it("does not pile up in an account that lies unused", async () => {
+    const { backend, door, used } = await setUp();
+    backend.clock.jump(25 * DAY);
+    await door.give();
+    expect(allowanceAt(25 * DAY) - (await used())).toBeLessThan(ACCOUNT_LIMITS.bytesSavedUp);
   });
 
   it("is limited in locks", async () => {
@@ -73,15 +86,16 @@ describe.each(ENGINES)("what an account may store on %s", (engine) => {
     const { backend, owner, door, used } = await setUp();
     const [ada, ben] = [await door.give({ pin: "482915" }), await door.give({ pin: "730461" })];
     await door.visit();
-    lowerLimits({ bytesAtFirst: await used(), bytesPerLock: 0 });
+    lowerLimits({ bytesAtFirst: await used() });
     await expect(door.give()).rejects.toThrow("account_full");
     await expect(LockFixture.paired(backend, owner)).rejects.toThrow("account_full");
     expect(await owner.outcome("saveGroup", { body: groupBody() })).toBe("409 account_full");
 
     door.lock.enterPin("482915");
     await door.revoke(ada);
+    expect((await door.revoke(door.draft())).revoked).toBe(true);
     await door.save(edited(ben, { paused: stamp(2) }, { paused: true }));
-    await door.visit();
+    await expect(door.visit()).rejects.toThrow("account_full");
     expect(await door.stored(ada)).toMatchObject({ revoked: true, synced: true });
     expect(await door.stored(ben)).toMatchObject({ paused: true, synced: true });
     expect((await owner.call("listLogs")).items).toEqual([]);

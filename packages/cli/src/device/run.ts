@@ -29,6 +29,12 @@ function signedOut(email: string | undefined): Refusal {
   );
 }
 
+function noteRefusedUpload({ grants }: ClientState): void {
+  const notices = [...grants.values()].flat().flatMap((grant) => grant.notices);
+  const refusal = notices.find(({ kind }) => kind === "not_uploaded");
+  if (refusal) note(`${refusal.text} Run "smartlock sync" to try again.`);
+}
+
 export async function onDevice(command: Command, work: (run: Run) => Promise<void>): Promise<void> {
   const { client, close } = await openDevice(readDeviceSettings(process.env));
   const state = client.store.getState;
@@ -49,6 +55,7 @@ export async function onDevice(command: Command, work: (run: Run) => Promise<voi
       const waiting = unsent > 0 ? '. Changes are saved here until "smartlock sync".' : "";
       note(OFFLINE_BANNER + waiting);
     }
+    if (connection === "online" && unsent > 0) noteRefusedUpload(state());
     if (connection === "storage_full") note(STORAGE_FULL_BANNER);
     await close();
   }

@@ -22,7 +22,13 @@ import type { ClientPorts } from "../platform/ports";
 import { BatchSizes } from "./batchSizes";
 
 const TIMEOUT_MS = 30_000;
-const TEMPORARY_CODES = ["key_changed", "server_error", "bad_signature", "signature_expired"];
+const TEMPORARY_CODES = [
+  "account_full",
+  "key_changed",
+  "server_error",
+  "bad_signature",
+  "signature_expired",
+];
 
 export interface ApiRequest<Name extends RouteName> {
   id?: string;

@@ -1,4 +1,4 @@
-import { stillOpens, type Lock } from "@smartlock/domain";
+import { MINUTE_MS, stillOpens, type Lock } from "@smartlock/domain";
 import { backoffMs, MAX_RETRIES, type Clock } from "@smartlock/protocol";
 import type { Transaction } from "../storage/database";
 import type { Keyed, Pending } from "../storage/table";
@@ -7,6 +7,13 @@ import type { ServerRefusal } from "./api";
 
 export function hasFailed(op: PendingOp | null | undefined): boolean {
   return (op?.attempts ?? 0) > MAX_RETRIES;
+}
+
+export const isAccountFull = ({ code }: ServerRefusal): boolean => code === "account_full";
+
+/** A full account gains room by itself, so its refusal is kept but counts as no attempt. */
+export function waitsForRoom(op: PendingOp | null | undefined): boolean {
+  return !!op?.error && op.attempts === 0;
 }
 
 /** Whether the record ends access, which makes its upload go first and never give up. */
@@ -60,6 +67,10 @@ export class Retries {
   ): void {
     const entry = tx.entry(table, record.id);
     if (entry?.op?.id !== op.id) return;
+    if (isAccountFull(refusal)) {
+      this.notBefore.set(op.id, this.clock.uptime() + MINUTE_MS);
+      return tx.put(table, entry.record, { ...op, attempts: 0, error: refusal.message });
+    }
     const attempts = Math.max(op.attempts + 1, refusal.temporary ? 0 : MAX_RETRIES + 1);
     const goesOn =
       attempts <= MAX_RETRIES ||

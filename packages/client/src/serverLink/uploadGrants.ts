@@ -14,7 +14,7 @@ import type { Pending } from "../storage/table";
 import { ServerRefusal } from "./api";
 import type { ServerContext } from "./context";
 import { mergeServerGrant, missingSeal, type GrantUpload } from "./mergeGrant";
-import { isUrgent, type Retries } from "./retries";
+import { isAccountFull, isUrgent, type Retries } from "./retries";
 
 const INTENT_FIELDS = grantIntentSchema.keyof().options;
 
@@ -118,6 +118,8 @@ export async function uploadGrants(
         retries.failed(tx, "grant", entry, result);
       })
     );
+    // The rest of a large import would only be refused too.
+    if (refusals.filter(isAccountFull).length >= GRANT_BATCH_LIMIT) break;
   }
   return refusals;
 }

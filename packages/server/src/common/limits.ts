@@ -1,3 +1,7 @@
+import { DAY_MS, MINUTE_MS } from "@smartlock/domain";
+
+const MB = 1_000_000;
+
 export const SIZE_LIMITS = {
   openBodyBytes: 16 * 1024,
   bodyBytes: 1024 * 1024,
@@ -30,8 +34,17 @@ export const ACCOUNT_LIMITS = {
   locks: 25_000,
   /** One owner's grants that name one app user, and have not ended. */
   grantsPerAppUser: 2500,
-  /** An account may add the sum of these three. */
-  bytesAtFirst: 50_000_000,
-  bytesPerLock: 25_000,
-  bytesPerDay: 500_000_000,
+  bytesAtFirst: 5 * MB,
+  /** Room that an account leaves unused does not pile up beyond this. */
+  bytesSavedUp: 1000 * MB,
 } as const;
+
+/**
+ * The room that an account gains with age, stage by stage. Locks can be invented and time cannot, so
+ * nothing else adds any. The stages fit the largest import, setting up the largest fleet, and its use.
+ */
+export const ROOM_GROWTH = [
+  { forMs: 30 * MINUTE_MS, bytesPerMs: (5 * MB) / MINUTE_MS },
+  { forMs: 7 * DAY_MS, bytesPerMs: (100 * MB) / DAY_MS },
+  { forMs: Infinity, bytesPerMs: (700 * MB) / DAY_MS },
+] as const;

@@ -38,3 +38,14 @@ export async function countLocks(db: Db, ownerId: string): Promise<number> {
     .executeTakeFirstOrThrow();
   return count;
 }
+
+export async function isOldestAccount(db: Db, accountId: string, since: number): Promise<boolean> {
+  const older = await db
+    .selectFrom("accounts")
+    .select("id")
+    .where("created_at", "<=", since)
+    .where("id", "!=", accountId)
+    .limit(1)
+    .executeTakeFirst();
+  return !older;
+}

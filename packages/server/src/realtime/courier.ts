@@ -73,7 +73,7 @@ export class GatewayCourier implements Courier<ParkedFrame> {
       return ingestReports(write, current, [{ report, readAt: write.now }], "gateway");
     });
     if (!stored) throw new LinkError("dropped");
-    this.lock = stored;
+    this.lock = stored.lock;
     this.lastSerial = report.serial;
     this.lastReply = reply;
     for (const parcel of batch) this.sent.set(parcel.id, parcel.tried);

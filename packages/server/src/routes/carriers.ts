@@ -11,6 +11,7 @@ import { framesWithin } from "../presenters/frames";
 import { authorisedLockAndGrants, isAllowed } from "../rules/authorise";
 import { listParkedFrames } from "../rules/frames";
 import { handOut } from "../rules/handOut";
+import { accountFull } from "../rules/quotas";
 import { ingestReports, verifiedReport } from "../rules/reports";
 import type { Handlers } from "./handler";
 
@@ -32,8 +33,8 @@ export const carrierHandlers: Handlers<"listFrames" | "uploadReports" | "remoteU
       })
     ).then((frames) => ({ frames })),
 
-  uploadReports: ({ store }, { id, body, caller }) =>
-    store.writeAtLock(id, async (write) => {
+  async uploadReports({ store }, { id, body, caller }) {
+    const { lock, lackedRoom } = await store.writeAtLock(id, async (write) => {
       const { lock } = await authorisedLockAndGrants(write.db, caller, "lock.uploadReports", id);
       const readings = body.reports.flatMap(({ report: text, read_at }) => {
         const report = verifiedReport(lock, Buffer.from(text, "base64"));
@@ -41,9 +42,12 @@ export const carrierHandlers: Handlers<"listFrames" | "uploadReports" | "remoteU
           ? [{ report, readAt: timeOfReading(lock.record, report, read_at, write.now) }]
           : [];
       });
-      const { record } = await ingestReports(write, lock, readings, "ble_sync");
-      return { cursor: record.cursor };
-    }),
+      return ingestReports(write, lock, readings, "ble_sync");
+    });
+    // What did fit is stored. The refusal has the owner's device keep the reports for the rest.
+    if (lackedRoom && isAllowed(caller, "lock.read", lock.record)) throw accountFull();
+    return { cursor: lock.record.cursor };
+  },
 
   async remoteUnlock({ store, limiter, realtime }, { id, body: { envelope = null }, caller }) {
     await limiter.spend("unlocks", caller.account_id);

@@ -6,10 +6,13 @@ import { grantIdsOfBusyAppUsers } from "../queries/appUsers";
 import { findBlockers } from "../queries/blocks";
 import { findGrants, type StoredGrant } from "../queries/grants";
 import type { Write } from "../storage/write";
-import { accountFull, bytesOf, hasRoom, oversized } from "./quotas";
+import { accountFull, bytesOf, oversized, roomLeft } from "./quotas";
+import { bytesAdded } from "./storeGrants";
 
 /** Even in a full account a grant may grow to this, so that it can be paused or cut short. */
 const ORDINARY_GRANT_BYTES = 8192;
+/** For revoking grants that reached their locks by Bluetooth while the server had no room for them. */
+const REVOCATION_OVERDRAFT_BYTES = 500_000;
 
 /** `before` is undefined for a new grant. Returns the grant as it may be stored. */
 type Admit = (before: StoredGrant | undefined, after: StoredGrant) => StoredGrant | HttpError;
@@ -40,11 +43,13 @@ export async function prepareToAdmit(
     await grantIdsOfBusyAppUsers(db, ownerId, emails, most - intents.length)
   );
   const counts = countBy([...nearLimit.values()], currentAppUser);
-  const isFull = !(await hasRoom(write, ownerId));
+  let room = await roomLeft(write, ownerId);
 
   return (before, after) => {
     let { intent } = after;
-    if (isFull && !before && !(intent.revoked && after.held)) return accountFull();
+    const isFull = room <= 0;
+    const mayOverdraw = intent.revoked && (after.held || room > -REVOCATION_OVERDRAFT_BYTES);
+    if (isFull && !before && !mayOverdraw) return accountFull();
     const outgrowsAccount =
       isFull && bytesOf(intent) > Math.max(bytesOf(before?.intent ?? null), ORDINARY_GRANT_BYTES);
     if (outgrowsAccount || bytesOf(intent) > RECORD_LIMITS.grant) {
@@ -67,6 +72,7 @@ export async function prepareToAdmit(
         );
       }
     }
+    room -= Math.max(0, bytesAdded({ before, after: { ...after, intent } }));
     if (before?.intent.stamps.ble === intent.stamps.ble) return { ...after, intent };
     return {
       ...after,

@@ -1,9 +1,14 @@
-import { DAY_MS } from "@smartlock/domain";
-import { isEqual } from "es-toolkit";
+import { clamp, isEqual } from "es-toolkit";
 import { conflict, tooLarge, type HttpError } from "../common/errors";
-import { ACCOUNT_LIMITS, RECORD_LIMITS } from "../common/limits";
-import type { LockRecord } from "../queries/locks";
-import { addStorageUsed, countLocks, findStorageUsed } from "../queries/storageUsed";
+import { ACCOUNT_LIMITS, RECORD_LIMITS, ROOM_GROWTH, SIZE_LIMITS } from "../common/limits";
+import { pageOfLocks, type LockRecord } from "../queries/locks";
+import {
+  addStorageUsed,
+  countLocks,
+  findStorageUsed,
+  isOldestAccount,
+} from "../queries/storageUsed";
+import type { Db } from "../storage/tables";
 import type { Write } from "../storage/write";
 
 /** About what a record's indexes and feed entries take. */
@@ -17,15 +22,46 @@ export const oversized = (what: string): HttpError =>
 export const accountFull = (): HttpError =>
   conflict(
     "account_full",
-    "This account has stored all that it may for now. It gains room every hour, so retry later."
+    "This account has stored all that it may for now. It gains room every minute."
   );
 
-/** Whether the account may add records. What ends someone's access never asks. */
-export async function hasRoom({ db, now }: Write, accountId: string): Promise<boolean> {
+/** All that an account of this age may have added. */
+export function allowanceAt(ageMs: number): number {
+  let bytes: number = ACCOUNT_LIMITS.bytesAtFirst;
+  let leftMs = ageMs;
+  for (const { forMs, bytesPerMs } of ROOM_GROWTH) {
+    bytes += bytesPerMs * clamp(leftMs, 0, forMs);
+    leftMs -= forMs;
+  }
+  return Math.round(bytes);
+}
+
+/** The server's first account, once a lock of its own has reported. */
+async function isLikelyOperator(db: Db, accountId: string, since: number): Promise<boolean> {
+  if (!(await isOldestAccount(db, accountId, since))) return false;
+  const sample = await pageOfLocks(db, accountId, "", 10);
+  return sample.some(({ record }) => record.status_serial > 0);
+}
+
+/** The bytes that the account may add now; negative if it is over. */
+export async function roomLeft({ db, now }: Write, accountId: string): Promise<number> {
   const { bytes, since } = await findStorageUsed(db, accountId);
-  const { bytesAtFirst, bytesPerDay, bytesPerLock } = ACCOUNT_LIMITS;
-  const excess = bytes - bytesAtFirst - (bytesPerDay * Math.max(0, now - since)) / DAY_MS;
-  return excess < 0 || excess < bytesPerLock * (await countLocks(db, accountId));
+  const { bytesSavedUp } = ACCOUNT_LIMITS;
+  const room = allowanceAt(now - since) - bytes;
+  if (room > bytesSavedUp) {
+    // Down to a little under the limit, so that this is not written at every call.
+    await addStorageUsed(db, accountId, room - 0.9 * bytesSavedUp);
+    return 0.9 * bytesSavedUp;
+  }
+  // Whoever has just set up their own server should not wait for their first import.
+  const skipsFirstStage =
+    room < SIZE_LIMITS.grantBatchBytes && (await isLikelyOperator(db, accountId, since));
+  return skipsFirstStage ? allowanceAt(now - since + ROOM_GROWTH[0].forMs) - bytes : room;
+}
+
+/** Whether the account may add records. What ends someone's access never asks. */
+export async function hasRoom(write: Write, accountId: string): Promise<boolean> {
+  return (await roomLeft(write, accountId)) > 0;
 }
 
 /** Counts a new record against its account, or refuses it. */

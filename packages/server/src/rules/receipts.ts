@@ -1,5 +1,5 @@
 import { needsFreshFrame, newerReceipt, type Receipt } from "@smartlock/domain";
-import { isEqual, partition, uniq } from "es-toolkit";
+import { isEqual, partition, sumBy, uniq } from "es-toolkit";
 import { RECORD_LIMITS } from "../common/limits";
 import { findGrants } from "../queries/grants";
 import type { LockRecord } from "../queries/locks";
@@ -9,12 +9,12 @@ import type { Write } from "../storage/write";
 import { bytesOf, hasRoom, ROW_BYTES } from "./quotas";
 import { reconcileGrant, storeGrants } from "./storeGrants";
 
-/** Keeps the newest receipts, reconciles their grants, and returns the lock's unknown entries. */
+/** Keeps the newest receipts and reconciles their grants. One without a grant needs room. */
 export async function applyReceipts(
   write: Write,
   lock: LockRecord,
   receipts: Receipt[]
-): Promise<Receipt[]> {
+): Promise<{ unknownEntries: Receipt[]; lackedRoom: boolean }> {
   const ids = uniq(receipts.map(({ grant }) => grant));
   const stored = await findReceipts(write.db, ids);
   const known = (id: string): Receipt | null => stored.get(receiptKey(lock.id, id)) ?? null;
@@ -30,14 +30,12 @@ export async function applyReceipts(
   const withoutGrant = [...newest.values()].filter(
     (held) => grants.get(held.grant)?.intent.lock_id !== lock.id && isChanged(held)
   );
-  if (withoutGrant.length > 0 && (await hasRoom(write, lock.owner_id))) {
-    await addStorageUsed(
-      write.db,
-      lock.owner_id,
-      bytesOf(withoutGrant) + withoutGrant.length * ROW_BYTES
-    );
-  } else {
+  const lackedRoom = withoutGrant.length > 0 && !(await hasRoom(write, lock.owner_id));
+  if (lackedRoom) {
     for (const { grant } of withoutGrant) newest.delete(grant);
+  } else {
+    const bytes = sumBy(withoutGrant, (receipt) => bytesOf(receipt) + ROW_BYTES);
+    await addStorageUsed(write.db, lock.owner_id, bytes);
   }
 
   const changed = [...newest.values()].filter(isChanged);
@@ -57,7 +55,7 @@ export async function applyReceipts(
     return [];
   });
   await storeGrants(write, changes);
-  return withinLimit([...unknown.values()]);
+  return { unknownEntries: withinLimit([...unknown.values()]), lackedRoom };
 }
 
 /** Entries that hold a slot are kept first, since only they can open the door. */

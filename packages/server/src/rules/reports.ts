@@ -7,7 +7,7 @@ import {
   withStatus,
   type Report,
 } from "@smartlock/protocol";
-import { compact } from "es-toolkit";
+import { compact, pick } from "es-toolkit";
 import { verifyNatively } from "../common/verifyNatively";
 import type { StoredLock } from "../queries/locks";
 import type { Write } from "../storage/write";
@@ -44,19 +44,26 @@ export async function ingestReports(
   lock: StoredLock,
   readings: Reading[],
   source: AccessEvent["source"]
-): Promise<StoredLock> {
+): Promise<{ lock: StoredLock; lackedRoom: boolean }> {
   let { record } = lock;
-  // Without room the cursor stays, so the lock offers the same events again later.
-  const takesEvents =
-    !readings.some(({ report }) => report.body?.events.length) ||
-    (await hasRoom(write, record.owner_id));
   for (const { report, readAt } of readings) {
-    const cursor = advanceCursor(record.cursor, (takesEvents && report.body?.read) || null);
+    const cursor = advanceCursor(record.cursor, report.body?.read ?? null);
     record = { ...withStatus(record, report, Math.min(readAt, write.now), record.cursor), cursor };
   }
   const bodies = compact(readings.map(({ report }) => report.body));
-  const receipts = bodies.flatMap((body) => body.receipts);
-  record = { ...record, unknown_entries: await applyReceipts(write, record, receipts) };
+  const receipts = await applyReceipts(
+    write,
+    record,
+    bodies.flatMap((body) => body.receipts)
+  );
+  record = { ...record, unknown_entries: receipts.unknownEntries };
+  const takesEvents =
+    bodies.every(({ events }) => events.length === 0) || (await hasRoom(write, record.owner_id));
   if (takesEvents) await storeEvents(write, record, readings, source);
-  return saveLock(write, lock, { ...lock, record: await linkedToItsHub(write, record) });
+
+  // Without room the lock counts as unread, so it offers the same again later.
+  const lackedRoom = receipts.lackedRoom || !takesEvents;
+  if (lackedRoom) record = { ...record, ...pick(lock.record, ["cursor", "synced_at"]) };
+  record = await linkedToItsHub(write, record);
+  return { lock: await saveLock(write, lock, { ...lock, record }), lackedRoom };
 }

@@ -58,7 +58,7 @@ export async function storeGrants(write: Write, all: GrantChange[]): Promise<voi
 }
 
 /** A grant's first frame counts with it. Later ones count only when they are parked beside another. */
-function bytesAdded({ before, after }: GrantChange): number {
+export function bytesAdded({ before, after }: Omit<GrantChange, "lock">): number {
   if (!before) return bytesOf([after.intent, after.frames]) + ROW_BYTES;
   const furtherFrames = after.frames.slice(Math.max(1, before.frames.length));
   return bytesOf(after.intent) - bytesOf(before.intent) + sumBy(furtherFrames, bytesOf);

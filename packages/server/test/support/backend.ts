@@ -41,6 +41,8 @@ export async function runOnPostgres(url, statement) {
 
 export async function freshDatabase(engine) {
   if (engine === "sqlite") return { sqlite: join(tempFolder(), "smartlock.db") };
+  // Without an address, pg would try its default server.
+  if (!POSTGRES_URL) throw new Error(`The engine "${engine}" needs TEST_DATABASE_URL`);
   const name = `test_${randomBytes(8).toString("hex")}`;
   await runOnPostgres(POSTGRES_URL, `create database ${name}`);
   onTestFinished(() => runOnPostgres(POSTGRES_URL, `drop database ${name} with (force)`));
