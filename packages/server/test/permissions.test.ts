@@ -64,6 +64,7 @@ const OUTCOMES = {
   acceptTransfer: { recipient: "ok" },
   declineTransfer: { recipient: "ok" },
   cancelTransfer: OWNER_ONLY,
+  reportUnsentChanges: { previousOwner: "ok" },
 };
 
 /**

@@ -98,7 +98,7 @@ describe.each(ENGINES)("transfers on %s", (engine) => {
     expect(await buyer.outcome("acceptTransfer", beforeKeyChange)).toBe("409 transfer_closed");
     const beforeRemoval = await send();
     await door.edit({}, { removing: true });
-    expect(await buyer.outcome("acceptTransfer", beforeRemoval)).toBe("409 removing");
+    expect(await buyer.outcome("acceptTransfer", beforeRemoval)).toBe("409 transfer_closed");
   });
 
   it("lets just one of an acceptance and a cancellation win", async () => {

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { ListRow, useConfirm, useToast } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
 import { useClient } from "@/hooks/useClient";
+import { useTransferWarning } from "./useTransferWarning";
 
 const KEY_CHANGE_EFFECT =
   "After a lost phone, use “I lost a phone” in Settings instead. The old key works at the door until the lock syncs. PINs, tags and fingerprints keep working, and app users get new keys by themselves.";
@@ -11,11 +12,12 @@ export function ChangeKeyRow({ lock }: { lock: LockView }): ReactElement {
   const { locks } = useClient();
   const confirm = useConfirm();
   const toast = useToast();
+  const transferWarning = useTransferWarning(lock.id);
   const waiting = lock.problems.find(({ kind }) => kind === "key_change");
   const change = useAction(async () => {
     const sure = await confirm({
       title: `Change the key of ${lock.name}?`,
-      message: KEY_CHANGE_EFFECT,
+      message: transferWarning + KEY_CHANGE_EFFECT,
       confirmLabel: "Change key",
     });
     if (!sure) return;

@@ -5,17 +5,20 @@ import { Banner, Button, useConfirm, useToast } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
 import { useClient } from "@/hooks/useClient";
 import { ownerAllows } from "@/platform/ownerCheck";
+import { useTransferWarning } from "./useTransferWarning";
 
 export function RemoveLock({ lock }: { lock: LockView }): ReactElement {
   const { locks } = useClient();
   const confirm = useConfirm();
   const toast = useToast();
+  const transferWarning = useTransferWarning(lock.id);
   const besideList = usePathname() === "/";
 
   const remove = useAction(async () => {
     const sure = await confirm({
       title: `Remove ${lock.name}?`,
       message:
+        transferWarning +
         "The lock is wiped when it next syncs: every PIN, tag, fingerprint and phone stops opening it, and it leaves your account with its log. This cannot be undone.",
       confirmLabel: "Remove lock",
       danger: true,

@@ -43,5 +43,7 @@ export function createTransferActions(current: () => ActionContext): TransferAct
     accept: (id) => answer("acceptTransfer", id),
     decline: (id) => answer("declineTransfer", id),
     cancel: (id) => answer("cancelTransfer", id),
+    dismissNews: async (ids) =>
+      current().db.transact((tx) => ids.forEach((id) => tx.put("dismissedNews", { id }))),
   };
 }

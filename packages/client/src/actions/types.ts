@@ -240,4 +240,6 @@ export interface TransferActions {
   accept(transferId: string): Promise<Transfer>;
   decline(transferId: string): Promise<Transfer>;
   cancel(transferId: string): Promise<Transfer>;
+  /** Puts entries of `transferNews` away, on this device. Works offline. */
+  dismissNews(ids: string[]): Promise<void>;
 }

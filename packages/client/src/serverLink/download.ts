@@ -3,6 +3,7 @@ import type { Transaction } from "../storage/database";
 import { adoptServerTime } from "./adoptServerTime";
 import { fetchCarriedFrames } from "./carriedFrames";
 import type { ServerContext } from "./context";
+import { keepLateChanges } from "./lateChanges";
 import { mergeServerGrant } from "./mergeGrant";
 import { mergeServerGroup } from "./mergeGroup";
 import { dropLock, mergeServerLock } from "./mergeLock";
@@ -56,6 +57,7 @@ function apply(context: ServerContext, tx: Transaction, changes: Changes): void 
     tx.put("access", access);
   }
   for (const { kind, id } of changes.removed) {
+    if (kind === "lock") keepLateChanges(context, tx, id, changes.transfers);
     if (kind === "lock") dropLock(context, tx, id);
     else tx.remove(kind, id);
   }

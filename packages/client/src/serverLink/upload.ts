@@ -14,6 +14,7 @@ import type { Keyed, Pending } from "../storage/table";
 import type { StoredReport, TableName } from "../storage/tables";
 import { ServerRefusal } from "./api";
 import type { ServerContext } from "./context";
+import { uploadLateChanges } from "./lateChanges";
 import { mergeServerGroup } from "./mergeGroup";
 import { mergeServerLock } from "./mergeLock";
 import { eachInParallel } from "./parallel";
@@ -60,6 +61,9 @@ export async function upload(context: ServerContext, retries: Retries): Promise<
   refusals.push(...(await uploadGrants(context, retries)));
   await eachInParallel(db.tables.gatewayRestore.pending().filter(isDue), async (entry) => {
     await attempt("gatewayRestore", [entry], restoreGateway(context, entry.record));
+  });
+  await eachInParallel(db.tables.lateChanges.pending().filter(isDue), async (entry) => {
+    await attempt("lateChanges", [entry], uploadLateChanges(context, entry.record));
   });
 
   const reports = Object.values(

@@ -81,6 +81,12 @@ export type LockNote = z.infer<typeof lockNoteSchema>;
 const gatewayRestoreSchema = gatewaySchema.extend({ lock_ids: z.array(z.string()) });
 export type GatewayRestore = z.infer<typeof gatewayRestoreSchema>;
 
+const lateChangesSchema = z.object({
+  id: z.string(),
+  grants: z.array(z.object({ id: z.string(), holder_name: z.string(), ends_access: z.boolean() })),
+});
+export type LateChanges = z.infer<typeof lateChangesSchema>;
+
 const profileSchema = z.object({
   id: z.literal("profile"),
   account: accountSchema,
@@ -103,6 +109,10 @@ export const TABLE_SCHEMAS = {
   gateway: gatewaySchema,
   gatewayRestore: gatewayRestoreSchema,
   transfer: transferSchema,
+  /** Changes that were only on this device when their lock was taken over. By transfer id. */
+  lateChanges: lateChangesSchema,
+  /** News of a transfer that the user has put away. */
+  dismissedNews: z.object({ id: z.string() }),
   access: accessSchema,
   /** Frames that an app user carries; `stale` until fetched for the latest change. By lock id. */
   carried: z.object({ id: z.string(), frames: z.array(parkedFrameSchema), stale: z.boolean() }),

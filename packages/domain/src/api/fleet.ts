@@ -16,6 +16,7 @@ import {
   keyIdSchema,
   lockSchema,
   logFilterSchema,
+  MAX_UNSENT_GRANTS,
   transferSchema,
 } from "../entities";
 import { emailSchema, lockNameSchema } from "../rules";
@@ -141,6 +142,13 @@ export const fleetRoutes = {
     method: "POST",
     path: "/transfers/:id/decline",
     summary: "Decline a transfer",
+    reply: transferSchema,
+  },
+  reportUnsentChanges: {
+    method: "POST",
+    path: "/transfers/:id/unsent",
+    summary: "Tell the new owner whose access had been ended too late to go with the lock",
+    body: z.object({ grant_ids: z.array(idSchema).max(MAX_UNSENT_GRANTS) }),
     reply: transferSchema,
   },
   cancelTransfer: {

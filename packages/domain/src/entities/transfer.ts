@@ -13,8 +13,17 @@ export const transferSchema = z.object({
   to_email: z.string(),
   state: z.enum(["pending", "accepted", "declined", "cancelled"]),
   created_at: instantSchema,
+  /** Why it was cancelled, if neither side asked for that. */
+  cancelled_by: z
+    .enum(["key_change", "removal", "account_change", "restore"])
+    .nullable()
+    .default(null),
+  /** Grants whose access the sender had ended or cut, on a device that came online too late. */
+  unsent_grant_ids: z.array(idSchema).default([]),
 });
 export type Transfer = z.infer<typeof transferSchema>;
+
+export const MAX_UNSENT_GRANTS = 2000;
 
 export function isTransferOpen(
   transfer: Pick<Transfer, "state" | "created_at">,

@@ -1,7 +1,11 @@
 import type { Transfer } from "@smartlock/domain";
-import type { TransferRow } from "../queries/transfers";
+import { pick } from "es-toolkit";
+import { unsentGrantsColumn, type TransferRow } from "../queries/transfers";
 
 export function presentTransfer(row: TransferRow): Transfer {
-  const { id, lock_id, lock_name, from_id, from_email, to_email, state, created_at } = row;
-  return { id, lock_id, lock_name, from_id, from_email, to_email, state, created_at };
+  return {
+    ...pick(row, ["id", "lock_id", "lock_name", "from_id", "from_email", "to_email"]),
+    ...pick(row, ["state", "created_at", "cancelled_by"]),
+    unsent_grant_ids: unsentGrantsColumn.read(row.unsent_grant_ids),
+  };
 }

@@ -23,7 +23,7 @@ export async function eraseAccount(db: Db, { id, email }: AccountRow): Promise<v
     .execute();
   const transfers = db.updateTable("transfers");
   await transfers
-    .set({ from_email: "deleted@account.invalid" })
+    .set({ from_email: "deleted@account.invalid", next_mail: null })
     .where("from_id", "=", id)
     .execute();
   await transfers.set({ to_email: "deleted@account.invalid" }).where("to_id", "=", id).execute();

@@ -27,7 +27,7 @@ export const accountDeletionHandlers: Handlers<"checkPassword" | "deleteAccount"
       for (const gateway of await remainingGateways(write.db, account.id)) {
         await deleteGateway(write, gateway, null);
       }
-      await cancelTransfers(write, "to_id", account.id);
+      await cancelTransfers(write, "to_id", account.id, "account_change");
       await endSessions(write, account.id, {});
       await announce(write, { type: "publicKey", account });
       await eraseAccount(write.db, account);

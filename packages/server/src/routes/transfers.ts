@@ -1,14 +1,23 @@
-import { isTransferOpen, MATTER_TRANSFER_REFUSAL, type Transfer } from "@smartlock/domain";
+import {
+  isTransferOpen,
+  MATTER_TRANSFER_REFUSAL,
+  MAX_UNSENT_GRANTS,
+  type Transfer,
+} from "@smartlock/domain";
+import { intersection, union } from "es-toolkit";
 import { conflict, keyChanged, lockRemoving, type HttpError } from "../common/errors";
 import { RECORD_LIMITS } from "../common/limits";
 import { presentTransfer } from "../presenters/transfers";
 import { findAccount, type AccountRow } from "../queries/accounts";
 import { findBlockers } from "../queries/blocks";
+import { grantIdsOfLock } from "../queries/grants";
 import type { Session } from "../queries/sessions";
 import {
   findTransfer,
   findTransfersBy,
   insertTransfer,
+  unsentGrantsColumn,
+  updateTransfer,
   type TransferRow,
 } from "../queries/transfers";
 import { announce } from "../rules/announce";
@@ -17,11 +26,17 @@ import type { Context } from "../rules/context";
 import { endTransfer } from "../rules/endTransfers";
 import { handOver } from "../rules/handOver";
 import { admitRecord, oversized } from "../rules/quotas";
+import { mailTransferNewsSoon } from "../rules/transferMail";
 import type { Db } from "../storage/tables";
 import type { Handlers } from "./handler";
 
 export const transferHandlers: Handlers<
-  "findRecipient" | "sendTransfer" | "acceptTransfer" | "declineTransfer" | "cancelTransfer"
+  | "findRecipient"
+  | "sendTransfer"
+  | "acceptTransfer"
+  | "declineTransfer"
+  | "cancelTransfer"
+  | "reportUnsentChanges"
 > = {
   async findRecipient({ store, limiter }, { id, body, caller }) {
     await limiter.spend("transfers", caller.account_id);
@@ -30,7 +45,8 @@ export const transferHandlers: Handlers<
     return { public_key };
   },
 
-  async sendTransfer({ store, limiter }, { body, caller }) {
+  async sendTransfer(context, { body, caller }) {
+    const { store, limiter } = context;
     await limiter.spend("transfers", caller.account_id);
     return store.write(caller.account_id, async (write) => {
       const { db, now } = write;
@@ -69,15 +85,20 @@ export const transferHandlers: Handlers<
         key_id: body.key_id,
         handover: body.handover,
         created_at: now,
+        cancelled_by: null,
+        unsent_grant_ids: unsentGrantsColumn.write([]),
+        next_mail: "offer",
       };
       await admitRecord(write, caller.account_id, transfer);
       await insertTransfer(db, transfer);
       await announce(write, { type: "transfers", transfers: [transfer] });
+      mailTransferNewsSoon(context);
       return presentTransfer(transfer);
     });
   },
 
-  async acceptTransfer({ store }, { id, caller }) {
+  async acceptTransfer(context, { id, caller }) {
+    const { store } = context;
     // Checked first, so that only a real acceptance makes every other writer wait.
     const seen = authorise(caller, "transfer.answer", await findTransfer(store.db, id));
     if (seen.state === "accepted") return presentTransfer(seen);
@@ -88,6 +109,7 @@ export const transferHandlers: Handlers<
       if (!isTransferOpen(transfer, write.now) || !transfer.handover) throw closed(transfer);
       await endTransfer(write, id, "accepted");
       await handOver(write, transfer);
+      mailTransferNewsSoon(context);
       return presentTransfer({ ...transfer, state: "accepted" });
     });
   },
@@ -96,6 +118,22 @@ export const transferHandlers: Handlers<
     end(context, id, "transfer.answer", caller, "declined"),
   cancelTransfer: (context, { id, caller }) =>
     end(context, id, "transfer.offer", caller, "cancelled"),
+
+  async reportUnsentChanges({ store, limiter }, { id, body, caller }) {
+    await limiter.spend("transfers", caller.account_id);
+    return store.write(caller.account_id, async (write) => {
+      const known = authorise(caller, "transfer.offer", await findTransfer(write.db, id));
+      if (known.state !== "accepted") return presentTransfer(known);
+      const reported = union(unsentGrantsColumn.read(known.unsent_grant_ids), body.grant_ids);
+      const real = intersection(reported, await grantIdsOfLock(write.db, known.lock_id));
+      const change = {
+        unsent_grant_ids: unsentGrantsColumn.write(real.slice(0, MAX_UNSENT_GRANTS)),
+      };
+      await updateTransfer(write.db, id, change);
+      await announce(write, { type: "transfers", transfers: [known] });
+      return presentTransfer({ ...known, ...change });
+    });
+  },
 };
 
 async function recipientAt(db: Db, email: string, caller: Session): Promise<AccountRow> {
@@ -114,17 +152,19 @@ function closed({ state }: TransferRow): HttpError {
 }
 
 async function end(
-  { store }: Context,
+  context: Context,
   id: string,
   action: Action<"transfer">,
   caller: Session,
   state: "declined" | "cancelled"
 ): Promise<Transfer> {
+  const { store } = context;
   const { from_id } = authorise(caller, action, await findTransfer(store.db, id));
   return store.write(from_id, async (write) => {
     const transfer = authorise(caller, action, await findTransfer(write.db, id));
     if (transfer.state !== "pending" && transfer.state !== state) throw closed(transfer);
     await endTransfer(write, id, state);
+    if (transfer.state === "pending") mailTransferNewsSoon(context);
     return presentTransfer({ ...transfer, state });
   });
 }

@@ -24,8 +24,8 @@ export function recoveryColumns(recovery: Account["recovery"]): RecoveryColumns 
  * use. What must be sealed or proven again is a device's work, in the client's `afterLostPhone.ts`.
  */
 export async function retireAccountKey(write: Write, account: AccountRow): Promise<void> {
-  await cancelTransfers(write, "from_id", account.id);
-  await cancelTransfers(write, "to_id", account.id);
+  await cancelTransfers(write, "from_id", account.id, "account_change");
+  await cancelTransfers(write, "to_id", account.id, "account_change");
   await markGrantKeysLost(write.db, account.email);
   await announce(write, { type: "publicKey", account });
 }

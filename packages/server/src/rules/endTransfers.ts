@@ -15,8 +15,9 @@ export async function endTransfer(
 export async function cancelTransfers(
   write: Write,
   column: "lock_id" | "from_id" | "to_id",
-  value: string
+  value: string,
+  cause: NonNullable<Transfer["cancelled_by"]>
 ): Promise<void> {
-  const transfers = await closePendingTransfers(write.db, column, value, "cancelled");
+  const transfers = await closePendingTransfers(write.db, column, value, "cancelled", cause);
   await announce(write, { type: "transfers", transfers });
 }

@@ -44,7 +44,8 @@ export async function mailInvites(context: Context, ownerId: string): Promise<vo
   }
 }
 
-async function trySending({ limiter, mailer, log }: Context, mail: Mail): Promise<boolean> {
+/** For mail that another account's action causes, of which an address gets only a few a day. */
+export async function trySending({ limiter, mailer, log }: Context, mail: Mail): Promise<boolean> {
   try {
     await limiter.spend("invitesByRecipient", mail.to);
     await mailer.send(mail);

@@ -50,7 +50,8 @@ export async function saveLock(
   const [was, is] = [before.record, after.record];
   if (!isEqual(before, after)) await writeLocks(write, [after]);
 
-  if (was.key_id !== is.key_id) await cancelTransfers(write, "lock_id", is.id);
+  if (was.key_id !== is.key_id) await cancelTransfers(write, "lock_id", is.id, "key_change");
+  if (is.removing && !was.removing) await cancelTransfers(write, "lock_id", is.id, "removal");
   if (!isEqual(fieldsThatGrantsDependOn(was), fieldsThatGrantsDependOn(is))) {
     await announce(write, { type: "allGrantsOfLock", lock: is });
   } else if (was.name !== is.name) {
@@ -88,7 +89,7 @@ export async function writeLocks(write: Write, locks: StoredLock[]): Promise<voi
 
 export async function deleteLock(write: Write, lock: LockRecord): Promise<void> {
   await detachFromOwner(write, lock);
-  await cancelTransfers(write, "lock_id", lock.id);
+  await cancelTransfers(write, "lock_id", lock.id, "removal");
   await announce(write, { type: "lockIdentity", lockIds: [lock.id] });
   await deleteLockRow(write.db, lock.id);
   await addTombstone(write.db, { kind: "lock", id: lock.id });

@@ -10,7 +10,7 @@ export async function distrustRestoredSecrets(db: Db): Promise<void> {
   await db.updateTable("accounts").set({ password_restored: 1, recovery_restored: 1 }).execute();
   await db
     .updateTable("transfers")
-    .set({ state: "cancelled", handover: null })
+    .set({ state: "cancelled", cancelled_by: "restore", handover: null })
     .where("state", "=", "pending")
     .execute();
 }

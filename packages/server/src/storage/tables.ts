@@ -131,7 +131,14 @@ export interface Tables {
     last_seen_at: number | null;
   };
   processes: { id: string; seen_at: number };
-  transfers: Transfer & { to_id: string; key_id: string; handover: string | null };
+  transfers: Omit<Transfer, "unsent_grant_ids"> & {
+    to_id: string;
+    key_id: string;
+    handover: string | null;
+    unsent_grant_ids: Json;
+    /** What is still to be mailed of it. */
+    next_mail: "offer" | "outcome" | null;
+  };
 }
 
 export type Db = Kysely<Tables>;

@@ -98,6 +98,7 @@ export async function busySite(engine, options) {
     acceptTransfer: { id: transfer.id },
     declineTransfer: { id: transfer.id },
     cancelTransfer: { id: transfer.id },
+    reportUnsentChanges: { id: sale.id, body: { grant_ids: [grant.id] } },
   };
   return { backend, users, door, grant, group, gateway, transfer, device, requests };
 }

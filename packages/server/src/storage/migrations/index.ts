@@ -6,6 +6,7 @@ import { eventClockError } from "./005-event-clock-error";
 import { accountKeys } from "./006-account-keys";
 import { hubs } from "./007-hubs";
 import { instantCodes } from "./008-instant-codes";
+import { transferNews } from "./009-transfer-news";
 import type { MigrationStep } from "./step";
 
 /** Applied in the order of their names. Never edit or rename a released step: add the next one. */
@@ -18,4 +19,5 @@ export const MIGRATIONS: Record<string, MigrationStep> = {
   "006-account-keys": accountKeys,
   "007-hubs": hubs,
   "008-instant-codes": instantCodes,
+  "009-transfer-news": transferNews,
 };
