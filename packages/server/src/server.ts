@@ -16,6 +16,7 @@ import { Realtime } from "./realtime/realtime";
 import type { Context } from "./rules/context";
 import { startHousekeeping } from "./rules/housekeeping";
 import { openEngine, type DatabaseSetting } from "./storage/engine";
+import { damageReports } from "./storage/jsonColumn";
 import { migrate } from "./storage/migrate";
 import { Store } from "./storage/store";
 
@@ -64,6 +65,8 @@ export async function createServer(options: ServerOptions): Promise<Server> {
     await engine.close();
     throw error;
   }
+  const logDamage = (report: unknown): void => app.log.error(report);
+  damageReports.subscribe(logDamage);
   startHousekeeping(context);
 
   await serveSockets(app, realtime);
@@ -78,6 +81,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
       .stop()
       .catch((err: unknown) => app.log.error({ err }, "Gateways were left online"));
     await engine.close();
+    damageReports.unsubscribe(logDamage);
   });
   return {
     app,

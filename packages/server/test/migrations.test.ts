@@ -63,7 +63,8 @@ describe.each(ENGINES)("a database saved by release 0.1.0, on %s", (engine) => {
     const log = [];
     const logger = { stream: { write: (line) => log.push(line) } };
     const owner = await signIn(await startBackend(engine, { database, logger }));
-    expect(await owner.outcome("changes", { query: { since: 0 } })).toBe("500 server_error");
+    const { grants } = await owner.call("changes", { query: { since: 0 } });
+    expect(new Set(grants.map(({ held }) => held))).toEqual(new Set([null]));
     expect(log.join()).toContain("receipts.receipt is malformed");
   });
 });

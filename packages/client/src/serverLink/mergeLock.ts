@@ -59,6 +59,14 @@ function withoutUnprovenRemoval({ keyring }: KeyContext, theirs: Lock, ours?: Lo
   return { ...theirs, removing: !underOldKey && isRemovalProven(keyring, theirs) };
 }
 
+/** The server has lost these, or cannot read its copies. */
+function resendUnknownGrants(tx: Transaction, theirs: Lock): void {
+  for (const { grant } of theirs.unknown_entries) {
+    const entry = tx.entry("grant", grant);
+    if (entry?.record.lock_id === theirs.id && !entry.op) tx.save("grant", entry.record);
+  }
+}
+
 /** As `mergeServerGrant`, for a lock. */
 export function mergeServerLock(
   context: KeyContext,
@@ -70,6 +78,7 @@ export function mergeServerLock(
   const theirs = withoutUnprovenRemoval(context, reply, entry?.record);
   const hasUnsentReports = context.db.tables.report.ofLock(theirs.id).length > 0;
   const lock = entry ? mergeLocks(context.keyring, entry.record, theirs, hasUnsentReports) : theirs;
+  resendUnknownGrants(tx, theirs);
   if (entry?.op && entry.op.id !== sent?.opId) return tx.put("lock", lock);
   if (!sent && hasNewerKeys(lock, theirs)) return tx.save("lock", lock, "pair");
 

@@ -27,10 +27,11 @@ function selectFrames(db: Db) {
   return db.selectFrom("frames").select(["position", "kind", "grant_id", "version"]);
 }
 
-function fromRow<Row extends { version: string }>(
+/** A frame whose version is damaged covers nothing, so the owner's next device sends another. */
+function fromRow<Row extends { version: string; grant_id: string | null }>(
   row: Row
 ): Omit<Row, "version"> & { version: Version } {
-  return { ...row, version: versionColumn.read(row.version) };
+  return { ...row, version: versionColumn.readIfIntact(row.version, row.grant_id ?? "") ?? {} };
 }
 
 const framesOfGrants = preparedSlices((db, ids) => selectFrames(db).where("grant_id", "in", ids));

@@ -9,6 +9,7 @@ import { sql, type Insertable } from "kysely";
 import { z } from "zod";
 import { jsonColumn } from "../storage/jsonColumn";
 import { preparedSlices } from "../storage/prepared";
+import { UNIQUE_VIOLATION } from "../storage/store";
 import type { AppUserLeft, Db, Owned, Tables } from "../storage/tables";
 import { inSlices } from "../storage/write";
 import { findGrantFrames, type StoredFrame } from "./frames";
@@ -33,8 +34,12 @@ const intentColumn = jsonColumn(
   grantIntentSchema.extend({ only_session: z.string().optional() })
 );
 
-function readIntent(text: string): Pick<StoredGrant, "intent" | "onlySession"> {
-  const intent = intentColumn.read(text);
+function readIntent(row: {
+  id: string;
+  intent: string;
+}): Pick<StoredGrant, "intent" | "onlySession"> | null {
+  const intent = intentColumn.readIfIntact(row.intent, row.id);
+  if (!intent) return null;
   const onlySession = intent.only_session;
   return { intent: onlySession ? omit(intent, ["only_session"]) : intent, onlySession };
 }
@@ -61,24 +66,26 @@ const grantsById = preparedSlices((db, slice) =>
     .where("grants.id", "in", slice)
 );
 
+/** A damaged grant counts as absent, and a damaged receipt as none. */
 export async function findGrants(db: Db, ids: string[]): Promise<Map<string, StoredGrant>> {
   const rows = await grantsById(db, uniq(ids));
   const found = rows.map(({ id }) => id);
   const frames = groupBy(await findGrantFrames(db, found), (frame) => frame.grant_id!);
-  return new Map(
-    rows.map((row) => [
-      row.id,
-      {
-        ...readIntent(row.intent),
-        sealed: row.sealed_for ? { sealed_for: row.sealed_for, box: row.sealed_key! } : null,
-        lostStamp: row.lost_stamp,
-        held: row.receipt === null ? null : receiptColumn.read(row.receipt),
-        frames: frames[row.id] ?? [],
-        left: row.app_user_left ?? null,
-        account: row.account_id ? { id: row.account_id, public_key: row.public_key! } : null,
-      },
-    ])
-  );
+  const grants = new Map<string, StoredGrant>();
+  for (const row of rows) {
+    const intact = readIntent(row);
+    if (!intact) continue;
+    grants.set(row.id, {
+      ...intact,
+      sealed: row.sealed_for ? { sealed_for: row.sealed_for, box: row.sealed_key! } : null,
+      lostStamp: row.lost_stamp,
+      held: row.receipt === null ? null : receiptColumn.readIfIntact(row.receipt, row.id),
+      frames: frames[row.id] ?? [],
+      left: row.app_user_left ?? null,
+      account: row.account_id ? { id: row.account_id, public_key: row.public_key! } : null,
+    });
+  }
+  return grants;
 }
 
 /** The grants on a lock that name an address as their app user. */
@@ -89,11 +96,11 @@ export async function findAppUserGrants(
 ): Promise<GrantIntent[]> {
   const rows = await db
     .selectFrom("grants")
-    .select("intent")
+    .select(["id", "intent"])
     .where("invite_email", "=", email)
     .where("lock_id", "=", lockId)
     .execute();
-  return rows.map(({ intent }) => readIntent(intent).intent);
+  return rows.flatMap((row) => readIntent(row)?.intent ?? []);
 }
 
 /** In the order of their ids. */
@@ -105,6 +112,18 @@ export async function grantIdsOfLock(
   const all = db.selectFrom("grants").select("id").where("lock_id", "=", lockId).orderBy("id");
   const rows = await (page ? all.where("id", ">", page.afterId).limit(page.limit) : all).execute();
   return rows.map(({ id }) => id);
+}
+
+export async function lockIdsOfGrants(db: Db, ownerId: string, ids: string[]): Promise<string[]> {
+  const rows = await inSlices(ids, (slice) =>
+    db
+      .selectFrom("grants")
+      .innerJoin("locks", "locks.id", "grants.lock_id")
+      .select("lock_id")
+      .where("locks.owner_id", "=", ownerId)
+      .where("grants.id", "in", slice)
+  );
+  return rows.map(({ lock_id }) => lock_id);
 }
 
 /** The grants, on anyone's locks, that name an address as their app user. */
@@ -134,29 +153,34 @@ export const appUsersGrants = {
   ),
 };
 
-/** A plain insert, so that two accounts which race for one id cannot overwrite each other. */
-export async function insertGrants(db: Db, grants: StoredGrant[]): Promise<void> {
-  await inSlices(grants.map(toRow), (slice) => db.insertInto("grants").values(slice));
-}
-
-export async function updateGrants(db: Db, grants: StoredGrant[]): Promise<void> {
-  await inSlices(grants.map(toRow), (slice) =>
+/** Also replaces a damaged row. Of two accounts that race for one id, the second fails. */
+export async function putGrants(db: Db, grants: StoredGrant[]): Promise<void> {
+  const stored = await inSlices(grants.map(toRow), (slice) =>
     db
       .insertInto("grants")
       .values(slice)
       .onConflict((conflict) =>
-        conflict.column("id").doUpdateSet((eb) => ({
-          person_id: eb.ref("excluded.person_id"),
-          holder_name: eb.ref("excluded.holder_name"),
-          invite_email: eb.ref("excluded.invite_email"),
-          revoked: eb.ref("excluded.revoked"),
-          sealed_for: eb.ref("excluded.sealed_for"),
-          sealed_key: eb.ref("excluded.sealed_key"),
-          intent: eb.ref("excluded.intent"),
-          app_user_left: eb.ref("excluded.app_user_left"),
-        }))
+        conflict
+          .column("id")
+          .doUpdateSet((eb) => ({
+            person_id: eb.ref("excluded.person_id"),
+            holder_name: eb.ref("excluded.holder_name"),
+            invite_email: eb.ref("excluded.invite_email"),
+            revoked: eb.ref("excluded.revoked"),
+            sealed_for: eb.ref("excluded.sealed_for"),
+            sealed_key: eb.ref("excluded.sealed_key"),
+            intent: eb.ref("excluded.intent"),
+            app_user_left: eb.ref("excluded.app_user_left"),
+          }))
+          .whereRef("grants.lock_id", "=", "excluded.lock_id")
       )
+      .returning("id")
   );
+  if (stored.length < grants.length) {
+    throw Object.assign(new Error("A grant's id is taken at another lock"), {
+      code: UNIQUE_VIOLATION,
+    });
+  }
 }
 
 function toRow({ intent, sealed, left, onlySession }: StoredGrant): Insertable<Tables["grants"]> {

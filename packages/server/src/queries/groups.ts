@@ -7,19 +7,19 @@ const recordColumn = jsonColumn("lock_groups.record", groupSchema);
 
 export async function findGroups(db: Db, ids: string[]): Promise<LockGroup[]> {
   const rows = await inSlices(ids, (slice) =>
-    db.selectFrom("lock_groups").select("record").where("id", "in", slice)
+    db.selectFrom("lock_groups").select(["id", "record"]).where("id", "in", slice)
   );
-  return rows.map(({ record }) => recordColumn.read(record));
+  return rows.flatMap(({ id, record }) => recordColumn.readIfIntact(record, id) ?? []);
 }
 
 export async function listLiveGroups(db: Db, ownerId: string): Promise<LockGroup[]> {
   const rows = await db
     .selectFrom("lock_groups")
-    .select("record")
+    .select(["id", "record"])
     .where("owner_id", "=", ownerId)
     .where("deleted", "=", 0)
     .execute();
-  return rows.map(({ record }) => recordColumn.read(record));
+  return rows.flatMap(({ id, record }) => recordColumn.readIfIntact(record, id) ?? []);
 }
 
 export async function insertGroup(db: Db, group: LockGroup): Promise<void> {

@@ -31,6 +31,7 @@ function selectLocks(db: Db) {
         .onRef("lock_groups.owner_id", "=", "locks.owner_id")
     )
     .select([
+      "locks.id",
       "locks.record",
       "report_key",
       "key_ids",
@@ -42,15 +43,22 @@ function selectLocks(db: Db) {
 
 type LockRow = Awaited<ReturnType<ReturnType<typeof selectLocks>["executeTakeFirstOrThrow"]>>;
 
-function fromRow(row: LockRow): StoredLock {
+function fromRow(row: LockRow, record = recordColumn.read(row.record)): StoredLock {
   return {
-    record: recordColumn.read(row.record),
+    record,
     reportKey: row.report_key,
-    keyIds: keyIdsColumn.read(row.key_ids),
+    keyIds: keyIdsColumn.readIfIntact(row.key_ids, row.id) ?? [record.key_id],
     gatewayOnline: row.connection_id !== null,
     online: row.connection_id !== null && row.reached_by === row.connection_id,
     groupDeleted: row.deleted === 1,
   };
+}
+
+function intactLocks(rows: LockRow[]): StoredLock[] {
+  return rows.flatMap((row) => {
+    const record = recordColumn.readIfIntact(row.record, row.id);
+    return record ? [fromRow(row, record)] : [];
+  });
 }
 
 function toLockRow({ record, reportKey, keyIds }: StoredLock): Tables["locks"] {
@@ -76,7 +84,7 @@ export async function findLock(db: Db, id: string): Promise<StoredLock | undefin
 
 export async function findLocks(db: Db, ids: string[]): Promise<Map<string, StoredLock>> {
   const rows = await inSlices(uniq(ids), (slice) => selectLocks(db).where("locks.id", "in", slice));
-  return new Map(rows.map(fromRow).map((lock) => [lock.record.id, lock]));
+  return new Map(intactLocks(rows).map((lock) => [lock.record.id, lock]));
 }
 
 export async function pageOfLocks(
@@ -91,7 +99,7 @@ export async function pageOfLocks(
     .orderBy("locks.id")
     .limit(limit)
     .execute();
-  return rows.map(fromRow);
+  return intactLocks(rows);
 }
 
 export async function lockIdsBy(

@@ -15,7 +15,10 @@ const receiptsOfGrants = preparedSlices((db, ids) =>
 export async function findReceipts(db: Db, grantIds: string[]): Promise<Map<string, Receipt>> {
   const rows = await receiptsOfGrants(db, grantIds);
   return new Map(
-    rows.map((row) => [receiptKey(row.lock_id, row.grant_id), receiptColumn.read(row.receipt)])
+    rows.flatMap(({ lock_id, grant_id, receipt }) => {
+      const held = receiptColumn.readIfIntact(receipt, grant_id);
+      return held ? [[receiptKey(lock_id, grant_id), held] as const] : [];
+    })
   );
 }
 

@@ -1,6 +1,8 @@
 import { CHANGES_PAGE_LIMIT, type Grant } from "@smartlock/domain";
+import { difference } from "es-toolkit";
 import { feedEntriesAfter, feedHead } from "../queries/feed";
 import { findGrants } from "../queries/grants";
+import { listDamagedGrants } from "../rules/damagedRecords";
 import { readFeedRecords } from "../rules/feed";
 import { handOut, isUnsent } from "../rules/handOut";
 import type { Db, FeedKind } from "../storage/tables";
@@ -18,7 +20,7 @@ async function unsentByOthers(db: Db, grants: Grant[], sessionId: string): Promi
 }
 
 export const changeHandlers: Handlers<"changes"> = {
-  changes: ({ store, epoch, clock }, { query, caller }) =>
+  changes: ({ store, epoch, clock, background }, { query, caller }) =>
     handOut(store, () =>
       store.read(async (db) => {
         const head = await feedHead(db, caller.account_id);
@@ -33,6 +35,16 @@ export const changeHandlers: Handlers<"changes"> = {
           page.filter((entry) => entry.kind === kind).map(({ record_id }) => record_id);
         const cursor = page.at(-1)?.seq ?? head;
         const records = await readFeedRecords(db, caller, idsOf, now);
+        const unread = difference(
+          idsOf("grant"),
+          records.grants.map(({ id }) => id)
+        );
+        if (unread.length > 0) {
+          const ownerId = caller.account_id;
+          background.run(() =>
+            store.write(ownerId, (write) => listDamagedGrants(write, ownerId, unread))
+          );
+        }
         return {
           value: { epoch, now, cursor, more, ...records },
           ownerId: caller.account_id,

@@ -13,7 +13,7 @@ import { countFrames } from "../queries/frames";
 import { findGateways } from "../queries/gateways";
 import { findGrants, type StoredGrant } from "../queries/grants";
 import { findGroups } from "../queries/groups";
-import { findLocks } from "../queries/locks";
+import { findLocks, lockIdsBy } from "../queries/locks";
 import { findTransfersBy } from "../queries/transfers";
 import type { Db, FeedKind } from "../storage/tables";
 import { isAllowed, type Caller } from "./authorise";
@@ -45,6 +45,12 @@ export async function readFeedRecords(
     const foundIds = found.map(({ id }) => id);
     return difference(idsOf(kind), foundIds).map((id) => ({ kind, id }));
   }
+  const unread = gone("lock", locks);
+  // A lock whose record is damaged is still the owner's, and their phone may have its only key.
+  const owned = new Set(
+    unread.length > 0 ? await lockIdsBy(db, "owner_id", caller.account_id) : []
+  );
+  const goneLocks = unread.filter(({ id }) => !owned.has(id));
   return {
     account: account ? presentAccount(account) : null,
     locks,
@@ -53,7 +59,7 @@ export async function readFeedRecords(
     gateways,
     transfers: (await findTransfersBy(db, "id", idsOf("transfer"))).map(presentTransfer),
     access,
-    removed: [...gone("lock", locks), ...gone("gateway", gateways), ...gone("access", access)],
+    removed: [...goneLocks, ...gone("gateway", gateways), ...gone("access", access)],
   };
 }
 
@@ -101,7 +107,8 @@ async function readAccess(
     : [];
 
   return grants.flatMap((grant) => {
-    const lock = locks.get(grant.intent.lock_id)!;
+    const lock = locks.get(grant.intent.lock_id);
+    if (!lock) return [];
     const { id, owner_id } = lock.record;
     if (hasEnded(grant) && overLimit.includes(owner_id)) return [];
     const sources = { lock, owner: owners.get(owner_id)!, frameCount: frameCounts.get(id) ?? 0 };

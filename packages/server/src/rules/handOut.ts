@@ -1,4 +1,4 @@
-import { findGrants, updateGrants, type StoredGrant } from "../queries/grants";
+import { findGrants, putGrants, type StoredGrant } from "../queries/grants";
 import type { Store } from "../storage/store";
 
 export interface Handout<T> {
@@ -23,7 +23,7 @@ export async function handOut<T>(store: Store, read: () => Promise<Handout<T>>):
     if (unsentIds.length === 0) return value;
     await store.write(ownerId, async ({ db }) => {
       const grants = [...(await findGrants(db, unsentIds)).values()].filter(isUnsent);
-      await updateGrants(
+      await putGrants(
         db,
         grants.map((grant) => ({ ...grant, onlySession: undefined }))
       );

@@ -2,7 +2,7 @@ import { pruneEarlierValues } from "@smartlock/domain";
 import { isEqual, sumBy, uniq } from "es-toolkit";
 import { currentSealedKey, isFrameNeeded, presentStoredGrant } from "../presenters/grants";
 import { copyPersonToEvents } from "../queries/events";
-import { insertGrants, updateGrants, type StoredGrant } from "../queries/grants";
+import { putGrants, type StoredGrant } from "../queries/grants";
 import type { LockRecord } from "../queries/locks";
 import { addStorageUsed } from "../queries/storageUsed";
 import type { Write } from "../storage/write";
@@ -33,10 +33,10 @@ export async function storeGrants(write: Write, all: GrantChange[]): Promise<voi
         [after.intent, after.sealed, after.onlySession]
       )
   );
-  const added = edited.filter(({ before }) => !before).map(({ after }) => after);
-  const updated = edited.filter(({ before }) => before).map(({ after }) => after);
-  await insertGrants(write.db, added);
-  await updateGrants(write.db, updated);
+  await putGrants(
+    write.db,
+    edited.map(({ after }) => after)
+  );
   if (changes[0])
     await addStorageUsed(write.db, changes[0].lock.owner_id, sumBy(changes, bytesAdded));
 

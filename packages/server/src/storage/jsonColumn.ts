@@ -1,7 +1,13 @@
+import { channel } from "node:diagnostics_channel";
 import type { z } from "zod";
+
+/** Carries a line for the log about each damaged value that was passed over. */
+export const damageReports = channel("smartlock:damaged-record");
 
 export interface JsonColumn<Value> {
   read(text: string): Value;
+  /** Null for a damaged value, so that one row does not fail all that are read with it. */
+  readIfIntact(text: string, rowId: string): Value | null;
   write(value: Value): string;
 }
 
@@ -20,6 +26,19 @@ export function jsonColumn<Value>(name: string, schema: z.ZodType<Value>): JsonC
   }
   return {
     read: (text) => check(JSON.parse(text)),
+    readIfIntact(text, rowId) {
+      try {
+        return check(JSON.parse(text));
+      } catch (error) {
+        // The parser's own message quotes the text, which may name people.
+        const flaw =
+          error instanceof SyntaxError
+            ? `A value of ${name} is not JSON`
+            : (error as Error).message;
+        damageReports.publish(`${flaw} (row ${rowId})`);
+        return null;
+      }
+    },
     write: (value) => JSON.stringify(check(value)),
   };
 }

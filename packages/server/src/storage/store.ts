@@ -7,8 +7,10 @@ import { SharedCommits } from "./sharedCommits";
 import type { Db } from "./tables";
 import { Write } from "./write";
 
+const DEADLOCK = "40P01";
+export const UNIQUE_VIOLATION = "23505";
 /** A deadlock, and two accounts that insert one id at once: the second try sees the winner. */
-const RETRIED_ERRORS = new Set(["40P01", "23505"]);
+const RETRIED_ERRORS = new Set([DEADLOCK, UNIQUE_VIOLATION]);
 const MAX_ATTEMPTS = 4;
 
 /** Work inside a transaction must use the `db` it is given: on SQLite, `store.db` would wait for it. */
