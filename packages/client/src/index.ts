@@ -18,3 +18,4 @@ export type { AccountDeletion } from "./session/deleteAccount";
 export { describeLogGap } from "./select/logGap";
 export { describeBolt, mayBeHeldOpen } from "./views/lockCondition";
 export { doorName } from "./views/doorName";
+export { firstUseBy } from "./views/instantStatus";

@@ -6,6 +6,7 @@ import type { Tone } from "@/themes";
 const ICONS: Record<GrantStatusKind, IconName> = {
   active: "checkmark-circle",
   upcoming: "calendar",
+  instant: "flash",
   paused: "pause-circle",
   locked_down: "shield",
   expired: "hourglass",

@@ -1,3 +1,4 @@
+import { formatPin } from "@smartlock/domain";
 import { useState, type ReactElement } from "react";
 import { copyText, IconButton, LabelledValue, Text } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
@@ -29,7 +30,7 @@ export function MaskedPin({ pin }: { pin: string }): ReactElement {
       }
     >
       <Text variant="code" selectable={revealed} aria-hidden={!revealed}>
-        {revealed ? pin : "•".repeat(pin.length)}
+        {revealed ? formatPin(pin) : "•".repeat(pin.length)}
       </Text>
     </LabelledValue>
   );

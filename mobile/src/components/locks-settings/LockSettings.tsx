@@ -7,6 +7,7 @@ import { ChangeKeyRow } from "./ChangeKeyRow";
 import { GatewayRow } from "./GatewayRow";
 import { HubRows } from "./HubRows";
 import { RemoveLock } from "./RemoveLock";
+import { StayRows } from "./StayRows";
 import { TimeZoneRow } from "./TimeZoneRow";
 
 /** The whole Settings tab of a lock. */
@@ -24,6 +25,7 @@ export function LockSettings({ lockId }: { lockId: string }): ReactElement | nul
             <Divider />
             <TimeZoneRow lock={lock} />
           </Card>
+          <StayRows lock={lock} />
           <Card>
             {!transfer && !lock.hub && (
               <>

@@ -33,6 +33,7 @@ const STATUS_WORDS: Record<GrantStatusKind, [string, Tone]> = {
   unconfirmed: ["Unconfirmed", "warning"],
   waiting: ["Pending sync", "warning"],
   syncing: ["Syncing", "neutral"],
+  instant: ["Instant code", "success"],
   active: ["Active", "success"],
   upcoming: ["Starts later", "success"],
   locked_down: ["Locked down", "warning"],

@@ -11,6 +11,7 @@ export interface GrantOptions {
   from?: string | false;
   to?: string | false;
   weekly?: string[] | false;
+  once?: boolean;
 }
 
 /** A script's unset variable must not turn into access that never ends. */
@@ -26,6 +27,7 @@ export function withGrantOptions(command: Command): Command {
     .option("--contact <contact>", "a phone number or an e-mail address")
     .option("--from <time>", "when access starts, in door time, such as 2027-03-13T15:00", filled)
     .option("--to <time>", "when it ends; a date alone is the end of that day", filled)
+    .option("--once", "the PIN opens one time")
     .option(
       "--weekly <hours>",
       'days and hours, such as "fri 22:00-06:00"; can be repeated',
@@ -48,10 +50,11 @@ export function chosenPin(
 }
 
 /** Only the parts that the options name. */
-export function chosenSchedule({ from, to, weekly }: GrantOptions): Partial<ScheduleDraft> {
+export function chosenSchedule({ from, to, weekly, once }: GrantOptions): Partial<ScheduleDraft> {
   return {
     ...(from !== undefined && { from: given(from) }),
     ...(to !== undefined && { to: given(to) }),
     ...(weekly !== undefined && { weekly: weekly ? weekly.flatMap(parseWeekly) : [] }),
+    ...(once !== undefined && { once }),
   };
 }

@@ -136,6 +136,7 @@ export function addGrantCommands(program: Command): void {
     .option("--no-from", "start at once")
     .option("--no-to", "never end")
     .option("--no-weekly", "allow every hour")
+    .option("--no-once", "allow any number of openings")
     .description("change what the options name, and keep the rest")
     .action(signedIn(edit));
   addForPerson(grants, "pause", "stop a grant until it is resumed", (run, ids) =>

@@ -1,5 +1,11 @@
-import type { AccessView, Client, ClientState, GrantView } from "@smartlock/client";
-import { describeSchedule, type Method } from "@smartlock/domain";
+import {
+  firstUseBy,
+  type AccessView,
+  type Client,
+  type ClientState,
+  type GrantView,
+} from "@smartlock/client";
+import { describeSchedule, formatPin, type Method } from "@smartlock/domain";
 import type { Format } from "./printer";
 import { localZone, recordOf, scheduleRecord } from "./records";
 
@@ -41,6 +47,11 @@ export function grantFormat({
       ...scheduleRecord(grant),
       lock_name: state().locks.get(grant.lock_id)?.name,
       pin: client.grants.pinOf(grant.id),
+      instant: grant.instant !== undefined,
+      ...recordOf({ first_use_by: firstUseBy(grant), used_at: grant.held?.used_at ?? null }, [
+        "first_use_by",
+        "used_at",
+      ]),
       status: grant.status.label,
       status_detail: grant.status.detail,
       notices: grant.notices.map(({ text }) => text),
@@ -54,7 +65,9 @@ export function grantFormat({
         Name: grant.holder_name,
         Contact: grant.contact,
         Methods: grant.methods
-          .map((method) => METHOD_NAMES[method] + (method === "pin" && pin ? ` ${pin}` : ""))
+          .map(
+            (method) => METHOD_NAMES[method] + (method === "pin" && pin ? ` ${formatPin(pin)}` : "")
+          )
           .join(", "),
         Valid: lock && describeSchedule(grant, lock.time_zone, viewerZone),
         Status: grant.status.label,

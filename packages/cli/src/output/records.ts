@@ -1,7 +1,7 @@
 import type { Schedule } from "@smartlock/domain";
 import { mapValues, pick } from "es-toolkit";
 
-const INSTANT_FIELD = /_at$|_since$|^valid_(?:from|to)$/;
+const INSTANT_FIELD = /_at$|_by$|_since$|^valid_(?:from|to)$/;
 
 /** Only the named fields, so that no key material is ever printed, with instants in ISO 8601. */
 export function recordOf<Item extends object>(item: Item, names: readonly (keyof Item)[]): object {

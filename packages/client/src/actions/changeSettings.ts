@@ -1,5 +1,6 @@
 import {
   accept,
+  INSTANT_SETTINGS,
   LOCK_SETTINGS,
   lockCan,
   Refusal,
@@ -28,6 +29,10 @@ export function changeSettings(
           changes[field],
           field
         );
+        // Stamping one of these for nothing would stop instant codes until the lock confirms it.
+        const isInForce =
+          value === lock[field] && lock.settings_held?.[field] === lock.stamps[field];
+        if (isInForce && INSTANT_SETTINGS.some((name) => name === field)) continue;
         lock = withLockField(context, lock, field, value);
       }
       tx.save("lock", lock);

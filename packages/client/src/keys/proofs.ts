@@ -52,11 +52,23 @@ function holds(keys: Key[], proof: string | undefined, prove: (key: Key) => stri
   return key !== undefined && prove(key) === proof;
 }
 
+/**
+ * A reset or a key change can make a lock forget that a one-time PIN was used, so such a grant counts
+ * only under the key that it was made under. A key that this device has yet to fetch is not an old one.
+ */
+export function hasOneTimePinLapsed(keyring: Keyring, lock: Lock, grant: GrantIntent): boolean {
+  if (!grant.once) return false;
+  const madeUnder = grant.proofs.schedule?.split(".")[0] ?? null;
+  return madeUnder !== lock.key_id && keyring.keyById(lock, madeUnder) !== undefined;
+}
+
 const provenGrants = new WeakSet<GrantIntent>();
 
 export function isGrantProven(keyring: Keyring, lock: Lock, grant: GrantIntent): boolean {
   // A revocation can only shut a door.
-  if (grant.revoked || provenGrants.has(grant)) return true;
+  if (grant.revoked) return true;
+  if (hasOneTimePinLapsed(keyring, lock, grant)) return false;
+  if (provenGrants.has(grant)) return true;
   const keys = keyring.keysOf(lock);
   const proven = DOOR_FIELDS.every((field) =>
     grant.stamps[field] === ZERO_STAMP

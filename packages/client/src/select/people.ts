@@ -54,6 +54,7 @@ const STATUS_ORDER: GrantStatusKind[] = [
   "unconfirmed",
   "waiting",
   "syncing",
+  "instant",
   "active",
   "locked_down",
   "upcoming",

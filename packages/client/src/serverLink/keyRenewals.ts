@@ -1,6 +1,7 @@
 import { isReset, type Lock } from "@smartlock/domain";
 import { backoffMs } from "@smartlock/protocol";
 import { renewRecords } from "../rules/afterLostPhone";
+import { revokeLapsedOneTimePins } from "../rules/oneTimePins";
 import { ServerRefusal } from "./api";
 import { changeKey, strandedKey } from "./changeKey";
 import type { ServerContext } from "./context";
@@ -39,6 +40,7 @@ export class KeyRenewals {
         if (!(error instanceof ServerRefusal)) throw error;
       }
     });
+    await revokeLapsedOneTimePins(this.context);
   }
 
   /** Infinity when none is waiting. */

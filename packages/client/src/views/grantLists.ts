@@ -38,6 +38,7 @@ export class GrantLists {
     const moments = views
       .flatMap((view) => [view, ...(view.earlier ?? []).map(({ values }) => values)])
       .flatMap((schedule) => [schedule?.valid_from ?? null, schedule?.valid_to ?? null]);
+    moments.push(...views.flatMap(({ instant }) => instant?.first_use_by ?? []));
     const lockLag = now - lockTimeAt(lock, now);
     if (lockLag > 0) moments.push(...moments.map((at) => at && at + lockLag));
     const list = { views: reuseList(shown, views), drawnAt: now, until: firstAfter(now, moments) };

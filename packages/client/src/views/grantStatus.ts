@@ -8,21 +8,27 @@ import {
   isReset,
   lockdownState,
   stillOpens,
+  unusedCodeObstacle,
   type Grant,
   type Lock,
   type Receipt,
 } from "@smartlock/domain";
 import { STORAGE_FULL } from "../rules/receipts";
+import { instantStatus, usedStatus } from "./instantStatus";
 import type { GrantStatus, GrantStatusKind, LockView, Tone } from "./state";
 import { stillOpensWords } from "./stillOpensWords";
 
 export const SYNC_FAILED = "Sync failed – retry";
+
+const LAPSED = "A one-time PIN ends when its lock is reset or gets a new key.";
 
 export interface GrantSituation {
   grant: Grant;
   lock: Lock;
   held: Receipt | null;
   proven: boolean;
+  /** A one-time PIN from before a key change or a reset. */
+  lapsed: boolean;
   /** The lock is under a key that this device lacks, so what it holds now cannot be read. */
   foreignKey: boolean;
   failed: boolean;
@@ -48,9 +54,11 @@ export function refusalOf({ grant, held }: GrantSituation): Receipt["err"] | nul
 
 export function grantStatus(situation: GrantSituation): GrantStatus {
   const { grant, lock, held, now } = situation;
+  if (held?.used) return usedStatus(held, lock);
   if (isReset(lock)) {
     if (grant.revoked) return status("removed", "neutral", "Removed");
     if (grant.state === "expired") return status("expired", "neutral", "Expired");
+    if (grant.once) return status("revoked", "neutral", "Ended", LAPSED);
     return status(
       "unconfirmed",
       "danger",
@@ -68,7 +76,12 @@ export function grantStatus(situation: GrantSituation): GrantStatus {
     const detail = `The lock's clock is ${describeClockError(lock)}, so this has not ended there.`;
     return { ...status("still_opens", "danger", "Still opens", detail), since: grant.valid_to };
   }
-  if (opening) return undeliveredStatus(situation, stillOpensWords(grant, opening));
+  if (opening) {
+    const confirmed = opening.confirmed || takesUnusedCode(situation);
+    return undeliveredStatus(situation, stillOpensWords(grant, { ...opening, confirmed }));
+  }
+  if (situation.lapsed && !grant.revoked && !held && lock.door_key_id === lock.key_id)
+    return status("revoked", "neutral", "Ended", LAPSED);
   if (situation.foreignKey && !grant.revoked) {
     const detail = "The lock has a key that this device lacks, so this access cannot be checked.";
     return status("unconfirmed", "danger", "Unconfirmed", detail);
@@ -112,11 +125,16 @@ export function grantStatus(situation: GrantSituation): GrantStatus {
   }
   return grant.state === "expired"
     ? status("expired", "neutral", "Expired")
-    : undeliveredStatus(situation, {});
+    : (instantStatus(grant, lock, held, now) ?? undeliveredStatus(situation, {}));
 }
 
-function confirmedStatus({ grant, lock, held, now }: GrantSituation): GrantStatus {
-  if (grant.revoked) return status("removed", "neutral", "Removed");
+/** An instant code needs no receipt for it to be certain that it opens. */
+function takesUnusedCode({ grant: { instant }, lock, held, now }: GrantSituation): boolean {
+  return !!instant && !held && now < instant.first_use_by && !unusedCodeObstacle(instant, lock);
+}
+
+function confirmedStatus({ grant, lock, held, lapsed, now }: GrantSituation): GrantStatus {
+  if (grant.revoked) return status("removed", "neutral", "Removed", lapsed ? LAPSED : null);
   if (grant.state === "expired") return status("expired", "neutral", "Expired");
   if (grant.paused) return status("paused", "neutral", "Paused");
   const lockedDown = lockdownStatus(grant, lock);

@@ -1,7 +1,7 @@
 import { heldBy, presentGrant, type GrantRecord, type Lock } from "@smartlock/domain";
 import { MAX_RETRIES } from "@smartlock/protocol";
 import { pinKeyId } from "../keys/keyring";
-import { isGrantProven } from "../keys/proofs";
+import { hasOneTimePinLapsed, isGrantProven } from "../keys/proofs";
 import { hasFailed } from "../serverLink/retries";
 import type { PendingOp } from "../storage/tables";
 import type { ViewContext } from "./context";
@@ -35,11 +35,13 @@ export function grantView(
 function drawGrant(context: ViewContext, lock: Lock, record: GrantRecord, now: number): GrantView {
   const grant = presentGrant(record, lock, now);
   const op = context.db.tables.grant.entry(record.id)?.op ?? null;
+  const lapsed = hasOneTimePinLapsed(context.keyring, lock, record);
   const situation: GrantSituation = {
     grant,
     lock,
     held: heldBy(lock, record.held),
-    proven: grant.synced || isGrantProven(context.keyring, lock, record),
+    lapsed,
+    proven: grant.synced || lapsed || isGrantProven(context.keyring, lock, record),
     foreignKey:
       lock.door_key_id !== lock.key_id && !context.keyring.keyById(lock, lock.door_key_id),
     failed: hasFailed(op) || deliveryHasFailed(context, lock),

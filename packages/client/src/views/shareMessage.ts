@@ -1,6 +1,7 @@
 import {
   compareNames,
   describeSchedule,
+  formatDoorTime,
   listWithAnd,
   pinMessage,
   Refusal,
@@ -8,6 +9,7 @@ import {
 import { groupBy, uniq } from "es-toolkit";
 import type { ViewContext } from "./context";
 import { doorName } from "./doorName";
+import { firstUseBy } from "./instantStatus";
 import type { ClientState, GrantView } from "./state";
 
 export interface ShareMessage {
@@ -39,13 +41,14 @@ export function shareMessage(
   if (codes.length === 0) throw new Refusal("no_pin", "There is no PIN to share.");
   const lines = Object.values(groupBy(codes, ({ code, window }) => `${code} ${window}`)).map(
     (same) =>
-      pinMessage({ ...same[0]!, lockName: listWithAnd(uniq(same.map(({ lockName }) => lockName))) })
+      pinMessage({
+        ...same[0]!,
+        lockName: listWithAnd(uniq(same.map(({ lockName }) => lockName))),
+      }) + same.map((door) => deadlineAt(context, door, same.length > 1)).join("")
   );
   const text = [...lines, HOW_TO_ENTER].join("\n");
 
-  const notWorking = codes.filter(
-    ({ grant }) => grant.status.kind !== "active" && grant.status.kind !== "upcoming"
-  );
+  const notWorking = codes.filter(({ grant }) => grant.status.tone !== "good");
   if (notWorking.length === 0) return { text, warning: null };
   if (codes.length === 1) return { text, warning: whyNotWorking(notWorking[0]!.grant) };
   const names = notWorking.slice(0, NAMES_IN_WARNING).map(({ lockName }) => lockName);
@@ -53,9 +56,23 @@ export function shareMessage(
   return { text, warning: `This code does not work yet at ${listWithAnd(names)}.` };
 }
 
-function whyNotWorking({ status, state, paused, held, stamps }: GrantView): string {
+/** Typing an instant code at another door does not count, so among several its own is named. */
+function deadlineAt(
+  context: ViewContext,
+  { grant, lockName }: { grant: GrantView; lockName: string },
+  named: boolean
+): string {
+  const deadline = firstUseBy(grant);
+  if (deadline === null) return "";
+  const time = formatDoorTime(deadline, context.ownedLock(grant.lock_id).time_zone, "end");
+  return ` First use it${named ? ` at ${lockName}` : ""} by ${time}.`;
+}
+
+function whyNotWorking(grant: GrantView): string {
+  const { status, state, paused, held, stamps } = grant;
   if (state === "expired") return "This code has expired.";
   if (paused) return "This code is paused.";
+  if (firstUseBy(grant) !== null && status.detail) return status.detail;
   const onLock =
     held?.slot !== undefined && !held.err && !held.suspended && held.stamps?.pin === stamps.pin;
   if (status.kind === "refused" || status.kind === "unconfirmed")

@@ -17,6 +17,8 @@ export type Tone = "good" | "neutral" | "warning" | "danger";
 export type GrantStatusKind =
   | "active"
   | "upcoming"
+  /** An instant code, which the lock takes without having heard of it. */
+  | "instant"
   | "paused"
   | "locked_down"
   | "expired"

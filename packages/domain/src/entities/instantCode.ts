@@ -1,9 +1,12 @@
 /** When a lock can be relied on to take an instant code that it has not heard of. */
-import { isClockWrong, isKnownZone } from "../rules";
+import { ALWAYS, isClockWrong, isKnownZone, type Schedule } from "../rules";
 import { lockCan } from "./capabilities";
-import type { InstantOrigin } from "./grant";
+import type { DoorValues } from "./earlierValues";
+import type { GrantIntent, InstantOrigin } from "./grant";
 import { isReset, type LockIntent, type LockKeys, type LockStatus } from "./lock";
+import { lockdownState } from "./lockdown";
 import type { SettingsField } from "./settings";
+import { ZERO_STAMP } from "./stamp";
 
 type KnownLock = LockIntent & LockKeys & LockStatus;
 
@@ -30,6 +33,8 @@ export function instantCodeObstacle(lock: KnownLock): string | null {
   if (lock.removing) return "The lock is being removed.";
   if (!lockCan(lock, "instant")) return "This lock does not take instant codes.";
   if (!lock.instant_codes) return "Instant codes are switched off in the lock's settings.";
+  if (lockdownState(lock) !== "off")
+    return "The lock is in lockdown, or has not confirmed its end.";
   if (!lock.admin_key_enc) return TRANSFER_OBSTACLE;
   if (lock.door_key_id !== lock.key_id) return "The lock has not confirmed its new key.";
   const waiting = INSTANT_SETTINGS.find((name) => lock.settings_held?.[name] !== lock.stamps[name]);
@@ -41,12 +46,7 @@ export function instantCodeObstacle(lock: KnownLock): string | null {
 }
 
 /** Why a code that has not been typed yet no longer works as issued, or null if it still does. */
-export function unusedCodeObstacle(
-  issued: InstantOrigin,
-  lock: KnownLock,
-  now: number
-): string | null {
-  if (now >= issued.first_use_by) return "The time for its first use has passed.";
+export function unusedCodeObstacle(issued: InstantOrigin, lock: KnownLock): string | null {
   if (lock.key_id !== issued.key_id || lock.door_key_id !== issued.key_id)
     return "The lock's key has been changed.";
   if (!lock.instant_codes) return "Instant codes have been switched off.";
@@ -56,4 +56,16 @@ export function unusedCodeObstacle(
   if (lock.clock_lost) return "The lock has lost its clock.";
   if (isClockWrong(lock)) return "The lock's clock is wrong.";
   return lock.spare_rows === 0 ? "The lock's storage is full." : null;
+}
+
+/** What the lock makes of a grant's instant code. Null once it has confirmed the grant itself. */
+export function issuedValues({
+  instant,
+  earlier,
+}: GrantIntent): (Schedule & Pick<DoorValues, "code_enc">) | null {
+  if (!instant) return null;
+  const [pin, schedule] = ["pin", "schedule"].map(
+    (name) => earlier?.find(({ field, stamp }) => field === name && stamp === ZERO_STAMP)?.values
+  );
+  return pin?.code_enc && schedule ? { ...ALWAYS, ...schedule, code_enc: pin.code_enc } : null;
 }

@@ -17,6 +17,7 @@ const TYPES = [
   { value: "always", label: "Always" },
   { value: "range", label: "Date range" },
   { value: "weekly", label: "Weekly" },
+  { value: "once", label: "Once" },
 ] as const;
 
 interface Props {
@@ -46,15 +47,27 @@ function ReadBack({ value, timeZones }: Pick<Props, "value" | "timeZones">): Rea
 
 export function ScheduleFields({ value, onChange, errors, timeZones }: Props): ReactElement {
   const change = (changes: Partial<ScheduleValues>): void => onChange({ ...value, ...changes });
+  // Dates that are already entered go on limiting the access, unless they are switched off.
+  const hasDates = Boolean(value.from.date || value.to.date);
   return (
     <>
-      <SegmentedControl
+      <SegmentedControl<(typeof TYPES)[number]["value"]>
         label="Schedule"
         options={TYPES}
-        value={value.type}
-        // Dates that are already entered go on limiting the access, unless they are switched off.
-        onChange={(type) => change({ type, dated: Boolean(value.from.date || value.to.date) })}
+        value={value.once ? "once" : value.type}
+        onChange={(type) =>
+          type === "once"
+            ? change({ once: true, type: hasDates ? "range" : "always" })
+            : change({ once: false, type, dated: hasDates })
+        }
       />
+      {value.once && value.type !== "weekly" && (
+        <SwitchRow
+          label="Only between dates"
+          value={value.type === "range"}
+          onChange={(dated) => change({ type: dated ? "range" : "always" })}
+        />
+      )}
       {value.type === "weekly" && (
         <>
           <WeeklyFields hours={value.hours} onChange={(hours) => change({ hours })} />

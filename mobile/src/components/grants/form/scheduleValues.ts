@@ -31,6 +31,7 @@ export interface ScheduleValues {
   hours: Hours[];
   /** Whether the dates also limit a weekly schedule. */
   dated: boolean;
+  once: boolean;
 }
 
 export type ScheduleErrors = Partial<Record<"from" | "to" | "weekly", string>>;
@@ -45,6 +46,7 @@ export const ALWAYS_VALUES: ScheduleValues = {
   to: NO_END,
   hours: [OFFICE_HOURS],
   dated: false,
+  once: false,
 };
 
 function readMoment(text: string | null, open: Moment): Moment {
@@ -73,6 +75,7 @@ export function scheduleValuesOf(schedule: Schedule, timeZone: string): Schedule
     to: readMoment(to, NO_END),
     hours: weekly.length > 0 ? gatherHours(weekly) : ALWAYS_VALUES.hours,
     dated: from !== null || to !== null,
+    once: schedule.once,
   };
 }
 
@@ -87,6 +90,7 @@ export function toDraft(values: ScheduleValues): ScheduleDraft {
     from: usesDates(values) ? writeMoment(values.from, NO_START) : null,
     to: usesDates(values) ? writeMoment(values.to, NO_END) : null,
     weekly: sortBy(windows, ["day", "start", "end"]),
+    once: values.once,
   };
 }
 
