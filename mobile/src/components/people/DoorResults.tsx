@@ -5,22 +5,9 @@ import { router } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
 import { FlatList } from "react-native";
 import { GrantStatusBadge } from "@/components/grants/GrantStatusBadge";
-import {
-  Banner,
-  Button,
-  Column,
-  Divider,
-  ProgressBar,
-  Row,
-  Text,
-  Touchable,
-} from "@/components/ui";
-import { BluetoothOffer } from "@/components/unlock/BluetoothNotice";
-import { useAction } from "@/hooks/useAction";
-import { useClient } from "@/hooks/useClient";
+import { Column, Divider, Row, Text, Touchable } from "@/components/ui";
 import { useTheme } from "@/themes";
-import { countOf } from "@/utils/countOf";
-import { doorProgress, waitingNotes } from "./peopleWords";
+import { DoorProgress } from "./DoorProgress";
 import { usePacedFleet } from "./usePacedFleet";
 
 interface Props {
@@ -38,7 +25,6 @@ interface Props {
 export function DoorResults(props: Props): ReactElement {
   const { grantIds, untouchedIds = [], withHolders, header } = props;
   const { onOpen = (grant) => router.push(`/lock/${grant.lock_id}`) } = props;
-  const client = useClient();
   const { space } = useTheme();
   const { locks, grants: all } = usePacedFleet();
   const wanted = new Set(grantIds);
@@ -51,37 +37,11 @@ export function DoorResults(props: Props): ReactElement {
     awaitsLock
   );
   const grants = [...waiting.sort((a, b) => statusRank(a) - statusRank(b)), ...settled];
-  const { confirmed, total } = doorProgress(grants);
-  const failed = new Set(grants.filter(({ status }) => status.canRetry).map((g) => g.lock_id));
-  const retry = useAction(() => Promise.all([...failed].map((id) => client.locks.retry(id))));
 
   const summary = (
     <Column style={{ paddingBottom: space.sm }}>
       {header}
-      <Column gap="sm" role="status">
-        <Text variant="strong">{`Confirmed by ${confirmed.toLocaleString("en-US")} of ${countOf(total, "lock")}`}</Text>
-        <ProgressBar
-          label="Locks that have confirmed"
-          value={confirmed}
-          max={total}
-          tone={confirmed === total ? "success" : "accent"}
-        />
-      </Column>
-      {waiting.some(({ lock_id }) => locks.get(lock_id)?.unlock.via === null) && (
-        <BluetoothOffer purpose="to send this to the locks near you" />
-      )}
-      {waitingNotes(grants, locks).map((note) => (
-        <Banner key={note.title} {...note} />
-      ))}
-      {failed.size > 0 && (
-        <Button
-          label={`Retry ${countOf(failed.size, "lock")}`}
-          variant="tinted"
-          compact
-          busy={retry.busy}
-          onPress={retry.run}
-        />
-      )}
+      <DoorProgress grants={grants} locks={locks} />
     </Column>
   );
 
