@@ -54,6 +54,7 @@ const PROBLEMS: Record<LockProblem["kind"], [IconName, string]> = {
   refused: ["close-circle", "Change refused"],
   unconfirmed: ["help-circle", "Unconfirmed"],
   unknown_entries: ["help-circle", "Unknown access"],
+  crowded: ["people", "Too many PINs"],
   waiting: ["hourglass", "Changes waiting"],
   clock_lost: ["time", "Clock lost"],
   clock_wrong: ["time", "Clock wrong"],

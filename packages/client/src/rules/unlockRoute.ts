@@ -20,6 +20,11 @@ export function unlockRoute(
   const isWorthTrying = links.connection() === "storage_full" ? hasGateway : lock.online;
   if (isWorthTrying && !offline) return { via: "remote", reason: null };
   const gateway = "gateway_id" in lock ? db.tables.gateway.get(lock.gateway_id ?? "") : undefined;
+  if (gateway?.hub_key_enc) {
+    if (offline)
+      return noRoute("This device is offline, and a Matter lock opens only through its hub.");
+    return noRoute(gateway.online ? "The hub cannot reach the lock." : "The hub is offline.");
+  }
   const gatewayProblem = gateway?.online
     ? "the gateway cannot reach the lock"
     : "the gateway is offline";

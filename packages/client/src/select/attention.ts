@@ -20,6 +20,7 @@ const CONCERN_OF: Record<LockProblem["kind"], Concern> = {
   unconfirmed: "behind",
   unknown_entries: "behind",
   waiting: "behind",
+  crowded: "upkeep",
   clock_lost: "upkeep",
   clock_wrong: "upkeep",
   gateway_offline: "upkeep",

@@ -15,6 +15,7 @@ import {
 } from "@smartlock/domain";
 import { STORAGE_FULL } from "../rules/receipts";
 import { instantStatus, usedStatus } from "./instantStatus";
+import { describeHubWait, PIN_NOT_CLEARED, PIN_REFUSED, unconfirmedTimes } from "./hubWords";
 import type { GrantStatus, GrantStatusKind, LockView, Tone } from "./state";
 import { stillOpensWords } from "./stillOpensWords";
 
@@ -72,6 +73,12 @@ export function grantStatus(situation: GrantSituation): GrantStatus {
     const effect = "Only the lockdown stops this until the lock syncs";
     return undeliveredStatus(situation, { label: "Not ended yet", effect });
   }
+  if (opening && grant.synced && lock.hub && !isClockWrong(lock)) {
+    return {
+      ...status("still_opens", "danger", "May still open", PIN_NOT_CLEARED),
+      since: grant.valid_to,
+    };
+  }
   if (opening && grant.synced) {
     const detail = `The lock's clock is ${describeClockError(lock)}, so this has not ended there.`;
     return { ...status("still_opens", "danger", "Still opens", detail), since: grant.valid_to };
@@ -120,7 +127,7 @@ export function grantStatus(situation: GrantSituation): GrantStatus {
         "refused",
         "danger",
         "PIN already in use",
-        "The lock has this PIN for someone else. Choose another."
+        lock.hub ? PIN_REFUSED : "The lock has this PIN for someone else. Choose another."
       );
   }
   return grant.state === "expired"
@@ -148,6 +155,8 @@ function confirmedStatus({ grant, lock, held, lapsed, now }: GrantSituation): Gr
     const detail = `The lock's clock is ${describeClockError(lock)}, so this starts and ends ${effect}.`;
     return status("unconfirmed", "warning", "Clock wrong", detail);
   }
+  const doubt = unconfirmedTimes(grant, lock, now);
+  if (doubt) return status("unconfirmed", "warning", doubt.label, doubt.detail);
   const hasWorkingTag = held?.credentials?.some((id) => !held.missing?.includes(id));
   if (!grant.code_enc && !grant.invite_email && !hasWorkingTag) {
     return status(
@@ -219,6 +228,7 @@ function effectUntilSync({ grant, held }: GrantSituation): string {
 }
 
 function describeWait({ lock, uploaded }: GrantSituation): string {
+  if (lock.hub) return describeHubWait(lock, uploaded);
   if (!lock.gateway_id) return "Waiting for a phone to come near the lock.";
   if (!uploaded) return "Waiting for this device to be online or near the lock.";
   return lock.online

@@ -11,12 +11,15 @@ import {
 } from "@smartlock/domain";
 import { compact } from "es-toolkit";
 import type { ViewContext } from "./context";
+import { crowdedAhead, hubOutOfReach } from "./hubWords";
 import type { LockProblem, LockView } from "./state";
 
 const LEFT_OPEN_MS = 12 * HOUR_MS;
 
 /** Only toggle mode holds a door open, and the lock is in it until it confirms otherwise. */
 export function mayBeHeldOpen(lock: Lock): boolean {
+  // A Matter lock relocks by a setting of its own, or not at all.
+  if (lock.hub) return true;
   const unconfirmed = unconfirmedSettings(lock, lock.settings_held);
   return lock.toggle_mode || lock.open === true || unconfirmed.includes("toggle_mode");
 }
@@ -51,6 +54,7 @@ export function conditionProblems(
   return compact([
     leftOpen(lock, now),
     outOfReach(context, lock),
+    crowdedAhead(lock, now),
     lowBattery(lock),
     keypadShut(lock, now),
   ]);
@@ -67,6 +71,8 @@ function leftOpen(lock: LockView, now: number): LockProblem | null {
 function outOfReach({ db }: ViewContext, lock: Lock): LockProblem | null {
   const gateway = db.tables.gateway.get(lock.gateway_id ?? "");
   if (!gateway || lock.online) return null;
+  if (lock.hub)
+    return hubOutOfReach(gateway, doorTime(lock, (gateway.online ? lock : gateway).last_seen_at));
   if (gateway.online) {
     const text = `Its gateway cannot reach it. Check its battery and range. Last seen on ${doorTime(lock, lock.last_seen_at)}.`;
     return { kind: "unreachable", tone: "warning", text };

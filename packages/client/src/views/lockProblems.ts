@@ -13,6 +13,7 @@ import { hasFailed } from "../serverLink/retries";
 import type { ViewContext } from "./context";
 import { SYNC_FAILED } from "./grantStatus";
 import { deliveryHasFailed } from "./grantView";
+import { SET_HUB_CLOCK } from "./hubWords";
 import { conditionProblems } from "./lockCondition";
 import { lockdownProblem } from "./lockdownWords";
 import { PROBLEM_KINDS } from "./state";
@@ -94,7 +95,7 @@ export function lockProblems(
       notices.some(({ kind }) => kind === "enrol_again" || kind === "key_changed")
   );
   if (toCheck.length > 0) add("unconfirmed", "warning", `Check the access of ${namesOf(toCheck)}`);
-  const unknown = lock.unknown_entries.length;
+  const unknown = lock.unknown_entries.filter(({ other_app }) => other_app === undefined).length;
   if (unknown > 0)
     add(
       "unknown_entries",
@@ -110,7 +111,11 @@ export function lockProblems(
       context.links.connection() === "offline"
         ? "Or this device's is wrong: go online to check."
         : "To set it, bring this device near the lock while online.";
-    add("clock_wrong", "danger", `Clock ${describeClockError(lock)}. ${remedy}`);
+    add(
+      "clock_wrong",
+      "danger",
+      `Clock ${describeClockError(lock)}. ${lock.hub ? SET_HUB_CLOCK : remedy}`
+    );
   }
   if (lock.clock_lost)
     add("clock_lost", "danger", "Clock lost. Only permanent access opens until the lock syncs.");

@@ -6,6 +6,7 @@ import {
   lockdownState,
   type Lock,
 } from "@smartlock/domain";
+import { describeHubWait } from "./hubWords";
 import type { LockProblem } from "./state";
 
 /** The one wording of a door's lockdown; null if it has none. */
@@ -19,7 +20,10 @@ export function lockdownProblem(lock: Lock): LockProblem | null {
   if (state === "on") {
     const since = formatDoorTime(lock.lockdown_held!.ordered_at, lock.time_zone);
     const text = `Locked down, as ordered on ${since}${isFromElsewhere ? " by another device" : ""}`;
-    return { kind: "lockdown", tone: "warning", text };
+    const limit = lock.hub
+      ? ". Other apps that have this lock, and their PINs, still open it."
+      : "";
+    return { kind: "lockdown", tone: "warning", text: text + limit };
   }
   if (state === "ending" && isReset(lock)) return null;
   return state === "starting"
@@ -38,5 +42,6 @@ export function lockdownProblem(lock: Lock): LockProblem | null {
 function describeWait(lock: Lock): string {
   if (isReset(lock)) return "The lock was reset.";
   if (!lockCan(lock, "lockdown")) return "At its last sync, its firmware had no lockdown.";
+  if (lock.hub) return describeHubWait(lock);
   return lock.online ? "Waiting for the gateway to deliver it." : "Take a phone to the lock.";
 }

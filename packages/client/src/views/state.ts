@@ -86,6 +86,7 @@ export const PROBLEM_KINDS = [
   "refused",
   "unconfirmed",
   "unknown_entries",
+  "crowded",
   "waiting",
   "clock_lost",
   "clock_wrong",
