@@ -156,3 +156,74 @@ describe("an accepted transfer", () => {
     expect(await owner.logs()).toEqual([]);
   });
 });
+
+describe("news of a transfer", () => {
+  const newsOf = (phone) => phone.state.transferNews.map(({ text }) => text).join(" ");
+  const mailOf = (world, phone) =>
+    world.sim.mail
+      .inbox(phone.email)
+      .filter(({ subject }) => /transfer/.test(subject))
+      .map(({ text }) => text);
+
+  it.each([
+    ["a refusal", ({ buyer }, offer) => answer(buyer, "decline", offer), /declined/, /^$/],
+    ["taking it back", ({ owner }, offer) => answer(owner, "cancel", offer), /^$/, /taken back/],
+    ["a lapse", ({ world }) => world.clock.jump(7 * DAY), /ran out/, /ran out/],
+    [
+      "a new key",
+      ({ owner, lock }) => owner.act(({ locks }) => locks.changeKey(lock.id)),
+      /change of key/,
+      /change of key/,
+    ],
+    [
+      "a removal",
+      ({ owner, lock }) => owner.act(({ locks }) => locks.remove(lock.id)),
+      /removing/,
+      /removing/,
+    ],
+  ])("tells the other side of %s, until it is put away", async (_, end, seller, recipient) => {
+    const setting = await forSale();
+    const { owner, buyer, lock, door } = setting;
+    door.set({ in_range: false });
+    await end(setting, await send(owner, buyer, lock));
+    expect(newsOf(owner)).toMatch(seller);
+    expect(newsOf(buyer)).toMatch(recipient);
+    for (const phone of [owner, buyer]) {
+      const ids = phone.state.transferNews.flatMap((news) => news.ids);
+      await phone.act(({ transfers }) => transfers.dismissNews(ids));
+      await phone.launch();
+      expect(phone.state).toMatchObject({ transfers: [], transferNews: [] });
+    }
+  });
+
+  it("is mailed once for many locks: the offer, then its lapse", async () => {
+    const { world, owner, buyer, lock } = await forSale();
+    for (const it of [lock, await owner.pair("Storage B")]) await send(owner, buyer, it);
+    await world.clock.jump(120_000);
+    await world.settle();
+    expect(mailOf(world, buyer)).toEqual([expect.stringContaining("transfer 2 locks to you")]);
+    for (const days of [7, 1]) {
+      await world.clock.jump(days * DAY);
+      await world.settle();
+    }
+    expect(mailOf(world, owner)).toEqual([expect.stringMatching(/2 locks.*not answered/)]);
+    expect(mailOf(world, buyer)).toHaveLength(1);
+  });
+
+  it("tells both sides of a revocation that the seller's phone had not sent", async () => {
+    const { world, owner, buyer, lock, door, ada } = await forSale();
+    const offer = await send(owner, buyer, lock);
+    owner.setOnline(false);
+    owner.radio.setState("off");
+    await revoke(owner, ada);
+    await owner.give(lock, "Ben", { pin: "591837" });
+    await answer(buyer, "accept", offer);
+    owner.setOnline(true);
+    await owner.act((client) => client.sync());
+    expect(newsOf(owner)).toMatch(/for Ada still stands. The new owner has been told.*for Ben/);
+    expect(newsOf(buyer)).toContain("access of Ada at Storage A");
+    await walkUp(world, buyer);
+    await revoke(buyer, ada);
+    expect([newsOf(buyer), door.keypad("482915")]).toEqual(["", false]);
+  });
+});

@@ -2,6 +2,7 @@ import type { Transfer } from "@smartlock/domain";
 import { groupBy, partition } from "es-toolkit";
 import type { ReactElement } from "react";
 import { useClientState } from "@/hooks/useClient";
+import { EndedTransfers } from "./EndedTransfers";
 import { IncomingTransfers } from "./IncomingTransfers";
 import { PendingTransfer } from "./PendingTransfer";
 
@@ -16,6 +17,7 @@ export function OpenTransfers(): ReactElement {
   const [incoming, outgoing] = partition(transfers, ({ to_email }) => to_email === email);
   return (
     <>
+      <EndedTransfers />
       {byParty(incoming, "from_email").map(([sender, offers]) => (
         <IncomingTransfers key={sender} offers={offers} />
       ))}

@@ -5,6 +5,7 @@ import { findLock, grantedLocks } from "../device/find";
 import { signedIn, type Run } from "../device/run";
 import { lockFormat } from "../output/lockFormat";
 import { addPairMatterCommand } from "./matter";
+import { note } from "../output/terminal";
 import { advertisedId, requireRadio, scanFor } from "./scan";
 
 async function list({ state, print }: Run): Promise<void> {
@@ -19,9 +20,9 @@ async function pair(
   { name, group, tz }: { name: string; group?: string; tz?: string }
 ): Promise<void> {
   requireRadio(run);
-  const grouped = group !== undefined && !isUngrouped(group);
+
   const hardware_id = advertisedId(run, typedId);
-  const request = { hardware_id, name, group: grouped ? group : null, time_zone: tz };
+  const request = { hardware_id, name, group, time_zone: tz };
   const id = await run.client.pairing.pair(request);
   await run.sync([id]);
   await run.print.one(lockFormat, findLock(run, id));
@@ -34,8 +35,11 @@ function changing<Args extends unknown[]>(
 ): (this: Command, text: string, ...args: Args) => Promise<void> {
   return signedIn(async (run, text: string, ...args: Args) => {
     const lock = findLock(run, text);
+    const offer = run.state().transfers.find(({ lock_id }) => lock_id === lock.id);
     await change(run, lock, ...args);
     await run.sync(reach === "lock" ? [lock.id] : []);
+    const cancelled = offer && run.state().transferNews.find(({ ids }) => ids.includes(offer.id));
+    if (cancelled) note(cancelled.text);
     const fresh = run.state().locks.get(lock.id);
     if (fresh) return run.print.one(lockFormat, fresh);
     const record = { ...lockFormat.record(lock), removed: true };

@@ -32,8 +32,12 @@ async function send(run: Run, lock: string, email: string): Promise<void> {
   await run.print.one(transferFormat, transfer);
 }
 
-function list({ print, state }: Run): Promise<void> {
-  return print.list(transferFormat, state().transfers, "No transfer is waiting.");
+async function list({ client, print, state }: Run): Promise<void> {
+  for (const { ids, text } of state().transferNews) {
+    note(text);
+    await client.transfers.dismissNews(ids);
+  }
+  await print.list(transferFormat, state().transfers, "No transfer is waiting.");
 }
 
 function answer(
@@ -64,7 +68,10 @@ export function addTransferCommands(program: Command): void {
     .command("send <lock> <email>")
     .description("offer a lock to an account, for 7 days")
     .action(signedIn(send));
-  transfers.command("list").description("list waiting transfers, both ways").action(signedIn(list));
+  transfers
+    .command("list")
+    .description("list waiting transfers, and tell once how others ended")
+    .action(signedIn(list));
   transfers.command("accept <id>").description("become the lock's owner").action(answer("accept"));
   transfers.command("decline <id>").description("turn an offer down").action(answer("decline"));
   transfers.command("cancel <id>").description("take an offer back").action(answer("cancel"));

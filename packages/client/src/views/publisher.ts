@@ -12,6 +12,7 @@ import { conditionChangesAt } from "./lockCondition";
 import { isGone, lockView } from "./lockView";
 import { CopyOnWrite, reuse, reuseList } from "./reuse";
 import type { AccessView, ClientState, GrantView, LockView } from "./state";
+import { transferNews } from "./transferNews";
 
 /** Turns records into what the screens show. It redraws only the locks that something touched. */
 export class Publisher {
@@ -128,6 +129,9 @@ export class Publisher {
         before.transfers,
         transfer.all().filter((item) => isTransferOpen(item, now))
       ),
+      transferNews: before.grantsLoaded
+        ? reuse(before.transferNews, transferNews(context, now))
+        : before.transferNews,
       unfinishedPairings: reuseList(
         before.unfinishedPairings,
         uniqBy(unfinished, (item) => item.hardware_id).map((item) =>

@@ -144,6 +144,15 @@ export interface UnfinishedPairing {
   time_zone: string;
 }
 
+export interface TransferNews {
+  /** For `transfers.dismissNews`. */
+  ids: string[];
+  tone: "neutral" | "danger";
+  text: string;
+  /** The lock to check, if there is one. */
+  lock_id: string | null;
+}
+
 /** A view keeps its identity until something in it changes. */
 export interface ClientState {
   phase: "loading" | "unreadable" | "signed_out" | "ready";
@@ -173,6 +182,7 @@ export interface ClientState {
   gateways: readonly Gateway[];
   /** Open transfers, both ways: incoming ones have the account's address as `to_email`. */
   transfers: readonly Transfer[];
+  transferNews: readonly TransferNews[];
   unfinishedPairings: readonly UnfinishedPairing[];
   /** Changes and lock reports that the server does not have yet. */
   unsent: number;
@@ -195,6 +205,7 @@ export const EMPTY_FLEET = {
   access: [],
   gateways: [],
   transfers: [],
+  transferNews: [],
   unfinishedPairings: [],
   unsent: 0,
 } satisfies Partial<ClientState>;
