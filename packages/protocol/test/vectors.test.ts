@@ -54,6 +54,16 @@ test("the documented digest is the grant's", () => {
   expect(protocol.grantDigest(bytes("next_admin_key"), contents)).toBe(v.digest);
 });
 
+test.each(["stay", "once", "open"])("the documented %s code is what both sides derive", (name) => {
+  const [kind, date, nights, variant] = v[`${name}_text`].split("/");
+  const terms = { kind, day: Date.parse(date) / 86_400_000, nights: Number(nights) };
+  expect(toHex(protocol.derive(bytes("admin_key"), "instant-code"))).toBe(v.instant_key);
+  expect(protocol.deriveInstantCode(bytes("admin_key"), terms, Number(variant))).toEqual({
+    grant: v[`${name}_grant`],
+    code: v[`${name}_code`],
+  });
+});
+
 test("the documented wipe receipt is what a lock signs", () => {
   const header = { serial: 2 ** 32 + 1, pairing: null, key_id: null };
   const lock = { hardwareId: scope, secret: bytes("lock_secret") };

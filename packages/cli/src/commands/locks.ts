@@ -7,6 +7,7 @@ import { lockFormat } from "../output/lockFormat";
 import { addPairMatterCommand } from "./matter";
 import { note } from "../output/terminal";
 import { advertisedId, requireRadio, scanFor } from "./scan";
+import { addStayTimesCommand } from "./stayTimes";
 
 async function list({ state, print }: Run): Promise<void> {
   const own = [...state().locks.values()].sort((a, b) => compareNames(a.name, b.name));
@@ -96,6 +97,16 @@ export function addLockCommands(program: Command): void {
         run.client.locks.removeUnknownEntry(id, entry)
       )
     );
+  locks
+    .command("instant <lock>")
+    .addArgument(new Argument("<mode>").choices(["on", "off"]))
+    .description("whether the lock takes instant codes, which work without a sync")
+    .action(
+      changing("lock", (run, { id }, mode: string) =>
+        run.client.locks.changeSettings([id], { instant_codes: mode === "on" })
+      )
+    );
+  addStayTimesCommand(locks);
   locks
     .command("retry <lock>")
     .description("try a lock's failed changes again")
