@@ -5,6 +5,7 @@ export * from "./views/state";
 export * from "./importing";
 export * from "./select/locks";
 export * from "./select/searchLocks";
+export { createOccupantLookup } from "./select/occupant";
 export { filterByWords } from "./select/searchWords";
 export { describeByGroup } from "./select/describeByGroup";
 export * from "./select/searchPeople";

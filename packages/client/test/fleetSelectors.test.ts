@@ -3,6 +3,7 @@ import { describe, expect, it } from "vitest";
 import { walkingList } from "../src/select/attention";
 import { describeByGroup } from "../src/select/describeByGroup";
 import { createLockOutline } from "../src/select/locks";
+import { createOccupantLookup } from "../src/select/occupant";
 import { createLockSearch } from "../src/select/searchLocks";
 import { filterByWords } from "../src/select/searchWords";
 
@@ -51,6 +52,17 @@ describe("the outline of locks", () => {
     expect(createLockOutline("battery")({ locks, groups: [] })[0].lockIds).toEqual(["C", "B", "A"]);
   });
 
+  it("filters, and follows a lock into and out of the filter", () => {
+    const outline = createLockOutline("name", "nobody");
+    const vacant = (a, b) =>
+      outline({
+        locks: byId(lock("A", "north", { people: a }), lock("B", "harbour", { people: b })),
+        groups,
+      }).map(({ name, lockIds }) => [name, ...lockIds]);
+    expect(vacant(0, 2)).toEqual([["North", "A"]]);
+    expect(vacant(1, 0)).toEqual([["Harbour", "B"]]);
+  });
+
   it("leaves alone what an update does not move", () => {
     const outline = createLockOutline("name");
     const other = lock("Gate", "harbour");
@@ -63,6 +75,28 @@ describe("the outline of locks", () => {
     expect(north).toMatchObject({ troubled: 1, grave: 1 });
     expect(harbour).toBe(first[1]);
   });
+});
+
+it("names a door's tenant, and not the cleaner who has every door", () => {
+  const holder = (name, rest) => ({
+    person_id: name,
+    holder_name: name,
+    status: { kind: "active" },
+    ...rest,
+  });
+  const grants = new Map([
+    ["let", [holder("Abe Cleaner"), holder("Zoe"), holder("Gone", { past: true })]],
+    ["booked", [holder("Abe Cleaner"), holder("Bo", { status: { kind: "upcoming" } })]],
+    ["hall", ["A", "B", "C"].map((name) => holder(name))],
+  ]);
+  const occupantOf = createOccupantLookup();
+  expect(["let", "booked", "hall", "empty"].map((id) => occupantOf(grants, id))).toEqual([
+    "Zoe +1",
+    "Next: Bo",
+    "3 people",
+    null,
+  ]);
+  expect(occupantOf(new Map(grants).set("booked", []), "let")).toBe("Abe Cleaner, Zoe");
 });
 
 describe("search", () => {

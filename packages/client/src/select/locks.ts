@@ -28,8 +28,25 @@ type Fleet = Pick<ClientState, "locks" | "groups">;
 const isTroubled = (lock: LockView): boolean => lock.problems.length > 0;
 const isGrave = (lock: LockView): boolean => lock.problems.some(({ tone }) => tone === "danger");
 
-function keepsItsPlace(was: LockView, now: LockView, sort: LockSort): boolean {
+const FILTERS = {
+  all: () => true,
+  attention: isTroubled,
+  nobody: (lock) => lock.people === 0,
+  battery: (lock) => lock.problems.some(({ kind }) => kind === "battery"),
+  nearby: (lock) => lock.in_range,
+  not_online: (lock) => !lock.online,
+} satisfies Record<string, (lock: LockView) => boolean>;
+
+export type LockFilter = keyof typeof FILTERS;
+
+interface Arrangement {
+  sort: LockSort;
+  isShown: (lock: LockView) => boolean;
+}
+
+function keepsItsPlace(was: LockView, now: LockView, { sort, isShown }: Arrangement): boolean {
   return (
+    isShown(was) === isShown(now) &&
     was.group_id === now.group_id &&
     was.name === now.name &&
     SORT_KEYS[sort](was) === SORT_KEYS[sort](now) &&
@@ -39,13 +56,17 @@ function keepsItsPlace(was: LockView, now: LockView, sort: LockSort): boolean {
 }
 
 /** The groups whose members, order or counts differ between two versions of the fleet. */
-function disturbedGroups(was: Fleet["locks"], now: Fleet["locks"], sort: LockSort): Set<unknown> {
+function disturbedGroups(
+  was: Fleet["locks"],
+  now: Fleet["locks"],
+  arrangement: Arrangement
+): Set<unknown> {
   const disturbed = new Set<string | null>();
   let kept = 0;
   now.forEach((lock, id) => {
     const earlier = was.get(id);
     if (earlier) kept += 1;
-    if (earlier === lock || (earlier && keepsItsPlace(earlier, lock, sort))) return;
+    if (earlier === lock || (earlier && keepsItsPlace(earlier, lock, arrangement))) return;
     disturbed.add(lock.group_id).add((earlier ?? lock).group_id);
   });
   if (kept < was.size) was.forEach((lock, id) => now.has(id) || disturbed.add(lock.group_id));
@@ -67,22 +88,28 @@ function buildSection(group: GroupView | null, locks: LockView[], sort: LockSort
 
 /**
  * Makes a selector of the locks by group, "Ungrouped" last. It holds ids only and returns the same
- * sections until one is disturbed, so that a live update redraws one row and not the list.
+ * sections until one is disturbed, so that a live update redraws one row and not the list. A filter
+ * leaves out the groups in which it finds nothing.
  */
-export function createLockOutline(sort: LockSort): (fleet: Fleet) => readonly LockSection[] {
+export function createLockOutline(
+  sort: LockSort,
+  filter: LockFilter = "all"
+): (fleet: Fleet) => readonly LockSection[] {
+  const isShown = FILTERS[filter];
   let seen: Fleet = { locks: new Map(), groups: [] };
   let sections: readonly LockSection[] = [];
 
   return ({ locks, groups }) => {
     if (locks === seen.locks && groups === seen.groups) return sections;
-    const disturbed = disturbedGroups(seen.locks, locks, sort);
+    const disturbed = disturbedGroups(seen.locks, locks, { sort, isShown });
     const regrouped = groups !== seen.groups;
     seen = { locks, groups };
     if (disturbed.size === 0 && !regrouped) return sections;
 
     const earlier = new Map(sections.map((section) => [section.groupId, section]));
-    const members = groupBy([...locks.values()], (lock) => lock.group_id ?? "");
-    sections = [...groups, ...(members[""] ? [null] : [])].map((group) => {
+    const members = groupBy([...locks.values()].filter(isShown), (lock) => lock.group_id ?? "");
+    const listed = groups.filter(({ id }) => filter === "all" || members[id]);
+    sections = [...listed, ...(members[""] ? [null] : [])].map((group) => {
       const id = group?.id ?? null;
       const section = earlier.get(id);
       const intact = section?.name === (group?.name ?? UNGROUPED) && !disturbed.has(id);
@@ -90,6 +117,11 @@ export function createLockOutline(sort: LockSort): (fleet: Fleet) => readonly Lo
     });
     return sections;
   };
+}
+
+export function countTroubled({ locks }: Fleet): Pick<LockSection, "troubled" | "grave"> {
+  const troubled = [...locks.values()].filter(isTroubled);
+  return { troubled: troubled.length, grave: troubled.filter(isGrave).length };
 }
 
 export function lockByHardwareId(locks: Fleet["locks"], hardwareId: string): LockView | undefined {
