@@ -45,8 +45,9 @@ it("wipes through a gateway with the phone off, and pairs again only after the b
 
 it("learns of a wipe whose reply was lost", async () => {
   const { world, owner, lock, door } = await inUse();
-  const faults = ["disconnect_after"];
-  owner.radio.fault = () => faults.shift() ?? "disconnect";
+  // The first message reads the log.
+  const faults = [null, "disconnect_after"];
+  owner.radio.fault = () => (faults.length > 0 ? faults.shift() : "disconnect");
   await remove(owner, lock);
   expect(door.snapshot().paired).toBe(false);
   expect(problemsOf(owner, lock)).toContain("removing");

@@ -96,9 +96,12 @@ export class LockVisit<P extends Parcel> {
   /** Delivers all that is due and reads all that is new. `shouldYield` lets an unlock go first. */
   async deliverAll(shouldYield: () => boolean = () => false): Promise<void> {
     while (!shouldYield()) {
-      const batch = await this.nextBatch(Infinity);
-      const clock = this.clockCorrection();
       const allRead = this.last && (!this.isOurs() || (this.last.cursor && !this.last.more));
+      // A wipe erases the lock's log, so that is read first.
+      const batch = (await this.nextBatch(Infinity)).filter(
+        ({ kind }) => allRead || kind !== "wipe"
+      );
+      const clock = this.clockCorrection();
       if (batch.length === 0 && !clock && allRead) return;
       await this.roundTrip(batch, clock ? [clock] : [], true);
     }

@@ -101,6 +101,23 @@ describe.each(ENGINES)("logs on %s", (engine) => {
     expect(await allPages(owner, { person_id })).toEqual([ada]);
   });
 
+  it("keeps a forgotten lock's events and names, for its owner alone", async () => {
+    const { backend, owner, door, open } = await setUp();
+    open(2);
+    await door.visit();
+    const before = await allPages(owner);
+    await owner.call("forgetLock", { id: door.id });
+    expect(before).toMatchObject([{ holder_name: "Ada" }, { holder_name: "Ada" }]);
+    expect(await allPages(owner)).toEqual(before);
+    expect(await allPages(owner, { lock_id: door.id })).toEqual(before);
+    expect(await allPages(owner, { group_id: randomUUID() })).toEqual([]);
+    expect((await owner.call("listRemovedLocks")).items).toMatchObject([{ id: door.id }]);
+
+    const other = await backend.signUp();
+    expect(await other.outcome("listLogs", { query: { lock_id: door.id } })).toBe("404 not_found");
+    expect((await other.call("listRemovedLocks")).items).toEqual([]);
+  });
+
   it("pages any filter exactly as the app filters and orders", async () => {
     const site = await setUp();
     const { events, locks, people } = await fill(site, 300);

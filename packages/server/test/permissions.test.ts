@@ -55,6 +55,7 @@ const OUTCOMES = {
   reserveInstantCodes: { owner: "409 no_instant_code" },
   saveGroup: OWNER_ONLY,
   listLogs: OWNER_ONLY,
+  listRemovedLocks: OWN_RECORDS,
   addGateway: OWNER_ONLY,
   linkLocks: OWNER_ONLY,
   removeGateway: OWNER_ONLY,
@@ -81,6 +82,7 @@ const TOKEN_ALONE_READS = [
   "listFrames",
   "listGroups",
   "listLogs",
+  "listRemovedLocks",
   "changes",
 ];
 const TOKEN_ALONE_WRITES = ["signOut", "uploadReports"];

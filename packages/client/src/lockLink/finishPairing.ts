@@ -93,6 +93,7 @@ function pairedLock(
     unknown_entries: [],
     settings_parked: false,
     delivery_failed: false,
+    log_gaps: known?.log_gaps ?? [],
     created_at: known?.created_at ?? candidate.created_at,
   };
   tx.save("lock", lock, "pair");

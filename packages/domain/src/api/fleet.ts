@@ -17,6 +17,7 @@ import {
   lockSchema,
   logFilterSchema,
   MAX_UNSENT_GRANTS,
+  removedLockSchema,
   transferSchema,
 } from "../entities";
 import { emailSchema, lockNameSchema } from "../rules";
@@ -72,8 +73,22 @@ export const fleetRoutes = {
     method: "GET",
     path: "/logs",
     summary: "List the events of the account's locks, newest first",
-    query: logFilterSchema.extend(pageQuerySchema.shape),
+    query: logFilterSchema.extend({
+      ...pageQuerySchema.shape,
+      /** Several are joined by commas, since the app shows groups with one name as one. */
+      group_id: z
+        .string()
+        .regex(/^[0-9a-f-]{36}(,[0-9a-f-]{36}){0,49}$/)
+        .optional(),
+    }),
     reply: pageSchema(accessEventSchema),
+  },
+  listRemovedLocks: {
+    method: "GET",
+    path: "/removed-locks",
+    summary: "List the removed and forgotten locks whose events are still in the log",
+    query: pageQuerySchema,
+    reply: pageSchema(removedLockSchema),
   },
   addGateway: {
     method: "POST",

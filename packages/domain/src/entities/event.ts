@@ -2,6 +2,8 @@ import { z } from "zod";
 import { DENIAL_REASONS } from "../rules";
 import { counterSchema, idSchema, instantSchema } from "./fields";
 
+export * from "./logHistory";
+
 export const eventMethodSchema = z.enum([
   "pin",
   "nfc",
@@ -57,6 +59,8 @@ export function describeBoltMove({ open }: AccessEvent): string | null {
 
 export const logFilterSchema = z.object({
   lock_id: idSchema.optional(),
+  /** The locks that are in the group now, or were when they were removed. */
+  group_id: idSchema.optional(),
   person_id: idSchema.optional(),
   method: eventMethodSchema.optional(),
   result: eventResultSchema.optional(),
@@ -67,11 +71,24 @@ export const logFilterSchema = z.object({
 });
 export type LogFilter = z.infer<typeof logFilterSchema>;
 
-export function matchesLogFilter(event: AccessEvent, filter: LogFilter): boolean {
-  const { from = 0, to = Infinity, ...exact } = filter;
+/** A denied PIN is a wrong one too. */
+export function methodsMatching({ method, result }: LogFilter): readonly EventMethod[] {
+  if (!method) return eventMethodSchema.options;
+  return method === "pin" && result === "denied" ? ["pin", "keypad_invalid"] : [method];
+}
+
+/** `groupId` is the group of the event's lock. */
+export function matchesLogFilter(
+  event: AccessEvent,
+  filter: LogFilter,
+  groupId?: string | null
+): boolean {
+  const { from = 0, to = Infinity, group_id = groupId, method: _, ...exact } = filter;
   return (
     event.occurred_at >= from &&
     event.occurred_at < to &&
+    group_id === groupId &&
+    methodsMatching(filter).includes(event.method) &&
     (Object.keys(exact) as (keyof typeof exact)[]).every(
       (key) => exact[key] === undefined || exact[key] === event[key]
     )

@@ -14,6 +14,7 @@ import {
 } from "./fields";
 import { hubStatusSchema } from "./hub";
 import { heldLockdownSchema } from "./lockdown";
+import { logGapSchema } from "./logHistory";
 import { receiptSchema } from "./receipt";
 import {
   heldSettingsSchema,
@@ -125,6 +126,7 @@ export const lockSchema = z.object({
   settings_parked: z.boolean(),
   /** The gateway has used up its retries on this lock. */
   delivery_failed: z.boolean(),
+  log_gaps: z.array(logGapSchema).default([]),
   created_at: instantSchema,
 });
 export type Lock = z.infer<typeof lockSchema>;

@@ -11,6 +11,8 @@ export function remainingGateways(db: Db, accountId: string): Promise<GatewayRow
  * for its address is no address, so nothing can sign in to it or be sent to it.
  */
 export async function eraseAccount(db: Db, { id, email }: AccountRow): Promise<void> {
+  await db.deleteFrom("events").where("owner_id", "=", id).execute();
+  await db.deleteFrom("removed_locks").where("owner_id", "=", id).execute();
   await db.deleteFrom("lock_groups").where("owner_id", "=", id).execute();
   await db.deleteFrom("invites").where("owner_id", "=", id).execute();
   await db.deleteFrom("blocks").where("owner_id", "=", id).execute();

@@ -6,8 +6,11 @@ import { inSlices } from "../storage/write";
 export type EventRow = Tables["events"] & { holder_name: string | null };
 
 /** The holder's present name, for a query on `events`. */
-export const holderName = sql<string | null>`(
-  select holder_name from grants where grants.id = events.grant_id and grants.lock_id = events.lock_id
+export const holderName = sql<string | null>`coalesce(
+  (select holder_name from grants
+    where grants.id = events.grant_id and grants.lock_id = events.lock_id),
+  (select holder_name from removed_holders as kept
+    where kept.grant_id = events.grant_id and kept.lock_id = events.lock_id)
 )`.as("holder_name");
 
 export function findEvents(db: Db, lock: Owned, seqs: number[]): Promise<EventRow[]> {

@@ -171,7 +171,7 @@ export function setReachedBy(
     .execute();
 }
 
-/** Its grants, receipts, frames and events go with it. */
+/** Its grants, receipts and frames go with it. Its events stay. */
 export async function deleteLockRow(db: Db, id: string): Promise<void> {
   await db.deleteFrom("locks").where("id", "=", id).execute();
 }

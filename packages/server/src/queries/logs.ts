@@ -1,4 +1,4 @@
-import { eventMethodSchema, eventResultSchema, type LogFilter } from "@smartlock/domain";
+import { eventResultSchema, methodsMatching, type LogFilter } from "@smartlock/domain";
 import { sql, type RawBuilder } from "kysely";
 import { holderName, type EventRow } from "./events";
 
@@ -8,7 +8,7 @@ const NEWEST_FIRST = sql`order by occurred_at desc, seq desc, id desc`;
 
 /**
  * Each log index runs (scope, method, result, time). The query walks it once for every method and
- * result that the filter allows, and merges the walks. So four indexes serve all sixteen
+ * result that the filter allows, and merges the walks. So four indexes serve all
  * combinations of filters, and no row is read that does not match.
  */
 export function logQuery(
@@ -17,8 +17,11 @@ export function logQuery(
   key: PageKey | undefined,
   limit: number
 ): RawBuilder<EventRow> {
-  const { lock_id, person_id, from, to } = filter;
-  const conditions = [lock_id ? sql`lock_id = ${lock_id}` : sql`owner_id = ${ownerId}`];
+  const { lock_id, group_id, person_id, from, to } = filter;
+  const conditions: RawBuilder<unknown>[] = [];
+  if (lock_id) conditions.push(sql`lock_id = ${lock_id}`);
+  if (group_id) conditions.push(sql`lock_id in (${locksOfGroup(ownerId, group_id)})`);
+  if (!lock_id && !group_id) conditions.push(sql`owner_id = ${ownerId}`);
   if (person_id) conditions.push(sql`person_id = ${person_id}`);
   if (from !== undefined) conditions.push(sql`occurred_at >= ${from}`);
   // Only the tighter of the two upper bounds, because SQLite seeks by just one.
@@ -28,7 +31,7 @@ export function logQuery(
     conditions.push(sql`occurred_at < ${to}`);
   }
 
-  const methods = filter.method ? [filter.method] : eventMethodSchema.options;
+  const methods = methodsMatching(filter);
   const results = filter.result ? [filter.result] : eventResultSchema.options;
   const walks = methods.flatMap((method) =>
     results.map(
@@ -41,4 +44,10 @@ export function logQuery(
   return sql<EventRow>`select events.*, ${holderName} from (
     select * from (${sql.join(walks, sql` union all `)}) as walks ${NEWEST_FIRST} limit ${limit}
   ) as events ${NEWEST_FIRST}`;
+}
+
+function locksOfGroup(ownerId: string, groupIds: string): RawBuilder<unknown> {
+  const isMember = sql`owner_id = ${ownerId} and group_id in (${sql.join(groupIds.split(","))})`;
+  return sql`select id from locks where ${isMember}
+    union all select id from removed_locks where ${isMember}`;
 }

@@ -76,6 +76,7 @@ async function addLock(write: Write, ownerId: string, pairing: Pairing): Promise
       unknown_entries: [],
       settings_parked: false,
       delivery_failed: false,
+      log_gaps: [],
     },
     reportKey: report_key,
     keyIds: [pairing.key_id],

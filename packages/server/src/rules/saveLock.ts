@@ -2,6 +2,7 @@ import {
   covers,
   DAY_MS,
   isReset,
+  logGapsAfter,
   settingsOutstanding,
   settingsVersion,
   SHARED_SETTINGS,
@@ -21,6 +22,7 @@ import {
   type LockRecord,
   type StoredLock,
 } from "../queries/locks";
+import { keepNamesForLog } from "../queries/removedLocks";
 import { addTombstone } from "../queries/tombstones";
 import type { Write } from "../storage/write";
 import { announce } from "./announce";
@@ -43,7 +45,7 @@ export async function saveLock(
   frame?: StoredFrame
 ): Promise<StoredLock> {
   if (wanted.record.removing && isReset(wanted.record)) {
-    await deleteLock(write, before.record);
+    await deleteLock(write, wanted.record);
     return wanted;
   }
   const { after, framesChanged } = await reconcileLockFrames(write, wanted, frame);
@@ -91,6 +93,12 @@ export async function deleteLock(write: Write, lock: LockRecord): Promise<void> 
   await detachFromOwner(write, lock);
   await cancelTransfers(write, "lock_id", lock.id, "removal");
   await announce(write, { type: "lockIdentity", lockIds: [lock.id] });
+  const unreadableFrom = (isReset(lock) && lock.last_seen_at) || write.now;
+  await keepNamesForLog(write.db, lock.owner_id, {
+    ...pick(lock, ["id", "hardware_id", "name", "group_id", "time_zone"]),
+    log_gaps: logGapsAfter(lock, "removed", unreadableFrom),
+    removed_at: write.now,
+  });
   await deleteLockRow(write.db, lock.id);
   await addTombstone(write.db, { kind: "lock", id: lock.id });
 }

@@ -87,6 +87,7 @@ export async function busySite(engine, options) {
     },
     changes: { query: { since: 0, epoch: "another" } },
     listGroups: {},
+    listRemovedLocks: {},
     saveGroup: { body: { ...group, deleted: true } },
     listLogs: { query: { lock_id: id, from: 0, method: "pin", after: `9_9_${randomUUID()}` } },
     addGateway: { body: { ...gateway.body, name: "Porch" } },

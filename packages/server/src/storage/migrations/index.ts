@@ -7,6 +7,7 @@ import { accountKeys } from "./006-account-keys";
 import { hubs } from "./007-hubs";
 import { instantCodes } from "./008-instant-codes";
 import { transferNews } from "./009-transfer-news";
+import { removedLocks } from "./010-removed-locks";
 import type { MigrationStep } from "./step";
 
 /** Applied in the order of their names. Never edit or rename a released step: add the next one. */
@@ -20,4 +21,5 @@ export const MIGRATIONS: Record<string, MigrationStep> = {
   "007-hubs": hubs,
   "008-instant-codes": instantCodes,
   "009-transfer-news": transferNews,
+  "010-removed-locks": removedLocks,
 };
