@@ -1,4 +1,4 @@
-// Packs the built project, installs the file outside the checkout, and runs both servers from it.
+// Packs the built project, installs the file outside the checkout, and runs the servers and hub from it.
 import assert from "node:assert/strict";
 import { spawn } from "node:child_process";
 import { once } from "node:events";
@@ -28,9 +28,10 @@ async function install(folder) {
   assert.deepEqual(appLibraries, [], "The installed package depends on the app's libraries");
 }
 
-async function whileRunning(folder, command, check) {
-  const env = { ...process.env, DATABASE_URL: "", SMARTLOCK_WEB_ROOT: "" };
-  const child = spawn(join(folder, "node_modules/.bin/smartlock"), [command, "--port", "0"], {
+/** `check` gets the first line that the command prints. */
+async function whileRunning(folder, args, check, settings = {}) {
+  const env = { ...process.env, DATABASE_URL: "", SMARTLOCK_WEB_ROOT: "", ...settings };
+  const child = spawn(join(folder, "node_modules/.bin/smartlock"), args, {
     cwd: folder,
     env,
     stdio: ["ignore", "pipe", "inherit"],
@@ -38,28 +39,43 @@ async function whileRunning(folder, command, check) {
   const exited = once(child, "exit");
   try {
     const [line] = await Promise.race([once(createInterface(child.stdout), "line"), exited]);
+    await check(String(line));
+  } finally {
+    child.kill();
+  }
+  assert.deepEqual(await exited, [0, null]);
+  console.log(`ok: smartlock ${args[0]} runs from the installed package`);
+}
+
+function whileServing(folder, command, check) {
+  return whileRunning(folder, [command, "--port", "0"], async (line) => {
     const url = /http:\S+/.exec(line)?.[0];
     assert(url, `smartlock ${command} did not start`);
     const get = (path) => fetch(url + path);
     assert.equal((await get("/api/health")).status, 200);
     const script = /<script src="([^"]+)"/.exec(await (await get("/")).text())?.[1];
     assert.match(await (await get(script)).text(), /No locks yet/);
-    await check(get);
-  } finally {
-    child.kill();
-  }
-  assert.deepEqual(await exited, [0, null]);
-  console.log(`ok: smartlock ${command} runs from the installed package`);
+    await check(get, url);
+  });
+}
+
+/** A hub without locks opens no Matter socket. The demo's hub runs Matter, in memory. */
+async function checkHub(folder, url) {
+  const endsWithCode = (line) => assert.match(line, / (\w{4}-){5}\w{4}$/);
+  await whileRunning(folder, ["hub"], endsWithCode, { SMARTLOCK_SERVER: url });
+  const added = await fetch(`${url}/sim/matter-locks`, { method: "POST" });
+  assert.match((await added.json()).pairing_code, /^\d{11}$/);
 }
 
 const folder = fs.mkdtempSync(join(tmpdir(), "smartlock-package-"));
 try {
   await install(folder);
-  await whileRunning(folder, "demo", async (get) => {
+  await whileServing(folder, "demo", async (get, url) => {
     assert.equal((await get("/sim")).status, 200);
     assert((await (await get("/sim/locks")).json()).some(({ paired }) => paired));
+    await checkHub(folder, url);
   });
-  await whileRunning(folder, "serve", async (get) => assert.equal((await get("/sim")).status, 404));
+  await whileServing(folder, "serve", async (get) => assert.equal((await get("/sim")).status, 404));
 } finally {
   fs.rmSync(folder, { recursive: true, force: true });
 }

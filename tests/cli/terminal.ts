@@ -32,7 +32,7 @@ export function setUpCommand(bundleOptions?: { withLibraries: boolean }) {
 export const newFolder = () => mkdtempSync(join(scratch, "folder-"));
 
 /** Starts `smartlock` with these settings and no others. */
-function launch(args: string[], settings = {}) {
+export function launch(args: string[], settings = {}) {
   const child = spawn(process.execPath, [join(build, "smartlock.js"), ...args], {
     cwd: scratch,
     env: { PATH: process.env.PATH, HOME: scratch, TZ: "UTC", ...settings },
