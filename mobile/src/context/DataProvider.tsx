@@ -15,6 +15,7 @@ import { useServerAddress } from "@/hooks/useServerAddress";
 import { reportError, setCrashAccount } from "@/platform/crashReports";
 import { clearNotices } from "@/platform/notifications";
 import { openClient } from "@/platform/openClient";
+import { useOverlays } from "@/stores/overlayStore";
 
 /** One client stops writing before the next one reads. */
 let previousStopped: Promise<unknown> = Promise.resolve();
@@ -83,7 +84,9 @@ function SessionGate({ onRetry, children }: Omit<Props, "server">): ReactNode {
   useEffect(() => setCrashAccount(accountId), [accountId]);
 
   useEffect(() => {
-    if (phase === "signed_out") clearNotices().catch(reportError);
+    if (phase !== "signed_out") return;
+    useOverlays.getState().question?.answer(false);
+    clearNotices().catch(reportError);
   }, [phase]);
 
   if (phase === "loading") return <Starting />;

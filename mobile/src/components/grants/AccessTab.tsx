@@ -34,9 +34,10 @@ interface Props {
   lockId: string;
   /** The lock's summary, which scrolls with the list. */
   header?: ReactNode;
+  footer?: ReactElement;
 }
 
-export function AccessTab({ lockId, header }: Props): ReactElement {
+export function AccessTab({ lockId, header, footer }: Props): ReactElement {
   const { radius, shadow, size, space } = useTheme();
   const router = useRouter();
   const list = useRef<FlashListRef<AccessRow>>(null);
@@ -127,6 +128,7 @@ export function AccessTab({ lockId, header }: Props): ReactElement {
           showsVerticalScrollIndicator={false}
           contentContainerStyle={{ paddingBottom: size.fabClearance }}
           ListEmptyComponent={<Loading label="Loading people…" />}
+          ListFooterComponent={footer}
           ListHeaderComponent={
             <Column style={{ paddingTop: space.lg, paddingBottom: space.md }}>
               {header}

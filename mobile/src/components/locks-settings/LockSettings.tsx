@@ -10,8 +10,13 @@ import { RemoveLock } from "./RemoveLock";
 import { StayRows } from "./StayRows";
 import { TimeZoneRow } from "./TimeZoneRow";
 
+interface Props {
+  lockId: string;
+  about: ReactElement;
+}
+
 /** The whole Settings tab of a lock. */
-export function LockSettings({ lockId }: { lockId: string }): ReactElement | null {
+export function LockSettings({ lockId, about }: Props): ReactElement | null {
   const lock = useClientState(({ locks }) => locks.get(lockId));
   const transfer = useClientState(({ transfers }) => transfers.find((t) => t.lock_id === lockId));
   if (!lock) return null;
@@ -20,6 +25,7 @@ export function LockSettings({ lockId }: { lockId: string }): ReactElement | nul
       {transfer && <PendingTransfer offers={[transfer]} />}
       {!lock.removing && (
         <>
+          {about}
           <Card>
             {lock.hub ? <HubRows lock={lock} status={lock.hub} /> : <GatewayRow lock={lock} />}
             <Divider />

@@ -1,37 +1,59 @@
+import { countTroubled } from "@smartlock/client";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { Button, IconButton } from "@/components/ui";
-import { useTightLayout } from "@/hooks/useLayout";
+import { Icon, IconButton, Text, Touchable } from "@/components/ui";
+import { useClientState } from "@/hooks/useClient";
+import { useTheme } from "@/themes";
+import { needAttention } from "./wording";
 
-const SETTINGS = {
-  label: "Settings",
-  icon: "settings-outline",
-  onPress: (): void => router.push("/settings"),
-} as const;
-
-interface FleetProps {
-  allClosed: boolean;
-  /** Left out when there are no groups to fold. */
-  onToggleGroups?: () => void;
-}
-
-export function FleetButtons({ allClosed, onToggleGroups }: FleetProps): ReactElement {
-  const tight = useTightLayout();
+export function FleetButtons(): ReactElement {
+  const hasAny = useClientState(({ locks, groups }) => locks.size + groups.length > 0);
   return (
     <>
-      {onToggleGroups && (
+      <AttentionButton />
+      {hasAny && (
         <IconButton
-          icon={allClosed ? "chevron-expand" : "chevron-collapse"}
-          label={allClosed ? "Expand all groups" : "Collapse all groups"}
+          icon="folder-outline"
+          label="Groups"
           outlined
-          onPress={onToggleGroups}
+          onPress={() => router.push("/groups")}
         />
       )}
-      {tight ? (
-        <IconButton {...SETTINGS} outlined />
-      ) : (
-        <Button {...SETTINGS} variant="outline" compact />
-      )}
+      <IconButton
+        icon="settings-outline"
+        label="Settings"
+        outlined
+        onPress={() => router.push("/settings")}
+      />
     </>
+  );
+}
+
+/** In the header, so that the list does not jump as problems come and go. */
+function AttentionButton(): ReactElement | null {
+  const { radius, space, tones } = useTheme();
+  const { troubled, grave } = useClientState(countTroubled);
+  const tone = grave > 0 ? "danger" : "warning";
+  if (troubled === 0) return null;
+  return (
+    <Touchable
+      onPress={() => router.push("/attention")}
+      aria-label={needAttention(troubled)}
+      style={{
+        flexDirection: "row",
+        alignItems: "center",
+        gap: space.xs,
+        paddingHorizontal: space.sm,
+        borderRadius: radius.control,
+        borderWidth: 1,
+        borderColor: tones[tone].edge,
+        backgroundColor: tones[tone].tint,
+      }}
+    >
+      <Icon name={grave > 0 ? "alert-circle" : "warning"} tone={tone} />
+      <Text variant="label" maxFontSizeMultiplier={1.3}>
+        {String(troubled)}
+      </Text>
+    </Touchable>
   );
 }

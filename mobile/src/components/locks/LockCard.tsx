@@ -1,4 +1,4 @@
-import { describeBolt, mayBeHeldOpen } from "@smartlock/client";
+import { createOccupantLookup, describeBolt, mayBeHeldOpen } from "@smartlock/client";
 import { UNGROUPED } from "@smartlock/domain";
 import { uniqBy } from "es-toolkit";
 import type { ReactElement } from "react";
@@ -11,6 +11,9 @@ import { batteryReading, boltIcon, gatewayReading, problemReading, type Reading 
 
 const NEARBY: Reading = { icon: "bluetooth", label: "Nearby", tone: "accent" };
 const TOGGLE_MODE: Reading = { icon: "toggle", label: "Toggle mode", tone: "accent" };
+
+const BADGE_SIZE = 40;
+const occupantOf = createOccupantLookup();
 
 interface Props {
   lockId: string;
@@ -26,20 +29,22 @@ interface Props {
 /** Follows its own lock, so that a live update redraws this row alone. */
 export function LockCard({
   lockId,
-  person,
+  person: foundPerson,
   selected,
   highlighted,
   onPress,
   onLongPress,
 }: Props): ReactElement | null {
-  const { size, space } = useTheme();
+  const { space } = useTheme();
   const client = useClient();
   const lock = useClientState((state) => state.locks.get(lockId));
+  const person = useClientState(({ grants }) => foundPerson ?? occupantOf(grants, lockId));
   if (!lock) return null;
 
   const group = lock.group ?? UNGROUPED;
   const battery = batteryReading(lock);
-  const links = [gatewayReading(lock), ...(lock.in_range ? [NEARBY] : [])];
+  const gateway = gatewayReading(lock);
+  const links = [gateway, ...(lock.in_range ? [NEARBY] : [])];
   const problems = uniqBy(lock.problems, ({ kind }) => kind).map(problemReading);
   const badges = lock.toggle_mode ? [...problems, TOGGLE_MODE] : problems;
 
@@ -51,6 +56,7 @@ export function LockCard({
 
   return (
     <Card
+      dense
       label={spoken}
       selected={selected}
       highlighted={highlighted}
@@ -60,12 +66,13 @@ export function LockCard({
       <Row gap="md">
         {selected === undefined ? (
           <IconBadge
+            size={BADGE_SIZE}
             icon={boltIcon(lock)}
             tone={problems[0]?.tone === "danger" ? "danger" : "accent"}
           />
         ) : (
           // In the badge's own room, so that no row changes shape as selecting starts.
-          <Row justify="center" style={{ width: size.iconBadge, height: size.iconBadge }}>
+          <Row justify="center" style={{ width: BADGE_SIZE, height: BADGE_SIZE }}>
             <Icon
               name={selected ? "checkmark-circle" : "ellipse-outline"}
               tone={selected ? "accent" : "muted"}
@@ -74,20 +81,24 @@ export function LockCard({
           </Row>
         )}
         <Column grow gap="none">
-          <Row wrap justify="space-between" gap="none" style={{ columnGap: space.sm }}>
+          <Row wrap align="baseline" gap="none" style={{ columnGap: space.sm }}>
             <Text variant="subheading">{lock.name}</Text>
-            <Fact {...battery} />
+            {person ? (
+              <Text variant="small" tone={foundPerson ? "accent" : "secondary"}>
+                {person}
+              </Text>
+            ) : null}
           </Row>
-          <Row wrap gap="none" style={{ columnGap: space.md }}>
+          <Row wrap gap="none" style={{ columnGap: space.sm }}>
+            <Fact {...battery} />
             <Text variant="small" tone="muted">
-              {group}
+              {lock.gateway_id ? group : `${group} · ${gateway.label}`}
             </Text>
-            {links.map((fact) => (
-              <Fact key={fact.label} {...fact} />
-            ))}
+            {lock.gateway_id ? <Fact {...gateway} /> : null}
+            {lock.in_range && <Icon name={NEARBY.icon} tone={NEARBY.tone} size={16} />}
           </Row>
           {bolt ? <BoltFact lock={lock} /> : null}
-          {person ? <Fact icon="person" label={person} tone="accent" /> : null}
+
           {badges.length > 0 && (
             <Row wrap gap="xs" style={{ marginTop: space.xs }}>
               {badges.map((badge) => (

@@ -6,20 +6,30 @@ import { CardList } from "@/components/lists/CardList";
 import { SelectingButtons } from "@/components/lists/SelectingButtons";
 import { RecoveryKeyOffer } from "@/components/settings/RecoveryKeyOffer";
 import { OfflineBanner } from "@/components/shell/OfflineBanner";
-import { Column, Fab, OptionPicker, Screen, SearchField, Section, Text } from "@/components/ui";
+import {
+  Button,
+  Column,
+  Fab,
+  IconButton,
+  Row,
+  Screen,
+  SearchField,
+  Section,
+  Text,
+} from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
-import { useClient } from "@/hooks/useClient";
+import { useClient, useClientState } from "@/hooks/useClient";
 import { useTheme } from "@/themes";
 import { countOf } from "@/utils/countOf";
+import { ArrangeDialog } from "./ArrangeDialog";
 import { FleetNotices } from "./FleetNotices";
-import { FleetShortcuts } from "./FleetShortcuts";
 import { GroupHeading } from "./GroupHeading";
 import { FleetButtons } from "./HeaderButtons";
 import { LockCard } from "./LockCard";
 import { NoLocks } from "./NoLocks";
 import { SelectionActions } from "./SelectionActions";
 import { SharedLockCard } from "./SharedLockCard";
-import { LOCK_SORTS, useLockRows, type LockRow } from "./useLockRows";
+import { LOCK_FILTERS, useLockRows, type LockRow } from "./useLockRows";
 import { useLockSelection } from "./useLockSelection";
 
 interface Props {
@@ -35,12 +45,17 @@ export function LockList({ openId, onOpen }: Props): ReactElement {
   const client = useClient();
   const list = useRef<FlashListRef<LockRow>>(null);
   const [query, setQuery] = useState("");
-  const [sorting, setSorting] = useState(false);
-  const { rows, sections, found, sort, setSort, ...groups } = useLockRows(query);
+  const [arranging, setArranging] = useState(false);
+  const listed = useLockRows(query);
+  const { rows, sections, found, sort, filter } = listed;
+  const ownsLocks = useClientState(({ locks }) => locks.size > 0);
   const selection = useLockSelection();
   const refresh = useAction(() => client.sync());
 
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query, sort]);
+  useEffect(
+    () => list.current?.scrollToOffset({ offset: 0, animated: false }),
+    [query, sort, filter]
+  );
 
   const total = sumBy(sections, ({ lockIds }) => lockIds.length);
   const listedIds = (): string[] =>
@@ -55,7 +70,7 @@ export function LockList({ openId, onOpen }: Props): ReactElement {
             section={row.section}
             open={row.open}
             selection={selection}
-            onToggle={() => groups.toggleGroup(row.key)}
+            onToggle={() => listed.toggleGroup(row.key)}
           />
         );
       case "lock":
@@ -76,14 +91,10 @@ export function LockList({ openId, onOpen }: Props): ReactElement {
     }
   }
 
-  const foldable = total > 0 && sections.length > 1 && !found;
   const actions = selection.active ? (
     <SelectingButtons selection={selection} listedIds={listedIds()} />
   ) : (
-    <FleetButtons
-      allClosed={groups.allClosed}
-      onToggleGroups={foldable ? groups.toggleAllGroups : undefined}
-    />
+    <FleetButtons />
   );
 
   const listHeader = found ? (
@@ -95,10 +106,7 @@ export function LockList({ openId, onOpen }: Props): ReactElement {
       </Text>
     )
   ) : (
-    <>
-      <FleetNotices />
-      {sections.length > 0 && <FleetShortcuts sections={sections} selection={selection} />}
-    </>
+    <FleetNotices />
   );
 
   return (
@@ -107,13 +115,41 @@ export function LockList({ openId, onOpen }: Props): ReactElement {
       actions={actions}
       toolbar={
         <>
-          {(total > 0 || query !== "") && (
-            <SearchField
-              label="Search locks"
-              value={query}
-              onChangeText={setQuery}
-              onSort={found ? undefined : () => setSorting(true)}
-            />
+          {(ownsLocks || query !== "") && (
+            <Row>
+              <Column grow>
+                <SearchField label="Search locks" value={query} onChangeText={setQuery} />
+              </Column>
+              <IconButton
+                icon={filter === "all" ? "funnel-outline" : "funnel"}
+                tone={filter === "all" ? "text" : "accent"}
+                label="Filter and sort"
+                outlined
+                onPress={() => setArranging(true)}
+              />
+              <IconButton
+                icon={selection.active ? "checkbox" : "checkbox-outline"}
+                tone={selection.active ? "accent" : "text"}
+                label="Select"
+                checked={selection.active}
+                outlined
+                onPress={selection.active ? selection.end : () => selection.toggle([])}
+              />
+            </Row>
+          )}
+          {filter !== "all" && (
+            <Row justify="space-between">
+              <Text
+                variant="label"
+                role="status"
+              >{`${LOCK_FILTERS[filter]}: ${countOf(total, "lock")}`}</Text>
+              <Button
+                label="Show all"
+                variant="quiet"
+                compact
+                onPress={() => listed.setFilter("all")}
+              />
+            </Row>
           )}
           <OfflineBanner />
         </>
@@ -129,23 +165,16 @@ export function LockList({ openId, onOpen }: Props): ReactElement {
         keyExtractor={({ key }) => key}
         getItemType={({ type }) => type}
         drawRow={drawRow}
-        gapAfter={({ type }) => (type === "group" ? "xs" : "md")}
+        gapAfter={({ type }) => (type === "group" ? "xs" : "sm")}
         ListHeaderComponent={<Column style={{ paddingBottom: space.sm }}>{listHeader}</Column>}
         ListFooterComponent={found ? null : <RecoveryKeyOffer />}
-        ListEmptyComponent={<NoLocks searching={found !== null} />}
+        ListEmptyComponent={<NoLocks searching={found !== null} filtering={filter !== "all"} />}
         refreshing={refresh.busy}
         onRefresh={refresh.run}
         keyboardDismissMode="on-drag"
         contentContainerStyle={{ flexGrow: 1, paddingBottom: size.fabClearance }}
       />
-      <OptionPicker
-        visible={sorting}
-        title="Sort locks"
-        options={LOCK_SORTS}
-        value={sort}
-        onChange={setSort}
-        onClose={() => setSorting(false)}
-      />
+      {arranging && <ArrangeDialog list={listed} onClose={() => setArranging(false)} />}
     </Screen>
   );
 }

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from "react";
-import { AccessTab } from "@/components/grants/AccessTab";
-import { LockSettings } from "@/components/locks-settings/LockSettings";
+
 import { LockLogs } from "@/components/logs/LockLogs";
 import { EmptyState, Screen, SegmentedControl } from "@/components/ui";
-import { LockSummary } from "./LockSummary";
+import { LockAccessTab, LockSettingsTab } from "./LockTabs";
+import { RenameLockButton } from "./RenameLock";
 import { useLockTitle } from "./useLockTitle";
 
 const PARTS = [
@@ -12,8 +12,13 @@ const PARTS = [
   { value: "settings", label: "Settings" },
 ] as const;
 
+interface Props {
+  lockId?: string;
+  onRename: () => void;
+}
+
 /** Lock detail beside the list. Its tabs are on top, since the app's own are at the bottom. */
-export function LockPane({ lockId = "" }: { lockId?: string }): ReactElement {
+export function LockPane({ lockId = "", onRename }: Props): ReactElement {
   const [part, setPart] = useState<(typeof PARTS)[number]["value"]>("access");
   const heading = useLockTitle(lockId);
 
@@ -33,11 +38,12 @@ export function LockPane({ lockId = "" }: { lockId?: string }): ReactElement {
       key={lockId}
       flush
       {...heading}
+      actions={<RenameLockButton onPress={onRename} />}
       toolbar={<SegmentedControl label="Show" options={PARTS} value={part} onChange={setPart} />}
     >
-      {part === "access" && <AccessTab lockId={lockId} header={<LockSummary lockId={lockId} />} />}
+      {part === "access" && <LockAccessTab lockId={lockId} />}
       {part === "logs" && <LockLogs lockId={lockId} />}
-      {part === "settings" && <LockSettings lockId={lockId} />}
+      {part === "settings" && <LockSettingsTab lockId={lockId} />}
     </Screen>
   );
 }

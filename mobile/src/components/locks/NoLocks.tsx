@@ -2,7 +2,18 @@ import type { ReactElement } from "react";
 import { OnceLoaded } from "@/components/shell/OnceLoaded";
 import { EmptyState } from "@/components/ui";
 
-export function NoLocks({ searching }: { searching: boolean }): ReactElement {
+export function NoLocks({
+  searching,
+  filtering,
+}: Record<"searching" | "filtering", boolean>): ReactElement {
+  if (filtering)
+    return (
+      <EmptyState
+        icon="funnel-outline"
+        title="No locks match"
+        message="Tap “Show all” to see the rest."
+      />
+    );
   if (searching) {
     return (
       <EmptyState

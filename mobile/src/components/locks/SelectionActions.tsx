@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { GroupPicker } from "@/components/groups/GroupPicker";
 import { useMoveLocks } from "@/components/groups/useMoveLocks";
+import { LocksByGroup } from "@/components/lists/LocksByGroup";
 import { startGiveAccess } from "@/components/people/startGiveAccess";
 import { Button, Row } from "@/components/ui";
 import { keepChoice } from "@/utils/lockChoice";
@@ -12,42 +13,45 @@ export function SelectionActions({ selection }: { selection: LockSelection }): R
   const move = useMoveLocks();
   const { ids, end } = selection;
   return (
-    <Row wrap>
-      <Button
-        label="Move"
-        spokenLabel="Move to group"
-        variant="tinted"
-        compact
-        disabled={ids.length === 0}
-        onPress={() => setMoving(true)}
-      />
-      <Button
-        label="Transfer"
-        variant="tinted"
-        compact
-        disabled={ids.length === 0}
-        onPress={() => {
-          router.push({ pathname: "/transfer", params: { choice: keepChoice(ids) } });
-          end();
-        }}
-      />
-      <Button
-        label="Give access"
-        compact
-        grow
-        disabled={ids.length === 0}
-        onPress={() => {
-          startGiveAccess(ids);
-          end();
-        }}
-      />
-      {moving && (
-        <GroupPicker
-          title="Move to group"
-          onClose={() => setMoving(false)}
-          onChange={(groupId) => void move(ids, groupId).then((moved) => moved && end())}
+    <>
+      <LocksByGroup lockIds={ids} mostGroups={2} />
+      <Row wrap>
+        <Button
+          label="Move"
+          spokenLabel="Move to group"
+          variant="tinted"
+          compact
+          disabled={ids.length === 0}
+          onPress={() => setMoving(true)}
         />
-      )}
-    </Row>
+        <Button
+          label="Transfer"
+          variant="tinted"
+          compact
+          disabled={ids.length === 0}
+          onPress={() => {
+            router.push({ pathname: "/transfer", params: { choice: keepChoice(ids) } });
+            end();
+          }}
+        />
+        <Button
+          label="Give access"
+          compact
+          grow
+          disabled={ids.length === 0}
+          onPress={() => {
+            startGiveAccess(ids);
+            end();
+          }}
+        />
+        {moving && (
+          <GroupPicker
+            title="Move to group"
+            onClose={() => setMoving(false)}
+            onChange={(groupId) => void move(ids, groupId).then((moved) => moved && end())}
+          />
+        )}
+      </Row>
+    </>
   );
 }

@@ -1,24 +1,34 @@
 import {
   createLockOutline,
   createLockSearch,
+  filterByWords,
   type AccessView,
+  type LockFilter,
   type LockSearchResult,
   type LockSection,
   type LockSort,
 } from "@smartlock/client";
 import { uniqBy, xor } from "es-toolkit";
 import { useMemo, useState } from "react";
-import type { Option } from "@/components/ui";
+
 import { useClientState } from "@/hooks/useClient";
 import { setPreferences, usePreferences } from "@/stores/preferences";
-import { matcher } from "@/utils/matcher";
 
-export const LOCK_SORTS: Option<LockSort>[] = [
-  { value: "name", label: "Name", icon: "text-outline" },
-  { value: "attention", label: "Needs attention first", icon: "warning-outline" },
-  { value: "battery", label: "Lowest battery first", icon: "battery-half-outline" },
-  { value: "newest", label: "Newest first", icon: "time-outline" },
-];
+export const LOCK_SORTS: Record<LockSort, string> = {
+  name: "Name",
+  attention: "Most urgent",
+  battery: "Lowest battery",
+  newest: "Newest",
+};
+
+export const LOCK_FILTERS: Record<LockFilter, string> = {
+  all: "All locks",
+  nobody: "Nobody has access",
+  attention: "Needs attention",
+  battery: "Low battery",
+  nearby: "Nearby",
+  not_online: "Not online",
+};
 
 export type LockRow = { key: string } & (
   | { type: "group"; section: LockSection; open: boolean }
@@ -27,13 +37,15 @@ export type LockRow = { key: string } & (
   | { type: "shared"; access: AccessView }
 );
 
-interface LockRows {
+export interface LockRows {
   rows: LockRow[];
   sections: readonly LockSection[];
   /** Null unless there is a query. */
   found: LockSearchResult | null;
   sort: LockSort;
   setSort: (sort: LockSort) => void;
+  filter: LockFilter;
+  setFilter: (filter: LockFilter) => void;
   allClosed: boolean;
   toggleGroup: (key: string) => void;
   toggleAllGroups: () => void;
@@ -54,8 +66,11 @@ function groupedRows(sections: readonly LockSection[], closed: string[]): LockRo
 }
 
 function sharedRows(access: readonly AccessView[], query: string): LockRow[] {
-  const matches = matcher(query);
-  const shown = access.filter(({ past, lock }) => !past && matches(lock.name));
+  const shown = filterByWords(
+    access.filter(({ past }) => !past),
+    query,
+    ({ lock }) => [lock.name]
+  );
   if (shown.length === 0) return [];
   return [
     { type: "sharedHeading", key: "shared" },
@@ -70,13 +85,28 @@ function sharedRows(access: readonly AccessView[], query: string): LockRow[] {
 /** What the Locks screen lists: groups and their locks, or the matches of a search. */
 export function useLockRows(query: string): LockRows {
   const sorts = usePreferences((preferences) => preferences.sorts);
-  const closed = usePreferences((preferences) => preferences.collapsedGroupIds);
-  const sort = LOCK_SORTS.find(({ value }) => value === sorts.locks)?.value ?? "name";
-  const outline = useMemo(() => createLockOutline(sort), [sort]);
+  const closedUnfiltered = usePreferences((preferences) => preferences.collapsedGroupIds);
+  // A filter is not remembered, and starts with its groups open, so that it hides nothing unasked.
+  const [{ filter, closedFiltered }, setFiltering] = useState({
+    filter: "all" as LockFilter,
+    closedFiltered: [] as string[],
+  });
+  const closed = filter === "all" ? closedUnfiltered : closedFiltered;
+  const setClosed = (keys: string[]): void =>
+    filter === "all"
+      ? setPreferences({ collapsedGroupIds: keys })
+      : setFiltering({ filter, closedFiltered: keys });
+  const sort = sorts.locks && sorts.locks in LOCK_SORTS ? (sorts.locks as LockSort) : "name";
+  const outline = useMemo(() => createLockOutline(sort, filter), [sort, filter]);
   const [search] = useState(createLockSearch);
 
   const sections = useClientState(outline);
-  const found = useClientState((state) => (query.trim() ? search(state, query) : null));
+  const searched = useClientState((state) => (query.trim() ? search(state, query) : null));
+  const found = useMemo(() => {
+    if (!searched || filter === "all") return searched;
+    const shown = new Set(sections.flatMap(({ lockIds }) => lockIds));
+    return { ...searched, matches: searched.matches.filter(({ lockId }) => shown.has(lockId)) };
+  }, [searched, filter, sections]);
   const foreign = useClientState(({ access, locks }) =>
     access.filter(({ lock_id }) => !locks.has(lock_id))
   );
@@ -95,9 +125,10 @@ export function useLockRows(query: string): LockRows {
     found,
     sort,
     setSort: (locks) => setPreferences({ sorts: { ...sorts, locks } }),
+    filter,
+    setFilter: (chosen) => setFiltering({ filter: chosen, closedFiltered: [] }),
     allClosed,
-    toggleGroup: (key) => setPreferences({ collapsedGroupIds: xor(closed, [key]) }),
-    toggleAllGroups: () =>
-      setPreferences({ collapsedGroupIds: allClosed ? [] : sections.map(keyOf) }),
+    toggleGroup: (key) => setClosed(xor(closed, [key])),
+    toggleAllGroups: () => setClosed(allClosed ? [] : sections.map(keyOf)),
   };
 }

@@ -1,5 +1,6 @@
 import { useEffect, type ReactElement } from "react";
 import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Banner } from "@/components/ui";
 import { useClientState } from "@/hooks/useClient";
 import { usePageSurfaces } from "@/platform/pageSurfaces";
@@ -16,6 +17,7 @@ function dismiss(): void {
 export function PageSurfaces(): ReactElement {
   const { sharing, notices } = usePageSurfaces();
   const { colors, radius, shadow, size, space } = useTheme();
+  const insets = useSafeAreaInsets();
   const [first, ...others] = notices;
   const more = `${others.length} more ${others.length === 1 ? "lock is" : "locks are"} low too.`;
 
@@ -38,7 +40,7 @@ export function PageSurfaces(): ReactElement {
         <View
           style={{
             position: "absolute",
-            top: 0,
+            top: insets.top,
             left: 0,
             right: 0,
             alignItems: "center",

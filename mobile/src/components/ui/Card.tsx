@@ -15,6 +15,8 @@ interface Props extends PropsWithChildren {
   highlighted?: boolean;
   /** Buttons at the right. They sit beside the pressable area, never inside it. */
   trailing?: ReactNode;
+  /** Less room above and below, for a list of hundreds. */
+  dense?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -25,12 +27,19 @@ export function Card({
   selected,
   highlighted,
   trailing,
+  dense,
   style,
   children,
 }: Props): ReactElement {
   const { colors, tones, radius, space } = useTheme();
   const marked = selected || highlighted;
-  const body = { flex: 1, padding: space.lg, gap: space.md, borderRadius: radius.card };
+  const body = {
+    flex: 1,
+    paddingHorizontal: space.lg,
+    paddingVertical: dense ? space.sm : space.lg,
+    gap: space.md,
+    borderRadius: radius.card,
+  };
   const besideTrailing = trailing ? { paddingRight: space.xs } : null;
   return (
     <View

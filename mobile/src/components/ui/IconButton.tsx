@@ -11,6 +11,8 @@ interface Props {
   tone?: Ink;
   /** A bordered square, as in headers. */
   outlined?: boolean;
+  /** Set, true or false, on a button that switches something on and off. */
+  checked?: boolean;
   disabled?: boolean;
   size?: number;
 }
@@ -21,12 +23,15 @@ export function IconButton({
   onPress,
   outlined,
   tone = outlined ? "text" : "secondary",
+  checked,
   disabled,
   size,
 }: Props): ReactElement {
   const { colors, radius } = useTheme();
   return (
     <Touchable
+      role={checked === undefined ? "button" : "checkbox"}
+      aria-checked={checked}
       aria-label={label}
       onPress={onPress}
       disabled={disabled}

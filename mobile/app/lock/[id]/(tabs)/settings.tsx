@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
-import { LockSettings } from "@/components/locks-settings/LockSettings";
+import { LockSettingsTab } from "@/components/locks/LockTabs";
 
 export default function LockSettingsRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <LockSettings lockId={id} />;
+  return <LockSettingsTab lockId={id} />;
 }
