@@ -26,6 +26,8 @@ const PURPOSES = [
   "box",
   "hub-order",
   "hub-answer",
+  "tag",
+  "person",
 ] as const;
 export type Purpose = (typeof PURPOSES)[number];
 

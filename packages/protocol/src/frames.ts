@@ -11,6 +11,7 @@ import {
   scheduleShape,
   settingsShape,
   settingsStampsSchema,
+  switchesShape,
   type Schedule,
 } from "@smartlock/domain";
 import { omit } from "es-toolkit";
@@ -49,6 +50,15 @@ const grantShape = {
   ble: z.boolean().optional(),
   credentials: credentialIds.optional(),
   dropped: credentialIds.optional(),
+  /** The UIDs of those of `credentials` that this lock need not read itself. */
+  tags: z
+    .array(z.tuple([idSchema, z.string().min(1).max(64)]))
+    .max(CREDENTIAL_LIMITS.ever)
+    .optional(),
+  /** With a `pass` stamp, an absent holder is `grant`, and an absent pass is the holder. */
+  holder: idSchema.optional(),
+  pass: idSchema.optional(),
+  ...switchesShape,
   stamps: doorStampsSchema,
   seen_rev: seenRev,
 };
@@ -74,7 +84,13 @@ export const wireSettingsShape = {
 export const frameSchema = z.discriminatedUnion("op", [
   z.object({ op: z.literal("add_pin"), code: doorCodeSchema, ...grantShape }),
   z.object({ op: z.literal("add_grant"), ...grantShape }),
-  z.object({ op: z.literal("delete_grant"), grant: idSchema, seen_rev: seenRev }),
+  z.object({
+    op: z.literal("delete_grant"),
+    grant: idSchema,
+    /** Also deletes every other grant of this pass, now and whenever one arrives. */
+    pass: idSchema.optional(),
+    seen_rev: seenRev,
+  }),
   z.object({ op: z.literal("set_settings"), ...wireSettingsShape }),
   /** Sealed under the key from the pairing exchange, which it makes the admin key. */
   z.object({ op: z.literal("commit"), now: instantSchema }),
@@ -92,6 +108,8 @@ export const frameSchema = z.discriminatedUnion("op", [
     challenge: challengeSchema,
     credential: idSchema,
     kind: credentialKindSchema,
+    /** The wait ends once no request has come for this long, as when the phone has gone. */
+    idle_ms: counterSchema.optional(),
   }),
   z.object({ op: z.literal("cancel_enrol"), credential: idSchema }),
   z.object({

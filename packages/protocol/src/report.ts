@@ -57,6 +57,10 @@ const enrolmentSchema = z.object({
   slot: counterSchema.optional(),
   /** With `in_use`: the grant that has the tag or finger. */
   grant: idSchema.optional(),
+  /** The ids under which the lock already had what was presented. */
+  known_as: z.array(idSchema).optional(),
+  /** A tag's UID, sealed under the admin key because the server can read reports. */
+  uid: z.base64().max(256).optional(),
 });
 export type Enrolment = z.infer<typeof enrolmentSchema>;
 

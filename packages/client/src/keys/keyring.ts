@@ -1,4 +1,10 @@
-import { Refusal, type Access, type GrantIntent, type Lock } from "@smartlock/domain";
+import {
+  Refusal,
+  type Access,
+  type Credential,
+  type GrantIntent,
+  type Lock,
+} from "@smartlock/domain";
 import {
   boxSealer,
   concatBytes,
@@ -134,6 +140,37 @@ export class Keyring {
     return pin;
   }
 
+  /** The grant's earlier PINs that the lock may still hold, each with its sealed form. */
+  replacedPins(lock: Lock, grant: GrantIntent): Map<string, string> {
+    const sealed = (grant.earlier ?? []).flatMap(({ values }) => values?.code_enc ?? []);
+    return new Map(
+      sealed.flatMap((code_enc) => {
+        const pin = this.openPin(lock, { ...grant, code_enc });
+        return pin ? [[pin, code_enc] as const] : [];
+      })
+    );
+  }
+
+  /** The seal names grant and tag, so it is also the owner's proof that the one has the other. */
+  sealTag(
+    lock: Lock,
+    grantId: string,
+    tagId: string,
+    uid: string,
+    key: Key = this.adminKey(lock)
+  ): string {
+    const sealing = { ...tagSealing(key, grantId, tagId), label: keyIdOf(key) };
+    return toBase64(seal(sealing, toUtf8(uid), this.random));
+  }
+
+  openTag(lock: Lock, grantId: string, { id, uid_enc }: Credential): string | null {
+    const key = uid_enc && this.keyById(lock, pinKeyId(uid_enc));
+    if (!key) return null;
+    return unlessForged(null, () =>
+      fromUtf8(open(tagSealing(key, grantId, id), fromBase64(uid_enc)))
+    );
+  }
+
   /** Null if the invitee signed up with a public key that nothing can be sealed to. */
   sealGrantKey(lock: Lock, grant: GrantIntent, publicKey: string): string | null {
     const key = grantKeyOf(this.adminKey(lock), grant.id, grant.stamps.ble);
@@ -173,7 +210,7 @@ export class Keyring {
   }
 }
 
-/** The id of the admin key that a PIN was stored under. */
+/** The id of the admin key that a PIN or tag was stored under. */
 export function pinKeyId(codeEnc: string): string | null {
   return unlessForged(null, () => readHeader(fromBase64(codeEnc)).label);
 }
@@ -193,4 +230,8 @@ function wrapping(accountKey: Key, lock: LockIdentity): Sealing {
 
 function pinSealing(adminKey: Key, grantId: string): Sealing {
   return { key: adminKey, purpose: "pin", scope: grantId };
+}
+
+function tagSealing(adminKey: Key, grantId: string, tagId: string): Sealing {
+  return { key: adminKey, purpose: "tag", scope: `${grantId}/${tagId}` };
 }

@@ -6,6 +6,8 @@
 import {
   DEFAULT_SETTINGS,
   DOOR_FIELDS,
+  perSwitch,
+  stampIn,
   ZERO_STAMP,
   type DoorField,
   type GrantIntent,
@@ -28,6 +30,8 @@ const GRANT_VALUES: Record<DoorField, (grant: GrantIntent) => unknown> = {
   ],
   paused: (grant) => grant.paused,
   ble: (grant) => grant.invite_email,
+  pass: (grant) => grant.pass_id && [grant.person_id, grant.pass_id],
+  ...perSwitch((field) => (grant: GrantIntent) => !!grant[field]),
 };
 
 function proofOf(key: Key, claim: unknown[]): string {
@@ -71,7 +75,7 @@ export function isGrantProven(keyring: Keyring, lock: Lock, grant: GrantIntent):
   if (provenGrants.has(grant)) return true;
   const keys = keyring.keysOf(lock);
   const proven = DOOR_FIELDS.every((field) =>
-    grant.stamps[field] === ZERO_STAMP
+    stampIn(grant, field) === ZERO_STAMP
       ? !GRANT_VALUES[field](grant)
       : holds(keys, grant.proofs[field], (key) => proveGrantField(key, grant, field))
   );

@@ -9,29 +9,40 @@ import {
   isExpired,
   isStampAhead,
   mergeGrants,
+  perSwitch,
   stampDevice,
+  stampIn,
   ZERO_STAMP,
+  type ConflictRule,
   type DoorField,
   type GrantRecord,
   type Lock,
+  type RegisterName,
+  type Schedule,
 } from "@smartlock/domain";
 import { pick } from "es-toolkit";
 import type { KeyContext } from "../keys/context";
 import { isGrantProven } from "../keys/proofs";
-import type { Entry } from "../storage/tables";
+import type { Entry, PendingOp } from "../storage/tables";
 import { restamp, withChangeTime } from "./stamping";
 
-const endOf = (grant: GrantRecord): number => grant.valid_to ?? Infinity;
+const endOf = (schedule: Schedule): number => schedule.valid_to ?? Infinity;
 
 const SHUTS_DOOR: Record<DoorField, (grant: GrantRecord, now: number) => boolean> = {
   pin: (grant) => grant.code_enc === null,
   schedule: isExpired,
   paused: (grant) => grant.paused,
   ble: (grant) => grant.invite_email === null,
+  pass: () => false,
+  ...perSwitch((field) => (grant: GrantRecord) => !!grant[field]),
 };
 
 function opensLess(field: DoorField, a: GrantRecord, b: GrantRecord, now: number): boolean {
   if (field !== "schedule") return SHUTS_DOOR[field](a, now) && !SHUTS_DOOR[field](b, now);
+  return hasFewerTimes(a, b, now);
+}
+
+function hasFewerTimes(a: Schedule, b: Schedule, now: number): boolean {
   if (endOf(a) !== endOf(b)) return endOf(a) < endOf(b);
   return admitsMore(b, a, now) && !admitsMore(a, b, now);
 }
@@ -62,8 +73,8 @@ export function mergeWithUnsentEdits(
   const now = context.now();
   for (const field of DOOR_FIELDS) {
     const [loser, winner] =
-      ours.stamps[field] < theirs.stamps[field] ? [ours, theirs] : [theirs, ours];
-    const [lower, higher] = [loser.stamps[field], winner.stamps[field]];
+      stampIn(ours, field) < stampIn(theirs, field) ? [ours, theirs] : [theirs, ours];
+    const [lower, higher] = [stampIn(loser, field), stampIn(winner, field)];
     const bothEdited =
       lower > (op.base[field] ?? ZERO_STAMP) && stampDevice(lower) !== stampDevice(higher);
     const isOrderUnknown = op.misdated || isStampAhead(higher, now);
@@ -87,8 +98,32 @@ export function keepEndedAccess(
   const now = context.now();
   return DOOR_FIELDS.filter((field) => {
     const onLock = grant.held?.stamps?.[field] ?? ZERO_STAMP;
-    const wasWaiting = (before.held?.stamps?.[field] ?? ZERO_STAMP) < grant.stamps[field];
-    const isOvertaken = onLock > grant.stamps[field] && isStampAhead(onLock, now);
+    const wasWaiting = (before.held?.stamps?.[field] ?? ZERO_STAMP) < stampIn(grant, field);
+    const isOvertaken = onLock > stampIn(grant, field) && isStampAhead(onLock, now);
     return wasWaiting && isOvertaken && SHUTS_DOOR[field](grant, now);
   }).reduce((kept, field) => reassert(context, lock, kept, grant, field), grant);
+}
+
+function valueOpensLess(name: RegisterName, a: unknown, b: unknown, now: number): boolean {
+  if (name === "schedule") return hasFewerTimes(a as Schedule, b as Schedule, now);
+  if (name === "pin" || name === "ble") return a === null && b !== null;
+  return a === true && b === false;
+}
+
+/** The same rule for a person's record, of which this device may have unsent edits. */
+export function misdatedConflictRule(
+  context: KeyContext,
+  op: PendingOp | null
+): ConflictRule | undefined {
+  if (!op) return undefined;
+  const now = context.now();
+  return (name, winner, loser) => {
+    const bothEdited =
+      loser.stamp > (winner.seen ?? ZERO_STAMP) &&
+      stampDevice(loser.stamp) !== stampDevice(winner.stamp);
+    const isOrderUnknown = op.misdated || isStampAhead(winner.stamp, now);
+    if (!bothEdited || !isOrderUnknown || !valueOpensLess(name, loser.value, winner.value, now))
+      return winner;
+    return { value: loser.value, stamp: context.stampAfter(winner.stamp), seen: winner.stamp };
+  };
 }

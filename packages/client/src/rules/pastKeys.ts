@@ -11,21 +11,23 @@ import type { KeyContext } from "../keys/context";
 import { pinKeyId } from "../keys/keyring";
 import { isGrantProven } from "../keys/proofs";
 import type { Transaction } from "../storage/database";
-import { restamp } from "./stamping";
+import { restampUnchanged } from "./stamping";
 
 /** The keys without which a field can no longer be read or trusted. */
 function keyIdsNeededBy({ proofs, code_enc }: GrantRecord, field: DoorField): string[] {
   return compact([proofs[field]?.split(".")[0], field === "pin" && code_enc && pinKeyId(code_enc)]);
 }
 
-/** Replaced and revoked values that the lock may still hold. They cannot move to another key. */
-function keyIdsOfEndedValues({ earlier = [], revoked, held, code_enc }: GrantRecord): string[] {
-  const pins = [
+/** Tags, and replaced or revoked values that the lock may still hold. None can move to another key. */
+function unmovableKeyIds(grant: GrantRecord): string[] {
+  const { earlier = [], revoked, held, code_enc, credentials } = grant;
+  const sealed = [
+    ...credentials.map(({ uid_enc }) => !revoked && uid_enc),
     revoked && !held?.deleted && code_enc,
     ...earlier.map(({ values }) => values?.code_enc),
   ];
   return compact([
-    ...compact(pins).map(pinKeyId),
+    ...compact(sealed).map(pinKeyId),
     ...earlier.map(({ proof }) => proof?.split(".")[0]),
   ]);
 }
@@ -35,7 +37,7 @@ function surplusKeyIds(lock: Lock, newestFirst: Key[], grants: GrantRecord[]): s
   const needed = grants
     .filter(({ revoked }) => !revoked)
     .flatMap((grant) => DOOR_FIELDS.flatMap((field) => keyIdsNeededBy(grant, field)));
-  const unmovable = new Set(grants.flatMap(keyIdsOfEndedValues));
+  const unmovable = new Set(grants.flatMap(unmovableKeyIds));
   const uses = countBy(needed, (id) => id);
   const candidates = newestFirst
     .slice(lock.key_frames.length + 1)
@@ -66,7 +68,7 @@ function movedToKeptKey(
   const key = kept.find(isAlike) ?? kept[0]!;
   const pin = fields.includes("pin") && context.keyring.openPin(lock, grant);
   const code_enc = pin ? context.keyring.sealPin(lock, grant.id, pin, key) : grant.code_enc;
-  return restamp(context, key, { ...grant, code_enc }, fields);
+  return restampUnchanged(key, { ...grant, code_enc }, fields);
 }
 
 /**

@@ -3,6 +3,9 @@ import {
   mergeEarlierValues,
   pruneEarlierValues,
   SETTINGS_FIELDS,
+  stampIn,
+  stampJustAbove,
+  type DoorField,
   type GrantField,
   type GrantRecord,
   type Lock,
@@ -43,12 +46,26 @@ export function restamp(
   const stamp = context.stampAfter(
     ...fields.flatMap((field) => [grant.stamps[field], held[field]])
   );
-  const stamped = { ...grant, stamps: { ...grant.stamps }, proofs: { ...grant.proofs } };
-  for (const field of fields) stamped.stamps[field] = stamp;
-  for (const field of DOOR_FIELDS.filter((field) => fields.includes(field))) {
-    stamped.proofs[field] = proveGrantField(key, stamped, field);
-  }
+  const stamps = { ...grant.stamps };
+  for (const field of fields) stamps[field] = stamp;
+  const stamped = withProofs(key, { ...grant, stamps }, fields);
   return { ...stamped, earlier: replaced ? mergeEarlierValues(stamped, replaced) : [] };
+}
+
+/** For a value that stays but must be sealed anew. Its stamp barely rises, so any real edit beats it. */
+export function restampUnchanged(key: Key, grant: GrantRecord, fields: DoorField[]): GrantRecord {
+  const stamps = { ...grant.stamps };
+  for (const field of fields) stamps[field] = stampJustAbove(stampIn(grant, field));
+  const stamped = withProofs(key, { ...grant, stamps }, fields);
+  return { ...stamped, earlier: mergeEarlierValues(stamped, grant) };
+}
+
+export function withProofs(key: Key, grant: GrantRecord, fields: GrantField[]): GrantRecord {
+  const proofs = { ...grant.proofs };
+  for (const field of DOOR_FIELDS.filter((field) => fields.includes(field))) {
+    proofs[field] = proveGrantField(key, grant, field);
+  }
+  return { ...grant, proofs };
 }
 
 /** For a change that the lock must hear of, and that no frame on the server covers yet. */

@@ -1,6 +1,8 @@
 import {
+  doorStamps,
   grantVersion,
   isKnownZone,
+  perSwitch,
   SETTINGS_FIELDS,
   ZONE_RULES,
   zoneTable,
@@ -17,12 +19,24 @@ import { isSettingProven } from "../keys/proofs";
 const unlessEmpty = <T>(list: T[] | undefined): T[] | undefined =>
   list?.length ? list : undefined;
 
+export function tagsOf(
+  keyring: Keyring,
+  lock: Lock,
+  grant: GrantRecord
+): [id: string, uid: string][] {
+  return grant.credentials.flatMap((credential): [string, string][] => {
+    const uid = !credential.removed && keyring.openTag(lock, grant.id, credential);
+    return uid ? [[credential.id, uid]] : [];
+  });
+}
+
 export function grantFrame(keyring: Keyring, lock: Lock, grant: GrantRecord): Frame {
   // The downloaded cursor: only with it has this device heard of every deletion up to there.
   const seen_rev = lock.cursor.rev;
-  if (grant.revoked) return { op: "delete_grant", grant: grant.id, seen_rev };
+  if (grant.revoked)
+    return { op: "delete_grant", grant: grant.id, pass: grant.ended_pass, seen_rev };
   const { credentials, dropped } = grantVersion(grant);
-  const { pin, schedule, paused, ble } = grant.stamps;
+  const { person_id, pass_id } = grant;
   const code = keyring.openPin(lock, grant);
   return {
     ...(code === null ? { op: "add_grant" } : { op: "add_pin", code }),
@@ -36,7 +50,11 @@ export function grantFrame(keyring: Keyring, lock: Lock, grant: GrantRecord): Fr
     ble: grant.invite_email !== null || undefined,
     credentials: unlessEmpty(credentials),
     dropped: unlessEmpty(dropped),
-    stamps: { pin, schedule, paused, ble },
+    tags: unlessEmpty(tagsOf(keyring, lock, grant)),
+    holder: pass_id && person_id !== grant.id ? person_id : undefined,
+    pass: pass_id === person_id ? undefined : pass_id,
+    ...perSwitch((field) => grant[field] || undefined),
+    stamps: doorStamps(grant),
     seen_rev,
   };
 }

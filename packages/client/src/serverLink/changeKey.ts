@@ -4,6 +4,7 @@ import {
   isReset,
   Refusal,
   RESTAMPED_SETTINGS,
+  SWITCH_FIELDS,
   type GrantRecord,
   type Lock,
 } from "@smartlock/domain";
@@ -20,10 +21,12 @@ import {
   unlessForged,
   type Key,
 } from "@smartlock/protocol";
+import { pick } from "es-toolkit";
 import type { Keyring } from "../keys/keyring";
 import { isGrantProven, isSettingProven } from "../keys/proofs";
 import { retireKeys } from "../rules/pastKeys";
-import { withLockField, restamp } from "../rules/stamping";
+import { withLockField } from "../rules/stamping";
+import { tagsOf } from "../rules/wantedFrames";
 import type { ServerContext } from "./context";
 import { mergeServerLock } from "./mergeLock";
 
@@ -57,15 +60,13 @@ function grantsInForce(context: ServerContext, lock: Lock): GrantRecord[] {
 }
 
 /**
- * The lock forgets its settings' stamps and all Bluetooth access when its key changes. Stamping them
- * afresh now has their frames parked behind the change, so that any carrier can finish the job.
+ * The lock forgets its settings' stamps when its key changes. Stamping them afresh now has their frame
+ * parked behind the change. No grant is restamped, since that could beat another device's edit: the
+ * server asks for each one's frame again.
  */
 function restampForNewKey(context: ServerContext, lockId: string, oldKey: Key): Promise<void> {
   return context.db.transact((tx) => {
     let lock = context.ownedLock(lockId);
-    for (const grant of grantsInForce(context, lock)) {
-      if (grant.invite_email) tx.save("grant", restamp(context, oldKey, grant, ["ble"]));
-    }
     for (const field of RESTAMPED_SETTINGS) {
       if (isSettingProven(context.keyring, lock, field))
         lock = withLockField(context, lock, field, lock[field], oldKey);
@@ -90,7 +91,10 @@ export async function changeKey(context: ServerContext, lockId: string): Promise
       grant: grant.id,
       code: keyring.openPin(lock, grant),
       schedule: grant,
-      paused: grant.paused,
+      ...pick(grant, ["paused", ...SWITCH_FIELDS]),
+      holder: grant.pass_id && grant.person_id,
+      pass: grant.pass_id,
+      tags: tagsOf(keyring, lock, grant),
       credentials: grantVersion(grant).credentials ?? [],
       stamps: grant.stamps,
     })

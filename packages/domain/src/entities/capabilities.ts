@@ -2,7 +2,15 @@ import { z } from "zod";
 import type { SettingsField } from "./settings";
 
 /** What a lock may be able to do, apart from its settings. */
-export const LOCK_FEATURES = ["pin", "nfc", "fingerprint", "ble", "once", "instant"] as const;
+export const LOCK_FEATURES = [
+  "pin",
+  "nfc",
+  "fingerprint",
+  "ble",
+  "once",
+  "instant",
+  "holders",
+] as const;
 /** Assumed of a lock that names none, as the first firmware did not. This list never grows. */
 export const BASIC_FEATURES = ["pin", "nfc", "fingerprint", "ble"];
 export const BASIC_CAPABILITIES = [...BASIC_FEATURES, "toggle_mode", "time_zone"];

@@ -5,9 +5,9 @@
 import { pick, sortBy, uniqBy } from "es-toolkit";
 import { z } from "zod";
 import { emailSchema, scheduleShape } from "../rules";
-import { sealedSecretSchema } from "./fields";
-import { DOOR_FIELDS, doorStampsSchema, type DoorField } from "./receipt";
-import { proofSchema, stampSchema, ZERO_STAMP, type Stamped } from "./stamp";
+import { idSchema, sealedSecretSchema } from "./fields";
+import { DOOR_FIELDS, doorStampsSchema, perSwitch, switchesShape, type DoorField } from "./receipt";
+import { proofSchema, stampIn, stampSchema, ZERO_STAMP, type Stamped } from "./stamp";
 
 /** The stamped values that decide what a lock opens for. */
 export const doorValuesSchema = z.object({
@@ -16,6 +16,9 @@ export const doorValuesSchema = z.object({
   paused: z.boolean(),
   /** The account that may unlock by Bluetooth; null means no Bluetooth. */
   invite_email: emailSchema.nullable(),
+  /** Absent until the lock is told whose the grant is. */
+  pass_id: idSchema.optional(),
+  ...switchesShape,
 });
 export type DoorValues = z.infer<typeof doorValuesSchema>;
 
@@ -24,6 +27,8 @@ export const DOOR_COLUMNS: Record<DoorField, readonly (keyof DoorValues)[]> = {
   schedule: ["schedule_type", "valid_from", "valid_to", "weekly_windows", "once"],
   paused: ["paused"],
   ble: ["invite_email"],
+  pass: ["pass_id"],
+  ...perSwitch((field) => [field]),
 };
 
 const KEPT_PER_FIELD = 8;
@@ -51,9 +56,9 @@ interface Edited extends DoorValues, Stamped<DoorField | "holder"> {
 export function earlierValues(grant: Edited): EarlierValue[] {
   const { earlier, stamps, changed_at, created_at } = grant;
   if (earlier || changed_at === created_at) return earlier ?? [];
-  return DOOR_FIELDS.filter((field) => ![ZERO_STAMP, stamps.holder].includes(stamps[field])).map(
-    (field) => ({ field, stamp: ZERO_STAMP })
-  );
+  return DOOR_FIELDS.filter(
+    (field) => ![ZERO_STAMP, stamps.holder].includes(stampIn(grant, field))
+  ).map((field) => ({ field, stamp: ZERO_STAMP }));
 }
 
 /** The earlier values of two copies of a grant, with each value that loses when they merge. */
@@ -61,12 +66,12 @@ export function mergeEarlierValues(ours: Edited, theirs: Edited): EarlierValue[]
   const listed = [...earlierValues(ours), ...earlierValues(theirs)];
   return DOOR_FIELDS.flatMap((field) => {
     const [older, newer] =
-      ours.stamps[field] < theirs.stamps[field] ? [ours, theirs] : [theirs, ours];
-    const all = listed.filter((one) => one.field === field && one.stamp < newer.stamps[field]);
-    if (older.stamps[field] < newer.stamps[field]) {
+      stampIn(ours, field) < stampIn(theirs, field) ? [ours, theirs] : [theirs, ours];
+    const all = listed.filter((one) => one.field === field && one.stamp < stampIn(newer, field));
+    if (stampIn(older, field) < stampIn(newer, field)) {
       const values = pick(older, DOOR_COLUMNS[field]);
       const proof = older.proofs?.[field];
-      all.push({ field, stamp: older.stamps[field], values, ...(proof && { proof }) });
+      all.push({ field, stamp: stampIn(older, field), values, ...(proof && { proof }) });
     }
     return all.length > 1 ? bounded(all) : all;
   });

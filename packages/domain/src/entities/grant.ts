@@ -14,7 +14,7 @@ import {
 } from "./earlierValues";
 import { bytes32Schema, counterSchema, idSchema, instantSchema, keyIdSchema } from "./fields";
 import { isReset, type LockPairing } from "./lock";
-import { doorStampsSchema, receiptSchema, type Receipt } from "./receipt";
+import { doorStampsSchema, receiptSchema, type DoorStamps, type Receipt } from "./receipt";
 import { mergeStamped, proofSchema, stampSchema, type Version } from "./stamp";
 
 export const methodSchema = z.enum(["pin", "nfc", "fingerprint", "ble"]);
@@ -33,6 +33,12 @@ export const credentialSchema = z.object({
   label: labelSchema,
   enrolled_at: instantSchema,
   removed: z.boolean(),
+  /** A tag's UID. Under the lock's admin key on a grant, and elsewhere under the account's key. */
+  uid_enc: z.string().max(256).optional(),
+  /** Not on a grant: the lock that read it, which alone knows it if there is no UID. */
+  lock_id: idSchema.optional(),
+  /** Only as enrolled: the id under which that lock already had this tag for the same person. */
+  replaces: idSchema.optional(),
 });
 export type Credential = z.infer<typeof credentialSchema>;
 
@@ -63,6 +69,8 @@ export const grantIntentSchema = z.object({
   instant: instantOriginSchema.optional(),
   credentials: z.array(credentialSchema).max(CREDENTIAL_LIMITS.ever),
   revoked: z.boolean(),
+  /** With `revoked`: the whole of this pass was, so the lock refuses its other grants too. */
+  ended_pass: idSchema.optional(),
   stamps: doorStampsSchema.extend({ holder: stampSchema }),
   proofs: z.partialRecord(doorStampsSchema.keyof(), proofSchema),
   /** Replaced values that the lock may still hold. */
@@ -130,24 +138,45 @@ export function mergeGrants<Ours extends GrantIntent>(ours: Ours, theirs: GrantI
       (a, b) => a.enrolled_at - b.enrolled_at || (a.id < b.id ? -1 : 1)
     ),
     revoked: ours.revoked || theirs.revoked,
+    ...(theirs.ended_pass && { ended_pass: theirs.ended_pass }),
     shared_at: Math.max(sharedAt(ours), sharedAt(theirs)) || null,
     changed_at: Math.max(ours.changed_at, theirs.changed_at),
     created_at: Math.min(ours.created_at, theirs.created_at),
   };
 }
 
+export function doorStamps({ stamps: { holder: _, ...stamps } }: GrantIntent): DoorStamps {
+  return stamps;
+}
+
 export function grantVersion(grant: GrantIntent): Version {
   if (grant.revoked) return { deleted: true };
-  const { pin, schedule, paused, ble } = grant.stamps;
   return {
-    stamps: { pin, schedule, paused, ble },
+    stamps: doorStamps(grant),
     credentials: grant.credentials.filter(({ removed }) => !removed).map(({ id }) => id),
     dropped: grant.credentials.filter(({ removed }) => removed).map(({ id }) => id),
   };
 }
 
+export const OFF_SWITCH = {
+  pin: "pin_off",
+  nfc: "nfc_off",
+  fingerprint: "fingerprint_off",
+  ble: "ble_off",
+} as const;
+
+/** The address of the account that may use the grant. Switching Bluetooth off keeps `invite_email`. */
+export function appUserOf(grant: Pick<GrantIntent, "invite_email" | "ble_off">): string | null {
+  return grant.ble_off ? null : grant.invite_email;
+}
+
+export function isPaused(grant: Pick<GrantIntent, "paused" | "person_paused">): boolean {
+  return grant.paused || !!grant.person_paused;
+}
+
 export function grantMethods(grant: GrantIntent): Method[] {
   return methodSchema.options.filter((method) => {
+    if (grant[OFF_SWITCH[method]]) return false;
     if (method === "pin") return grant.code_enc !== null;
     if (method === "ble") return grant.invite_email !== null;
     return grant.credentials.some(({ kind, removed }) => kind === method && !removed);

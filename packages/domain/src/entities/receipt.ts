@@ -1,22 +1,47 @@
+import { mapValues } from "es-toolkit";
 import { z } from "zod";
 import { counterSchema, idSchema, instantSchema } from "./fields";
 import { MATTER_TEXT_LENGTH } from "./hub";
 import { covers, stampSchema, type Version } from "./stamp";
+
+/** Each shuts a door, or one way in, by itself. So no edit of another field can undo it. */
+export const switchesShape = {
+  person_paused: z.boolean().optional(),
+  pin_off: z.boolean().optional(),
+  nfc_off: z.boolean().optional(),
+  fingerprint_off: z.boolean().optional(),
+  ble_off: z.boolean().optional(),
+};
+export type SwitchField = keyof typeof switchesShape;
+export const SWITCH_FIELDS = Object.keys(switchesShape) as SwitchField[];
+
+export function perSwitch<Value>(value: (field: SwitchField) => Value): Record<SwitchField, Value> {
+  return mapValues(switchesShape, (_, field) => value(field));
+}
 
 export const doorStampsSchema = z.object({
   pin: stampSchema,
   schedule: stampSchema,
   paused: stampSchema,
   ble: stampSchema,
+  // Only locks with the `holders` feature have these. Each is left out while it is zero.
+  /** The grant's pass and holder. */
+  pass: stampSchema.optional(),
+  ...perSwitch(() => stampSchema.optional()),
 });
 export type DoorStamps = z.infer<typeof doorStampsSchema>;
 export type DoorField = keyof DoorStamps;
 export const DOOR_FIELDS: readonly DoorField[] = doorStampsSchema.keyof().options;
 
+/** The fields that a grant copies from its person, pass or door. */
+export type CopiedField = Exclude<DoorField, "pass">;
+export const COPIED_FIELDS = DOOR_FIELDS.filter((field) => field !== "pass");
+
 /** What a lock holds for one grant. Absent lists are empty and absent flags are false. */
 export const receiptSchema = z.object({
   ok: z.boolean(),
-  err: z.enum(["duplicate", "slot_full"]).optional(),
+  /** With `tag_refused` the grant is in force, but someone else has a tag of its, or none fits. */
+  err: z.enum(["duplicate", "slot_full", "tag_refused"]).optional(),
   /** Absent when the grant holds no slot: deleted, refused, or reclaimed after it expired. */
   slot: counterSchema.optional(),
   grant: idSchema,

@@ -34,9 +34,14 @@ function stampCounter(stamp: Stamp): number {
 export const stampTime = (stamp: Stamp): number => stampCounter(stamp) * 1000;
 
 export interface Stamped<Field extends string> {
-  stamps: Record<Field, Stamp>;
+  /** A field that is left out has the zero stamp. */
+  stamps: Partial<Record<Field, Stamp>>;
   /** The owner's MAC of a field's value and stamp, which travels with them. */
   proofs?: Partial<Record<Field, string>>;
+}
+
+export function stampIn(record: Pick<Version, "stamps"> | null, field: string): Stamp {
+  return record?.stamps?.[field] ?? ZERO_STAMP;
 }
 
 /** Takes each field from the side with the higher stamp. Phone, server and lock all merge by this. */
@@ -47,7 +52,7 @@ export function mergeStamped<
 >(ours: Ours, theirs: Theirs, columns: Record<Field, readonly (keyof Theirs)[]>): Ours {
   const merged: Theirs = { ...ours, stamps: { ...ours.stamps } };
   for (const field of Object.keys(columns) as Field[]) {
-    if (theirs.stamps[field] <= ours.stamps[field]) continue;
+    if (stampIn(theirs, field) <= stampIn(ours, field)) continue;
     merged.stamps[field] = theirs.stamps[field];
     for (const column of columns[field]) merged[column] = theirs[column];
     if (theirs.proofs?.[field]) merged.proofs = { ...merged.proofs, [field]: theirs.proofs[field] };
@@ -60,7 +65,7 @@ export const proofSchema = z.string().regex(/^[0-9a-f]{16}\.[A-Za-z0-9+/]{22}==$
 /** Which state of a record something is: what a frame carries, or what a lock holds. */
 export interface Version {
   deleted?: boolean;
-  stamps?: Record<string, Stamp>;
+  stamps?: Partial<Record<string, Stamp>>;
   credentials?: string[];
   dropped?: string[];
 }
@@ -71,7 +76,7 @@ export function covers(newer: Version, older: Version): boolean {
   const dropped = newer.dropped ?? [];
   return (
     Object.entries(older.stamps ?? {}).every(
-      ([field, stamp]) => (newer.stamps?.[field] ?? ZERO_STAMP) >= stamp
+      ([field, stamp = ZERO_STAMP]) => stampIn(newer, field) >= stamp
     ) &&
     (older.dropped ?? []).every((id) => dropped.includes(id)) &&
     (older.credentials ?? []).every((id) => newer.credentials?.includes(id) || dropped.includes(id))

@@ -5,10 +5,17 @@
 import { mapValues, pick, uniqBy } from "es-toolkit";
 import { admitsMore, ALWAYS, isExpired, lockTimeAt } from "../rules";
 import { DOOR_COLUMNS, earlierValues, type DoorValues } from "./earlierValues";
-import { heldBy, type GrantIntent, type GrantRecord, type Method } from "./grant";
+import {
+  heldBy,
+  isPaused,
+  OFF_SWITCH,
+  type GrantIntent,
+  type GrantRecord,
+  type Method,
+} from "./grant";
 import { isReset, type Lock, type LockPairing } from "./lock";
-import { DOOR_FIELDS, type DoorField, type Receipt } from "./receipt";
-import { ZERO_STAMP, type Stamp } from "./stamp";
+import { DOOR_FIELDS, perSwitch, type DoorField, type Receipt, type SwitchField } from "./receipt";
+import { stampIn, ZERO_STAMP, type Stamp } from "./stamp";
 
 type TrackedGrant = GrantIntent & Pick<GrantRecord, "held" | "parked" | "reach">;
 export type LockAsReported = LockPairing &
@@ -33,7 +40,13 @@ export interface StillOpens {
 export const UNKNOWN_VALUE = "?";
 
 /** What a field is under the zero stamp, unless an instant code has filled it. */
-const BLANK: DoorValues = { code_enc: null, ...ALWAYS, paused: false, invite_email: null };
+const BLANK: DoorValues = {
+  code_enc: null,
+  ...ALWAYS,
+  paused: false,
+  invite_email: null,
+  ...perSwitch(() => false),
+};
 /** What a field must be taken for when its value is not known: whatever opens most. */
 const WIDEST: DoorValues = { ...BLANK, code_enc: UNKNOWN_VALUE, invite_email: UNKNOWN_VALUE };
 
@@ -69,7 +82,7 @@ export function pruneEarlierValues<Grant extends TrackedGrant>(grant: Grant): Gr
   const { held } = grant;
   const row = held?.suspended ? null : held;
   const listed = held?.deleted || wasNeverSent(grant) ? [] : earlierValues(grant);
-  return { ...grant, earlier: listed.filter(({ field, stamp }) => stamp >= stampOf(row, field)) };
+  return { ...grant, earlier: listed.filter(({ field, stamp }) => stamp >= stampIn(row, field)) };
 }
 
 /** Nothing of it has ended. Most waiting grants are like this, so they skip the work below. */
@@ -93,26 +106,22 @@ function refusalStands(held: Receipt, lock: LockAsReported): boolean {
 /** A field that another device has since changed on the lock is wanted as it is there. */
 function wantedValues(grant: GrantIntent, row: Receipt | null): DoorValues {
   return DOOR_FIELDS.filter(
-    (field) => stampOf(row, field) > grant.stamps[field]
+    (field) => stampIn(row, field) > stampIn(grant, field)
   ).reduce<DoorValues>(
     (values, field) => ({ ...values, ...pick(WIDEST, DOOR_COLUMNS[field]) }),
     grant
   );
 }
 
-function stampOf(row: Receipt | null, field: DoorField): Stamp {
-  return row?.stamps?.[field] ?? ZERO_STAMP;
-}
-
 /** Only the field's own columns mean anything in the result. */
 function valuesAt(grant: GrantIntent, field: DoorField, stamp: Stamp): DoorValues {
-  if (stamp === grant.stamps[field]) return grant;
+  if (stamp === stampIn(grant, field)) return grant;
   const known = grant.earlier?.find((one) => one.field === field && one.stamp === stamp)?.values;
   return known ? { ...WIDEST, ...known } : WIDEST;
 }
 
 function heldValues(grant: GrantIntent, row: Receipt, field: DoorField): DoorValues {
-  const stamp = stampOf(row, field);
+  const stamp = stampIn(row, field);
   const isUnset = stamp === ZERO_STAMP && !grant.instant;
   const isEmpty = isUnset || (field === "pin" && row.err === "duplicate");
   return isEmpty ? BLANK : valuesAt(grant, field, stamp);
@@ -143,20 +152,28 @@ function possibleRow(
 ): PossibleRow {
   const earlier = earlierValues(grant);
   const fields = mapValues(DOOR_COLUMNS, (_, field) => {
-    const since = stampOf(row, field);
+    const since = stampIn(row, field);
     const held = row?.slot === undefined ? [] : [heldValues(grant, row, field)];
     // A row without a slot, or without its PIN, keeps the stamp and can still take that value.
     const lacksValue = held.length === 0 || (field === "pin" && row?.err !== refusal);
-    const later = [...earlier.filter((one) => one.field === field), { stamp: grant.stamps[field] }]
+    const later = [
+      ...earlier.filter((one) => one.field === field),
+      { stamp: stampIn(grant, field) },
+    ]
       .filter(({ stamp }) => stamp > since || (stamp === since && lacksValue))
       .map(({ stamp }) => valuesAt(grant, field, stamp));
     return [...held, ...later];
   });
+  const mayHaveRetried = row?.err && row.err !== refusal;
   const named = [row?.credentials, row?.dropped].flat();
   const added = grant.credentials
-    .filter(({ id }) => !named.includes(id))
+    .filter(({ id }) => !named.includes(id) || (mayHaveRetried && row.missing?.includes(id)))
     .map(({ kind, id }) => ({ method: kind, value: id }));
   return { ...fields, credentials: [...heldCredentials(grant, row), ...added] };
+}
+
+function isSurelySet(row: PossibleRow, field: SwitchField | "paused"): boolean {
+  return row[field].every((values) => values[field]);
 }
 
 function waysIn(row: PossibleRow): WayIn[] {
@@ -164,8 +181,9 @@ function waysIn(row: PossibleRow): WayIn[] {
     values.flatMap((value) => (value === null ? [] : [{ method, value }]));
   const pins = row.pin.map(({ code_enc }) => code_enc);
   const accounts = row.ble.map(({ invite_email }) => invite_email);
+  const isOn = ({ method }: WayIn): boolean => !isSurelySet(row, OFF_SWITCH[method]);
   return uniqBy(
-    [...ways("pin", pins), ...row.credentials, ...ways("ble", accounts)],
+    [...ways("pin", pins), ...row.credentials, ...ways("ble", accounts)].filter(isOn),
     ({ method, value }) => method + value
   );
 }
@@ -177,16 +195,18 @@ function unwanted(
   { now, atLock }: { now: number; atLock: number }
 ): Omit<StillOpens, "confirmed"> | null {
   const schedules = row.schedule.filter((schedule) => !isExpired(schedule, atLock));
-  if (schedules.length === 0 || row.paused.every(({ paused }) => paused)) return null;
+  if (schedules.length === 0 || isSurelySet(row, "paused") || isSurelySet(row, "person_paused"))
+    return null;
 
   const isWithdrawn = ({ method, value }: WayIn): boolean => {
+    if (wanted[OFF_SWITCH[method]]) return true;
     if (method === "pin") return value !== wanted.code_enc;
     if (method === "ble") return value !== wanted.invite_email;
     return grant.credentials.some(({ id, removed }) => id === value && removed);
   };
   const admitsTooMuch =
     grant.revoked ||
-    wanted.paused ||
+    isPaused(wanted) ||
     isExpired(wanted, now) ||
     schedules.some((held) => admitsMore(held, wanted, now));
   const ways = waysIn(row);

@@ -1,18 +1,23 @@
 import {
   checkSchedule,
+  isPaused,
+  OFF_SWITCH,
   RELOCK_MS,
   shutsOut,
   type CredentialKind,
   type DenialReason,
   type EventMethod,
+  type Method,
   type Stamp,
 } from "@smartlock/domain";
 import type { Clock, LockEvent, UnlockAnswer } from "@smartlock/protocol";
+import { sortBy } from "es-toolkit";
 import type { Cell } from "../flash";
 import type { Credentials } from "./credentials";
+import type { Enrolments } from "./enrolments";
 import type { LockMemory } from "./memory";
 import { OneTimeUse } from "./oneTimeUse";
-import type { Row } from "./row";
+import { holderOf, type Row } from "./row";
 import type { LockTime } from "./time";
 
 type Holder = Pick<Row, "grant" | "slot">;
@@ -29,7 +34,8 @@ export class Bolt {
     private readonly clock: Clock,
     private readonly memory: LockMemory,
     private readonly time: LockTime,
-    private readonly credentials: Credentials
+    private readonly credentials: Credentials,
+    private readonly enrolments: Enrolments
   ) {
     this.relocksAt = memory.journal.volatile(-Infinity);
     this.oneTime = new OneTimeUse(clock, memory, time, credentials);
@@ -53,32 +59,43 @@ export class Bolt {
   }
 
   /** Why a row that holds a slot keeps the door shut now, or null if it opens. */
-  denial(row: Row): DenialReason | null {
-    if (shutsOut(this.memory.settings.get().lockdown, row.grant)) return "lockdown";
+  denial(row: Row, method: Method): DenialReason | null {
+    if (shutsOut(this.memory.settings.get().lockdown, row.grant, holderOf(row))) return "lockdown";
     if (row.suspended) return "suspended";
-    if (row.paused) return "paused";
+    if (isPaused(row)) return "paused";
+    if (row[OFF_SWITCH[method]]) return "method_off";
     if (this.time.isLost() && row.schedule.schedule_type !== "always") return "clock_lost";
     return checkSchedule(row.schedule, this.time.now(), this.memory.settings.get().zone);
   }
 
-  /** The same for an app user, whose key belongs to one Bluetooth stamp of their grant. */
+  /** Of one holder's rows, one that opens, or else the one whose refusal is most to the point. */
+  decidingRow(rows: Row[], method: Method): Row | undefined {
+    return sortBy(rows, [
+      (row) => this.denial(row, method) !== null,
+      ({ schedule }) => this.time.hasExpired(schedule),
+      ({ schedule }) => schedule.once,
+      ({ schedule }) => schedule.valid_from ?? 0,
+    ])[0];
+  }
+
+  /** As `denial`, for an app user, whose key belongs to one Bluetooth stamp of their grant. */
   appUserDenial(grant: string, bleStamp: Stamp): DenialReason | null {
     const row = this.memory.rows.entries.get(grant);
     if (row?.deleted) return "revoked";
     if (!row || row.stamps.ble < bleStamp) return "not_synced";
     if (row.stamps.ble > bleStamp) return "revoked";
     if (row.slot === null) return row.reclaimed ? "expired" : "not_synced";
-    return row.ble ? this.denial(row) : "revoked";
+    return row.ble ? this.denial(row, "ble") : "revoked";
   }
 
   /** A tag or finger at the reader. */
   present(kind: CredentialKind, value: string): boolean {
-    if (this.credentials.awaitedKind() === kind) {
-      this.credentials.capture(value);
+    if (this.enrolments.awaitedKind() === kind) {
+      this.enrolments.capture(value);
       return false;
     }
-    const row = this.credentials.holderOf(kind, value);
-    return this.decide(kind, row, row ? this.denial(row) : "unknown_credential").ok;
+    const row = this.decidingRow(this.credentials.rowsWith(kind, value), kind);
+    return this.decide(kind, row, row ? this.denial(row, kind) : "unknown_credential").ok;
   }
 
   /** Logs an attempt, and moves the bolt unless there is a reason not to. */

@@ -118,7 +118,7 @@ export class EnvelopeHandler {
   }
 
   private run(frame: Frame): boolean {
-    const { grants, credentials, challenges } = this.parts;
+    const { grants, enrolments, challenges } = this.parts;
     switch (frame.op) {
       case "add_pin":
       case "add_grant":
@@ -133,12 +133,9 @@ export class EnvelopeHandler {
       case "set_clock":
         return this.setClock(frame);
       case "enrol":
-        return (
-          challenges.spend(frame.challenge) === "fresh" &&
-          credentials.begin(frame.credential, frame.kind)
-        );
+        return challenges.spend(frame.challenge) === "fresh" && enrolments.begin(frame);
       case "cancel_enrol":
-        credentials.cancel(frame.credential);
+        enrolments.cancel(frame.credential);
         return true;
       case "change_key":
         return changeKey(this.parts, frame);

@@ -4,7 +4,7 @@ import { minBy } from "es-toolkit";
 import type { Credentials } from "./credentials";
 import type { LockMemory } from "./memory";
 import { frameRow, mergeIds, mergeRows } from "./merge";
-import { blankRow, isClearedByKeyChange, NO_VALUES, receiptOf, type Row } from "./row";
+import { blankRow, holderOf, isClearedByKeyChange, NO_VALUES, receiptOf, type Row } from "./row";
 import { lowestFreeSlot } from "./slots";
 import type { LockTime } from "./time";
 
@@ -33,9 +33,8 @@ export class Grants {
     return ends.length > 0 ? Math.min(...ends) : null;
   }
 
-  holderOfPin(code: string): Row | undefined {
-    for (const row of this.memory.slotted.values()) if (row.code === code) return row;
-    return undefined;
+  rowsWithPin(code: string): Row[] {
+    return [...this.memory.slotted.values()].filter((row) => row.code === code);
   }
 
   apply(frame: GrantFrame): Receipt {
@@ -43,9 +42,11 @@ export class Grants {
   }
 
   delete(frame: FrameOf<"delete_grant">): Receipt {
-    return this.change(frame, (held) =>
-      held.deleted ? held : this.save(held, { ...blankRow(held.grant), deleted: true })
-    );
+    const { pass = null } = frame;
+    for (const row of [...this.memory.slotted.values()]) {
+      if (pass && row.pass === pass) this.deleteRow(row, pass);
+    }
+    return this.change(frame, (held) => (held.deleted ? held : this.deleteRow(held, pass)));
   }
 
   /**
@@ -84,23 +85,28 @@ export class Grants {
     else if (held.slot !== null) row = mergeRows(held, sent);
     else if (covers(sent, held)) row = { ...sent, ...mergeIds(held, sent) };
     else return held;
+    const isOfRevokedPass =
+      (held.slot === null || row.pass !== held.pass) &&
+      [...this.memory.revokedPasses.values()].includes(row.pass ?? "");
+    if (isOfRevokedPass) return this.deleteRow(held, row.pass);
 
     // An expired grant displaces nobody, or two of them would displace each other for ever.
     const mayDisplace = !this.time.hasExpired(row.schedule);
     row = this.withOwnPin(row, mayDisplace);
     const slot = row.slot ?? this.takeSlot(frame.slot, mayDisplace);
-    if (slot !== null) return this.save(held, { ...row, slot });
+    if (slot !== null) return this.save(held, { ...row, slot }, frame.tags);
     const reclaimed = held.reclaimed && !mayDisplace;
     return this.save(held, { ...row, ...NO_VALUES, err: "slot_full", reclaimed });
   }
 
   private withOwnPin(row: Row, mayDisplace: boolean): Row {
-    const holder = row.code === null ? undefined : this.holderOfPin(row.code);
-    if (!holder || holder.grant === row.grant) return row;
-    if (!mayDisplace || !this.time.hasExpired(holder.schedule)) {
+    const others = (row.code === null ? [] : this.rowsWithPin(row.code)).filter(
+      (other) => other.grant !== row.grant && holderOf(other) !== holderOf(row)
+    );
+    if (others.some(({ schedule }) => !mayDisplace || !this.time.hasExpired(schedule))) {
       return { ...row, code: null, err: "duplicate" };
     }
-    this.reclaim(holder);
+    for (const other of others) this.reclaim(other);
     return row;
   }
 
@@ -110,6 +116,10 @@ export class Grants {
     const oldest = minBy(this.expired(), ({ schedule }) => schedule.valid_to!);
     if (oldest) this.reclaim(oldest);
     return oldest?.slot ?? null;
+  }
+
+  private deleteRow(row: Row, revokedPass: string | null): Row {
+    return this.save(row, { ...blankRow(row.grant), deleted: true, pass: revokedPass });
   }
 
   private reclaim(row: Row): void {
@@ -138,7 +148,7 @@ export class Grants {
     return this.memory.rows.entries.get(grant) ?? blankRow(grant);
   }
 
-  private save(before: Row, row: Row): Row {
-    return this.memory.putRow(this.credentials.reconcile(before, row));
+  private save(before: Row, row: Row, tags?: GrantFrame["tags"]): Row {
+    return this.memory.putRow(this.credentials.reconcile(before, row, tags));
   }
 }

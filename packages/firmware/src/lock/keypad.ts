@@ -66,7 +66,7 @@ export class Keypad {
 
   enter(code: string): boolean {
     const row =
-      this.grants.holderOfPin(code) ??
+      this.bolt.decidingRow(this.grants.rowsWithPin(code), "pin") ??
       this.bolt.oneTime.inGrace().find((used) => used.code === code);
     const method = row ? "pin" : "keypad_invalid";
     if (this.lockoutLeftMs() > 0) return this.bolt.decide(method, row, "locked_out").ok;
@@ -75,7 +75,7 @@ export class Keypad {
     const { ok } = this.bolt.decide(
       method,
       row,
-      row ? this.bolt.denial(row) : "unknown_credential"
+      row ? this.bolt.denial(row, "pin") : "unknown_credential"
     );
     // A valid PIN lowers no count: on a busy door, each entry would give a guesser more tries.
     if (!row) this.countMiss();
@@ -85,7 +85,7 @@ export class Keypad {
   /** Any row for the grant says more than the code does, so a replaced or revoked code stays shut. */
   private enterInstantCode(row: Row): boolean {
     const held = this.memory.rows.entries.get(row.grant);
-    const reason = held ? supersededReason(held) : this.bolt.denial(row);
+    const reason = held ? supersededReason(held) : this.bolt.denial(row, "pin");
     if (reason) return this.bolt.decide("pin", held ?? row, reason).ok;
     const stored = this.grants.addInstant(row);
     return this.bolt.decide("pin", stored ?? row, stored ? null : "not_synced").ok;

@@ -83,7 +83,7 @@ export class ReferenceLock {
   }
 
   readout(): LockReadout {
-    const { memory, time, bolt, grants, keypad, credentials } = this.parts;
+    const { memory, time, bolt, grants, keypad, enrolments } = this.parts;
     return {
       paired: memory.mode.get().name === "paired",
       setup: memory.mode.get().name === "setup",
@@ -94,7 +94,7 @@ export class ReferenceLock {
       now: time.now(),
       clock_lost: time.isLost(),
       lockout_ms: keypad.lockoutLeftMs(),
-      enrolling: credentials.awaitedKind(),
+      enrolling: enrolments.awaitedKind(),
     };
   }
 

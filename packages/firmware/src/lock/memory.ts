@@ -64,8 +64,10 @@ const enrolledSchema = z.object({
   value: z.string(),
   slot: counterSchema,
   rev: counterSchema,
-  /** Null until a grant names it. */
+  /** The holder of the rows that name it; null while none does. */
   grant: idSchema.nullable(),
+  /** Its value came in a frame, and can come again. */
+  sent: z.boolean().optional(),
 });
 export type Enrolled = z.infer<typeof enrolledSchema>;
 
@@ -86,6 +88,8 @@ export class LockMemory {
   readonly slotted = new Map<string, Row>();
   /** The grants that wait for a slot or for their PIN. */
   readonly refused = new Set<string>();
+  /** For each deleted grant whose whole pass was revoked, that pass. */
+  readonly revokedPasses = new Map<string, string>();
   readonly enrolled: Table<Enrolled>;
   readonly events: Table<LockEvent>;
   private decodedKey: { text: string; key: Key } | null = null;
@@ -108,6 +112,8 @@ export class LockMemory {
       else this.slotted.delete(grant);
       if (row?.err) this.refused.add(grant);
       else this.refused.delete(grant);
+      if (row?.deleted && row.pass) this.revokedPasses.set(grant, row.pass);
+      else this.revokedPasses.delete(grant);
     });
     this.enrolled = journal.table(ENROLLED, enrolledSchema);
     this.events = journal.table("event/", lockEventSchema);

@@ -36,15 +36,19 @@ export function changeKey(parts: LockParts, frame: FrameOf<"change_key">): boole
   const isCrowded = memory.rows.entries.size > memory.limits.rows / 2;
   for (const row of [...memory.rows.entries.values()]) {
     if (row.slot !== null) {
-      const suspended = row.suspended || !accepted.has(grantDigest(key, row));
+      const digest = grantDigest(key, { ...row, tags: parts.credentials.sentTagsOf(row) });
+      const suspended = row.suspended || !accepted.has(digest);
       memory.putRow({ ...row, suspended, ble: false, stamps: { ...row.stamps, ble: ZERO_STAMP } });
     } else if (isCrowded && (row.deleted || isClearedByKeyChange(row))) {
       memory.rows.set(row.grant, undefined);
     } else if (!row.deleted) {
       memory.putRow(blankRow(row.grant));
+    } else if (row.pass) {
+      // The old key could have revoked a pass that the next owner will make.
+      memory.rows.set(row.grant, { ...row, pass: null });
     }
   }
-  parts.credentials.dropUnclaimed();
+  parts.enrolments.clear();
   parts.challenges.clear();
   parts.bolt.oneTime.endGrace();
   return true;
@@ -61,7 +65,7 @@ export function wipe(parts: LockParts, mode: "wiped" | "setup"): void {
   memory.settings.set(FACTORY_SETTINGS);
   memory.tries.set(NO_TRIES);
   parts.bolt.hold(false);
-  parts.credentials.dropUnclaimed();
+  parts.enrolments.clear();
   parts.challenges.clear();
   parts.bolt.oneTime.endGrace();
   parts.offer.drop();

@@ -3,6 +3,7 @@ import {
   counterSchema,
   doorStampsSchema,
   idSchema,
+  perSwitch,
   receiptSchema,
   scheduleShape,
   ZERO_STAMP,
@@ -20,6 +21,11 @@ export const rowSchema = z.object({
   schedule: z.object(scheduleShape),
   paused: z.boolean(),
   ble: z.boolean(),
+  ...perSwitch(() => z.boolean().default(false)),
+  /** The person. Rows of one holder may share a PIN, tags and fingers. */
+  holder: idSchema.nullable().default(null),
+  /** With `deleted`, only if the whole pass was revoked. */
+  pass: idSchema.nullable().default(null),
   /** Named and not dropped. */
   credentials: z.array(idSchema),
   dropped: z.array(idSchema),
@@ -34,7 +40,14 @@ export const rowSchema = z.object({
 });
 export type Row = z.infer<typeof rowSchema>;
 
-export const NO_VALUES = { slot: null, code: null, schedule: ALWAYS, paused: false, ble: false };
+export const NO_VALUES = {
+  slot: null,
+  code: null,
+  schedule: ALWAYS,
+  paused: false,
+  ble: false,
+  ...perSwitch(() => false),
+};
 
 export function blankRow(grant: string): Row {
   return {
@@ -42,6 +55,8 @@ export function blankRow(grant: string): Row {
     rev: 0,
     stamps: { pin: ZERO_STAMP, schedule: ZERO_STAMP, paused: ZERO_STAMP, ble: ZERO_STAMP },
     ...NO_VALUES,
+    holder: null,
+    pass: null,
     credentials: [],
     dropped: [],
     missing: [],
@@ -51,6 +66,9 @@ export function blankRow(grant: string): Row {
     reclaimed: false,
   };
 }
+
+/** A row that names no holder is its own. */
+export const holderOf = (row: Row): string => row.holder ?? row.grant;
 
 /** A row that a key change emptied. It is kept only so that readers learn of that. */
 export function isClearedByKeyChange(row: Row): boolean {

@@ -111,7 +111,7 @@ function bodyOf(parts: LockParts, page: Page): ReportBody {
       page.body.events.some(({ seq }) => seq <= correction.seq) && {
         clock_correction: correction,
       }),
-    enrolment: parts.credentials.latest(),
+    enrolment: parts.enrolments.poll(),
     ...page.body,
     ...(page.more && { more: true }),
   };
