@@ -170,6 +170,25 @@ describe.each(ENGINES)("a backup restored on %s", (engine) => {
     }
   );
 
+  it("keeps a replaced password from the finder, though the owner has to use it once more", async () => {
+    const { backUp, device, owner: lost } = await withAda();
+    const restore = await backUp();
+    const owner = await device();
+    await owner.act(({ account }) => account.lockOutLostPhone(CHECK, NEW_PASSWORD));
+    await restore();
+
+    const browser = await device(undefined, { signedOut: true });
+    await expect(browser.signIn(NEW_PASSWORD)).rejects.toThrow("may hold an earlier password");
+    await browser.signIn(PASSWORD);
+    await expectSignedOut(lost);
+    expect(await lost.act(({ auth }) => auth.signIn(lost.email, PASSWORD))).toBe("restored");
+    await expect(lost.signIn("the finder's password")).rejects.toThrow("not right");
+
+    await signInAgain(owner);
+    expect(selectLostPhone(owner.state).remaining).toBe("Replace the PIN of 1 person.");
+    expect(await lost.act(({ auth }) => auth.signIn(lost.email, PASSWORD))).toBe("restored");
+  });
+
   it.each(["the same", "another"])(
     "gets back an account made since, and its locks, when %s device signs in first",
     async (first) => {

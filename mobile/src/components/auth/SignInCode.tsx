@@ -9,7 +9,7 @@ import { AuthPage } from "./AuthPage";
 const WORDS = {
   code_sent: { why: "has no account yet", submit: "Create account" },
   restored: {
-    why: "must be confirmed once, because the server was restored from a backup",
+    why: "must be confirmed, because the server was restored from a backup",
     submit: "Sign in",
   },
 };

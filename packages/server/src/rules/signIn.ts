@@ -12,6 +12,15 @@ import { startSession } from "./sessions";
 
 type Credentials = Omit<RouteBody<"signIn">, "keys">;
 
+/** The values of `password_restored`. Changing the password sets it to `trusted`. */
+const RESTORED_PASSWORD = {
+  trusted: 0,
+  /** Nobody has signed in since the restore. */
+  unused: 1,
+  /** A new device used it first. It may have been replaced since the backup, so it goes on needing a code. */
+  unconfirmed: 2,
+} as const;
+
 const SECRETS = {
   password: {
     name: "password",
@@ -56,8 +65,9 @@ export async function signInBy(
     // Read again under the account's lock: a session must not outlive a password being changed.
     const { account: known, kept } = admit(kind, await findAccount(write.db, email), credentials);
     if (seen[restored]) await spendCode(write, counter, code);
-    if (seen.password_restored && kind === "password") {
-      await updateAccount(write.db, known.id, { password_restored: 0 });
+    if (known.password_restored === RESTORED_PASSWORD.unused && kind === "password") {
+      const password_restored = RESTORED_PASSWORD[kept ? "trusted" : "unconfirmed"];
+      await updateAccount(write.db, known.id, { password_restored });
     }
     const account = kept ? await catchUpAccount(write, known, secret, kept) : known;
     return {
@@ -75,13 +85,17 @@ function admit(
   account: AccountRow | undefined,
   { secret, kept: offered }: Credentials
 ): { account: AccountRow; kept: Credentials["kept"] } {
-  const { hash, name } = SECRETS[kind];
+  const { hash, name, restored } = SECRETS[kind];
   const kept =
     account && offered && holdsAccountKey(account, secret, offered) ? offered : undefined;
-  if (account && (account[hash] === hashSecret(secret) || (kept && account.password_restored))) {
+  const keyStandsIn = kept && account?.password_restored === RESTORED_PASSWORD.unused;
+  if (account && (account[hash] === hashSecret(secret) || keyStandsIn)) {
     return { account, kept };
   }
-  throw new HttpError(403, `wrong_${kind}`, `That ${name} is not right for this address.`);
+  const hint = account?.[restored]
+    ? ` The server was restored from a backup, which may hold an earlier ${name}. If you can, sign in first on the device that you used last.`
+    : "";
+  throw new HttpError(403, `wrong_${kind}`, `That ${name} is not right for this address.${hint}`);
 }
 
 export async function signedIn(

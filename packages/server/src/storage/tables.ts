@@ -35,7 +35,7 @@ export interface Tables {
     key_replaced_at: number | null;
     last_change_id: string | null;
     /** It came from a backup, and signs in only together with a mailed code. */
-    password_restored: Flag;
+    password_restored: Flag | 2;
     recovery_restored: Flag;
     created_at: number;
   };
