@@ -185,3 +185,17 @@ test("a zone table that nears its end is sent again", async () => {
   await world.settle(MINUTE);
   expect([firstYear(), problemsOf(owner, lock)]).toEqual([2032, []]);
 });
+
+test("an app user's timed access is not called active at a lock that has lost its clock", async () => {
+  const { world, owner, lock } = await scene();
+  const guest = await remotePhone(world, "guest@example.com");
+  await owner.give(lock, "Gus", { invite_email: guest.email, schedule: { to: "2027-04-01" } });
+  owner.radio.setState("off");
+  lock.door.batterySwap();
+  await walkUp(world, guest);
+  await world.settle(10_000);
+  expect(guest.state.access[0].status.label).toBe("Lock's clock lost");
+  await walkUp(world, owner);
+  await world.settle(10_000);
+  expect(guest.state.access[0].status.label).toBe("Active");
+});

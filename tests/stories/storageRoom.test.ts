@@ -7,7 +7,7 @@ import { allowanceAt } from "../../packages/server/src/rules/quotas";
 import { ALWAYS } from "../support/phone";
 import { restorableScene } from "../support/restorableScene";
 import { scene } from "../support/scene";
-import { DAY, HOUR, problemsOf, remotePhone } from "./steps";
+import { DAY, HOUR, noticesOf, problemsOf, remotePhone } from "./steps";
 
 function giveMany(phone, lock, people) {
   const drafts = range(people).map((n) => ({
@@ -30,8 +30,8 @@ it("uploads what had no room by itself, and lets the server's first owner skip t
 
   const owner = await world.phone("second@example.com");
   const gate = await owner.pair("Gate");
-  await giveMany(owner, gate, 120);
-  expect(owner.state.unsent).toBeGreaterThan(0);
+  const ids = await giveMany(owner, gate, 120);
+  expect(ids.flatMap((id) => noticesOf(owner, id))).toContain("not_uploaded");
   expect(problemsOf(owner, gate)).toEqual([]);
   await world.settle(130_000);
   expect(owner.state.unsent).toBe(0);

@@ -22,8 +22,9 @@ export function accessStatus(access: Access, now: number): AccessView["status"] 
   if (access.locked_down) return { label: "Locked down", tone: "warning" };
   if (access.sealed_key === null) return { label: "Waiting for the owner", tone: "warning" };
   if (!access.synced) return { label: "Waiting for the lock", tone: "warning" };
-  if (isClockWrong(access.lock) && access.schedule_type !== "always") {
-    return { label: "Lock's clock wrong", tone: "warning" };
+  if (access.schedule_type !== "always") {
+    if (access.clock_lost) return { label: "Lock's clock lost", tone: "warning" };
+    if (isClockWrong(access.lock)) return { label: "Lock's clock wrong", tone: "warning" };
   }
   const zone = access.lock.time_zone;
   if (!isKnownZone(zone)) return { label: "Update the app to check your hours", tone: "neutral" };

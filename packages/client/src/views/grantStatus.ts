@@ -233,5 +233,5 @@ function describeWait({ lock, uploaded }: GrantSituation): string {
   if (!uploaded) return "Waiting for this device to be online or near the lock.";
   return lock.online
     ? "Waiting for the gateway to deliver it."
-    : "Waiting for the gateway to come back online, or for a phone near the lock.";
+    : "Waiting for the lock to come back online, or for a phone near it.";
 }

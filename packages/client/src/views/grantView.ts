@@ -2,7 +2,7 @@ import { heldBy, presentGrant, type GrantRecord, type Lock } from "@smartlock/do
 import { MAX_RETRIES } from "@smartlock/protocol";
 import { pinKeyId } from "../keys/keyring";
 import { hasOneTimePinLapsed, isGrantProven } from "../keys/proofs";
-import { hasFailed } from "../serverLink/retries";
+import { hasFailed, waitsForRoom } from "../serverLink/retries";
 import type { PendingOp } from "../storage/tables";
 import type { ViewContext } from "./context";
 import { grantStatus, refusalOf, type GrantSituation } from "./grantStatus";
@@ -102,7 +102,7 @@ function noticesOf(
   if (codeEnc && mayBeLost && context.keyring.lostKeyIds(lock).includes(pinKeyId(codeEnc) ?? "")) {
     notices.push({ kind: "lost_pin", text: "This PIN was on a lost phone. Replace it." });
   }
-  if (op?.error && hasFailed(op)) {
+  if (op?.error && (hasFailed(op) || waitsForRoom(op))) {
     notices.push({
       kind: "not_uploaded",
       text: `Saved on this device, but not on the server. ${op.error}`,

@@ -23,6 +23,8 @@ export const accessSchema = z.object({
     key_id: true,
     cursor: true,
   }),
+  /** The lock has lost its clock, so timed access opens nothing. */
+  clock_lost: z.boolean().optional(),
   /** Absent from what release 0.1.0 stored on a phone. */
   owner_id: idSchema.optional(),
   /** The owner's display name, or else their address. */

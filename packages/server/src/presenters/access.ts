@@ -29,6 +29,7 @@ export function presentAccess(stored: StoredGrant, sources: AccessSources, now: 
       ...pick(lock, ["battery_pct", "battery_updated_at"]),
       online,
     },
+    clock_lost: lock.clock_lost || undefined,
     owner_id: lock.owner_id,
     owner_name: sources.owner.display_name || sources.owner.email,
     locked_down: isLockedDownFor(lock, grant) || undefined,

@@ -149,6 +149,7 @@ function shownToAppUsers(lock: LockRecord): unknown {
   return [
     pick(lock, SHARED_SETTINGS),
     lock.clock_error_minutes,
+    lock.clock_lost,
     lock.lockdown_held,
     lock.key_frames.length,
     lock.battery_pct,
