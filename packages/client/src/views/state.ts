@@ -68,7 +68,7 @@ export interface GrantView extends Grant {
   /** Revoked or expired, and it opens nothing. */
   past: boolean;
   /** Why the lock does not have the latest change, if something went wrong. */
-  sync_error: "failed" | "duplicate" | "slot_full" | null;
+  sync_error: "failed" | "duplicate" | "slot_full" | "tag_refused" | null;
 }
 
 /** In order of urgency. */
