@@ -40,8 +40,8 @@ describe.each(ENGINES)("storage on %s", (engine) => {
         restored.nobody.call("signIn", { body: { ...owner.credentials, code } });
       expect(await restored.caller(owner.token).outcome("getAccount")).toBe("401 unauthorised");
       expect(await signIn()).toEqual({ status: "restored" });
-      await signIn(restored.codeFor(owner.email));
-      door.owner = restored.caller((await signIn()).token, owner.identity);
+      const { token } = await signIn(restored.codeFor(owner.email));
+      door.owner = restored.caller(token, owner.identity);
       const changes = await door.owner.call("changes", { query: { since: cursor, epoch } });
       expect(changes.grants).toEqual([grant]);
       epochs.add(changes.epoch);
