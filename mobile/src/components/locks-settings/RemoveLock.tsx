@@ -19,7 +19,7 @@ export function RemoveLock({ lock }: { lock: LockView }): ReactElement {
       title: `Remove ${lock.name}?`,
       message:
         transferWarning +
-        "The lock is wiped when it next syncs: every PIN, tag, fingerprint and phone stops opening it, and it leaves your account with its log. This cannot be undone.",
+        "The lock is wiped when it next syncs: every PIN, tag, fingerprint and phone stops opening it, and it leaves your account. Its log stays in Logs. This cannot be undone.",
       confirmLabel: "Remove lock",
       danger: true,
     });
@@ -29,7 +29,7 @@ export function RemoveLock({ lock }: { lock: LockView }): ReactElement {
     const sure = await confirm({
       title: `Forget ${lock.name}?`,
       message:
-        "The lock has not been wiped. Its codes, tags and fingerprints go on working, and you can no longer change them. Do this only if it is broken or gone.",
+        "The lock has not been wiped. Its codes, tags and fingerprints go on working, and you can no longer change them. Its log stays in Logs. Do this only if it is broken or gone.",
       confirmLabel: "Forget anyway",
       danger: true,
     });

@@ -1,7 +1,11 @@
-import { describeLogGap, OFFLINE_BANNER } from "@smartlock/client";
+import {
+  describeLogGap,
+  describeLostPeriods,
+  loggedLocks,
+  OFFLINE_BANNER,
+} from "@smartlock/client";
 import type { LogFilter } from "@smartlock/domain";
 import { isKnownZone } from "@smartlock/domain";
-import { compact } from "es-toolkit";
 import { useMemo, useState, type ReactElement } from "react";
 import { CardList } from "@/components/lists/CardList";
 import { OnceLoaded } from "@/components/shell/OnceLoaded";
@@ -14,7 +18,10 @@ import { useTheme } from "@/themes";
 import { ANY_DATE, rangeInstants } from "./DateRangeDialog";
 import { EventRow } from "./EventRow";
 import { LogFilters, type LogChoices } from "./LogFilters";
+import { ShareLogButton } from "./ShareLogButton";
+import { ShutKeypad } from "./ShutKeypad";
 import { useLogFeed } from "./useLogFeed";
+import { useRemovedLocks } from "./useRemovedLocks";
 
 const UNFILTERED: LogChoices = { dates: ANY_DATE };
 
@@ -32,11 +39,16 @@ export function EventList({ lockId }: { lockId?: string }): ReactElement {
   const shownLockId = lockId ?? choices.lock_id?.value;
   const offline = useClientState((state) => state.connection === "offline");
   const loaded = useLoaded();
+  const removed = useRemovedLocks(!lockId);
   // A day is the door's own when there is one door, and else the viewer's.
-  const zone = useClientState(({ locks }) => locks.get(shownLockId ?? "")?.time_zone ?? viewerZone);
+  const [zone, lockName] = useClientState(({ locks }) => {
+    const lock = locks.get(shownLockId ?? "") ?? removed.find(({ id }) => id === shownLockId);
+    return [lock?.time_zone ?? viewerZone, lock?.name] as const;
+  });
   const filter = useMemo<LogFilter>(
     () => ({
       lock_id: shownLockId,
+      group_id: choices.group_id?.value,
       person_id: choices.person_id?.value,
       method: choices.method?.value,
       result: choices.result?.value,
@@ -48,21 +60,32 @@ export function EventList({ lockId }: { lockId?: string }): ReactElement {
   const problem = useMemo(() => (error ? asRefusal(error).message : null), [error]);
   const filtered = Object.values({ ...filter, lock_id: choices.lock_id }).some(Boolean);
 
-  const gap = useClientState(({ locks }) =>
-    describeLogGap(
-      shownLockId ? compact([locks.get(shownLockId)]) : [...locks.values()],
-      filter,
-      zone
-    )
+  const gaps = useClientState((state) => {
+    const locks = [...loggedLocks(state, removed, filter).values()];
+    const lost = shownLockId ? locks.flatMap((lock) => describeLostPeriods(lock, filter)) : [];
+    return [describeLogGap(locks, filter, zone) ?? [], lost].flat();
+  });
+  const shut = useClientState((state) =>
+    [...loggedLocks(state, [], filter).values()]
+      .filter((lock) => "live" in lock)
+      .filter((lock) => lock.lockout_until !== null)
   );
 
   const header = (
     <Column style={{ paddingBottom: space.md }}>
-      <LogFilters lockId={lockId} choices={choices} onChange={setChoices} />
+      <LogFilters lockId={lockId} removed={removed} choices={choices} onChange={setChoices}>
+        <ShareLogButton
+          filter={filter}
+          subject={lockName ?? choices.group_id?.label ?? "all locks"}
+        />
+      </LogFilters>
       {loaded && (cached || offline) && (
         <Banner tone="warning" icon="cloud-offline" message={OFFLINE_BANNER} />
       )}
-      {gap && <Banner tone="neutral" icon="sync" message={gap} />}
+      {shut.map((lock) => (
+        <ShutKeypad key={lock.id} lock={lock} />
+      ))}
+      {gaps.length > 0 && <Banner tone="neutral" icon="sync" message={gaps.join(" ")} />}
     </Column>
   );
   const empty = loading ? (
@@ -96,7 +119,13 @@ export function EventList({ lockId }: { lockId?: string }): ReactElement {
     <CardList
       data={events}
       keyExtractor={({ id }) => id}
-      drawRow={(event) => <EventRow event={event} viewerZone={viewerZone} />}
+      drawRow={(event) => (
+        <EventRow
+          event={event}
+          viewerZone={viewerZone}
+          removed={removed.find(({ id }) => id === event.lock_id)}
+        />
+      )}
       onEndReached={() => void feed.more()}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}

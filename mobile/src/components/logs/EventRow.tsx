@@ -1,35 +1,48 @@
-import { doorName } from "@smartlock/client";
-import { describeBoltMove, describeDenial, type AccessEvent } from "@smartlock/domain";
+import { doorName, EVENT_METHODS, EVENT_RESULTS, eventPerson, loggedName } from "@smartlock/client";
+import {
+  describeBoltMove,
+  describeDenial,
+  type AccessEvent,
+  type RemovedLock,
+} from "@smartlock/domain";
 import type { ReactElement } from "react";
 import { Badge, Banner, Card, Column, IconBadge, Row, Text } from "@/components/ui";
 import { useClientState } from "@/hooks/useClient";
 import { countOf } from "@/utils/countOf";
-import { EVENT_METHODS, EVENT_RESULTS, eventPerson, eventTime } from "./eventWords";
+import { eventTime, METHOD_ICONS } from "./eventWords";
 
 interface Props {
   event: AccessEvent;
   viewerZone: string;
+  /** The event's lock, if it is gone. */
+  removed?: RemovedLock;
 }
 
-export function EventRow({ event, viewerZone }: Props): ReactElement {
+export function EventRow({ event, viewerZone, removed }: Props): ReactElement {
   const [lockName, doorZone] = useClientState(({ locks }) => {
+    if (removed) return [loggedName(removed), removed.time_zone] as const;
     const zone = locks.get(event.lock_id)?.time_zone ?? viewerZone;
     return [doorName(event.lock_id, locks) ?? "Removed lock", zone] as const;
   });
-  const method = EVENT_METHODS[event.method];
   const granted = event.result === "granted";
   return (
     <Column testID="event">
       <Card>
         <Row gap="md" align="flex-start">
-          <IconBadge icon={method.icon} tone={granted ? "accent" : "danger"} size={40} />
+          <IconBadge
+            icon={METHOD_ICONS[event.method]}
+            tone={granted ? "accent" : "danger"}
+            size={40}
+          />
           <Column grow gap="none">
             <Row wrap justify="space-between" align="flex-start" gap="xs">
-              <Text variant="strong">{eventPerson(event)}</Text>
+              <Text variant="strong">{eventPerson(event) ?? "Unknown person"}</Text>
               <Badge label={EVENT_RESULTS[event.result]} tone={granted ? "success" : "danger"} />
             </Row>
             <Text variant="small" tone="secondary">
-              {[lockName, method.label, describeBoltMove(event)].filter(Boolean).join(" · ")}
+              {[lockName, EVENT_METHODS[event.method], describeBoltMove(event)]
+                .filter(Boolean)
+                .join(" · ")}
             </Text>
             {event.reason && (
               <Text variant="small" tone="danger">

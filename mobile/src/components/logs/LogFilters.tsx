@@ -1,18 +1,27 @@
-import { selectPeople, type ClientState } from "@smartlock/client";
+import {
+  EVENT_METHODS,
+  EVENT_RESULTS,
+  loggedLocks,
+  loggedName,
+  selectPeople,
+  type ClientState,
+} from "@smartlock/client";
 import {
   compareNames,
   eventMethodSchema,
   eventResultSchema,
   type LogFilter,
+  type RemovedLock,
 } from "@smartlock/domain";
 import { format, parseISO } from "date-fns";
-import { useState, type ReactElement } from "react";
+import { useState, type PropsWithChildren, type ReactElement } from "react";
 import { Chip, OptionPicker, Row, type Option } from "@/components/ui";
-import { useClient } from "@/hooks/useClient";
+import { useClient, useClientState } from "@/hooks/useClient";
 import { DateRangeDialog, type DateRange } from "./DateRangeDialog";
-import { EVENT_METHODS, EVENT_RESULTS } from "./eventWords";
+import { METHOD_ICONS } from "./eventWords";
 
 export interface LogChoices {
+  group_id?: Option<string>;
   lock_id?: Option<string>;
   person_id?: Option<string>;
   method?: Option<LogFilter["method"]>;
@@ -22,16 +31,21 @@ export interface LogChoices {
 
 const METHOD_OPTIONS = eventMethodSchema.options.map((value) => ({
   value,
-  ...EVENT_METHODS[value],
+  label: EVENT_METHODS[value],
+  icon: METHOD_ICONS[value],
 }));
 const RESULT_OPTIONS = eventResultSchema.options.map((value) => ({
   value,
   label: EVENT_RESULTS[value],
 }));
 
-function lockOptions({ locks }: ClientState): Option<string>[] {
-  return [...locks.values()]
-    .map(({ id, name, group }) => ({ value: id, label: name, detail: group ?? undefined }))
+function lockOptions(
+  state: ClientState,
+  removed: readonly RemovedLock[],
+  group_id?: string
+): Option<string>[] {
+  return [...loggedLocks(state, removed, { group_id }).values()]
+    .map((lock) => ({ value: lock.id, label: loggedName(lock), detail: lock.group ?? undefined }))
     .sort((a, b) => compareNames(a.label, b.label));
 }
 
@@ -47,24 +61,35 @@ function describeRange({ from, to }: DateRange): string | undefined {
   return first ? `From ${first}` : last ? `Until ${last}` : undefined;
 }
 
-interface Props {
+interface Props extends PropsWithChildren {
   /** Set on a lock's own tab, where there is no lock to choose. */
   lockId?: string;
+  removed: readonly RemovedLock[];
   choices: LogChoices;
   onChange: (choices: LogChoices) => void;
 }
 
-export function LogFilters({ lockId, choices, onChange }: Props): ReactElement {
+export function LogFilters({ lockId, removed, choices, onChange, children }: Props): ReactElement {
   const { store } = useClient();
   const [pickingDates, setPickingDates] = useState(false);
+  const groups = useClientState((state) => state.groups);
   const dates = describeRange(choices.dates);
   return (
     <Row wrap>
+      {!lockId && groups.length > 0 && (
+        <FilterChip
+          name="Group"
+          any="All groups"
+          options={() => groups.map(({ id, name }) => ({ value: id, label: name }))}
+          chosen={choices.group_id}
+          onChange={(group_id) => onChange({ ...choices, group_id, lock_id: undefined })}
+        />
+      )}
       {!lockId && (
         <FilterChip
           name="Lock"
           any="All locks"
-          options={() => lockOptions(store.getState())}
+          options={() => lockOptions(store.getState(), removed, choices.group_id?.value)}
           chosen={choices.lock_id}
           onChange={(lock_id) => onChange({ ...choices, lock_id })}
         />
@@ -97,6 +122,7 @@ export function LogFilters({ lockId, choices, onChange }: Props): ReactElement {
         selected={dates !== undefined}
         onPress={() => setPickingDates(true)}
       />
+      {children}
       {pickingDates && (
         <DateRangeDialog
           value={choices.dates}

@@ -1,36 +1,45 @@
-import { describeLogGap } from "@smartlock/client";
 import {
-  count,
-  describeBoltMove,
-  describeClockError,
-  describeDenial,
+  describeLogGap,
+  describeLostPeriods,
+  eventNotes,
+  eventPerson,
+  lockFinder,
+  logCsv,
+  loggedLocks,
+  loggedName,
+  logPages,
+  type LoggedLock,
+} from "@smartlock/client";
+import {
   eventMethodSchema,
   eventResultSchema,
   formatDoorTime,
-  isClockWrong,
-  isOwnersUnlock,
   parseDoorTime,
+  Refusal,
   type AccessEvent,
   type LogFilter,
 } from "@smartlock/domain";
 import { Option, type Command } from "commander";
-import { findLock, findPerson } from "../device/find";
+import { findGroup, findLock, findPerson } from "../device/find";
 import { signedIn, type Run } from "../device/run";
 import type { Format } from "../output/printer";
 import { localZone, recordOf } from "../output/records";
+import { say } from "../output/terminal";
 import { wholeNumber } from "./wholeNumber";
 
-const PAGE_SIZE = 1000;
+type Locks = ReadonlyMap<string, LoggedLock>;
 
 interface LogOptions extends Pick<LogFilter, "method" | "result"> {
   lock?: string;
+  group?: string;
+  csv?: boolean;
   person?: string;
   from?: string;
   to?: string;
   limit?: number;
 }
 
-function eventFormat({ state }: Run): Format<AccessEvent> {
+function eventFormat(locks: Locks): Format<AccessEvent> {
   return {
     record: (event) => ({
       ...recordOf(event, [
@@ -52,37 +61,38 @@ function eventFormat({ state }: Run): Format<AccessEvent> {
         "lost_before",
         "gap_before",
       ]),
-      lock_name: state().locks.get(event.lock_id)?.name ?? null,
+      lock_name: locks.get(event.lock_id)?.name ?? null,
     }),
     row(event) {
-      const lock = state().locks.get(event.lock_id);
-      const notes = [
-        describeBoltMove(event),
-        event.reason && describeDenial(event.reason),
-        event.time_unsure &&
-          (isClockWrong(event)
-            ? `Time unsure: the lock's clock was found ${describeClockError(event)}`
-            : "Time unsure: the lock had lost its clock"),
-        event.lost_before > 0 && `${count(event.lost_before, "event")} lost before this`,
-        event.gap_before && "Events may be missing before this: the lock restarted",
-      ];
+      const lock = locks.get(event.lock_id);
       return {
         "Door time": formatDoorTime(event.occurred_at, lock?.time_zone ?? localZone()),
-        Lock: lock?.name,
-        Person: event.holder_name ?? (isOwnersUnlock(event) ? "Owner" : null),
+        Lock: lock && loggedName(lock),
+        Person: eventPerson(event),
         Method: event.method,
         Result: event.result,
-        Notes: notes.filter(Boolean).join("; "),
+        Notes: eventNotes(event),
       };
     },
   };
 }
 
-function readFilter(run: Run, options: LogOptions): LogFilter {
-  const lock = options.lock === undefined ? undefined : findLock(run, options.lock);
+/** A removed lock is found only if no present one has that name. */
+function findLoggedLock(run: Run, locks: Locks, text: string): LoggedLock {
+  try {
+    return findLock(run, text);
+  } catch (error) {
+    if (!(error instanceof Refusal) || error.code !== "not_found") throw error;
+    return lockFinder(locks.values())(text);
+  }
+}
+
+function readFilter(run: Run, locks: Locks, options: LogOptions): LogFilter {
+  const lock = options.lock === undefined ? undefined : findLoggedLock(run, locks, options.lock);
   const zone = lock?.time_zone ?? localZone();
   return {
     lock_id: lock?.id,
+    group_id: options.group === undefined ? undefined : findGroup(run, options.group).id,
     person_id: options.person === undefined ? undefined : findPerson(run, options.person),
     method: options.method,
     result: options.result,
@@ -91,28 +101,30 @@ function readFilter(run: Run, options: LogOptions): LogFilter {
   };
 }
 
-async function* pages(run: Run, filter: LogFilter, limit: number): AsyncIterable<AccessEvent[]> {
-  let after: string | undefined;
-  let left = limit;
-  do {
-    const page = await run.client.logs.page(filter, after, Math.min(left, PAGE_SIZE));
-    yield page.items.slice(0, left);
-    left -= page.items.length;
-    after = page.next ?? undefined;
-  } while (after && left > 0);
+async function* eventPages(
+  run: Run,
+  filter: LogFilter,
+  limit?: number
+): AsyncIterable<AccessEvent[]> {
+  for await (const { items } of logPages(run.client, filter, limit)) yield items;
 }
 
 async function showLogs(run: Run, options: LogOptions): Promise<void> {
-  const filter = readFilter(run, options);
-  const events = pages(run, filter, options.limit ?? Infinity);
-  await run.print.pages(eventFormat(run), events, "No activity recorded");
-  const { locks } = run.state();
-  const lock = locks.get(filter.lock_id ?? "");
-  const gap = describeLogGap(
-    lock ? [lock] : [...locks.values()],
-    filter,
-    lock?.time_zone ?? localZone()
+  const removed = run.state().connection === "offline" ? [] : await run.client.logs.removedLocks();
+  const filter = readFilter(run, loggedLocks(run.state(), removed), options);
+  if (options.csv) {
+    for await (const lines of logCsv(run.client, filter, options.limit)) await say(lines);
+    return;
+  }
+  const locks = loggedLocks(run.state(), removed, filter);
+  await run.print.pages(
+    eventFormat(locks),
+    eventPages(run, filter, options.limit),
+    "No activity recorded"
   );
+  const lock = locks.get(filter.lock_id ?? "");
+  if (lock) describeLostPeriods(lock, filter).forEach(run.print.remark);
+  const gap = describeLogGap([...locks.values()], filter, lock?.time_zone ?? localZone());
   if (gap) run.print.remark(gap);
 }
 
@@ -120,12 +132,14 @@ export function addLogCommand(program: Command): void {
   program
     .command("logs")
     .description("list the events that the server has, newest first")
-    .option("--lock <lock>", "only this lock's")
+    .option("--lock <lock>", "only this lock's; it may be one that was removed")
+    .option("--group <group>", "only those of this group's locks")
     .option("--person <name>", "only this person's, by name or person id")
     .addOption(new Option("--method <method>").choices(eventMethodSchema.options))
     .addOption(new Option("--result <result>").choices(eventResultSchema.options))
     .option("--from <time>", "from this time: the door's with --lock, else this computer's")
     .option("--to <time>", "up to this time; a date alone is the end of that day")
     .option("--limit <count>", "at most this many (default: all)", wholeNumber(1, 1e9))
+    .option("--csv", "print CSV for a spreadsheet, with how complete each lock's log is")
     .action(signedIn(showLogs));
 }

@@ -8,6 +8,7 @@ import type {
   Credential,
   CredentialKind,
   LogFilter,
+  RemovedLock,
   ScheduleDraft,
   Settings,
   SignedInDevice,
@@ -209,6 +210,8 @@ export interface LogPage {
 
 export interface LogActions {
   page(filter: LogFilter, after?: string, limit?: number): Promise<LogPage>;
+  /** Online. The locks that are gone, but whose events are still in the log. */
+  removedLocks(): Promise<RemovedLock[]>;
   /** New events, which may repeat; null means that some were missed, so fetch again. */
   subscribe(listener: (events: AccessEvent[] | null) => void): () => void;
 }

@@ -74,7 +74,10 @@ export class LogFeed {
   }
 
   private receive(incoming: AccessEvent[]): void {
-    const matching = incoming.filter((event) => matchesLogFilter(event, this.filter));
+    const { locks } = this.client.store.getState();
+    const matching = incoming.filter((event) =>
+      matchesLogFilter(event, this.filter, locks.get(event.lock_id)?.group_id)
+    );
     if (matching.length === 0) return;
     const { events, next, loading } = this.store.getState();
     if (loading) this.request.arrived.push(...matching);

@@ -1,17 +1,23 @@
 import { firstFew, formatDoorTime, type LogFilter } from "@smartlock/domain";
 import { sortBy } from "es-toolkit";
 import type { LockView } from "../views/state";
+import type { LoggedLock } from "./loggedLocks";
 
 const NAMES_SHOWN = 3;
 
+/** Whether the lock may hold events, from before `to`, that have not been read. */
+export function mayHaveUnreadEvents({ live, synced_at }: LockView, to = Infinity): boolean {
+  return synced_at === null || (!live && synced_at < to);
+}
+
 /** Up to when the log of these locks is complete; null if it lacks nothing that the filter asks for. */
 export function describeLogGap(
-  locks: LockView[],
-  { to = Infinity }: LogFilter,
+  locks: LoggedLock[],
+  { to }: LogFilter,
   timeZone: string
 ): string | null {
   const behind = sortBy(
-    locks.filter(({ live, synced_at }) => synced_at === null || (!live && synced_at < to)),
+    locks.filter((lock) => "live" in lock).filter((lock) => mayHaveUnreadEvents(lock, to)),
     [({ synced_at }) => synced_at ?? 0]
   );
   const [oldest] = behind;
@@ -26,4 +32,18 @@ export function describeLogGap(
     NAMES_SHOWN
   );
   return `${extent} Anything later at ${names} appears after a sync.`;
+}
+
+/** A sentence for each period, within the filter's dates, whose events can never be read. */
+export function describeLostPeriods(
+  lock: LoggedLock,
+  { from = 0, to = Infinity }: LogFilter
+): string[] {
+  const time = (instant: number): string => formatDoorTime(instant, lock.time_zone);
+  return lock.log_gaps
+    .filter((gap) => gap.to > from && gap.from < to)
+    .map(
+      (gap) =>
+        `Events from ${time(gap.from)} to ${time(gap.to)} may be missing: the lock was ${gap.cause} before it synced.`
+    );
 }

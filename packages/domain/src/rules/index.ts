@@ -1,6 +1,7 @@
 export * from "./battery";
 export { DAY_MS, HOUR_MS, MINUTE_MS } from "./calendar";
 export * from "./contact";
+export * from "./csv";
 export * from "./denial";
 export * from "./describeSchedule";
 export * from "./doorTime";
