@@ -7,6 +7,14 @@ export class LockRefusal extends Error {
   override name = "LockRefusal";
 }
 
+/** Null if the lock answered no. Any other failure is passed on. */
+export function unlessRefused<T>(command: Promise<T>): Promise<T | null> {
+  return command.catch((error: unknown) => {
+    if (error instanceof LockRefusal) return null;
+    throw error;
+  });
+}
+
 export class CommissioningFailure extends Error {
   override name = "CommissioningFailure";
   constructor(

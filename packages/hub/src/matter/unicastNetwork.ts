@@ -15,10 +15,12 @@ export class UnicastNetwork extends Network {
   getNetInterfaces: Network["getNetInterfaces"] = () => this.nowhere.getNetInterfaces();
   getIpMac: Network["getIpMac"] = (name) => this.nowhere.getIpMac(name);
 
-  createUdpSocket(options: UdpSocketOptions): Promise<UdpSocket> {
-    const isOtherFamily = (options.type === "udp4") !== isIPv4(this.address);
-    return options.listeningPort === MDNS_PORT || isOtherFamily
-      ? this.nowhere.createUdpSocket(options)
-      : computersNetwork().createUdpSocket({ ...options, listeningAddress: this.address });
+  async createUdpSocket(options: UdpSocketOptions): Promise<UdpSocket> {
+    if (options.listeningPort === MDNS_PORT) return this.nowhere.createUdpSocket(options);
+    if ((options.type === "udp4") === isIPv4(this.address)) {
+      return computersNetwork().createUdpSocket({ ...options, listeningAddress: this.address });
+    }
+    // The library wants a socket of the other IP version too, and sends on the first that offers.
+    return Object.assign(await this.nowhere.createUdpSocket(options), { supports: () => false });
   }
 }
