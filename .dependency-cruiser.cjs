@@ -66,7 +66,7 @@ const FOLDER_LAYERS = {
     "components/unlock",
     "components/auth components/grants components/groups",
     "components/access components/pairing components/people",
-    "components/gateways components/importing components/logs components/transfers",
+    "components/gateways components/importing components/lockdown components/logs components/transfers",
     "components/locks-settings",
     "components/settings",
     "components/locks",

@@ -8,6 +8,7 @@ export const SIGNED_IN_ROUTES = [
   "groups",
   "import",
   "lock/[id]",
+  "lockdown",
   "lost-phone",
   "person/[id]",
   "settings",

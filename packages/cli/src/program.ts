@@ -8,6 +8,7 @@ import { addGatewayCommands } from "./commands/gateways";
 import { addGrantCommands } from "./commands/grants";
 import { addGroupCommands } from "./commands/groups";
 import { addHostingCommands } from "./commands/hosting";
+import { addLockdownCommands } from "./commands/lockdown";
 import { addLockCommands } from "./commands/locks";
 import { addLogCommand } from "./commands/logs";
 import { addTransferCommands } from "./commands/transfers";
@@ -45,6 +46,7 @@ export function createProgram(): Command {
   addAccessCommands(program);
   addGatewayCommands(program);
   addDoorCommands(program);
+  addLockdownCommands(program);
   addLogCommand(program);
   addDeleteAccountCommand(program);
   return program.helpCommand(false);

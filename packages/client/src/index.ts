@@ -18,6 +18,7 @@ export type { UnlockRoute } from "./rules/unlockRoute";
 export type { AccountDeletion } from "./session/deleteAccount";
 export { describeLogGap, describeLostPeriods } from "./select/logGap";
 export * from "./select/eventWords";
+export * from "./select/lockdown";
 export * from "./select/logExport";
 export * from "./select/loggedLocks";
 export { lockdownProblem } from "./views/lockdownWords";

@@ -1,6 +1,7 @@
 import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
 import { ContestedNames } from "@/components/groups/ContestedNames";
+import { LockdownNotice } from "@/components/lockdown/LockdownNotice";
 import { LostPhoneNotice } from "@/components/settings/lost-phone/LostPhoneNotice";
 import { UnfinishedPairings } from "@/components/pairing/UnfinishedPairings";
 import { OpenTransfers } from "@/components/transfers/OpenTransfers";
@@ -14,6 +15,7 @@ export function FleetNotices(): ReactElement {
   const router = useRouter();
   return (
     <>
+      <LockdownNotice />
       <FleetBluetoothOffer />
       <LostPhoneNotice />
       <OpenTransfers />

@@ -1,7 +1,9 @@
 import type { LockSection } from "@smartlock/client";
 import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
+import { openLockdown } from "@/components/lockdown/openLockdown";
 import { Badge, Button, Icon, IconButton, Row, Text, Touchable } from "@/components/ui";
+import { useTightLayout } from "@/hooks/useLayout";
 import { useTheme } from "@/themes";
 import { countOf } from "@/utils/countOf";
 import type { LockSelection } from "./useLockSelection";
@@ -17,6 +19,7 @@ interface Props {
 export function GroupHeading({ section, open, onToggle, selection }: Props): ReactElement {
   const { space } = useTheme();
   const router = useRouter();
+  const tight = useTightLayout();
   const { groupId, name, lockIds, troubled, grave } = section;
   const spoken = [name, countOf(lockIds.length, "lock"), troubled > 0 && needAttention(troubled)];
   const whole = selection.active && selection.hasAll(lockIds);
@@ -54,6 +57,13 @@ export function GroupHeading({ section, open, onToggle, selection }: Props): Rea
           variant="quiet"
           compact
           onPress={() => selection.toggle(lockIds)}
+        />
+      )}
+      {lockIds.length > 0 && !selection.active && tight && (
+        <IconButton
+          icon="shield-outline"
+          label={`Lockdown of ${name}`}
+          onPress={() => openLockdown([...lockIds])}
         />
       )}
       {lockIds.length > 0 && !selection.active && groupId !== null && (

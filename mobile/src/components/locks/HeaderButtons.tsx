@@ -3,14 +3,26 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { Icon, IconButton, Text, Touchable } from "@/components/ui";
 import { useClientState } from "@/hooks/useClient";
+import { useTightLayout } from "@/hooks/useLayout";
 import { useTheme } from "@/themes";
 import { needAttention } from "./wording";
 
 export function FleetButtons(): ReactElement {
   const hasAny = useClientState(({ locks, groups }) => locks.size + groups.length > 0);
+  const ownsLocks = useClientState(({ locks }) => locks.size > 0);
+  // Without room here, each group's heading has the button.
+  const tight = useTightLayout();
   return (
     <>
       <AttentionButton />
+      {ownsLocks && !tight && (
+        <IconButton
+          icon="shield-outline"
+          label="Lockdown"
+          outlined
+          onPress={() => router.push("/lockdown")}
+        />
+      )}
       {hasAny && (
         <IconButton
           icon="folder-outline"

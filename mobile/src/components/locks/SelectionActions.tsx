@@ -3,6 +3,7 @@ import { useState, type ReactElement } from "react";
 import { GroupPicker } from "@/components/groups/GroupPicker";
 import { useMoveLocks } from "@/components/groups/useMoveLocks";
 import { LocksByGroup } from "@/components/lists/LocksByGroup";
+import { openLockdown } from "@/components/lockdown/openLockdown";
 import { startGiveAccess } from "@/components/people/startGiveAccess";
 import { Button, Row } from "@/components/ui";
 import { keepChoice } from "@/utils/lockChoice";
@@ -31,6 +32,17 @@ export function SelectionActions({ selection }: { selection: LockSelection }): R
           disabled={ids.length === 0}
           onPress={() => {
             router.push({ pathname: "/transfer", params: { choice: keepChoice(ids) } });
+            end();
+          }}
+        />
+        <Button
+          label="Lockdown"
+          spokenLabel="Lockdown of the selected locks"
+          variant="tinted"
+          compact
+          disabled={ids.length === 0}
+          onPress={() => {
+            openLockdown(ids);
             end();
           }}
         />

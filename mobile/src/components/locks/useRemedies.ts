@@ -1,6 +1,8 @@
 import type { LockProblem, LockView } from "@smartlock/client";
 import { useRouter } from "expo-router";
+import { openLockdown } from "@/components/lockdown/openLockdown";
 import { useAction } from "@/hooks/useAction";
+import { useClearKeypad } from "@/hooks/useClearKeypad";
 import { useClient } from "@/hooks/useClient";
 import type { Offer } from "@/stores/overlayStore";
 
@@ -8,8 +10,11 @@ import type { Offer } from "@/stores/overlayStore";
 export function useRemedies(lock: LockView): Partial<Record<LockProblem["kind"], Offer>> {
   const client = useClient();
   const router = useRouter();
+  const clearKeypad = useClearKeypad(lock);
   const retry = useAction(() => client.locks.retry(lock.id));
   return {
+    lockdown: { label: "Change or end", onPress: () => openLockdown([lock.id]) },
+    lockout: clearKeypad,
     failed: { label: "Retry", busy: retry.busy, onPress: retry.run },
     reset: {
       label: "Pair again",

@@ -108,6 +108,14 @@ export function addLockCommands(program: Command): void {
     );
   addStayTimesCommand(locks);
   locks
+    .command("clear-keypad <lock>")
+    .description("let a keypad that is shut after wrong tries be used again")
+    .action(
+      changing("lock", ({ client }, { id }) =>
+        client.locks.changeSettings([id], { keypad_cleared_at: client.now() })
+      )
+    );
+  locks
     .command("retry <lock>")
     .description("try a lock's failed changes again")
     .action(changing("lock", (run, { id }) => run.client.locks.retry(id)));

@@ -1,5 +1,5 @@
 import { describeBolt, type AccessView, type LockView } from "@smartlock/client";
-import { describeAge, UNGROUPED, type BatteryLevel } from "@smartlock/domain";
+import { describeAge, lockdownState, UNGROUPED, type BatteryLevel } from "@smartlock/domain";
 import type { Advert } from "@smartlock/protocol";
 import type { Format } from "./printer";
 import { recordOf } from "./records";
@@ -44,6 +44,7 @@ function ownRecord(lock: LockView): object {
       "removing",
       "created_at",
     ]),
+    lockdown: lockdownState(lock),
     owned: true,
     hub:
       lock.hub &&
