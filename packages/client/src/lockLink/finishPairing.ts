@@ -44,6 +44,7 @@ export function pairedIntent(
     name,
     time_zone,
     group_id: known?.group_id ?? null,
+    entrance_of: known?.entrance_of ?? null,
     removing: false,
     stamps: {
       ...mapValues(DEFAULT_SETTINGS, (_, field) =>
@@ -51,6 +52,7 @@ export function pairedIntent(
       ),
       name: stamp,
       group_id: known?.stamps.group_id ?? ZERO_STAMP,
+      entrance_of: known?.stamps.entrance_of ?? ZERO_STAMP,
     },
   };
   const proofs = RESTAMPED_SETTINGS.map((field) => [field, proveSetting(key, intent, field)]);

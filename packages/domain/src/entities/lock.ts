@@ -23,7 +23,7 @@ import {
   settingsStampsSchema,
   unconfirmedSettings,
 } from "./settings";
-import { mergeStamped, proofSchema, stampSchema, type Version } from "./stamp";
+import { mergeStamped, proofSchema, stampSchema, ZERO_STAMP, type Version } from "./stamp";
 
 /** How long the door stays open, unless the lock is in toggle mode. */
 export const RELOCK_MS = 5000;
@@ -33,12 +33,18 @@ export const MAX_PAST_KEYS = 200;
 export const lockIntentSchema = z.object({
   name: lockNameSchema,
   group_id: idSchema.nullable(),
+  /** The group whose entrance it is, for as long as it is in that group. */
+  entrance_of: idSchema.nullable().default(null),
   ...settingsShape,
   /** A wipe has been ordered. Only pairing the lock again takes it back. */
   removing: z.boolean(),
   /** The owner's MAC of that order. Without it, the owner's other devices ignore the order. */
   removal_proof: proofSchema.optional(),
-  stamps: settingsStampsSchema.extend({ name: stampSchema, group_id: stampSchema }),
+  stamps: settingsStampsSchema.extend({
+    name: stampSchema,
+    group_id: stampSchema,
+    entrance_of: stampSchema.default(ZERO_STAMP),
+  }),
   proofs: z.partialRecord(settingsStampsSchema.keyof(), proofSchema),
 });
 export type LockIntent = z.infer<typeof lockIntentSchema>;

@@ -1,4 +1,4 @@
-import { isLockedDownFor, SHARED_SETTINGS, type Access } from "@smartlock/domain";
+import { isLockedDownFor, isPaused, SHARED_SETTINGS, type Access } from "@smartlock/domain";
 import { pick } from "es-toolkit";
 import type { AccountRow } from "../queries/accounts";
 import type { StoredGrant } from "../queries/grants";
@@ -21,8 +21,9 @@ export function presentAccess(stored: StoredGrant, sources: AccessSources, now: 
   const { record: lock, online } = sources.lock;
   const grant = presentStoredGrant(stored, lock, now);
   return {
-    ...pick(grant, ["id", "lock_id", "methods", "paused", "revoked", "synced"]),
+    ...pick(grant, ["id", "lock_id", "methods", "revoked", "synced"]),
     ...pick(grant, ["schedule_type", "valid_from", "valid_to", "weekly_windows", "once"]),
+    paused: isPaused(grant),
     lock: {
       ...pick(lock, ["name", "hardware_id", "key_id", "cursor", "clock_error_minutes"]),
       ...pick(lock, SHARED_SETTINGS),

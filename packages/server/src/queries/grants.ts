@@ -1,4 +1,5 @@
 import {
+  appUserOf,
   grantIntentSchema,
   type GrantIntent,
   type GrantSave,
@@ -184,9 +185,10 @@ export async function putGrants(db: Db, grants: StoredGrant[]): Promise<void> {
 }
 
 function toRow({ intent, sealed, left, onlySession }: StoredGrant): Insertable<Tables["grants"]> {
-  const { id, lock_id, person_id, holder_name, invite_email } = intent;
+  const { id, lock_id, person_id, holder_name } = intent;
   return {
-    ...{ id, lock_id, person_id, holder_name, invite_email },
+    ...{ id, lock_id, person_id, holder_name },
+    invite_email: appUserOf(intent),
     revoked: Number(intent.revoked),
     app_user_left: left,
     sealed_for: sealed?.sealed_for ?? null,

@@ -1,4 +1,4 @@
-import { isExpired, type GrantIntent, type GrantSave } from "@smartlock/domain";
+import { appUserOf, isExpired, type GrantIntent, type GrantSave } from "@smartlock/domain";
 import { compact, countBy, uniq } from "es-toolkit";
 import { conflict, type HttpError } from "../common/errors";
 import { ACCOUNT_LIMITS, RECORD_LIMITS } from "../common/limits";
@@ -33,7 +33,7 @@ export async function prepareToAdmit(
   const most = ACCOUNT_LIMITS.grantsPerAppUser;
   const currentAppUser = (grant: StoredGrant | undefined): string =>
     grant && !grant.intent.revoked && !isExpired(grant.intent, now)
-      ? (grant.intent.invite_email ?? "")
+      ? (appUserOf(grant.intent) ?? "")
       : "";
 
   const emails = uniq(compact(intents.map(({ invite_email }) => invite_email)));

@@ -1,4 +1,4 @@
-import { DAY_MS } from "@smartlock/domain";
+import { appUserOf, DAY_MS } from "@smartlock/domain";
 import { uniq } from "es-toolkit";
 import { HttpError } from "../common/errors";
 import type { Mail } from "../common/mail";
@@ -25,7 +25,7 @@ export function recordInvites(
   changes: GrantChange[]
 ): Promise<boolean> {
   const emails = changes.flatMap(({ after: { intent, account } }) =>
-    intent.invite_email && !intent.revoked && account?.id !== ownerId ? [intent.invite_email] : []
+    !intent.revoked && account?.id !== ownerId ? (appUserOf(intent) ?? []) : []
   );
   return queueInvites(write, ownerId, uniq(emails));
 }

@@ -5,7 +5,8 @@ import type { Generated, Kysely } from "kysely";
 type Flag = number;
 type Json = string;
 
-export type FeedKind = "account" | "lock" | "grant" | "group" | "gateway" | "transfer" | "access";
+export type FeedKind =
+  "account" | "lock" | "grant" | "person" | "group" | "gateway" | "transfer" | "access";
 
 /** Why a grant is hidden from its app user: they left the door, or blocked its owner. */
 export type AppUserLeft = "door" | "owner" | null;
@@ -102,6 +103,8 @@ export interface Tables {
     app_user_left: Generated<AppUserLeft>;
     intent: Json;
   };
+  /** A transferred grant keeps its person's id, so two accounts can have the same one. */
+  people: { owner_id: string; id: string; sealed: string };
   receipts: { grant_id: string; lock_id: string; receipt: Json };
   frames: {
     position: Generated<number>;
