@@ -167,7 +167,7 @@ class HistoryFailure extends Error {
 }
 
 /** Runs the seeds of one world from its first up to `last`, so a seed always means the same history. */
-export async function runWorldUpTo(last) {
+export async function runWorldUpTo(last, onPassed) {
   const first = last - (last % HISTORIES_PER_WORLD);
   // Only a database in a file can be backed up, and that is slower, so every third world has one.
   const folder = first % 3 === 0 ? mkdtempSync(join(tmpdir(), "smartlock-faults-")) : null;
@@ -180,6 +180,7 @@ export async function runWorldUpTo(last) {
       await history.run().catch((cause) => {
         throw new HistoryFailure(seed, history.trace, cause);
       });
+      onPassed();
       for (const phone of world.phones.splice(0)) phone.kill();
       history.gateway?.set({ online: false });
       for (const { door } of history.locks) door.set({ in_range: false, gateway_range: false });

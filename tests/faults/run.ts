@@ -1,13 +1,12 @@
 /** `npm run faults`: runs many histories on every core, and prints the seed of each failure. */
 import { fork } from "node:child_process";
-import { once } from "node:events";
 import { availableParallelism } from "node:os";
 import { fileURLToPath } from "node:url";
 import { Command } from "commander";
 import { build } from "esbuild";
 import { HISTORIES_PER_WORLD } from "./history";
 
-/** A world takes seconds. One that never comes to rest is a failure too. */
+/** A history takes about a second. One that never comes to rest is a failure too. */
 const PATIENCE_MS = 60_000;
 
 const { histories, from, seed, jobs } = new Command("npm run faults --")
@@ -52,20 +51,38 @@ function startWorker() {
 async function work() {
   let child = startWorker();
   while (next <= last) {
-    const count = Math.min(HISTORIES_PER_WORLD, last - next + 1);
-    const [lowest, highest] = [next, (next += count) - 1];
-    child.send(highest);
-    const signal = AbortSignal.timeout(PATIENCE_MS);
-    const [{ failure }] = await once(child, "message", { signal }).catch(() => {
-      child.kill("SIGKILL");
-      child = startWorker();
-      return [{ failure: `One of the seeds ${lowest} to ${highest} never came to rest.` }];
-    });
+    const lowest = next;
+    next = Math.min(lowest + HISTORIES_PER_WORLD, last + 1);
+    const { failure, isStuck } = await runWorld(child, lowest, next - 1);
     if (failure)
       console.error(`${failure}\n`, failed++ ? "" : "Repeat it with: npm run faults -- --seed N\n");
-    else if ((passed += count) % 5000 === 0) console.log(`${passed} histories`);
+    if (isStuck) {
+      child.kill("SIGKILL");
+      child = startWorker();
+    }
   }
   child.disconnect();
+}
+
+/** Counts each history as it passes. The first that fails ends its world. */
+function runWorld(child, lowest, highest) {
+  return new Promise((resolve) => {
+    let running = lowest;
+    const giveUp = () => finish({ failure: `Seed ${running} never came to rest.`, isStuck: true });
+    const watchdog = setTimeout(giveUp, PATIENCE_MS);
+    function finish(outcome) {
+      clearTimeout(watchdog);
+      child.removeAllListeners("message");
+      resolve(outcome);
+    }
+    child.on("message", (message) => {
+      if (message !== "passed") return finish(message);
+      running++;
+      watchdog.refresh();
+      if (++passed % 1000 === 0) console.log(`${passed} histories`);
+    });
+    child.send(highest);
+  });
 }
 
 await Promise.all(Array.from({ length: jobs }, work));

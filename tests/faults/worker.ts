@@ -1,7 +1,7 @@
 import { runWorldUpTo } from "./history";
 
 process.on("message", (last) =>
-  runWorldUpTo(last).then(
+  runWorldUpTo(last, () => process.send("passed")).then(
     () => process.send({}),
     (error) => process.send({ failure: error.message })
   )
