@@ -1,8 +1,10 @@
 import type { Storage } from "@smartlock/client";
 import { Refusal } from "@smartlock/domain";
+import { chunk } from "es-toolkit";
 import { openDB } from "idb";
 
 const TABLE = "entries";
+const WRITES_PER_BATCH = 500;
 /** A reloaded page can ask a moment before the old one has let go. */
 const PATIENCE_MS = 400;
 
@@ -33,10 +35,17 @@ export async function openStorage(scope: string): Promise<Storage> {
     },
     async write(entries) {
       const { store, done } = database.transaction(TABLE, "readwrite", { durability: "strict" });
-      const writes = entries.map(([key, value]) =>
-        value === null ? store.delete(key) : store.put(value, key)
-      );
-      await Promise.all([...writes, done]);
+      // Waiting for its own requests lets the page draw, and keeps the transaction open.
+      async function writeInBatches(): Promise<void> {
+        for (const batch of chunk(entries, WRITES_PER_BATCH)) {
+          await Promise.all(
+            batch.map(([key, value]) =>
+              value === null ? store.delete(key) : store.put(value, key)
+            )
+          );
+        }
+      }
+      await Promise.all([writeInBatches(), done]);
     },
   };
 }

@@ -5,7 +5,7 @@ const SLICE_MS = 40;
 /** Like `map`, but long work lets the screen draw and answer between slices. */
 export async function mapInSlices<Item, Result>(
   clock: Clock,
-  items: readonly Item[],
+  items: Iterable<Item>,
   work: (item: Item) => Result
 ): Promise<Result[]> {
   const results: Result[] = [];
