@@ -66,6 +66,10 @@ export type Enrolment = z.infer<typeof enrolmentSchema>;
 
 export const clockCorrectionSchema = z.object({ seq: counterSchema, clock_error_minutes: z.int() });
 
+/** Enough of an id to tell a grant from the others on its lock, and few enough for one message. */
+export const shortGrantId = (id: string): string => id.slice(-8);
+export const MAX_REMAINING_GRANTS = 1500;
+
 const reportBodySchema = z.object({
   /** With `clock_lost`, the last time that the lock knew plus its uptime since. */
   now: instantSchema,
@@ -99,6 +103,10 @@ const reportBodySchema = z.object({
   events: z.array(lockEventSchema),
   /** Events after `read.from` that were overwritten before the first of `events`. */
   lost: counterSchema,
+  /** Rows after `read.from`, up to `rev`, were forgotten. `remaining` hold a slot or wait for one. */
+  forgotten: z
+    .object({ rev: counterSchema, remaining: z.array(z.string().max(8)).max(MAX_REMAINING_GRANTS) })
+    .optional(),
   read: z.object({ from: cursorSchema, to: cursorSchema }).nullable(),
   /** There are changes or events after `read.to`. */
   more: z.boolean().optional(),
