@@ -3,18 +3,19 @@ import { planImport } from "@smartlock/client";
 import { LOCK_LIMITS } from "@smartlock/firmware";
 import { range } from "es-toolkit";
 import { describe, expect, it, onTestFinished } from "vitest";
+import { restorableScene } from "../support/restorableScene";
 import { scene } from "../support/scene";
-import { countersOf, edit, goOnline, record, remotePhone, revoke, walkUp } from "./steps";
+import { countersOf, DAY, edit, goOnline, record, remotePhone, revoke, walkUp } from "./steps";
 
 const ROWS = 6;
 const pinOf = (n) => String(730_003 + n * 7);
 
 describe("a lock whose table of grants is full", () => {
-  function smallTableScene() {
+  function smallTableScene(makeScene = scene) {
     const { rows } = LOCK_LIMITS;
     LOCK_LIMITS.rows = ROWS;
     onTestFinished(() => void (LOCK_LIMITS.rows = rows));
-    return scene();
+    return makeScene();
   }
 
   async function hostGuests(owner, lock) {
@@ -53,6 +54,35 @@ describe("a lock whose table of grants is full", () => {
     await goOnline(world, tablet);
     expect([door.keypad("482915"), door.keypad("591837")]).toEqual([false, false]);
     for (const phone of [owner, tablet]) expect(phone.grant(id).status.kind).toBe("removed");
+  });
+
+  it("keeps revoked what it has forgotten and a restored server never heard of", async () => {
+    const { world, backUp, device, owner, lock, door } = await smallTableScene(() =>
+      restorableScene("sqlite")
+    );
+    const sync = (phone) => phone.act((client) => client.sync());
+    const resident = await owner.give(lock, "Resident", { pin: "364758" });
+    const ada = await owner.give(lock, "Ada", { pin: "482915" });
+    await sync(owner);
+    owner.radio.setState("off");
+    const undelivered = await owner.give(lock, "Ben", { pin: "591837" });
+    await sync(owner);
+    const restore = await backUp();
+    const since = await device(undefined, { background: true });
+    await walkUp(world, since);
+    for (const id of [ada, undelivered]) await revoke(since, id);
+    await hostGuests(since, lock);
+    since.kill();
+    await world.clock.jump(8 * DAY);
+    await restore();
+
+    const tablet = await device();
+    await tablet.act((client) => client.sync([]));
+    const cleo = await tablet.give(lock, "Cleo", { pin: "918273" });
+    for (let visits = 0; visits < 3; visits++) await sync(tablet);
+    const kinds = [resident, ada, undelivered, cleo].map((id) => tablet.grant(id).status.kind);
+    expect(kinds).toEqual(["active", "removed", "removed", "active"]);
+    expect([door.keypad("482915"), door.keypad("591837")]).toEqual([false, false]);
   });
 
   it("gets a frame that was sealed too long ago afresh, through its gateway", async () => {

@@ -135,12 +135,13 @@ export class Grants {
    * row has seen all those forgotten before it, and any other sender gets no new row.
    */
   private makeRoomFor(grant: string, seenRev: number): boolean {
-    const { rows, limits } = this.memory;
+    const { rows, limits, counters } = this.memory;
     if (rows.entries.has(grant) || rows.entries.size < limits.rows) return true;
     const slotless = [...rows.entries.values()].filter(({ slot }) => slot === null);
     const spare = slotless.find(isClearedByKeyChange) ?? minBy(slotless, ({ rev }) => rev);
     if (!spare || (spare.rev > seenRev && !isClearedByKeyChange(spare))) return false;
     rows.set(spare.grant, undefined);
+    if (!isClearedByKeyChange(spare)) counters.set({ ...counters.get(), forgotten_rev: spare.rev });
     return true;
   }
 

@@ -25,7 +25,13 @@ export function isAccessEntry(key: string): boolean {
   return key === SETTINGS || key.startsWith(ROWS) || key.startsWith(ENROLLED);
 }
 
-const countersSchema = z.object({ boots: counterSchema, rev: counterSchema, seq: counterSchema });
+const countersSchema = z.object({
+  boots: counterSchema,
+  rev: counterSchema,
+  seq: counterSchema,
+  /** The highest rev of a row that a full table has forgotten. */
+  forgotten_rev: counterSchema.optional(),
+});
 
 const modeSchema = z.discriminatedUnion("name", [
   z.object({ name: z.literal("setup") }),

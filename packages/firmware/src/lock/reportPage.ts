@@ -1,10 +1,15 @@
 import type { Cursor, Receipt } from "@smartlock/domain";
-import type { LockEvent, ReportBody } from "@smartlock/protocol";
+import {
+  MAX_REMAINING_GRANTS,
+  shortGrantId,
+  type LockEvent,
+  type ReportBody,
+} from "@smartlock/protocol";
 import type { LockMemory } from "./memory";
 import { receiptOf } from "./row";
 
 export interface Page {
-  body: Pick<ReportBody, "receipts" | "events" | "lost" | "read">;
+  body: Pick<ReportBody, "receipts" | "events" | "lost" | "forgotten" | "read">;
   more: boolean;
   /** The length of the receipts and events as JSON. */
   bytes: number;
@@ -53,7 +58,8 @@ export function readPage(
   cursor: Cursor | null,
   limit: number
 ): Page {
-  const budget = new Budget(limit);
+  const forgotten = cursor ? forgottenSince(memory, cursor.rev) : undefined;
+  const budget = new Budget(limit - (JSON.stringify(forgotten)?.length ?? 0));
   const receipts = source.answered.filter((receipt) => budget.takes(receipt));
   if (!cursor) {
     return {
@@ -69,10 +75,19 @@ export function readPage(
       : counters.rev;
   const { events, lost, seq } = readEvents(memory, cursor.seq, budget);
   return {
-    body: { receipts, events, lost, read: { from: cursor, to: { rev, seq } } },
+    body: { receipts, events, lost, forgotten, read: { from: cursor, to: { rev, seq } } },
     more: rev < counters.rev || seq < counters.seq,
     bytes: budget.spent,
   };
+}
+
+/** For a reader so far behind that it can no longer be told of every deletion. */
+function forgottenSince(memory: LockMemory, readRev: number): ReportBody["forgotten"] {
+  const rev = memory.counters.get().forgotten_rev ?? 0;
+  const mode = memory.mode.get();
+  if (mode.name !== "paired" || rev <= Math.max(readRev, mode.rev)) return undefined;
+  const remaining = [...memory.slotted.keys(), ...memory.refused].map(shortGrantId);
+  return remaining.length <= MAX_REMAINING_GRANTS ? { rev, remaining } : undefined;
 }
 
 /** If not all fit, returns the rev up to which every change is now among the receipts. */

@@ -12,6 +12,7 @@ import { verifyNatively } from "../common/verifyNatively";
 import type { StoredLock } from "../queries/locks";
 import type { Write } from "../storage/write";
 import { storeEvents } from "./events";
+import { forgottenDeletions } from "./forgottenGrants";
 import { linkedToItsHub } from "./hubs";
 import { hasRoom } from "./quotas";
 import { applyReceipts } from "./receipts";
@@ -51,11 +52,10 @@ export async function ingestReports(
     record = { ...withStatus(record, report, Math.min(readAt, write.now), record.cursor), cursor };
   }
   const bodies = compact(readings.map(({ report }) => report.body));
-  const receipts = await applyReceipts(
-    write,
-    record,
-    bodies.flatMap((body) => body.receipts)
-  );
+  const receipts = await applyReceipts(write, record, [
+    ...bodies.flatMap((body) => body.receipts),
+    ...(await forgottenDeletions(write, lock.record, bodies)),
+  ]);
   record = { ...record, unknown_entries: receipts.unknownEntries };
   const takesEvents =
     bodies.every(({ events }) => events.length === 0) || (await hasRoom(write, record.owner_id));
