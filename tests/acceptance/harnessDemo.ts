@@ -1,5 +1,6 @@
 import { startDemo } from "@smartlock/cli";
-import { mkdtempSync, rmSync } from "node:fs";
+import { backupDatabase } from "@smartlock/server";
+import { copyFileSync, mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { openMemoryClient } from "./harnessClient";
@@ -115,7 +116,19 @@ export async function startTestDemo({ empty = true } = {}) {
     running = await startDemo({ ...options, port: Number(new URL(url).port) });
   }
 
+  /** Returns the function that restores the server's database, and leaves the locks as they are. */
+  async function backUp() {
+    const [sqlite, file] = [join(options.data, "smartlock.sqlite"), join(folder, "backup")];
+    await backupDatabase({ sqlite }, file);
+    return async () => {
+      await stop();
+      copyFileSync(file, sqlite);
+      await start();
+    };
+  }
+
   return {
+    backUp,
     url,
     sim,
     device,
