@@ -96,8 +96,12 @@ export function stillOpens(history) {
         (part) => !known.has(part)
       );
       const gotInSinceRefusal = held?.err && held.rev < row.rev && status.since !== null;
+      // As for a seller who has not heard that the buyer changed the key.
+      const saysItCannotCheck =
+        status.kind === "unconfirmed" &&
+        phone.lock(lock).problems.some(({ kind }) => kind === "foreign_key");
       assert.ok(
-        isFromElsewhere || gotInSinceRefusal,
+        saysItCannotCheck || isFromElsewhere || gotInSinceRefusal,
         `"${status.label}" for a door that still opens`
       );
     }
