@@ -56,7 +56,7 @@ export function ForgotPasswordScreen(): ReactElement {
       if (way === "mail") await auth.reset(email, mailedCode(code), password);
       else if ((await auth.recover(email, recoveryKey, password, typedCode)) !== "signed_in") {
         setMailedTo(email);
-        return toast("The server was restored from a backup, so enter the mailed code too");
+        return toast("A code is on its way");
       }
       toast("Password changed");
     },
@@ -107,6 +107,9 @@ export function ForgotPasswordScreen(): ReactElement {
         )}
         {hasMail && (
           <Column gap="xs">
+            {way === "key" && (
+              <Text>The server was restored from a backup, so enter the mailed code too.</Text>
+            )}
             <MailedCodeField value={code} onChange={setCode} error={error} />
             <Button
               label="Send a new code"

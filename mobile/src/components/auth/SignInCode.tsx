@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { FormProblem } from "@/components/forms/FormProblem";
-import { Button, Column, useToast } from "@/components/ui";
+import { Button, Column, Text, useToast } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
 import { useClient } from "@/hooks/useClient";
 import { confirmedPassword, mailedCode, MailedCodeField, NewPasswordFields } from "./AuthFields";
@@ -46,6 +46,9 @@ export function SignInCode({ reason, email, password, onBack }: Props): ReactEle
       message={`${email.trim()} ${WORDS[reason].why}. Enter the six-digit code that was just sent there.`}
     >
       <MailedCodeField value={code} onChange={setCode} error={create.error} />
+      {reason === "restored" && (
+        <Text tone="secondary">This will be your password from now on, so type it twice.</Text>
+      )}
       <NewPasswordFields
         label="Password"
         value={chosen}
