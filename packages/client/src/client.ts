@@ -11,6 +11,8 @@ import { createLockActions } from "./actions/lockActions";
 import { createLockdownActions, type LockdownActions } from "./actions/lockdownActions";
 import { createLogActions } from "./actions/logActions";
 import { createPairingActions } from "./actions/pairingActions";
+import { createPassActions, createPeopleActions } from "./actions/peopleActions";
+import type { PassActions, PeopleActions } from "./actions/peopleTypes";
 import { createTransferActions } from "./actions/transferActions";
 import type {
   AccountActions,
@@ -63,6 +65,8 @@ export interface Client {
   lockdown: LockdownActions;
   groups: GroupActions;
   grants: GrantActions & GrantQueries;
+  people: PeopleActions;
+  passes: PassActions;
   logs: LogActions;
   gateways: GatewayActions;
   hubs: HubActions;
@@ -102,6 +106,8 @@ export function createClient(ports: ClientPorts, options: ClientOptions = {}): C
       ...createGrantActions(current),
       ...createGrantQueries(() => sessions.current().viewContext, store.getState),
     },
+    people: createPeopleActions(current),
+    passes: createPassActions(current),
     logs: createLogActions(current),
     gateways: createGatewayActions(current),
     hubs: createHubActions(current),

@@ -1,4 +1,5 @@
 export * from "./actions/types";
+export * from "./actions/peopleTypes";
 export * from "./client";
 export type * from "./platform/ports";
 export * from "./views/state";
@@ -11,6 +12,10 @@ export { describeByGroup } from "./select/describeByGroup";
 export * from "./select/searchPeople";
 export { walkingList, type Concern, type WalkingRound } from "./select/attention";
 export * from "./select/people";
+export * from "./select/personViews";
+export * from "./select/groupAccess";
+export type { CredentialView } from "./select/credentialViews";
+export type { PassView, PeopleState } from "./select/passViews";
 export * from "./select/logFeed";
 export * from "./select/lostPhone";
 export { MIN_PASSWORD_LENGTH } from "./keys/accountKeys";

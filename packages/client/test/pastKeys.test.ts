@@ -3,7 +3,7 @@ import { keyIdOf } from "@smartlock/protocol";
 import { expect, test } from "vitest";
 import { keyringOf } from "../../../tests/stories/steps";
 import { scene } from "../../../tests/support/scene";
-import { blankGrant } from "../src/actions/editGrant";
+import { blankGrant } from "../src/actions/passDoors";
 import { pinKeyId } from "../src/keys/keyring";
 import { isGrantProven } from "../src/keys/proofs";
 import { retireKeys } from "../src/rules/pastKeys";

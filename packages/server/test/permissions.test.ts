@@ -53,6 +53,7 @@ const OUTCOMES = {
   saveGrants: OWNER_ONLY,
   // The site's lock is on offer.
   reserveInstantCodes: { owner: "409 no_instant_code" },
+  savePeople: OWN_RECORDS,
   saveGroup: OWNER_ONLY,
   listLogs: OWNER_ONLY,
   listRemovedLocks: OWN_RECORDS,

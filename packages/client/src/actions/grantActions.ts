@@ -1,14 +1,16 @@
-import { generatePin, PIN_LENGTH, Refusal, type GrantRecord } from "@smartlock/domain";
-import { isEqual } from "es-toolkit";
+import { Refusal, type GrantRecord } from "@smartlock/domain";
+import { groupBy, uniq, zipObject } from "es-toolkit";
 import { isGrantProven } from "../keys/proofs";
 import { mapInSlices } from "../platform/slices";
-import { withChangeTime } from "../rules/stamping";
 import { transacting, type ActionContext } from "./context";
-import { editGrant } from "./editGrant";
+import { editAtDoors, existingGrant, giveDraft } from "./editAtDoors";
+import { revokeGrant } from "./editPerson";
 import { enrol } from "./enrol";
-import { Issuer } from "./issuer";
-import { replacePins } from "./replacePins";
-import { PinIndex, pinLengthAt } from "./pins";
+import { passRevoked } from "./givePass";
+import { dropDoor } from "./passDoors";
+import { editingPeople } from "./peopleEdit";
+import { PinIndex } from "./pins";
+import { giveNewPin } from "./replacePins";
 import type { GrantActions } from "./types";
 
 function recordOf(context: ActionContext, grantId: string): GrantRecord {
@@ -17,58 +19,75 @@ function recordOf(context: ActionContext, grantId: string): GrantRecord {
   return grant;
 }
 
+const untrusted = (): Refusal =>
+  new Refusal(
+    "untrusted",
+    "This access was changed outside your devices. Revoke it and give it again."
+  );
+
 function editableRecord(context: ActionContext, grantId: string): GrantRecord {
   const grant = recordOf(context, grantId);
-  if (grant.revoked)
-    throw new Refusal("revoked", "Revoked access cannot be changed. Give access again.");
-  if (isGrantProven(context.keyring, context.ownedLock(grant.lock_id), grant)) return grant;
-  const message = "This access was changed outside your devices. Revoke it and give it again.";
-  throw new Refusal("untrusted", message);
+  if (grant.revoked) throw passRevoked();
+  const lock = context.ownedLock(grant.lock_id);
+  if (!isGrantProven(context.keyring, lock, grant)) throw untrusted();
+  context.keyring.adminKey(lock);
+  return grant;
+}
+
+function idsByPerson(grants: GrantRecord[]): [personId: string, grantIds: Set<string>][] {
+  return Object.entries(groupBy(grants, ({ person_id }) => person_id)).map(([personId, own]) => [
+    personId,
+    new Set(own.map(({ id }) => id)),
+  ]);
 }
 
 export function createGrantActions(current: () => ActionContext): GrantActions {
   const change = transacting(current);
+  const changePeople = editingPeople(current);
   return {
     create: (items) =>
-      change((context, tx) => {
-        const issuer = new Issuer(context, tx);
-        return mapInSlices(
-          context.ports.clock,
-          items,
-          ({ lock_id, draft }) => issuer.issue(lock_id, draft).id
-        );
-      }),
+      changePeople((people) =>
+        mapInSlices(people.context.ports.clock, items, ({ lock_id, draft }) => {
+          const other = existingGrant(people, lock_id, draft);
+          if (!other) return giveDraft(people, [lock_id], draft)[0]!;
+          const message = `${other.holder_name} already has access to ${people.context.ownedLock(lock_id).name}. Edit that instead.`;
+          throw new Refusal("already_has_access", message);
+        })
+      ),
 
     give: (lockIds, draft) =>
-      change((context, tx) => {
-        const issuer = new Issuer(context, tx);
-        const person = { ...draft, person_id: draft.person_id ?? context.newId() };
-        return mapInSlices(context.ports.clock, lockIds, (lock_id) => {
-          const existing = issuer.existing(lock_id, person);
-          return {
-            lock_id,
-            grant_id: (existing ?? issuer.issue(lock_id, person)).id,
-            existing: !!existing,
-          };
-        });
+      changePeople((people) => {
+        const existing = new Map(lockIds.map((id) => [id, existingGrant(people, id, draft)?.id]));
+        const lacking = uniq(lockIds).filter((id) => !existing.get(id));
+        const given = zipObject(
+          lacking,
+          lacking.length > 0 ? giveDraft(people, lacking, draft) : []
+        );
+        return lockIds.map((lock_id) => ({
+          lock_id,
+          grant_id: existing.get(lock_id) ?? given[lock_id]!,
+          existing: !given[lock_id],
+        }));
       }),
 
     async edit(grantIds, changes) {
       const refusals: Refusal[] = [];
-      await change((context, tx) => {
-        const pins = new PinIndex(context, new Set(grantIds));
-        const issuer = new Issuer(context, tx);
-        for (const id of grantIds) {
+      await changePeople((people) => {
+        const editable = grantIds.flatMap((id) => {
           try {
-            const before = editableRecord(context, id);
-            const grant = editGrant(context, before, changes, { pins });
-            issuer.checkEdit(before, grant);
-            if (!isEqual(grant, before)) tx.save("grant", grant);
+            return editableRecord(people.context, id);
           } catch (error) {
             // One door that cannot be paused must not leave the others open.
             if (!changes.paused || !(error instanceof Refusal)) throw error;
             refusals.push(error);
+            return [];
           }
+        });
+        for (const [personId, ids] of idsByPerson(editable)) {
+          const edit = people.of(personId);
+          const places = edit.doors().filter(({ grant }) => ids.has(grant.id));
+          if (places.length === 0) throw untrusted();
+          editAtDoors(people, edit, places, changes);
         }
       });
       const [refusal] = refusals;
@@ -79,14 +98,22 @@ export function createGrantActions(current: () => ActionContext): GrantActions {
     },
 
     revoke: (grantIds) =>
-      change((context, tx) => {
-        for (const grant of grantIds.map((id) => recordOf(context, id))) {
-          if (!grant.revoked)
-            tx.save("grant", withChangeTime(context, { ...grant, revoked: true }));
+      changePeople((people) => {
+        const standing = grantIds
+          .map((id) => recordOf(people.context, id))
+          .filter(({ revoked }) => !revoked);
+        for (const [personId, ids] of idsByPerson(standing)) {
+          const edit = people.of(personId);
+          for (const place of edit.doors()) if (ids.has(place.grant.id)) dropDoor(edit, place);
+          for (const id of ids) revokeGrant(edit, id);
         }
       }),
 
-    replacePins: (grantIds) => change((context, tx) => replacePins(context, tx, grantIds)),
+    replacePins: (grantIds) =>
+      changePeople(async (people) => {
+        const personIds = uniq(grantIds.map((id) => recordOf(people.context, id).person_id));
+        await mapInSlices(people.context.ports.clock, personIds, (id) => giveNewPin(people.of(id)));
+      }),
 
     trustInvitee: (grantId) =>
       change((context, tx) => {
@@ -103,37 +130,25 @@ export function createGrantActions(current: () => ActionContext): GrantActions {
     pinOf(grantId) {
       const context = current();
       const grant = recordOf(context, grantId);
-      return context.keyring.openPin(context.ownedLock(grant.lock_id), grant);
+      return grant.pin_off
+        ? null
+        : context.keyring.openPin(context.ownedLock(grant.lock_id), grant);
     },
 
     pinsInUse(lockId) {
       const context = current();
       const pins = new PinIndex(context).on(context.ownedLock(lockId));
-      return new Map([...pins].map(([pin, grant]) => [pin, grant.id]));
+      return new Map([...pins].map(([pin, grants]) => [pin, grants.at(-1)!.id]));
     },
 
-    generatePin(lockIds, { length, minLength = PIN_LENGTH.min } = {}) {
-      const context = current();
-      const pins = new PinIndex(context);
-      const isTaken = (pin: string): boolean =>
-        lockIds.some((id) => pins.on(context.ownedLock(id)).has(pin));
-      const needed = lockIds.map((id) => pinLengthAt(context, id));
-      return generatePin(context.ports.random, isTaken, length ?? Math.max(minLength, ...needed));
-    },
+    generatePin: (lockIds, digits) => new PinIndex(current()).generate(lockIds, digits),
 
-    pinProblem(lockIds, pin, exceptGrantIds) {
+    pinProblem(lockIds, pin, exceptGrantIds = []) {
       const context = current();
-      const pins = new PinIndex(context, new Set(exceptGrantIds));
-      try {
-        pins.check(
-          lockIds.map((id) => context.ownedLock(id)),
-          pin
-        );
-        return null;
-      } catch (error) {
-        if (error instanceof Refusal) return error.message;
-        throw error;
-      }
+      const personIds = exceptGrantIds.flatMap(
+        (id) => context.db.tables.grant.get(id)?.person_id ?? []
+      );
+      return new PinIndex(context).problem(lockIds, pin, personIds);
     },
 
     markShared: (grantIds) =>

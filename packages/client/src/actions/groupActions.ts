@@ -1,7 +1,10 @@
 import { accept, groupNameSchema, Refusal, type LockGroup } from "@smartlock/domain";
+import { mapInSlices } from "../platform/slices";
 import { ensureGroup, foldGroups, groupNamed, groupRecords } from "../rules/groups";
 import type { Transaction } from "../storage/database";
 import { transacting, type ActionContext } from "./context";
+import { settleGroupAccess } from "./editPass";
+import { editPeople } from "./peopleEdit";
 import type { GroupActions } from "./types";
 
 function refuseTaken(context: ActionContext, name: string, exceptIds: string[]): void {
@@ -64,6 +67,15 @@ export function createGroupActions(current: () => ActionContext): GroupActions {
           );
         }
       }),
+
+    settleAccess: (decisions) =>
+      change((context, tx) =>
+        editPeople(context, tx, (people) =>
+          mapInSlices(context.ports.clock, decisions, (each) =>
+            settleGroupAccess(people.of(each.person_id), each, each.apply)
+          )
+        )
+      ),
 
     remove: (groupId) =>
       change((context, tx) => {

@@ -6,7 +6,7 @@ import { changeKey, refuseIfKeyChangesPileUp } from "../serverLink/changeKey";
 import { dropLock } from "../serverLink/mergeLock";
 import { changeSettings } from "./changeSettings";
 import type { ActionContext } from "./context";
-import { blankGrant } from "./editGrant";
+import { blankGrant } from "./passDoors";
 import type { LockActions } from "./types";
 import { moveBolt } from "./unlock";
 
@@ -48,6 +48,19 @@ export function createLockActions(current: () => ActionContext): LockActions {
         "group_id",
         () => groupId && groupRecords(current(), groupId)[0]!.id
       ),
+
+    setEntrance: async (lockId, on) =>
+      setField(current(), [lockId], "entrance_of", () => {
+        const { name, group_id } = current().ownedLock(lockId);
+        const isGrouped = current().db.tables.group.get(group_id ?? "")?.deleted === false;
+        if (on && !isGrouped)
+          throw new Refusal(
+            "invalid",
+            `Put ${name} in a group first. An entrance belongs to one.`,
+            "group"
+          );
+        return on ? group_id : null;
+      }),
 
     changeSettings: async (lockIds, changes) => changeSettings(current(), lockIds, changes),
 

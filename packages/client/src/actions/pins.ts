@@ -1,83 +1,123 @@
 import {
   accept,
+  generatePin,
   isExpired,
+  layersOf,
+  PIN_LENGTH,
   pinLengthFor,
   pinSchema,
   Refusal,
   type GrantRecord,
   type Lock,
 } from "@smartlock/domain";
-import type { KeyContext } from "../keys/context";
+import { compact, memoize, once, uniqBy } from "es-toolkit";
+import { sealSecret } from "../keys/personSecrets";
+import type { ActionContext } from "./context";
 
-/** How long a generated PIN must be on this lock, once one more person has access to it. */
-export function pinLengthAt(context: KeyContext, lockId: string): number {
-  const now = context.now();
-  const grants = context.db.tables.grant.ofLock(lockId);
-  return pinLengthFor(
-    grants.filter((grant) => !grant.revoked && !isExpired(grant, now)).length + 1
-  );
-}
-
-/** The PINs on some locks, decrypted once for however many checks follow. */
+/** The PINs in the account, read once for however many checks follow. */
 export class PinIndex {
-  private readonly byLock = new Map<string, Map<string, GrantRecord>>();
+  private readonly byLock = new Map<string, Map<string, GrantRecord[]>>();
+  private readonly newGrantsAt = new Map<string, number>();
 
-  constructor(
-    private readonly context: KeyContext,
-    private readonly exceptGrantIds: ReadonlySet<string> = new Set()
-  ) {}
+  private readonly currentGrantsAt = memoize((lockId: string) => {
+    const now = this.context.now();
+    const grants = this.context.db.tables.grant.ofLock(lockId);
+    return grants.filter((grant) => !grant.revoked && !isExpired(grant, now)).length;
+  });
+
+  private readonly sealedPinsOfPeople = once(() => {
+    const layers = this.context.db.tables.person.all().flatMap(layersOf);
+    return new Set(layers.map(({ fields }) => fields.pin?.value?.sealed));
+  });
+
+  /** Of people who have no record yet, and those generated here. */
+  private readonly otherPins = once(() => {
+    const { db, keyring, ownedLock } = this.context;
+    const unadopted = db.tables.grant
+      .all()
+      .filter(
+        ({ code_enc, revoked, person_id }) =>
+          code_enc && !revoked && !db.tables.person.get(person_id)
+      );
+    const distinct = uniqBy(unadopted, ({ person_id, stamps }) => person_id + stamps.pin);
+    return new Set(
+      compact(distinct.map((grant) => keyring.openPin(ownedLock(grant.lock_id), grant)))
+    );
+  });
+
+  constructor(private readonly context: ActionContext) {}
 
   /**
-   * An expired grant keeps its PIN, since it can be extended. A PIN that is revoked or replaced stays
-   * taken until the lock confirms.
+   * The grants that have each PIN on a lock. An expired grant keeps its PIN, since it can be extended.
+   * A PIN that is revoked or replaced stays taken until the lock confirms.
    */
-  on(lock: Lock): Map<string, GrantRecord> {
+  on(lock: Lock): Map<string, GrantRecord[]> {
     const known = this.byLock.get(lock.id);
     if (known) return known;
-    const pins = new Map<string, GrantRecord>();
-    for (const grant of this.context.db.tables.grant.ofLock(lock.id)) {
-      if (grant.held?.deleted || this.exceptGrantIds.has(grant.id)) continue;
-      for (const pin of this.replaced(lock, grant).keys()) if (!pins.has(pin)) pins.set(pin, grant);
-      const pin = this.context.keyring.openPin(lock, grant);
-      if (pin) pins.set(pin, grant);
+    const { db, keyring } = this.context;
+    const pins = new Map<string, GrantRecord[]>();
+    for (const grant of db.tables.grant.ofLock(lock.id).filter(({ held }) => !held?.deleted)) {
+      for (const pin of compact([
+        keyring.openPin(lock, grant),
+        ...keyring.replacedPins(lock, grant).keys(),
+      ])) {
+        pins.set(pin, [...(pins.get(pin) ?? []), grant]);
+      }
     }
     this.byLock.set(lock.id, pins);
     return pins;
   }
 
-  /** Returns the PIN in its clean form, or refuses it. */
-  check(locks: Lock[], typed: string): string {
-    const pin = accept(pinSchema, typed, "pin");
-    for (const lock of locks) {
-      const holder = this.on(lock).get(pin);
-      if (!holder) continue;
-      const isEnded = holder.revoked || this.replaced(lock, holder).has(pin);
-      const until = isEnded ? ", until the lock syncs" : "";
-      const message = `This PIN is already in use on ${lock.name}, by ${holder.holder_name}${until}.`;
-      throw new Refusal("duplicate", message, "pin");
+  /** Why these people could not have this PIN on these locks, or null. */
+  problem(lockIds: string[], typed: string, personIds: string[]): string | null {
+    try {
+      const pin = accept(pinSchema, typed, "pin");
+      for (const id of lockIds) this.refuseIfTaken(this.context.ownedLock(id), pin, personIds);
+      return null;
+    } catch (error) {
+      if (error instanceof Refusal) return error.message;
+      throw error;
     }
-    return pin;
   }
 
-  claim(lock: Lock, typed: string, grant: GrantRecord): string {
-    const pin = this.check([lock], typed);
-    this.on(lock).set(pin, grant);
-    return pin;
+  /** Refuses the grant's PIN if someone else has it on that lock. */
+  claim(lock: Lock, grant: GrantRecord): void {
+    const pin = this.context.keyring.openPin(lock, grant);
+    if (!pin) return;
+    this.refuseIfTaken(lock, pin, [grant.person_id]);
+    this.on(lock).set(pin, [grant]);
   }
 
-  /** A PIN that comes back keeps its sealed form, by which the server too can tell that it is the same. */
-  seal(lock: Lock, pin: string, grant: GrantRecord): string {
-    return this.replaced(lock, grant).get(pin) ?? this.context.keyring.sealPin(lock, grant.id, pin);
+  noteNewGrant(lockId: string): void {
+    this.newGrantsAt.set(lockId, (this.newGrantsAt.get(lockId) ?? 0) + 1);
   }
 
-  /** The grant's earlier PINs that the lock may still hold, each with its sealed form. */
-  private replaced(lock: Lock, grant: GrantRecord): Map<string, string> {
-    const sealed = (grant.earlier ?? []).flatMap(({ values }) => values?.code_enc ?? []);
-    return new Map(
-      sealed.flatMap((code_enc) => {
-        const pin = this.context.keyring.openPin(lock, { ...grant, code_enc });
-        return pin ? [[pin, code_enc] as const] : [];
-      })
+  /** A PIN that nobody in the account has. Without `length`, it is as long as the busiest lock needs. */
+  generate(
+    lockIds: string[],
+    { length, minLength = PIN_LENGTH.min }: { length?: number; minLength?: number } = {}
+  ): string {
+    const { keyring, ports, ownedLock } = this.context;
+    const isTaken = (pin: string): boolean =>
+      this.otherPins().has(pin) ||
+      this.sealedPinsOfPeople().has(sealSecret(keyring, pin)) ||
+      lockIds.some((id) => this.on(ownedLock(id)).has(pin));
+    const needed = lockIds.map((id) =>
+      pinLengthFor(this.currentGrantsAt(id) + (this.newGrantsAt.get(id) ?? 1))
     );
+    const pin = generatePin(ports.random, isTaken, length ?? Math.max(minLength, ...needed));
+    this.otherPins().add(pin);
+    return pin;
+  }
+
+  private refuseIfTaken(lock: Lock, pin: string, personIds: string[]): void {
+    const holder = this.on(lock)
+      .get(pin)
+      ?.find(({ person_id }) => !personIds.includes(person_id));
+    if (!holder) return;
+    const isEnded = holder.revoked || this.context.keyring.openPin(lock, holder) !== pin;
+    const until = isEnded ? ", until the lock syncs" : "";
+    const message = `This PIN is already in use on ${lock.name}, by ${holder.holder_name}${until}.`;
+    throw new Refusal("duplicate", message, "pin");
   }
 }

@@ -8,6 +8,7 @@ import type {
   Credential,
   CredentialKind,
   LogFilter,
+  Method,
   RemovedLock,
   ScheduleDraft,
   Settings,
@@ -15,6 +16,7 @@ import type {
   Transfer,
 } from "@smartlock/domain";
 import type { RadioState } from "@smartlock/protocol";
+import type { GroupDifference } from "./peopleTypes";
 
 /** All online. */
 /** The last two ask for the same call with a mailed code: for a new address, and after a restore. */
@@ -103,6 +105,8 @@ export interface UnlockResult {
 export interface LockActions {
   rename(lockId: string, name: string): Promise<void>;
   move(lockIds: string[], groupId: string | null): Promise<void>;
+  /** Whoever is given a lock of its group is then offered this one too. */
+  setEntrance(lockId: string, on: boolean): Promise<void>;
   /** Changes all of the locks or, if one lacks a setting, none. */
   changeSettings(lockIds: string[], changes: Partial<Settings>): Promise<void>;
   /**
@@ -131,6 +135,8 @@ export interface GroupActions {
   /** Takes every group's id, in the new order. */
   reorder(groupIds: string[]): Promise<void>;
   remove(groupId: string): Promise<void>;
+  /** Gives or ends each door or, without `apply`, leaves it so. Returns the grants that changed. */
+  settleAccess(decisions: (GroupDifference & { apply: boolean })[]): Promise<string[]>;
 }
 
 export interface GrantDraft {
@@ -145,9 +151,14 @@ export interface GrantDraft {
   schedule: ScheduleDraft;
   /** From `enrol`, at this lock. */
   credentials?: Credential[];
+  /** Without it: those named above, and whatever tags and fingers the person has. */
+  methods?: Method[];
 }
 
-/** Name only what the user changed, so that another device's edit of the rest survives. */
+/**
+ * Name only what the user changed, so that another device's edit of the rest survives. Times, pause
+ * and taking a method away act at these doors. All else is the person's, and acts at all of theirs.
+ */
 export interface GrantChanges {
   holder_name?: string;
   contact?: string | null;
@@ -156,6 +167,7 @@ export interface GrantChanges {
   /** Parts left out stay as each grant has them: `{ to }` extends or shortens. */
   schedule?: Partial<ScheduleDraft>;
   paused?: boolean;
+  methods?: Method[];
   add_credentials?: Credential[];
   remove_credentials?: string[];
 }
@@ -163,13 +175,16 @@ export interface GrantChanges {
 export interface Enrolling {
   /** Called when the lock starts its 60 s wait. */
   onReady?: () => void;
+  /** Whom it is for, and what has been read for them but not saved, so that nothing is added twice. */
+  person_id?: string;
+  unsaved?: Credential[];
   signal?: AbortSignal;
 }
 
 export interface GrantActions {
-  /** Checks all, then saves all, and returns their ids. One person has one current grant a lock. */
+  /** Checks all, then saves all, and returns their ids. Refuses a stay that adds no time. */
   create(items: { lock_id: string; draft: GrantDraft }[]): Promise<string[]>;
-  /** One person on many locks. A lock where they already have access is left as it is. */
+  /** One person on many locks. A lock where they have all of these times is left as it is. */
   give(
     lockIds: string[],
     draft: GrantDraft
@@ -177,7 +192,7 @@ export interface GrantActions {
   /** Checks all, then saves all. */
   edit(grantIds: string[], changes: GrantChanges): Promise<void>;
   revoke(grantIds: string[]): Promise<void>;
-  /** Generates a new PIN for each of these, at every door where its person uses the old one. */
+  /** Generates a new PIN for the person of each of these, at all of their doors. */
   replacePins(grantIds: string[]): Promise<void>;
   /** Accepts the changed account key behind a `key_changed` notice. */
   trustInvitee(grantId: string): Promise<void>;
@@ -187,9 +202,9 @@ export interface GrantActions {
   pinOf(grantId: string): string | null;
   /** The PINs that a new grant on this lock may not use, with the id of the grant that has each. */
   pinsInUse(lockId: string): Map<string, string>;
-  /** A PIN that is free on all of these locks. Without `length`, it is as long as the busiest needs. */
+  /** A PIN that nobody has. Without `length`, it is as long as the busiest of these locks needs. */
   generatePin(lockIds: string[], digits?: { length?: number; minLength?: number }): string;
-  /** Why this PIN would be refused on these locks, or null. */
+  /** Why this PIN would be refused on these locks, or null. The people of the excepted grants may have it. */
   pinProblem(lockIds: string[], pin: string, exceptGrantIds?: string[]): string | null;
   markShared(grantIds: string[]): Promise<void>;
   /** Needs Bluetooth range. What it returns opens nothing until a saved grant names it. */

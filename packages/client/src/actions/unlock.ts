@@ -1,9 +1,12 @@
 import {
+  checkSchedule,
   describeDenial,
   isExpired,
+  isKnownZone,
   Refusal,
   UNLOCK_TIMEOUT_MESSAGE,
   UNLOCK_TIMEOUT_MS,
+  zoneTable,
   type Access,
   type Lock,
 } from "@smartlock/domain";
@@ -21,6 +24,7 @@ import {
   type Key,
   type Parcel,
 } from "@smartlock/protocol";
+import { sortBy } from "es-toolkit";
 import { GuestCourier } from "../lockLink/guestCourier";
 import { accessBlock, unlockRoute } from "../rules/unlockRoute";
 import { isRefusal } from "../serverLink/api";
@@ -40,10 +44,17 @@ interface Opener {
   courier(): Courier<Parcel>;
 }
 
+/** Of several stays, one that opens now, or else the one that comes nearest to that. */
 function currentAccess(context: ActionContext, lockId: string): Access {
-  const lapsed = (access: Access): number =>
-    Number(access.revoked) * 2 + Number(isExpired(access, context.now()));
-  const [access] = context.db.tables.access.ofLock(lockId).sort((a, b) => lapsed(a) - lapsed(b));
+  const now = context.now();
+  const [access] = sortBy(context.db.tables.access.ofLock(lockId), [
+    "revoked",
+    (each) => isExpired(each, now),
+    "paused",
+    ({ lock: { time_zone }, ...schedule }) =>
+      isKnownZone(time_zone) && checkSchedule(schedule, now, zoneTable(time_zone, now)) !== null,
+    ({ valid_from }) => valid_from ?? 0,
+  ]);
   if (!access) throw new Refusal("not_found", "You have no access to this lock.");
   return access;
 }

@@ -11,6 +11,7 @@ import { isEqual, omit } from "es-toolkit";
 import type { KeyContext } from "../keys/context";
 import { keepEndedAccess } from "../rules/misdatedEdits";
 import { mergeUnknownEntries, withReceipt } from "../rules/receipts";
+import { repairGrants } from "../rules/repairGrants";
 import type { StorageContext } from "../storage/context";
 import type { Transaction } from "../storage/database";
 
@@ -89,5 +90,12 @@ export function recordReport(
     return false;
   });
   tx.put("lock", { ...lock, unknown_entries: mergeUnknownEntries(lock.unknown_entries, unknown) });
+  if (!isEqual(before.capabilities, lock.capabilities)) {
+    repairGrants(
+      context,
+      tx,
+      context.db.tables.grant.ofLock(lockId).map(({ person_id }) => person_id)
+    );
+  }
   keepReport(context, tx, lockId, bytes, read);
 }

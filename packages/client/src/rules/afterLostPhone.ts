@@ -8,9 +8,10 @@
  */
 import { isReset } from "@smartlock/domain";
 import type { KeyContext } from "../keys/context";
+import { isUnderCurrentKey, withSecretsRenewed } from "../keys/personSecrets";
 import { isGrantProven } from "../keys/proofs";
 import type { Transaction } from "../storage/database";
-import { restamp } from "./stamping";
+import { restampUnchanged } from "./stamping";
 
 type Step = (context: KeyContext, tx: Transaction) => void;
 
@@ -33,11 +34,21 @@ const retireLostGrantKeys: Step = (context, tx) => {
     const key = keyring.usableKey(lock);
     if (!key || grant.revoked || lock.removing || isReset(lock)) continue;
     if (!isGrantProven(keyring, lock, grant)) continue;
-    tx.save("grant", { ...restamp(context, key, grant, ["ble"]), key_lost: undefined });
+    tx.save("grant", { ...restampUnchanged(key, grant, ["ble"]), key_lost: undefined });
   }
 };
 
-const STEPS: Step[] = [trustOwnNewKey, retireLostGrantKeys];
+const resealPeople: Step = ({ db, keyring }, tx) => {
+  if (keyring.accountKeys.length === 1) return;
+  for (const person of db.tables.person.all()) {
+    const { op } = tx.entry("person", person.id)!;
+    if (op) tx.put("person", withSecretsRenewed(keyring, person));
+    else if (!isUnderCurrentKey(keyring, person.server_version ?? ""))
+      tx.save("person", withSecretsRenewed(keyring, person));
+  }
+};
+
+const STEPS: Step[] = [trustOwnNewKey, retireLostGrantKeys, resealPeople];
 
 export function renewRecords(context: KeyContext): Promise<void> {
   return context.db.transact((tx) => STEPS.forEach((step) => step(context, tx)));

@@ -10,6 +10,8 @@ export interface ListedGroup {
   sort: number;
   /** Set when another group took this one's name first. `name` then has a number added. */
   contested_name?: string;
+  /** Set when it stands for several records. */
+  merged_ids?: string[];
 }
 
 export interface FoldedGroups {
@@ -47,6 +49,7 @@ export function foldGroups(groups: LockGroup[]): FoldedGroups {
   for (const records of sortBy(sets, [([first]) => first!.stamps.name])) {
     const { id, owner_id, name, sort } = records[0]!;
     const view: ListedGroup = { id, owner_id, name, sort };
+    if (records.length > 1) view.merged_ids = records.map((record) => record.id);
     if (byName.has(foldName(name))) {
       view.name = numberedName(name, taken);
       view.contested_name = name;

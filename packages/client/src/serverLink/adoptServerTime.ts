@@ -11,8 +11,10 @@ export async function adoptServerTime(context: StorageContext, serverNow: number
   if (Math.abs(error) > CLOCK_TOLERANCE_MS) {
     await db.transact((tx) => {
       if (isClockWrong({ clock_error_minutes: clockErrorMinutes(error, 0) })) {
-        for (const { record, op } of db.tables.grant.pending())
-          tx.put("grant", record, { ...op, misdated: true });
+        for (const table of ["grant", "person"] as const) {
+          for (const { record, op } of db.tables[table].pending())
+            tx.put(table, record, { ...op, misdated: true });
+        }
         for (const report of db.tables.report.all()) tx.put("report", { ...report, read_at: null });
       }
       const profile = context.profile();
@@ -26,6 +28,11 @@ export async function adoptServerTime(context: StorageContext, serverNow: number
 export function hasDatedWork({ db }: StorageContext): boolean {
   return (
     db.tables.report.pendingCount > 0 ||
-    db.tables.grant.pending().some(({ record, op }) => op.base && !record.revoked)
+    db.tables.grant
+      .pending()
+      .some(
+        ({ record, op }) =>
+          !record.revoked && (op.base ?? db.tables.person.get(record.person_id)?.server_version)
+      )
   );
 }

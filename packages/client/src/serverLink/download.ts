@@ -1,4 +1,5 @@
 import { CHANGES_PAGE_LIMIT, type Changes } from "@smartlock/domain";
+import { repairGrants } from "../rules/repairGrants";
 import type { Transaction } from "../storage/database";
 import { adoptServerTime } from "./adoptServerTime";
 import { fetchCarriedFrames } from "./carriedFrames";
@@ -9,6 +10,7 @@ import { mergeServerGroup } from "./mergeGroup";
 import { dropLock, mergeServerLock } from "./mergeLock";
 
 import { planGatewayRestores } from "./restoreGateways";
+import { mergeServerPerson } from "./syncPeople";
 
 /** The time of the last sync is worth a write only this often. */
 const SYNCED_AT_STEP_MS = 60_000;
@@ -47,6 +49,7 @@ function apply(context: ServerContext, tx: Transaction, changes: Changes): void 
   for (const group of changes.groups) mergeServerGroup(tx, group);
   for (const lock of changes.locks) mergeServerLock(context, tx, lock);
   for (const grant of changes.grants) mergeServerGrant(context, tx, grant);
+  for (const person of changes.people) mergeServerPerson(context, tx, person);
   for (const gateway of changes.gateways) tx.put("gateway", gateway);
   for (const transfer of changes.transfers) tx.put("transfer", transfer);
   for (const access of changes.access) {
@@ -61,16 +64,21 @@ function apply(context: ServerContext, tx: Transaction, changes: Changes): void 
     if (kind === "lock") dropLock(context, tx, id);
     else tx.remove(kind, id);
   }
+  repairGrants(context, tx, [
+    ...changes.people.map(({ id }) => id),
+    ...changes.grants.map(({ person_id }) => person_id),
+  ]);
 }
 
 /** The server was restored from a backup, and may lack anything that this device has. */
 function markAllUnsent(context: ServerContext): Promise<void> {
-  const { group, lock, grant, note, transfer, access } = context.db.tables;
+  const { group, lock, grant, person, note, transfer, access } = context.db.tables;
   return context.db.transact((tx) => {
     for (const record of group.all()) tx.save("group", record);
     for (const record of lock.all()) tx.save("lock", record, "pair");
     for (const record of grant.all())
       tx.save("grant", { ...record, sealed_for: null, reach: undefined });
+    for (const record of person.all()) tx.save("person", { ...record, server_version: null });
     for (const { id } of note.all()) tx.remove("note", id);
     planGatewayRestores(context, tx);
     for (const { id } of transfer.all()) tx.remove("transfer", id);

@@ -23,6 +23,8 @@ export function isUrgent(
   now: number
 ): boolean {
   if ("removing" in record) return record.removing;
+  // Only its record tells other devices that a person has been paused or revoked.
+  if ("passes" in record) return true;
   if (!("held" in record)) return false;
   const lock = lockOf(record.lock_id);
   return record.revoked || (!!lock && stillOpens(record, lock, now) !== null);

@@ -7,6 +7,7 @@ import type { LockLinkListener } from "../lockLink/context";
 import { LockLink } from "../lockLink/lockLink";
 import type { ClientPorts } from "../platform/ports";
 import type { LinkStatus } from "../rules/linkStatus";
+import { finishInterruptedEdits } from "../rules/repairGrants";
 import { createApi } from "../serverLink/api";
 import { ServerLink, type ServerLinkListener } from "../serverLink/serverLink";
 import { createStorageContext, type StorageContext } from "../storage/context";
@@ -84,6 +85,8 @@ export class Session {
     );
     this.views.publishAll({ phase: "ready", expiredEmail: null, storageProblem: null });
     await loaded;
+    // Storage may be full, which must not keep the app from starting.
+    await finishInterruptedEdits(this.actionContext).catch(() => null);
     await this.views.publishGrants();
     this.server.start();
     this.lockLink.start();

@@ -4,6 +4,7 @@ export interface Keyed {
   id: string;
   stamps?: { [field: string]: string };
   lock_id?: string;
+  person_id?: string;
   hardware_id?: string;
   lock?: { hardware_id: string };
 }
@@ -31,10 +32,11 @@ class Index {
   }
 }
 
-/** Records in memory, indexed by lock, by hardware ID and by whether they are owed to the server. */
+/** Records in memory, indexed by lock, person and hardware ID, and by whether they are owed to the server. */
 export class Table<Record extends Keyed> {
   private readonly entries = new Map<string, Entry<Record>>();
   private readonly byLock = new Index((record) => record.lock_id);
+  private readonly byPerson = new Index((record) => record.person_id);
   private readonly byHardware = new Index((record) => (record.lock ?? record).hardware_id);
   private readonly pendingIds = new Set<string>();
 
@@ -54,6 +56,10 @@ export class Table<Record extends Keyed> {
     return this.byLock.idsWith(lockId).map((id) => this.get(id)!);
   }
 
+  ofPerson(personId: string): Record[] {
+    return this.byPerson.idsWith(personId).map((id) => this.get(id)!);
+  }
+
   ofHardware(hardwareId: string): Record[] {
     return this.byHardware.idsWith(hardwareId).map((id) => this.get(id)!);
   }
@@ -69,6 +75,7 @@ export class Table<Record extends Keyed> {
   set(id: string, entry: Entry<Record> | null): void {
     const before = this.get(id);
     this.byLock.update(id, before, entry?.record);
+    this.byPerson.update(id, before, entry?.record);
     this.byHardware.update(id, before, entry?.record);
     if (entry) this.entries.set(id, entry);
     else this.entries.delete(id);

@@ -8,6 +8,7 @@ import {
   groupSchema,
   lockSchema,
   parkedFrameSchema,
+  personRecordSchema,
   transferSchema,
   type Account,
 } from "@smartlock/domain";
@@ -87,6 +88,10 @@ const lateChangesSchema = z.object({
 });
 export type LateChanges = z.infer<typeof lateChangesSchema>;
 
+/** `server_version` names the server's copy that this one includes. */
+const storedPersonSchema = personRecordSchema.extend({ server_version: z.string().nullable() });
+export type StoredPerson = z.infer<typeof storedPersonSchema>;
+
 const profileSchema = z.object({
   id: z.literal("profile"),
   account: accountSchema,
@@ -106,6 +111,7 @@ export const TABLE_SCHEMAS = {
   lock: lockSchema,
   group: groupSchema,
   grant: grantRecordSchema,
+  person: storedPersonSchema,
   gateway: gatewaySchema,
   gatewayRestore: gatewayRestoreSchema,
   transfer: transferSchema,

@@ -5,6 +5,7 @@ import {
   isClockWrong,
   isLockdownOvertaken,
   isLockedDownFor,
+  isPaused,
   isReset,
   lockdownState,
   stillOpens,
@@ -122,6 +123,13 @@ export function grantStatus(situation: GrantSituation): GrantStatus {
         STORAGE_FULL,
         "This does not open the door, as of the lock's last sync. Revoke someone else to make room."
       );
+    case "tag_refused":
+      return status(
+        "refused",
+        "danger",
+        "Tag not taken",
+        "The lock has this person's tag for someone else, or no room for it. Their other ways in work."
+      );
     case "duplicate":
       return status(
         "refused",
@@ -143,7 +151,7 @@ function takesUnusedCode({ grant: { instant }, lock, held, now }: GrantSituation
 function confirmedStatus({ grant, lock, held, lapsed, now }: GrantSituation): GrantStatus {
   if (grant.revoked) return status("removed", "neutral", "Removed", lapsed ? LAPSED : null);
   if (grant.state === "expired") return status("expired", "neutral", "Expired");
-  if (grant.paused) return status("paused", "neutral", "Paused");
+  if (isPaused(grant)) return status("paused", "neutral", "Paused");
   const lockedDown = lockdownStatus(grant, lock);
   if (lockedDown) return lockedDown;
   if (lock.clock_lost && grant.schedule_type !== "always") {

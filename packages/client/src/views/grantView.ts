@@ -1,6 +1,15 @@
-import { heldBy, presentGrant, type GrantRecord, type Lock } from "@smartlock/domain";
+import {
+  appUserOf,
+  heldBy,
+  isPaused,
+  layersOf,
+  presentGrant,
+  type GrantRecord,
+  type Lock,
+} from "@smartlock/domain";
 import { MAX_RETRIES } from "@smartlock/protocol";
 import { pinKeyId } from "../keys/keyring";
+import { openSecret } from "../keys/personSecrets";
 import { hasOneTimePinLapsed, isGrantProven } from "../keys/proofs";
 import { hasFailed, waitsForRoom } from "../serverLink/retries";
 import type { PendingOp } from "../storage/tables";
@@ -51,12 +60,27 @@ function drawGrant(context: ViewContext, lock: Lock, record: GrantRecord, now: n
   };
   const status = grantStatus(situation);
   const past = ["removed", "revoked", "expired"].includes(status.kind);
+  if (grant.pin_off) Object.assign(grant, { code_enc: null, pin_length: null });
+  grant.invite_email = appUserOf(grant);
   return Object.assign(grant, {
+    paused: isPaused(record),
+    door_paused: record.paused,
+    upcoming: (grant.valid_from ?? 0) > now,
     status,
     past,
     notices: past || grant.revoked ? [] : noticesOf(context, situation, op),
     sync_error: refusalOf(situation) ?? (status.canRetry ? ("failed" as const) : null),
   });
+}
+
+/** The person's record knows it too, since a new door gets the PIN under a key that was never lost. */
+function wasPinOnLostPhone({ db, keyring }: ViewContext, lock: Lock, grant: GrantRecord): boolean {
+  if (keyring.lostKeyIds(lock).includes(pinKeyId(grant.code_enc!) ?? "")) return true;
+  const person = db.tables.person.get(grant.person_id);
+  return (person ? layersOf(person) : []).some(
+    ({ fields: { pin } }) =>
+      pin?.value?.lost && openSecret(keyring, pin.value.sealed) === keyring.openPin(lock, grant)
+  );
 }
 
 function noticesOf(
@@ -84,7 +108,7 @@ function noticesOf(
   const missing = grant.credentials.filter(
     ({ id, removed }) => !removed && held?.missing?.includes(id)
   );
-  if (missing.length > 0) {
+  if (missing.length > 0 && held?.err !== "tag_refused") {
     const labels = missing.map(({ label }) => label).join(", ");
     notices.push({
       kind: "enrol_again",
@@ -99,7 +123,7 @@ function noticesOf(
     notices.push({ kind: "inherited_pin", text: "The previous owner knows this PIN." });
   }
   const mayBeLost = context.profile().account.key_replaced_at && !lock.removing;
-  if (codeEnc && mayBeLost && context.keyring.lostKeyIds(lock).includes(pinKeyId(codeEnc) ?? "")) {
+  if (codeEnc && mayBeLost && wasPinOnLostPhone(context, lock, grant)) {
     notices.push({ kind: "lost_pin", text: "This PIN was on a lost phone. Replace it." });
   }
   if (op?.error && (hasFailed(op) || waitsForRoom(op))) {

@@ -17,6 +17,7 @@ export function lockView(
   const view: LockView = Object.assign({}, lock, {
     group_id: group?.id ?? null,
     group: group?.name ?? null,
+    entrance: !!group && (group.merged_ids ?? [group.id]).includes(lock.entrance_of ?? ""),
     unknown_entries: lock.unknown_entries.filter(
       (entry) =>
         grants &&
@@ -33,7 +34,7 @@ export function lockView(
       : unlockRoute(context, lock),
     progress: context.links.progressOf(lock.id),
     settings_waiting: settingsOutstanding(lock),
-    people: grants?.filter(({ past }) => !past).length ?? 0,
+    people: new Set(grants?.filter(({ past }) => !past).map(({ person_id }) => person_id)).size,
     problems: [],
   });
   view.problems = lockProblems(context, view, grants ?? [], now);

@@ -65,7 +65,7 @@ export class Publisher {
     if (tables.has("invitee")) {
       for (const { invite_email, lock_id } of grant.all()) if (invite_email) this.touch(lock_id);
     }
-    this.publish();
+    this.publish(tables.has("person") ? { people: this.people() } : {});
   }
 
   /** Works out every grant's status once the grants are loaded, without holding up the screen. */
@@ -75,7 +75,7 @@ export class Publisher {
       const lock = context.db.tables.lock.get(id);
       if (lock) this.grantLists.of(lock, context.now());
     });
-    this.publishAll({ grantsLoaded: true });
+    this.publishAll({ grantsLoaded: true, people: this.people() });
   }
 
   /** For a change of the connection, the radio or the time. */
@@ -86,6 +86,10 @@ export class Publisher {
       this.dirty.add(id);
     for (const { lock_id } of access.all()) this.dirty.add(lock_id);
     this.publish(patch);
+  }
+
+  private people(): ClientState["people"] {
+    return new Map(this.context.db.tables.person.all().map((person) => [person.id, person]));
   }
 
   private touch(lockId: string): void {

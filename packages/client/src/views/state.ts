@@ -5,6 +5,7 @@ import type {
   Gateway,
   Grant,
   Lock,
+  PersonRecord,
   Transfer,
 } from "@smartlock/domain";
 import type { Advert, RadioState } from "@smartlock/protocol";
@@ -62,7 +63,11 @@ export interface GrantNotice {
   text: string;
 }
 
+/** `paused` includes the person's pause. `code_enc` and `invite_email` are null while switched off. */
 export interface GrantView extends Grant {
+  door_paused: boolean;
+  /** Its start is still to come. */
+  upcoming: boolean;
   status: GrantStatus;
   notices: GrantNotice[];
   /** Revoked or expired, and it opens nothing. */
@@ -105,6 +110,8 @@ export interface LockProblem {
 export interface LockView extends Lock {
   /** The group's name. `group_id` is always the id of a listed group, or null. */
   group: string | null;
+  /** It is the entrance of its group. */
+  entrance: boolean;
   battery: BatteryLevel;
   /** Its admin keys that were on a lost phone. */
   lost_key_ids: readonly string[];
@@ -118,7 +125,7 @@ export interface LockView extends Lock {
   progress: DeliveryProgress | null;
   /** The lock has not confirmed some setting. `unconfirmedSettings` says which. */
   settings_waiting: boolean;
-  /** Grants that are not past. */
+  /** People with a grant that is not past. */
   people: number;
   /** Most urgent first. Those about grants appear once `grantsLoaded`. */
   problems: LockProblem[];
@@ -175,6 +182,8 @@ export interface ClientState {
   locks: ReadonlyMap<string, LockView>;
   /** By lock id, ordered by holder name. */
   grants: ReadonlyMap<string, readonly GrantView[]>;
+  /** By id. Read them through `listPeople` and `findPerson`. */
+  people: ReadonlyMap<string, PersonRecord>;
   /** In the owner's order. */
   groups: readonly GroupView[];
   /** The account's own grants on any lock, ordered by lock name. */
@@ -201,6 +210,7 @@ export const EMPTY_FLEET = {
   nearby: new Map(),
   locks: new Map(),
   grants: new Map(),
+  people: new Map(),
   groups: [],
   access: [],
   gateways: [],

@@ -1,4 +1,5 @@
 import {
+  isPaused,
   listWithAnd,
   UNKNOWN_VALUE,
   type Grant,
@@ -8,18 +9,18 @@ import {
 import { uniq } from "es-toolkit";
 
 function nameOf(grant: Grant, { method, value }: WayIn, withdrawn: boolean): string {
-  if (method === "pin") return withdrawn ? "the old PIN" : "the PIN";
+  if (method === "pin") return withdrawn && value !== grant.code_enc ? "the old PIN" : "the PIN";
   if (method === "ble")
     return withdrawn && value !== UNKNOWN_VALUE ? `Bluetooth for ${value}` : "Bluetooth";
-  const label = grant.credentials.find(({ id }) => id === value)?.label;
+  const { label, removed } = grant.credentials.find(({ id }) => id === value) ?? {};
   if (!label) return "a tag or finger";
-  return `the ${withdrawn ? "removed " : ""}${method === "nfc" ? "tag" : "finger"} "${label}"`;
+  return `the ${removed ? "removed " : ""}${method === "nfc" ? "tag" : "finger"} "${label}"`;
 }
 
 function endedAs(grant: Grant): string | null {
   if (grant.revoked) return "Revoked";
   if (grant.state === "expired") return "Expired";
-  return grant.paused ? "Pausing" : null;
+  return isPaused(grant) ? "Pausing" : null;
 }
 
 /** A badge, and text without its last full stop that names all that opens. */

@@ -18,6 +18,7 @@ import {
   logFilterSchema,
   MAX_UNSENT_GRANTS,
   removedLockSchema,
+  sealedPersonSchema,
   transferSchema,
 } from "../entities";
 import { emailSchema, lockNameSchema } from "../rules";
@@ -35,6 +36,7 @@ const changesSchema = z.object({
   /** With the lock of every grant on this page, so that no grant arrives before its lock. */
   locks: z.array(lockSchema),
   grants: z.array(grantSchema),
+  people: z.array(sealedPersonSchema),
   groups: z.array(groupSchema),
   gateways: z.array(gatewaySchema),
   transfers: z.array(transferSchema),

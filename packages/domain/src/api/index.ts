@@ -4,6 +4,7 @@ import { blockRoutes } from "./blocks";
 import { fleetRoutes } from "./fleet";
 import { grantRoutes } from "./grants";
 import { lockRoutes } from "./locks";
+import { peopleRoutes } from "./people";
 
 export { type KeptKey, MAX_PAST_ACCOUNT_KEYS, mailedCodeSchema } from "./accounts";
 export { type BlockedOwner } from "./blocks";
@@ -15,6 +16,7 @@ export {
   UNLOCK_TIMEOUT_MESSAGE,
   UNLOCK_TIMEOUT_MS,
 } from "./locks";
+export { PEOPLE_BATCH_LIMIT, type PersonSave } from "./people";
 export * from "./route";
 export * from "./socket";
 
@@ -23,6 +25,7 @@ export const routes = {
   ...accountRoutes,
   ...lockRoutes,
   ...grantRoutes,
+  ...peopleRoutes,
   ...fleetRoutes,
   ...blockRoutes,
 };

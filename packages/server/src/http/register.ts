@@ -79,5 +79,6 @@ export function registerRoutes(app: FastifyInstance, services: Services): void {
 
 function bodyLimit(name: RouteName, route: Route): number {
   if (route.open) return SIZE_LIMITS.openBodyBytes;
-  return name === "saveGrants" ? SIZE_LIMITS.grantBatchBytes : SIZE_LIMITS.bodyBytes;
+  const isBatch = name === "saveGrants" || name === "savePeople";
+  return isBatch ? SIZE_LIMITS.grantBatchBytes : SIZE_LIMITS.bodyBytes;
 }

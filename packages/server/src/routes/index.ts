@@ -14,6 +14,7 @@ import { instantCodeHandlers } from "./instantCodes";
 import { lockKeyHandlers } from "./lockKeys";
 import { lockHandlers } from "./locks";
 import { logHandlers } from "./logs";
+import { peopleHandlers } from "./people";
 import { transferHandlers } from "./transfers";
 
 export const handlers: Handlers<RouteName> = {
@@ -26,6 +27,7 @@ export const handlers: Handlers<RouteName> = {
   ...lockKeyHandlers,
   ...carrierHandlers,
   ...grantHandlers,
+  ...peopleHandlers,
   ...instantCodeHandlers,
   ...groupHandlers,
   ...gatewayHandlers,

@@ -27,6 +27,7 @@ type Change =
   | { type: "grants"; changes: GrantChange[] }
   /** An app user has left these grants, or taken them back. */
   | { type: "appUserLeft"; accountId: string; ownerId: string; grantIds: string[] }
+  | { type: "people"; ownerId: string; ids: string[] }
   | { type: "group"; group: LockGroup }
   | { type: "gateway"; gateway: Owned }
   /** These gateways came online or went offline, and their locks with them. */
@@ -81,6 +82,8 @@ export async function announce(write: Write, change: Change): Promise<void> {
         write.addToFeed(change.accountId, "access", id);
       }
       return;
+    case "people":
+      return change.ids.forEach((id) => write.addToFeed(change.ownerId, "person", id));
     case "group":
       tellOwners(write, "group", [change.group]);
       if (change.group.deleted) tellOwners(write, "lock", await locksOfGroup(db, change.group));

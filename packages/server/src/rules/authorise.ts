@@ -1,4 +1,4 @@
-import type { GrantIntent } from "@smartlock/domain";
+import { appUserOf, type GrantIntent } from "@smartlock/domain";
 import { notFound } from "../common/errors";
 import { findAppUserGrants } from "../queries/grants";
 import { findLock, type StoredLock } from "../queries/locks";
@@ -13,15 +13,15 @@ interface Guarded {
   owner_id?: string;
   from_id?: string;
   to_id?: string;
-  grants?: Pick<GrantIntent, "invite_email" | "revoked">[];
+  grants?: Pick<GrantIntent, "invite_email" | "ble_off" | "revoked">[];
 }
 
 const ROLES = {
   owner: (caller, { owner_id }) => owner_id === caller.account_id,
   appUser: (caller, { grants = [] }) =>
-    grants.some((grant) => grant.invite_email === caller.email && !grant.revoked),
+    grants.some((grant) => appUserOf(grant) === caller.email && !grant.revoked),
   revokedAppUser: (caller, { grants = [] }) =>
-    grants.some((grant) => grant.invite_email === caller.email && grant.revoked),
+    grants.some((grant) => appUserOf(grant) === caller.email && grant.revoked),
   sender: (caller, { from_id }) => from_id === caller.account_id,
   recipient: (caller, { to_id }) => to_id === caller.account_id,
 } satisfies Record<string, (caller: Caller, record: Guarded) => boolean>;

@@ -14,6 +14,7 @@ import { findGateways } from "../queries/gateways";
 import { findGrants, type StoredGrant } from "../queries/grants";
 import { findGroups } from "../queries/groups";
 import { findLocks, lockIdsBy } from "../queries/locks";
+import { findPeople } from "../queries/people";
 import { findTransfersBy } from "../queries/transfers";
 import type { Db, FeedKind } from "../storage/tables";
 import { isAllowed, type Caller } from "./authorise";
@@ -55,6 +56,7 @@ export async function readFeedRecords(
     account: account ? presentAccount(account) : null,
     locks,
     grants,
+    people: await findPeople(db, caller.account_id, idsOf("person")),
     groups: await findGroups(db, idsOf("group")),
     gateways,
     transfers: (await findTransfersBy(db, "id", idsOf("transfer"))).map(presentTransfer),

@@ -1,4 +1,5 @@
 import {
+  appUserOf,
   CREDENTIAL_LIMITS,
   grantVersion,
   mergeGrants,
@@ -115,7 +116,7 @@ function applySave(
       return invalid("This person has had too many tags and fingers. Add them anew.");
     intent.credentials = current.intent.credentials;
   }
-  const account = accounts.get(intent.invite_email ?? "") ?? null;
+  const account = accounts.get(appUserOf(intent) ?? "") ?? null;
   const frames = park(current.frames, {
     kind: save.grant.revoked ? "delete" : "grant",
     grant_id: intent.id,

@@ -86,6 +86,9 @@ export async function busySite(engine, options) {
       body: { key_id: door.keyId, stamps: {}, choices: [[randomUUID()]] },
     },
     changes: { query: { since: 0, epoch: "another" } },
+    savePeople: {
+      body: { saves: [{ id, sealed: `${"0".repeat(16)}.${"A".repeat(80)}`, replaces: null }] },
+    },
     listGroups: {},
     listRemovedLocks: {},
     saveGroup: { body: { ...group, deleted: true } },

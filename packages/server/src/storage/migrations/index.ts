@@ -8,6 +8,7 @@ import { hubs } from "./007-hubs";
 import { instantCodes } from "./008-instant-codes";
 import { transferNews } from "./009-transfer-news";
 import { removedLocks } from "./010-removed-locks";
+import { people } from "./011-people";
 import type { MigrationStep } from "./step";
 
 /** Applied in the order of their names. Never edit or rename a released step: add the next one. */
@@ -22,4 +23,5 @@ export const MIGRATIONS: Record<string, MigrationStep> = {
   "008-instant-codes": instantCodes,
   "009-transfer-news": transferNews,
   "010-removed-locks": removedLocks,
+  "011-people": people,
 };

@@ -1,0 +1,182 @@
+import {
+  compareNames,
+  latestOf,
+  MINUTE_MS,
+  sharedValue,
+  toScheduleDraft,
+  type PersonRecord,
+} from "@smartlock/domain";
+import { compact, groupBy, maxBy, uniq } from "es-toolkit";
+import type { PassDraft } from "../actions/peopleTypes";
+import type { GrantView } from "../views/state";
+import { credentialViews, type CredentialView } from "./credentialViews";
+import { passViews, type PassView, type PeopleState } from "./passViews";
+
+export interface PersonView {
+  id: string;
+  name: string;
+  contact: string | null;
+  note: string;
+  invite_email: string | null;
+  has_pin: boolean;
+  /** As a person, or at every current door. */
+  paused: boolean;
+  state: "active" | "upcoming" | "paused" | "expired" | "revoked";
+  credentials: CredentialView[];
+  passes: PassView[];
+  /** On every lock, past ones included. */
+  grants: GrantView[];
+  /** Their current doors, and the groups of those. */
+  lock_ids: string[];
+  group_ids: string[];
+  /** Some current pass has a PIN that was never shared. */
+  code_not_sent: boolean;
+}
+
+const isCurrent = ({ state }: GrantView): boolean => state !== "revoked" && state !== "expired";
+
+function stateOf(grants: GrantView[], current: GrantView[]): PersonView["state"] {
+  if (current.length === 0) return grants.every(({ revoked }) => revoked) ? "revoked" : "expired";
+  const running = current.filter(({ paused }) => !paused);
+  if (running.length === 0) return "paused";
+  return running.every(({ upcoming }) => upcoming) ? "upcoming" : "active";
+}
+
+function drawPerson(state: PeopleState, id: string, grants: GrantView[]): PersonView {
+  const record = state.people.get(id);
+  const standing = grants.filter(({ revoked }) => !revoked);
+  const current = standing.filter(isCurrent);
+  // Without a record, each grant was named on its own, so the latest naming wins.
+  const known = standing.length > 0 ? standing : grants;
+  const named = known.reduce((a, b) => (b.stamps.holder > a.stamps.holder ? b : a));
+  const invited = maxBy(
+    known.filter((grant) => grant.invite_email),
+    (grant) => grant.created_at
+  );
+  const passes = passViews(state, record, grants);
+  const lock_ids = uniq(current.map(({ lock_id }) => lock_id));
+  const personState = stateOf(grants, current);
+  return {
+    id,
+    name: record?.fields.name?.value ?? named.holder_name,
+    contact: record?.fields.contact ? record.fields.contact.value : named.contact,
+    note: record?.fields.note?.value ?? "",
+    invite_email:
+      (record && sharedValue(record, "ble")) ??
+      (((standing.length > 0 || !record) && invited?.invite_email) || null),
+    has_pin: record
+      ? sharedValue(record, "pin") !== null
+      : standing.some(({ code_enc }) => code_enc),
+    paused:
+      personState === "paused" ||
+      (personState === "expired" && !!record?.fields.person_paused?.value),
+    state: personState,
+    credentials: credentialViews(record, grants),
+    passes,
+    grants,
+    lock_ids,
+    group_ids: uniq(compact(lock_ids.map((lockId) => state.locks.get(lockId)?.group_id))),
+    code_not_sent: passes.some((pass) => {
+      const withPin = pass.grants.filter((grant) => isCurrent(grant) && grant.code_enc);
+      return withPin.length > 0 && withPin.every(({ shared_at }) => shared_at === null);
+    }),
+  };
+}
+
+interface Drawn {
+  view: PersonView;
+  record: PersonRecord | undefined;
+  /** What the view takes from the locks, which change far more often than people do. */
+  lockFacts: string;
+}
+
+const drawnByFirstGrant = new WeakMap<GrantView, Drawn>();
+
+/** Keeps its identity until something in it changes. */
+function personView(state: PeopleState, id: string, grants: GrantView[]): PersonView {
+  const record = state.people.get(id);
+  const lockFacts = grants
+    .map(({ lock_id }) => state.locks.get(lock_id))
+    .map((lock) => `${lock?.group_id}${lock?.time_zone}`)
+    .join();
+  const known = drawnByFirstGrant.get(grants[0]!);
+  const hasSameGrants =
+    known?.view.grants.length === grants.length &&
+    known.view.grants.every((grant, i) => grant === grants[i]);
+  if (hasSameGrants && known.record === record && known.lockFacts === lockFacts) return known.view;
+  const view = drawPerson(state, id, grants);
+  drawnByFirstGrant.set(grants[0]!, { view, record, lockFacts });
+  return view;
+}
+
+const grouped = new WeakMap<PeopleState["grants"], Record<string, GrantView[]>>();
+
+function grantsByPerson({ grants }: PeopleState): Record<string, GrantView[]> {
+  const byPerson =
+    grouped.get(grants) ?? groupBy([...grants.values()].flat(), (grant) => grant.person_id);
+  grouped.set(grants, byPerson);
+  return byPerson;
+}
+
+const lists = new WeakMap<
+  PeopleState["grants"],
+  Pick<PeopleState, "people" | "locks"> & { views: PersonView[] }
+>();
+
+/** Everyone who has or had access, in natural order. Two people with one name stay two people. */
+export function listPeople(state: PeopleState): PersonView[] {
+  const { grants, people, locks } = state;
+  const known = lists.get(grants);
+  if (known?.people === people && known.locks === locks) return known.views;
+  const byPerson = grantsByPerson(state);
+  const isAsKnown = known?.views.every(
+    (view) => view === personView(state, view.id, byPerson[view.id]!)
+  );
+  const views =
+    known && isAsKnown
+      ? known.views
+      : Object.entries(byPerson)
+          .map(([id, theirs]) => personView(state, id, theirs))
+          .sort((a, b) => compareNames(a.name, b.name) || (a.id < b.id ? -1 : 1));
+  lists.set(grants, { people, locks, views });
+  return views;
+}
+
+export function findPerson(state: PeopleState, id: string): PersonView | undefined {
+  const byPerson = grantsByPerson(state);
+  return Object.hasOwn(byPerson, id) ? personView(state, id, byPerson[id]!) : undefined;
+}
+
+export function findPass(state: PeopleState, passId: string): PassView | undefined {
+  return listPeople(state)
+    .flatMap(({ passes }) => passes)
+    .find(({ ids }) => ids.includes(passId));
+}
+
+/** The passes whose end `people.extend` moves. */
+export function latestPasses({ passes, grants }: PersonView): PassView[] {
+  const standing = passes.filter(({ revoked }) => !revoked);
+  const ends = standing
+    .filter((pass) => !pass.grants.some(isCurrent))
+    .map(({ valid_to }) => valid_to ?? 0);
+  // The views say what has expired, so the last of those ends serves as the time.
+  return latestOf(standing, grants, Math.max(0, ...ends));
+}
+
+/** Drafts of the person's current passes or, if they have none, of those that ended last. */
+export function sameAccessAs({ passes }: PersonView): PassDraft[] {
+  const endedAt = (pass: PassView): number =>
+    pass.revoked
+      ? Math.max(...pass.grants.map(({ changed_at }) => changed_at))
+      : (pass.valid_to ?? 0);
+  const current = passes.filter(({ grants }) => grants.some(isCurrent));
+  const last = Math.max(...passes.map(endedAt));
+  const chosen =
+    current.length > 0 ? current : passes.filter((pass) => last - endedAt(pass) < MINUTE_MS);
+  return chosen.map((pass) => ({
+    lock_ids: pass.lock_ids,
+    group_ids: pass.group_ids,
+    schedule: toScheduleDraft(pass, pass.time_zone),
+    ...(pass.methods.length > 0 && { methods: pass.methods }),
+  }));
+}

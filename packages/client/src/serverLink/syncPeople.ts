@@ -1,0 +1,110 @@
+/** The server cannot read a person, so it keeps one sealed copy and the devices do the merging. */
+import {
+  mergePeople,
+  PEOPLE_BATCH_LIMIT,
+  sealedVersion,
+  type PersonSave,
+  type SealedPerson,
+} from "@smartlock/domain";
+import { dequal } from "dequal/lite";
+import type { KeyContext } from "../keys/context";
+import { openPerson, sealPerson, withSecretsRenewed } from "../keys/personSecrets";
+import { misdatedConflictRule } from "../rules/misdatedEdits";
+import { repairGrants } from "../rules/repairGrants";
+import type { Transaction } from "../storage/database";
+import type { Pending } from "../storage/table";
+import type { StoredPerson } from "../storage/tables";
+import { ServerRefusal } from "./api";
+import type { ServerContext } from "./context";
+import type { Retries } from "./retries";
+
+const BATCH_BYTES = 500_000;
+
+/** Returns whether the server's copy was news. */
+export function mergeServerPerson(
+  context: KeyContext,
+  tx: Transaction,
+  reply: SealedPerson
+): boolean {
+  const { keyring } = context;
+  const entry = tx.entry("person", reply.id);
+  const server_version = sealedVersion(reply.sealed);
+  if (entry?.record.server_version === server_version) return false;
+  const opened = openPerson(keyring, reply);
+  if (!opened) {
+    // None of the owner's devices made that copy, so this device's replaces it.
+    if (entry) tx.save("person", { ...entry.record, server_version });
+    return false;
+  }
+  const theirs = withSecretsRenewed(keyring, opened);
+  const merged = entry
+    ? mergePeople(
+        withSecretsRenewed(keyring, entry.record),
+        theirs,
+        misdatedConflictRule(context, entry.op)
+      )
+    : theirs;
+  if (dequal(merged, opened)) tx.put("person", { ...merged, server_version }, null);
+  else tx.save("person", { ...merged, server_version });
+  return true;
+}
+
+type Upload = { entry: Pending<StoredPerson>; save: PersonSave };
+
+async function send(
+  context: ServerContext,
+  retries: Retries,
+  batch: Upload[]
+): Promise<ServerRefusal[]> {
+  const refusals: ServerRefusal[] = [];
+  const reply = await context
+    .api("savePeople", { body: { saves: batch.map(({ save }) => save) } })
+    .catch((error: unknown) => {
+      if (error instanceof ServerRefusal) return error;
+      throw error;
+    });
+  await context.db.transact((tx) =>
+    batch.forEach(({ entry, save }, index) => {
+      const result = reply instanceof ServerRefusal ? reply : reply.results[index]!;
+      const now = tx.entry("person", save.id)!;
+      if (!("newer" in result)) {
+        const refusal =
+          result instanceof ServerRefusal
+            ? result
+            : new ServerRefusal(400, result.error, result.message);
+        refusals.push(refusal);
+        retries.failed(tx, "person", entry, refusal);
+      } else if (result.newer) {
+        if (mergeServerPerson(context, tx, result.newer)) repairGrants(context, tx, [save.id]);
+      } else {
+        const person = { ...now.record, server_version: sealedVersion(save.sealed) };
+        tx.put("person", person, now.op?.id === entry.op.id ? null : now.op);
+      }
+    })
+  );
+  return refusals;
+}
+
+/** Returns the refusals that it met. */
+export async function uploadPeople(
+  context: ServerContext,
+  retries: Retries
+): Promise<ServerRefusal[]> {
+  const { api, db, keyring, ports } = context;
+  const due = db.tables.person.pending().filter((entry) => retries.isDue(entry));
+  const refusals: ServerRefusal[] = [];
+  while (due.length > 0) {
+    const batch: Upload[] = [];
+    for (
+      let bytes = 0;
+      due.length > 0 && batch.length < PEOPLE_BATCH_LIMIT && bytes < api.batchSize(BATCH_BYTES);
+    ) {
+      const entry = due.pop()!;
+      const sealed = sealPerson(keyring, entry.record, ports.random);
+      batch.push({ entry, save: { ...sealed, replaces: entry.record.server_version } });
+      bytes += sealed.sealed.length;
+    }
+    refusals.push(...(await send(context, retries, batch)));
+  }
+  return refusals;
+}
