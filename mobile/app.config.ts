@@ -18,7 +18,7 @@ const EXCLUDE_FROM_BACKUP = `if var folder = try? FileManager.default.url(
     }
     `;
 
-/** AsyncStorage means to keep its database out of iCloud, but marks a URL that is no file's. */
+/** AsyncStorage's own iCloud exclusion has no effect, because it is not set on a file URL. */
 const withoutIosBackup: ConfigPlugin = (config) =>
   withAppDelegate(config, (mod) => {
     const { contents } = mod.modResults;
@@ -51,7 +51,7 @@ const COLLECTED_DATA = [
   ...(crashReports ? ["CrashData", "DeviceID"] : []),
 ];
 
-/** The reasons that the libraries' own manifests give; Apple may miss those of static pods. */
+/** Repeats the libraries' API reasons, since Apple may miss the manifests of static pods. */
 const API_REASONS = {
   UserDefaults: ["CA92.1"],
   FileTimestamp: ["C617.1", "3B52.1"],

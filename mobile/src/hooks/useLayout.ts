@@ -7,7 +7,7 @@ export function useWideLayout(): boolean {
   return useWindowDimensions().width >= TABLET_WIDTH;
 }
 
-/** On a small phone, or with large text, ornaments give their room to names. */
+/** On a small phone, or with large text, decorative icons are hidden to fit names. */
 export function useTightLayout(): boolean {
   const { width, fontScale } = useWindowDimensions();
   return width / fontScale < SMALL_PHONE_WIDTH;

@@ -24,7 +24,7 @@ function anonymise(error: unknown): Error {
 }
 
 /** A failure to report is dropped: there is nobody left to tell. */
-function quietly(send: (firebase: NonNullable<typeof reporter>) => unknown): void {
+function sendIgnoringFailure(send: (firebase: NonNullable<typeof reporter>) => unknown): void {
   Promise.resolve()
     .then(() => reporter && send(reporter))
     .catch(() => {});
@@ -32,11 +32,11 @@ function quietly(send: (firebase: NonNullable<typeof reporter>) => unknown): voi
 
 export function reportError(error: unknown): void {
   if (__DEV__) console.error(error);
-  quietly(({ sdk, crashlytics }) => sdk.recordError(crashlytics, anonymise(error)));
+  sendIgnoringFailure(({ sdk, crashlytics }) => sdk.recordError(crashlytics, anonymise(error)));
 }
 
 export function setCrashAccount(accountId: string | null): void {
-  quietly(({ sdk, crashlytics }) => sdk.setUserId(crashlytics, accountId ?? ""));
+  sendIgnoringFailure(({ sdk, crashlytics }) => sdk.setUserId(crashlytics, accountId ?? ""));
 }
 
 export function startCrashReports(): void {
@@ -48,7 +48,7 @@ export function startCrashReports(): void {
   } catch {
     return;
   }
-  // Crashlytics has just installed a handler that sends fatal errors whole. Ours goes in front.
+  // The handler that Crashlytics has just installed sends messages too, so they are stripped first.
   const sendFatal = ErrorUtils.getGlobalHandler();
   ErrorUtils.setGlobalHandler((error, fatal) => sendFatal(anonymise(error), fatal));
   if (typeof HermesInternal === "undefined") return;

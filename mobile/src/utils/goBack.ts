@@ -1,6 +1,6 @@
 import { router, type Href } from "expo-router";
 
-/** A screen that was opened by its address has nothing under it, and gives way to `parent`. */
+/** A screen opened by its URL has no history to go back to, so `parent` replaces it. */
 export function goBack(parent: Href): void {
   if (router.canGoBack()) router.back();
   else router.replace(parent);

@@ -60,7 +60,7 @@ export function offerKey(random: RandomBytes): Offer {
     ephemeral: x25519.getPublicKey(secret),
     agree: (publicKey, exchange, salt) =>
       parseUntrusted("public key", () =>
-        agreed(secret, ed25519.utils.toMontgomery(publicKey), exchange, salt)
+        deriveSharedKey(secret, ed25519.utils.toMontgomery(publicKey), exchange, salt)
       ),
   };
 }
@@ -72,10 +72,10 @@ export function acceptKey(
   salt: Uint8Array
 ): Key {
   return parseUntrusted("public key", () =>
-    agreed(ed25519.utils.toMontgomerySecret(secret), ephemeral, exchange, salt)
+    deriveSharedKey(ed25519.utils.toMontgomerySecret(secret), ephemeral, exchange, salt)
   );
 }
 
-function agreed(secret: Key, peer: Uint8Array, exchange: Exchange, salt: Uint8Array): Key {
+function deriveSharedKey(secret: Key, peer: Uint8Array, exchange: Exchange, salt: Uint8Array): Key {
   return derive(x25519.getSharedSecret(secret, peer), exchange, KEY_BYTES, salt);
 }

@@ -100,7 +100,7 @@ export function AccessTab({ lockId, header, footer }: Props): ReactElement {
   }
 
   const addPerson = (): void => router.push(editorRoute(lockId));
-  // The wide button would cover those of an open card.
+  // The floating button, at full width, would cover an open card's buttons.
   const add = rows.some(({ key }) => key === openId) ? (
     <Fab label="Add person" icon="person-add" onPress={addPerson} />
   ) : (

@@ -27,7 +27,7 @@ export function FleetNotices(): ReactElement {
   );
 }
 
-/** A device that signs in to an account with locks has not been asked by pairing one. */
+/** Pairing asks for Bluetooth, but a device that only signs in has never been asked. */
 function FleetBluetoothOffer(): ReactElement | null {
   const hasLocks = useClientState(({ locks }) => locks.size > 0);
   const dismissed = usePreferences((preferences) => preferences.dismissed);

@@ -71,7 +71,7 @@ export function LockCard({
             tone={problems[0]?.tone === "danger" ? "danger" : "accent"}
           />
         ) : (
-          // In the badge's own room, so that no row changes shape as selecting starts.
+          // The checkbox takes the icon's place, so that rows keep their size when selecting starts.
           <Row justify="center" style={{ width: BADGE_SIZE, height: BADGE_SIZE }}>
             <Icon
               name={selected ? "checkmark-circle" : "ellipse-outline"}

@@ -28,7 +28,7 @@ export function LockProblems({ lock }: { lock: LockView }): ReactElement {
 }
 
 export function SyncProgress({ lock: { progress } }: { lock: LockView }): ReactElement | null {
-  // A single change is there before a bar could be read.
+  // A single change syncs too quickly for a progress bar to be read.
   if (!progress || progress.total < 2) return null;
   return (
     <Column gap="xs">

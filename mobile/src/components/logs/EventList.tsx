@@ -40,7 +40,7 @@ export function EventList({ lockId }: { lockId?: string }): ReactElement {
   const offline = useClientState((state) => state.connection === "offline");
   const loaded = useLoaded();
   const removed = useRemovedLocks(!lockId);
-  // A day is the door's own when there is one door, and else the viewer's.
+  // Days are in the lock's time zone for one lock's log, and otherwise in the device's.
   const [zone, lockName] = useClientState(({ locks }) => {
     const lock = locks.get(shownLockId ?? "") ?? removed.find(({ id }) => id === shownLockId);
     return [lock?.time_zone ?? viewerZone, lock?.name] as const;

@@ -3,7 +3,7 @@ import { create } from "zustand";
 interface PairingRun {
   /** The next lock starts from this one's name, group and zone. */
   lastLockId: string | null;
-  /** Its detail screen still offers to add the next one. */
+  /** Whether the lock's page still offers to pair another lock. */
   offering: boolean;
 }
 

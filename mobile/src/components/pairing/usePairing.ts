@@ -105,7 +105,7 @@ export function usePairing(hardwareId: string, hubId?: string): Pairing {
     )
   );
   useLeaveGuard(draft.name !== fresh.name && !pairedId && !isStored);
-  // At the first move to leave, or the lock would be paired while the question is still open.
+  // Stops as soon as the user tries to leave, or pairing would finish behind the discard dialog.
   useEffect(
     () => navigation.addListener("beforeRemove", () => stopper?.abort()),
     [navigation, stopper]

@@ -11,11 +11,11 @@ const OBSTACLES: Partial<Record<ClientState["connection"], string>> = {
 };
 
 interface Props extends PropsWithChildren {
-  /** Follows "Loading". */
+  /** Completes the text "Loading …". */
   what: string;
 }
 
-/** Goes round any claim that there is nothing: a new device knows that only from the server. */
+/** Wraps an empty state, and shows a spinner instead until the first download has finished. */
 export function OnceLoaded({ what, children }: Props): ReactNode {
   const client = useClient();
   const loaded = useLoaded();

@@ -21,7 +21,7 @@ export function PageSurfaces(): ReactElement {
   const [first, ...others] = notices;
   const more = `${others.length} more ${others.length === 1 ? "lock is" : "locks are"} low too.`;
 
-  // It lies over the page and passes, as a phone's does. The lock's badge stays.
+  // The notice closes by itself, like a phone's. The lock's battery badge stays.
   useEffect(() => {
     if (notices.length === 0) return;
     const timer = setTimeout(dismiss, NOTICE_SHOWN_MS);

@@ -5,7 +5,7 @@ import { useReducedMotion } from "react-native-reanimated";
 import { useTheme } from "@/themes";
 
 interface Props extends PropsWithChildren {
-  /** How many others enter first. With null it is there at once. */
+  /** Its place in the staggered animation. With null it is not animated. */
   place?: number | null;
   style?: StyleProp<ViewStyle>;
 }

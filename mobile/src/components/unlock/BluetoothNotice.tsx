@@ -5,7 +5,7 @@ import { useBluetoothObstacle } from "@/hooks/useBluetoothObstacle";
 import { useTheme } from "@/themes";
 
 interface Props {
-  /** Follows "It is needed". */
+  /** Completes the sentence "It is needed …". */
   purpose: string;
   /** Leaves a gap under it, in a list that has none. */
   spaced?: boolean;

@@ -99,7 +99,7 @@ export async function openConnection(
   }
 
   function drop(): void {
-    // Removing the monitor calls it back with OperationCancelled, which is no news.
+    // Removing the monitor calls it back with OperationCancelled, which is not a failure.
     if (!open) return;
     close();
     listener.closed();

@@ -53,7 +53,7 @@ export interface PhoneRadio extends Radio {
 }
 
 interface Status {
-  /** What stands in the way, whatever the adapter's state. */
+  /** A reason not to scan that does not come from the adapter, such as a missing permission. */
   blocked: RadioState | null;
   adapter: RadioState | null;
   foreground: boolean;
@@ -132,7 +132,7 @@ export function createBleRadio(phone: Phone): PhoneRadio {
     try {
       return await openConnection({ manager, deviceId, isAndroid, clock, signal }, listener);
     } catch (error) {
-      // A device that has gone quiet was carried out of range, which is not its failure.
+      // A device whose adverts have stopped counts as out of range, which uses no retry.
       const present = scanner.heardSince(hardwareId, clock.uptime() - RECENTLY_MS);
       throw present ? error : new LinkError("out_of_range");
     }

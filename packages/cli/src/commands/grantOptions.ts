@@ -14,7 +14,7 @@ export interface GrantOptions {
   once?: boolean;
 }
 
-/** A script's unset variable must not turn into access that never ends. */
+/** An empty value is refused: a script's unset variable must not give access that never ends. */
 function filled(text: string): string {
   if (text.trim() === "") throw new InvalidArgumentError("It is empty.");
   return text;

@@ -32,7 +32,7 @@ export async function openServer(options: ServerOptions): Promise<Server> {
   });
 }
 
-/** Returns the port. */
+/** Resolves to the port that the server listens on. */
 export async function listen({ app }: Server, host: string, port: number): Promise<number> {
   await app.listen({ host, port }).catch((error: NodeJS.ErrnoException) => {
     const problem = LISTEN_PROBLEMS[error.code ?? ""];

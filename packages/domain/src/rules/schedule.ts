@@ -128,7 +128,7 @@ export function admitsMore(schedule: Schedule, other: Schedule, now: number): bo
     windows.some((window) =>
       isWithin(window, Math.floor(weekMinute / DAY_MINUTES), weekMinute % DAY_MINUTES)
     );
-  // The two can begin to differ only where a window starts or ends.
+  // Two schedules can begin to differ only where a window starts or ends.
   return [...schedule.weekly_windows, ...other.weekly_windows]
     .flatMap((window) => spanOf(window).map((minute) => window.day * DAY_MINUTES + minute))
     .some((edge) => opensAt(schedule, edge) && !opensAt(other, edge));

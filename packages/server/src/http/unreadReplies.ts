@@ -3,7 +3,7 @@ import type { FastifyReply } from "fastify";
 import { tooMany } from "../common/errors";
 import { UNREAD_LIMITS } from "../common/limits";
 
-/** These always go, the refusal itself among them. */
+/** Replies up to this size are never refused, so the 429 itself can be sent. */
 const SMALL_REPLY_BYTES = 4096;
 const RETRY_MS = 5000;
 

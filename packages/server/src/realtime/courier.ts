@@ -14,7 +14,7 @@ import { handOut } from "../rules/handOut";
 import { ingestReports, verifiedReport } from "../rules/reports";
 import type { Db } from "../storage/tables";
 
-/** The server's part in one contact with a lock through its gateway. */
+/** The server's part in one visit to a lock through its gateway. */
 export class GatewayCourier implements Courier<ParkedFrame> {
   readonly pack = packParked;
   readonly cursor: Cursor;

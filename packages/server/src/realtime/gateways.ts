@@ -43,7 +43,7 @@ export class Gateways {
     (await this.connections.get(gateway)?.scheduler(lock))?.wake();
   }
 
-  /** After notices may have been missed. */
+  /** Call it after the database's notifications may have been missed. */
   async recheck(): Promise<void> {
     for (const connection of [...this.connections.values()]) await connection.refresh("all");
   }

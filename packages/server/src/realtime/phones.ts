@@ -64,7 +64,7 @@ export class Phones {
     for (const [peer, session] of peers) if (!live.has(session)) peer.close(SOCKET_UNAUTHORISED);
   }
 
-  /** After notices may have been missed. */
+  /** Call it after the database's notifications may have been missed. */
   async recheck(): Promise<void> {
     for (const account of [...this.accounts.keys()]) {
       await this.dropSignedOut(account);

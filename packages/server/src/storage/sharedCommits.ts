@@ -51,7 +51,7 @@ export class SharedCommits {
       jobs.forEach(({ resolve }, index) => resolve(results[index]));
     } catch (error) {
       if (jobs.length === 1) return jobs[0]!.reject(error);
-      // One job's failure must not be the others'.
+      // One failing job must not roll back the others.
       for (const job of jobs) await this.commit(subject, [job]);
     }
   }

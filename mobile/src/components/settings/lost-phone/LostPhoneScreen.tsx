@@ -10,7 +10,7 @@ import { useLostPhone } from "./useLostPhone";
 export function LostPhoneScreen(): ReactElement {
   const { resume } = useLocalSearchParams<{ resume?: string }>();
   const progress = useLostPhone();
-  // Someone who has lost a second phone must not be greeted by the first one's "Done".
+  // A finished flow opens on the form again, in case another phone has been lost.
   const [earlierStart, setEarlierStart] = useState(resume ? undefined : progress?.startedAt);
   if (progress && progress.startedAt !== earlierStart) {
     return (
