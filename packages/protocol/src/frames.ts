@@ -93,7 +93,12 @@ export const frameSchema = z.discriminatedUnion("op", [
   }),
   z.object({ op: z.literal("set_settings"), ...wireSettingsShape }),
   /** Sealed under the key from the pairing exchange, which it makes the admin key. */
-  z.object({ op: z.literal("commit"), now: instantSchema }),
+  z.object({
+    op: z.literal("commit"),
+    now: instantSchema,
+    /** For a lock that replaces another: `rev` and `seq` go on from at least this. */
+    count_from: counterSchema.max(2 ** 48).optional(),
+  }),
   z.object({ op: z.literal("set_clock"), challenge: challengeSchema, now: instantSchema }),
   z.object({
     op: z.literal("unlock"),

@@ -115,6 +115,13 @@ export class Keyring {
     return keys.map((key) => this.wrap(lock, key, lost.includes(keyIdOf(key)) ? LOST_LABEL : ""));
   }
 
+  /** Wraps past keys for the lock that has replaced theirs. Any that cannot be read is left out. */
+  rewrap(wrapped: string[], from: LockIdentity, to: LockIdentity): string[] {
+    return wrapped
+      .flatMap((text) => unlessForged([], () => [this.unwrap(from, text)]))
+      .map((key) => this.wrap(to, key, this.lost.has(key) ? LOST_LABEL : ""));
+  }
+
   unwrap(lock: LockIdentity, adminKeyEnc: string): Key {
     const wrapped = fromBase64(adminKeyEnc);
     const key = this.openKeys((accountKey) => open(wrapping(accountKey, lock), wrapped))[0]!;

@@ -2,6 +2,7 @@ import {
   covers,
   hasNewerKeys,
   isReset,
+  isSameHardware,
   lockIntentSchema,
   lockKeysSchema,
   lockStatusSchema,
@@ -11,6 +12,7 @@ import {
   type Lock,
   type LockIntent,
 } from "@smartlock/domain";
+import { keyIdOf } from "@smartlock/protocol";
 import { pick, union } from "es-toolkit";
 import type { KeyContext } from "../keys/context";
 import type { Keyring } from "../keys/keyring";
@@ -23,6 +25,16 @@ const INTENT_FIELDS = lockIntentSchema.keyof().options;
 const KEY_FIELDS = lockKeysSchema.keyof().options;
 const STATUS_FIELDS = lockStatusSchema.keyof().options;
 
+/** After a restore, or a key change during a replacement, `older` may have keys that `newer` lacks. */
+function keysToCarryOver(keyring: Keyring, older: Lock, newer: Lock): string[] {
+  if (older.key_id === newer.key_id || keyring.keyById(newer, older.key_id)) return [];
+  const wrapped = [older.admin_key_enc ?? [], older.past_keys_enc].flat();
+  if (isSameHardware(older, newer)) return wrapped;
+  // Only the owner can have given both locks a key in common. The server's word is not enough.
+  const isReplacement = keyring.keysOf(older).some((key) => keyring.keyById(newer, keyIdOf(key)));
+  return isReplacement ? keyring.rewrap(wrapped, older, newer) : [];
+}
+
 function mergeLocks(keyring: Keyring, ours: Lock, theirs: Lock, hasUnsentReports: boolean): Lock {
   const oursNewer = hasNewerKeys(ours, theirs);
   const [keys, replaced] = oursNewer ? [ours, theirs] : [theirs, ours];
@@ -30,18 +42,16 @@ function mergeLocks(keyring: Keyring, ours: Lock, theirs: Lock, hasUnsentReports
   // A status from before the newer pairing would make the lock look reset.
   const status = (pairings || ours.status_serial - theirs.status_serial) > 0 ? ours : theirs;
   const intent = mergeLockIntents(ours, theirs);
-  // After a restore, each side may have a key that the other never saw.
-  const isIncluded = replaced.key_id === keys.key_id || !!keyring.keyById(keys, replaced.key_id);
   // A restored server hears from a phone, with no report, that the lock took the newer key.
   const tookTheirKey =
     !oursNewer && ours.door_key_id === ours.key_id && theirs.door_key_id === theirs.key_id;
-  const retired = isIncluded ? [] : [replaced.admin_key_enc ?? [], replaced.past_keys_enc];
+  const retired = keysToCarryOver(keyring, replaced, keys);
   return {
     ...theirs,
     ...pick(intent, INTENT_FIELDS),
-    ...pick(keys, KEY_FIELDS),
+    ...pick(keys, [...KEY_FIELDS, "hardware_id", "public_key"]),
     ...pick(status, STATUS_FIELDS),
-    past_keys_enc: union(keys.past_keys_enc, retired.flat()).slice(0, MAX_PAST_KEYS),
+    past_keys_enc: union(keys.past_keys_enc, retired).slice(0, MAX_PAST_KEYS),
     ...(tookTheirKey && { door_key_id: theirs.key_id }),
     removing: pairings === 0 ? intent.removing : keys.removing,
     // A transfer clears the group without a stamp.
@@ -79,6 +89,9 @@ export function mergeServerLock(
   const hasUnsentReports = context.db.tables.report.ofLock(theirs.id).length > 0;
   const lock = entry ? mergeLocks(context.keyring, entry.record, theirs, hasUnsentReports) : theirs;
   resendUnknownGrants(tx, theirs);
+  const isReplaced = !!entry && !isSameHardware(entry.record, lock);
+  if (isReplaced && lock.past_keys_enc.length > theirs.past_keys_enc.length)
+    return tx.save("lock", lock, "pair");
   if (entry?.op && entry.op.id !== sent?.opId) return tx.put("lock", lock);
   if (!sent && hasNewerKeys(lock, theirs)) return tx.save("lock", lock, "pair");
 

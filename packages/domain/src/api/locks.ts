@@ -42,7 +42,7 @@ export const lockRoutes = {
   pairLock: {
     method: "POST",
     path: "/locks",
-    summary: "Register a paired lock, or a later pairing of a known one",
+    summary: "Register a paired lock, or a later pairing or the replacement of a known one",
     body: lockIntentSchema.extend({
       id: idSchema,
       hardware_id: hardwareIdSchema,

@@ -148,6 +148,13 @@ export function isPairedElsewhere(lock: LockPairing): boolean {
   return isReset(lock) && lock.door_pairing !== null;
 }
 
+type Hardware = Pick<Lock, "hardware_id" | "public_key">;
+
+/** False between a record from before a lock was replaced and one from after. */
+export function isSameHardware(a: Hardware, b: Hardware): boolean {
+  return a.public_key === b.public_key && a.hardware_id === b.hardware_id;
+}
+
 export function hasNewerKeys(lock: LockKeys, other: LockKeys): boolean {
   return (lock.paired_rev - other.paired_rev || lock.key_changes - other.key_changes) > 0;
 }

@@ -72,7 +72,7 @@ export class EnvelopeHandler {
     const [first, ...rest] = (key && this.commands(envelope, key)) ?? [];
     if (!key || first?.op !== "commit") return null;
     return () => {
-      commit(this.parts, key, first.now);
+      commit(this.parts, key, first);
       return this.runAll(rest);
     };
   }

@@ -13,8 +13,14 @@ import type { LockParts } from "./parts";
 import { blankRow, isClearedByKeyChange } from "./row";
 import { FACTORY_SETTINGS, stampsAfterKeyChange } from "./settings";
 
-export function commit({ memory, time }: LockParts, adminKey: Key, now: number): void {
-  const { seq } = memory.counters.get();
+export function commit(
+  { memory, time }: LockParts,
+  adminKey: Key,
+  { now, count_from = 0 }: FrameOf<"commit">
+): void {
+  const counters = memory.counters.get();
+  const seq = Math.max(counters.seq, count_from);
+  memory.counters.set({ ...counters, seq, rev: Math.max(counters.rev, count_from) });
   memory.mode.set({ name: "paired", admin_key: toBase64(adminKey), rev: memory.next("rev"), seq });
   time.set(now);
 }

@@ -137,6 +137,7 @@ const putLocks = preparedSlices((db, rows: Tables["locks"][]) =>
     .onConflict((conflict) =>
       conflict.column("id").doUpdateSet((eb) => ({
         owner_id: eb.ref("excluded.owner_id"),
+        hardware_id: eb.ref("excluded.hardware_id"),
         group_id: eb.ref("excluded.group_id"),
         gateway_id: eb.ref("excluded.gateway_id"),
         report_key: eb.ref("excluded.report_key"),

@@ -19,7 +19,7 @@ export class GatewayConnection {
   private readonly reaches = new Map<string, LockReach>();
   private readonly relays = new Map<number, (data: string | null) => void>();
   private readonly refreshing = new Mutex();
-  private watchedLockIds: string[] | null = null;
+  private watchedLocks: string[] | null = null;
   private nextRelayId = 1;
   private cancelDailySync = (): void => {};
 
@@ -77,17 +77,17 @@ export class GatewayConnection {
     if (!this.peer.isOpen) return;
 
     for (const [lockId, scheduler] of this.schedulers) {
-      if (locks.has(lockId)) continue;
+      if (locks.get(lockId)?.record.hardware_id === scheduler.hardwareId) continue;
       scheduler.stop();
       this.schedulers.delete(lockId);
       this.reaches.delete(lockId);
     }
     const records = [...locks.values()].map(({ record }) => record);
     const hardware_ids = uniq(records.map((lock) => lock.hardware_id)).sort();
-    // By lock id, so that a lock that was forgotten and paired again is reported afresh too.
-    if (!isEqual(lockIds.sort(), this.watchedLockIds))
-      this.peer.send({ type: "watch", hardware_ids });
-    this.watchedLockIds = lockIds;
+    // By lock id too, so that a lock that was forgotten and paired again is reported afresh.
+    const watched = records.map((lock) => lock.id + lock.hardware_id).sort();
+    if (!isEqual(watched, this.watchedLocks)) this.peer.send({ type: "watch", hardware_ids });
+    this.watchedLocks = watched;
 
     for (const lock of records) {
       const known = this.schedulers.get(lock.id);

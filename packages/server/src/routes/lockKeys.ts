@@ -1,13 +1,15 @@
 import {
   hasNewerKeys,
   heldBy,
+  isSameHardware,
+  logGapsAfter,
   MAX_PAST_KEYS,
   mergeLockIntents,
   type Lock,
   type RouteBody,
 } from "@smartlock/domain";
 import { blankStatus } from "@smartlock/protocol";
-import { compact, uniq } from "es-toolkit";
+import { compact, pick, uniq } from "es-toolkit";
 import { conflict, keyChanged, lockRemoving, notFound } from "../common/errors";
 import { presentLock } from "../presenters/locks";
 import { deleteFramesOfLock } from "../queries/frames";
@@ -29,17 +31,22 @@ export const lockKeyHandlers: Handlers<"pairLock" | "changeLockKey"> = {
       const known = await findLock(write.db, body.id);
       if (!known) return addLock(write, caller.account_id, body);
       const record = authorise(caller, "lock.edit", known.record);
-      if (record.public_key !== body.public_key || record.hardware_id !== body.hardware_id) {
+      const isSameLock = isSameHardware(record, body);
+      if (!isSameLock && body.paired_rev === record.paired_rev) {
         throw conflict("other_lock", "This id already belongs to a different lock.");
       }
       // Within a pairing a wipe is ordered by an edit, which brings its frame.
       const merged = changeLock(known, mergeLockIntents(record, { ...body, removing: false }));
       if (!hasNewerKeys({ ...record, ...body }, record))
-        return saveAndPresent(write, known, withPastKeys(merged, body));
+        return saveAndPresent(write, known, isSameLock ? withPastKeys(merged, body) : merged);
       await deleteFramesOfLock(write.db, record.id);
       const rekeyed = withNewerKeys(merged, body);
       const isNewPairing = body.paired_rev > record.paired_rev;
-      return saveAndPresent(write, known, isNewPairing ? pairedAgain(rekeyed, body) : rekeyed);
+      return saveAndPresent(
+        write,
+        known,
+        isNewPairing ? pairedAgain(rekeyed, body, write.now) : rekeyed
+      );
     }),
 
   changeLockKey: ({ store }, { id, body, caller }) =>
@@ -130,9 +137,18 @@ function joinPastKeys(...wrapped: (string | null)[]): string[] {
   return uniq(compact(wrapped)).slice(0, MAX_PAST_KEYS);
 }
 
-function pairedAgain(lock: StoredLock, pairing: Pairing): StoredLock {
+function pairedAgain(lock: StoredLock, pairing: Pairing, now: number): StoredLock {
+  const isReplaced = !isSameHardware(lock.record, pairing);
   const current = { paired_rev: pairing.paired_rev, door_pairing: pairing.paired_rev };
   return changeLock(lock, {
+    ...(isReplaced && {
+      ...blankStatus(pairing.paired_rev, pairing.key_id),
+      // Keys are wrapped for one lock's hardware, so the old copies are of no use.
+      ...pick(pairing, ["hardware_id", "public_key", "past_keys_enc"]),
+      delivery_failed: false,
+    }),
+    log_gaps: logGapsAfter(lock.record, isReplaced ? "replaced" : "reset", now),
+    lockdown_held: null,
     ...current,
     door_key_id: pairing.key_id,
     key_frames: [],

@@ -61,6 +61,7 @@ export async function saveLock(
   } else if (framesChanged || !isEqual(shownToAppUsers(was), shownToAppUsers(is))) {
     await announce(write, { type: "lockStatus", lockIds: [is.id] });
   }
+  if (is.hardware_id !== was.hardware_id) refreshGateway(write, is.gateway_id);
   if (is.key_frames.length > was.key_frames.length) wakeGateway(write, is);
   return after;
 }
