@@ -42,11 +42,12 @@ export class PeopleEdit {
   }
 
   /** Saves the people and their grants, or refuses. Returns the ids of the grants that changed. */
-  async save(): Promise<string[]> {
+  async save(onEach?: () => void): Promise<string[]> {
     const { context, tx } = this;
     const checks = new GrantChecks(context, this.pins);
     const named = [...this.edits.values()].filter(({ name }) => name);
     const changed = await mapInSlices(context.ports.clock, named, (edit) => {
+      onEach?.();
       const stored = tx.get("person", edit.person.id);
       const person = { ...edit.person, server_version: stored?.server_version ?? null };
       if (!isEqual(person, stored)) tx.save("person", person);

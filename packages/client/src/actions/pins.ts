@@ -19,7 +19,7 @@ export class PinIndex {
   private readonly byLock = new Map<string, Map<string, GrantRecord[]>>();
   private readonly newGrantsAt = new Map<string, number>();
 
-  private readonly currentGrantsAt = memoize((lockId: string) => {
+  readonly currentGrantsAt = memoize((lockId: string) => {
     const now = this.context.now();
     const grants = this.context.db.tables.grant.ofLock(lockId);
     return grants.filter((grant) => !grant.revoked && !isExpired(grant, now)).length;
