@@ -22,6 +22,7 @@ export { MIN_PASSWORD_LENGTH } from "./keys/accountKeys";
 export type { UnlockRoute } from "./rules/unlockRoute";
 export type { AccountDeletion } from "./session/deleteAccount";
 export { describeLogGap, describeLostPeriods } from "./select/logGap";
+export * from "./select/enrolAgain";
 export * from "./select/eventWords";
 export * from "./select/lockdown";
 export * from "./select/logExport";

@@ -16,8 +16,7 @@ export function TimeZoneRow({ lock }: { lock: LockView }): ReactElement {
       lock.people === 0 ||
       (await confirm({
         title: `Use ${zoneName(zone)} time?`,
-        message:
-          "Weekly hours follow the new zone. Start and end dates stay the same moments, so their clock times may read differently.",
+        message: `Everyone keeps the times that you typed: 15:00 will mean 15:00 in ${zoneName(zone)}. So access starts and ends earlier or later than it would have.`,
         confirmLabel: "Change zone",
       }));
     if (sure) await locks.changeSettings([lock.id], { time_zone: zone });

@@ -1,5 +1,6 @@
 import { lockByHardwareId } from "@smartlock/client";
 import { useEffect, useState, type ReactElement } from "react";
+import { Button } from "@/components/ui";
 import { useClient } from "@/hooks/useClient";
 import { reportError } from "@/platform/crashReports";
 import { MatterSteps } from "./matter/MatterSteps";
@@ -32,6 +33,7 @@ export function AddLock({ hardwareId }: { hardwareId?: string }): ReactElement {
   if (pairing.step)
     return (
       <PairingProgress
+        title="Add lock"
         name={pairing.draft.name}
         step={pairing.step}
         onStop={pairing.stop}
@@ -39,7 +41,22 @@ export function AddLock({ hardwareId }: { hardwareId?: string }): ReactElement {
       />
     );
   if (!picked && isMatter) return <MatterSteps onFound={pick} onBack={() => setIsMatter(false)} />;
-  if (!picked) return <ScanStep onPick={pick} onMatter={() => setIsMatter(true)} />;
+  if (!picked)
+    return (
+      <ScanStep
+        title="Add lock"
+        heading="Choose your lock"
+        onPick={pick}
+        footer={
+          <Button
+            label="A Matter lock"
+            icon="git-network"
+            variant="outline"
+            onPress={() => setIsMatter(true)}
+          />
+        }
+      />
+    );
   return (
     <NameStep
       hardwareId={picked}

@@ -1,14 +1,14 @@
 import { lockByHardwareId } from "@smartlock/client";
-import { isReset, UNGROUPED } from "@smartlock/domain";
+import { UNGROUPED } from "@smartlock/domain";
 import { useState, type ReactElement } from "react";
 import { LockNameField } from "@/components/forms/LockNameField";
 import { GroupPicker } from "@/components/groups/GroupPicker";
 import { Banner, Button, Field, Screen } from "@/components/ui";
 import { ValueButton } from "@/components/ui/SelectField";
-import { BluetoothNotice } from "@/components/unlock/BluetoothNotice";
 import { useClientState } from "@/hooks/useClient";
 import { NearbyLockCard } from "./NearbyLockCard";
 import { TimeZoneField } from "./TimeZoneField";
+import { Unreachable } from "./Unreachable";
 import type { Pairing } from "./usePairing";
 
 interface Props {
@@ -51,7 +51,7 @@ export function NameStep({ hardwareId, viaHub, pairing, onChooseAnother }: Props
       {pairable && knownId && (
         <Banner
           title="This lock has been reset"
-          message="Pairing it again brings back its people and their PINs. Tags and fingerprints must be enrolled again."
+          message="Pairing it again brings back its people and their PINs and tags. Fingers must be enrolled again."
         />
       )}
       <LockNameField
@@ -84,43 +84,5 @@ export function NameStep({ hardwareId, viaHub, pairing, onChooseAnother }: Props
         />
       )}
     </Screen>
-  );
-}
-
-/** Why the chosen lock cannot be paired at this moment. */
-function Unreachable({
-  hardwareId,
-  onChooseAnother,
-}: Omit<Props, "pairing" | "viaHub">): ReactElement {
-  const scanning = useClientState(({ radio }) => radio === "on");
-  const inRange = useClientState(({ nearby }) => nearby.has(hardwareId));
-  const known = useClientState(({ locks }) => lockByHardwareId(locks, hardwareId));
-  const owned = known !== undefined && !isReset(known);
-  const begun = useClientState(({ unfinishedPairings }) =>
-    unfinishedPairings.some(({ hardware_id }) => hardware_id === hardwareId)
-  );
-  const another = { label: "Choose another lock", onPress: onChooseAnother };
-
-  if (!scanning) return <BluetoothNotice purpose="to pair this lock" />;
-  if (!inRange) {
-    return (
-      <Banner
-        tone="warning"
-        title={begun ? "The connection was lost" : "The lock is out of range"}
-        message="Move closer to it. What you have entered is kept."
-        action={another}
-      />
-    );
-  }
-  if (begun) {
-    return <Banner title="Checking with the lock…" message="Stay next to it for a moment." />;
-  }
-  return (
-    <Banner
-      tone="danger"
-      title={owned ? "This lock is already paired" : "Someone else has paired this lock"}
-      message="To pair it here, reset it and press the button on its inside."
-      action={another}
-    />
   );
 }

@@ -12,13 +12,14 @@ const STEPS: Record<PairingStep, string> = {
 };
 
 interface Props {
+  title: string;
   name: string;
   step: PairingStep;
   onStop: () => void;
   viaHub: boolean;
 }
 
-export function PairingProgress({ name, step, onStop, viaHub }: Props): ReactElement {
+export function PairingProgress({ title, name, step, onStop, viaHub }: Props): ReactElement {
   const { space } = useTheme();
   const reached = Object.keys(STEPS).indexOf(step);
   return (
@@ -32,7 +33,7 @@ export function PairingProgress({ name, step, onStop, viaHub }: Props): ReactEle
           onPress={onStop}
         />
       }
-      title="Add lock"
+      title={title}
       scroll
     >
       <Column align="center" style={{ paddingVertical: space.xl }}>

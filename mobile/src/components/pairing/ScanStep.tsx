@@ -10,19 +10,18 @@ import { useNearbyLocks } from "./useNearbyLocks";
 const PATIENCE_MS = 5000;
 
 interface Props {
+  title: string;
+  heading: string;
+  footer?: ReactElement;
   onPick: (hardwareId: string) => void;
 }
 
-type ScanProps = Props & { footer: ReactElement };
-
-export function ScanStep({ onPick, onMatter }: Props & { onMatter: () => void }): ReactElement {
+export function ScanStep(props: Props): ReactElement {
   const obstacle = useBluetoothObstacle();
-  const footer = (
-    <Button label="A Matter lock" icon="git-network" variant="outline" onPress={onMatter} />
-  );
-  if (!obstacle) return <Scan onPick={onPick} footer={footer} />;
+  const { title, footer } = props;
+  if (!obstacle) return <Scan {...props} />;
   return (
-    <Screen back footer={footer} title="Add lock" scroll>
+    <Screen back footer={footer} title={title} scroll>
       <EmptyState
         icon="bluetooth"
         tone="accent"
@@ -34,19 +33,20 @@ export function ScanStep({ onPick, onMatter }: Props & { onMatter: () => void })
   );
 }
 
-function Scan({ onPick, footer }: ScanProps): ReactElement {
+function Scan(props: Props): ReactElement {
+  const { title, heading, footer, onPick } = props;
   const { size, space } = useTheme();
   const { hardwareIds, stale, resort } = useNearbyLocks();
-  if (hardwareIds.length === 0) return <NothingYet onPick={onPick} footer={footer} />;
+  if (hardwareIds.length === 0) return <NothingYet {...props} />;
   return (
-    <Screen back footer={footer} title="Add lock">
+    <Screen back footer={footer} title={title}>
       <CardList
         data={hardwareIds}
         keyExtractor={(hardwareId) => hardwareId}
         drawRow={(id) => <NearbyLockCard key={id} hardwareId={id} onPick={onPick} />}
         ListHeaderComponent={
           <Column gap="xs">
-            <Text variant="heading">Choose your lock</Text>
+            <Text variant="heading">{heading}</Text>
             <Text tone="secondary">
               Match the hardware ID on its label, or tap Identify to make it beep.
             </Text>
@@ -70,7 +70,7 @@ function Scan({ onPick, footer }: ScanProps): ReactElement {
   );
 }
 
-function NothingYet({ onPick, footer }: ScanProps): ReactElement {
+function NothingYet({ title, footer, onPick }: Props): ReactElement {
   const [overdue, setOverdue] = useState(false);
   useEffect(() => {
     const timer = setTimeout(() => setOverdue(true), PATIENCE_MS);
@@ -78,7 +78,7 @@ function NothingYet({ onPick, footer }: ScanProps): ReactElement {
   }, []);
 
   return (
-    <Screen back footer={footer} title="Add lock" scroll>
+    <Screen back footer={footer} title={title} scroll>
       <UnfinishedPairings onPairAgain={onPick} />
       {overdue ? (
         <EmptyState

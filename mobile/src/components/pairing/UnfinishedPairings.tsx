@@ -1,5 +1,6 @@
 import type { UnfinishedPairing } from "@smartlock/client";
 import { MATTER_ID_PREFIX } from "@smartlock/domain";
+import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { Banner } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
@@ -22,13 +23,17 @@ export function UnfinishedPairings({ onPairAgain }: Props): ReactElement {
 
 function Notice({ pairing, onPairAgain }: Props & { pairing: UnfinishedPairing }): ReactElement {
   const client = useClient();
-  const { id, name, hardware_id } = pairing;
+  const { id, name, hardware_id, replaces } = pairing;
   const pairable = useClientState(({ nearby }) => nearby.get(hardware_id)?.setup ?? false);
   const dismiss = useAction(() => client.pairing.dismiss(id));
   const advice = hardware_id.startsWith(MATTER_ID_PREFIX)
     ? `In Add lock, choose “A Matter lock”, and then ${hardware_id}.`
     : `Stand next to ${hardware_id} with Bluetooth on, and the app will pick up where it stopped.`;
-  const pairAgain = (): void => onPairAgain(hardware_id);
+  const replacedId = useClientState(({ locks }) => locks.get(replaces ?? "")?.id);
+  const pairAgain = (): void =>
+    replacedId
+      ? router.push({ pathname: "/lock/[id]/replace", params: { id: replacedId, by: hardware_id } })
+      : onPairAgain(hardware_id);
 
   return (
     <Banner

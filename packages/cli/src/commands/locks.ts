@@ -6,6 +6,7 @@ import { signedIn, type Run } from "../device/run";
 import { lockFormat } from "../output/lockFormat";
 import { addPairMatterCommand } from "./matter";
 import { note } from "../output/terminal";
+import { addReplaceCommand } from "./replaceLock";
 import { advertisedId, requireRadio, scanFor } from "./scan";
 import { addStayTimesCommand } from "./stayTimes";
 
@@ -72,6 +73,7 @@ export function addLockCommands(program: Command): void {
     .option("--tz <zone>", "the door's time zone, such as Europe/Berlin (default: this computer's)")
     .action(signedIn(pair));
   addPairMatterCommand(locks);
+  addReplaceCommand(locks);
   locks
     .command("rename <lock> <name>")
     .description("give a lock a new name")
@@ -107,6 +109,14 @@ export function addLockCommands(program: Command): void {
       )
     );
   addStayTimesCommand(locks);
+  locks
+    .command("zone <lock> <zone>")
+    .description("correct the door's time zone; 15:00 stays 15:00 on its clock")
+    .action(
+      changing("lock", (run, { id }, time_zone: string) =>
+        run.client.locks.changeSettings([id], { time_zone })
+      )
+    );
   locks
     .command("clear-keypad <lock>")
     .description("let a keypad that is shut after wrong tries be used again")

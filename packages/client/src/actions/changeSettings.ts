@@ -10,16 +10,20 @@ import {
 } from "@smartlock/domain";
 import { withLockField } from "../rules/stamping";
 import type { ActionContext } from "./context";
+import { keepDoorTimes } from "./keepDoorTimes";
+import { PeopleEdit } from "./peopleEdit";
 
-export function changeSettings(
+export async function changeSettings(
   context: ActionContext,
   lockIds: string[],
   changes: Partial<Settings>
 ): Promise<void> {
   const fields = SETTINGS_FIELDS.filter((field) => changes[field] !== undefined);
-  return context.db.transact((tx) => {
+  await context.db.transact(async (tx) => {
+    const people = new PeopleEdit(context, tx);
     for (const id of lockIds) {
-      let lock = context.ownedLock(id);
+      const before = context.ownedLock(id);
+      let lock = before;
       for (const field of fields) {
         if (!lockCan(lock, field)) {
           throw new Refusal("unsupported", `${lock.name} does not have this setting.`, field);
@@ -36,6 +40,8 @@ export function changeSettings(
         lock = withLockField(context, lock, field, value);
       }
       tx.save("lock", lock);
+      keepDoorTimes(people, before, lock.time_zone);
     }
+    await people.save();
   });
 }

@@ -24,8 +24,12 @@ import { explainLinkProblem } from "../lockLink/linkProblems";
 import { settingsFrame } from "../rules/wantedFrames";
 import { HubChannel } from "../serverLink/hubChannel";
 import type { PairingCandidate } from "../storage/tables";
+import { changeSettings } from "./changeSettings";
 import type { ActionContext } from "./context";
+import { countersAfter, lockToReplace } from "./replacement";
 import type { PairingActions, PairingRequest } from "./types";
+
+type Request = PairingRequest & Pick<PairingCandidate, "replaces">;
 
 const cancelled = (): Refusal =>
   new Refusal("cancelled", "Pairing was stopped. The lock is as it was.");
@@ -38,7 +42,7 @@ function acceptGroup(typed: PairingRequest["group"]): PairingRequest["group"] {
 async function exchangeAndCommit(
   context: ActionContext,
   link: Link,
-  request: PairingRequest
+  request: Request
 ): Promise<string> {
   const { hardware_id, onStep } = request;
   const { keyring, ports } = context;
@@ -55,7 +59,17 @@ async function exchangeAndCommit(
 
   if (request.signal?.aborted) throw cancelled();
   onStep?.("saving_key");
-  const known = knownLock(context, identity.public_key);
+  const reset = knownLock(context, identity.public_key);
+  if (reset && request.time_zone && request.time_zone !== reset.time_zone)
+    await changeSettings(context, [reset.id], { time_zone: request.time_zone });
+  const sameLock = knownLock(context, identity.public_key);
+  const known = request.replaces ? context.ownedLock(request.replaces) : sameLock;
+  if (sameLock && sameLock !== known) {
+    throw new Refusal(
+      "taken",
+      `This lock is still in your account, as "${sameLock.name}". Remove or replace that first.`
+    );
+  }
   const candidate: PairingCandidate = {
     id: keyIdOf(key),
     ...identity,
@@ -67,6 +81,7 @@ async function exchangeAndCommit(
       request.time_zone ?? known?.time_zone ?? accept(timeZoneSchema, ports.timeZone, "time_zone"),
     stamp: context.stampAfter(...Object.values(known?.stamps ?? {})),
     serial,
+    replaces: request.replaces,
     dismissed: false,
     created_at: context.now(),
   };
@@ -80,7 +95,13 @@ async function exchangeAndCommit(
   onStep?.("confirming");
   const now = context.now();
   const settings = settingsFrame(pairedIntent(candidate, key, known), now);
-  const commit = sealCommands(key, hardware_id, [{ op: "commit", now }, settings], ports.random);
+  const count_from = known && !sameLock ? countersAfter(known, now) : undefined;
+  const commit = sealCommands(
+    key,
+    hardware_id,
+    [{ op: "commit", now, count_from }, settings],
+    ports.random
+  );
   const reply = await ask(link, { t: "sync", envelopes: [commit], cursor: null }, "synced");
   const lockId = await settlePairings(context, hardware_id, reply.report);
   if (lockId) return lockId;
@@ -88,8 +109,8 @@ async function exchangeAndCommit(
   throw new Refusal("interrupted", "Another phone started to pair this lock. Try again.");
 }
 
-async function pair(context: ActionContext, typed: PairingRequest): Promise<string> {
-  const request: PairingRequest = {
+async function pair(context: ActionContext, typed: Request): Promise<string> {
+  const request: Request = {
     ...typed,
     hardware_id: accept(hardwareIdSchema, typed.hardware_id.trim(), "hardware_id"),
     name: accept(lockNameSchema, typed.name, "name"),
@@ -142,6 +163,14 @@ export function createPairingActions(current: () => ActionContext): PairingActio
     },
 
     pair: async (request) => pair(current(), request),
+
+    async replace(lockId, request) {
+      const context = current();
+      const { name } = await lockToReplace(context, lockId);
+      if ((await pair(context, { ...request, name, replaces: lockId })) === lockId) return;
+      const message = `The new lock could not take over from ${name}, so it was added as a lock of its own. Its firmware may be too old.`;
+      throw new Refusal("not_replaced", message);
+    },
 
     dismiss: async (pairingId) =>
       current().db.transact((tx) => {

@@ -16,7 +16,7 @@ import type {
   Transfer,
 } from "@smartlock/domain";
 import type { RadioState } from "@smartlock/protocol";
-import type { GroupDifference } from "./peopleTypes";
+import type { GroupDifference, PassDraft } from "./peopleTypes";
 
 /** All online. */
 /** The last two ask for the same call with a mailed code: for a new address, and after a restore. */
@@ -92,6 +92,11 @@ export interface PairingActions {
   identify(hardwareId: string): Promise<void>;
   /** Returns the lock's id. A known lock that was reset keeps its id and gets its grants back. */
   pair(request: PairingRequest): Promise<string>;
+  /** Online. Pairs a new lock in a lock's place. The id, name, group, settings, people and log stay. */
+  replace(
+    lockId: string,
+    request: Pick<PairingRequest, "hardware_id" | "onStep" | "signal">
+  ): Promise<void>;
   /** Hides an unfinished pairing. Its key is kept, in case the lock did take it. */
   dismiss(pairingId: string): Promise<void>;
 }
@@ -107,7 +112,7 @@ export interface LockActions {
   move(lockIds: string[], groupId: string | null): Promise<void>;
   /** Whoever is given a lock of its group is then offered this one too. */
   setEntrance(lockId: string, on: boolean): Promise<void>;
-  /** Changes all of the locks or, if one lacks a setting, none. */
+  /** Changes all of the locks or, if one lacks a setting, none. A new zone keeps the door times. */
   changeSettings(lockIds: string[], changes: Partial<Settings>): Promise<void>;
   /**
    * For owners and app users. Resolves on the lock's own answer, and is never queued. Like any
@@ -153,6 +158,7 @@ export interface GrantDraft {
   credentials?: Credential[];
   /** Without it: those named above, and whatever tags and fingers the person has. */
   methods?: Method[];
+  seeds?: PassDraft["seeds"];
 }
 
 /**

@@ -1,5 +1,6 @@
 import {
   DEFAULT_SETTINGS,
+  isSameHardware,
   RESTAMPED_SETTINGS,
   SETTINGS_FIELDS,
   ZERO_STAMP,
@@ -59,13 +60,36 @@ export function pairedIntent(
   return { ...intent, proofs: { ...known?.proofs, ...Object.fromEntries(proofs) } };
 }
 
+/** If that record has gone or moved on meanwhile, the pairing makes a lock of its own. */
+function replacedLock(
+  context: KeyContext,
+  { replaces = "" }: PairingCandidate,
+  pairing: number
+): Lock | undefined {
+  const lock = context.db.tables.lock.get(replaces);
+  return lock && !lock.removing && lock.paired_rev < pairing ? lock : undefined;
+}
+
+function pastKeysFor(
+  context: KeyContext,
+  tx: Transaction,
+  candidate: PairingCandidate,
+  known: Lock
+): string[] {
+  const wrapped = retireKeys(context, tx, known);
+  return isSameHardware(known, candidate)
+    ? wrapped
+    : context.keyring.rewrap(wrapped, known, candidate);
+}
+
 function pairedLock(
   context: KeyContext,
   tx: Transaction,
   candidate: PairingCandidate,
   pairing: number
 ): Lock {
-  const known = knownLock(context, candidate.public_key);
+  const known =
+    knownLock(context, candidate.public_key) ?? replacedLock(context, candidate, pairing);
   // Stored already, by a run that ended before it could drop the candidate.
   if (known && known.paired_rev >= pairing) return known;
   const { hardware_id, public_key, admin_key_enc, group, stamp } = candidate;
@@ -85,7 +109,7 @@ function pairedLock(
     key_changes: 0,
     key_id: candidate.id,
     admin_key_enc,
-    past_keys_enc: known ? retireKeys(context, tx, known) : [],
+    past_keys_enc: known ? pastKeysFor(context, tx, candidate, known) : [],
     key_frames: [],
     handover: null,
     inherited_key_ids: known?.inherited_key_ids ?? [],

@@ -1,5 +1,6 @@
 import {
   adoptionPassId,
+  isKnownZone,
   isPassRevoked,
   isSameSchedule,
   lockCan,
@@ -12,7 +13,7 @@ import {
   type PersonRecord,
   type Schedule,
 } from "@smartlock/domain";
-import { groupBy, sortBy, uniq, uniqBy } from "es-toolkit";
+import { groupBy, isEqual, sortBy, uniq, uniqBy } from "es-toolkit";
 import type { PassRef } from "../actions/peopleTypes";
 import type { ClientState, GrantView } from "../views/state";
 
@@ -60,8 +61,13 @@ function singlePassView(
   const methods = methodSchema.options.filter((method) =>
     doors.some((grant) => grant.methods.includes(method))
   );
+  const zoneOf = ({ lock_id }: GrantView): string => locks.get(lock_id)?.time_zone ?? "UTC";
+  const hasSameDoorTimes = (grant: GrantView): boolean =>
+    zoneOf(grant) === zoneOf(typical) || ![grant, typical].map(zoneOf).every(isKnownZone)
+      ? isSameSchedule(grant, schedule)
+      : isEqual(toScheduleDraft(grant, zoneOf(grant)), toScheduleDraft(schedule, zoneOf(typical)));
   const isException = (grant: GrantView): boolean =>
-    !isSameSchedule(grant, schedule) ||
+    !hasSameDoorTimes(grant) ||
     methods.some((method) => {
       const lock = locks.get(grant.lock_id);
       const isShared = method === "pin" || method === "ble" || grant[`${method}_off`];
@@ -72,7 +78,7 @@ function singlePassView(
     id,
     ids: [id],
     person_id: typical.person_id,
-    time_zone: locks.get(typical.lock_id)?.time_zone ?? "UTC",
+    time_zone: zoneOf(typical),
     methods,
     group_ids: pass?.fields.group_ids?.value ?? [],
     lock_ids: doors.map(({ lock_id }) => lock_id),

@@ -61,6 +61,8 @@ const pairingCandidateSchema = z.object({
   stamp: z.string(),
   /** A report with a higher serial is from after the lock was last seen in setup mode. */
   serial: z.number(),
+  /** The id of the lock whose place it takes. */
+  replaces: z.string().optional(),
   dismissed: z.boolean(),
   created_at: z.number(),
 });

@@ -139,7 +139,7 @@ export class Publisher {
       unfinishedPairings: reuseList(
         before.unfinishedPairings,
         uniqBy(unfinished, (item) => item.hardware_id).map((item) =>
-          pick(item, ["id", "hardware_id", "name", "group", "time_zone"])
+          pick(item, ["id", "hardware_id", "name", "group", "time_zone", "replaces"])
         )
       ),
       unsent: context.db.unsent,

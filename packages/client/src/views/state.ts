@@ -149,6 +149,8 @@ export interface UnfinishedPairing {
   /** The group's name. */
   group: string | null;
   time_zone: string;
+  /** The id of the lock whose place it takes. */
+  replaces?: string;
 }
 
 export interface TransferNews {

@@ -1,0 +1,1 @@
+export { ReplaceLock as default } from "@/components/locks-settings/replace/ReplaceLock";

@@ -1,0 +1,127 @@
+import { credentialsToEnrol, describeLostPeriods } from "@smartlock/client";
+import { expect, it } from "vitest";
+import { scene } from "../support/scene";
+import { enrol, goOnline, problemsOf, remotePhone, revoke, unlock, walkUp } from "./steps";
+
+async function replace(world, phone, lock, door = world.sim.addLock()) {
+  await phone.act(({ pairing }) => pairing.replace(lock.id, { hardware_id: door.hardwareId }));
+  return door;
+}
+
+it("gives a new lock the dead one's name, group, people, gateway and log", async () => {
+  const { world, owner, lock, door } = await scene({ lock: { group: "Block 1" } });
+  const guest = await remotePhone(world, "guest@example.com");
+  const tablet = await remotePhone(world);
+  await owner.linkGateway([lock]);
+  const credentials = [
+    await enrol(owner, lock, "nfc", "04:AA"),
+    await enrol(owner, lock, "fingerprint", "whorl", "Right thumb"),
+  ];
+  const ada = await owner.give(lock, "Ada", { pin: "482915", credentials });
+  await revoke(owner, await owner.give(lock, "Ben", { pin: "591837" }));
+  await owner.give(lock, "Cy", { invite_email: guest.email });
+  door.keypad("482915");
+  await world.settle(3000);
+  door.set({ battery_pct: 0 });
+  await world.jumpTo("2027-03-03T09:00:00Z");
+
+  const fitted = await replace(world, owner, lock);
+  await world.settle(10_000);
+  owner.radio.setState("off");
+  expect([fitted.keypad("482915"), fitted.keypad("591837"), fitted.tag("04:AA")]).toEqual([
+    true,
+    false,
+    true,
+  ]);
+  await world.settle(6000);
+  expect(await unlock(guest, lock)).toEqual({ via: "remote", open: true });
+  expect([...tablet.state.locks.values()]).toMatchObject([
+    {
+      id: lock.id,
+      name: "Storage A",
+      group: "Block 1",
+      hardware_id: fitted.hardwareId,
+      online: true,
+    },
+  ]);
+  expect(credentialsToEnrol(tablet.state, lock.id)).toMatchObject([
+    { name: "Ada", labels: ["Right thumb"] },
+  ]);
+  expect(
+    (await tablet.logs()).map(({ holder_name, lost_before }) => [holder_name, lost_before])
+  ).toEqual(["Cy", "Ada", null, "Ada", "Ada"].map((name) => [name, 0]));
+  expect(describeLostPeriods(tablet.lock(lock), {})).toEqual([
+    expect.stringMatching(/1 Mar.* to .*3 Mar.*was replaced/),
+  ]);
+
+  await revoke(tablet, ada);
+  await world.settle(6000);
+  expect([fitted.keypad("482915"), tablet.grant(ada).status.label]).toEqual([false, "Removed"]);
+});
+
+it("reads the old lock's log first if it still answers, and keeps a lockdown", async () => {
+  const { world, owner, lock, door } = await scene({ phone: { background: false } });
+  await owner.give(lock, "Ada", { pin: "482915" });
+  await owner.act(({ lockdown }) => lockdown.start([lock.id]));
+  door.keypad("770011");
+  const fitted = await replace(world, owner, lock);
+  await owner.act((client) => client.sync());
+  expect(await owner.logs()).toHaveLength(1);
+  expect([fitted.keypad("482915"), problemsOf(owner, lock)]).toEqual([false, ["lockdown"]]);
+});
+
+it("takes no word of the old lock's for the new one", async () => {
+  const { world, owner, lock } = await scene();
+  const ada = await owner.give(lock, "Ada", { pin: "482915" });
+  const tablet = await remotePhone(world);
+  tablet.setOnline(false);
+  const fitted = await replace(world, owner, lock);
+  fitted.set({ in_range: false });
+  await walkUp(world, tablet);
+  await revoke(tablet, ada);
+  await goOnline(world, tablet);
+  expect([tablet, owner].map((phone) => phone.grant(ada).still_opens)).toEqual([true, true]);
+  owner.kill();
+  fitted.set({ in_range: true });
+  await world.settle(3000);
+  expect([fitted.keypad("482915"), tablet.state.unsent]).toEqual([false, 0]);
+});
+
+it("finishes after a lost reply, with a PIN that another device gave under a new key meanwhile", async () => {
+  const { world, owner, lock, door } = await scene();
+  const tablet = await remotePhone(world);
+  door.set({ battery_pct: 0 });
+  const fitted = world.sim.addLock();
+  const onStep = (step) => {
+    if (step !== "confirming") return;
+    const faults = ["disconnect_after"];
+    owner.radio.fault = () => faults.shift() ?? "disconnect";
+    owner.setOnline(false);
+  };
+  await expect(
+    owner.act(({ pairing }) => pairing.replace(lock.id, { hardware_id: fitted.hardwareId, onStep }))
+  ).rejects.toMatchObject({ code: "interrupted" });
+  await tablet.act(({ locks }) => locks.changeKey(lock.id));
+  await tablet.give(lock, "Ada", { pin: "482915" });
+
+  owner.radio.fault = null;
+  await owner.launch();
+  await world.settle(3000);
+  await goOnline(world, owner);
+  expect([fitted.keypad("482915"), owner.state.locks.size, problemsOf(tablet, lock)]).toEqual([
+    true,
+    1,
+    [],
+  ]);
+});
+
+it("refuses offline, and with a lock that still stands for another door", async () => {
+  const { world, owner, lock } = await scene();
+  const shed = await owner.pair("Shed");
+  shed.door.factoryReset();
+  await expect(replace(world, owner, lock, shed.door)).rejects.toThrow(
+    'still in your account, as "Shed"'
+  );
+  owner.setOnline(false);
+  await expect(replace(world, owner, lock)).rejects.toThrow("needs the server");
+});
