@@ -7,6 +7,7 @@ import { createGatewayActions } from "./actions/gatewayActions";
 import { createGrantActions } from "./actions/grantActions";
 import { createGroupActions } from "./actions/groupActions";
 import { createHubActions, type HubActions } from "./actions/hubActions";
+import { createInstantActions, type InstantActions } from "./actions/instantActions";
 import { createLockActions } from "./actions/lockActions";
 import { createLockdownActions, type LockdownActions } from "./actions/lockdownActions";
 import { createLogActions } from "./actions/logActions";
@@ -67,6 +68,7 @@ export interface Client {
   grants: GrantActions & GrantQueries;
   people: PeopleActions;
   passes: PassActions;
+  instant: InstantActions;
   logs: LogActions;
   gateways: GatewayActions;
   hubs: HubActions;
@@ -108,6 +110,7 @@ export function createClient(ports: ClientPorts, options: ClientOptions = {}): C
     },
     people: createPeopleActions(current),
     passes: createPassActions(current),
+    instant: createInstantActions(current),
     logs: createLogActions(current),
     gateways: createGatewayActions(current),
     hubs: createHubActions(current),

@@ -6,6 +6,8 @@ import { useAction } from "@/hooks/useAction";
 import { useClient, useClientState } from "@/hooks/useClient";
 import { editorRoute } from "./editorRoute";
 import { statusTone } from "./GrantStatusBadge";
+import { InstantCodeForGrants } from "./InstantCodeForGrants";
+import { useSavedGrant } from "./savedGrant";
 import { formatMoment } from "./wording";
 
 type Offer = ComponentProps<typeof Banner>["action"];
@@ -59,6 +61,12 @@ export function GrantState({ grant }: { grant: GrantView }): ReactElement {
             {`${progress.done} of ${progress.total} changes sent to the lock`}
           </Text>
         </Column>
+      )}
+      {!grant.synced && (
+        <InstantCodeForGrants
+          grantIds={[grant.id]}
+          onReplaced={([grantId]) => useSavedGrant.setState({ grantId })}
+        />
       )}
       {notices.map(({ kind, text }) => (
         <Banner key={kind} tone="warning" message={text} action={offers[kind]} />

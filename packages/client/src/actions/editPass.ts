@@ -49,8 +49,7 @@ export function editPass(edit: PersonEdit, allIds: string[], changes: PassChange
   );
   if (passIds.length === 0) throw passRevoked();
   if (changes.schedule) setPassSchedule(edit, edit.doors(passIds), changes.schedule);
-  const lockIds = union(changes.add_lock_ids ?? [], Object.keys(changes.seeds ?? {}));
-  const added = addDoors(edit, passIds, lockIds, changes.seeds);
+  const added = addDoors(edit, passIds, changes.add_lock_ids ?? []);
   const ids = union(
     passIds,
     added.map(({ passId }) => passId)
@@ -149,12 +148,7 @@ const noCurrentAccess = ({ name }: PersonEdit): Refusal =>
   new Refusal("no_access", `${name} has no access at present. Give them access first.`);
 
 /** Adds doors to passes that have the same times. Returns the doors that are new. */
-function addDoors(
-  edit: PersonEdit,
-  passIds: string[],
-  lockIds: string[],
-  seeds?: PassChanges["seeds"]
-): GrantPlace[] {
+function addDoors(edit: PersonEdit, passIds: string[], lockIds: string[]): GrantPlace[] {
   if (lockIds.length === 0) return [];
   const { context } = edit;
   const had = edit.doors(passIds);
@@ -171,19 +165,13 @@ function addDoors(
     passIdIn.set(zone, id);
     return id;
   }
-  const hadAt = new Map(had.map((place) => [place.grant.lock_id, place]));
+  const hadAt = new Set(had.map(({ grant }) => grant.lock_id));
   const added = uniq(lockIds).flatMap((lockId) => {
-    const [before, seed] = [hadAt.get(lockId), seeds?.[lockId]];
-    if (before && !seed) return [];
+    if (hadAt.has(lockId)) return [];
     const zone = context.ownedLock(lockId).time_zone;
-    const passId = before?.passId ?? passIdIn.get(zone) ?? startPassIn(zone);
-    const times = before
-      ? edit.scheduleAt(before)
-      : passes.find((pass) => pass.passId === passId)?.schedule;
-    const place = giveDoor(edit, passId, lockId, {
-      paused: before ? edit.isSetAt(before, "paused") : paused,
-      seed,
-    });
+    const passId = passIdIn.get(zone) ?? startPassIn(zone);
+    const times = passes.find((pass) => pass.passId === passId)?.schedule;
+    const place = giveDoor(edit, passId, lockId, { paused });
     if (times && !isSameSchedule(edit.scheduleAt(place), times))
       edit.set(place.door, "schedule", times);
     return place;

@@ -20,7 +20,7 @@ import { sealPersonPin } from "../keys/personSecrets";
 import type { GrantPlace } from "../rules/copyToGrants";
 import { requireMethods } from "../rules/lockMethods";
 import { editPerson } from "./editPerson";
-import { giveDoor, refuseIfOversized, setGroups } from "./passDoors";
+import { giveDoor, refuseIfOversized, setGroups, shareInstantCode } from "./passDoors";
 import type { PeopleEdit } from "./peopleEdit";
 import type { AccessToGive, Given, PassDraft } from "./peopleTypes";
 import type { PersonEdit } from "./personEdit";
@@ -68,6 +68,9 @@ export function givePass(edit: PersonEdit, draft: PassDraft): GrantPlace[] {
     added.push(giveDoor(edit, passId, lockId, { paused, seed: draft.seeds?.[lockId] }));
     return added.at(-1)!;
   });
+  const [seed] = added.flatMap(({ grant }) => draft.seeds?.[grant.lock_id] ?? []);
+  const withoutCode = added.filter(({ grant }) => !grant.instant);
+  if (seed) shareInstantCode(edit, withoutCode, seed);
 
   if (draft.group_ids?.length) {
     const ids = uniq([...added, ...places].map(({ passId }) => passId));

@@ -2,6 +2,8 @@
 import {
   ALWAYS,
   COPIED_FIELDS,
+  isSameSchedule,
+  lockCan,
   newestRegister,
   PERSON_BYTES,
   Refusal,
@@ -96,8 +98,32 @@ export function giveDoor(
   edit.grants.set(grant.id, grant);
   edit.pins.noteNewGrant(lockId);
   if (paused !== (door.fields.paused?.value ?? false)) edit.set(door, "paused", paused);
-  if (seed) edit.set(door, "pin", sealPersonPin(context.keyring, seed.pin));
-  return { passId, pass, door, grant };
+  const place = { passId, pass, door, grant };
+  if (seed) takeInstantCode(edit, place, seed);
+  return place;
+}
+
+/** The door's values must be those that the lock will work out, since it opens by them unasked. */
+function takeInstantCode(edit: PersonEdit, place: GrantPlace, seed: GrantSeed): void {
+  if (edit.context.db.tables.grant.get(seed.grant_id)) {
+    throw new Refusal("no_instant_code", "This instant code has been given out already.");
+  }
+  if ((["paused", "person_paused", "pin_off"] as const).some((name) => edit.isSetAt(place, name))) {
+    const message = `${edit.name} is paused or has the PIN switched off, and an instant code would open all the same.`;
+    throw new Refusal("no_instant_code", message);
+  }
+  shareInstantCode(edit, [place], seed);
+  if (!isSameSchedule(edit.scheduleAt(place), seed.schedule))
+    edit.set(place.door, "schedule", seed.schedule);
+}
+
+/** Makes the code the PIN at those of these doors that take ten digits. */
+export function shareInstantCode(edit: PersonEdit, places: GrantPlace[], { pin }: GrantSeed): void {
+  const { keyring, ownedLock } = edit.context;
+  for (const { door, grant } of places) {
+    if (lockCan(ownedLock(grant.lock_id), "instant"))
+      edit.set(door, "pin", sealPersonPin(keyring, pin));
+  }
 }
 
 /** `leftOutOf` is the group whose access the door is now knowingly left out of. */

@@ -1,5 +1,13 @@
 /** What a user can do to people and their passes. The rules of `types.ts` apply. */
-import type { Credential, GrantRecord, Method, PassSource, ScheduleDraft } from "@smartlock/domain";
+import type {
+  Credential,
+  GrantRecord,
+  InstantOffer,
+  Method,
+  PassSource,
+  Schedule,
+  ScheduleDraft,
+} from "@smartlock/domain";
 
 /** Name only what changed. Each change acts at every door, expired ones too. */
 export interface PersonChanges {
@@ -13,11 +21,20 @@ export interface PersonChanges {
   remove_credentials?: string[];
 }
 
+export interface DoorOffer extends InstantOffer {
+  lock_id: string;
+  asked: Schedule;
+}
+
+/** The instant code that a door can have, or why it can have none. */
+export type InstantChoice = { offer: DoorOffer; reason: null } | { offer: null; reason: string };
+
 /** For a grant whose id and code the lock works out by itself. */
 export interface GrantSeed {
   grant_id: string;
   pin: string;
-  extra?: Partial<GrantRecord>;
+  schedule: Schedule;
+  extra: Partial<GrantRecord>;
 }
 
 export interface PassDraft {
@@ -35,7 +52,7 @@ export interface PassDraft {
   own_pin?: string;
   own_invite_email?: string;
   source?: PassSource;
-  /** By lock id. */
+  /** By lock id, from `instant.reserve`. */
   seeds?: Record<string, GrantSeed>;
 }
 
@@ -54,8 +71,6 @@ export interface PassChanges {
   remove_lock_ids?: string[];
   group_ids?: string[];
   source?: PassSource;
-  /** By lock id. Each of these doors gets a new grant, even if the pass has it. */
-  seeds?: Record<string, GrantSeed>;
 }
 
 export interface AccessToGive {

@@ -2,9 +2,11 @@ import {
   grantVersion,
   isExpired,
   isReset,
+  issuedValues,
   Refusal,
   RESTAMPED_SETTINGS,
   SWITCH_FIELDS,
+  ZERO_STAMP,
   type GrantRecord,
   type Lock,
 } from "@smartlock/domain";
@@ -19,6 +21,7 @@ import {
   sealCommands,
   toBase64,
   unlessForged,
+  type GrantContents,
   type Key,
 } from "@smartlock/protocol";
 import { pick } from "es-toolkit";
@@ -49,14 +52,37 @@ export function strandedKey(keyring: Keyring, lock: Lock): Key | undefined {
   return leadsOn ? undefined : keyring.keyById(lock, door_key_id);
 }
 
+/** One-time PINs are not among them: they end with the key that they were made under. */
 function grantsInForce(context: ServerContext, lock: Lock): GrantRecord[] {
   const onLock = (grant: GrantRecord): number => Number(grant.held?.slot !== undefined);
   return context.db.tables.grant
     .ofLock(lock.id)
     .filter((grant) => !grant.revoked && (onLock(grant) || !isExpired(grant, context.now())))
-    .filter((grant) => isGrantProven(context.keyring, lock, grant))
-    .sort((a, b) => onLock(b) - onLock(a))
-    .slice(0, MAX_ACCEPTED_GRANTS);
+    .filter((grant) => !grant.once && isGrantProven(context.keyring, lock, grant))
+    .sort((a, b) => onLock(b) - onLock(a));
+}
+
+/** The rows that may stay for a grant: as it is, and as the lock makes it from an instant code. */
+function acceptedRows(keyring: Keyring, lock: Lock, grant: GrantRecord): GrantContents[] {
+  const wanted = {
+    grant: grant.id,
+    code: keyring.openPin(lock, grant),
+    schedule: grant,
+    ...pick(grant, ["paused", ...SWITCH_FIELDS]),
+    holder: grant.pass_id && grant.person_id,
+    pass: grant.pass_id,
+    tags: tagsOf(keyring, lock, grant),
+    credentials: grantVersion(grant).credentials ?? [],
+    stamps: grant.stamps,
+  };
+  const issued = issuedValues(grant);
+  if (!issued) return [wanted];
+  const code = keyring.openPin(lock, { ...grant, ...issued });
+  const stamps = { pin: ZERO_STAMP, schedule: ZERO_STAMP, paused: ZERO_STAMP };
+  return [
+    wanted,
+    { grant: grant.id, code, schedule: issued, paused: false, credentials: [], stamps },
+  ];
 }
 
 /**
@@ -86,19 +112,10 @@ export async function changeKey(context: ServerContext, lockId: string): Promise
   const doorKey = strandedKey(keyring, lock) ?? oldKey;
   const { ephemeral, agree } = offerKey(ports.random);
   const newKey = agree(fromBase64(lock.public_key), "key-change", doorKey);
-  const accepted = grantsInForce(context, lock).map((grant) =>
-    grantDigest(newKey, {
-      grant: grant.id,
-      code: keyring.openPin(lock, grant),
-      schedule: grant,
-      ...pick(grant, ["paused", ...SWITCH_FIELDS]),
-      holder: grant.pass_id && grant.person_id,
-      pass: grant.pass_id,
-      tags: tagsOf(keyring, lock, grant),
-      credentials: grantVersion(grant).credentials ?? [],
-      stamps: grant.stamps,
-    })
-  );
+  const accepted = grantsInForce(context, lock)
+    .flatMap((grant) => acceptedRows(keyring, lock, grant))
+    .slice(0, MAX_ACCEPTED_GRANTS)
+    .map((row) => grantDigest(newKey, row));
   const frame = { op: "change_key", ephemeral: toBase64(ephemeral), accepted } as const;
   const body = {
     from_key_id: lock.key_id,

@@ -34,7 +34,13 @@ export function instantStatus(
     return { ...SETTLED, kind: "waiting", tone: "warning", label, detail, since: grant.changed_at };
   }
   if (lockdownState(lock) !== "off") {
-    return waiting("Pending sync", "The code opens nothing while the lock is in lockdown.");
+    const isUnheard = lockdownState(lock) === "starting";
+    return waiting(
+      "Pending sync",
+      isUnheard
+        ? "The code opens the door until the lock hears of the lockdown."
+        : "The code opens nothing while the lock is in lockdown."
+    );
   }
   const obstacle = unusedCodeObstacle(grant.instant!, lock);
   if (obstacle) {

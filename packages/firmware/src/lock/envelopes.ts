@@ -122,7 +122,7 @@ export class EnvelopeHandler {
     switch (frame.op) {
       case "add_pin":
       case "add_grant":
-        if (frame.paused) this.parts.bolt.oneTime.endGrace(frame.grant);
+        if (frame.paused || frame.person_paused) this.parts.bolt.oneTime.endGrace(frame.grant);
         return this.note(grants.apply(frame));
       case "delete_grant":
         this.parts.bolt.oneTime.endGrace(frame.grant);
