@@ -7,6 +7,7 @@ import { Stack } from "expo-router";
 import type { ReactElement } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useReducedMotion } from "react-native-reanimated";
+import { PeopleDialogs } from "@/components/people/PeopleDialogs";
 import { NewRecoveryKey } from "@/components/settings/NewRecoveryKey";
 import { CrashBoundary } from "@/components/shell/CrashBoundary";
 import { DemoBar } from "@/components/shell/DemoBar";
@@ -32,6 +33,7 @@ export default function RootLayout(): ReactElement {
                   <Routes />
                 </DemoBar>
                 <PageSurfaces />
+                <PeopleDialogs />
                 <NewRecoveryKey />
               </DataProvider>
               <OverlayHost />

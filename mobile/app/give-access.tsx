@@ -1,1 +1,1 @@
-export { GiveAccessScreen as default } from "@/components/people/GiveAccessScreen";
+export { GiveAccessScreen as default } from "@/components/people/give/GiveAccessScreen";

@@ -1,1 +1,1 @@
-export { PeopleScreen as default } from "@/components/people/PeopleScreen";
+export { PeopleScreen as default } from "@/components/people/list/PeopleScreen";

@@ -3,7 +3,9 @@
 export const SIGNED_IN_ROUTES = [
   "(tabs)",
   "add-lock",
+  "add-locks",
   "attention",
+  "edit-access",
   "give-access",
   "groups",
   "import",

@@ -36,9 +36,10 @@ test("a stay that is over is extended from today at the door", () => {
   expect(extendEnd(stay, { days: 1 }, justAfterMidnight, ZONE).date).toBe("2027-06-03");
 });
 
-test("a method that is switched off takes its PIN or tags with it", () => {
+test("a method that is switched off at one door removes no tag", () => {
   expect(changesBetween(ann, { ...ann, methods: ["nfc"] })).toEqual({ pin: null });
-  expect(changesBetween(ann, { ...ann, methods: ["pin"] })).toEqual({
+  expect(changesBetween(ann, { ...ann, methods: ["pin"] })).toEqual({ methods: ["pin"] });
+  expect(changesBetween(ann, { ...ann, credentials: [] })).toEqual({
     remove_credentials: ["blue", "red"],
   });
   expect(draftOf({ ...ann, inviteEmail: "ann@example.com" }).invite_email).toBeNull();

@@ -11,6 +11,9 @@ import { addHostingCommands } from "./commands/hosting";
 import { addLockdownCommands } from "./commands/lockdown";
 import { addLockCommands } from "./commands/locks";
 import { addLogCommand } from "./commands/logs";
+import { addPassCommands } from "./commands/passes";
+import { addPeopleCommands } from "./commands/people";
+import { addTagCommands } from "./commands/tags";
 import { addTransferCommands } from "./commands/transfers";
 import { printable } from "./output/terminal";
 
@@ -24,7 +27,8 @@ Settings for managing locks:
   SMARTLOCK_WIFI_PASSWORD  for "gateways link", in place of a prompt
 
 A change is saved, delivered if it can be, and exits 0 even if it is left waiting.
-A refusal exits 1. LOCK is a name, an id or a hardware ID.`;
+A refusal exits 1. LOCK is a name, an id or a hardware ID.
+PERSON is an id, or a name that only one person has.`;
 
 export function createProgram(): Command {
   const program = new Command("smartlock")
@@ -41,6 +45,9 @@ export function createProgram(): Command {
   addAccountCommands(program);
   addLockCommands(program);
   addGroupCommands(program);
+  addPeopleCommands(program);
+  addPassCommands(program);
+  addTagCommands(program);
   addGrantCommands(program);
   addTransferCommands(program);
   addAccessCommands(program);

@@ -13,6 +13,8 @@ export * from "./select/searchPeople";
 export { walkingList, type Concern, type WalkingRound } from "./select/attention";
 export * from "./select/people";
 export * from "./select/personViews";
+export * from "./select/filterPeople";
+export * from "./select/usualTimes";
 export * from "./select/groupAccess";
 export type { CredentialView } from "./select/credentialViews";
 export type { PassView, PeopleState } from "./select/passViews";

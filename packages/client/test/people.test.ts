@@ -1,14 +1,19 @@
 import { describe, expect, it } from "vitest";
-import { countStatuses, extensibleGrants, selectPeople, sortPeople } from "../src/select/people";
+import { countStatuses, sortPeople } from "../src/select/people";
+import { latestPasses, listPeople } from "../src/select/personViews";
 import { searchPeople } from "../src/select/searchPeople";
 
-const NOW = 1000;
+const DAY = 86_400_000;
+const NOW = 1000 * DAY;
 
 function grant(person_id, holder_name, lock_id, rest = {}) {
   return {
     id: `${person_id} ${lock_id}`,
     ...{ person_id, holder_name, lock_id, contact: null, invite_email: null },
     ...{ revoked: false, past: false, valid_to: null, created_at: 1, changed_at: 1 },
+    ...{ schedule_type: rest.valid_to ? "range" : "always", valid_from: null, weekly_windows: [] },
+    ...{ methods: [], credentials: [] },
+    state: rest.revoked ? "revoked" : rest.valid_to < NOW ? "expired" : "active",
     stamps: { holder: "1" },
     status: { kind: "active" },
     ...rest,
@@ -18,7 +23,13 @@ function grant(person_id, holder_name, lock_id, rest = {}) {
 function people(...grants) {
   const byLock = new Map();
   for (const one of grants) byLock.set(one.lock_id, [...(byLock.get(one.lock_id) ?? []), one]);
-  return selectPeople(byLock);
+  return listPeople({
+    account: null,
+    people: new Map(),
+    locks: new Map(),
+    groups: [],
+    grants: byLock,
+  });
 }
 
 const names = (found) => found.map(({ name }) => name);
@@ -68,9 +79,9 @@ describe("the list of people", () => {
 
   it("does not count access that is over as ending soonest", () => {
     const listed = people(
-      grant("a", "Ann", "1", { valid_to: 5, past: true }),
-      grant("b", "Bo", "1", { valid_to: 9000 }),
-      grant("c", "Cy", "1", { valid_to: 2000 })
+      grant("a", "Ann", "1", { valid_to: 5 * DAY, past: true }),
+      grant("b", "Bo", "1", { valid_to: 9000 * DAY }),
+      grant("c", "Cy", "1", { valid_to: 2000 * DAY })
     );
     expect(names(sortPeople(listed, "ending"))).toEqual(["Cy", "Bo", "Ann"]);
   });
@@ -91,6 +102,7 @@ describe("searching people", () => {
   it.each([
     ["alvarez JOSE", ["José Álvarez"]],
     ["1705550101", ["José Álvarez"]],
+    ["0049 170 555", ["José Álvarez"]],
     ["cole@", ["Marianne Cole"]],
     ["boiler", ["José Álvarez"]],
     ["mariane", ["Marianne Cole"]],
@@ -102,22 +114,25 @@ describe("searching people", () => {
 });
 
 describe("extending everywhere", () => {
-  const doors = (...grants) => extensibleGrants(people(...grants)[0], NOW).map((g) => g.lock_id);
-  const lastYear = grant("a", "Ann", "old flat", { valid_to: 10, past: true });
+  const doors = (...grants) =>
+    latestPasses(people(...grants)[0])
+      .flatMap((pass) => pass.lock_ids)
+      .sort();
+  const lastYear = grant("a", "Ann", "old flat", { valid_to: 10 * DAY, past: true });
 
   it("does not reopen the door of an earlier stay", () => {
-    expect(doors(lastYear, grant("a", "Ann", "new flat", { valid_to: 2000 }))).toEqual([
+    expect(doors(lastYear, grant("a", "Ann", "new flat", { valid_to: 2000 * DAY }))).toEqual([
       "new flat",
     ]);
   });
 
   it("revives only the stay that ended last", () => {
-    const ended = (lock) => grant("a", "Ann", lock, { valid_to: 900, past: true });
+    const ended = (lock) => grant("a", "Ann", lock, { valid_to: 900 * DAY, past: true });
     expect(doors(lastYear, ended("gate"), ended("new flat"))).toEqual(["gate", "new flat"]);
   });
 
   it("offers nothing once the latest stay was revoked", () => {
-    const revoked = grant("a", "Ann", "new flat", { revoked: true, changed_at: 500 });
+    const revoked = grant("a", "Ann", "new flat", { revoked: true, changed_at: 500 * DAY });
     expect(doors(lastYear, revoked)).toEqual([]);
   });
 });

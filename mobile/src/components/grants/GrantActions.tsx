@@ -1,17 +1,14 @@
 import type { GrantView } from "@smartlock/client";
-import { delay } from "es-toolkit";
 import { useRouter } from "expo-router";
 import type { ComponentProps, ReactElement } from "react";
 import { View } from "react-native";
 import { Button, Column, Row, Text } from "@/components/ui";
-import { useAction } from "@/hooks/useAction";
 import { useClient, useClientState } from "@/hooks/useClient";
 import { editorRoute } from "./editorRoute";
+import { usePauseGrant } from "./usePauseGrant";
 import { useRevokeGrant } from "./useRevokeGrant";
 import { useShareGrants } from "./useShareGrants";
 import { formatMoment } from "./wording";
-
-const DOUBLE_TAP_MS = 500;
 
 /** Half of a row whatever its label, so that the buttons form a grid. */
 function Cell(button: ComponentProps<typeof Button>): ReactElement {
@@ -47,11 +44,7 @@ export function GrantActions({ grant }: { grant: GrantView }): ReactElement {
   const router = useRouter();
   const share = useShareGrants();
   const revoke = useRevokeGrant();
-  const pause = useAction(async () => {
-    await client.grants.edit([grant.id], { paused: !grant.paused });
-    // Resume takes the place of Pause at once, so the second tap of a double tap would land on it.
-    await delay(DOUBLE_TAP_MS);
-  });
+  const pause = usePauseGrant(grant);
   const revokeButton = (
     <Cell
       label="Revoke"

@@ -29,8 +29,6 @@ interface Props extends PropsWithChildren {
   otherStays?: number;
   open: boolean;
   onToggle: (open: boolean) => void;
-  /** Whose name heads the card: the holder's in a lock's list, the lock's in a person's. */
-  titled?: "holder" | "lock";
 }
 
 function Summary({ grant }: { grant: GrantView }): ReactElement {
@@ -57,25 +55,16 @@ export function GrantCard({
   grant,
   open,
   onToggle,
-  titled = "holder",
   otherStays = 0,
   children,
 }: Props): ReactElement | null {
-  const lockName = useClientState(({ locks }) => locks.get(grant.lock_id)?.name);
   const timeZone = useClientState(({ locks }) => locks.get(grant.lock_id)?.time_zone);
-  if (!lockName || !timeZone) return null;
-  const byHolder = titled === "holder";
+  if (!timeZone) return null;
   return (
     <Expander
-      title={byHolder ? grant.holder_name : lockName}
+      title={grant.holder_name}
       subtitle={upperFirst(describeSchedule(grant, timeZone, deviceTimeZone()))}
-      leading={
-        <Icon
-          name={byHolder ? "person-circle" : "lock-closed"}
-          tone={grant.past ? "muted" : "accent"}
-          size={byHolder ? 32 : 24}
-        />
-      }
+      leading={<Icon name="person-circle" tone={grant.past ? "muted" : "accent"} size={32} />}
       summary={
         <>
           {otherStays > 0 && (
@@ -94,9 +83,9 @@ export function GrantCard({
     >
       {children}
       <GrantState grant={grant} />
-      <GrantCredentials grant={grant} withContact={byHolder} />
+      <GrantCredentials grant={grant} />
       <GrantActions grant={grant} />
-      <GrantLink grant={grant} to={byHolder ? "person" : "lock"} />
+      <GrantLink grant={grant} />
     </Expander>
   );
 }

@@ -7,13 +7,8 @@ import { MaskedPin } from "./MaskedPin";
 import { METHODS } from "./methods";
 import { describeCredential } from "./wording";
 
-interface Props {
-  grant: GrantView;
-  withContact: boolean;
-}
-
 /** Mounted only while its card is open, so that a list decrypts no PINs. */
-export function GrantCredentials({ grant, withContact }: Props): ReactElement {
+export function GrantCredentials({ grant }: { grant: GrantView }): ReactElement {
   // The compiler would keep the PIN for as long as the id is the same, even once it is replaced.
   "use no memo";
   const pin = useClient().grants.pinOf(grant.id);
@@ -38,7 +33,7 @@ export function GrantCredentials({ grant, withContact }: Props): ReactElement {
           </LabelledValue>
         ))}
       {inviteEmail && <LabelledValue {...METHODS.ble} value={inviteEmail} />}
-      {withContact && contact && (
+      {contact && (
         <LabelledValue
           label="Contact"
           icon={contact.includes("@") ? "mail-outline" : "call-outline"}

@@ -5,6 +5,7 @@ import { OnceLoaded } from "@/components/shell/OnceLoaded";
 import {
   Banner,
   Button,
+  Checkbox,
   Column,
   EmptyState,
   ProblemLine,
@@ -20,7 +21,8 @@ import { describeSlots, UNKNOWN_ZONE } from "./wording";
 const titleOf = ({ grantId }: EditorSubject): string => (grantId ? "Edit access" : "Add person");
 
 function EditorForm({ lock, ...subject }: EditorSubject & { lock: LockView }): ReactElement {
-  const { form, refused, saving, save } = useGrantEditor(subject);
+  const { form, refused, otherDoors, saving, save } = useGrantEditor(subject);
+  const offer = otherDoors && <Checkbox {...otherDoors} />;
   const stuck = refused && !form.dirty;
   const full = !form.grant && lock.capacity > 0 && lock.slots_used >= lock.capacity;
   return (
@@ -38,6 +40,7 @@ function EditorForm({ lock, ...subject }: EditorSubject & { lock: LockView }): R
               message={refused.status.detail ?? describeSlots(lock)}
             />
           )}
+          {form.grant && offer}
           <ProblemLine message={form.summary} />
           <Row wrap>
             {form.values.methods.includes("pin") && !stuck && (
@@ -66,7 +69,7 @@ function EditorForm({ lock, ...subject }: EditorSubject & { lock: LockView }): R
         />
       )}
       <Column style={{ pointerEvents: saving ? "none" : "auto" }}>
-        <GrantFields form={form} />
+        <GrantFields form={form} underTimes={!form.grant && offer} />
       </Column>
       {lock.capacity > 0 && !full && (
         <Text variant="caption" tone="muted" centered>

@@ -5,9 +5,16 @@ import { useAction } from "@/hooks/useAction";
 import { ownerAllows } from "@/platform/ownerCheck";
 import { METHODS } from "./methods";
 
-export function MaskedPin({ pin }: { pin: string }): ReactElement {
+interface Props {
+  pin: string;
+  label?: string;
+  /** The user has just seen it in a field, so it starts revealed. */
+  justChosen?: boolean;
+}
+
+export function MaskedPin({ pin, label = METHODS.pin.label, justChosen }: Props): ReactElement {
   // Remembers which PIN was revealed, so that a recycled row never shows the next person's.
-  const [revealedPin, setRevealedPin] = useState<string | null>(null);
+  const [revealedPin, setRevealedPin] = useState(justChosen ? pin : null);
   const revealed = revealedPin === pin;
   const reveal = useAction(async () => {
     if (await ownerAllows("Show the PIN")) setRevealedPin(pin);
@@ -17,7 +24,8 @@ export function MaskedPin({ pin }: { pin: string }): ReactElement {
   });
   return (
     <LabelledValue
-      {...METHODS.pin}
+      icon={METHODS.pin.icon}
+      label={label}
       trailing={
         <>
           <IconButton

@@ -1,9 +1,13 @@
-import { statusRank, type GrantView } from "@smartlock/client";
-import { compact, minBy } from "es-toolkit";
+import { doorName, findPerson, statusRank, type GrantView } from "@smartlock/client";
+import { listWithAnd } from "@smartlock/domain";
+import { compact, difference, minBy, uniq } from "es-toolkit";
+import { router } from "expo-router";
 import { useConfirm, useToast } from "@/components/ui";
 import { useAction, type Action } from "@/hooks/useAction";
 import { useClient } from "@/hooks/useClient";
+import type { Offer } from "@/stores/overlayStore";
 import { awaitLock } from "./awaitLock";
+import { entrancesOnlyFor, lockIdsOf, nameOtherDoors } from "./otherDoors";
 
 /** For one person at one lock: asks, revokes, and then says whether the lock has confirmed it. */
 export function useRevokeGrant(): Action<GrantView[]> {
@@ -11,29 +15,44 @@ export function useRevokeGrant(): Action<GrantView[]> {
   const confirm = useConfirm();
   const toast = useToast();
 
-  async function announce(grantIds: string[], lockName: string): Promise<void> {
+  async function announce(grantIds: string[], doors: string, action?: Offer): Promise<void> {
     const answers = await Promise.all(grantIds.map((id) => awaitLock(client, id)));
     const grant = minBy(compact(answers), statusRank);
-    if (grant?.status.kind === "removed")
-      toast(`${grant.holder_name} can no longer open ${lockName}`);
-    else if (grant?.past) toast(`Revoked. ${grant.status.detail}`);
-    else if (grant) toast(grant.status.detail ?? grant.status.label, { tone: "warning" });
+    if (!grant) return;
+    const { holder_name: name, status, lock_id: lockId } = grant;
+    const where =
+      grant.id === grantIds[0] ? "" : `${doorName(lockId, client.store.getState().locks)}: `;
+    if (status.kind === "removed") toast(`${name} can no longer open ${doors}`, { action });
+    else if (grant.past) toast(`${where}Revoked. ${status.detail}`, { action });
+    else toast(where + (status.detail ?? status.label), { tone: "warning", action });
   }
 
   return useAction(async (...stays: GrantView[]) => {
-    const [grant] = stays;
-    if (!grant) return;
-    const what = stays.length > 1 ? `${stays.length} stays at` : "access to";
-    const lockName = client.store.getState().locks.get(grant.lock_id)?.name ?? "this lock";
+    if (!stays[0]) return;
+    const { holder_name: name, lock_id: lockId, person_id: personId } = stays[0];
+    const state = client.store.getState();
+    const ending = [...stays, ...stays.flatMap((stay) => entrancesOnlyFor(state, stay))];
+    const ids = uniq(ending.map(({ id }) => id));
+    const kept = findPerson(state, personId)?.grants.filter(
+      ({ id, revoked, past }) => !revoked && !past && !ids.includes(id)
+    );
+    const keptIds = lockIdsOf(kept ?? []);
+    const names = uniq(lockIdsOf(ending)).flatMap((id) => doorName(id, state.locks) ?? []);
+    const doors = listWithAnd(names) + (keptIds.includes(lockId) ? " for this stay" : "");
+    const elsewhere = nameOtherDoors(state, difference(keptIds, lockIdsOf(ending)));
     const sure = await confirm({
       title: "Revoke access?",
-      message: `${grant.holder_name} loses ${what} ${lockName}. This cannot be undone.`,
+      message: compact([
+        `${name} loses ${stays.length > 1 ? `${stays.length} stays at` : "access to"} ${doors}.`,
+        elsewhere && `They keep ${elsewhere}.`,
+        "This cannot be undone.",
+      ]).join(" "),
       confirmLabel: "Revoke",
       danger: true,
     });
     if (!sure) return;
-    const ids = stays.map(({ id }) => id);
     await client.grants.revoke(ids);
-    void announce(ids, lockName);
+    const showOthers = { label: "Other doors", onPress: () => router.push(`/person/${personId}`) };
+    void announce(ids, doors, elsewhere ? showOthers : undefined);
   });
 }

@@ -4,6 +4,7 @@ import { useToast } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
 import { useClient } from "@/hooks/useClient";
 import { countOf } from "@/utils/countOf";
+import { endGroupReview, reviewGroupAccess } from "./groupReview";
 
 /** Moves locks, and offers to put each back where it was. Resolves to whether it worked. */
 export function useMoveLocks(): (lockIds: string[], groupId: string | null) => Promise<boolean> {
@@ -11,9 +12,11 @@ export function useMoveLocks(): (lockIds: string[], groupId: string | null) => P
   const toast = useToast();
 
   const undo = useAction(async (origins: Record<string, string[]>) => {
+    endGroupReview();
     for (const [groupId, ids] of Object.entries(origins)) {
       await client.locks.move(ids, groupId || null);
     }
+    reviewGroupAccess(client.store.getState(), Object.values(origins).flat());
   });
 
   return useAction(async (lockIds: string[], groupId: string | null) => {
@@ -24,5 +27,6 @@ export function useMoveLocks(): (lockIds: string[], groupId: string | null) => P
     toast(`Moved ${countOf(lockIds.length, "lock")} to ${name}`, {
       action: { label: "Undo", onPress: () => void undo.run(origins) },
     });
+    reviewGroupAccess(client.store.getState(), lockIds);
   }).run;
 }

@@ -4,6 +4,7 @@ import { PendingTransfer } from "@/components/transfers/PendingTransfer";
 import { Card, Divider, ListRow, Screen } from "@/components/ui";
 import { useClientState } from "@/hooks/useClient";
 import { ChangeKeyRow } from "./ChangeKeyRow";
+import { EntranceRow } from "./EntranceRow";
 import { GatewayRow } from "./GatewayRow";
 import { HubRows } from "./HubRows";
 import { RemoveLock } from "./RemoveLock";
@@ -30,6 +31,8 @@ export function LockSettings({ lockId, about }: Props): ReactElement | null {
             {lock.hub ? <HubRows lock={lock} status={lock.hub} /> : <GatewayRow lock={lock} />}
             <Divider />
             <TimeZoneRow lock={lock} />
+            <Divider />
+            <EntranceRow lock={lock} />
           </Card>
           <StayRows lock={lock} />
           <Card>

@@ -4,6 +4,8 @@ import { sumBy } from "es-toolkit";
 import { useMemo, useState, type ReactElement } from "react";
 
 import { CardList } from "@/components/lists/CardList";
+import { GroupAccessNotice } from "@/components/people/groupAccess/GroupAccessNotice";
+import { useGroupDifferences } from "@/components/people/groupAccess/useGroupDifferences";
 import { OfflineBanner } from "@/components/shell/OfflineBanner";
 import { OnceLoaded } from "@/components/shell/OnceLoaded";
 import {
@@ -100,6 +102,9 @@ export function AttentionList(): ReactElement {
   const chosen = options.find(({ value }) => value === chosenId) ?? everywhere;
   const filtered = chosen.value !== EVERY_GROUP;
   const lines = useMemo(() => toLines(walkingList(fleet), chosen.value), [fleet, chosen.value]);
+  const differences = useGroupDifferences().filter(
+    ({ lock_id }) => !filtered || fleet.locks.get(lock_id)?.group_id === chosen.value
+  );
 
   return (
     <Screen back title="Needs attention">
@@ -112,6 +117,7 @@ export function AttentionList(): ReactElement {
         ListHeaderComponent={
           <Column>
             <OfflineBanner />
+            <GroupAccessNotice differences={differences} />
             {lines.length > 0 && <WalkingAdvice />}
             {fleet.groups.length > 0 && (lines.length > 0 || filtered) && (
               <Row>
@@ -127,16 +133,20 @@ export function AttentionList(): ReactElement {
           </Column>
         }
         ListEmptyComponent={
-          <OnceLoaded what="your locks">
-            <EmptyState
-              icon="checkmark-circle-outline"
-              tone="success"
-              title={
-                filtered ? `Nothing needs attention in ${chosen.label}` : "Nothing needs attention"
-              }
-              message="Unconfirmed changes, doors left open, offline locks and low batteries are listed here."
-            />
-          </OnceLoaded>
+          differences.length > 0 ? null : (
+            <OnceLoaded what="your locks">
+              <EmptyState
+                icon="checkmark-circle-outline"
+                tone="success"
+                title={
+                  filtered
+                    ? `Nothing needs attention in ${chosen.label}`
+                    : "Nothing needs attention"
+                }
+                message="Unconfirmed changes, doors left open, offline locks and low batteries are listed here."
+              />
+            </OnceLoaded>
+          )
         }
         refreshing={refresh.busy}
         onRefresh={refresh.run}

@@ -1,6 +1,7 @@
 import { countTroubled } from "@smartlock/client";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
+import { useGroupDifferences } from "@/components/people/groupAccess/useGroupDifferences";
 import { Icon, IconButton, Text, Touchable } from "@/components/ui";
 import { useClientState } from "@/hooks/useClient";
 import { useTightLayout } from "@/hooks/useLayout";
@@ -44,7 +45,8 @@ export function FleetButtons(): ReactElement {
 /** In the header, so that the list does not jump as problems come and go. */
 function AttentionButton(): ReactElement | null {
   const { radius, space, tones } = useTheme();
-  const { troubled, grave } = useClientState(countTroubled);
+  const differing = new Set(useGroupDifferences().map(({ lock_id }) => lock_id));
+  const { troubled, grave } = useClientState((state) => countTroubled(state, differing));
   const tone = grave > 0 ? "danger" : "warning";
   if (troubled === 0) return null;
   return (

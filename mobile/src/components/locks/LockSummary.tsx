@@ -1,6 +1,8 @@
 import { mayBeHeldOpen } from "@smartlock/client";
 import type { ReactElement } from "react";
 import { JustPaired } from "@/components/pairing/JustPaired";
+import { GroupAccessNotice } from "@/components/people/groupAccess/GroupAccessNotice";
+import { useGroupDifferences } from "@/components/people/groupAccess/useGroupDifferences";
 import { OfflineBanner } from "@/components/shell/OfflineBanner";
 import { Column, Row } from "@/components/ui";
 import { BluetoothOffer } from "@/components/unlock/BluetoothNotice";
@@ -13,12 +15,14 @@ import { batteryReading, gatewayReading } from "./wording";
 
 export function LockSummary({ lockId }: { lockId: string }): ReactElement | null {
   const lock = useClientState(({ locks }) => locks.get(lockId));
+  const differences = useGroupDifferences().filter(({ lock_id }) => lock_id === lockId);
   if (!lock) return null;
   return (
     <Column gap="sm">
       <JustPaired lockId={lockId} />
       <OfflineBanner />
       <LockProblems lock={lock} />
+      <GroupAccessNotice differences={differences} />
       {lock.unlock.via === null && (
         <BluetoothOffer purpose="to open this lock and send it changes" />
       )}

@@ -2,6 +2,7 @@ import { lockByHardwareId, type ClientState, type PairingStep } from "@smartlock
 import { accept, foldName, lockNameSchema, suggestNextName, type Refusal } from "@smartlock/domain";
 import { useNavigation, useRouter } from "expo-router";
 import { useEffect, useMemo, useState } from "react";
+import { reviewGroupAccess } from "@/components/groups/groupReview";
 import { useLeaveGuard } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
 import { useClient, useClientState } from "@/hooks/useClient";
@@ -115,7 +116,8 @@ export function usePairing(hardwareId: string, hubId?: string): Pairing {
     usePairingRun.setState({ lastLockId: pairedId, offering: true });
     // "Pair again" starts on the lock's own page, which must not end up in the stack twice.
     router.dismissTo({ pathname: "/lock/[id]", params: { id: pairedId } });
-  }, [pairedId, router]);
+    reviewGroupAccess(client.store.getState(), [pairedId]);
+  }, [client, pairedId, router]);
 
   return {
     draft,

@@ -1,4 +1,5 @@
 import type { LockView } from "@smartlock/client";
+import { UNGROUPED } from "@smartlock/domain";
 import { xor } from "es-toolkit";
 import { useDeferredValue, useState, type ReactElement } from "react";
 import { CardList } from "@/components/lists/CardList";
@@ -14,12 +15,14 @@ const MOST_SHOWN_OPEN = 24;
 interface Props {
   chosen: ReadonlySet<string>;
   onChange: (chosen: ReadonlySet<string>) => void;
+  /** A whole group was ticked or unticked, which `onChange` cannot tell from each of its locks. */
+  onChooseGroup?: (groupId: string, on: boolean) => void;
   /** Shown under a lock's name. */
   noteOf?: (lock: LockView) => string | undefined;
 }
 
 /** Picks locks one by one or by the group. It scrolls itself and fills its parent. */
-export function LockChooser({ chosen, onChange, noteOf }: Props): ReactElement {
+export function LockChooser({ chosen, onChange, onChooseGroup, noteOf }: Props): ReactElement {
   const { colors, radius, space } = useTheme();
   const owned = useClientState((state) => state.locks);
   const groups = useClientState((state) => state.groups);
@@ -69,7 +72,10 @@ export function LockChooser({ chosen, onChange, noteOf }: Props): ReactElement {
             label={row.name}
             detail={picked > 0 ? `${picked} of ${total} chosen` : total}
             checked={picked === row.lockIds.length}
-            onChange={(on) => choose(row.lockIds, on)}
+            onChange={(on) => {
+              choose(row.lockIds, on);
+              if (wanted.trim() === "" && row.id !== UNGROUPED) onChooseGroup?.(row.id, on);
+            }}
           />
         </Column>
         {wanted.trim() === "" && (

@@ -1,12 +1,15 @@
-import type { ClientState } from "@smartlock/client";
-import { sumBy } from "es-toolkit";
+import type { ClientState, PeopleState } from "@smartlock/client";
+import { pick, sumBy } from "es-toolkit";
 import { useFocusEffect } from "expo-router";
 import { useCallback, useState } from "react";
+import { shallow } from "zustand/shallow";
 import { useClient } from "@/hooks/useClient";
 
 const PAUSE_MS_PER_GRANT = 0.1;
 
-type Fleet = Pick<ClientState, "locks" | "grants" | "grantsLoaded">;
+const PARTS = ["account", "people", "locks", "grants", "groups", "grantsLoaded"] as const;
+
+type Fleet = PeopleState & Pick<ClientState, "grantsLoaded">;
 
 /**
  * The fleet, for a screen that goes through every grant. A large sync changes it many times a
@@ -22,16 +25,11 @@ export function usePacedFleet(): Fleet {
       let pause: ReturnType<typeof setTimeout> | undefined;
       let shown: Fleet | undefined;
       function update(): void {
-        const { locks, grants, grantsLoaded } = store.getState();
+        const latest = pick(store.getState(), PARTS);
         pause = undefined;
-        if (
-          locks === shown?.locks &&
-          grants === shown.grants &&
-          grantsLoaded === shown.grantsLoaded
-        )
-          return;
-        setFleet((shown = { locks, grants, grantsLoaded }));
-        const count = sumBy([...grants.values()], ({ length }) => length);
+        if (shallow<Fleet | undefined>(latest, shown)) return;
+        setFleet((shown = latest));
+        const count = sumBy([...latest.grants.values()], ({ length }) => length);
         pause = setTimeout(update, count * PAUSE_MS_PER_GRANT);
       }
       const unsubscribe = store.subscribe(() => pause === undefined && update());

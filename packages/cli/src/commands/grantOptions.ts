@@ -1,4 +1,4 @@
-import { parseWeekly, type ScheduleDraft } from "@smartlock/domain";
+import { parseWeekly, Refusal, type ScheduleDraft } from "@smartlock/domain";
 import { InvalidArgumentError, type Command } from "commander";
 import type { Run } from "../device/run";
 
@@ -15,24 +15,47 @@ export interface GrantOptions {
 }
 
 /** An empty value is refused: a script's unset variable must not give access that never ends. */
-function filled(text: string): string {
+export function filled(text: string): string {
   if (text.trim() === "") throw new InvalidArgumentError("It is empty.");
   return text;
 }
 
-export function withGrantOptions(command: Command): Command {
+export function repeated(value: string, earlier: string[] | false | undefined): string[] {
+  return [...(earlier || []), value];
+}
+
+export function withTimeOptions(command: Command): Command {
   return command
-    .option("--pin <code>", '6 to 8 digits, or "auto" to generate them', filled)
-    .option("--ble <email>", "the account that may unlock with the app", filled)
-    .option("--contact <contact>", "a phone number or an e-mail address")
     .option("--from <time>", "when access starts, in door time, such as 2027-03-13T15:00", filled)
     .option("--to <time>", "when it ends; a date alone is the end of that day", filled)
     .option("--once", "the PIN opens one time")
     .option(
       "--weekly <hours>",
       'days and hours, such as "fri 22:00-06:00"; can be repeated',
-      (hours, earlier: string[] | false | undefined) => [...(earlier || []), hours]
+      repeated
     );
+}
+
+export function withClearedTimes(command: Command): Command {
+  return command
+    .option("--no-from", "start at once")
+    .option("--no-to", "never end")
+    .option("--no-weekly", "allow every hour")
+    .option("--no-once", "allow any number of openings");
+}
+
+export function withGrantOptions(command: Command): Command {
+  return withTimeOptions(
+    command
+      .option("--pin <code>", '6 to 8 digits, or "auto" to generate them', filled)
+      .option("--ble <email>", "the account that may unlock with the app", filled)
+      .option("--contact <contact>", "a phone number or an e-mail address")
+  );
+}
+
+export function requireChange<Changes extends object>(changes: Changes): Changes {
+  if (Object.keys(changes).length > 0) return changes;
+  throw new Refusal("invalid", "Name something to change. --help lists the options.");
 }
 
 /** Undefined leaves a field as it is, and null clears it. */
@@ -40,13 +63,15 @@ export function given(option: string | false | undefined): string | null | undef
   return option === false ? null : option;
 }
 
+/** "auto" is the PIN that the person has, if one is passed, or else a new one. */
 export function chosenPin(
   { client }: Run,
-  lockId: string,
-  { pin }: GrantOptions
+  lockIds: string[],
+  { pin }: GrantOptions,
+  theirPin?: string | null
 ): string | null | undefined {
-  const generate = pin && pin.trim().toLowerCase() === "auto";
-  return generate ? client.grants.generatePin([lockId]) : given(pin);
+  const isAuto = pin && pin.trim().toLowerCase() === "auto";
+  return isAuto ? (theirPin ?? client.grants.generatePin(lockIds)) : given(pin);
 }
 
 /** Only the parts that the options name. */

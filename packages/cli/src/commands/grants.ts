@@ -1,8 +1,9 @@
-import { personKey, type GrantChanges, type GrantView } from "@smartlock/client";
-import { accept, contactSchema, Refusal } from "@smartlock/domain";
+import { type GrantChanges, type GrantView } from "@smartlock/client";
+import { Refusal } from "@smartlock/domain";
 import type { Command } from "commander";
 import { isUndefined, omitBy, uniq } from "es-toolkit";
 import { allGrants, findKnownLock, findGrant, findLock } from "../device/find";
+import { knownPersonId } from "../device/findPeople";
 import { signedIn, type Run } from "../device/run";
 import { accessFormat, grantFormat } from "../output/grantFormat";
 import { note } from "../output/terminal";
@@ -10,6 +11,8 @@ import {
   chosenPin,
   chosenSchedule,
   given,
+  requireChange,
+  withClearedTimes,
   withGrantOptions,
   type GrantOptions,
 } from "./grantOptions";
@@ -18,14 +21,6 @@ import { addImportCommand } from "./importFile";
 async function deliver(run: Run, id: string): Promise<void> {
   await run.sync([findGrant(run, id).lock_id]);
   await run.print.one(grantFormat(run), findGrant(run, id));
-}
-
-/** A name alone never ties two grants to one person. A name and a contact do. */
-function knownPerson(run: Run, name: string, contact: string | null): string | undefined {
-  if (contact === null) return undefined;
-  const key = personKey(name, accept(contactSchema, contact));
-  return allGrants(run).find((grant) => personKey(grant.holder_name, grant.contact) === key)
-    ?.person_id;
 }
 
 async function add(
@@ -38,11 +33,13 @@ async function add(
     throw new Refusal("invalid", "A grant needs at least one method. Add --pin, --ble or both.");
   }
   const contact = options.contact || null;
+  const person_id = knownPersonId(run, options.name, contact);
+  const theirPin = person_id && run.client.people.pinOf(person_id);
   const draft = {
-    person_id: knownPerson(run, options.name, contact),
+    person_id,
     holder_name: options.name,
     contact,
-    pin: chosenPin(run, lock.id, options) ?? null,
+    pin: chosenPin(run, [lock.id], options, theirPin) ?? null,
     invite_email: given(options.ble) ?? null,
     schedule: { from: null, to: null, weekly: [], ...chosenSchedule(options) },
   };
@@ -66,16 +63,13 @@ async function edit(run: Run, id: string, options: GrantOptions): Promise<void> 
     {
       holder_name: options.name,
       contact: given(options.contact),
-      pin: chosenPin(run, grant.lock_id, options),
+      pin: chosenPin(run, [grant.lock_id], options),
       invite_email: given(options.ble),
       schedule: Object.keys(schedule).length > 0 ? schedule : undefined,
     },
     isUndefined
   );
-  if (Object.keys(changes).length === 0) {
-    throw new Refusal("invalid", "Name something to change. --help lists the options.");
-  }
-  await run.client.grants.edit([grant.id], changes);
+  await run.client.grants.edit([grant.id], requireChange(changes));
   await deliver(run, grant.id);
 }
 
@@ -129,14 +123,12 @@ export function addGrantCommands(program: Command): void {
     .command("list <lock>")
     .description("list a lock's grants, and whether the lock has confirmed each")
     .action(signedIn(list));
-  withGrantOptions(grants.command("edit <id>").option("--name <name>", "the person"))
+  withClearedTimes(
+    withGrantOptions(grants.command("edit <id>").option("--name <name>", "the person"))
+  )
     .option("--no-pin", "take the PIN away")
     .option("--no-ble", "take unlocking with the app away")
     .option("--no-contact", "clear the contact")
-    .option("--no-from", "start at once")
-    .option("--no-to", "never end")
-    .option("--no-weekly", "allow every hour")
-    .option("--no-once", "allow any number of openings")
     .description("change what the options name, and keep the rest")
     .action(signedIn(edit));
   addForPerson(grants, "pause", "stop a grant until it is resumed", (run, ids) =>

@@ -3,7 +3,8 @@ import { compareNames, lockdownState, Refusal, UNGROUPED } from "@smartlock/doma
 import type { Command } from "commander";
 import { compact, uniq } from "es-toolkit";
 import { setTimeout as sleep } from "node:timers/promises";
-import { findGroup, findLock, findPerson } from "../device/find";
+import { findGroup, findLock } from "../device/find";
+import { requirePerson } from "../device/findPeople";
 import { signedIn, type Run } from "../device/run";
 import { lockFormat } from "../output/lockFormat";
 import type { Format } from "../output/printer";
@@ -72,7 +73,7 @@ async function deliver(run: Run, ids: string[], order: Promise<void>): Promise<v
 
 function start(run: Run, options: LockdownOptions): Promise<void> {
   const ids = chosenLockIds(run, options);
-  const exempt = (options.except ?? []).map((text) => findPerson(run, text));
+  const exempt = (options.except ?? []).map((text) => requirePerson(run, text).id);
   return deliver(run, ids, run.client.lockdown.start(ids, exempt));
 }
 

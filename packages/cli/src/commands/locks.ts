@@ -4,6 +4,7 @@ import { Argument, type Command } from "commander";
 import { findLock, grantedLocks } from "../device/find";
 import { signedIn, type Run } from "../device/run";
 import { lockFormat } from "../output/lockFormat";
+import { settleGroupAccess, WITH_ACCESS } from "./groupAccess";
 import { addPairMatterCommand } from "./matter";
 import { note } from "../output/terminal";
 import { addReplaceCommand } from "./replaceLock";
@@ -19,13 +20,19 @@ async function list({ state, print }: Run): Promise<void> {
 async function pair(
   run: Run,
   typedId: string,
-  { name, group, tz }: { name: string; group?: string; tz?: string }
+  {
+    name,
+    group,
+    tz,
+    withAccess,
+  }: { name: string; group?: string; tz?: string; withAccess?: boolean }
 ): Promise<void> {
   requireRadio(run);
 
   const hardware_id = advertisedId(run, typedId);
   const request = { hardware_id, name, group, time_zone: tz };
   const id = await run.client.pairing.pair(request);
+  await settleGroupAccess(run, id, withAccess);
   await run.sync([id]);
   await run.print.one(lockFormat, findLock(run, id));
 }
@@ -49,10 +56,17 @@ function changing<Args extends unknown[]>(
   });
 }
 
-async function move({ client, state }: Run, lock: LockView, group: string): Promise<void> {
+async function move(
+  run: Run,
+  lock: LockView,
+  group: string,
+  { withAccess }: { withAccess?: boolean }
+): Promise<void> {
+  const { client, state } = run;
   const listed = state().groups.find(({ id }) => id === group);
   const groupId = isUngrouped(group) ? null : (listed?.id ?? (await client.groups.ensure(group)));
   await client.locks.move([lock.id], groupId);
+  if (await settleGroupAccess(run, lock.id, withAccess)) await run.sync([lock.id]);
 }
 
 export function addLockCommands(program: Command): void {
@@ -71,6 +85,7 @@ export function addLockCommands(program: Command): void {
     .requiredOption("--name <name>", "1 to 40 characters")
     .option("--group <group>", "made if it is new")
     .option("--tz <zone>", "the door's time zone, such as Europe/Berlin (default: this computer's)")
+    .option(...WITH_ACCESS)
     .action(signedIn(pair));
   addPairMatterCommand(locks);
   addReplaceCommand(locks);
@@ -81,7 +96,17 @@ export function addLockCommands(program: Command): void {
   locks
     .command("move <lock> <group>")
     .description(`move a lock to a group, which is made if it is new, or to "${UNGROUPED}"`)
+    .option(...WITH_ACCESS)
     .action(changing("server", move));
+  locks
+    .command("entrance <lock>")
+    .addArgument(new Argument("<mode>").choices(["on", "off"]))
+    .description('on: "people give" adds this lock to any other of its group')
+    .action(
+      changing("lock", (run, { id }, mode: string) =>
+        run.client.locks.setEntrance(id, mode === "on")
+      )
+    );
   locks
     .command("toggle <lock>")
     .addArgument(new Argument("<mode>").choices(["on", "off"]))

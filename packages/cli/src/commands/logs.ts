@@ -20,7 +20,8 @@ import {
   type LogFilter,
 } from "@smartlock/domain";
 import { Option, type Command } from "commander";
-import { findGroup, findLock, findPerson } from "../device/find";
+import { findGroup, findLock } from "../device/find";
+import { requirePerson } from "../device/findPeople";
 import { signedIn, type Run } from "../device/run";
 import type { Format } from "../output/printer";
 import { localZone, recordOf } from "../output/records";
@@ -93,7 +94,7 @@ function readFilter(run: Run, locks: Locks, options: LogOptions): LogFilter {
   return {
     lock_id: lock?.id,
     group_id: options.group === undefined ? undefined : findGroup(run, options.group).id,
-    person_id: options.person === undefined ? undefined : findPerson(run, options.person),
+    person_id: options.person === undefined ? undefined : requirePerson(run, options.person).id,
     method: options.method,
     result: options.result,
     from: options.from === undefined ? undefined : parseDoorTime(options.from, zone, "start"),

@@ -16,6 +16,7 @@ import { findLock } from "../device/find";
 import { signedIn, type Run } from "../device/run";
 import { lockFormat } from "../output/lockFormat";
 import { note } from "../output/terminal";
+import { settleGroupAccess, WITH_ACCESS } from "./groupAccess";
 
 const CONNECT_WAIT_MS = 5000;
 const POLL_MS = 100;
@@ -26,6 +27,7 @@ interface PairOptions {
   address?: string;
   group?: string;
   tz?: string;
+  withAccess?: boolean;
 }
 
 /** Gives a hub a few seconds, so that the next command of a script finds it ready. */
@@ -71,6 +73,7 @@ async function pairMatter(run: Run, code: string, options: PairOptions): Promise
   };
   const id = restored_id ?? (await pairing.pair(request));
   await syncUntil(run, () => findLock(run, id).online);
+  await settleGroupAccess(run, id, options.withAccess);
   await run.sync([]);
   const lock = findLock(run, id);
   if (!lock.hub?.certified) note(`${lock.name} is paired. ${NOT_CERTIFIED}`);
@@ -87,5 +90,6 @@ export function addPairMatterCommand(locks: Command): void {
     .option("--address <host:port>", "where the lock is, on a network without mDNS")
     .option("--group <group>", "made if it is new")
     .option("--tz <zone>", "the door's time zone (default: this computer's)")
+    .option(...WITH_ACCESS)
     .action(signedIn(pairMatter));
 }

@@ -67,23 +67,3 @@ export function findGrant({ client }: Run, id: string): GrantView {
 export function allGrants({ state }: Run): GrantView[] {
   return [...state().grants.values()].flat();
 }
-
-/** The id of the one person with this name or person id. */
-export function findPerson(run: Run, text: string): string {
-  const key = foldName(text);
-  const people = uniqBy(
-    allGrants(run).filter(
-      (grant) => grant.person_id === key || foldName(grant.holder_name) === key
-    ),
-    (grant) => grant.person_id
-  );
-  if (!people[0]) throw new Refusal("not_found", `Nobody called "${text}" has had access.`);
-  if (people.length === 1) return people[0].person_id;
-  const candidates = people.map(({ person_id, contact, lock_id }) => {
-    return `  ${person_id}  ${contact ?? run.state().locks.get(lock_id)?.name}`;
-  });
-  throw new Refusal(
-    "ambiguous",
-    [`${people.length} people are called "${text}". Use an id:`, ...candidates].join("\n")
-  );
-}

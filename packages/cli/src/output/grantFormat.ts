@@ -30,6 +30,7 @@ export function grantFormat({
         "id",
         "lock_id",
         "person_id",
+        "pass_id",
         "holder_name",
         "contact",
         "account_id",

@@ -18,6 +18,7 @@ function ownRecord(lock: LockView): object {
       "name",
       "group_id",
       "group",
+      "entrance",
       "battery_pct",
       "battery_updated_at",
       "battery",

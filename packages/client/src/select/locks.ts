@@ -119,8 +119,14 @@ export function createLockOutline(
   };
 }
 
-export function countTroubled({ locks }: Fleet): Pick<LockSection, "troubled" | "grave"> {
-  const troubled = [...locks.values()].filter(isTroubled);
+/** `differingIds` are the locks whose people differ from their group's. */
+export function countTroubled(
+  { locks }: Fleet,
+  differingIds: ReadonlySet<string>
+): Pick<LockSection, "troubled" | "grave"> {
+  const troubled = [...locks.values()].filter(
+    (lock) => isTroubled(lock) || differingIds.has(lock.id)
+  );
   return { troubled: troubled.length, grave: troubled.filter(isGrave).length };
 }
 

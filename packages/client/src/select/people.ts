@@ -1,5 +1,5 @@
-import { compareNames, isExpired } from "@smartlock/domain";
-import { countBy, groupBy, maxBy, uniqBy } from "es-toolkit";
+import { compareNames } from "@smartlock/domain";
+import { countBy, groupBy, maxBy } from "es-toolkit";
 import type { ClientState, GrantStatusKind, GrantView } from "../views/state";
 
 export interface Person {
@@ -41,11 +41,6 @@ export function selectPeople(grants: ClientState["grants"]): Person[] {
   return people;
 }
 
-export function selectPerson(grants: ClientState["grants"], id: string): Person | undefined {
-  const theirs = [...grants.values()].flatMap((some) => some.filter((g) => g.person_id === id));
-  return theirs.length > 0 ? toPerson(id, theirs) : undefined;
-}
-
 /** Most urgent first. */
 const STATUS_ORDER: GrantStatusKind[] = [
   "still_opens",
@@ -84,20 +79,6 @@ export function standingGrants(person: Person): GrantView[] {
   return person.grants.filter(({ revoked, past }) => !revoked && !past);
 }
 
-/**
- * The grants that "Extend" may move: those still running, or else those that ended last. A door
- * from an earlier stay must not open again because a later stay is extended.
- */
-export function extensibleGrants(person: Person, now: number): GrantView[] {
-  const running = person.grants.filter((grant) => !grant.revoked && !isExpired(grant, now));
-  if (running.length > 0) return running;
-  const ended = (grant: GrantView): number =>
-    grant.revoked ? grant.changed_at : (grant.valid_to ?? 0);
-  const last = person.grants.reduce((latest, grant) => Math.max(latest, ended(grant)), 0);
-  const lastToEnd = person.grants.filter((grant) => !grant.revoked && grant.valid_to === last);
-  return uniqBy(lastToEnd, (grant) => grant.lock_id);
-}
-
 export type PeopleOrder = "name" | "attention" | "doors" | "newest" | "ending";
 
 const currentGrants = (person: Person): GrantView[] => person.grants.filter(({ past }) => !past);
@@ -113,7 +94,7 @@ const ORDER_KEYS: Record<PeopleOrder, (person: Person) => number> = {
 };
 
 /** Ties keep the order that they came in. */
-export function sortPeople(people: Person[], order: PeopleOrder): Person[] {
+export function sortPeople<One extends Person>(people: One[], order: PeopleOrder): One[] {
   return people
     .map((person) => ({ person, key: ORDER_KEYS[order](person) }))
     .sort((a, b) => a.key - b.key)

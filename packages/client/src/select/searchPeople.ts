@@ -1,26 +1,29 @@
-import { foldName } from "@smartlock/domain";
+import { contactKey, foldName, isSameContact } from "@smartlock/domain";
 import { deburr } from "es-toolkit";
 import MiniSearch from "minisearch";
 import type { ClientState } from "../views/state";
-import type { Person } from "./people";
+import type { PersonView } from "./personViews";
 import { filterByWords } from "./searchWords";
 
 const fold = (text: string): string => deburr(foldName(text));
 const digitsOf = (text: string): string => text.replace(/\D/g, "");
 
 /**
- * Finds people by any part of their name, contact or account, or by the name or group of a lock that they
- * can open. Only when that finds nobody are typing errors in a name forgiven.
+ * Finds people by any part of their name, contact, account, note or tag labels, or by the name or
+ * group of a lock that they can open. Only when that finds nobody are typing errors forgiven.
  */
 export function searchPeople(
-  people: Person[],
+  people: PersonView[],
   locks: ClientState["locks"],
   query: string
-): Person[] {
+): PersonView[] {
   const wanted = fold(query);
   if (!wanted) return people;
   const words = wanted.split(" ");
-  const phone = /^[\d ()+./-]{4,}$/.test(wanted) ? digitsOf(wanted) : "";
+  // Without its leading zeros, "07700…" and "0044 7700…" are both parts of "+44 7700…".
+  const phone = /^[\d ()+./-]{4,}$/.test(wanted)
+    ? digitsOf(wanted).replace(/^0{1,2}(?=\d{4})/, "")
+    : "";
   const lockIds = new Set(
     filterByWords([...locks.values()], query, ({ name, group }) => [name, group ?? ""]).map(
       ({ id }) => id
@@ -30,7 +33,7 @@ export function searchPeople(
     const text = searchTextOf(person);
     return (
       words.every((word) => text.includes(word)) ||
-      (phone !== "" && digitsOf(person.contact ?? "").includes(phone)) ||
+      (phone !== "" && hasNumber(person.contact, wanted, phone)) ||
       person.grants.some((grant) => !grant.past && lockIds.has(grant.lock_id))
     );
   });
@@ -44,21 +47,29 @@ export function searchPeople(
   return people.filter(({ id }) => nearIds.has(id));
 }
 
-// Both are asked for at each keystroke.
-const searchTexts = new WeakMap<Person, string>();
-const nameIndexes = new WeakMap<Person[], MiniSearch<Person>>();
+function hasNumber(contact: string | null, typed: string, digits: string): boolean {
+  return (
+    contact !== null && (contactKey(contact).includes(digits) || isSameContact(contact, typed))
+  );
+}
 
-function searchTextOf(person: Person): string {
+// Both are asked for at each keystroke.
+const searchTexts = new WeakMap<PersonView, string>();
+const nameIndexes = new WeakMap<PersonView[], MiniSearch<PersonView>>();
+
+function searchTextOf(person: PersonView): string {
+  const { name, contact, invite_email, note, credentials } = person;
   const text =
-    searchTexts.get(person) ?? fold([person.name, person.contact, person.invite_email].join(" "));
+    searchTexts.get(person) ??
+    fold([name, contact, invite_email, note, ...credentials.map(({ label }) => label)].join(" "));
   searchTexts.set(person, text);
   return text;
 }
 
-function nameIndexOf(people: Person[]): MiniSearch<Person> {
+function nameIndexOf(people: PersonView[]): MiniSearch<PersonView> {
   let index = nameIndexes.get(people);
   if (!index) {
-    index = new MiniSearch<Person>({ fields: ["name"], processTerm: fold });
+    index = new MiniSearch<PersonView>({ fields: ["name"], processTerm: fold });
     index.addAll(people);
     nameIndexes.set(people, index);
   }

@@ -1,12 +1,14 @@
 import {
   CREDENTIAL_LIMITS,
   labelSchema,
-  type Credential,
+  listWithAnd,
   type CredentialKind,
 } from "@smartlock/domain";
+import { differenceBy } from "es-toolkit";
 import { Fragment, type ReactElement } from "react";
 import { Keyboard } from "react-native";
 import {
+  Banner,
   Button,
   IconButton,
   ListRow,
@@ -17,19 +19,15 @@ import {
 } from "@/components/ui";
 import { BluetoothOffer } from "@/components/unlock/BluetoothNotice";
 import { useClientState } from "@/hooks/useClient";
+import { countOf } from "@/utils/countOf";
 import { describeCredential } from "../wording";
 import { EnrolDialog } from "./EnrolDialog";
 import { problemWith } from "./grantValues";
-import { useEnrolment } from "./useEnrolment";
+import { sharedTags } from "./startingValues";
+import { freeLabel, useEnrolment } from "./useEnrolment";
 import type { GrantForm } from "./useGrantForm";
 
 const NOUNS = { nfc: "Tag", fingerprint: "Finger" };
-
-function freeLabel(noun: string, credentials: Credential[]): string {
-  let number = 1;
-  while (credentials.some(({ label }) => label === `${noun} ${number}`)) number++;
-  return `${noun} ${number}`;
-}
 
 interface Props {
   form: GrantForm;
@@ -45,10 +43,16 @@ export function CredentialFields({ form, lockId, kind }: Props): ReactElement {
   const listed = credentials.filter((credential) => credential.kind === kind);
   const full = credentials.length >= CREDENTIAL_LIMITS.live;
   const noun = NOUNS[kind];
+  const kept = kind === "nfc" && !form.grant ? sharedTags(form.person) : [];
+  const elsewhere = form.person?.lock_ids.filter((id) => id !== lockId).length ?? 0;
+  const removed = differenceBy(form.baseline.credentials, credentials, ({ id }) => id);
+  const removedTags = removed.flatMap((one) => (one.kind === "nfc" ? one.label : []));
 
   async function enrol(): Promise<void> {
     Keyboard.dismiss();
-    const credential = await enrolment.start(freeLabel(noun, credentials));
+    const label = freeLabel(noun, [...credentials, ...(form.person?.credentials ?? [])]);
+    const unsaved = differenceBy(credentials, form.baseline.credentials, ({ id }) => id);
+    const credential = await enrolment.start(label, { person_id: form.person?.id, unsaved });
     if (!credential) return;
     form.change({ credentials: [...credentials, credential] });
     toast(`${noun} read`);
@@ -62,6 +66,9 @@ export function CredentialFields({ form, lockId, kind }: Props): ReactElement {
 
   return (
     <>
+      {kept.map((label) => (
+        <ListRow key={label} label={label} detail="They have this tag already." />
+      ))}
       {listed.map((credential, index) => {
         const { id, label } = credential;
         const saved = form.baseline.credentials.some((one) => one.id === id);
@@ -84,7 +91,7 @@ export function CredentialFields({ form, lockId, kind }: Props): ReactElement {
             ) : (
               <TextField
                 label={`Label of ${noun.toLowerCase()} ${index + 1}`}
-                hint="It opens the door only after you save."
+                hint={`It opens ${kind === "nfc" ? "all their doors" : "this door"} once you save.`}
                 error={problemWith(labelSchema, label)}
                 value={label}
                 onChangeText={(text) => relabel(id, text)}
@@ -95,6 +102,12 @@ export function CredentialFields({ form, lockId, kind }: Props): ReactElement {
           </Fragment>
         );
       })}
+      {kind === "nfc" && removedTags.length > 0 && elsewhere > 0 && (
+        <Banner
+          tone="warning"
+          message={`Saving takes ${listWithAnd(removedTags)} off ${countOf(elsewhere, "other lock")} too. To stop tags at this door only, switch NFC off instead.`}
+        />
+      )}
       {listed.length === 0 && <ProblemLine message={form.errors[kind]} />}
       <BluetoothOffer purpose="to enrol at the lock" />
       <Button

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { Section } from "@/components/ui";
 import { MethodFields } from "./MethodFields";
 import { ContactField, PersonField } from "./PersonFields";
@@ -6,8 +6,14 @@ import { PinField } from "./PinField";
 import { ScheduleFields } from "./ScheduleFields";
 import type { GrantForm } from "./useGrantForm";
 
+interface Props {
+  form: GrantForm;
+  /** Other doors that get these times too. */
+  underTimes?: ReactNode;
+}
+
 /** Name, PIN and times fit a small phone together, so that nobody saves without seeing the times. */
-export function GrantFields({ form }: { form: GrantForm }): ReactElement {
+export function GrantFields({ form, underTimes }: Props): ReactElement {
   return (
     <>
       <PersonField form={form} />
@@ -18,6 +24,7 @@ export function GrantFields({ form }: { form: GrantForm }): ReactElement {
         errors={form.errors}
         timeZones={form.timeZones}
       />
+      {underTimes}
       <ContactField form={form} />
       <Section title="Methods">
         <MethodFields form={form} />

@@ -1,6 +1,7 @@
 import {
   credentialKindSchema,
   emailSchema,
+  listWithAnd,
   lockCan,
   methodSchema,
   type Method,
@@ -11,6 +12,7 @@ import { useClientState } from "@/hooks/useClient";
 import { METHODS } from "../methods";
 import { CredentialFields } from "./CredentialFields";
 import { FormTextField } from "./FormTextField";
+import { sharedTags } from "./startingValues";
 import type { GrantForm } from "./useGrantForm";
 
 const DETAILS: Record<Method, string> = {
@@ -26,7 +28,9 @@ function MethodSwitch({ form, method, children }: SwitchProps): ReactElement | n
   const { methods, contact, inviteEmail } = form.values;
   const on = methods.includes(method);
   const isOffered = useClientState(({ locks }) =>
-    form.lockIds.flatMap((id) => locks.get(id) ?? []).every((lock) => lockCan(lock, method))
+    (form.atLockId ? [form.atLockId] : form.lockIds)
+      .flatMap((id) => locks.get(id) ?? [])
+      .some((lock) => lockCan(lock, method))
   );
   if (!isOffered && !on) return null;
 
@@ -50,8 +54,8 @@ function MethodSwitch({ form, method, children }: SwitchProps): ReactElement | n
 }
 
 export function MethodFields({ form }: { form: GrantForm }): ReactElement {
-  const { lockIds, values } = form;
-  const lockId = lockIds.length === 1 ? lockIds[0] : undefined;
+  const { atLockId: lockId, values } = form;
+  const tags = sharedTags(form.person);
   return (
     <Card>
       <ProblemLine message={form.errors.methods} />
@@ -62,6 +66,11 @@ export function MethodFields({ form }: { form: GrantForm }): ReactElement {
             <CredentialFields form={form} lockId={lockId} kind={kind} />
           </MethodSwitch>
         ))}
+      {!lockId && tags.length > 0 && (
+        <MethodSwitch form={form} method="nfc">
+          <Text tone="secondary">{listWithAnd(tags)}</Text>
+        </MethodSwitch>
+      )}
       <MethodSwitch form={form} method="ble">
         <FormTextField
           form={form}
@@ -74,9 +83,9 @@ export function MethodFields({ form }: { form: GrantForm }): ReactElement {
           autoCapitalize="none"
         />
       </MethodSwitch>
-      {lockIds.length > 1 && (
+      {!lockId && (
         <Text variant="small" tone="muted">
-          NFC tags and fingerprints are enrolled at each lock. Add them there afterwards.
+          You can add a tag next. A fingerprint is enrolled at each lock.
         </Text>
       )}
     </Card>

@@ -1,8 +1,8 @@
-import type { Person } from "@smartlock/client";
-import { foldName } from "@smartlock/domain";
-import { partition } from "es-toolkit";
+import { doorName, type ClientState, type PersonView } from "@smartlock/client";
+import { firstFew, foldName, isSameContact } from "@smartlock/domain";
 import { useState, type ReactElement } from "react";
 import {
+  Banner,
   Button,
   Card,
   IconButton,
@@ -11,31 +11,60 @@ import {
   ProblemLine,
   Text,
 } from "@/components/ui";
+import { useClientState } from "@/hooks/useClient";
 import { countOf } from "@/utils/countOf";
 import { FormTextField } from "./FormTextField";
-import { currentGrants } from "./startingValues";
 import type { GrantForm } from "./useGrantForm";
 
 const SUGGESTIONS = 3;
+const NAMED_DOORS = 2;
 const SUGGEST_FROM_LETTERS = 2;
 
-function describe(person: Person): string {
-  const locks = currentGrants(person).length;
+function describe(person: PersonView, locks: ClientState["locks"]): string {
+  const doors = person.lock_ids.flatMap((id) => doorName(id, locks) ?? []);
   const stillOpens = person.grants.some(({ past }) => !past);
   const none = stillOpens ? "Revoked, but still opens a door" : "No access now";
-  const access = locks > 0 ? countOf(locks, "lock") : none;
+  const access = firstFew(doors, NAMED_DOORS) || none;
   return [person.contact ?? person.invite_email, access].filter(Boolean).join(" · ");
 }
 
 function nameHint({ grant, person, values, baseline }: GrantForm): string | undefined {
-  const others = currentGrants(person).filter(({ id }) => id !== grant?.id).length;
+  const others = person?.lock_ids.filter((id) => id !== grant?.lock_id).length ?? 0;
   const changed = values.name !== baseline.name || values.contact !== baseline.contact;
   if (!changed || others === 0) return undefined;
   return `The name and contact also change at this person's ${countOf(others, "other lock")}.`;
 }
 
+function Suggestions({
+  form,
+  matches,
+}: {
+  form: GrantForm;
+  matches: PersonView[];
+}): ReactElement | null {
+  const locks = useClientState((state) => state.locks);
+  if (matches.length === 0) return null;
+  return (
+    <Card>
+      <Text variant="small" tone="muted">
+        Someone you already know? Choose them, or carry on to add a new person.
+      </Text>
+      {matches.slice(0, SUGGESTIONS).map((match) => (
+        <ListRow
+          key={match.id}
+          icon="person-circle-outline"
+          label={match.name}
+          detail={describe(match, locks)}
+          onPress={() => form.choosePerson(match)}
+        />
+      ))}
+    </Card>
+  );
+}
+
 export function PersonField({ form }: { form: GrantForm }): ReactElement {
-  const { grant, lockIds, people, person, values } = form;
+  const { grant, person, values } = form;
+  const locks = useClientState((state) => state.locks);
   const [picking, setPicking] = useState(false);
 
   if (person && !grant) {
@@ -45,7 +74,7 @@ export function PersonField({ form }: { form: GrantForm }): ReactElement {
           <ListRow
             icon="person-circle"
             label={person.name}
-            detail={describe(person)}
+            detail={describe(person, locks)}
             trailing={
               <Button
                 label="Change"
@@ -57,21 +86,26 @@ export function PersonField({ form }: { form: GrantForm }): ReactElement {
             }
           />
         </Card>
+        {person.paused && (
+          <Banner
+            tone="warning"
+            message={`${person.name} is paused, so this opens nothing until you resume them.`}
+          />
+        )}
         <ProblemLine message={form.errors.holder_name} />
       </>
     );
   }
 
-  const onlyLock = lockIds.length === 1 ? lockIds[0] : null;
-  const [here, elsewhere] = partition(grant ? [] : people, (one) =>
-    currentGrants(one).some(({ lock_id }) => lock_id === onlyLock)
-  );
+  const people = grant ? [] : form.people;
   const typed = foldName(values.name);
   const matches =
     typed.length < SUGGEST_FROM_LETTERS
       ? []
-      : elsewhere.filter(({ name }) => ` ${foldName(name)}`.includes(` ${typed}`));
-  const namesake = here.find(({ name }) => foldName(name) === typed);
+      : people.filter(({ name }) => ` ${foldName(name)}`.includes(` ${typed}`));
+  const namesake = matches.find(
+    ({ name, lock_ids }) => foldName(name) === typed && lock_ids.includes(form.atLockId ?? "")
+  );
   const namesakeHint =
     namesake && `${namesake.name} already has access here. This adds another person of that name.`;
 
@@ -86,7 +120,7 @@ export function PersonField({ form }: { form: GrantForm }): ReactElement {
         autoCapitalize="words"
         hint={grant ? nameHint(form) : namesakeHint}
         trailing={
-          elsewhere.length > 0 && (
+          people.length > 0 && (
             <IconButton
               icon="people-outline"
               label="Choose an existing person"
@@ -96,26 +130,15 @@ export function PersonField({ form }: { form: GrantForm }): ReactElement {
           )
         }
       />
-      {matches.length > 0 && (
-        <Card>
-          <Text variant="small" tone="muted">
-            Someone you already know? Choose them, or carry on to add a new person.
-          </Text>
-          {matches.slice(0, SUGGESTIONS).map((match) => (
-            <ListRow
-              key={match.id}
-              icon="person-circle-outline"
-              label={match.name}
-              detail={describe(match)}
-              onPress={() => form.choosePerson(match)}
-            />
-          ))}
-        </Card>
-      )}
+      <Suggestions form={form} matches={matches} />
       {picking && (
         <OptionPicker
           title="Choose a person"
-          options={elsewhere.map((one) => ({ value: one, label: one.name, detail: describe(one) }))}
+          options={people.map((one) => ({
+            value: one,
+            label: one.name,
+            detail: describe(one, locks),
+          }))}
           onChange={form.choosePerson}
           onClose={() => setPicking(false)}
         />
@@ -126,16 +149,21 @@ export function PersonField({ form }: { form: GrantForm }): ReactElement {
 
 export function ContactField({ form }: { form: GrantForm }): ReactElement | null {
   if (form.person && !form.grant) return null;
+  const people = form.grant ? [] : form.people;
+  const matches = people.filter(({ contact }) => isSameContact(contact, form.values.contact));
   return (
-    <FormTextField
-      form={form}
-      field="contact"
-      label="Contact (optional)"
-      placeholder="Phone number or e-mail"
-      value={form.values.contact}
-      onChangeText={(contact) => form.change({ contact })}
-      keyboardType="email-address"
-      autoCapitalize="none"
-    />
+    <>
+      <FormTextField
+        form={form}
+        field="contact"
+        label="Contact (optional)"
+        placeholder="Phone number or e-mail"
+        value={form.values.contact}
+        onChangeText={(contact) => form.change({ contact })}
+        keyboardType="email-address"
+        autoCapitalize="none"
+      />
+      <Suggestions form={form} matches={matches} />
+    </>
   );
 }

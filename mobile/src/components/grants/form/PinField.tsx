@@ -2,10 +2,10 @@ import { PIN_LENGTH } from "@smartlock/domain";
 import { useState, type ReactElement } from "react";
 import { Button, IconButton, TextField } from "@/components/ui";
 import { useClient } from "@/hooks/useClient";
+import { countOf } from "@/utils/countOf";
 import { MaskedPin } from "../MaskedPin";
 import { FormTextField } from "./FormTextField";
 import { PinGeneratorDialog } from "./PinGeneratorDialog";
-import { familiarPin } from "./startingValues";
 import type { GrantForm } from "./useGrantForm";
 
 // The mask drops the rest silently. One digit too many gets through, so that a PIN that is too
@@ -22,10 +22,16 @@ export function PinField({ form }: { form: GrantForm }): ReactElement {
   const taken = kept && grant.sync_error === "duplicate";
 
   function hint(): string {
-    if (hadPin && !kept) return "The old PIN works until the lock has this one.";
-    if (!grant && person && familiarPin(client, person, lockIds) === values.pin) {
-      return `The PIN that ${person.name} already uses.`;
+    const elsewhere = person?.lock_ids.filter((id) => id !== grant?.lock_id).length ?? 0;
+    if (person && !hadPin && client.people.pinOf(person.id) === values.pin) {
+      return `The PIN that ${person.name} already has.`;
     }
+    if (elsewhere > 0 && !kept) {
+      return grant
+        ? `It also replaces their PIN at ${countOf(elsewhere, "other lock")}.`
+        : "For this access only. Nothing changes at their other doors.";
+    }
+    if (hadPin && !kept) return "The old PIN works until the lock has this one.";
     return `${PIN_LENGTH.min} to ${PIN_LENGTH.max} digits, then # at the door.`;
   }
 

@@ -8,9 +8,15 @@ import {
   type Credential,
   type Method,
 } from "@smartlock/domain";
-import { differenceBy, isEqual, pickBy } from "es-toolkit";
+import { differenceBy, isEqual, pickBy, xor } from "es-toolkit";
 import type { ZodType } from "zod";
-import { ALWAYS_VALUES, scheduleValuesOf, toDraft, type ScheduleValues } from "./scheduleValues";
+import {
+  ALWAYS_VALUES,
+  scheduleChanges,
+  scheduleValuesOf,
+  toDraft,
+  type ScheduleValues,
+} from "./scheduleValues";
 
 /** What the form holds. A method that is switched off keeps its input, but is not saved. */
 export interface GrantValues {
@@ -75,8 +81,11 @@ export function problemWith(schema: ZodType, text: string): string | undefined {
   return schema.safeParse(text).error?.issues[0]?.message;
 }
 
-/** All but the PIN and the schedule, which depend on the locks. */
-export function fieldErrors(values: GrantValues): GrantErrors {
+/**
+ * All but the PIN and the schedule, which depend on the locks. `enrolledKinds` may be on with nothing
+ * in the form: the person has a tag already, or their last one is being removed.
+ */
+export function fieldErrors(values: GrantValues, enrolledKinds: Method[]): GrantErrors {
   const { name, contact, methods, inviteEmail, credentials } = values;
   const errors: GrantErrors = { holder_name: problemWith(personNameSchema, name) };
   if (contact.trim()) errors.contact = problemWith(contactSchema, contact);
@@ -89,7 +98,7 @@ export function fieldErrors(values: GrantValues): GrantErrors {
   for (const kind of credentialKindSchema.options.filter((one) => methods.includes(one))) {
     const enrolled = credentials.filter((credential) => credential.kind === kind);
     errors[kind] =
-      enrolled.length === 0
+      enrolled.length === 0 && !enrolledKinds.includes(kind)
         ? NOTHING_ENROLLED[kind]
         : enrolled.map(({ label }) => problemWith(labelSchema, label)).find(Boolean);
   }
@@ -121,14 +130,19 @@ function differing<T extends object>(before: T, after: T): Partial<T> {
 
 /** Only what the user changed, so that another device's edit of the rest survives. */
 export function changesBetween(before: GrantValues, after: GrantValues): GrantChanges {
-  const { person_id: _was, schedule: oldSchedule, credentials: had, ...old } = draftOf(before);
-  const { person_id: _is, schedule: newSchedule, credentials: has, ...now } = draftOf(after);
-  const schedule = differing(oldSchedule, newSchedule);
-  const added = differenceBy(has, had, ({ id }) => id);
-  const removed = differenceBy(had, has, ({ id }) => id);
+  const { person_id: _was, schedule: _from, credentials: _had, ...old } = draftOf(before);
+  const { person_id: _is, schedule: _to, credentials: has, ...now } = draftOf(after);
+  const schedule = scheduleChanges(before.schedule, after.schedule);
+  // A PIN or account is switched by its value.
+  const switched = xor(before.methods, after.methods).filter(
+    (one) => one !== "pin" && one !== "ble"
+  );
+  const added = differenceBy(has, before.credentials, ({ id }) => id);
+  const removed = differenceBy(before.credentials, after.credentials, ({ id }) => id);
   return {
     ...differing(old, now),
     ...(Object.keys(schedule).length > 0 && { schedule }),
+    ...(switched.length > 0 && { methods: after.methods }),
     ...(added.length > 0 && { add_credentials: added }),
     ...(removed.length > 0 && { remove_credentials: removed.map(({ id }) => id) }),
   };

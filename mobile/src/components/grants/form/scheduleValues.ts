@@ -1,4 +1,5 @@
 import {
+  isExpired,
   Refusal,
   resolveSchedule,
   toDoorTime,
@@ -8,7 +9,7 @@ import {
   type WeeklyWindow,
 } from "@smartlock/domain";
 import { add, format, parseISO, type Duration } from "date-fns";
-import { groupBy, sortBy, uniqBy } from "es-toolkit";
+import { groupBy, isEqual, pickBy, sortBy, uniqBy } from "es-toolkit";
 
 /** Door time. With no date, that side of the schedule is open. */
 export interface Moment {
@@ -79,6 +80,13 @@ export function scheduleValuesOf(schedule: Schedule, timeZone: string): Schedule
   };
 }
 
+/** These times for new access. Dates that are over are emptied, and the form then asks for new ones. */
+export function renewedValues(schedule: Schedule, timeZone: string, now: number): ScheduleValues {
+  const values = scheduleValuesOf(schedule, timeZone);
+  if (!isExpired(schedule, now)) return values;
+  return { ...values, from: { ...values.from, date: "" }, to: { ...values.to, date: "" } };
+}
+
 export function usesDates({ type, dated }: ScheduleValues): boolean {
   return type === "range" || (type === "weekly" && dated);
 }
@@ -92,6 +100,15 @@ export function toDraft(values: ScheduleValues): ScheduleDraft {
     weekly: sortBy(windows, ["day", "start", "end"]),
     once: values.once,
   };
+}
+
+/** Only the parts that the user changed, so that another device's edit of the rest survives. */
+export function scheduleChanges(
+  before: ScheduleValues,
+  after: ScheduleValues
+): Partial<ScheduleDraft> {
+  const old = toDraft(before);
+  return pickBy(toDraft(after), (value, part) => !isEqual(value, old[part]));
 }
 
 /** An unfinished schedule must be caught here: as a draft it would read as "always". */

@@ -1,59 +1,85 @@
 import {
-  selectPerson,
-  standingGrants,
+  findPerson,
+  usualTimes,
   type Client,
   type GrantView,
-  type Person,
+  type PersonView,
 } from "@smartlock/client";
+import { methodsOf } from "../methods";
 import { BLANK_VALUES, valuesOf, type GrantValues } from "./grantValues";
+import { ALWAYS_VALUES, renewedValues } from "./scheduleValues";
 
-export function currentGrants(person: Person | undefined): GrantView[] {
-  return person ? standingGrants(person) : [];
+/** The person's own PIN, unless it is known to others or these locks cannot take it. */
+function keptPin(client: Client, person: PersonView, lockIds: string[]): string | null {
+  const pin = client.people.pinOf(person.id);
+  if (!pin || client.people.pinProblem(person.id, lockIds, pin)) return null;
+  const isExposed = person.grants.some(
+    ({ id, notices }) =>
+      notices.some(({ kind }) => kind === "inherited_pin" || kind === "lost_pin") &&
+      client.grants.pinOf(id) === pin
+  );
+  return isExposed ? null : pin;
 }
 
-/** The person's newest PIN, if these locks can take it: one code for all doors is easier to keep. */
-export function familiarPin(client: Client, person: Person, lockIds: string[]): string | null {
-  const current = currentGrants(person);
-  const newest = current
-    .filter(({ methods }) => methods.includes("pin"))
-    .filter(
-      ({ notices }) => !notices.some(({ kind }) => kind === "inherited_pin" || kind === "lost_pin")
-    )
-    .sort((a, b) => b.created_at - a.created_at)[0];
-  const pin = newest ? client.grants.pinOf(newest.id) : null;
-  const theirs = current.map(({ id }) => id);
-  // A short PIN from a quiet door would make a busy one easier to guess.
-  if (!pin || pin.length < client.grants.generatePin(lockIds).length) return null;
-  return !client.grants.pinProblem(lockIds, pin, theirs) ? pin : null;
+export function suggestedPin(
+  client: Client,
+  person: PersonView | undefined,
+  lockIds: string[]
+): string {
+  return (person && keptPin(client, person, lockIds)) ?? client.grants.generatePin(lockIds);
 }
 
-export function personValues(person: Person | undefined): Partial<GrantValues> {
+/** New access for someone known starts from what they have, so that no limit is dropped unseen. */
+export function newAccessValues(
+  client: Client,
+  person: PersonView | undefined,
+  lockIds: string[]
+): GrantValues {
+  const blank = { ...BLANK_VALUES, pin: suggestedPin(client, person, lockIds) };
+  if (!person) return blank;
+  const usual = usualTimes(person, lockIds, client.now());
+  const methods = methodsOf(person).filter((method) => method !== "fingerprint");
   return {
-    personId: person?.id ?? null,
-    name: person?.name ?? "",
-    contact: person?.contact ?? "",
-    inviteEmail: person?.invite_email ?? "",
+    ...blank,
+    personId: person.id,
+    name: person.name,
+    contact: person.contact ?? "",
+    inviteEmail: person.invite_email ?? "",
+    // A tag that only one lock has read cannot open another.
+    ...withMethods(methods.filter((method) => method !== "nfc" || sharedTags(person).length > 0)),
+    schedule: usual ? renewedValues(usual.pass, usual.pass.time_zone, client.now()) : ALWAYS_VALUES,
   };
+}
+
+function withMethods(methods: GrantValues["methods"]): Partial<GrantValues> {
+  return methods.length > 0 ? { methods } : {};
+}
+
+/** The labels of the tags that open any door the person is given. */
+export function sharedTags(person: PersonView | undefined): string[] {
+  const tags = person?.credentials.filter(({ everywhere, removed }) => everywhere && !removed);
+  return tags?.map(({ label }) => label) ?? [];
 }
 
 export interface FormSubject {
   lockIds: string[];
+  /** The lock whose editor this is, where tags and fingers are enrolled. */
+  atLockId?: string;
   /** The grant to edit. */
   grant?: GrantView;
   /** For a new grant: the person to begin with. */
   personId?: string;
+  /** For a new grant: the times to begin with, in place of that person's usual ones. */
+  schedule?: GrantValues["schedule"];
 }
 
 export function startingValues(client: Client, subject: FormSubject): GrantValues {
-  const { lockIds, grant, personId } = subject;
-  const { locks, grants } = client.store.getState();
-  const lock = grant && locks.get(grant.lock_id);
-  if (grant && lock) return valuesOf(grant, client.grants.pinOf(grant.id), lock.time_zone);
-  const person = personId ? selectPerson(grants, personId) : undefined;
-  const pin = person && familiarPin(client, person, lockIds);
-  return {
-    ...BLANK_VALUES,
-    ...personValues(person),
-    pin: pin ?? client.grants.generatePin(lockIds),
-  };
+  const { lockIds, grant, personId = grant?.person_id, schedule } = subject;
+  const state = client.store.getState();
+  const person = personId ? findPerson(state, personId) : undefined;
+  const lock = grant && state.locks.get(grant.lock_id);
+  if (!grant || !lock)
+    return { ...newAccessValues(client, person, lockIds), ...(schedule && { schedule }) };
+  const values = valuesOf(grant, client.grants.pinOf(grant.id), lock.time_zone);
+  return { ...values, inviteEmail: grant.invite_email ?? person?.invite_email ?? "" };
 }

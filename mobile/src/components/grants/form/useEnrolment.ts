@@ -1,3 +1,4 @@
+import type { Enrolling } from "@smartlock/client";
 import type { Credential, CredentialKind } from "@smartlock/domain";
 import { useEffect, useRef, useState } from "react";
 import { asRefusal } from "@/hooks/useAction";
@@ -6,10 +7,18 @@ import { useClient } from "@/hooks/useClient";
 export type EnrolmentStep =
   { name: "connecting" } | { name: "waiting"; since: number } | { name: "failed"; message: string };
 
+type Holder = Pick<Enrolling, "person_id" | "unsaved">;
+
+export function freeLabel(noun: string, taken: { label: string }[]): string {
+  let number = 1;
+  while (taken.some(({ label }) => label === `${noun} ${number}`)) number++;
+  return `${noun} ${number}`;
+}
+
 interface Enrolment {
   /** Null while no enrolment is under way. */
   step: EnrolmentStep | null;
-  start(label: string): Promise<Credential | null>;
+  start(label: string, holder: Holder): Promise<Credential | null>;
   cancel(): void;
 }
 
@@ -20,7 +29,7 @@ export function useEnrolment(lockId: string, kind: CredentialKind): Enrolment {
 
   useEffect(() => () => running.current?.abort(), []);
 
-  async function start(label: string): Promise<Credential | null> {
+  async function start(label: string, holder: Holder): Promise<Credential | null> {
     running.current?.abort();
     running.current = new AbortController();
     const { signal } = running.current;
@@ -28,7 +37,11 @@ export function useEnrolment(lockId: string, kind: CredentialKind): Enrolment {
     const onReady = (): void => show({ name: "waiting", since: Date.now() });
     show({ name: "connecting" });
     try {
-      const credential = await client.grants.enrol(lockId, kind, label, { signal, onReady });
+      const credential = await client.grants.enrol(lockId, kind, label, {
+        ...holder,
+        signal,
+        onReady,
+      });
       if (signal.aborted) return null;
       running.current = null;
       setStep(null);

@@ -1,11 +1,10 @@
-import { selectPeople, type GrantDraft, type GrantView, type Person } from "@smartlock/client";
+import { listPeople, type GrantView, type PersonView } from "@smartlock/client";
 import { isExpired, PIN_LENGTH, resolveSchedule, type Refusal } from "@smartlock/domain";
-import { isEqual, uniq } from "es-toolkit";
+import { isEqual, union, uniq } from "es-toolkit";
 import { useState } from "react";
 import { useClient, useClientState } from "@/hooks/useClient";
 import { deviceTimeZone } from "@/platform/device";
 import {
-  draftOf,
   FIELD_NAMES,
   fieldErrors,
   type GrantErrors,
@@ -14,10 +13,10 @@ import {
 } from "./grantValues";
 import { scheduleErrors, toDraft } from "./scheduleValues";
 import {
-  currentGrants,
-  familiarPin,
-  personValues,
+  newAccessValues,
+  sharedTags,
   startingValues,
+  suggestedPin,
   type FormSubject,
 } from "./startingValues";
 
@@ -25,10 +24,12 @@ const FIELDS = Object.keys(FIELD_NAMES) as GrantFieldName[];
 
 export interface GrantForm {
   lockIds: string[];
+  /** Where tags and fingers are enrolled. */
+  atLockId: string | undefined;
   timeZones: string[];
   grant: GrantView | undefined;
-  people: readonly Person[];
-  person: Person | undefined;
+  people: PersonView[];
+  person: PersonView | undefined;
   values: GrantValues;
   /** The values as they were opened, or last saved. */
   baseline: GrantValues;
@@ -40,19 +41,20 @@ export interface GrantForm {
   /** Where the cursor should go. It is a new object for each refused save. */
   attention: { field: GrantFieldName } | null;
   change(changes: Partial<GrantValues>): void;
-  choosePerson(person: Person | undefined): void;
+  choosePerson(person: PersonView | undefined): void;
   /** For when the locks have changed: the suggested PIN may be taken there, or too short. */
-  suggestPinAgain: () => void;
+  suggestPinAgain: (lockIds?: string[]) => void;
   leave(field: GrantFieldName): void;
-  submit(): GrantDraft | null;
+  /** Whether the values can be saved. If not, it shows why. */
+  submit(): boolean;
   refuse(refusal: Refusal): void;
   markSaved(): void;
 }
 
 export function useGrantForm(subject: FormSubject): GrantForm {
-  const { lockIds, grant } = subject;
+  const { lockIds, atLockId, grant } = subject;
   const client = useClient();
-  const grants = useClientState((state) => state.grants);
+  const people = useClientState(listPeople);
   const zones = useClientState(({ locks }) =>
     uniq(lockIds.flatMap((id) => locks.get(id)?.time_zone ?? []))
   );
@@ -62,16 +64,15 @@ export function useGrantForm(subject: FormSubject): GrantForm {
   const [attention, setAttention] = useState<GrantForm["attention"]>(null);
   const [refusal, setRefusal] = useState<Refusal | null>(null);
   const [pinChosen, setPinChosen] = useState(false);
+  const [timesChosen, setTimesChosen] = useState(subject.schedule !== undefined);
 
   const timeZones = zones.length > 0 ? zones : [deviceTimeZone()];
-  const people = selectPeople(grants);
-  const person = people.find(({ id }) => id === values.personId);
+  const person = people.find(({ id }) => id === (grant?.person_id ?? values.personId));
 
   function pinError(): string | undefined {
     const kept = grant?.methods.includes("pin") && values.pin === baseline.pin;
     if (kept || !values.methods.includes("pin")) return undefined;
-    const theirs = (grant ? [grant] : currentGrants(person)).map(({ id }) => id);
-    return client.grants.pinProblem(lockIds, values.pin, theirs) ?? undefined;
+    return client.people.pinProblem(person?.id, lockIds, values.pin) ?? undefined;
   }
 
   function timeErrors(): GrantErrors {
@@ -82,7 +83,13 @@ export function useGrantForm(subject: FormSubject): GrantForm {
     return over ? { to: "This end has already passed. Choose a later one." } : {};
   }
 
-  const found: GrantErrors = { ...fieldErrors(values), pin: pinError(), ...timeErrors() };
+  const enrolledKinds = baseline.credentials.map(({ kind }) => kind);
+  if (sharedTags(person).length > 0) enrolledKinds.push("nfc");
+  const found: GrantErrors = {
+    ...fieldErrors(values, enrolledKinds),
+    pin: pinError(),
+    ...timeErrors(),
+  };
   const faulty = FIELDS.filter((field) => found[field]);
   const isDue = (field: GrantFieldName): boolean =>
     attention !== null ||
@@ -105,6 +112,7 @@ export function useGrantForm(subject: FormSubject): GrantForm {
 
   return {
     lockIds,
+    atLockId,
     timeZones,
     grant,
     people,
@@ -117,20 +125,27 @@ export function useGrantForm(subject: FormSubject): GrantForm {
     attention,
     change(changes) {
       if (changes.pin !== undefined) setPinChosen(true);
+      if (changes.schedule) setTimesChosen(true);
       apply(changes);
     },
     choosePerson(chosen) {
-      apply(personValues(chosen));
+      const fresh = newAccessValues(client, chosen, lockIds);
       // One person's PIN must not stay behind for the next one.
-      const borrowed = person && familiarPin(client, person, lockIds) === values.pin;
-      if (pinChosen && !borrowed) return;
-      const pin = chosen && familiarPin(client, chosen, lockIds);
-      apply({ pin: pin ?? client.grants.generatePin(lockIds) });
+      const borrowed = person && client.people.pinOf(person.id) === values.pin;
+      apply({
+        ...fresh,
+        ...(pinChosen && !borrowed && { pin: values.pin }),
+        ...(timesChosen && { schedule: values.schedule }),
+        credentials: values.credentials,
+        methods: union(
+          fresh.methods,
+          values.credentials.map(({ kind }) => kind)
+        ),
+      });
     },
-    suggestPinAgain() {
+    suggestPinAgain(ids = lockIds) {
       if (pinChosen && values.pin) return;
-      const pin =
-        (person && familiarPin(client, person, lockIds)) ?? client.grants.generatePin(lockIds);
+      const pin = suggestedPin(client, person, ids);
       if (!grant && values.pin === baseline.pin) setBaseline({ ...baseline, pin });
       apply({ pin });
     },
@@ -138,7 +153,7 @@ export function useGrantForm(subject: FormSubject): GrantForm {
     submit() {
       setRefusal(null);
       setAttention(faulty[0] ? { field: faulty[0] } : null);
-      return faulty[0] ? null : draftOf(values);
+      return !faulty[0];
     },
     refuse: setRefusal,
     markSaved: () => setBaseline(values),

@@ -1,21 +1,27 @@
 import {
+  filterPeople,
+  listPeople,
   searchPeople,
-  selectPeople,
   sortPeople,
+  type PeopleFilter,
   type PeopleOrder,
-  type Person,
+  type PersonView,
 } from "@smartlock/client";
 import { partition } from "es-toolkit";
 import { router } from "expo-router";
 import { useDeferredValue, useMemo, useState, type ReactElement } from "react";
 import { CardList } from "@/components/lists/CardList";
 import { PastToggle } from "@/components/lists/PastToggle";
+import { SelectingButtons } from "@/components/lists/SelectingButtons";
+import { useSelection } from "@/components/lists/useSelection";
 import { OfflineBanner } from "@/components/shell/OfflineBanner";
 import { OnceLoaded } from "@/components/shell/OnceLoaded";
 import {
   Button,
+  Column,
   EmptyState,
   Fab,
+  IconButton,
   Loading,
   OptionPicker,
   Screen,
@@ -26,8 +32,11 @@ import { useAction } from "@/hooks/useAction";
 import { useClient } from "@/hooks/useClient";
 import { setPreferences, usePreferences } from "@/stores/preferences";
 import { useTheme } from "@/themes";
+import { PeopleActions } from "../actions/PeopleActions";
+import { usePacedFleet } from "../usePacedFleet";
+import { PeopleFilters } from "./PeopleFilters";
 import { PersonCard } from "./PersonCard";
-import { usePacedFleet } from "./usePacedFleet";
+import { VacantLocks } from "./VacantLocks";
 
 const ORDERS: Option<PeopleOrder>[] = [
   { value: "name", label: "Name" },
@@ -38,28 +47,36 @@ const ORDERS: Option<PeopleOrder>[] = [
 ];
 
 const giveAccess = (): void => router.push("/give-access");
+const openPerson = (id: string): void => router.push(`/person/${id}`);
 
 export function PeopleScreen(): ReactElement {
   const client = useClient();
-  const { size } = useTheme();
-  const { locks, grants, grantsLoaded } = usePacedFleet();
+  const { size, space } = useTheme();
+  const fleet = usePacedFleet();
+  const { locks, grantsLoaded } = fleet;
+  const selection = useSelection();
 
   const sorts = usePreferences((preferences) => preferences.sorts);
   const order = ORDERS.find(({ value }) => value === sorts.people)?.value ?? "name";
   const [query, setQuery] = useState("");
+  const [filter, setFilter] = useState<PeopleFilter>({});
   const [sorting, setSorting] = useState(false);
   const [showPast, setShowPast] = useState(false);
   const refresh = useAction(() => client.sync([]));
 
   // eslint-disable-next-line no-restricted-syntax -- it is the list's subject
   const wanted = useDeferredValue(query).trim();
-  const people = useMemo(() => sortPeople(selectPeople(grants), order), [grants, order]);
-  const [current, past] = partition(searchPeople(people, locks, wanted), (person) =>
-    person.grants.some((grant) => !grant.past)
-  );
-  const pastOpen = showPast || wanted !== "";
-  const rows: (Person | "past")[] =
+  const everyone = listPeople(fleet);
+  const people = useMemo(() => sortPeople(everyone, order), [everyone, order]);
+  const found = filterPeople(searchPeople(people, locks, wanted), filter);
+  const narrowed = wanted !== "" || Object.values(filter).some(Boolean);
+  const [current, past] = partition(found, (person) => person.grants.some((grant) => !grant.past));
+  const pastOpen = showPast || narrowed;
+  const rows: (PersonView | "past")[] =
     past.length === 0 ? current : [...current, "past", ...(pastOpen ? past : [])];
+  const listedIds = rows.flatMap((row) => (row === "past" ? [] : row.id));
+  const selected = people.filter(({ id }) => selection.has(id));
+  const pick = (id: string): void => selection.toggle([id]);
 
   function content(): ReactElement {
     if (!grantsLoaded) return <Loading label="Loading people…" />;
@@ -98,18 +115,29 @@ export function PeopleScreen(): ReactElement {
               onToggle={setShowPast}
             />
           ) : (
-            <PersonCard person={row} />
+            <PersonCard
+              person={row}
+              selected={selection.active ? selection.has(row.id) : undefined}
+              onPress={selection.active ? pick : openPerson}
+              onLongPress={pick}
+            />
           )
         }
         gapAfter={(row) => (row === "past" ? "xs" : "md")}
         refreshing={refresh.busy}
         onRefresh={() => void refresh.run()}
         contentContainerStyle={{ paddingBottom: size.fabClearance }}
+        ListHeaderComponent={
+          <Column gap="xs" style={{ paddingBottom: space.md }}>
+            <PeopleFilters filter={filter} onChange={setFilter} />
+            {!narrowed && <VacantLocks />}
+          </Column>
+        }
         ListEmptyComponent={
           <EmptyState
             icon="search"
             title="Nobody matches"
-            message="Search by name, contact or lock."
+            message={wanted ? "Search by name, contact, note, tag or lock." : "Try another filter."}
           />
         }
       />
@@ -118,16 +146,30 @@ export function PeopleScreen(): ReactElement {
 
   return (
     <Screen
-      title="People"
+      title={selection.active ? `${selected.length} selected` : "People"}
       actions={
-        locks.size > 0 && (
-          <Button
-            label="Import"
-            icon="document-text-outline"
-            variant="outline"
-            compact
-            onPress={() => router.push("/import")}
-          />
+        selection.active ? (
+          <SelectingButtons selection={selection} listedIds={listedIds} />
+        ) : (
+          locks.size > 0 && (
+            <>
+              {people.length > 1 && (
+                <IconButton
+                  icon="checkmark-circle-outline"
+                  label="Select people"
+                  outlined
+                  onPress={() => selection.toggle([])}
+                />
+              )}
+              <Button
+                label="Import"
+                icon="document-text-outline"
+                variant="outline"
+                compact
+                onPress={() => router.push("/import")}
+              />
+            </>
+          )
         )
       }
       toolbar={
@@ -140,7 +182,10 @@ export function PeopleScreen(): ReactElement {
           />
         )
       }
-      floating={locks.size > 0 && <Fab label="Give access" onPress={giveAccess} />}
+      footer={selection.active && <PeopleActions people={selected} onDone={selection.end} />}
+      floating={
+        locks.size > 0 && !selection.active && <Fab label="Give access" onPress={giveAccess} />
+      }
     >
       <OfflineBanner />
       {content()}

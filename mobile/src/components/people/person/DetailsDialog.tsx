@@ -1,4 +1,4 @@
-import type { Person } from "@smartlock/client";
+import type { PersonView } from "@smartlock/client";
 import { useState, type ReactElement } from "react";
 import { FormDialog } from "@/components/forms/FormDialog";
 import { problemOf } from "@/components/forms/FormProblem";
@@ -6,29 +6,35 @@ import { TextField } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
 import { useClient } from "@/hooks/useClient";
 
-export function RenameDialog({
+export function DetailsDialog({
   person,
   onClose,
 }: {
-  person: Person;
+  person: PersonView;
   onClose: () => void;
 }): ReactElement {
-  const { grants } = useClient();
+  const { people } = useClient();
+  const [opened] = useState(person);
   const [name, setName] = useState(person.name);
   const [contact, setContact] = useState(person.contact ?? "");
+  const [note, setNote] = useState(person.note);
   const save = useAction(
     async () => {
-      const grantIds = person.grants.filter(({ revoked }) => !revoked).map(({ id }) => id);
-      await grants.edit(grantIds, { holder_name: name, contact: contact.trim() || null });
+      // Only what was changed, so that another device's edit of the rest survives.
+      await people.edit(person.id, {
+        ...(name !== opened.name && { name }),
+        ...(contact !== (opened.contact ?? "") && { contact: contact.trim() || null }),
+        ...(note !== opened.note && { note }),
+      });
       onClose();
     },
     { inline: true }
   );
   return (
     <FormDialog
-      title="Name and contact"
+      title="Name, contact and note"
       submit={save}
-      fields={["holder_name", "contact"]}
+      fields={["holder_name", "contact", "note"]}
       onClose={onClose}
     >
       <TextField
@@ -51,6 +57,14 @@ export function RenameDialog({
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
+      />
+      <TextField
+        label="Note (optional)"
+        hint="Only you see it."
+        value={note}
+        onChangeText={setNote}
+        error={problemOf(save.error, "note")}
+        multiline
       />
     </FormDialog>
   );

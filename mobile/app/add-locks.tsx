@@ -1,0 +1,1 @@
+export { AddLocksScreen as default } from "@/components/people/give/AddLocksScreen";

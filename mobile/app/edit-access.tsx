@@ -1,0 +1,1 @@
+export { EditAccessScreen as default } from "@/components/people/give/EditAccessScreen";

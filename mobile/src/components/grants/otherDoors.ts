@@ -1,0 +1,34 @@
+import { doorName, findPerson, type GrantView, type PeopleState } from "@smartlock/client";
+import { compareNames, listWithAnd } from "@smartlock/domain";
+import { uniq } from "es-toolkit";
+import { countOf } from "@/utils/countOf";
+
+const MOST_NAMED = 3;
+
+/** The doors that the person has at the same times as this one. */
+export function otherDoorsOf(state: PeopleState, grant: GrantView): GrantView[] {
+  const pass = findPerson(state, grant.person_id)?.passes.find(({ grants }) =>
+    grants.some(({ id }) => id === grant.id)
+  );
+  return pass?.grants.filter(({ lock_id, revoked }) => lock_id !== grant.lock_id && !revoked) ?? [];
+}
+
+/** The entrances that the person has only to reach this door. */
+export function entrancesOnlyFor(state: PeopleState, grant: GrantView): GrantView[] {
+  const lock = state.locks.get(grant.lock_id);
+  if (!lock?.group_id || lock.entrance) return [];
+  const inGroup = otherDoorsOf(state, grant).filter(
+    ({ lock_id }) => state.locks.get(lock_id)?.group_id === lock.group_id
+  );
+  return inGroup.every(({ lock_id }) => state.locks.get(lock_id)?.entrance) ? inGroup : [];
+}
+
+/** "Gate and Shed", or "12 other locks". */
+export function nameOtherDoors({ locks }: PeopleState, lockIds: string[]): string {
+  const names = uniq(lockIds).flatMap((id) => doorName(id, locks) ?? []);
+  return names.length > MOST_NAMED
+    ? countOf(names.length, "other lock")
+    : listWithAnd(names.sort(compareNames));
+}
+
+export const lockIdsOf = (grants: GrantView[]): string[] => grants.map(({ lock_id }) => lock_id);

@@ -1,0 +1,39 @@
+import { router } from "expo-router";
+import { useEffect, type ReactElement } from "react";
+import { MaskedPin } from "@/components/grants/MaskedPin";
+import { useShareGrants } from "@/components/grants/useShareGrants";
+import { Button, Card, Dialog } from "@/components/ui";
+import { DoorResults } from "../DoorResults";
+import { useOutcome } from "./outcome";
+
+const close = (): void => useOutcome.setState({ outcome: null });
+
+export function OutcomeDialog(): ReactElement | null {
+  const { outcome } = useOutcome();
+  const share = useShareGrants();
+  useEffect(() => close, []);
+  if (!outcome) return null;
+  const { title, grantIds, withHolders, pin } = outcome;
+  return (
+    <Dialog title={title} scroll={false} onClose={close}>
+      <DoorResults
+        grantIds={grantIds}
+        withHolders={withHolders}
+        header={
+          pin && (
+            <Card>
+              <MaskedPin pin={pin} justChosen />
+              {grantIds.length > 0 && (
+                <Button label="Share" icon="share-outline" onPress={() => share.run(grantIds)} />
+              )}
+            </Card>
+          )
+        }
+        onOpen={(grant) => {
+          close();
+          router.navigate(`/lock/${grant.lock_id}`);
+        }}
+      />
+    </Dialog>
+  );
+}

@@ -1,0 +1,74 @@
+import { findLookalikes, listPeople, type PersonView } from "@smartlock/client";
+import { xor } from "es-toolkit";
+import { useState, type ReactElement } from "react";
+import { FormProblem } from "@/components/forms/FormProblem";
+import { Banner, Button, Checkbox, Dialog } from "@/components/ui";
+import { useAction } from "@/hooks/useAction";
+import { useClient, useClientState } from "@/hooks/useClient";
+import { nameLocks } from "../peopleWords";
+import { namePeople } from "../shortNames";
+import { changePeople } from "./outcome";
+
+interface Props {
+  people: PersonView[];
+  onSaved?: () => void;
+  onClose: () => void;
+}
+
+export function RevokeDialog({ people, onSaved, onClose }: Props): ReactElement {
+  const client = useClient();
+  const locks = useClientState((state) => state.locks);
+  const [lookalikes] = useState(() => findLookalikes(listPeople(client.store.getState()), people));
+  const [alsoIds, setAlsoIds] = useState<string[]>([]);
+
+  const revoke = useAction(
+    async () => {
+      const ids = [...people.map(({ id }) => id), ...alsoIds];
+      await changePeople(client, ids, { title: "Revoke everywhere" }, () =>
+        client.people.revoke(ids)
+      );
+      onClose();
+      onSaved?.();
+    },
+    { inline: true }
+  );
+
+  const doors = nameLocks(
+    people.flatMap(({ lock_ids }) => lock_ids),
+    locks
+  );
+  const loss = doors ? `They lose ${doors}.` : "Their access can no longer be extended.";
+  return (
+    <Dialog
+      title={`Revoke ${namePeople(people)}?`}
+      message={`${loss} This cannot be undone.`}
+      onClose={onClose}
+      actions={
+        <>
+          <Button label="Cancel" variant="outline" grow onPress={onClose} />
+          <Button label="Revoke" variant="danger" grow busy={revoke.busy} onPress={revoke.run} />
+        </>
+      }
+    >
+      {lookalikes.length > 0 && (
+        <Banner
+          tone="warning"
+          title="Entered twice?"
+          message="Someone else has the same name or contact. They keep their access unless you tick them."
+        />
+      )}
+      {lookalikes.map(({ person: { id, name, contact, lock_ids }, shares }) => (
+        <Checkbox
+          key={id}
+          label={`Also revoke ${name}`}
+          detail={[`Same ${shares}`, contact, nameLocks(lock_ids, locks)]
+            .filter(Boolean)
+            .join(" · ")}
+          checked={alsoIds.includes(id)}
+          onChange={() => setAlsoIds(xor(alsoIds, [id]))}
+        />
+      ))}
+      <FormProblem error={revoke.error} />
+    </Dialog>
+  );
+}

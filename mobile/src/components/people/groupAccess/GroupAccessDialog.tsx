@@ -1,0 +1,86 @@
+import { groupDifferences, type GroupDifference } from "@smartlock/client";
+import { compareNames } from "@smartlock/domain";
+import { groupBy, xor } from "es-toolkit";
+import { useEffect, useState, type ReactElement } from "react";
+import { FlatList } from "react-native";
+import { endGroupReview, useGroupReview } from "@/components/groups/groupReview";
+import { Button, Checkbox, Dialog } from "@/components/ui";
+import { useClient } from "@/hooks/useClient";
+import { nameLocks } from "../peopleWords";
+import { describeDifferences, settleLabel } from "./groupAccessWords";
+import { useSettleAccess } from "./useSettleAccess";
+
+const keyOf = ({ person_id, change }: GroupDifference): string => `${change} ${person_id}`;
+
+function Review({ lockIds }: { lockIds: ReadonlySet<string> }): ReactElement {
+  const client = useClient();
+  const settle = useSettleAccess();
+  // What is confirmed must be what was shown, so the list does not follow later changes.
+  const [fleet] = useState(client.store.getState);
+  const [unticked, setUnticked] = useState<string[]>([]);
+  const differences = groupDifferences(fleet)
+    .filter(({ lock_id }) => lockIds.has(lock_id))
+    .sort((a, b) => compareNames(a.change, b.change) || compareNames(a.name, b.name));
+  const rows = Object.entries(groupBy(differences, keyOf));
+  const isTicked = (difference: GroupDifference): boolean => !unticked.includes(keyOf(difference));
+
+  async function confirm(): Promise<void> {
+    if (await settle.run(differences, isTicked)) endGroupReview();
+  }
+
+  return (
+    <Dialog
+      title="Update who has access?"
+      message={describeDifferences(differences, fleet.locks)}
+      scroll={false}
+      onClose={endGroupReview}
+      actions={
+        <>
+          <Button label="Not now" variant="outline" grow onPress={endGroupReview} />
+          <Button
+            label={settleLabel(differences.filter(isTicked))}
+            grow
+            busy={settle.busy}
+            onPress={() => void confirm()}
+          />
+        </>
+      }
+    >
+      {rows.length > 1 && (
+        <Checkbox
+          label="Everyone"
+          checked={unticked.length === 0}
+          onChange={(on) => setUnticked(on ? [] : rows.map(([key]) => key))}
+        />
+      )}
+      <FlatList
+        data={rows}
+        extraData={unticked}
+        keyExtractor={([key]) => key}
+        initialNumToRender={15}
+        renderItem={({ item: [key, theirs] }) => {
+          const { name, change } = theirs[0]!;
+          const doors = nameLocks(
+            theirs.map(({ lock_id }) => lock_id),
+            fleet.locks
+          );
+          return (
+            <Checkbox
+              label={name}
+              detail={`${change === "gains" ? "Gains" : "Loses"} ${doors}`}
+              checked={!unticked.includes(key)}
+              onChange={() => setUnticked(xor(unticked, [key]))}
+            />
+          );
+        }}
+      />
+    </Dialog>
+  );
+}
+
+/** Shows who gains and loses the locks that `reviewGroupAccess` names. */
+export function GroupAccessDialog(): ReactElement | null {
+  const { lockIds } = useGroupReview();
+  useEffect(() => endGroupReview, []);
+  return lockIds && <Review lockIds={lockIds} />;
+}

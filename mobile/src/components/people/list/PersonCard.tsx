@@ -1,0 +1,65 @@
+import type { PersonView } from "@smartlock/client";
+import type { ReactElement } from "react";
+import { Badge, Card, Column, Icon, IconBadge, Row, Text } from "@/components/ui";
+import { useClientState } from "@/hooks/useClient";
+import { useTheme } from "@/themes";
+import { statusBadges } from "../peopleWords";
+import { namePlaces } from "../shortNames";
+
+interface Props {
+  person: PersonView;
+  /** Undefined unless people are being selected. */
+  selected?: boolean;
+  onPress: (personId: string) => void;
+  onLongPress: (personId: string) => void;
+}
+
+export function PersonCard({ person, selected, onPress, onLongPress }: Props): ReactElement {
+  const { size } = useTheme();
+  const current = person.grants.filter(({ past }) => !past);
+  const shown = current.length > 0 ? current : person.grants;
+  const lockIds = shown.map(({ lock_id }) => lock_id);
+  const doors = useClientState(({ locks }) => namePlaces(lockIds, locks, 2));
+  const contact = person.contact ?? person.invite_email;
+  return (
+    <Card
+      selected={selected}
+      onPress={() => onPress(person.id)}
+      onLongPress={() => onLongPress(person.id)}
+    >
+      <Row gap="md">
+        {selected === undefined ? (
+          <IconBadge icon="person" tone={current.length > 0 ? "accent" : "neutral"} />
+        ) : (
+          <Row justify="center" style={{ width: size.iconBadge }}>
+            <Icon
+              name={selected ? "checkmark-circle" : "ellipse-outline"}
+              tone={selected ? "accent" : "muted"}
+              size={32}
+            />
+          </Row>
+        )}
+        <Column grow gap="xs">
+          <Column gap="none">
+            <Text variant="subheading">{person.name}</Text>
+            {contact && (
+              <Text variant="small" tone="muted">
+                {contact}
+              </Text>
+            )}
+            <Text variant="small" tone="secondary">
+              {doors || "No locks"}
+            </Text>
+          </Column>
+          <Row wrap gap="xs">
+            {statusBadges(shown).map((badge) => (
+              <Badge key={badge.label} {...badge} />
+            ))}
+            {person.code_not_sent && <Badge label="Code not sent" />}
+          </Row>
+        </Column>
+        <Icon name="chevron-forward" tone="muted" size={18} />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,110 @@
+import {
+  awaitsLock,
+  doorName,
+  type Client,
+  type ClientState,
+  type GrantView,
+  type PassView,
+  type PersonView,
+} from "@smartlock/client";
+import { compareNames, describeSchedule, firstFew } from "@smartlock/domain";
+import { groupBy, uniq } from "es-toolkit";
+import type { Format } from "./printer";
+import { localZone, recordOf, scheduleRecord } from "./records";
+
+const NAMED_LOCKS = 3;
+
+interface Source {
+  client: Client;
+  state(): ClientState;
+}
+
+function nameLocks({ state }: Source, lockIds: string[]): string {
+  const names = uniq(lockIds).flatMap((id) => doorName(id, state().locks) ?? []);
+  return firstFew(names.sort(compareNames), NAMED_LOCKS);
+}
+
+/** "Active", or "Active: Gate, Hall. Pending sync: Lab" when the doors differ. */
+function describeDoors(source: Source, grants: GrantView[]): string {
+  const current = grants.filter(({ past }) => !past);
+  const byStatus = Object.entries(
+    groupBy(current.length > 0 ? current : grants, ({ status }) => status.label)
+  );
+  return byStatus
+    .map(([label, same]) =>
+      byStatus.length === 1
+        ? label
+        : `${label}: ${nameLocks(
+            source,
+            same.map(({ lock_id }) => lock_id)
+          )}`
+    )
+    .join(". ");
+}
+
+function deliveryRecord(grants: GrantView[]): object {
+  return {
+    synced: !grants.some(awaitsLock),
+    still_opens: grants.some(({ still_opens }) => still_opens),
+    waiting_lock_ids: uniq(grants.filter(awaitsLock).map(({ lock_id }) => lock_id)),
+  };
+}
+
+const tagsOf = ({ credentials }: PersonView): PersonView["credentials"] =>
+  credentials.filter(({ kind, removed }) => kind === "nfc" && !removed);
+
+export function personFormat(source: Source): Format<PersonView> {
+  const { people } = source.client;
+  return {
+    record: (person) => ({
+      ...recordOf(person, [
+        "id",
+        "name",
+        "contact",
+        "note",
+        "invite_email",
+        "paused",
+        "state",
+        "lock_ids",
+      ]),
+      pin: people.pinOf(person.id),
+      tags: tagsOf(person).map((tag) => recordOf(tag, ["id", "label", "enrolled_at", "lock_ids"])),
+      ...deliveryRecord(person.grants),
+    }),
+    row: (person) => ({
+      ID: person.id,
+      Name: person.name,
+      Contact: person.contact,
+      PIN: people.pinOf(person.id),
+      Tags: tagsOf(person)
+        .map(({ label }) => label)
+        .join(", "),
+      Locks: nameLocks(source, person.lock_ids),
+      Status: describeDoors(source, person.grants),
+      Note: person.note,
+    }),
+  };
+}
+
+export function passFormat(source: Source): Format<PassView> {
+  const viewerZone = localZone();
+  function pinOf({ grants }: PassView): string | null {
+    const grant = grants.find(({ methods, revoked }) => !revoked && methods.includes("pin"));
+    return grant ? source.client.grants.pinOf(grant.id) : null;
+  }
+  return {
+    record: (pass) => ({
+      ...recordOf(pass, ["id", "person_id", "lock_ids", "group_ids", "methods", "revoked"]),
+      ...scheduleRecord(pass),
+      pin: pinOf(pass),
+      ...deliveryRecord(pass.grants),
+    }),
+    row: (pass) => ({
+      ID: pass.id,
+      Locks: nameLocks(source, pass.lock_ids),
+      PIN: pinOf(pass),
+      Valid: describeSchedule(pass, pass.time_zone, viewerZone),
+      Status: describeDoors(source, pass.grants),
+    }),
+  };
+}
