@@ -43,6 +43,28 @@ describe("a lockdown", () => {
     expect(problemsOf(owner, lock)).toEqual([]);
   });
 
+  it("exempts a person with all their passes, later ones too, and not their namesake", async () => {
+    const { owner, lock, door } = await scene();
+    const gate = await owner.pair("Gate");
+    const give = async (person, { id }, to = null) => {
+      const passes = [{ lock_ids: [id], schedule: { from: null, to, weekly: [] } }];
+      return (await owner.act(({ people }) => people.give([{ person, passes }])))[0];
+    };
+    const guard = await give({ name: "Sam", pin: "591837" }, lock, "2027-04-01");
+    const { person_id } = guard;
+    await give({ name: "Sam", pin: "482915" }, lock);
+    await owner.act(({ lockdown }) => lockdown.start([lock.id, gate.id], [person_id]));
+
+    await give({ id: person_id }, lock);
+    await give({ id: person_id }, gate);
+    await give({ name: "Newcomer", pin: "602719" }, gate);
+    await owner.act(({ passes }) => passes.revoke({ person_id, ids: guard.pass_ids }));
+    expect([door.keypad("591837"), gate.door.keypad("591837")]).toEqual([true, true]);
+    expect([door.keypad("482915"), gate.door.keypad("602719")]).toEqual([false, false]);
+    await owner.act(({ people }) => people.pause([person_id]));
+    expect(door.keypad("591837")).toBe(false);
+  });
+
   it("locks a door that is held open, and nobody holds it open meanwhile", async () => {
     const { world, owner, lock, door } = await scene();
     const guard = await owner.give(lock, "Guard", { pin: "591837" });

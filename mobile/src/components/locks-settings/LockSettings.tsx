@@ -48,6 +48,17 @@ export function LockSettings({ lockId, about }: Props): ReactElement | null {
               </>
             )}
             <ChangeKeyRow lock={lock} />
+            {!lock.hub && (
+              <>
+                <Divider />
+                <ListRow
+                  icon="construct-outline"
+                  label="Replace lock"
+                  detail="A new lock takes over this door, its people and its log"
+                  onPress={() => router.push(`/lock/${lockId}/replace`)}
+                />
+              </>
+            )}
           </Card>
         </>
       )}
