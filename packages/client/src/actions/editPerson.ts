@@ -17,6 +17,7 @@ import {
 } from "@smartlock/domain";
 import { findKey, omit } from "es-toolkit";
 import { sealPersonPin } from "../keys/personSecrets";
+import { refuseUntilKeyIsChanged } from "../rules/lostKeys";
 import { withChangeTime } from "../rules/stamping";
 import type { StorageContext } from "../storage/context";
 import type { PeopleEdit } from "./peopleEdit";
@@ -77,7 +78,9 @@ export function setPin(edit: PersonEdit, pin: string | null): void {
     );
   if (differsAtADoor || sharedValue(edit.person, "pin")?.sealed !== value?.sealed)
     edit.set(edit.person, "pin", value);
-  if (pin) switchOnIfNowhere(edit, "pin");
+  if (!pin) return;
+  for (const { grant } of edit.doors()) refuseUntilKeyIsChanged(keyring, ownedLock(grant.lock_id));
+  switchOnIfNowhere(edit, "pin");
 }
 
 function setAccount(edit: PersonEdit, email: string | null): void {

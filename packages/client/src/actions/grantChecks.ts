@@ -9,6 +9,7 @@ import {
 } from "@smartlock/domain";
 import { memoize } from "es-toolkit";
 import type { KeyContext } from "../keys/context";
+import { refuseUntilKeyIsChanged } from "../rules/lostKeys";
 import type { PinIndex } from "./pins";
 
 /** What each lock must be able to take, checked for every grant that one transaction changes. */
@@ -26,6 +27,7 @@ export class GrantChecks {
   check(before: GrantRecord | undefined, grant: GrantRecord): void {
     if (grant.revoked) return;
     const lock = this.context.ownedLock(grant.lock_id);
+    if (!before) refuseUntilKeyIsChanged(this.context.keyring, lock);
     const gainsPin = grant.code_enc !== before?.code_enc || (before.pin_off && !grant.pin_off);
     if (gainsPin) this.pins.claim(lock, grant);
     if (this.currentAppUser(grant) !== this.currentAppUser(before)) this.claimAppUser(lock, grant);

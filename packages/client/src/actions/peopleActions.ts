@@ -6,7 +6,7 @@ import { transacting, type ActionContext } from "./context";
 import { addDoorsToMainPass, editPass, extendPerson, revokePass } from "./editPass";
 import { editPerson, pausePerson, resumePerson, revokePerson } from "./editPerson";
 import { giveAccess } from "./givePass";
-import { editingPeople, editPeople, type PeopleEdit } from "./peopleEdit";
+import { editingPeople, editPeople, namingPerson, type PeopleEdit } from "./peopleEdit";
 import type { PassActions, PeopleActions } from "./peopleTypes";
 import type { PersonEdit } from "./personEdit";
 import { PinIndex } from "./pins";
@@ -37,7 +37,10 @@ export function createPeopleActions(current: () => ActionContext): PeopleActions
   ): Promise<string[]> =>
     change((context, tx) =>
       editPeople(context, tx, (people) =>
-        mapInSlices(context.ports.clock, personIds, (id) => work(people.of(id), people))
+        mapInSlices(context.ports.clock, personIds, (id) => {
+          const edit = people.of(id);
+          namingPerson(edit, personIds.length, () => work(edit, people));
+        })
       )
     );
   return {

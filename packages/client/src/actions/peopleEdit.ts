@@ -11,6 +11,17 @@ import { GrantChecks } from "./grantChecks";
 import { PersonEdit } from "./personEdit";
 import { PinIndex } from "./pins";
 
+/** In a change to several people, a refusal must say whom it is about. */
+export function namingPerson({ name }: PersonEdit, peopleCount: number, work: () => void): void {
+  try {
+    work();
+  } catch (error) {
+    if (peopleCount === 1 || !(error instanceof Refusal) || error.message.startsWith(name))
+      throw error;
+    throw new Refusal(error.code, `${name}: ${error.message}`, error.field);
+  }
+}
+
 /** The people that one transaction changes. */
 export class PeopleEdit {
   readonly pins: PinIndex;
@@ -51,11 +62,11 @@ export class PeopleEdit {
       const stored = tx.get("person", edit.person.id);
       const person = { ...edit.person, server_version: stored?.server_version ?? null };
       if (!isEqual(person, stored)) tx.save("person", person);
-      for (const grant of copyToGrants(context, edit)) edit.grants.set(grant.id, grant);
+      for (const grant of copyToGrants(context, tx, edit)) edit.grants.set(grant.id, grant);
       return [...edit.grants.values()].flatMap((grant) => {
         const before = tx.get("grant", grant.id);
         if (grant === before) return [];
-        checks.check(before, grant);
+        namingPerson(edit, named.length, () => checks.check(before, grant));
         tx.save("grant", grant);
         return grant.id;
       });
@@ -78,7 +89,8 @@ export class PeopleEdit {
         person.fields.name = { value: grant.holder_name, stamp: grant.stamps.holder };
         person.fields.contact = { value: grant.contact, stamp: grant.stamps.holder };
       }
-      if (!listed.has(grant.id) && this.canAdopt(grant)) adoptGrant(context, person, grant);
+      if (!listed.has(grant.id) && this.canAdopt(grant))
+        adoptGrant(context, { person, grants }, grant);
     }
     return new PersonEdit(context, this.pins, person, grants);
   }

@@ -17,6 +17,7 @@ import {
   type Stamp,
   type SwitchField,
 } from "@smartlock/domain";
+import { canReach } from "../rules/copyCredentials";
 import { grantPlaces, isStanding, type GrantPlace } from "../rules/copyToGrants";
 import type { ActionContext } from "./context";
 import type { PinIndex } from "./pins";
@@ -106,9 +107,9 @@ export class PersonEdit {
       const source = this.sourceAt(place, method);
       return !!(source ? source.value : method === "pin" ? grant.code_enc : grant.invite_email);
     }
+    const lock = this.context.ownedLock(grant.lock_id);
     return Object.values(this.person.credentials).some(
-      ({ kind, removed_at, uid_enc, lock_id }) =>
-        kind === method && removed_at === undefined && (!!uid_enc || lock_id === grant.lock_id)
+      (each) => each.kind === method && each.removed_at === undefined && canReach(lock, each)
     );
   }
 

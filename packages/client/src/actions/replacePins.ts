@@ -1,22 +1,12 @@
-import { isReset, PIN_LENGTH, Refusal } from "@smartlock/domain";
+import { PIN_LENGTH } from "@smartlock/domain";
 import { uniq } from "es-toolkit";
 import { setPin } from "./editPerson";
 import type { PersonEdit } from "./personEdit";
 
 /** Replaces every PIN that the person has, at expired doors too, by one that is no shorter. */
 export function giveNewPin(edit: PersonEdit): string {
-  const { keyring, ownedLock } = edit.context;
   const grants = edit.doors().map(({ grant }) => grant);
   const withPin = grants.filter(({ code_enc }) => code_enc);
-  for (const lock of withPin.map(({ lock_id }) => ownedLock(lock_id))) {
-    // The lost phone's key would open the new PIN too.
-    if (keyring.lostKeyIds(lock).includes(lock.key_id) && !lock.removing && !isReset(lock)) {
-      throw new Refusal(
-        "offline",
-        `${lock.name} has no new key yet. Go online, and try again in a moment.`
-      );
-    }
-  }
   const longest = Math.max(PIN_LENGTH.min, ...withPin.map(({ pin_length }) => pin_length ?? 0));
   const pin = edit.pins.generate(uniq(grants.map(({ lock_id }) => lock_id)), {
     minLength: Math.min(longest, PIN_LENGTH.max),

@@ -1,25 +1,30 @@
 import {
   adoptionPassId,
   grantMethods,
+  lockCan,
   methodSchema,
   scheduleOf,
   stampIn,
   stampJustAbove,
   ZERO_STAMP,
   type GrantRecord,
-  type PersonRecord,
   type Registers,
 } from "@smartlock/domain";
 import { pick } from "es-toolkit";
 import type { KeyContext } from "../keys/context";
 import { pinKeyId } from "../keys/keyring";
 import { sealPersonPin, sealSecret } from "../keys/personSecrets";
+import type { PersonWithGrants } from "./copyToGrants";
 
 /**
  * Gives a grant from version 0.1.0, or from a previous owner, a pass of its own. Every value keeps its
  * stamp, so the grant has nothing to copy and two devices make the same pass.
  */
-export function adoptGrant(context: KeyContext, person: PersonRecord, grant: GrantRecord): void {
+export function adoptGrant(
+  context: KeyContext,
+  { person, grants }: PersonWithGrants,
+  grant: GrantRecord
+): void {
   const { keyring } = context;
   const { id, lock_id, stamps, code_enc, invite_email } = grant;
   const lock = context.ownedLock(lock_id);
@@ -53,8 +58,14 @@ export function adoptGrant(context: KeyContext, person: PersonRecord, grant: Gra
     doors: { [lock_id]: { grants: { [id]: givenAt }, fields: atDoor } },
   };
 
+  // A previous owner may hold this tag, so it must not spread to doors that it did not open.
+  const tagDoors = [...grants.values()].filter(
+    (other) => !other.revoked && lockCan(context.ownedLock(other.lock_id), "nfc")
+  );
+  const opensAll = (tagId: string): boolean =>
+    tagDoors.every(({ credentials }) => credentials.some((each) => each.id === tagId));
   for (const credential of grant.credentials.filter(({ removed }) => !removed)) {
-    const uid = keyring.openTag(lock, id, credential);
+    const uid = opensAll(credential.id) && keyring.openTag(lock, id, credential);
     person.credentials[credential.id] ??= {
       ...pick(credential, ["kind", "lock_slot", "label", "enrolled_at"]),
       ...(uid ? { uid_enc: sealSecret(keyring, uid) } : { lock_id }),

@@ -12,7 +12,6 @@ import {
   stampJustAbove,
   ZERO_STAMP,
   type CopiedField,
-  type Credential,
   type GrantRecord,
   type Lock,
   type Pass,
@@ -20,10 +19,13 @@ import {
   type PersonRecord,
   type Registers,
 } from "@smartlock/domain";
-import { countBy, pick } from "es-toolkit";
+import { countBy } from "es-toolkit";
 import type { KeyContext } from "../keys/context";
 import { openSecret } from "../keys/personSecrets";
 import { isGrantProven } from "../keys/proofs";
+import type { Transaction } from "../storage/database";
+import { credentialCopy, credentialsBehind } from "./copyCredentials";
+import { isUnderLostKey } from "./lostKeys";
 import { withinLockFeatures } from "./olderLocks";
 import { withChangeTime, withProofs } from "./stamping";
 
@@ -58,17 +60,26 @@ export function isStanding(person: PersonRecord, { pass, door, grant }: GrantPla
 }
 
 /** The grants that were behind the person's record, as they now should be. */
-export function copyToGrants(context: KeyContext, holder: PersonWithGrants): GrantRecord[] {
+export function copyToGrants(
+  context: KeyContext,
+  tx: Transaction,
+  holder: PersonWithGrants
+): GrantRecord[] {
   const { person } = holder;
   const grants = new Map(holder.grants);
   const places = grantPlaces(holder);
   const standing = places.filter((place) => isStanding(person, place));
   const grantsAtLock = countBy(standing, ({ grant }) => grant.lock_id);
   for (const listed of places) {
-    const place = { ...listed, grant: grants.get(listed.grant.id)! };
+    const lock = tx.get("lock", listed.grant.lock_id);
+    if (!lock) continue;
+    const place = {
+      ...listed,
+      grant: withHolder(context, lock, person, grants.get(listed.grant.id)!),
+    };
     const { grant, pass, passId } = place;
     if (isStanding(person, place)) {
-      grants.set(grant.id, withCopies(context, person, place, grantsAtLock[grant.lock_id]! > 1));
+      grants.set(grant.id, withCopies(context, lock, person, place, grantsAtLock[lock.id]! > 1));
     } else if (!grant.revoked) {
       const ended = isPassRevoked(person, pass) && { ended_pass: passId };
       grants.set(grant.id, withChangeTime(context, { ...grant, revoked: true, ...ended }));
@@ -79,9 +90,29 @@ export function copyToGrants(context: KeyContext, holder: PersonWithGrants): Gra
     .filter((grant) => grant !== holder.grants.get(grant.id));
 }
 
+/** Takes back a grant that names someone else without the owner's proof. */
+function withHolder(
+  { keyring }: KeyContext,
+  lock: Lock,
+  person: PersonRecord,
+  grant: GrantRecord
+): GrantRecord {
+  if (grant.person_id === person.id) return grant;
+  if (grant.pass_id && isGrantProven(keyring, lock, grant)) return grant;
+  return {
+    ...grant,
+    person_id: person.id,
+    holder_name: person.fields.name?.value ?? grant.holder_name,
+    stamps: { ...grant.stamps, holder: stampJustAbove(grant.stamps.holder) },
+  };
+}
+
 /** Revoked grants are renamed too, since the log takes its names from them. */
-function withName({ fields: { name, contact } }: PersonRecord, grant: GrantRecord): GrantRecord {
-  if (!name || !contact) return grant;
+function withName(
+  { id, fields: { name, contact } }: PersonRecord,
+  grant: GrantRecord
+): GrantRecord {
+  if (!name || !contact || grant.person_id !== id) return grant;
   if (name.value === grant.holder_name && contact.value === grant.contact) return grant;
   const newest = name.stamp > contact.stamp ? name.stamp : contact.stamp;
   if (newest < grant.stamps.holder) return grant;
@@ -96,20 +127,23 @@ function withName({ fields: { name, contact } }: PersonRecord, grant: GrantRecor
 
 function withCopies(
   context: KeyContext,
+  lock: Lock,
   person: PersonRecord,
   place: GrantPlace,
   sharesLock: boolean
 ): GrantRecord {
   const { passId, pass, door, grant: before } = place;
   const { keyring } = context;
-  const lock = context.db.tables.lock.get(before.lock_id);
-  if (!lock) return before;
   const atDoor: Registers = Object.fromEntries(
     COPIED_FIELDS.map((field) => [field, newestRegister(field, [person, pass, door])])
   );
   const wanted = withinLockFeatures(lock, before, atDoor);
+  const isKeyLost = isUnderLostKey(keyring, lock);
+  if (isKeyLost && wanted.pin?.value && !wanted.pin.value.lost) delete wanted.pin;
   const behind = COPIED_FIELDS.filter((field) => isBehind(lock, before, wanted, field));
-  const credentialIds = credentialsBehind(lock, person, before, atDoor);
+  const credentialIds = credentialsBehind(lock, person, before, atDoor).filter(
+    ([, removed]) => removed || !isKeyLost
+  );
   const givenAt = door.grants[before.id]!;
   const isUnlinked = lockCan(lock, "holders") && stampIn(before, "pass") < givenAt;
   // The lock is not written to for the holder alone, until a second row needs to share the PIN.
@@ -184,45 +218,4 @@ function columnsOf(
     default:
       return { [field]: wanted[field]!.value };
   }
-}
-
-/** The tags and fingers that the grant must gain or lose. */
-function credentialsBehind(
-  lock: Lock,
-  person: PersonRecord,
-  grant: GrantRecord,
-  atDoor: Registers
-): [id: string, removed: boolean][] {
-  return Object.entries(person.credentials).flatMap(([id, credential]): [string, boolean][] => {
-    const { kind, uid_enc, lock_id, removed_at } = credential;
-    const copy = grant.credentials.find((each) => each.id === id);
-    if (copy?.removed) return [];
-    const off = atDoor[`${kind}_off`];
-    const belongs = !off?.value && lockCan(lock, kind) && (!!uid_enc || lock_id === lock.id);
-    if (removed_at !== undefined) {
-      // Another device may have given it to this lock meanwhile.
-      return copy || (belongs && removed_at > grant.created_at) ? [[id, true]] : [];
-    }
-    if (!copy) return belongs ? [[id, false]] : [];
-    const isSwitchedOff = off?.value && off.stamp !== ZERO_STAMP;
-    return isSwitchedOff && !lockCan(lock, "holders") ? [[id, true]] : [];
-  });
-}
-
-function credentialCopy(
-  { keyring }: KeyContext,
-  lock: Lock,
-  person: PersonRecord,
-  grant: GrantRecord,
-  id: string,
-  removed: boolean
-): Credential {
-  const source = person.credentials[id]!;
-  const uid = !removed && source.uid_enc && openSecret(keyring, source.uid_enc);
-  return {
-    id,
-    ...pick(source, ["kind", "lock_slot", "label", "enrolled_at"]),
-    removed,
-    ...(uid && { uid_enc: keyring.sealTag(lock, grant.id, id, uid) }),
-  };
 }

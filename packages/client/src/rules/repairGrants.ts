@@ -26,7 +26,7 @@ export function repairGrants(context: KeyContext, tx: Transaction, personIds: st
     const person = tx.get("person", id);
     if (!person) continue;
     const grants = grantsOfPerson(context, tx, person);
-    for (const grant of copyToGrants(context, { person, grants })) tx.save("grant", grant);
+    for (const grant of copyToGrants(context, tx, { person, grants })) tx.save("grant", grant);
   }
 }
 

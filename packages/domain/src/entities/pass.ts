@@ -3,8 +3,14 @@ import { z } from "zod";
 import { isExpired, scheduleShape, type Schedule } from "../rules";
 import { idSchema } from "./fields";
 import type { GrantIntent } from "./grant";
-import { mergeByKey, mergeRegisters, registersSchema, type ConflictRule } from "./registers";
-import { stampSchema, type Stamp } from "./stamp";
+import {
+  mergeByKey,
+  mergeRegisters,
+  registersSchema,
+  type ConflictRule,
+  type Register,
+} from "./registers";
+import { stampSchema, ZERO_STAMP, type Stamp } from "./stamp";
 
 const passDoorSchema = z.object({
   /** Each grant that this door was ever given, with the stamp of that. Only the newest can stand. */
@@ -29,16 +35,36 @@ export type Pass = z.infer<typeof passSchema>;
 
 const higher = (a: Stamp, b: Stamp): Stamp => (a > b ? a : b);
 
+/** Whether the door was last taken away or given, as a register. */
+function revokedState({ grants, fields: { revoked } }: PassDoor): Register<boolean> {
+  const given = Object.values(grants).reduce(higher, ZERO_STAMP);
+  return revoked && revoked.stamp > given
+    ? revoked
+    : { value: false, stamp: given, seen: revoked?.stamp };
+}
+
+function mergeDoors(ours: PassDoor, theirs: PassDoor, rule?: ConflictRule): PassDoor {
+  const { revoked } = mergeRegisters(
+    { revoked: revokedState(ours) },
+    { revoked: revokedState(theirs) },
+    rule
+  );
+  return {
+    grants: mergeByKey(ours.grants, theirs.grants, higher),
+    fields: {
+      ...mergeRegisters(ours.fields, theirs.fields, rule),
+      ...(revoked?.value && { revoked }),
+    },
+  };
+}
+
 export function mergePasses(ours: Pass, theirs: Pass, rule?: ConflictRule): Pass {
   return {
     ...theirs,
     made_under: ours.made_under < theirs.made_under ? ours.made_under : theirs.made_under,
     revoked: ours.revoked || theirs.revoked,
     fields: mergeRegisters(ours.fields, theirs.fields, rule),
-    doors: mergeByKey(ours.doors, theirs.doors, (a, b) => ({
-      grants: mergeByKey(a.grants, b.grants, higher),
-      fields: mergeRegisters(a.fields, b.fields, rule),
-    })),
+    doors: mergeByKey(ours.doors, theirs.doors, (a, b) => mergeDoors(a, b, rule)),
   };
 }
 
