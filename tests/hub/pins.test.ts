@@ -26,6 +26,7 @@ test("a stay starts and ends with the server away, and shows as ended only once 
     status: { label: "May still open" },
   });
   expect(problemsOf(owner, lock)).toEqual(["still_opens", "gateway_offline"]);
+  expect(owner.lock(lock).problems[0].text).toMatch("Ana, Ben may still open the door");
 
   hub.setOnline(true);
   await hub.start();

@@ -14,6 +14,7 @@ export class ScriptedLock {
   open = false;
   isCommissioned = false;
   commandMs = 20;
+  commissioningMs = 8000;
   /** Asked for each command: `lost`, `reply_lost`, `late`, `refused` or nothing. */
   fault = (_command) => undefined;
   private hasLink = true;
@@ -60,7 +61,7 @@ export class ScriptedLock {
 
   add(code, origin = "other_app", name = "") {
     const isTaken = [...this.users.values()].some((user) => user.code === code);
-    if (isTaken || this.users.size >= this.slots) return null;
+    if (isTaken || code.length > this.maxDigits || this.users.size >= this.slots) return null;
     let slot = 1;
     while (this.users.has(slot)) slot++;
     const user = { slot, identity: `user ${++this.made}`, name, origin };
@@ -74,7 +75,7 @@ export class ScriptedLock {
       if (this.hasLink) for (const event of this.events) this.observer?.event(event);
     },
     commission: async (code) => {
-      await sleep(this.clock, 8000);
+      if (this.commissioningMs) await sleep(this.clock, this.commissioningMs);
       if (code !== PAIRING_CODE || this.isCommissioned) throw new CommissioningFailure("not_found");
       this.isCommissioned = this.hasLink = true;
       return { node: "node", certified: true };
@@ -100,7 +101,7 @@ export class ScriptedLock {
 
   private async send(name, command) {
     this.commands.push(name);
-    await sleep(this.clock, this.commandMs);
+    if (this.commandMs) await sleep(this.clock, this.commandMs);
     const fault = this.hasLink ? this.fault(name) : "lost";
     const result = !fault || fault === "reply_lost" ? command() : null;
     if (fault === "refused" || (!fault && result === null)) throw new LockRefusal();

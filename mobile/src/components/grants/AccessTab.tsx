@@ -1,5 +1,6 @@
 import type { FlashListRef } from "@shopify/flash-list";
 import type { GrantView } from "@smartlock/client";
+import { takesPeople } from "@smartlock/domain";
 import { useRouter } from "expo-router";
 import { useRef, useState, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
@@ -25,7 +26,7 @@ import { HolderCard } from "./HolderCard";
 import { useSavedGrant } from "./savedGrant";
 import { UnknownEntries } from "./UnknownEntries";
 import { useRevealRow } from "./useRevealRow";
-import { describeSlots } from "./wording";
+import { describeSlots, whatToGive } from "./wording";
 
 const LONGEST_WITHOUT_SEARCH = 8;
 const NO_GRANTS: readonly GrantView[] = [];
@@ -92,7 +93,7 @@ export function AccessTab({ lockId, header, footer }: Props): ReactElement {
             <ListRow
               icon="people-outline"
               label="No people added"
-              detail="Add a person to give them a PIN, a tag, a fingerprint or Bluetooth access."
+              detail={lock && whatToGive(lock)}
             />
           </Card>
         );
@@ -115,7 +116,7 @@ export function AccessTab({ lockId, header, footer }: Props): ReactElement {
   );
 
   return (
-    <Screen floating={loaded && !lock?.removing && add}>
+    <Screen floating={loaded && lock && !lock.removing && takesPeople(lock) && add}>
       {/* The list scrolls up to the header, not only to the margin under it. */}
       <View style={{ flex: 1, marginTop: -space.lg }}>
         <CardList

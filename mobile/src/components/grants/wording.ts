@@ -1,4 +1,10 @@
-import type { Credential, Grant, Lock } from "@smartlock/domain";
+import {
+  TAKES_NO_PINS,
+  takesPeople,
+  type Credential,
+  type Grant,
+  type Lock,
+} from "@smartlock/domain";
 import { format, isSameDay, isSameYear } from "date-fns";
 import { countOf } from "@/utils/countOf";
 
@@ -16,6 +22,11 @@ export function describeCredential({ held }: Grant, { id, enrolled_at }: Credent
 export const UNKNOWN_ZONE =
   "This version of the app does not know the lock’s time zone. Update it to change times there. You can still pause and revoke.";
 
-export function describeSlots({ slots_used, capacity }: Lock): string {
-  return `${slots_used} of ${countOf(capacity, "slot")} used`;
+export function describeSlots({ slots_used, capacity, hub }: Lock): string {
+  return `${slots_used} of ${countOf(capacity, "slot")} used${hub ? " now" : ""}`;
+}
+
+export function whatToGive(lock: Lock): string {
+  if (!takesPeople(lock)) return TAKES_NO_PINS;
+  return `Add a person to give them a PIN${lock.hub ? "" : ", a tag, a fingerprint or Bluetooth access"}.`;
 }

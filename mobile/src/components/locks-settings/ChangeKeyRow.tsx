@@ -6,7 +6,7 @@ import { useClient } from "@/hooks/useClient";
 import { useTransferWarning } from "./useTransferWarning";
 
 const KEY_CHANGE_EFFECT =
-  "After a lost phone, use “I lost a phone” in Settings instead. The old key works at the door until the lock syncs. PINs, tags and fingerprints keep working, and app users get new keys by themselves.";
+  "After a lost phone, use “I lost a phone” in Settings instead. The old key works at the door until the lock syncs.";
 
 export function ChangeKeyRow({ lock }: { lock: LockView }): ReactElement {
   const { locks } = useClient();
@@ -14,10 +14,13 @@ export function ChangeKeyRow({ lock }: { lock: LockView }): ReactElement {
   const toast = useToast();
   const transferWarning = useTransferWarning(lock.id);
   const waiting = lock.problems.find(({ kind }) => kind === "key_change");
+  const kept = lock.hub
+    ? "PINs keep working."
+    : "PINs, tags and fingerprints keep working, and app users get new keys by themselves.";
   const change = useAction(async () => {
     const sure = await confirm({
       title: `Change the key of ${lock.name}?`,
-      message: transferWarning + KEY_CHANGE_EFFECT,
+      message: `${transferWarning}${KEY_CHANGE_EFFECT} ${kept}`,
       confirmLabel: "Change key",
     });
     if (!sure) return;
@@ -28,7 +31,9 @@ export function ChangeKeyRow({ lock }: { lock: LockView }): ReactElement {
     <ListRow
       icon="key-outline"
       label="Change key"
-      detail={waiting?.text ?? "Retires this lock’s key and its app users’ keys"}
+      detail={
+        waiting?.text ?? `Retires this lock’s key${lock.hub ? "" : " and its app users’ keys"}`
+      }
       disabled={change.busy}
       onPress={change.run}
     />

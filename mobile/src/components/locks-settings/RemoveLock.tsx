@@ -1,25 +1,37 @@
 import type { LockView } from "@smartlock/client";
 import { router, usePathname } from "expo-router";
 import type { ReactElement } from "react";
+import { howToSync, OTHER_APPS_STAY } from "@/components/locks/wording";
 import { Banner, Button, useConfirm, useToast } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
 import { useClient } from "@/hooks/useClient";
 import { ownerAllows } from "@/platform/ownerCheck";
 import { useTransferWarning } from "./useTransferWarning";
 
+const EFFECTS = {
+  bluetooth: {
+    remove:
+      "The lock is wiped when it next syncs: every PIN, tag, fingerprint and phone stops opening it, and it leaves your account.",
+    forget: "Its codes, tags and fingerprints go on working, and you can no longer change them.",
+  },
+  matter: {
+    remove: `When the lock next syncs, the hub clears the PINs that you gave, and it leaves your account. ${OTHER_APPS_STAY}`,
+    forget: "Its PINs go on working, and you can no longer change them.",
+  },
+};
+
 export function RemoveLock({ lock }: { lock: LockView }): ReactElement {
   const { locks } = useClient();
   const confirm = useConfirm();
   const toast = useToast();
   const transferWarning = useTransferWarning(lock.id);
+  const effects = EFFECTS[lock.hub ? "matter" : "bluetooth"];
   const besideList = usePathname() === "/";
 
   const remove = useAction(async () => {
     const sure = await confirm({
       title: `Remove ${lock.name}?`,
-      message:
-        transferWarning +
-        "The lock is wiped when it next syncs: every PIN, tag, fingerprint and phone stops opening it, and it leaves your account. Its log stays in Logs. This cannot be undone.",
+      message: `${transferWarning}${effects.remove} Its log stays in Logs. This cannot be undone.`,
       confirmLabel: "Remove lock",
       danger: true,
     });
@@ -28,8 +40,7 @@ export function RemoveLock({ lock }: { lock: LockView }): ReactElement {
   const forget = useAction(async () => {
     const sure = await confirm({
       title: `Forget ${lock.name}?`,
-      message:
-        "The lock has not been wiped. Its codes, tags and fingerprints go on working, and you can no longer change them. Its log stays in Logs. Do this only if it is broken or gone.",
+      message: `The lock has not been wiped. ${effects.forget} Its log stays in Logs. Do this only if it is broken or gone.`,
       confirmLabel: "Forget anyway",
       danger: true,
     });
@@ -44,7 +55,7 @@ export function RemoveLock({ lock }: { lock: LockView }): ReactElement {
       <Banner
         tone="warning"
         title="Waiting to wipe this lock"
-        message="Its codes still open the door. Take this phone to the lock, or bring its gateway online."
+        message={`Its codes still open the door. ${howToSync([lock])}`}
         action={{ label: "Forget anyway", busy: forget.busy, onPress: forget.run }}
       />
     );

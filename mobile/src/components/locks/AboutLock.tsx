@@ -44,7 +44,7 @@ function GroupChip({ lock }: { lock: LockView }): ReactElement {
           onChange={(groupId) => groupId !== lock.group_id && void move([lock.id], groupId)}
           onClose={() => setPicking(false)}
         />
-      )}{" "}
+      )}
     </>
   );
 }

@@ -8,10 +8,12 @@ import { useRemedies } from "./useRemedies";
 import { problemReading, type Reading } from "./wording";
 
 /** Whether the owner has to walk to this door. */
-function reach({ in_range, online, delivery_failed, problems }: LockView): Reading {
+function reach({ in_range, online, delivery_failed, problems, hub }: LockView): Reading {
   if (in_range) return { icon: "bluetooth", label: "Nearby", tone: "accent" };
   if (problems[0]?.kind === "lockout")
     return { icon: "time-outline", label: "Ends by itself", tone: "neutral" };
+  if (hub && problems.some(({ kind }) => kind === "gateway_offline"))
+    return { icon: "git-network", label: "Check the hub", tone: "neutral" };
   const needsHands = problems.some(({ kind }) => ["battery", "reset"].includes(kind));
   return online && !delivery_failed && !needsHands
     ? { icon: "wifi", label: "Online", tone: "success" }

@@ -29,9 +29,9 @@ export function FleetNotices(): ReactElement {
 
 /** Pairing asks for Bluetooth, but a device that only signs in has never been asked. */
 function FleetBluetoothOffer(): ReactElement | null {
-  const hasLocks = useClientState(({ locks }) => locks.size > 0);
+  const isOfUse = useClientState(({ locks }) => [...locks.values()].some(({ hub }) => !hub));
   const dismissed = usePreferences((preferences) => preferences.dismissed);
-  if (!hasLocks || dismissed.includes(BLUETOOTH_OFFER)) return null;
+  if (!isOfUse || dismissed.includes(BLUETOOTH_OFFER)) return null;
   return (
     <BluetoothOffer
       purpose="to open and update the locks near you"

@@ -45,7 +45,9 @@ export function LockCard({
   const battery = batteryReading(lock);
   const gateway = gatewayReading(lock);
   const links = [gateway, ...(lock.in_range ? [NEARBY] : [])];
-  const problems = uniqBy(lock.problems, ({ kind }) => kind).map(problemReading);
+  const problems = uniqBy(lock.problems, ({ kind }) => kind).map((problem) =>
+    problemReading(problem, lock)
+  );
   const badges = lock.toggle_mode ? [...problems, TOGGLE_MODE] : problems;
 
   const bolt = mayBeHeldOpen(lock) ? describeBolt(lock, client.now()) : null;

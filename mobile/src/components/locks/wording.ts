@@ -13,6 +13,16 @@ export function needAttention(count: number): string {
   return `${countOf(count, "lock")} ${count === 1 ? "needs" : "need"} attention`;
 }
 
+/** What gets these locks to sync. No phone reaches a Matter lock. */
+export function howToSync(locks: Pick<LockView, "hub">[]): string {
+  const visit = `Take this phone to ${locks.length > 1 ? "each" : "the"} lock, or bring its gateway online.`;
+  if (!locks.some(({ hub }) => hub)) return visit;
+  const viaHub = "A Matter lock syncs once its hub is online and can reach it.";
+  return locks.every(({ hub }) => hub) ? viaHub : `${visit} ${viaHub}`;
+}
+
+export const OTHER_APPS_STAY = "Other apps that have a Matter lock, and their PINs, still open it.";
+
 export function batteryReading({
   battery,
   battery_pct,
@@ -65,7 +75,8 @@ const PROBLEMS: Record<LockProblem["kind"], [IconName, string]> = {
   lockout: ["keypad", "Keypad blocked"],
 };
 
-export function problemReading({ kind, tone }: LockProblem): Reading {
-  const [icon, label] = PROBLEMS[kind];
+export function problemReading({ kind, tone }: LockProblem, lock?: LockView): Reading {
+  const [icon, usualLabel] = PROBLEMS[kind];
+  const label = lock?.hub && kind === "gateway_offline" ? "Hub offline" : usualLabel;
   return { icon, label, tone: tone === "good" ? "success" : tone };
 }

@@ -1,9 +1,10 @@
-import type { AccountDeletion } from "@smartlock/client";
+import type { AccountDeletion, LockView } from "@smartlock/client";
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { FormProblem, problemOf } from "@/components/forms/FormProblem";
 import { Banner, Button, Screen, Text, TextField, useConfirm, useToast } from "@/components/ui";
 import type { Question } from "@/stores/overlayStore";
+import { howToSync, OTHER_APPS_STAY } from "@/components/locks/wording";
 import { BluetoothOffer } from "@/components/unlock/BluetoothNotice";
 import { APP_NAME } from "@/constants/app";
 import { useAction } from "@/hooks/useAction";
@@ -33,7 +34,8 @@ export function DeleteAccountScreen(): ReactElement {
   );
 }
 
-function nextStep(owned: number, wiping: number): Question & Pick<AccountDeletion, "locks"> {
+function nextStep(fleet: LockView[]): Question & Pick<AccountDeletion, "locks"> {
+  const owned = fleet.length;
   if (owned === 0) {
     return {
       title: "Delete your account?",
@@ -41,12 +43,12 @@ function nextStep(owned: number, wiping: number): Question & Pick<AccountDeletio
       confirmLabel: "Delete",
     };
   }
-  if (wiping < owned) {
+  if (fleet.some(({ removing }) => !removing)) {
+    const exception = fleet.some(({ hub }) => hub) ? ` ${OTHER_APPS_STAY}` : "";
     return {
       locks: "wipe",
       title: `Wipe ${countOf(owned, "lock")}?`,
-      message:
-        "Every PIN, tag, fingerprint and phone stops opening your doors, and then your account is deleted. This cannot be undone.",
+      message: `Every PIN, tag, fingerprint and phone stops opening your doors, and then your account is deleted.${exception} This cannot be undone.`,
       confirmLabel: "Wipe and delete",
     };
   }
@@ -64,11 +66,9 @@ function DeletionForm(): ReactElement {
   const confirm = useConfirm();
   const toast = useToast();
   const [password, setPassword] = useState("");
-  const owned = useClientState(({ locks }) => locks.size);
-  const wiping = useClientState(
-    ({ locks }) => [...locks.values()].filter(({ removing }) => removing).length
-  );
-  const { locks, ...question } = nextStep(owned, wiping);
+  const fleet = useClientState(({ locks }) => [...locks.values()]);
+  const owned = fleet.length;
+  const { locks, ...question } = nextStep(fleet);
   const remove = useAction(
     async () => {
       if (!(await confirm({ ...question, danger: true }))) return;
@@ -94,11 +94,11 @@ function DeletionForm(): ReactElement {
         <Banner
           tone="warning"
           title={`Waiting to wipe ${countOf(owned, "lock")}`}
-          message="Your account is not deleted yet, and codes still open there. Take this phone to each lock, or bring its gateway online, then come back."
+          message={`Your account is not deleted yet, and codes still open there. ${howToSync(fleet)} Then come back.`}
           action={seeLocks}
         />
       )}
-      {owned > 0 && <BluetoothOffer purpose="to wipe the locks near you" />}
+      {fleet.some(({ hub }) => !hub) && <BluetoothOffer purpose="to wipe the locks near you" />}
       <TextField
         label="Password"
         value={password}

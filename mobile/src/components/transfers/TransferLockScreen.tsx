@@ -1,4 +1,5 @@
-import { accept, emailSchema, Refusal } from "@smartlock/domain";
+import { accept, emailSchema, MATTER_TRANSFER_REFUSAL, Refusal } from "@smartlock/domain";
+import { partition } from "es-toolkit";
 import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { EmailField } from "@/components/auth/AuthFields";
@@ -33,7 +34,10 @@ function TransferForm({ lockIds }: { lockIds: string[] }): ReactElement {
   const open = useClientState((state) => state.transfers);
   const [email, setEmail] = useState("");
 
-  const owned = lockIds.filter((id) => locks.has(id));
+  const [staying, owned] = partition(
+    lockIds.filter((id) => locks.has(id)),
+    (id) => !!locks.get(id)?.hub
+  );
   const offered = new Set(open.map(({ lock_id }) => lock_id));
   // Sending again after a failure goes on with the rest.
   const unsent = owned.filter((id) => !offered.has(id));
@@ -67,7 +71,7 @@ function TransferForm({ lockIds }: { lockIds: string[] }): ReactElement {
     { inline: true }
   );
 
-  if (owned.length === 0) return <LockGone title="Transfer lock" />;
+  if (owned.length + staying.length === 0) return <LockGone title="Transfer lock" />;
   return (
     <Screen
       title={owned.length > 1 ? `Transfer ${countOf(owned.length, "lock")}` : "Transfer lock"}
@@ -87,6 +91,13 @@ function TransferForm({ lockIds }: { lockIds: string[] }): ReactElement {
         <LocksByGroup lockIds={owned} />
       ) : (
         <Text variant="strong">{nameLocks(owned, locks)}</Text>
+      )}
+      {staying.length > 0 && (
+        <Banner
+          tone="warning"
+          title={`Left out: ${nameLocks(staying, locks)}`}
+          message={MATTER_TRANSFER_REFUSAL}
+        />
       )}
       {unsent.length > 0 && (
         <EmailField
@@ -108,7 +119,7 @@ function TransferForm({ lockIds }: { lockIds: string[] }): ReactElement {
           message={`${nameLocks(sent, locks)}. You can cancel an offer on the Locks screen.`}
         />
       )}
-      <TransferTerms />
+      {owned.length > 0 && <TransferTerms />}
     </Screen>
   );
 }

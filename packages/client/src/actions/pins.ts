@@ -5,12 +5,14 @@ import {
   layersOf,
   PIN_LENGTH,
   pinLengthFor,
+  pinLengthProblem,
+  pinLengthsAt,
   pinSchema,
   Refusal,
   type GrantRecord,
   type Lock,
 } from "@smartlock/domain";
-import { compact, memoize, once, uniqBy } from "es-toolkit";
+import { clamp, compact, memoize, once, uniqBy } from "es-toolkit";
 import { sealSecret } from "../keys/personSecrets";
 import type { ActionContext } from "./context";
 
@@ -72,7 +74,7 @@ export class PinIndex {
   problem(lockIds: string[], typed: string, personIds: string[]): string | null {
     try {
       const pin = accept(pinSchema, typed, "pin");
-      for (const id of lockIds) this.refuseIfTaken(this.context.ownedLock(id), pin, personIds);
+      for (const id of lockIds) this.refuseIfUnfit(this.context.ownedLock(id), pin, personIds);
       return null;
     } catch (error) {
       if (error instanceof Refusal) return error.message;
@@ -80,11 +82,11 @@ export class PinIndex {
     }
   }
 
-  /** Refuses the grant's PIN if someone else has it on that lock. */
+  /** Refuses the grant's PIN if that lock cannot take it, or someone else has it there. */
   claim(lock: Lock, grant: GrantRecord): void {
     const pin = this.context.keyring.openPin(lock, grant);
     if (!pin) return;
-    this.refuseIfTaken(lock, pin, [grant.person_id]);
+    this.refuseIfUnfit(lock, pin, [grant.person_id]);
     this.on(lock).set(pin, [grant]);
   }
 
@@ -92,7 +94,10 @@ export class PinIndex {
     this.newGrantsAt.set(lockId, (this.newGrantsAt.get(lockId) ?? 0) + 1);
   }
 
-  /** A PIN that nobody in the account has. Without `length`, it is as long as the busiest lock needs. */
+  /**
+   * A PIN that nobody in the account has. Without `length`, it is as long as the busiest lock needs.
+   * Either gives way to what the locks can take.
+   */
   generate(
     lockIds: string[],
     { length, minLength = PIN_LENGTH.min }: { length?: number; minLength?: number } = {}
@@ -105,12 +110,19 @@ export class PinIndex {
     const needed = lockIds.map((id) =>
       pinLengthFor(this.currentGrantsAt(id) + (this.newGrantsAt.get(id) ?? 1))
     );
-    const pin = generatePin(ports.random, isTaken, length ?? Math.max(minLength, ...needed));
+    const wanted = length ?? Math.max(minLength, ...needed);
+    const matterLocks = lockIds.map((id) => ownedLock(id)).filter(({ hub }) => hub);
+    const { min, max } = pinLengthsAt(matterLocks);
+    // Where no length suits them all, saving the PIN names the lock that is in the way.
+    const digits = matterLocks.length > 0 && min <= max ? clamp(wanted, min, max) : wanted;
+    const pin = generatePin(ports.random, isTaken, digits);
     this.otherPins().add(pin);
     return pin;
   }
 
-  private refuseIfTaken(lock: Lock, pin: string, personIds: string[]): void {
+  private refuseIfUnfit(lock: Lock, pin: string, personIds: string[]): void {
+    const wrongLength = pinLengthProblem(lock, pin.length);
+    if (wrongLength) throw new Refusal("unsupported", wrongLength, "pin");
     const holder = this.on(lock)
       .get(pin)
       ?.find(({ person_id }) => !personIds.includes(person_id));

@@ -3,6 +3,7 @@ import {
   compareNames,
   isPassRevoked,
   isReset,
+  takesPeople,
   type Pass,
   type PersonRecord,
 } from "@smartlock/domain";
@@ -34,7 +35,7 @@ function fleetOf({ locks, groups }: PeopleState, move?: LockMove): Fleet {
     groups.flatMap(({ id, merged_ids = [id] }) => merged_ids.map((each) => [each, id] as const))
   );
   const usable = [...locks.values()].filter(
-    (lock) => !lock.removing && !isReset(lock) && lock.admin_key_enc
+    (lock) => !lock.removing && !isReset(lock) && lock.admin_key_enc && takesPeople(lock)
   );
   const moved = new Set(move?.lock_ids);
   const groupOfLock = new Map(

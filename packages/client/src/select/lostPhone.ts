@@ -36,7 +36,8 @@ function lockDetail(lock: LockView): string {
     return "It has a key that this device lacks. Reset it and pair it again.";
   }
   if (removing) return "Being removed, and not wiped yet";
-  return online || in_range ? "Waiting for it to sync" : "Needs a visit";
+  if (online || in_range) return "Waiting for it to sync";
+  return lock.hub ? "Waiting for its hub to reach it" : "Needs a visit";
 }
 
 export function selectLostPhone(

@@ -56,9 +56,11 @@ export function lockProblems(
 
   const stillOpen = having("still_opens");
   if (stillOpen.length > 0) {
+    // A hub that is only cut off from the server ends stays on time.
+    const isDoubt = !!lock.hub && stillOpen.every(({ synced }) => synced);
     const effect = stillOpen.every((grant) => isLockedDownFor(lock, grant))
       ? "would open the door but for the lockdown,"
-      : "can still open the door";
+      : `${isDoubt ? "may" : "can"} still open the door`;
     add("still_opens", "danger", `${namesOf(stillOpen)} ${effect} until the lock syncs`);
   }
   const keyBehind = lock.door_key_id !== lock.key_id || !lock.admin_key_enc;
@@ -86,7 +88,7 @@ export function lockProblems(
   if (refused.length > 0) {
     const cause = refused.some(({ sync_error }) => sync_error === "slot_full")
       ? STORAGE_FULL
-      : "PIN already in use";
+      : refused[0]!.status.label;
     add("refused", "danger", `${cause}: ${namesOf(refused)}`);
   }
   const toCheck = grants.filter(

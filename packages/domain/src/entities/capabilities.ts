@@ -20,6 +20,11 @@ export type Capability = (typeof LOCK_FEATURES)[number] | SettingsField;
 /** Any names, since a lock may be newer than its reader. */
 export const capabilitiesSchema = z.array(z.string().regex(/^\w{1,32}$/)).max(128);
 
+/** False for a Matter lock that only locks and unlocks. */
+export function takesPeople({ capabilities }: { capabilities: string[] }): boolean {
+  return BASIC_FEATURES.some((method) => capabilities.includes(method));
+}
+
 export function lockCan(lock: { capabilities: string[] }, capability: Capability): boolean {
   return lock.capabilities.includes(capability);
 }

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { isExpired, PIN_LENGTH, type Schedule } from "../rules";
 import { counterSchema, hardwareIdSchema, instantSchema } from "./fields";
 
 /** Starts the hardware ID that a hub makes up for a Matter lock. */
@@ -20,6 +21,43 @@ export const hubStatusSchema = z.object({
   crowded_at: instantSchema.nullable(),
 });
 export type HubStatus = z.infer<typeof hubStatusSchema>;
+
+type MaybeBehindHub = { name: string; hub: HubStatus | null };
+
+/** The lengths of PIN that all of these locks take. */
+export function pinLengthsAt(locks: MaybeBehindHub[]): { min: number; max: number } {
+  const limits = [PIN_LENGTH, ...locks.flatMap(({ hub }) => hub?.pin_digits ?? [])];
+  return {
+    min: Math.max(...limits.map(({ min }) => min)),
+    max: Math.min(...limits.map(({ max }) => max)),
+  };
+}
+
+/** Why the lock would refuse a PIN of this length, or null. */
+export function pinLengthProblem(lock: MaybeBehindHub, length: number): string | null {
+  const { min, max } = lock.hub?.pin_digits ?? { min: length, max: length };
+  if (length > max) return `${lock.name} takes PINs of at most ${max} digits.`;
+  return length < min ? `${lock.name} takes PINs of at least ${min} digits.` : null;
+}
+
+/**
+ * The first moment, from `now`, at which these stays need more slots than there are. Those with one
+ * `pin` share a slot. Weekly hours count as all day, so this may warn of a clash that never comes.
+ */
+export function firstCrowdedAt(
+  stays: { pin: string; schedule: Schedule }[],
+  capacity: number,
+  now: number
+): number | null {
+  const pinsAt = (at: number): number =>
+    new Set(
+      stays
+        .filter(({ schedule }) => (schedule.valid_from ?? 0) <= at && !isExpired(schedule, at))
+        .map(({ pin }) => pin)
+    ).size;
+  const starts = stays.map(({ schedule }) => Math.max(now, schedule.valid_from ?? 0));
+  return [...new Set(starts)].sort((a, b) => a - b).find((at) => pinsAt(at) > capacity) ?? null;
+}
 
 /** An order or its answer. It is small enough to pass between server processes. */
 export const hubEnvelopeSchema = z.base64().min(1).max(6000);

@@ -99,6 +99,8 @@ function wasNeverSent({ reach, parked, held }: TrackedGrant): boolean {
 
 /** A refused frame is tried again, by anyone, once the lock's contents have changed. */
 function refusalStands(held: Receipt, lock: LockAsReported): boolean {
+  // A hub tries again by itself, also while nobody hears from it.
+  if (lock.hub) return false;
   const isStillFull = held.err === "slot_full" && lock.slots_used >= lock.capacity;
   return isStillFull || held.tried === lock.contents;
 }

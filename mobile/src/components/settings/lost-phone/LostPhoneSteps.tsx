@@ -2,13 +2,18 @@ import type { LostPhoneProgress } from "@smartlock/client";
 import { format } from "date-fns";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
+import { howToSync } from "@/components/locks/wording";
 import { Banner, ListRow } from "@/components/ui";
+import { useClientState } from "@/hooks/useClient";
 import { PersonRow } from "./PersonRow";
 import { PinSteps } from "./PinSteps";
 import { StepCard } from "./StepCard";
 
 export function LostPhoneSteps({ progress }: { progress: LostPhoneProgress }): ReactElement {
   const { startedAt, remaining, locks, sharedDoors, toReview } = progress;
+  const advice = useClientState((state) =>
+    howToSync(locks.flatMap(({ id }) => state.locks.get(id) ?? []))
+  );
   return (
     <>
       <Banner
@@ -24,7 +29,7 @@ export function LostPhoneSteps({ progress }: { progress: LostPhoneProgress }): R
         title="Lock keys"
         text={
           locks.length > 0
-            ? "The lost phone opens these until they sync. Take this phone to each, or bring its gateway online."
+            ? `The lost phone opens these until they sync. ${advice}`
             : "Every lock has confirmed its new key."
         }
         items={locks}
