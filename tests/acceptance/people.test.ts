@@ -141,10 +141,10 @@ test("an import shows each problem, saves nothing until confirmed, and adds nobo
   };
   const app = await openPeople(demo);
   await app.press("Import");
-  await chooseFile(app, "Choose a CSV file", "just,some\nother,file");
+  await chooseFile(app, "Choose a file", "just,some\nother,file");
   await app.page.getByRole("alert").filter({ hasText: /name/ }).waitFor();
 
-  await chooseFile(app, "Choose a CSV file", file);
+  await chooseFile(app, "Choose a file", file);
   await app.see("Problems · 2");
   await app.see("A PIN with all digits the same is too easy to guess.");
   await app.see(/"Cellar"/);
@@ -158,8 +158,8 @@ test("an import shows each problem, saves nothing until confirmed, and adds nobo
   await app.press("Done");
 
   await app.press("Import");
-  await chooseFile(app, "Choose a CSV file", file);
-  await app.see("Already there · 2");
+  await chooseFile(app, "Choose a file", file);
+  await app.see("Unchanged · 2");
   expect(await app.role("button", "Nothing to import").isDisabled()).toBe(true);
   await expect.poll(holders).toEqual(["Ann", "Di"]);
 });

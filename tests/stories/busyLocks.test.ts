@@ -1,10 +1,10 @@
 /** Locks with many people, and locks that have had many. */
-import { planImport } from "@smartlock/client";
 import { LOCK_LIMITS } from "@smartlock/firmware";
 import { range } from "es-toolkit";
 import { describe, expect, it, onTestFinished } from "vitest";
 import { restorableScene } from "../support/restorableScene";
 import { scene } from "../support/scene";
+import { importer } from "./importSteps";
 import { countersOf, DAY, edit, goOnline, record, remotePhone, revoke, walkUp } from "./steps";
 
 const ROWS = 6;
@@ -117,7 +117,7 @@ describe("generated PINs", () => {
   ])("in an import of %i people all have %i digits", async (people, digits) => {
     const { owner } = await scene();
     const file = ["name,lock", ...range(people).map((n) => `Person ${n},Storage A`)].join("\n");
-    const { rows } = planImport(owner.client, new TextEncoder().encode(file));
-    expect(rows.map(({ draft }) => draft.pin.length)).toEqual(Array(people).fill(digits));
+    const { grants } = await importer(owner).apply(file);
+    expect(grants.map(({ pin }) => pin.length)).toEqual(Array(people).fill(digits));
   });
 });

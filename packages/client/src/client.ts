@@ -7,6 +7,7 @@ import { createGatewayActions } from "./actions/gatewayActions";
 import { createGrantActions } from "./actions/grantActions";
 import { createGroupActions } from "./actions/groupActions";
 import { createHubActions, type HubActions } from "./actions/hubActions";
+import { createImportActions, type ImportActions } from "./actions/importActions";
 import { createInstantActions, type InstantActions } from "./actions/instantActions";
 import { createLockActions } from "./actions/lockActions";
 import { createLockdownActions, type LockdownActions } from "./actions/lockdownActions";
@@ -68,6 +69,7 @@ export interface Client {
   grants: GrantActions & GrantQueries;
   people: PeopleActions;
   passes: PassActions;
+  imports: ImportActions;
   instant: InstantActions;
   logs: LogActions;
   gateways: GatewayActions;
@@ -110,6 +112,7 @@ export function createClient(ports: ClientPorts, options: ClientOptions = {}): C
     },
     people: createPeopleActions(current),
     passes: createPassActions(current),
+    imports: createImportActions(current),
     instant: createInstantActions(current),
     logs: createLogActions(current),
     gateways: createGatewayActions(current),

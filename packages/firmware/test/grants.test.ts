@@ -210,6 +210,24 @@ describe("a full lock", () => {
     expect(bench.row(1).slot).toBe(1);
   });
 
+  test("the grant that starts last waits for one that starts sooner", () => {
+    const bench = paired({ capacity: 2 });
+    const startingIn = (n) => grant(n, { from: START + n * HOUR });
+    bench.send(startingIn(9), startingIn(5));
+    expect(bench.receipt(grant(1, { from: START + 9 * HOUR })).err).toBe("slot_full");
+    expect(bench.receipt(grant(2, { paused: true })).err).toBe("slot_full");
+    expect(bench.receipt(startingIn(3)).slot).toBe(1);
+    expect([bench.row(9).err, bench.row(5).slot]).toEqual(["slot_full", 2]);
+    expect(bench.send(deletion(3), startingIn(9)).results).toEqual(["ok"]);
+  });
+
+  test("no grant gives way that has begun, or whose finger would be lost", () => {
+    const bench = paired({ capacity: 2 });
+    bench.enrol(7, "thumb", "fingerprint");
+    bench.send(grant(1, { from: START }), grant(2, { from: START + HOUR, credentials: [id(7)] }));
+    expect(bench.receipt(grant(3)).err).toBe("slot_full");
+  });
+
   test("a replayed 'always' frame does not reopen a reclaimed grant", () => {
     const bench = paired({ capacity: 1 });
     bench.send(grant(1), grant(1, { to: START + HOUR, at: { schedule: 2 } }));

@@ -21,8 +21,11 @@ export function ImportGuide(): ReactElement {
   return (
     <>
       <Text tone="secondary">
-        Give many people access from a spreadsheet saved as CSV. You see what each row would do
-        before anything is saved.
+        Choose a booking site’s calendar or CSV file as it comes, a list of tenants, or a
+        spreadsheet of your own saved as CSV. You see what it would do before anything is saved.
+      </Text>
+      <Text tone="secondary">
+        A later file from the same place moves, extends and cancels stays, and keeps their PINs.
       </Text>
       <Button
         label="Download template"
@@ -30,7 +33,7 @@ export function ImportGuide(): ReactElement {
         variant="tinted"
         onPress={template.run}
       />
-      <Section title="Columns">
+      <Section title="Columns of your own file">
         <Card>
           {COLUMNS.map(([name, meaning]) => (
             <Column key={name} gap="none">

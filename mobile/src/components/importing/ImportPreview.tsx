@@ -1,49 +1,98 @@
-import type { ImportPlan, PlannedRow } from "@smartlock/client";
-import { useState, type ReactElement } from "react";
+import type { ImportOutcome, PlannedRow } from "@smartlock/client";
+import { groupBy, partition } from "es-toolkit";
+import { useMemo, useState, type ReactElement } from "react";
 import { CardList } from "@/components/lists/CardList";
-import { Chip, Row, Text } from "@/components/ui";
+import { Banner, Button, Chip, Column, Row, Text } from "@/components/ui";
+import { useTheme } from "@/themes";
+import { ImportChoicesForm } from "./ImportChoicesForm";
+import { OUTCOMES } from "./importWords";
 import { PlannedRowCard } from "./PlannedRowCard";
+import type { Importing, Preview } from "./useImport";
 
-const VIEWS: { label: string; shows: (row: PlannedRow) => boolean }[] = [
-  { label: "Problems", shows: ({ outcome }) => outcome === "problem" },
-  { label: "Worth a look", shows: ({ warnings }) => warnings.length > 0 },
-  { label: "New", shows: ({ outcome }) => outcome === "new" },
-  { label: "Already there", shows: ({ outcome }) => outcome === "existing" },
-];
+const isWorthALook = ({ warnings, ticked }: PlannedRow): boolean =>
+  warnings.length > 0 || ticked === false;
 
-/** Rows with a problem come first, so that none hides among thousands. */
-const rank = ({ outcome, warnings }: PlannedRow): number =>
-  outcome === "problem" ? 0 : warnings.length > 0 ? 1 : outcome === "new" ? 2 : 3;
+function arrange(rows: PlannedRow[]): {
+  all: PlannedRow[];
+  views: { label: string; rows: PlannedRow[] }[];
+} {
+  const [notable, plain] = partition(rows, isWorthALook);
+  const byOutcome = groupBy(notable.concat(plain), ({ outcome }) => outcome);
+  const views = (Object.keys(OUTCOMES) as ImportOutcome[]).map((outcome) => ({
+    label: outcome === "problem" ? "Problems" : OUTCOMES[outcome].label,
+    rows: byOutcome[outcome] ?? [],
+  }));
+  return {
+    all: views.flatMap((view) => view.rows),
+    views: [...views, { label: "Worth a look", rows: notable }].filter(
+      (view) => view.rows.length > 0
+    ),
+  };
+}
 
-export function ImportPreview({ plan }: { plan: ImportPlan }): ReactElement {
+export function ImportPreview({
+  importing,
+  preview,
+}: {
+  importing: Importing;
+  preview: Preview;
+}): ReactElement {
+  const { space } = useTheme();
+  const { chosen, tick, changeChoices, isReading, save } = importing;
+  const { rows, question } = preview.plan;
   const [only, setOnly] = useState<string | null>(null);
-  const all = [...plan.rows].sort((a, b) => rank(a) - rank(b));
-  const views = VIEWS.map(({ label, shows }) => ({ label, rows: all.filter(shows) })).filter(
-    ({ rows }) => rows.length > 0
-  );
-  return (
-    <>
-      <Text variant="small" tone="secondary">
-        Nothing is saved until you import.
-      </Text>
+  const { all, views } = useMemo(() => arrange(rows), [rows]);
+  const shown = views.find(({ label }) => label === only)?.rows ?? all;
+  const tickable = shown.filter(({ ticked }) => ticked !== null);
+  const isAnyTicked = tickable.some((row) => chosen.has(row));
+
+  const header = (
+    <Column style={{ paddingBottom: space.md }}>
+      <ImportChoicesForm preview={preview} onChange={changeChoices} />
+      {!question && rows.length === 0 && <Banner message="This calendar has no events." />}
       <Row wrap>
-        {views.map(({ label, rows }) => (
+        {views.map((view) => (
           <Chip
-            key={label}
-            label={`${label} · ${rows.length.toLocaleString("en-US")}`}
-            selected={only === label}
-            onPress={() => setOnly(only === label ? null : label)}
+            key={view.label}
+            label={`${view.label} · ${view.rows.length.toLocaleString("en-US")}`}
+            selected={only === view.label}
+            onPress={() => setOnly(only === view.label ? null : view.label)}
           />
         ))}
       </Row>
+      <Row wrap justify="space-between">
+        <Text variant="small" tone="secondary">
+          Nothing is saved until you import.
+        </Text>
+        {tickable.length > 1 && (
+          <Button
+            label={isAnyTicked ? "Untick all" : "Tick all"}
+            variant="quiet"
+            compact
+            onPress={() => tick(tickable, !isAnyTicked)}
+          />
+        )}
+      </Row>
+    </Column>
+  );
+  return (
+    <Column grow style={{ pointerEvents: isReading || save.busy ? "none" : "auto" }}>
       <CardList
-        // Its rows hold no control, so the list itself takes the keyboard's focus to scroll.
+        // Its rows may hold no control, so the list itself takes the keyboard's focus to scroll.
         tabIndex={0}
-        subject={only}
-        data={views.find(({ label }) => label === only)?.rows ?? all}
-        keyExtractor={({ line }) => String(line)}
-        drawRow={(row) => <PlannedRowCard row={row} />}
+        ListHeaderComponent={header}
+        data={shown}
+        extraData={chosen}
+        keyExtractor={({ line, id }) => String(line ?? id)}
+        drawRow={(row) => (
+          <PlannedRowCard
+            row={row}
+            unit={preview.file.kind === "calendar" ? "Event" : "Row"}
+            ticked={chosen.has(row)}
+            onTick={(ticked) => tick([row], ticked)}
+          />
+        )}
       />
-    </>
+    </Column>
   );
 }

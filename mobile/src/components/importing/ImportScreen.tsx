@@ -1,118 +1,35 @@
-import { applyImport, planImport, type ImportPlan } from "@smartlock/client";
-import { delay } from "es-toolkit";
+import { unsentImports } from "@smartlock/client";
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
+import { useStore } from "zustand";
 import { FormProblem } from "@/components/forms/FormProblem";
-import { DoorResults } from "@/components/people/DoorResults";
-import { Banner, Button, Row, Screen, useConfirm } from "@/components/ui";
-import { useAction } from "@/hooks/useAction";
+import { Banner, Button, ProgressBar, Row, Screen, useConfirm } from "@/components/ui";
 import { useClient } from "@/hooks/useClient";
-import { pickFile } from "@/platform/files";
 import { countOf } from "@/utils/countOf";
 import { ImportGuide } from "./ImportGuide";
 import { ImportPreview } from "./ImportPreview";
+import { describeSaved, questionBeforeSaving } from "./importWords";
+import { SendCodes } from "./SendCodes";
+import { useImport, type Importing, type Preview } from "./useImport";
 
-// A large file holds the thread for a while, so the busy button is given time to be drawn first.
-const PAINT_MS = 50;
+function Progress({ progress, isReading, save, error }: Importing): ReactElement {
+  const percent = useStore(progress);
+  if (!isReading && !save.busy) return <FormProblem error={error} />;
+  return (
+    <ProgressBar label={isReading ? "Reading the file" : "Saving"} value={percent} max={100} />
+  );
+}
 
-export function ImportScreen(): ReactElement {
+function ChooseFile({
+  importing,
+  onSend,
+}: {
+  importing: Importing;
+  onSend: (grantIds: string[]) => void;
+}): ReactElement {
   const client = useClient();
-  const confirm = useConfirm();
-  const [file, setFile] = useState<{ name: string; plan: ImportPlan } | null>(null);
-  const [grantIds, setGrantIds] = useState<string[] | null>(null);
-
-  const save = useAction(
-    async (plan: ImportPlan) => {
-      const { problem } = plan.counts;
-      const sure =
-        problem === 0 ||
-        (await confirm({
-          title: `Leave out ${countOf(problem, "row")}?`,
-          message:
-            "Rows with a problem are not imported. You can correct them and import the same file again: nobody is added twice.",
-          confirmLabel: "Import the rest",
-        }));
-      if (!sure) return;
-      await delay(PAINT_MS);
-      setGrantIds(await applyImport(client, plan));
-    },
-    { inline: true }
-  );
-  const read = useAction(
-    async (picked: { name: string; bytes: Uint8Array }) => {
-      setFile(null);
-      save.clearError();
-      await delay(PAINT_MS);
-      setFile({ name: picked.name, plan: planImport(client, picked.bytes) });
-    },
-    { inline: true }
-  );
-  const choose = useAction(async () => {
-    const picked = await pickFile();
-    if (picked) await read.run(picked);
-  });
-
-  if (file && grantIds) {
-    const { counts } = file.plan;
-    const done = (): void => router.dismissTo("/people");
-    const leftOut = counts.problem > 0 ? ` ${countOf(counts.problem, "row")} left out.` : "";
-    return (
-      <Screen
-        title="Import saved"
-        subtitle={file.name}
-        back
-        footer={<Button label="Done" onPress={done} />}
-      >
-        <DoorResults
-          grantIds={grantIds}
-          withHolders
-          onOpen={(grant) => router.push(`/person/${grant.person_id}`)}
-          header={
-            <Banner
-              tone="success"
-              message={`${countOf(counts.new, "row")} imported.${leftOut} Tap a line to share that person’s PIN.`}
-            />
-          }
-        />
-      </Screen>
-    );
-  }
-  if (file) {
-    const { plan } = file;
-    return (
-      <Screen
-        title="Check the import"
-        subtitle={file.name}
-        back={() => setFile(null)}
-        footer={
-          <>
-            <FormProblem error={save.error} />
-            <Row>
-              <Button
-                label="Other file"
-                variant="outline"
-                disabled={save.busy}
-                onPress={choose.run}
-              />
-              <Button
-                label={
-                  plan.counts.new > 0
-                    ? `Import ${countOf(plan.counts.new, "row")}`
-                    : "Nothing to import"
-                }
-                grow
-                busy={save.busy}
-                disabled={plan.counts.new === 0}
-                onPress={() => save.run(plan)}
-              />
-            </Row>
-          </>
-        }
-      >
-        <ImportPreview plan={plan} />
-      </Screen>
-    );
-  }
+  const [unsent] = useState(() => unsentImports(client.store.getState()));
+  const people = new Set(unsent.map(({ person_id }) => person_id)).size;
   return (
     <Screen
       title="Import people"
@@ -120,17 +37,95 @@ export function ImportScreen(): ReactElement {
       scroll
       footer={
         <>
-          <FormProblem error={read.error} />
+          <Progress {...importing} />
           <Button
-            label={read.busy ? "Reading the file…" : "Choose a CSV file"}
+            label={importing.isReading ? "Reading the file…" : "Choose a file"}
             icon="folder-open-outline"
-            busy={read.busy}
-            onPress={choose.run}
+            busy={importing.isReading}
+            onPress={importing.chooseFile}
           />
         </>
       }
     >
+      {people > 0 && (
+        <Banner
+          message={`Codes from earlier files are still to be sent to ${countOf(people, "person", "people")}.`}
+          action={{ label: "Send codes", onPress: () => onSend(unsent.map(({ id }) => id)) }}
+        />
+      )}
       <ImportGuide />
     </Screen>
   );
+}
+
+function CheckImport({
+  importing,
+  preview,
+}: {
+  importing: Importing;
+  preview: Preview;
+}): ReactElement {
+  const confirm = useConfirm();
+  const { chosen, save, isReading } = importing;
+  async function saveIfSure(): Promise<void> {
+    const question = questionBeforeSaving(preview.plan.rows, chosen);
+    if (!question || (await confirm(question))) await save.run();
+  }
+  const unit = preview.file.kind === "calendar" ? "event" : "row";
+  return (
+    <Screen
+      title="Check the import"
+      subtitle={preview.name}
+      back={() => save.busy || importing.close()}
+      footer={
+        <>
+          <Progress {...importing} />
+          <Row>
+            <Button
+              label="Other file"
+              variant="outline"
+              disabled={save.busy || isReading}
+              onPress={importing.chooseFile}
+            />
+            <Button
+              label={chosen.size > 0 ? `Import ${countOf(chosen.size, unit)}` : "Nothing to import"}
+              grow
+              busy={save.busy}
+              disabled={chosen.size === 0 || isReading}
+              onPress={saveIfSure}
+            />
+          </Row>
+        </>
+      }
+    >
+      <ImportPreview importing={importing} preview={preview} />
+    </Screen>
+  );
+}
+
+export function ImportScreen(): ReactElement {
+  const importing = useImport();
+  const [unsent, setUnsent] = useState<string[] | null>(null);
+  const { preview, result, chosen } = importing;
+  const done = <Button label="Done" onPress={() => router.dismissTo("/people")} />;
+
+  if (preview && result) {
+    return (
+      <Screen title="Import saved" subtitle={preview.name} back footer={done}>
+        <SendCodes
+          {...result}
+          header={<Banner tone="success" message={describeSaved(preview.plan.rows, chosen)} />}
+        />
+      </Screen>
+    );
+  }
+  if (unsent) {
+    return (
+      <Screen title="Send codes" back={() => setUnsent(null)} footer={done}>
+        <SendCodes made={unsent} />
+      </Screen>
+    );
+  }
+  if (preview) return <CheckImport importing={importing} preview={preview} />;
+  return <ChooseFile importing={importing} onSend={setUnsent} />;
 }

@@ -1,53 +1,79 @@
 import type { ClientState, PlannedRow } from "@smartlock/client";
-import { describeSchedule, resolveSchedule } from "@smartlock/domain";
+import { describeSchedule } from "@smartlock/domain";
 import type { ReactElement } from "react";
 import { nameLocks } from "@/components/people/peopleWords";
-import { Badge, Card, Column, Row, Text } from "@/components/ui";
+import { Badge, Card, Column, Icon, Row, Text } from "@/components/ui";
 import { useClientState } from "@/hooks/useClient";
 import { deviceTimeZone } from "@/platform/device";
+import { OUTCOMES } from "./importWords";
 
-const OUTCOMES = {
-  new: { label: "New", tone: "success", icon: "add-circle" },
-  existing: { label: "Already there", tone: "neutral", icon: "checkmark-circle" },
-  problem: { label: "Problem", tone: "danger", icon: "alert-circle" },
-} as const;
+interface Props {
+  row: PlannedRow;
+  unit: "Row" | "Event";
+  ticked: boolean;
+  onTick: (ticked: boolean) => void;
+}
+
+function describePin({ outcome, pin }: PlannedRow): string | null {
+  if (outcome === "changed") return "Keeps its PIN";
+  if (outcome !== "new") return null;
+  return pin ? `PIN ${pin}` : "PIN chosen for them";
+}
 
 /** The doors, PIN and times as they were understood, so that a misread date can be caught. */
 function describeRow(row: PlannedRow, locks: ClientState["locks"]): string[] {
   const lockIds = row.outcome === "new" ? row.new_lock_ids : row.lock_ids;
-  const doors = nameLocks(lockIds, locks) || (row.lock ?? row.group ?? "");
-  const zone = locks.get(lockIds[0] ?? "")?.time_zone;
-  if (row.outcome !== "new" || !zone) return [doors];
-  const times = describeSchedule(resolveSchedule(row.schedule, zone), zone, deviceTimeZone());
-  return [doors, `${row.pin ? `PIN ${row.pin}` : "PIN chosen for them"} · Valid ${times}`];
+  const zone = locks.get(row.lock_ids[0] ?? "")?.time_zone;
+  return [
+    [nameLocks(lockIds, locks), describePin(row)].filter(Boolean).join(" · "),
+    row.schedule && zone ? `Valid ${describeSchedule(row.schedule, zone, deviceTimeZone())}` : "",
+    ...row.replaces,
+  ].filter(Boolean);
 }
 
-export function PlannedRowCard({ row }: { row: PlannedRow }): ReactElement {
-  const details = useClientState(({ locks }) => describeRow(row, locks).filter(Boolean));
-  // Only a refused cell can be pages long.
-  const lines = row.problem ? 4 : undefined;
+export function PlannedRowCard({ row, unit, ticked, onTick }: Props): ReactElement {
+  const details = useClientState(({ locks }) => describeRow(row, locks));
+  const isProblem = row.outcome === "problem";
+  const isTickable = row.ticked !== null;
+  const origin = [
+    row.line && `${unit} ${row.line}`,
+    row.reference !== row.name && row.reference,
+    row.contact,
+  ]
+    .filter(Boolean)
+    .join(" · ");
   return (
-    <Card>
+    <Card {...(isTickable && { selected: ticked, onPress: () => onTick(!ticked) })}>
       <Column gap="xs" testID="import-row">
         <Row justify="space-between" align="flex-start">
+          {isTickable && (
+            <Icon
+              name={ticked ? "checkbox" : "square-outline"}
+              tone={ticked ? "accent" : "muted"}
+              size={24}
+            />
+          )}
+          {/* A refused cell can be pages long. */}
           <Column grow gap="none">
-            <Text variant="strong" numberOfLines={lines}>
+            <Text variant="strong" numberOfLines={4}>
               {row.name || "No name"}
             </Text>
-            <Text variant="caption" tone="muted" numberOfLines={lines}>
-              {[`Row ${row.line}`, row.contact].filter(Boolean).join(" · ")}
-            </Text>
+            {origin !== "" && (
+              <Text variant="caption" tone="muted" numberOfLines={4}>
+                {origin}
+              </Text>
+            )}
           </Column>
           <Badge {...OUTCOMES[row.outcome]} />
         </Row>
         {details.map((detail) => (
-          <Text key={detail} variant="small" tone="secondary" numberOfLines={lines}>
+          <Text key={detail} variant="small" tone="secondary">
             {detail}
           </Text>
         ))}
-        {row.problem && (
-          <Text variant="small" tone="danger">
-            {row.problem}
+        {row.reason && (
+          <Text variant="small" tone={isProblem ? "danger" : isTickable ? "warning" : "secondary"}>
+            {row.reason}
           </Text>
         )}
         {row.warnings.map((warning) => (

@@ -1,4 +1,10 @@
-import { applyImport, planImport, type Client, type GrantView } from "@smartlock/client";
+import {
+  applyImport,
+  openImport,
+  planImport,
+  type Client,
+  type GrantView,
+} from "@smartlock/client";
 import { DAY_MS } from "@smartlock/domain";
 import { toUtf8 } from "@smartlock/protocol";
 import type { SimulatedLock, Simulator } from "@smartlock/simulator";
@@ -78,7 +84,8 @@ async function letPeopleIn(client: Client, simulator: Simulator): Promise<void> 
       holder_name === name && !revoked ? id : []
     );
   if (grants().length === 0) {
-    await applyImport(client, planImport(client, toUtf8(peopleFile(client.now()))));
+    const file = await openImport(client, toUtf8(peopleFile(client.now())));
+    await applyImport(client, await planImport(client, file));
   }
   await client.grants.edit(idsOf("Sample contractor"), { paused: true });
   await client.sync();

@@ -1,3 +1,9 @@
-export { personKey } from "./ledger";
+export type { ImportResult } from "../actions/importActions";
+export type { ImportChoices } from "../storage/importChoices";
+export { applyImport } from "./applyImport";
+export { personKey } from "./facts";
 export { lockFinder } from "./lockFinder";
-export * from "./planImport";
+export { openImport, planImport } from "./planImport";
+export { recallChoices, rememberChoices } from "./rememberedChoices";
+export type { ImportOutcome, ImportPlan, PlannedRow } from "./types";
+export { unsentImports } from "./unsentImports";

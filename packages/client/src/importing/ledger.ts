@@ -1,94 +1,143 @@
-import { foldName, isExpired, type Schedule } from "@smartlock/domain";
-import { memoize, uniq } from "es-toolkit";
+import { foldName, isExpired, isSameContact, Refusal, type SlicedMap } from "@smartlock/domain";
+import { memoize } from "es-toolkit";
 import type { Client } from "../client";
-import type { GrantView } from "../views/state";
+import type { ClientState, GrantView } from "../views/state";
+import { append } from "./collections";
+import { personKey } from "./facts";
+import type { ResolvedRow, ValidRow } from "./resolveRow";
+import type { Recipient } from "./types";
 
-/** Access that a person has at a lock, or that an earlier row gives them. */
-export interface Holding {
-  schedule: Schedule;
-  /** `generated` stands for a PIN that is still to be drawn. */
-  pin: string | "generated" | null;
-  /** Null for a grant that is already saved. */
-  line: number | null;
-  paused: boolean;
-}
-
-export interface LockTally {
-  /** By `personKey`. Several, if saved people share a name and a contact. */
-  holdings: Map<string, Holding[]>;
-  /** The PINs that are taken, each with the words for who has it. */
-  pins: Map<string, string>;
-  /** The people whose access here was revoked. */
-  revoked: Set<string>;
-  count: number;
-}
-
-/** Equal for the same name and contact, however they are spaced or punctuated. */
-export function personKey(name: string, contact: string | null): string {
-  const address = contact?.includes("@") ? contact : (contact ?? "").replace(/[^\d+]/g, "");
-  return `${foldName(name)}\n${address}`;
-}
-
-export function append<Item>(lists: Map<string, Item[]>, key: string, item: Item): void {
-  const list = lists.get(key);
-  if (list) list.push(item);
-  else lists.set(key, [item]);
-}
+/** Access that someone has at a lock, or that a row gives them. */
+export type Holding = { recipient: Recipient } & ({ grant: GrantView } | { row: ValidRow });
 
 /** Who has what at each lock: the saved grants, and then the rows that have been planned. */
 export class Ledger {
-  private readonly tallies = new Map<string, LockTally>();
-  private readonly people = new Map<string, GrantView[]>();
-  readonly now: number;
+  private readonly savedById = new Map<string, Recipient>();
+  private readonly byContact = new Map<string, Recipient[]>();
+  private readonly holdings = new Map<string, Holding[]>();
+  private readonly currentGrants = new Map<string, GrantView[]>();
+  private readonly counts = new Map<string, number>();
+  private readonly entrancesWithOwnRow = new Set<string>();
+  private readonly grantsByName = new Map<string, GrantView[]>();
+  private readonly fold = memoize(foldName);
+  private readonly pinsOfName = memoize((name: string) => {
+    const grants = this.grantsByName.get(name) ?? [];
+    return new Map(
+      grants.map(({ id, person_id }) => [
+        this.client.grants.pinOf(id),
+        this.savedById.get(person_id),
+      ])
+    );
+  });
 
-  constructor(private readonly client: Client) {
-    this.now = client.now();
-    for (const grants of client.store.getState().grants.values()) {
-      for (const grant of grants) {
-        append(this.people, personKey(grant.holder_name, grant.contact), grant);
-      }
+  constructor(
+    private readonly client: Client,
+    private readonly state: ClientState
+  ) {}
+
+  /** `isFromThisSource` picks out the grants that rows are matched with instead. */
+  async read(
+    rows: ResolvedRow[],
+    isFromThisSource: (grantId: string) => boolean,
+    map: SlicedMap
+  ): Promise<void> {
+    const now = this.client.now();
+    await map([...this.state.grants.values()].flat(), (grant) => {
+      const { person_id: id, holder_name: name, contact, lock_id } = grant;
+      const recipient = this.saved({ id, name, contact });
+      if (!isFromThisSource(grant.id))
+        append(this.holdings, lock_id + this.fold(name), { recipient, grant });
+      if (grant.revoked || isExpired(grant, now)) return;
+      append(this.currentGrants, id, grant);
+      append(this.grantsByName, this.fold(name), grant);
+      this.countOneMore(lock_id);
+    });
+    for (const { place, name, contact } of rows) {
+      if (place?.locks[0].entrance)
+        this.entrancesWithOwnRow.add(place.id + personKey(name, contact));
     }
   }
 
-  private isCurrent(grant: GrantView): boolean {
-    return !grant.revoked && !isExpired(grant, this.now);
+  /** The one object that stands for a saved person. */
+  saved(person: Required<Recipient>): Recipient {
+    const known = this.savedById.get(person.id);
+    if (known) return known;
+    this.savedById.set(person.id, person);
+    this.learnContact(person, person);
+    return person;
   }
 
-  currentGrants(key: string): GrantView[] {
-    return (this.people.get(key) ?? []).filter((grant) => this.isCurrent(grant));
+  /** A name alone is too little to let one PIN open the doors of two rows. */
+  recipientOf(row: ValidRow): Recipient | undefined {
+    if (row.contact) return this.withContact(row);
+    return row.pin ? this.pinsOfName(this.fold(row.name)).get(row.pin) : undefined;
   }
 
-  /** The ids of the saved people with this name and contact who have access somewhere. */
-  readonly currentPeople = memoize((key: string): string[] =>
-    uniq(this.currentGrants(key).map((grant) => grant.person_id))
-  );
-
-  /** The id of a saved person with this name and contact, even one whose access has ended. */
-  personId(key: string): string | undefined {
-    return this.currentPeople(key)[0] ?? this.people.get(key)?.[0]?.person_id;
+  /** The person with this name and contact, preferring one who has access now. */
+  private withContact({ name, contact }: Recipient): Recipient | undefined {
+    const same = (contact ? (this.byContact.get(personKey(name, contact)) ?? []) : [])
+      .filter((known) => known.contact === contact || isSameContact(known.contact, contact))
+      .map((known) => this.savedById.get(known.id ?? "") ?? known);
+    return same.find((known) => this.grantsOf(known).length > 0) ?? same[0];
   }
 
-  /** Built at first use, since it decrypts the lock's PINs. */
-  tallyOf(lockId: string): LockTally {
-    const tally = this.tallies.get(lockId) ?? this.readTally(lockId);
-    this.tallies.set(lockId, tally);
-    return tally;
+  grantsOf({ id = "" }: Recipient): GrantView[] {
+    return this.currentGrants.get(id) ?? [];
   }
 
-  private readTally(lockId: string): LockTally {
-    const { grants, store } = this.client;
-    const tally: LockTally = { holdings: new Map(), pins: new Map(), revoked: new Set(), count: 0 };
-    for (const [pin, grantId] of grants.pinsInUse(lockId)) {
-      tally.pins.set(pin, grants.find(grantId)?.holder_name ?? "someone else");
+  /** What everyone with this name has at the lock. */
+  holdingsAt(lockId: string, name: string): Holding[] {
+    return this.holdings.get(lockId + this.fold(name)) ?? [];
+  }
+
+  enter(row: ValidRow, recipient: Recipient): void {
+    if (this.withContact(row) !== recipient) this.learnContact(row, recipient);
+    if (row.pin && !row.contact) this.pinsOfName(this.fold(row.name)).set(row.pin, recipient);
+    for (const { id } of row.place.locks)
+      append(this.holdings, id + this.fold(row.name), { recipient, row });
+  }
+
+  /** An entrance comes with a door, unless the file has a row of the person's own for it. */
+  mayAdd({ place, name, contact }: ValidRow, lockId: string): boolean {
+    const isNamed = place.isGroup || place.id === lockId;
+    return isNamed || !this.entrancesWithOwnRow.has(lockId + personKey(name, contact));
+  }
+
+  countAt(lockId: string): number {
+    return this.counts.get(lockId) ?? 0;
+  }
+
+  countOneMore(lockId: string): void {
+    this.counts.set(lockId, this.countAt(lockId) + 1);
+  }
+
+  /** Who has each PIN. Built at first use, since it decrypts them. */
+  readonly pinsAt = memoize((lockId: string): Map<string, { user: Recipient; line?: number }> => {
+    const { grants } = this.client;
+    return new Map(
+      [...grants.pinsInUse(lockId)].map(([pin, grantId]) => {
+        const { person_id: id, holder_name: name, contact } = grants.find(grantId)!;
+        return [pin, { user: this.saved({ id, name, contact }) }];
+      })
+    );
+  });
+
+  /** Refuses a PIN that someone else has at any of the locks. */
+  claimPin(pin: string | null, lockIds: string[], user: Recipient, { line }: ValidRow): void {
+    if (!pin) return;
+    for (const lockId of lockIds) {
+      const other = this.pinsAt(lockId).get(pin);
+      if (!other || other.user === user) continue;
+      const who = other.user.name + (other.line ? ` in line ${other.line}` : "");
+      const lockName = this.state.locks.get(lockId)?.name;
+      throw new Refusal("conflict", `This PIN is already used on ${lockName}, by ${who}.`);
     }
-    for (const grant of store.getState().grants.get(lockId) ?? []) {
-      const key = personKey(grant.holder_name, grant.contact);
-      if (grant.revoked) tally.revoked.add(key);
-      if (!this.isCurrent(grant)) continue;
-      const pin = grants.pinOf(grant.id);
-      append(tally.holdings, key, { schedule: grant, pin, line: null, paused: grant.paused });
-      tally.count++;
-    }
-    return tally;
+    for (const lockId of lockIds) this.pinsAt(lockId).set(pin, { user, line });
+  }
+
+  /** A file may go on using a name or contact that the owner has since corrected. */
+  private learnContact({ name, contact }: Recipient, person: Recipient): void {
+    if (!contact) return;
+    append(this.byContact, personKey(name, contact), person.id ? { ...person, contact } : person);
   }
 }

@@ -1,7 +1,7 @@
 import { firstFew, foldName, Refusal } from "@smartlock/domain";
 import { uniq } from "es-toolkit";
 import type { LockView } from "../views/state";
-import { append } from "./ledger";
+import { append } from "./collections";
 
 const CANDIDATES_SHOWN = 5;
 

@@ -13,6 +13,7 @@ import {
   type Account,
 } from "@smartlock/domain";
 import { z } from "zod";
+import { importChoicesSchema } from "./importChoices";
 
 /** Marks a record that the server does not have yet. It is stored with the record. */
 export const pendingOpSchema = z.object({
@@ -129,6 +130,8 @@ export const TABLE_SCHEMAS = {
   note: lockNoteSchema,
   /** The public key first seen for an invitee, by address. */
   invitee: z.object({ id: z.string(), public_key: z.string() }),
+  /** How the owner had the last file of each layout read. */
+  importChoices: z.object({ id: z.string(), layout: z.string(), choices: importChoicesSchema }),
   log: z.object({ id: z.literal("recent"), events: z.array(accessEventSchema) }),
 };
 export type TableName = keyof typeof TABLE_SCHEMAS;

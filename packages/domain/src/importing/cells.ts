@@ -12,8 +12,17 @@ export function meansNothing(cell: string): boolean {
   return NOTHING.test(cell);
 }
 
+export function saysNeverEnds(cell: string): boolean {
+  return /^(?:never|permanent|always|no limit)$/i.test(cell);
+}
+
 export function meansNoEnd(cell: string): boolean {
-  return meansNothing(cell) || /^(?:never|permanent)$/i.test(cell);
+  return meansNothing(cell) || saysNeverEnds(cell);
+}
+
+/** A long number that a spreadsheet has shortened is the same for many bookings. */
+export function isUsableReference(cell: string): boolean {
+  return !meansNothing(cell) && !SCIENTIFIC.test(cell) && !FORMULA_ERROR.test(cell);
 }
 
 export function checkForFormulaError(cell: string): void {
@@ -50,6 +59,7 @@ export function readPin(cell: string): string | null {
 
 export function readContact(cell: string): string | null {
   if (meansNothing(cell)) return null;
+  checkForFormulaError(cell);
   if (SCIENTIFIC.test(cell) || /^(?:-\d+|\d+[.,]00?)$/.test(cell)) {
     refuseCell(`The spreadsheet turned a phone number into ${quoted(cell)}. ${AS_TEXT}`);
   }

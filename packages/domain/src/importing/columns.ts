@@ -1,105 +1,100 @@
+import { firstFew } from "../rules";
 import { quoted } from "../rules/refusal";
-import { refuseFile } from "./refuse";
+import { headingKey, meaningOfHeading, type ColumnMeaning } from "./headings";
+import type { Table } from "./table";
+import type { FileColumn, ReadingChoices } from "./types";
+import { holdsMostly, sampleRows, suspectedContent } from "./unknownColumns";
 
-// Each column's own name comes first, and wins over a synonym in the same header.
-const HEADINGS = {
-  lock: "lock, lock name, lock id, locks, door, door name, room, unit",
-  group: "group, group name, lock group, site, building",
-  name: "name, full name, person, person name, holder, holder name, display name, guest, guest name, user, user name, tenant, resident, employee",
-  firstName: "first name, given name, forename",
-  lastName: "last name, surname, family name",
-  contact: "contact, contact details, contact info, phone or email, email or phone",
-  email: "email, email address, mail",
-  phone: "phone, phone number, mobile, mobile number, mobile phone, telephone, tel, cell",
-  pin: "pin, pin code, pin number, code, access code, door code, passcode",
-  from: "from, valid from, from date, date from, start, starts, start date, begin, check in, arrival",
-  to: "to, valid to, valid until, to date, date to, until, end, ends, end date, expires, expiry, expiry date, expiration, expiration date, check out, departure",
-  weekly: "weekly, weekly hours, weekly schedule, weekly windows, schedule, hours",
+/** Only one column can have each of these meanings. Of the others, a row takes whichever is filled. */
+const SINGLE: ColumnMeaning[] = ["lock", "group", "name", "firstName", "lastName", "pin"];
+const TIME_VALUE = /^\d\d?(?::\d\d){0,2} ?(?:[ap]\.?m\.?)?$/i;
+const TIME_MEANINGS: Partial<Record<ColumnMeaning, ColumnMeaning>> = {
+  from: "fromTime",
+  to: "toTime",
 };
+const BOOKINGS_HEADING = /check(?:in|out)|arriv|depart|listing|nights|confirmation|booking|reserv/;
 
-export type Column = keyof typeof HEADINGS;
-
-/** Where each column is in a row. */
-export type ColumnPositions = Partial<Record<Column, number>>;
-
-const MAX_HEADING_LENGTH = 100;
-
-function headingKey(heading: string): string {
-  return heading
-    .slice(0, MAX_HEADING_LENGTH)
-    .toLowerCase()
-    .replace(/\((?!.*(?:utc|gmt)).*\)/, "")
-    .replace(/[^\p{L}\d]/gu, "");
+interface Candidate extends FileColumn {
+  isChosen: boolean;
+  isKnown: boolean;
+  sample: string[][];
 }
 
-const COLUMN_BY_KEY = new Map(
-  Object.entries(HEADINGS).flatMap(([column, headings]) =>
-    headings.split(",").map((heading) => [headingKey(heading), column as Column] as const)
-  )
-);
-
-/** The columns that a row would give as the header. */
-export function columnsIn(cells: string[]): Set<Column> {
-  return new Set(cells.flatMap((cell) => COLUMN_BY_KEY.get(headingKey(cell)) ?? []));
+function leaveOutRivals(columns: Candidate[], meaning: ColumnMeaning): void {
+  const all = columns.filter((column) => column.meaning === meaning);
+  const preferences: ((column: Candidate) => boolean)[] = [
+    ({ isChosen }) => isChosen,
+    ({ example }) => example !== "",
+    ({ heading }) => headingKey(heading) === meaning,
+    ({ key }) => /^(?:lock|door)/.test(key),
+  ];
+  const [first, rival] = preferences.reduce(
+    (left, isPreferred) => (left.some(isPreferred) ? left.filter(isPreferred) : left),
+    all
+  );
+  for (const column of all) if (column !== first) column.meaning = "ignored";
+  if (first && rival?.example) {
+    rival.question = `The columns ${quoted(first.heading)} and ${quoted(rival.heading)} mean the same thing. Keep only one of them.`;
+  }
 }
 
-/** The heading that these columns still need to make a header, or null. */
-export function missingHeading(columns: Set<Column>): string | null {
-  if (!columns.has("lock") && !columns.has("group")) return '"lock" or "group"';
-  return columns.has("name") || columns.has("firstName") ? null : '"name"';
-}
-
-export function locateColumns(header: string[]): ColumnPositions {
+/** What each column holds: as the owner chose, or else by its heading. */
+export function understandColumns(
+  { header, rows }: Table,
+  choices: ReadingChoices["columns"] = {}
+): FileColumn[] {
+  const chosen = new Map(Object.entries(choices).map(([key, value]) => [headingKey(key), value]));
   const keys = header.map(headingKey);
-  const positions: ColumnPositions = {};
-  for (const column of columnsIn(header)) {
-    const all = [...keys.keys()].filter((i) => COLUMN_BY_KEY.get(keys[i] ?? "") === column);
-    const exact = all.filter((i) => keys[i] === column);
-    const [position = 0, rival] = exact.length > 0 ? exact : all;
-    if (rival !== undefined) {
-      const both = `${quoted(header[position] ?? "")} and ${quoted(header[rival] ?? "")}`;
-      refuseFile(`The columns ${both} mean the same thing. Keep only one of them.`);
-    }
-    positions[column] = position;
-  }
-  return positions;
-}
-
-const NOTES_HEADING = /^(?:note|comment|remark)/;
-const LIMIT_HEADING = /valid|expir|until/;
-const DATE_VALUE =
-  /^(?:\d{4}[-/.]\d\d?[-/.]\d|\d\d?[-/. ]+(?:\d\d?|\p{L}{3,9})[-/. ]+(?:20)?\d\d\b(?![-/. ]\d\d(?!:))|\p{L}{3,9}\.? \d\d?, 20\d\d)/u;
-const HOURS_VALUE =
-  /^(?:\d\d?:\d\d|\d\d? ?[ap]m\b|(?:mon|tue|wed|thu|fri|sat|sun)(?:day)?\b(?! \p{L}))/iu;
-const PIN_VALUE = /^\d{6,8}$/;
-
-function likelyMeaning(key: string, values: string[], positions: ColumnPositions): string | null {
-  const mostly = (pattern: RegExp): boolean =>
-    2 * values.filter((value) => pattern.test(value)).length >= values.length;
-  const lacksDate = positions.from === undefined || positions.to === undefined;
-  if (lacksDate && (LIMIT_HEADING.test(key) || mostly(DATE_VALUE))) {
-    return 'dates. Name it "from" or "to"';
-  }
-  if (mostly(HOURS_VALUE)) return 'days or times. Move them into "from", "to" or "weekly"';
-  return positions.pin === undefined && mostly(PIN_VALUE) ? 'PINs. Name it "pin"' : null;
-}
-
-/** Other columns are left out, unless that could drop a PIN or give access with no end. */
-export function checkOtherColumns(
-  header: string[],
-  positions: ColumnPositions,
-  rows: string[][]
-): void {
-  const used = new Set(Object.values(positions));
-  header.forEach((heading, i) => {
-    const key = headingKey(heading);
-    if (used.has(i) || NOTES_HEADING.test(key)) return;
-    const values = rows.flatMap((cells) => cells[i] || []);
-    const meaning = values.length > 0 && likelyMeaning(key, values, positions);
-    if (!meaning) return;
-    const column = heading ? `The column ${quoted(heading)}` : `Column ${i + 1}`;
-    refuseFile(
-      `${column} is not one that the import knows, but it seems to hold ${meaning}, or name it "notes" to leave it out.`
-    );
+  const columns = header.map((text, position): Candidate => {
+    const heading = text || `Column ${position + 1}`;
+    const isFirst = keys.indexOf(headingKey(text)) === position;
+    const key = (isFirst && headingKey(text)) || `column${position + 1}`;
+    const sample = sampleRows(rows, position);
+    const named = meaningOfHeading(text);
+    const timed = named && holdsMostly(sample, position, TIME_VALUE) && TIME_MEANINGS[named];
+    return {
+      key,
+      heading,
+      sample,
+      example: sample[0]?.[position] ?? "",
+      meaning: chosen.get(key) ?? (timed || named) ?? "ignored",
+      question: null,
+      isChosen: chosen.has(key),
+      isKnown: named !== undefined,
+    };
   });
+  // Where a property has no rooms or units, it is itself what is let.
+  if (!columns.some(({ meaning }) => meaning === "lock" || meaning === "group")) {
+    const property = columns.find(
+      ({ key, isChosen }) => /^property(?:name)?$/.test(key) && !isChosen
+    );
+    if (property) property.meaning = "lock";
+  }
+  for (const meaning of SINGLE) leaveOutRivals(columns, meaning);
+
+  const meanings = columns.map(({ meaning }) => meaning);
+  return columns.map(({ isChosen, isKnown, sample, ...column }, position) => {
+    const content =
+      !isChosen && !isKnown && suspectedContent(column.heading, position, sample, meanings);
+    if (!content) return column;
+    const question = `The column ${quoted(column.heading)} is not one that the import knows, but it seems to hold ${content}, or name it "notes" to leave it out.`;
+    return { ...column, question };
+  });
+}
+
+/** What must be settled before rows can be read with these columns, or null. */
+export function questionAbout(columns: FileColumn[]): string | null {
+  if (!columns.some(({ meaning }) => meaning === "name" || meaning === "firstName")) {
+    const headings = columns.map(({ heading }) => quoted(heading));
+    return `This file has no "name" column. Its headings are ${firstFew(headings, 6)}.`;
+  }
+  return columns.find(({ question }) => question)?.question ?? null;
+}
+
+export function looksLikeBookings(columns: FileColumn[]): boolean {
+  const used = columns.filter(({ meaning }) => meaning !== "ignored");
+  return (
+    used.some(({ meaning }) => meaning === "to" || meaning === "nights") &&
+    used.some(({ key, meaning }) => meaning === "nights" || BOOKINGS_HEADING.test(key))
+  );
 }

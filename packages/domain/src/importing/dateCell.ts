@@ -100,38 +100,51 @@ export function readDateCell(text: string): DateCell {
   return { text, style: isPlain ? null : (/\d(\D)/.exec(date)?.[1] ?? null), days, time };
 }
 
-/**
- * Reads cells in the day and month order that fits every date written in the same style in the file. The result
- * is door-time text. It refuses a cell that can still mean two days.
- */
-export function dateSettler(
-  cells: Iterable<DateCell>
-): (cell: DateCell, defaultTime: string) => string {
-  const ordersByStyle = new Map<string | null, DateOrder[]>();
-  for (const { style, days } of cells) {
-    if (style === null) continue;
-    const orders = ordersByStyle.get(style) ?? [...days.keys()];
-    ordersByStyle.set(
+/** The orders of day and month that fit every date in a file, for each style of writing them. */
+export class DateOrders {
+  private readonly byStyle = new Map<string | null, DateOrder[]>();
+  /** Set once a date is seen that the chosen order cannot read. */
+  contradiction: string | null = null;
+
+  constructor(private readonly chosen?: "dmy" | "mdy") {}
+
+  get isNeeded(): boolean {
+    return this.byStyle.size > 0;
+  }
+
+  learnFrom({ text, style, days }: DateCell): void {
+    if (style === null) return;
+    const { chosen } = this;
+    if (chosen && !days.has(chosen)) {
+      this.contradiction ??= `The date ${quoted(text)} cannot have the ${chosen === "dmy" ? "day" : "month"} first. Choose the other order, or correct the file.`;
+    }
+    const orders = this.byStyle.get(style) ?? (chosen ? [chosen] : [...days.keys()]);
+    this.byStyle.set(
       style,
       orders.filter((order) => days.has(order))
     );
   }
-  return ({ text, style, days, time }, defaultTime) => {
-    const fitting = ordersByStyle.get(style);
+
+  /** As 2027-03-13. Refuses a cell that can still mean two days. */
+  dayOf({ text, style, days }: DateCell): string {
+    const fitting = this.byStyle.get(style);
     const isMixed = fitting?.length === 0;
     const orders = fitting && !isMixed ? fitting : [...days.keys()];
-    const [day, otherDay] = new Set(orders.map((order) => days.get(order)));
+    const [day = "", otherDay] = new Set(orders.map((order) => days.get(order)));
     if (otherDay) {
       const cause = isMixed
         ? "this file uses both orders"
         : "no other date in the file shows which";
-      refuseDate(text, `could be ${spellOut(day)} or ${spellOut(otherDay)}, and ${cause}.`);
+      refuseCell(
+        `${quoted(text)} could be ${spellOut(day)} or ${spellOut(otherDay)}, and ${cause}. Choose the date order, or write dates like 2027-03-13.`
+      );
     }
-    return `${day}T${time ?? defaultTime}`;
-  };
+    return day;
+  }
 }
 
-function spellOut(isoDay = ""): string {
+/** "13 Mar 2027". */
+export function spellOut(isoDay: string): string {
   const [year, month, day] = isoDay.split("-");
   return `${Number(day)} ${shortMonthName(Number(month) - 1)} ${year}`;
 }

@@ -30,6 +30,11 @@ export class Credentials {
     });
   }
 
+  /** False if the row has a finger, or a tag that only this lock has read. */
+  canAllBeSentAgain(row: Row): boolean {
+    return row.credentials.flatMap((id) => this.available(id, row) ?? []).every(({ sent }) => sent);
+  }
+
   /** Keeps what the reader saw until a grant names it. Returns its slot, or null if there is none. */
   addUnclaimed(id: string, kind: CredentialKind, value: string): number | null {
     this.makeRoomForUnclaimed();

@@ -1,6 +1,6 @@
-import { covers, type Receipt } from "@smartlock/domain";
+import { covers, isPaused, type Receipt } from "@smartlock/domain";
 import type { FrameOf, GrantFrame } from "@smartlock/protocol";
-import { minBy } from "es-toolkit";
+import { maxBy, minBy } from "es-toolkit";
 import type { Credentials } from "./credentials";
 import type { LockMemory } from "./memory";
 import { frameRow, mergeIds, mergeRows } from "./merge";
@@ -93,7 +93,7 @@ export class Grants {
     // An expired grant displaces nobody, or two of them would displace each other for ever.
     const mayDisplace = !this.time.hasExpired(row.schedule);
     row = this.withOwnPin(row, mayDisplace);
-    const slot = row.slot ?? this.takeSlot(frame.slot, mayDisplace);
+    const slot = row.slot ?? this.takeSlot(frame.slot, mayDisplace) ?? this.takeSlotOfLater(row);
     if (slot !== null) return this.save(held, { ...row, slot }, frame.tags);
     const reclaimed = held.reclaimed && !mayDisplace;
     return this.save(held, { ...row, ...NO_VALUES, err: "slot_full", reclaimed });
@@ -116,6 +116,20 @@ export class Grants {
     const oldest = minBy(this.expired(), ({ schedule }) => schedule.valid_to!);
     if (oldest) this.reclaim(oldest);
     return oldest?.slot ?? null;
+  }
+
+  /** The grant that starts last waits for one that is needed sooner, and its frame brings it back. */
+  private takeSlotOfLater(row: Row): number | null {
+    const { time, credentials, memory } = this;
+    if (time.isLost() || time.hasExpired(row.schedule) || isPaused(row)) return null;
+    const start = ({ schedule }: Row): number => schedule.valid_from ?? 0;
+    const neededAt = Math.max(start(row), time.now());
+    const later = [...memory.slotted.values()].filter(
+      (other) => start(other) > neededAt && credentials.canAllBeSentAgain(other)
+    );
+    const last = maxBy(later, start);
+    if (last) this.save(last, { ...last, ...NO_VALUES, err: "slot_full" });
+    return last?.slot ?? null;
   }
 
   private deleteRow(row: Row, revokedPass: string | null): Row {
