@@ -10,10 +10,30 @@ export class FlashWatch {
   /** This many of the next writes fail. */
   failingWrites = 0;
 
+  /** Each is called after every write. */
+  afterWrite = [];
+  /** Of the locks that this one replaced: how many of `events` are theirs, and the grants that they deleted. */
+  replaced = { events: 0, deleted: new Set() };
+
   constructor(door) {
+    this.moveTo(door);
+  }
+
+  /** This lock has deleted the grant, or one that it replaced had and this one never got it. */
+  hasDeleted(id) {
+    return this.rows.has(id) ? this.rows.get(id).deleted : this.replaced.deleted.has(id);
+  }
+
+  /** Follows the door to a new lock. */
+  moveTo(door) {
+    this.replaced.events = this.events.length;
+    for (const [id, { deleted }] of this.rows) if (deleted) this.replaced.deleted.add(id);
+    this.entries.clear();
+    this.rows.clear();
     door.flashFault = (batch) => {
       if (this.failingWrites-- > 0) return true;
       for (const [key, text] of batch) this.written(key, text && JSON.parse(text));
+      for (const listener of this.afterWrite) listener();
       return false;
     };
   }

@@ -13,7 +13,7 @@ export function claims(history) {
       for (const phone of history.phones) {
         for (const grant of grantsOn(phone, lock)) {
           if (grant.status.kind === "removed") {
-            assert.ok(rows.get(grant.id)?.deleted, "A removed grant is on the lock");
+            assert.ok(lock.flash.hasDeleted(grant.id), "A removed grant is on the lock");
             if (!removedAt.has(grant.id)) removedAt.set(grant.id, events.length);
           } else if (grant.synced) {
             // Another device may have changed the lock since, so take the row that the receipt was for.

@@ -52,6 +52,8 @@ export function connections(history) {
       unauthorised: [1, onPhone((_, __, phone) => (phone.network.switches.unauthorised = true))],
     },
 
+    quietAir: () => (noise = 0),
+
     calm() {
       noise = 0;
       gateway?.set({ online: true, delay_ms: 0 });

@@ -11,10 +11,7 @@ const summary = (phone, lock) =>
 export const convergence = () => ({
   checkCarried({ flash }, grants) {
     for (const { id } of grants.filter(({ revoked }) => revoked))
-      assert.ok(
-        flash.rows.get(id)?.deleted,
-        "A revocation did not arrive without the owner's phone"
-      );
+      assert.ok(flash.hasDeleted(id), "A revocation did not arrive without the owner's phone");
   },
 
   checkEnd(lock, owners) {

@@ -6,7 +6,9 @@ import { convergence } from "./convergence";
 import { crashes } from "./crashes";
 import { doorUse } from "./doorUse";
 import { lockCondition } from "./lockCondition";
+import { lockdown } from "./lockdown";
 import { ownership } from "./ownership";
+import { replacement } from "./replacement";
 import { replays } from "./replays";
 import { restores } from "./restores";
 import { savedWork } from "./savedWork";
@@ -28,7 +30,9 @@ export const TOPICS = [
   access,
   doorUse,
   lockCondition,
+  lockdown,
   ownership,
+  replacement,
   connections,
   crashes,
   clocks,
