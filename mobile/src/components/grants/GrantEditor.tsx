@@ -24,7 +24,8 @@ function EditorForm({ lock, ...subject }: EditorSubject & { lock: LockView }): R
   const { form, refused, otherDoors, saving, save } = useGrantEditor(subject);
   const offer = otherDoors && <Checkbox {...otherDoors} />;
   const stuck = refused && !form.dirty;
-  const full = !form.grant && lock.capacity > 0 && lock.slots_used >= lock.capacity;
+  // At a Matter lock, room depends on the times, and the form says when there is none.
+  const full = !form.grant && !lock.hub && lock.capacity > 0 && lock.slots_used >= lock.capacity;
   return (
     <Screen
       back

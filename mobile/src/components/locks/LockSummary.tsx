@@ -23,9 +23,7 @@ export function LockSummary({ lockId }: { lockId: string }): ReactElement | null
       <OfflineBanner />
       <LockProblems lock={lock} />
       <GroupAccessNotice differences={differences} />
-      {lock.unlock.via === null && (
-        <BluetoothOffer purpose="to open this lock and send it changes" />
-      )}
+      <BluetoothOffer lockIds={[lockId]} purpose="to open this lock and send it changes" />
       <Row wrap justify="space-between" gap="xs">
         <Fact {...batteryReading(lock)} />
         <Fact {...gatewayReading(lock)} />

@@ -31,9 +31,10 @@ export function DoorProgress({ grants, locks }: Props): ReactElement {
           tone={confirmed === total ? "success" : "accent"}
         />
       </Column>
-      {waiting.some(({ lock_id }) => locks.get(lock_id)?.unlock.via === null) && (
-        <BluetoothOffer purpose="to send this to the locks near you" />
-      )}
+      <BluetoothOffer
+        lockIds={waiting.map(({ lock_id }) => lock_id)}
+        purpose="to send this to the locks near you"
+      />
       {waitingNotes(grants, locks).map((note) => (
         <Banner key={note.title} {...note} />
       ))}

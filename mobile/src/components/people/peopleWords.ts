@@ -8,6 +8,7 @@ import {
 } from "@smartlock/client";
 import { compareNames, listWithAnd } from "@smartlock/domain";
 import { uniq } from "es-toolkit";
+import { howToSync } from "@/components/locks/wording";
 import type { Tone } from "@/themes";
 import { countOf } from "@/utils/countOf";
 
@@ -71,16 +72,16 @@ export function waitingNotes(grants: GrantView[], locks: ClientState["locks"]): 
   const open = doors("still_opens");
   const stuck = doors("failed", "refused", "unconfirmed");
   const waiting = doors("waiting");
-  const advice = "A lock syncs when this phone is near it, or through its gateway.";
+  const advice = (ids: string[]): string => howToSync(ids.flatMap((id) => locks.get(id) ?? []));
   return [
-    ...note(open, "danger", `Still opens ${countOf(open.length, "door")}`, advice),
+    ...note(open, "danger", `Still opens ${countOf(open.length, "door")}`, advice(open)),
     ...note(
       stuck,
       "danger",
       `Not in place at ${countOf(stuck.length, "door")}`,
       `${stuck.length > 1 ? "Each" : "It"} needs something from you.`
     ),
-    ...note(waiting, "warning", `Waiting for ${countOf(waiting.length, "door")}`, advice),
+    ...note(waiting, "warning", `Waiting for ${countOf(waiting.length, "door")}`, advice(waiting)),
   ];
 }
 

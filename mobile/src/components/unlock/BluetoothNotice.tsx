@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Banner } from "@/components/ui";
 import { useBluetoothObstacle } from "@/hooks/useBluetoothObstacle";
+import { useClientState } from "@/hooks/useClient";
 import { useTheme } from "@/themes";
 
 interface Props {
@@ -31,7 +32,19 @@ export function BluetoothNotice({ purpose, spaced, onDismiss }: Props): ReactEle
   );
 }
 
-/** For screens that also work without Bluetooth: it shows only while a permission is missing. */
-export function BluetoothOffer(props: Props): ReactElement | null {
-  return useBluetoothObstacle()?.action ? <BluetoothNotice {...props} /> : null;
+/**
+ * For screens that also work without Bluetooth: it shows only while a permission is missing and,
+ * with `lockIds`, only if one of them is out of reach and has Bluetooth.
+ */
+export function BluetoothOffer({
+  lockIds,
+  ...props
+}: Props & { lockIds?: string[] }): ReactElement | null {
+  const wouldHelp = useClientState(
+    ({ locks }) =>
+      lockIds
+        ?.flatMap((id) => locks.get(id) ?? [])
+        .some(({ hub, unlock }) => !hub && unlock.via === null) ?? true
+  );
+  return useBluetoothObstacle()?.action && wouldHelp ? <BluetoothNotice {...props} /> : null;
 }

@@ -21,7 +21,8 @@ async function syncAll({ print, state, sync }: Run): Promise<void> {
 async function moveBolt(run: Run, text: string, move: "unlock" | "lock"): Promise<void> {
   const { id, name } = findKnownLock(run, text);
   const { via, open } = await run.client.locks[move](id);
-  const way = via === "ble" ? "over Bluetooth" : "through its gateway";
+  const carrier = run.state().locks.get(id)?.hub ? "hub" : "gateway";
+  const way = via === "ble" ? "over Bluetooth" : `through its ${carrier}`;
   const why = move === "unlock" && !open ? ": it is in toggle mode" : "";
   const done = `${open ? "Unlocked" : "Locked"} ${name} ${way}${why}.`;
   await run.print.result({ lock_id: id, lock_name: name, via, open }, done);

@@ -28,7 +28,7 @@ const PROBLEMS: Record<CommissioningProblem, string> = {
   not_found: `The hub found no lock with this code. Check that the lock has power, is in pairing mode and is on the hub's network. ${NEW_CODE_ADVICE}`,
   not_a_lock: "This code belongs to a Matter device that is not a lock.",
   failed:
-    "The lock did not finish joining the hub. It may have no room for another app: remove one that you do not use, turn on pairing mode again, and retry.",
+    "The lock did not finish joining the hub. It may be on this hub already. Or it has no room for another app: remove one that you do not use, turn on pairing mode again, and retry.",
 };
 
 const MATTER_PORT = 5540;

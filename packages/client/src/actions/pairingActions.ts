@@ -143,7 +143,7 @@ async function pair(context: ActionContext, typed: Request): Promise<string> {
     if (paired) return paired.id;
     throw new Refusal(
       "interrupted",
-      "The connection was lost before the lock confirmed. Its key is safe on this device: move closer and try again."
+      `The connection was lost before the lock confirmed. Its key is safe on this device: ${hub_id ? "check the hub" : "move closer"} and try again.`
     );
   }
 }

@@ -91,7 +91,7 @@ export function CredentialFields({ form, lockId, kind }: Props): ReactElement {
             ) : (
               <TextField
                 label={`Label of ${noun.toLowerCase()} ${index + 1}`}
-                hint={`It opens ${kind === "nfc" ? "all their doors" : "this door"} once you save.`}
+                hint={`It opens ${kind === "nfc" ? "all their doors that take tags" : "this door"} once you save.`}
                 error={problemWith(labelSchema, label)}
                 value={label}
                 onChangeText={(text) => relabel(id, text)}

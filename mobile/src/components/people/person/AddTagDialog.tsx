@@ -68,7 +68,7 @@ export function AddTagDialog({ person, onClose }: Props): ReactElement {
   return (
     <FormDialog
       title="Add a tag"
-      message="Read it once, at any lock. It then opens all of this person’s doors."
+      message="Read it once, at any lock. It then opens all of this person’s doors that take tags."
       submitLabel="Read tag"
       submit={read}
       fields={["label"]}
