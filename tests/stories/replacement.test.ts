@@ -1,7 +1,7 @@
 import { credentialsToEnrol, describeLostPeriods } from "@smartlock/client";
 import { expect, it } from "vitest";
 import { scene } from "../support/scene";
-import { enrol, goOnline, problemsOf, remotePhone, revoke, unlock, walkUp } from "./steps";
+import { edit, enrol, goOnline, problemsOf, remotePhone, revoke, unlock, walkUp } from "./steps";
 
 async function replace(world, phone, lock, door = world.sim.addLock()) {
   await phone.act(({ pairing }) => pairing.replace(lock.id, { hardware_id: door.hardwareId }));
@@ -68,6 +68,24 @@ it("reads the old lock's log first if it still answers, and keeps a lockdown", a
   await owner.act((client) => client.sync());
   expect(await owner.logs()).toHaveLength(1);
   expect([fitted.keypad("482915"), problemsOf(owner, lock)]).toEqual([false, ["lockdown"]]);
+});
+
+it("brings back no paused person or one-time PIN, and a finger is enrolled again", async () => {
+  const { world, owner, lock, door } = await scene();
+  const thumb = (at) => enrol(owner, at, "fingerprint", "whorl", "Right thumb");
+  const ada = owner.grant(await owner.give(lock, "Ada", { credentials: [await thumb(lock)] }));
+  const ben = owner.grant(await owner.give(lock, "Ben", { pin: "591837" }));
+  await owner.give(lock, "Courier", { pin: "602719", schedule: { once: true } });
+  door.set({ in_range: false });
+  expect(door.keypad("602719")).toBe(true);
+  await owner.act(({ people }) => people.pause([ben.person_id]));
+
+  const fitted = await replace(world, owner, lock);
+  expect([fitted.keypad("591837"), fitted.keypad("602719")]).toEqual([false, false]);
+  expect(owner.lock(lock).problems).toMatchObject([{ text: "Enrol again: Ada (Right thumb)" }]);
+  const add_credentials = [await thumb({ ...lock, door: fitted })];
+  await edit(owner, ada.id, { add_credentials });
+  expect([fitted.finger("whorl"), problemsOf(owner, lock)]).toEqual([true, []]);
 });
 
 it("takes no word of the old lock's for the new one", async () => {

@@ -123,6 +123,17 @@ export function formerHoldersOfTag(
   });
 }
 
+/** What a new or reset lock lacks, and is now being enrolled there again under the same label. */
+function lostNamesakes(edit: PersonEdit, { kind, label, lock_id }: Credential): string[] {
+  return edit
+    .doors()
+    .flatMap(({ grant }) => (grant.lock_id === lock_id && grant.held?.missing) || [])
+    .filter((id) => {
+      const lost = edit.person.credentials[id];
+      return lost?.kind === kind && lost.label === label && !lost.uid_enc;
+    });
+}
+
 function addCredential(people: PeopleEdit, edit: PersonEdit, credential: Credential): void {
   const { person, context } = edit;
   const { id, kind, uid_enc, lock_id, replaces } = credential;
@@ -138,6 +149,7 @@ function addCredential(people: PeopleEdit, edit: PersonEdit, credential: Credent
     throw new Refusal("invalid", message, "credentials");
   }
   person.credentials[id] = omit(credential, ["id", "removed", "replaces"]);
+  editPerson(people, edit, { remove_credentials: lostNamesakes(edit, credential) });
   if (!uid_enc) {
     return switchMethod(
       edit,

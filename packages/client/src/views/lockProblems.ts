@@ -8,6 +8,7 @@ import {
   isReset,
   unconfirmedSettings,
 } from "@smartlock/domain";
+import { compact } from "es-toolkit";
 import { STORAGE_FULL } from "../rules/receipts";
 import { hasFailed } from "../serverLink/retries";
 import type { ViewContext } from "./context";
@@ -16,6 +17,7 @@ import { deliveryHasFailed } from "./grantView";
 import { SET_HUB_CLOCK } from "./hubWords";
 import { conditionProblems } from "./lockCondition";
 import { lockdownProblem } from "./lockdownWords";
+import { missingCredentials, mustEnrolAgain } from "./missingCredentials";
 import { PROBLEM_KINDS } from "./state";
 import type { GrantStatusKind, GrantView, LockProblem, LockView, Tone } from "./state";
 
@@ -91,12 +93,21 @@ export function lockProblems(
       : refused[0]!.status.label;
     add("refused", "danger", `${cause}: ${namesOf(refused)}`);
   }
-  const toCheck = grants.filter(
-    ({ status, notices, synced }) =>
-      (status.kind === "unconfirmed" && !(synced && (lock.clock_lost || isClockWrong(lock)))) ||
-      notices.some(({ kind }) => kind === "enrol_again" || kind === "key_changed")
+  const toCheck = grants
+    .filter((grant) => !mustEnrolAgain(grant))
+    .filter(
+      ({ status, notices, synced }) =>
+        (status.kind === "unconfirmed" && !(synced && (lock.clock_lost || isClockWrong(lock)))) ||
+        notices.some(({ kind }) => kind === "key_changed")
+    );
+  const toEnrol = missingCredentials(grants).map(
+    ({ name, labels }) => `${name} (${labels.join(", ")})`
   );
-  if (toCheck.length > 0) add("unconfirmed", "warning", `Check the access of ${namesOf(toCheck)}`);
+  const tasks = compact([
+    toEnrol.length > 0 && `Enrol again: ${firstFew(toEnrol, NAMES_SHOWN)}`,
+    toCheck.length > 0 && `Check the access of ${namesOf(toCheck)}`,
+  ]);
+  if (tasks.length > 0) add("unconfirmed", "warning", tasks.join(". "));
   const unknown = lock.unknown_entries.filter(({ other_app }) => other_app === undefined).length;
   if (unknown > 0)
     add(
