@@ -123,14 +123,16 @@ export function formerHoldersOfTag(
   });
 }
 
-/** What a new or reset lock lacks, and is now being enrolled there again under the same label. */
-function lostNamesakes(edit: PersonEdit, { kind, label, lock_id }: Credential): string[] {
+/** What a new or reset lock lacks, and this stands in for: any finger, or a tag of the same label. */
+function supersededBy(edit: PersonEdit, { kind, label, lock_id }: Credential): string[] {
   return edit
     .doors()
     .flatMap(({ grant }) => (grant.lock_id === lock_id && grant.held?.missing) || [])
     .filter((id) => {
       const lost = edit.person.credentials[id];
-      return lost?.kind === kind && lost.label === label && !lost.uid_enc;
+      return (
+        lost?.kind === kind && !lost.uid_enc && (kind === "fingerprint" || lost.label === label)
+      );
     });
 }
 
@@ -149,7 +151,7 @@ function addCredential(people: PeopleEdit, edit: PersonEdit, credential: Credent
     throw new Refusal("invalid", message, "credentials");
   }
   person.credentials[id] = omit(credential, ["id", "removed", "replaces"]);
-  editPerson(people, edit, { remove_credentials: lostNamesakes(edit, credential) });
+  editPerson(people, edit, { remove_credentials: supersededBy(edit, credential) });
   if (!uid_enc) {
     return switchMethod(
       edit,
