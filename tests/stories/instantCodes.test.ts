@@ -136,6 +136,57 @@ describe("an instant code", () => {
     expect(text).toMatch(/Flat 1 and Storage A: .* First use it at Flat 1 by .*\n.*Flat 2: /);
   });
 
+  it("stays as it is when its person gets another door, and a PIN for that", async () => {
+    const { world, owner, lock, door } = await scene();
+    const [bikes, laundry] = [await owner.pair("Bikes"), await owner.pair("Laundry")];
+    door.set({ in_range: false });
+    const { id, code } = await giveCode(owner, lock, STAY);
+    const { person_id } = owner.grant(id);
+    await owner.act(({ people }) => people.addDoors([person_id], { lock_ids: [bikes.id] }));
+    const passes = [{ lock_ids: [laundry.id], schedule: ALWAYS }];
+    await owner.act(({ people }) => people.give([{ person: { id: person_id }, passes }]));
+    expect(owner.grant(id).status.label).toBe("Works without a sync");
+    await world.jumpTo(EVENING);
+    const pin = owner.client.people.pinOf(person_id);
+    expect([door.keypad(code), bikes.door.keypad(pin), laundry.door.keypad(pin)]).toEqual([
+      true,
+      true,
+      true,
+    ]);
+    expect(owner.client.grants.generatePin([lock.id], { minLength: code.length })).toHaveLength(8);
+  });
+
+  it("leaves a known person's PIN working beside it", async () => {
+    const { world, owner, lock, door } = await scene();
+    const { person_id } = owner.grant(
+      await owner.give(lock, "Dana", { pin: "482915", schedule: { to: "2027-03-02T11:00" } })
+    );
+    owner.radio.setState("off");
+    const seeds = await owner.act(({ instant }) =>
+      instant.reserve([choice(owner, lock, STAY).offer])
+    );
+    const id = await owner.give(lock, "Dana", { person_id, schedule: STAY, seeds });
+    const opens = () => [door.keypad("482915"), door.keypad(owner.client.grants.pinOf(id))];
+    await world.jumpTo(EVENING);
+    expect(opens()).toEqual([true, true]);
+    await walkUp(world, owner);
+    await world.jumpTo("2027-03-03T12:00Z");
+    expect([opens(), problemsOf(owner, lock)]).toEqual([[false, true], []]);
+  });
+
+  it("opens until the lock hears of a lockdown, and again after it", async () => {
+    const { world, owner, lock, door } = await farAway();
+    const [used, unused] = [await giveCode(owner, lock), await giveCode(owner, lock)];
+    const opens = () => [door.keypad(used.code), door.keypad(unused.code)];
+    await owner.act(({ lockdown }) => lockdown.start([lock.id], []));
+    expect(owner.grant(used.id).status.detail).toMatch(/opens the door until/);
+    expect(door.keypad(used.code)).toBe(true);
+    await walkUp(world, owner);
+    expect([opens(), owner.grant(unused.id).status.label]).toEqual([[false, false], "Locked down"]);
+    await owner.act(({ lockdown }) => lockdown.end([lock.id]));
+    expect(opens()).toEqual([true, true]);
+  });
+
   it("replaces a saved PIN in its pass, and ends with that pass", async () => {
     const { world, owner, lock, door } = await farAway();
     const waiting = await owner.give(lock, "Dana", { pin: "482915", schedule: STAY });

@@ -82,7 +82,8 @@ export function useGrantEditor(subject: EditorSubject): GrantEditorState {
   }
 
   async function give(): Promise<string | undefined> {
-    const [given] = await client.people.give([accessToGive(client, form, [{ lock_ids: lockIds }])]);
+    const pass = { lock_ids: lockIds, seeds: await form.instant.reserve() };
+    const [given] = await client.people.give([accessToGive(client, form, [pass])]);
     const id = given?.grant_ids[0];
     if (form.person?.grants.some((had) => had.id === id)) {
       toast(`${form.person.name} already had this door at these times.`, { tone: "neutral" });

@@ -47,7 +47,11 @@ export function withClearedTimes(command: Command): Command {
 export function withGrantOptions(command: Command): Command {
   return withTimeOptions(
     command
-      .option("--pin <code>", '6 to 8 digits, or "auto" to generate them', filled)
+      .option(
+        "--pin <code>",
+        '6 to 8 digits, "auto" to generate them, or "instant" for a code that needs no sync',
+        filled
+      )
       .option("--ble <email>", "the account that may unlock with the app", filled)
       .option("--contact <contact>", "a phone number or an e-mail address")
   );
@@ -62,6 +66,9 @@ export function requireChange<Changes extends object>(changes: Changes): Changes
 export function given(option: string | false | undefined): string | null | undefined {
   return option === false ? null : option;
 }
+
+export const isInstant = ({ pin }: GrantOptions): boolean =>
+  !!pin && pin.trim().toLowerCase() === "instant";
 
 /** "auto" is the PIN that the person has, if one is passed, or else a new one. */
 export function chosenPin(

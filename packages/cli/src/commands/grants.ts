@@ -11,12 +11,14 @@ import {
   chosenPin,
   chosenSchedule,
   given,
+  isInstant,
   requireChange,
   withClearedTimes,
   withGrantOptions,
   type GrantOptions,
 } from "./grantOptions";
 import { addImportCommand } from "./importFile";
+import { replaceByCode, reserveCodes } from "./instantCodes";
 
 async function deliver(run: Run, id: string): Promise<void> {
   await run.sync([findGrant(run, id).lock_id]);
@@ -35,13 +37,16 @@ async function add(
   const contact = options.contact || null;
   const person_id = knownPersonId(run, options.name, contact);
   const theirPin = person_id && run.client.people.pinOf(person_id);
+  const schedule = { from: null, to: null, weekly: [], ...chosenSchedule(options) };
+  const seeds = isInstant(options) ? await reserveCodes(run, [lock.id], schedule) : undefined;
   const draft = {
     person_id,
     holder_name: options.name,
     contact,
-    pin: chosenPin(run, [lock.id], options, theirPin) ?? null,
+    pin: seeds ? null : (chosenPin(run, [lock.id], options, theirPin) ?? null),
     invite_email: given(options.ble) ?? null,
-    schedule: { from: null, to: null, weekly: [], ...chosenSchedule(options) },
+    schedule,
+    seeds,
   };
   const [id = ""] = await run.client.grants.create([{ lock_id: lock.id, draft }]);
   await deliver(run, id);
@@ -58,6 +63,7 @@ function list(run: Run, text: string): Promise<void> {
 
 async function edit(run: Run, id: string, options: GrantOptions): Promise<void> {
   const grant = findGrant(run, id);
+  if (isInstant(options)) return deliver(run, await replaceByCode(run, grant, options));
   const schedule = chosenSchedule(options);
   const changes: GrantChanges = omitBy(
     {

@@ -10,6 +10,7 @@ import {
   chosenPin,
   chosenSchedule,
   given,
+  isInstant,
   repeated,
   requireChange,
   withClearedTimes,
@@ -17,6 +18,7 @@ import {
   withTimeOptions,
   type GrantOptions,
 } from "./grantOptions";
+import { reserveCodes } from "./instantCodes";
 
 interface GiveOptions extends GrantOptions {
   lock?: string[];
@@ -70,7 +72,9 @@ async function give(run: Run, text: string | undefined, options: GiveOptions): P
   const known = chosenPerson(run, text, options);
   const doors = chosenDoors(run, options);
   const theirPin = known && run.client.people.pinOf(known.id);
-  const pin = chosenPin(run, doors.lock_ids, options, theirPin) ?? undefined;
+  const schedule = timesFor(run, known, options);
+  const seeds = isInstant(options) ? await reserveCodes(run, doors.lock_ids, schedule) : undefined;
+  const pin = seeds ? undefined : (chosenPin(run, doors.lock_ids, options, theirPin) ?? undefined);
   const person = {
     ...(known ? { id: known.id } : { name: options.name }),
     ...(options.contact && { contact: options.contact }),
@@ -79,7 +83,8 @@ async function give(run: Run, text: string | undefined, options: GiveOptions): P
   };
   const pass = {
     ...doors,
-    schedule: timesFor(run, known, options),
+    schedule,
+    seeds,
     // Giving one more door must not change the PIN at the others.
     ...(pin && theirPin && pin !== theirPin && { own_pin: pin }),
   };

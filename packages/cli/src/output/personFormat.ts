@@ -88,21 +88,34 @@ export function personFormat(source: Source): Format<PersonView> {
 
 export function passFormat(source: Source): Format<PassView> {
   const viewerZone = localZone();
-  function pinOf({ grants }: PassView): string | null {
-    const grant = grants.find(({ methods, revoked }) => !revoked && methods.includes("pin"));
-    return grant ? source.client.grants.pinOf(grant.id) : null;
+  const pinsOf = ({ grants }: PassView): [lockId: string, pin: string][] =>
+    grants.flatMap(({ id, lock_id, revoked }) => {
+      const pin = !revoked && source.client.grants.pinOf(id);
+      return pin ? [[lock_id, pin]] : [];
+    });
+  function describePins(pass: PassView): string {
+    const byPin = Object.entries(groupBy(pinsOf(pass), ([, pin]) => pin));
+    const names = (doors: [string, string][]): string =>
+      nameLocks(
+        source,
+        doors.map(([id]) => id)
+      );
+    return byPin
+      .map(([pin, doors]) => (byPin.length === 1 ? pin : `${pin}: ${names(doors)}`))
+      .join(". ");
   }
   return {
     record: (pass) => ({
       ...recordOf(pass, ["id", "person_id", "lock_ids", "group_ids", "methods", "revoked"]),
       ...scheduleRecord(pass),
-      pin: pinOf(pass),
+      pin: pinsOf(pass)[0]?.[1] ?? null,
+      pins: Object.fromEntries(pinsOf(pass)),
       ...deliveryRecord(pass.grants),
     }),
     row: (pass) => ({
       ID: pass.id,
       Locks: nameLocks(source, pass.lock_ids),
-      PIN: pinOf(pass),
+      PIN: describePins(pass),
       Valid: describeSchedule(pass, pass.time_zone, viewerZone),
       Status: describeDoors(source, pass.grants),
     }),

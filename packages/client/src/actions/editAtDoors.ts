@@ -75,6 +75,7 @@ export function giveDraft(people: PeopleEdit, lockIds: string[], draft: GrantDra
   const pin = accept(pinSchema.nullable(), draft.pin, "pin");
   const email = accept(emailSchema.nullable(), draft.invite_email, "invite_email");
   const named = methodsNamed(pin, email, draft.credentials);
+  if (draft.seeds && !pin) named.push("pin");
   if ((draft.methods ?? named).length === 0) throw noMethod();
   for (const id of lockIds) requireMethods(context.ownedLock(id), named);
 
@@ -101,6 +102,7 @@ export function giveDraft(people: PeopleEdit, lockIds: string[], draft: GrantDra
     lock_ids: lockIds,
     schedule: draft.schedule,
     methods: draft.methods ?? uniq<Method>([...named, "nfc", "fingerprint"]),
+    seeds: draft.seeds,
     own_pin: isPinOwn ? newPin : undefined,
     own_invite_email: hasDoors ? newEmail : undefined,
   };

@@ -110,7 +110,7 @@ export class PinIndex {
     const needed = lockIds.map((id) =>
       pinLengthFor(this.currentGrantsAt(id) + (this.newGrantsAt.get(id) ?? 1))
     );
-    const wanted = length ?? Math.max(minLength, ...needed);
+    const wanted = length ?? Math.min(PIN_LENGTH.max, Math.max(minLength, ...needed));
     const matterLocks = lockIds.map((id) => ownedLock(id)).filter(({ hub }) => hub);
     const { min, max } = pinLengthsAt(matterLocks);
     // Where no length suits them all, saving the PIN names the lock that is in the way.

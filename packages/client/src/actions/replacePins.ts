@@ -9,7 +9,7 @@ export function giveNewPin(edit: PersonEdit): string {
   const withPin = grants.filter(({ code_enc }) => code_enc);
   const longest = Math.max(PIN_LENGTH.min, ...withPin.map(({ pin_length }) => pin_length ?? 0));
   const pin = edit.pins.generate(uniq(grants.map(({ lock_id }) => lock_id)), {
-    minLength: Math.min(longest, PIN_LENGTH.max),
+    minLength: longest,
   });
   setPin(edit, pin);
   return pin;

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { Section } from "@/components/ui";
+import { InstantCodeOffer } from "./InstantCodeOffer";
 import { MethodFields } from "./MethodFields";
 import { ContactField, PersonField } from "./PersonFields";
 import { PinField } from "./PinField";
@@ -25,6 +26,7 @@ export function GrantFields({ form, underTimes }: Props): ReactElement {
         timeZones={form.timeZones}
       />
       {underTimes}
+      <InstantCodeOffer instant={form.instant} />
       <ContactField form={form} />
       <Section title="Methods">
         <MethodFields form={form} />

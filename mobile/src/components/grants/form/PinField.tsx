@@ -40,6 +40,17 @@ export function PinField({ form }: { form: GrantForm }): ReactElement {
     return <TextField label="No PIN" value="" hint="Switch it on under Methods." readOnly />;
   }
 
+  if (form.instant.chosen) {
+    return (
+      <TextField
+        label="PIN"
+        value="Instant code"
+        hint="Its ten digits are made when you save."
+        readOnly
+      />
+    );
+  }
+
   if (kept && !taken && !replacing) {
     return (
       <>

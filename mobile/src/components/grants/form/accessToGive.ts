@@ -13,7 +13,9 @@ export function accessToGive(
   passes: PassChoice[]
 ): AccessToGive {
   const { holder_name, contact, pin, invite_email, schedule, credentials } = draftOf(values);
-  const newPin = (pin !== (person && client.people.pinOf(person.id)) && pin) || undefined;
+  const isInstant = passes.some(({ seeds }) => seeds);
+  const newPin =
+    (!isInstant && pin !== (person && client.people.pinOf(person.id)) && pin) || undefined;
   const newEmail = (invite_email !== person?.invite_email && invite_email) || undefined;
   const hasDoors = Boolean(person?.lock_ids.length);
   const isPinOwn = hasDoors || schedule.once;

@@ -1,6 +1,6 @@
 import { listPeople, type GrantView, type PersonView } from "@smartlock/client";
 import { isExpired, PIN_LENGTH, resolveSchedule, type Refusal } from "@smartlock/domain";
-import { isEqual, union, uniq } from "es-toolkit";
+import { isEmptyObject, isEqual, union, uniq } from "es-toolkit";
 import { useState } from "react";
 import { useClient, useClientState } from "@/hooks/useClient";
 import { deviceTimeZone } from "@/platform/device";
@@ -19,6 +19,7 @@ import {
   suggestedPin,
   type FormSubject,
 } from "./startingValues";
+import { useInstantChoice, type InstantChoiceState } from "./useInstantChoice";
 
 const FIELDS = Object.keys(FIELD_NAMES) as GrantFieldName[];
 
@@ -34,6 +35,7 @@ export interface GrantForm {
   /** The values as they were opened, or last saved. */
   baseline: GrantValues;
   dirty: boolean;
+  instant: InstantChoiceState;
   /** The errors to show now: a field is not faulted before the user has had their turn at it. */
   errors: GrantErrors;
   /** Why the last save did not happen, for the footer: the field at fault may be out of sight. */
@@ -69,12 +71,6 @@ export function useGrantForm(subject: FormSubject): GrantForm {
   const timeZones = zones.length > 0 ? zones : [deviceTimeZone()];
   const person = people.find(({ id }) => id === (grant?.person_id ?? values.personId));
 
-  function pinError(): string | undefined {
-    const kept = grant?.methods.includes("pin") && values.pin === baseline.pin;
-    if (kept || !values.methods.includes("pin")) return undefined;
-    return client.people.pinProblem(person?.id, lockIds, values.pin) ?? undefined;
-  }
-
   function timeErrors(): GrantErrors {
     const found = scheduleErrors(values.schedule, timeZones);
     if (grant || Object.keys(found).length > 0) return found;
@@ -83,12 +79,22 @@ export function useGrantForm(subject: FormSubject): GrantForm {
     return over ? { to: "This end has already passed. Choose a later one." } : {};
   }
 
+  const timeProblems = timeErrors();
+  const givesPin = !grant && values.methods.includes("pin") && isEmptyObject(timeProblems);
+  const instant = useInstantChoice(lockIds, givesPin ? toDraft(values.schedule) : null);
+
+  function pinError(): string | undefined {
+    const kept = grant?.methods.includes("pin") && values.pin === baseline.pin;
+    if (kept || instant.chosen || !values.methods.includes("pin")) return undefined;
+    return client.people.pinProblem(person?.id, lockIds, values.pin) ?? undefined;
+  }
+
   const enrolledKinds = baseline.credentials.map(({ kind }) => kind);
   if (sharedTags(person).length > 0) enrolledKinds.push("nfc");
   const found: GrantErrors = {
     ...fieldErrors(values, enrolledKinds),
     pin: pinError(),
-    ...timeErrors(),
+    ...timeProblems,
   };
   const faulty = FIELDS.filter((field) => found[field]);
   const isDue = (field: GrantFieldName): boolean =>
@@ -120,6 +126,7 @@ export function useGrantForm(subject: FormSubject): GrantForm {
     values,
     baseline,
     dirty: !isEqual(values, baseline),
+    instant,
     errors,
     summary: summarise(),
     attention,

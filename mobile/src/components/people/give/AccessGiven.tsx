@@ -1,13 +1,13 @@
 import { findPerson, type Given } from "@smartlock/client";
 import { difference } from "es-toolkit";
 import { useState, type ReactElement } from "react";
-import { MaskedPin } from "@/components/grants/MaskedPin";
 import { useShareGrants } from "@/components/grants/useShareGrants";
 import { Button, Card, ListRow, Row, Screen } from "@/components/ui";
 import { useClient, useClientState } from "@/hooks/useClient";
 import { goBack } from "@/utils/goBack";
 import { DoorResults } from "../DoorResults";
 import { AddTagDialog } from "../person/AddTagDialog";
+import { PinsAtDoors } from "../PinsAtDoors";
 
 export interface SavedAccess extends Given {
   /** The grants that the person had before. */
@@ -20,14 +20,13 @@ export function AccessGiven({ saved }: { saved: SavedAccess }): ReactElement {
   const share = useShareGrants();
   const person = useClientState((state) => findPerson(state, saved.person_id));
   const [addingTag, setAddingTag] = useState(false);
-  const [made] = difference(grantIds, hadIds);
-  const pin = made && grants.pinOf(made);
+  const made = difference(grantIds, hadIds).flatMap((id) => grants.find(id) ?? []);
   const sharedIds = grantIds.filter((id) => grants.find(id)?.methods.includes("pin"));
   const done = (): void => goBack("/people");
 
   return (
     <Screen
-      title={made ? "Access saved" : "Nothing to add"}
+      title={made.length > 0 ? "Access saved" : "Nothing to add"}
       subtitle={person?.name}
       back={done}
       footer={
@@ -49,7 +48,7 @@ export function AccessGiven({ saved }: { saved: SavedAccess }): ReactElement {
         untouchedIds={hadIds}
         header={
           <Card>
-            {pin && <MaskedPin pin={pin} />}
+            <PinsAtDoors grants={made} />
             <ListRow icon="pricetag-outline" label="Add a tag" onPress={() => setAddingTag(true)} />
           </Card>
         }

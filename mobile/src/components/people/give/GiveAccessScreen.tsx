@@ -95,13 +95,15 @@ function GiveAccessSteps(): ReactElement {
   });
   useLeaveGuard(form.dirty && saved === null);
 
-  const save = useAction(async () => {
-    if (!form.submit()) return;
+  async function give(): Promise<void> {
     const hadIds = form.person?.grants.map(({ id }) => id) ?? [];
-    await client.people.give([accessToGive(client, form, [choice.doors, ...further])]).then(
-      ([given]) => given && setSaved({ ...given, hadIds }),
-      (error) => form.refuse(asRefusal(error))
-    );
+    const pass = { ...choice.doors, seeds: await form.instant.reserve() };
+    const [given] = await client.people.give([accessToGive(client, form, [pass, ...further])]);
+    if (given) setSaved({ ...given, hadIds });
+  }
+
+  const save = useAction(async () => {
+    if (form.submit()) await give().catch((error: unknown) => form.refuse(asRefusal(error)));
   });
 
   function copyFrom(colleague: PersonView): void {

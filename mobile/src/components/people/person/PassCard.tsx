@@ -3,32 +3,15 @@ import { compareNames, describeSchedule, listWithAnd, type Schedule } from "@sma
 import { uniq, upperFirst } from "es-toolkit";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { MaskedPin } from "@/components/grants/MaskedPin";
 import { METHODS } from "@/components/grants/methods";
 import { Badge, Button, Card, Column, Row, Text } from "@/components/ui";
-import { useClient, useClientState } from "@/hooks/useClient";
+import { useClientState } from "@/hooks/useClient";
 import { deviceTimeZone } from "@/platform/device";
 import { countOf } from "@/utils/countOf";
 import { useOutcome } from "../actions/outcome";
-import { nameLocks, statusBadges } from "../peopleWords";
+import { statusBadges } from "../peopleWords";
+import { PinsAtDoors } from "../PinsAtDoors";
 import { namePlaces } from "../shortNames";
-
-/** PINs at these doors that are not the person's own: an instant code, or one from a transfer. */
-function OtherPins({ pass }: { pass: PassView }): ReactElement[] {
-  // The compiler would keep a PIN for as long as the id is the same, even once it is replaced.
-  "use no memo";
-  const client = useClient();
-  const locks = useClientState((state) => state.locks);
-  const own = client.people.pinOf(pass.person_id);
-  const doors = pass.grants.flatMap(({ id, lock_id, revoked }) => {
-    const pin = revoked ? null : client.grants.pinOf(id);
-    return pin && pin !== own ? [{ lock_id, pin }] : [];
-  });
-  return uniq(doors.map(({ pin }) => pin)).map((pin) => {
-    const lockIds = doors.flatMap((door) => (door.pin === pin ? door.lock_id : []));
-    return <MaskedPin key={pin} pin={pin} label={`PIN at ${nameLocks(lockIds, locks)}`} />;
-  });
-}
 
 export function PassCard({ pass }: { pass: PassView }): ReactElement {
   const locks = useClientState((state) => state.locks);
@@ -71,7 +54,7 @@ export function PassCard({ pass }: { pass: PassView }): ReactElement {
           </Text>
         ))}
       </Column>
-      {!pass.past && <OtherPins pass={pass} />}
+      {!pass.past && <PinsAtDoors grants={pass.grants} withoutOwn />}
       {lockIds.length > 0 && (
         <Row wrap>
           {!pass.revoked && (
