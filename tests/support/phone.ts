@@ -11,6 +11,8 @@ const quickScrypt = async (password, salt) =>
 /** One device: the real client on storage, a radio and a network that a test can break. */
 export class Phone {
   stored = new Map();
+  /** With the option `onDemand`. */
+  keysRead = new Set();
   secrets = new Map();
   notices = [];
   errors = [];
@@ -176,17 +178,28 @@ export class Phone {
   }
 
   private storagePort(life) {
+    const read = (prefix) => [...this.stored].filter(([key]) => key.startsWith(prefix));
+    const store = ([key, value]) =>
+      value === null ? this.stored.delete(key) : this.stored.set(key, value);
+    const readNow = (prefix) => {
+      const entries = read(prefix);
+      for (const [key] of entries) this.keysRead.add(key);
+      return entries;
+    };
+    // As on the command line, where a write is also atomic.
+    const { onDemand } = this.options;
     return {
-      read: async (prefix) => [...this.stored].filter(([key]) => key.startsWith(prefix)),
+      read: async (prefix) => read(prefix),
+      readNow: onDemand ? readNow : undefined,
       write: async (entries) => {
         this.world.clock.stir();
         for (const [key, value] of entries) {
           const fault = life.dead ? "die" : this.storageFault?.(key, value);
           if (fault === "die" && !life.dead) this.kill();
           if (fault) throw new Error("The write failed");
-          if (value === null) this.stored.delete(key);
-          else this.stored.set(key, value);
+          if (!onDemand) store([key, value]);
         }
+        if (onDemand) entries.forEach(store);
       },
     };
   }

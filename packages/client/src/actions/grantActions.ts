@@ -119,9 +119,8 @@ export function createGrantActions(current: () => ActionContext): GrantActions {
       change((context, tx) => {
         const { invite_email: email, account_public_key: publicKey } = recordOf(context, grantId);
         if (!email || !publicKey) return;
-        for (const grant of context.db.tables.grant.all()) {
-          if (grant.invite_email === email && !grant.revoked) tx.save("grant", grant);
-        }
+        for (const grant of context.db.tables.grant.where("invitee", email))
+          tx.save("grant", grant);
         tx.put("invitee", { id: email, public_key: publicKey });
       }),
 

@@ -7,6 +7,11 @@ export interface Storage {
   read(prefix: string): Promise<[key: string, value: string][]>;
   /** Durable once it resolves. Null deletes. Each entry is atomic; the whole need not be. */
   write(entries: [key: string, value: string | null][]): Promise<void>;
+  /**
+   * As `read`, for storage that answers at once and whose every `write` is atomic as a whole. The
+   * client then keeps indexes in it, and reads a record only when it is needed.
+   */
+  readNow?(prefix: string): [key: string, value: string][];
 }
 
 /** The keychain. Keys match `[A-Za-z0-9._-]+`; a value is under 2 KB. */

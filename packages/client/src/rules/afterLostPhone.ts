@@ -20,16 +20,14 @@ const trustOwnNewKey: Step = ({ db, profile }, tx) => {
   const { email, public_key } = profile().account;
   const pinned = tx.get("invitee", email);
   if (!pinned || pinned.public_key === public_key) return;
-  for (const grant of db.tables.grant.all()) {
-    if (grant.invite_email === email && !grant.revoked) tx.save("grant", grant);
-  }
+  for (const grant of db.tables.grant.where("invitee", email)) tx.save("grant", grant);
   tx.put("invitee", { id: email, public_key });
 };
 
 /** A new Bluetooth stamp retires the grant key that was on an app user's lost phone. */
 const retireLostGrantKeys: Step = (context, tx) => {
   const { db, keyring } = context;
-  for (const grant of db.tables.grant.all().filter(({ key_lost }) => key_lost)) {
+  for (const grant of db.tables.grant.where("keyLost")) {
     const lock = context.ownedLock(grant.lock_id);
     const key = keyring.usableKey(lock);
     if (!key || grant.revoked || lock.removing || isReset(lock)) continue;

@@ -7,8 +7,8 @@ import { withChangeTime } from "./stamping";
 export async function revokeLapsedOneTimePins(context: KeyContext): Promise<void> {
   const { db, keyring } = context;
   const lapsed = (): GrantRecord[] =>
-    db.tables.grant.all().filter((grant) => {
-      const lock = grant.once && !grant.revoked && db.tables.lock.get(grant.lock_id);
+    db.tables.grant.where("once").filter((grant) => {
+      const lock = db.tables.lock.get(grant.lock_id);
       return lock && hasOneTimePinLapsed(keyring, lock, grant);
     });
   if (lapsed().length === 0) return;

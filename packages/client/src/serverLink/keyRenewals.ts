@@ -19,10 +19,11 @@ export class KeyRenewals {
 
   /** One lock's refusal holds up no other. Being offline rejects. */
   async runDue(): Promise<void> {
-    const { db, ports } = this.context;
+    const { db, ports, keyring } = this.context;
     await renewRecords(this.context);
-    const lockIds = db.tables.lock
-      .all()
+    // Only opening a lock's key tells whether a lost phone knew it.
+    const mayBeLost = keyring.accountKeys.length > 1;
+    const lockIds = (mayBeLost ? db.tables.lock.all() : db.tables.lock.where("keyUnsettled"))
       .filter((lock) => this.needsNewKey(lock))
       .map(({ id }) => id);
     for (const id of this.failed.keys()) if (!lockIds.includes(id)) this.failed.delete(id);

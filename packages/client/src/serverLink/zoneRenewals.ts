@@ -20,7 +20,7 @@ export class ZoneRenewals {
   async runDue(): Promise<void> {
     const { db, keyring, ports } = this.context;
     await db.transact((tx) => {
-      for (const lock of db.tables.lock.all().filter((lock) => this.isDue(lock))) {
+      for (const lock of this.outdated().filter((lock) => this.isDue(lock))) {
         // The least step, so that it loses to a change of zone that another device has yet to send.
         const stamps = { ...lock.stamps, time_zone: stampJustAbove(lock.stamps.time_zone) };
         const proof = proveSetting(keyring.adminKey(lock), { ...lock, stamps }, "time_zone");
@@ -30,12 +30,21 @@ export class ZoneRenewals {
     });
   }
 
+  /** Most locks hold the same few tables. */
+  private outdated(): Lock[] {
+    const { db, now } = this.context;
+    return db.tables.lock.terms("zoneTable").flatMap((term) => {
+      const [held, timeZone]: [NonNullable<Lock["zone_held"]>, string] = JSON.parse(term);
+      return isZoneTableOutdated(held, timeZone, now())
+        ? db.tables.lock.where("zoneTable", term)
+        : [];
+    });
+  }
+
   private isDue(lock: Lock): boolean {
-    const { keyring, ports, now } = this.context;
+    const { keyring, ports } = this.context;
     return (
-      lock.zone_held !== null &&
       lock.settings_held?.time_zone === lock.stamps.time_zone &&
-      isZoneTableOutdated(lock.zone_held, lock.time_zone, now()) &&
       ports.clock.uptime() - (this.renewedAt.get(lock.id) ?? -Infinity) >= DAY_MS &&
       !(settingsOutstanding(lock) || lock.removing || isReset(lock)) &&
       !!keyring.usableKey(lock) &&

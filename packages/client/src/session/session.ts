@@ -71,7 +71,7 @@ export class Session {
     this.views = new Publisher(this.viewContext, setup.store);
     this.storage.db.onChange((changes) => this.onStored(changes));
     this.storage.serverTime.onFreshAgain(() => {
-      for (const { id } of this.storage.db.tables.lock.all().filter(isClockWrong))
+      for (const { id } of this.storage.db.tables.lock.where("clockWrong"))
         lockLink.of(id).syncIfNeeded();
     });
   }

@@ -2,17 +2,14 @@ import { Refusal } from "@smartlock/domain";
 import { dequal } from "dequal/lite";
 import pLimit from "p-limit";
 import type { Storage } from "../platform/ports";
-import { decodeEntry, encodeEntry } from "./format";
-import { Table, type Keyed } from "./table";
+import { decodeEntry, encodeEntry, entryKey } from "./format";
+import { indexersOf, type IndexOf } from "./indexes";
+import { OnDemandReader, type Write } from "./onDemandReader";
+import { Table, type Change, type Keyed } from "./table";
 import { TABLE_NAMES } from "./tables";
 import type { Entry, PendingOp, TableName, Tables } from "./tables";
 
-export interface Change {
-  table: TableName;
-  /** The record as it now is, or as it last was. */
-  record: Keyed;
-  entry: Entry<Keyed> | null;
-}
+export type { Change };
 
 /** Reads see the transaction's own writes. */
 export interface Transaction {
@@ -30,20 +27,29 @@ export interface Transaction {
  * so neither is ever kept without the other. Memory changes only after storage has.
  */
 export class Database {
-  readonly tables = Object.fromEntries(TABLE_NAMES.map((name) => [name, new Table()])) as {
-    [T in TableName]: Table<Tables[T]>;
+  readonly tables = Object.fromEntries(
+    TABLE_NAMES.map((name) => [name, new Table(indexersOf(name))])
+  ) as Record<TableName, unknown> as {
+    [T in TableName]: Table<Tables[T], IndexOf<T>>;
   };
   /** How many PendingOps have been made since the start. */
   saves = 0;
   private readonly inTurn = pLimit(1);
   private readonly listeners: ((changes: Change[]) => void)[] = [];
+  private readonly reader: OnDemandReader | undefined;
   private closed = false;
 
   constructor(
     private readonly storage: Storage,
     private readonly accountId: string,
     private readonly newId: () => string
-  ) {}
+  ) {
+    this.reader = storage.readNow && new OnDemandReader(storage.readNow, accountId);
+  }
+
+  get readsOnDemand(): boolean {
+    return !!this.reader;
+  }
 
   /** The listener hears of each transaction once it is stored. */
   onChange(listener: (changes: Change[]) => void): void {
@@ -55,7 +61,9 @@ export class Database {
     return this.inTurn(async () => {
       try {
         await before?.();
-        await Promise.all(names.map((name) => this.loadTable(name)));
+        const reader = await this.indexedReader();
+        if (reader) for (const name of names) this.table(name).readOnDemand(reader.sourceOf(name));
+        else await Promise.all(names.map((name) => this.loadTable(name)));
       } catch (error) {
         this.closed = true;
         throw error;
@@ -73,19 +81,28 @@ export class Database {
         ([, { table, record, entry }]) => !dequal(entry, this.table(table).entry(record.id) ?? null)
       );
       if (changes.length === 0) return result;
-      await this.storage
-        .write(changes.map(([key, { entry }]) => [key, entry && encodeEntry(entry)]))
-        .catch(() => {
-          throw new Refusal(
-            "storage",
-            "This device could not save. Free some space and try again."
-          );
-        });
-      for (const [, { table, record, entry }] of changes) this.table(table).set(record.id, entry);
       const stored = changes.map(([, change]) => change);
+      const entries = changes.map(([key, { entry }]): Write => [key, entry && encodeEntry(entry)]);
+      const indexing = this.reader?.indexing(stored, (table, id) => this.table(table).entry(id));
+      await this.storage.write(entries.concat(indexing ?? [])).catch(() => {
+        throw new Refusal("storage", "This device could not save. Free some space and try again.");
+      });
+      for (const { table, record, entry } of stored) this.table(table).set(record.id, entry);
       for (const listener of this.listeners) listener(stored);
       return result;
     });
+  }
+
+  /** Runs work that only reads, and then lets go of whatever it had to fetch from storage. */
+  briefly<Result>(work: () => Result): Result {
+    return this.reader ? this.reader.briefly(work) : work();
+  }
+
+  /** Grants from version 0.1.0 or a previous owner, and those that came before their person's record. */
+  grantsWithoutPerson(): Tables["grant"][] {
+    const { grant, person } = this.tables;
+    const personIds = this.reader?.isIndexed ? this.reader.missingPeople() : grant.terms("person");
+    return personIds.filter((id) => !person.get(id)).flatMap((id) => grant.ofPerson(id));
   }
 
   get unsent(): number {
@@ -100,7 +117,9 @@ export class Database {
 
   /** After `close`. The profile goes first, so that a half-erased cache is fetched again in full. */
   async erase(keep: TableName[]): Promise<void> {
-    for (const name of TABLE_NAMES.filter((name) => !keep.includes(name))) {
+    const names = TABLE_NAMES.filter((name) => !keep.includes(name));
+    if (this.reader) return this.storage.write(this.reader.erasing(names));
+    for (const name of names) {
       const keys = this.table(name)
         .all()
         .map(({ id }) => this.key(name, id));
@@ -113,7 +132,15 @@ export class Database {
   }
 
   private key(table: TableName, id: string): string {
-    return `${this.accountId}/${table}/${encodeURIComponent(id)}`;
+    return entryKey(this.accountId, table, id);
+  }
+
+  /** Storage that is too full for its indexes is read whole, as a phone's is. */
+  private async indexedReader(): Promise<OnDemandReader | undefined> {
+    const { reader } = this;
+    if (reader && !reader.isIndexed)
+      await this.storage.write(reader.reindexing()).catch(() => null);
+    return reader?.isIndexed ? reader : undefined;
   }
 
   private async loadTable(name: TableName): Promise<void> {

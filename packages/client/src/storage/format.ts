@@ -36,6 +36,10 @@ export function parseStored<T>(what: string, text: string, check: (value: unknow
   }
 }
 
+export function entryKey(accountId: string, table: TableName, id: string): string {
+  return `${accountId}/${table}/${encodeURIComponent(id)}`;
+}
+
 export function encodeEntry({ record, op }: Entry<Keyed>): string {
   return JSON.stringify({ format: FORMAT, record, op });
 }

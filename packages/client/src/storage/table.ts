@@ -1,85 +1,142 @@
-import type { Entry, PendingOp } from "./tables";
+import { termsOf, type CommonIndex, type Indexer, type Keyed } from "./indexes";
+import type { Entry, PendingOp, TableName } from "./tables";
 
-export interface Keyed {
-  id: string;
-  stamps?: { [field: string]: string };
-  lock_id?: string;
-  person_id?: string;
-  hardware_id?: string;
-  lock?: { hardware_id: string };
-}
+export type { Keyed };
 
 export interface Pending<Record> extends Entry<Record> {
   op: PendingOp;
 }
 
-/** The ids of the records that share a value, such as a lock's id. */
-class Index {
-  private readonly ids = new Map<string, Set<string>>();
-
-  constructor(private readonly valueIn: (record: Keyed) => string | undefined) {}
-
-  idsWith(value: string): string[] {
-    return [...(this.ids.get(value) ?? [])];
-  }
-
-  update(id: string, before: Keyed | undefined, after: Keyed | undefined): void {
-    const oldValue = before && this.valueIn(before);
-    const newValue = after && this.valueIn(after);
-    if (oldValue === newValue) return;
-    if (oldValue) this.ids.get(oldValue)?.delete(id);
-    if (newValue) this.ids.set(newValue, (this.ids.get(newValue) ?? new Set<string>()).add(id));
-  }
+export interface Change {
+  table: TableName;
+  /** The record as it now is, or as it last was. */
+  record: Keyed;
+  entry: Entry<Keyed> | null;
 }
 
-/** Records in memory, indexed by lock, person and hardware ID, and by whether they are owed to the server. */
-export class Table<Record extends Keyed> {
+/** The stored part of a table that is read on demand. */
+export interface TableSource<Record> {
+  entry(id: string): Entry<Record> | undefined;
+  entries(): Entry<Record>[];
+  idsWith(index: string, term: string): string[];
+  terms(index: string): string[];
+  /** Hears of each thing that the table now holds, and how to let go of it. */
+  onRead(forget: () => void): void;
+}
+
+type IdsByTerm = Map<string, Set<string>>;
+
+/** Records of one kind. Every answer is whole: what is not in memory yet is read from the source. */
+export class Table<Record extends Keyed, Index extends string = never> {
   private readonly entries = new Map<string, Entry<Record>>();
-  private readonly byLock = new Index((record) => record.lock_id);
-  private readonly byPerson = new Index((record) => record.person_id);
-  private readonly byHardware = new Index((record) => (record.lock ?? record).hardware_id);
-  private readonly pendingIds = new Set<string>();
+  /** Each is made when first used. With a source, it has only the terms that were asked for. */
+  private readonly indexes = new Map<string, IdsByTerm>();
+  /** Null while all records are in memory. */
+  private source: TableSource<Record> | null = null;
+
+  constructor(private readonly indexers: { [index: string]: Indexer<Record> }) {}
+
+  readOnDemand(source: TableSource<Record>): void {
+    this.source = source;
+    this.indexes.clear();
+  }
 
   entry(id: string): Entry<Record> | undefined {
-    return this.entries.get(id);
+    const known = this.entries.get(id);
+    if (known || !this.source) return known;
+    const entry = this.source.entry(id);
+    if (!entry) return undefined;
+    this.entries.set(id, entry);
+    this.source.onRead(() => this.source && this.entries.delete(id));
+    return entry;
   }
 
   get(id: string): Record | undefined {
-    return this.entries.get(id)?.record;
+    return this.entry(id)?.record;
   }
 
   all(): Record[] {
+    if (this.source) {
+      for (const entry of this.source.entries())
+        if (!this.entries.has(entry.record.id)) this.entries.set(entry.record.id, entry);
+      this.source = null;
+      this.indexes.clear();
+    }
     return [...this.entries.values()].map(({ record }) => record);
   }
 
+  /** The records with this term in an index of `indexes.ts`. */
+  where(index: Index | CommonIndex, term: string = String(true)): Record[] {
+    return [...this.idsWith(index, term)].flatMap((id) => this.get(id) ?? []);
+  }
+
+  /** Every term that some record has in this index. */
+  terms(index: Index | CommonIndex): string[] {
+    return this.source?.terms(index) ?? [...this.index(index).keys()];
+  }
+
   ofLock(lockId: string): Record[] {
-    return this.byLock.idsWith(lockId).map((id) => this.get(id)!);
+    return this.where("lock", lockId);
   }
 
   ofPerson(personId: string): Record[] {
-    return this.byPerson.idsWith(personId).map((id) => this.get(id)!);
+    return this.where("person", personId);
   }
 
   ofHardware(hardwareId: string): Record[] {
-    return this.byHardware.idsWith(hardwareId).map((id) => this.get(id)!);
+    return this.where("hardware", hardwareId);
   }
 
   pending(): Pending<Record>[] {
-    return [...this.pendingIds].map((id) => this.entries.get(id) as Pending<Record>);
+    return [...this.idsWith("pending", String(true))]
+      .map((id) => this.entry(id))
+      .filter((entry): entry is Pending<Record> => !!entry?.op);
   }
 
   get pendingCount(): number {
-    return this.pendingIds.size;
+    return this.idsWith("pending", String(true)).size;
   }
 
   set(id: string, entry: Entry<Record> | null): void {
-    const before = this.get(id);
-    this.byLock.update(id, before, entry?.record);
-    this.byPerson.update(id, before, entry?.record);
-    this.byHardware.update(id, before, entry?.record);
+    const before = this.entries.get(id);
     if (entry) this.entries.set(id, entry);
     else this.entries.delete(id);
-    if (entry?.op) this.pendingIds.add(id);
-    else this.pendingIds.delete(id);
+    this.indexes.forEach((index, name) => {
+      const terms = termsOf(this.indexers[name]!, entry);
+      for (const term of termsOf(this.indexers[name]!, before)) {
+        if (terms.includes(term)) continue;
+        index.get(term)?.delete(id);
+        if (index.get(term)?.size === 0) index.delete(term);
+      }
+      this.list(index, terms, id);
+    });
+  }
+
+  private list(index: IdsByTerm, terms: string[], id: string): void {
+    for (const term of terms) {
+      if (!this.source && !index.has(term)) index.set(term, new Set());
+      index.get(term)?.add(id);
+    }
+  }
+
+  private index(name: string): IdsByTerm {
+    const known = this.indexes.get(name);
+    if (known) return known;
+    const index: IdsByTerm = new Map();
+    if (!this.source)
+      this.entries.forEach((entry, id) =>
+        this.list(index, termsOf(this.indexers[name]!, entry), id)
+      );
+    this.indexes.set(name, index);
+    return index;
+  }
+
+  private idsWith(name: string, term: string): ReadonlySet<string> {
+    const index = this.index(name);
+    if (this.source && !index.has(term)) {
+      index.set(term, new Set(this.source.idsWith(name, term)));
+      this.source.onRead(() => index.delete(term));
+    }
+    return index.get(term) ?? new Set();
   }
 }

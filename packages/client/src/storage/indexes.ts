@@ -1,0 +1,64 @@
+import { foldName, isClockWrong, layersOf } from "@smartlock/domain";
+import type { Entry, PendingOp, TableName, Tables } from "./tables";
+
+export interface Keyed {
+  id: string;
+  stamps?: { [field: string]: string };
+  lock_id?: string;
+  person_id?: string;
+  hardware_id?: string;
+  lock?: { hardware_id: string };
+}
+
+/** What a record is found by. `true` suits an index that only lists records, and a falsy one is left out. */
+type Term = string | boolean | null | undefined;
+export type Indexer<Record> = (record: Record, op: PendingOp | null) => Term | Term[];
+
+const COMMON_INDEXES = {
+  pending: (_, op) => op !== null,
+  lock: (record) => record.lock_id,
+  person: (record) => record.person_id,
+  hardware: (record) => (record.lock ?? record).hardware_id,
+} satisfies Record<string, Indexer<Keyed>>;
+
+/**
+ * Work that runs at every sync or save finds its records here, since `all()` reads a whole table.
+ * Stored indexes are built again when the names change, so one whose meaning changes needs a new name.
+ */
+const TABLE_INDEXES = {
+  lock: {
+    called: ({ id, name, hardware_id }) => [id, name, hardware_id].map(foldName),
+    group: (lock) => lock.group_id,
+    key: (lock) => [lock.key_id, lock.public_key],
+    keyUnsettled: (lock) => !!lock.handover || lock.door_key_id !== lock.key_id,
+    clockWrong: (lock) => isClockWrong(lock),
+    zoneTable: ({ zone_held, time_zone }) => zone_held && JSON.stringify([zone_held, time_zone]),
+  },
+  grant: {
+    invitee: (grant) => !grant.revoked && grant.invite_email,
+    keyLost: (grant) => grant.key_lost,
+    once: (grant) => !grant.revoked && grant.once,
+  },
+  person: {
+    called: ({ fields }) => fields.name && foldName(fields.name.value),
+    pin: (person) => layersOf(person).map(({ fields }) => fields.pin?.value?.sealed),
+    tag: (person) => Object.values(person.credentials).map(({ uid_enc }) => uid_enc),
+    group: ({ passes }) =>
+      Object.values(passes).flatMap(({ fields }) => fields.group_ids?.value ?? []),
+  },
+} satisfies { [T in TableName]?: Record<string, Indexer<Tables[T]>> };
+
+export type CommonIndex = keyof typeof COMMON_INDEXES;
+export type IndexOf<T extends TableName> = T extends keyof typeof TABLE_INDEXES
+  ? keyof (typeof TABLE_INDEXES)[T] & string
+  : never;
+
+export function indexersOf(table: TableName): Record<string, Indexer<Keyed>> {
+  return { ...COMMON_INDEXES, ...(TABLE_INDEXES as Partial<Record<TableName, object>>)[table] };
+}
+
+export function termsOf<Record>(indexer: Indexer<Record>, entry?: Entry<Record> | null): string[] {
+  const terms = entry && indexer(entry.record, entry.op);
+  if (!terms) return [];
+  return Array.isArray(terms) ? terms.filter(Boolean).map(String) : [String(terms)];
+}

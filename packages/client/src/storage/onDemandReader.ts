@@ -1,0 +1,123 @@
+import { uniq } from "es-toolkit";
+import type { Storage } from "../platform/ports";
+import { decodeEntry, entryKey } from "./format";
+import { indexersOf, termsOf } from "./indexes";
+import type { Change, Keyed, TableSource } from "./table";
+import { TABLE_NAMES, type Entry, type TableName } from "./tables";
+import { FORMAT } from "./upgrades";
+
+export type Write = [key: string, value: string | null];
+type EntryBefore = (table: TableName, id: string) => Entry<Keyed> | undefined;
+
+const LAYOUT = JSON.stringify([
+  FORMAT,
+  TABLE_NAMES.map((table) => [table, ...Object.keys(indexersOf(table))]),
+]);
+
+/** Through JSON, since half of a surrogate pair has no URI encoding. */
+const encodeTerm = (term: string): string => encodeURIComponent(JSON.stringify(term).slice(1, -1));
+const decodeTerm = (text: string): string => JSON.parse(`"${decodeURIComponent(text)}"`);
+
+/**
+ * Reads one account's records as they are needed. Its indexes are entries of the same storage, each
+ * with a record's id as its value, and are written together with the records.
+ */
+export class OnDemandReader {
+  private readonly root: string;
+  private toForget: (() => void)[] | null = null;
+
+  constructor(
+    private readonly read: NonNullable<Storage["readNow"]>,
+    private readonly accountId: string
+  ) {
+    this.root = `${accountId}/~`;
+  }
+
+  get isIndexed(): boolean {
+    return this.read(`${this.root}layout`)[0]?.[1] === LAYOUT;
+  }
+
+  sourceOf(table: TableName): TableSource<Keyed> {
+    return {
+      entry: (id) => {
+        const key = entryKey(this.accountId, table, id);
+        // An empty id would match the whole table.
+        const stored = id ? this.read(key).find(([found]) => found === key) : undefined;
+        return stored && decodeEntry(table, stored[1]);
+      },
+      entries: () =>
+        this.values(entryKey(this.accountId, table, "")).map((text) => decodeEntry(table, text)),
+      idsWith: (index, term) => this.values(`${this.root}${table}/${index}/${encodeTerm(term)}/`),
+      terms: (index) => {
+        const keys = this.read(`${this.root}${table}/${index}/`).map(([key]) => key);
+        return uniq(keys.map((key) => key.split("/").at(-2)!)).map(decodeTerm);
+      },
+      onRead: (forget) => void this.toForget?.push(forget),
+    };
+  }
+
+  /** Everyone whom a grant has named while they had no record. */
+  missingPeople(): string[] {
+    return this.values(this.missingKey(""));
+  }
+
+  briefly<Result>(work: () => Result): Result {
+    if (this.toForget) return work();
+    const toForget: (() => void)[] = (this.toForget = []);
+    try {
+      return work();
+    } finally {
+      this.toForget = null;
+      for (const forget of toForget) forget();
+    }
+  }
+
+  /** The writes that keep the indexes true through these changes. */
+  indexing(changes: Change[], entryBefore: EntryBefore): Write[] {
+    const writes: Write[] = [];
+    const people = new Set(changes.flatMap((it) => (it.table === "person" ? it.record.id : [])));
+    for (const { table, record, entry } of changes) {
+      const { id, person_id: personId } = record;
+      const before = entryBefore(table, id);
+      for (const [index, indexer] of Object.entries(indexersOf(table))) {
+        const [had, has] = [termsOf(indexer, before), termsOf(indexer, entry)];
+        const key = (term: string): string =>
+          `${this.root}${table}/${index}/${encodeTerm(term)}/${encodeURIComponent(id)}`;
+        for (const term of had) if (!has.includes(term)) writes.push([key(term), null]);
+        for (const term of has) if (!had.includes(term)) writes.push([key(term), id]);
+      }
+      if (table === "person" && !(before && entry))
+        writes.push([this.missingKey(id), entry ? null : id]);
+      const namesNewPerson = table === "grant" && personId && personId !== before?.record.person_id;
+      if (namesNewPerson && !people.has(personId) && !entryBefore("person", personId))
+        writes.push([this.missingKey(personId), personId]);
+    }
+    return writes;
+  }
+
+  /** The writes that make the indexes afresh, for storage that another version wrote. */
+  reindexing(): Write[] {
+    const records = TABLE_NAMES.flatMap((table) =>
+      this.sourceOf(table)
+        .entries()
+        .map((entry) => ({ table, record: entry.record, entry }))
+    );
+    const indexes = this.indexing(records, () => undefined);
+    return this.erasing([]).concat(indexes, [[`${this.root}layout`, LAYOUT]]);
+  }
+
+  /** The writes that delete these tables, and all indexes. */
+  erasing(tables: TableName[]): Write[] {
+    return [this.root, ...tables.map((table) => entryKey(this.accountId, table, ""))]
+      .flatMap((prefix) => this.read(prefix))
+      .map(([key]) => [key, null]);
+  }
+
+  private missingKey(personId: string): string {
+    return `${this.root}missing/${encodeURIComponent(personId)}`;
+  }
+
+  private values(prefix: string): string[] {
+    return this.read(prefix).map(([, value]) => value);
+  }
+}
