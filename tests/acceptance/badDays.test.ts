@@ -79,6 +79,15 @@ test("a dead lock is replaced, and its zone corrected", async () => {
   ]);
   await app.screenshot("replaced");
   expect(await app.accessProblems()).toEqual([]);
+  await app.press(/Ada Marsh.*Right thumb$/);
+  await app.press("Enrol at lock: finger");
+  await app.see("Rest the finger on the lock's reader.");
+  fitted.finger("whorl");
+  await app.see("Finger read");
+  await app.screenshot("replaced-enrol");
+  await app.press(/^Save/);
+  await expect.poll(() => fitted.finger("whorl"), { timeout: 30_000 }).toBe(true);
+  await app.gone("Enrol again at this lock");
   await app.press("Done");
   await app.see(`Block 1 · ${fitted.hardwareId}`);
   await app.screenshot("replaced-lock");

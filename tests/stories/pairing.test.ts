@@ -175,7 +175,10 @@ describe("a lock that was reset", () => {
   it.each(["online", "offline"])("gets its grants back when paired again %s", async (network) => {
     const { world, owner, lock, door } = await scene();
     const guest = await world.phone("guest@example.com");
-    const credentials = [await enrol(owner, lock, "nfc", "04A1", "Blue fob")];
+    const credentials = [
+      await enrol(owner, lock, "nfc", "04A1", "Blue fob"),
+      await enrol(owner, lock, "fingerprint", "whorl", "Thumb"),
+    ];
     const ada = await owner.give(lock, "Ada", { pin: "482915", credentials });
     const ben = await owner.give(lock, "Ben", { invite_email: guest.email });
     const gone = await owner.give(lock, "Gone", { pin: "505051" });
@@ -191,10 +194,10 @@ describe("a lock that was reset", () => {
     expect([door.keypad("482915"), door.keypad("505051"), door.tag("04A1")]).toEqual([
       true,
       false,
-      false,
+      true,
     ]);
-    expect(owner.grant(ada).notices[0].text).toContain("no longer has Blue fob");
-    expect(owner.lock(lock).problems).toMatchObject([{ text: "Check the access of Ada" }]);
+    expect(owner.grant(ada).notices[0].text).toContain("no longer has Thumb");
+    expect(owner.lock(lock).problems).toMatchObject([{ text: "Enrol again: Ada (Thumb)" }]);
     expect(owner.grant(ben).state).toBe("active");
     expect(await unlock(guest, lock)).toMatchObject({ open: true });
   });

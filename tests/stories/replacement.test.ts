@@ -133,6 +133,41 @@ it("finishes after a lost reply, with a PIN that another device gave under a new
   ]);
 });
 
+it("cancels an offer, and a later buyer gets the new lock with its people and whole log", async () => {
+  const { world, owner, lock, door } = await scene();
+  const buyer = await remotePhone(world, "buyer@example.com");
+  const ada = await owner.give(lock, "Ada", { pin: "482915" });
+  const offer = () => owner.act(({ transfers }) => transfers.send(lock.id, buyer.email));
+  door.keypad("482915");
+  await offer();
+  const fitted = await replace(world, owner, lock);
+  expect([owner.state.transfers, buyer.state.transfers]).toEqual([[], []]);
+
+  const { id } = await offer();
+  await buyer.act(({ transfers }) => transfers.accept(id));
+  await walkUp(world, buyer);
+  expect([fitted.keypad("482915"), buyer.grant(ada).status.label]).toEqual([true, "Active"]);
+  await world.settle(2000);
+  expect(await buyer.logs()).toHaveLength(2);
+});
+
+it("lets the mended lock come back, and its stand-in go to another door with nobody on it", async () => {
+  const { world, owner, lock, door } = await scene();
+  await owner.give(lock, "Ada", { pin: "482915" });
+  const spare = await replace(world, owner, lock);
+  door.factoryReset();
+  await replace(world, owner, lock, door);
+  spare.factoryReset();
+  await owner.pair("Shed", { door: spare });
+  const tablet = await remotePhone(world);
+  expect([door.keypad("482915"), spare.keypad("482915")]).toEqual([true, false]);
+  expect([tablet.state.locks.size, owner.state.unsent, problemsOf(tablet, lock)]).toEqual([
+    2,
+    0,
+    [],
+  ]);
+});
+
 it("refuses offline, and with a lock that still stands for another door", async () => {
   const { world, owner, lock } = await scene();
   const shed = await owner.pair("Shed");

@@ -46,7 +46,8 @@ export function LockdownScreen(): ReactElement {
           <Column style={{ paddingBottom: space.md }}>
             <OfflineBanner />
             <Text tone="secondary">
-              Only you and the people you exempt can get in. Anyone inside can still leave.
+              In a lockdown, only you and the people you exempt can get in. Anyone inside can still
+              leave.
             </Text>
             <ExemptField people={exempt} onChange={setExempt} />
           </Column>

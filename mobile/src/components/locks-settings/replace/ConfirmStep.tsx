@@ -47,13 +47,13 @@ export function ConfirmStep({
         <ListRow
           icon="people-outline"
           label="Everyone keeps their access"
-          detail="PINs, tags and phones work as before. The name, group, settings and log stay."
+          detail="PINs, tags and phones work as before, but one-time PINs end. The name, group, settings and log stay."
         />
         <Divider />
         <ListRow
           icon="finger-print"
           label="Fingers must be enrolled again"
-          detail="You will see whose. One-time PINs end."
+          detail="You will see whose."
         />
         <Divider />
         <ListRow

@@ -34,6 +34,7 @@ export function ReplacedStep({ lock, oldHardwareId }: Props): ReactElement {
   );
   const toEnrol = credentialsToEnrol(fleet, id);
   const done = (): void => router.dismissTo({ pathname: "/lock/[id]", params: { id } });
+  const setbacks = lock.problems.filter(({ kind }) => kind === "refused" || kind === "failed");
   const tone = waiting === 0 ? "success" : "accent";
 
   return (
@@ -45,18 +46,16 @@ export function ReplacedStep({ lock, oldHardwareId }: Props): ReactElement {
           <Text tone="secondary" centered>
             {waiting === 0
               ? `It has confirmed the access of ${count(people, "person", "people")}.`
-              : `It has confirmed ${people - waiting} of ${count(people, "person", "people")}. Stay next to it.`}
+              : `It has confirmed ${people - waiting} of ${count(people, "person", "people")}.${setbacks.length > 0 ? "" : " Stay next to it."}`}
           </Text>
         )}
       </Column>
       {waiting > 0 && (
         <ProgressBar label="People on the new lock" value={people - waiting} max={people} />
       )}
-      {lock.problems
-        .filter(({ kind }) => kind === "refused" || kind === "failed")
-        .map(({ kind, text }) => (
-          <Banner key={kind} tone="danger" message={text} />
-        ))}
+      {setbacks.map(({ kind, text }) => (
+        <Banner key={kind} tone="danger" message={text} />
+      ))}
       {toEnrol.length > 0 && (
         <Section title="Enrol again at this lock">
           <Card>
