@@ -28,4 +28,16 @@ describe.each(ENGINES)("a recorded signature on %s", (engine) => {
     backend.clock.jump(1);
     expect(await thief.outcome("retryDelivery", retry)).toBe("403 signature_expired");
   });
+
+  it("cannot undo a later change", async () => {
+    const backend = await startBackend(engine);
+    const owner = await backend.signUp();
+    const first = { body: { display_name: "First" } };
+    const recorded = { ...first, headers: owner.signatureOf("editAccount", first) };
+    await owner.call("editAccount", recorded);
+    await owner.call("editAccount", { body: { display_name: "Second" } });
+    expect(await backend.caller(owner.token).outcome("editAccount", recorded)).toMatch(/^429/);
+    expect((await owner.call("getAccount")).display_name).toBe("Second");
+    expect((await owner.call("editAccount", first)).display_name).toBe("First");
+  });
 });

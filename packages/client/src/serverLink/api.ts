@@ -85,11 +85,15 @@ export function createApi(
 
   /** The server's time less the device's, once the server has refused a signature for its time. */
   let clockOffset = 0;
+  let lastSigned = { now: 0, count: 0 };
   const batchSizes = new BatchSizes(ports.clock);
 
   function signatureHeader(route: Route, id: string, body: string): Record<string, string> {
     if (!session || !needsSignature(route)) return {};
-    const time = Math.round(ports.clock.now() + clockOffset);
+    const now = Math.round(ports.clock.now() + clockOffset);
+    // Two like requests within one millisecond must not look like a replay.
+    lastSigned = { now, count: now === lastSigned.now ? lastSigned.count + 1 : 0 };
+    const time = now - lastSigned.count;
     const request = { route, id, tokenHash: hashSecret(session.token), time, body };
     return { [SIGNATURE_HEADER]: signRequest(identityOf(session.accountKey()), request) };
   }

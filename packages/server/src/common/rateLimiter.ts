@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@smartlock/domain";
-import { hashSecret } from "@smartlock/protocol";
+import { hashSecret, SIGNATURE_LIFETIME_MS } from "@smartlock/protocol";
 import { mapValues } from "es-toolkit";
 import {
   RateLimiterRes,
@@ -16,7 +16,10 @@ const RATES = {
   codesByEmail: { max: 10, windowMs: HOUR_MS, what: "codes for this address" },
   codesByClient: { max: 500, windowMs: HOUR_MS, what: "codes" },
   invitesByRecipient: { max: 5, windowMs: DAY_MS, what: "invitations to this address" },
-  /** The rest are by account. */
+  /** By signature. One is good for its lifetime on either side of its time. */
+  signatures: { max: 1, windowMs: 2 * SIGNATURE_LIFETIME_MS, what: "copies of this request" },
+  /** The rest are by account. This one bounds the signatures that are remembered. */
+  singleUseRequests: { max: 5000, windowMs: 2 * SIGNATURE_LIFETIME_MS, what: "changes" },
   transfers: { max: 10_000, windowMs: HOUR_MS, what: "transfer requests" },
   unlocks: { max: 6000, windowMs: MINUTE_MS, what: "unlock requests" },
 };

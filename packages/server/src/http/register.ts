@@ -15,7 +15,7 @@ import type { Session } from "../queries/sessions";
 import { handlers } from "../routes";
 import type { Services } from "../routes/handler";
 import { findSession } from "../rules/sessions";
-import { requireSignature } from "./signature";
+import { refuseRepeat, requireSignature } from "./signature";
 import { UnreadReplies } from "./unreadReplies";
 
 type AnyHandler = (services: Services, call: object) => Promise<unknown>;
@@ -64,11 +64,12 @@ export function registerRoutes(app: FastifyInstance, services: Services): void {
           unread.admit(session.account_id, reply, payload.length);
         return payload;
       },
-      handler(request, reply) {
+      async handler(request, reply) {
         const { body, query, params } = request;
         if (needsSignature(route)) {
           const session = sessions.get(request)!;
           requireSignature(request, reply, { route, session, now: services.clock.now() });
+          await refuseRepeat(services.limiter, request, name, session);
         }
         const caller = route.open ? { address: request.ip } : sessions.get(request);
         return handler(services, { body, query, id: params.id, caller });

@@ -1,4 +1,4 @@
-import type { Route } from "@smartlock/domain";
+import type { Route, RouteName } from "@smartlock/domain";
 import {
   requestClaim,
   SERVER_TIME_HEADER,
@@ -7,6 +7,7 @@ import {
 } from "@smartlock/protocol";
 import type { FastifyReply, FastifyRequest } from "fastify";
 import { HttpError } from "../common/errors";
+import type { RateLimiter } from "../common/rateLimiter";
 import { verifyNatively } from "../common/verifyNatively";
 import type { Session } from "../queries/sessions";
 import { bodyText } from "./body";
@@ -17,7 +18,7 @@ export function requireSignature(
   reply: FastifyReply,
   { route, session, now }: { route: Route; session: Session; now: number }
 ): void {
-  const parts = /^(-?\d{1,16})\.(\S{88})$/.exec(String(request.headers[SIGNATURE_HEADER]));
+  const parts = /^(-?\d{1,16})\.([\w+/=-]{88})$/.exec(String(request.headers[SIGNATURE_HEADER]));
   if (!parts) {
     const message = "This server takes only changes signed with the account's key. Update the app.";
     throw new HttpError(403, "bad_signature", message);
@@ -48,4 +49,32 @@ export function requireSignature(
       "The request took too long to arrive. Try again."
     );
   }
+}
+
+/** A repeat of these could undo a later change. Other writes merge, or name an id or a challenge. */
+const SINGLE_USE_ROUTES: RouteName[] = [
+  "editAccount",
+  "changeCredentials",
+  "leaveLock",
+  "blockLockOwner",
+  "blockTransferSender",
+  "unblockOwner",
+  "addGateway",
+  "linkLocks",
+  "removeGateway",
+  "forgetLock",
+];
+
+/** For a request whose signature has been checked. */
+export async function refuseRepeat(
+  limiter: RateLimiter,
+  request: FastifyRequest,
+  name: RouteName,
+  session: Session
+): Promise<void> {
+  if (!SINGLE_USE_ROUTES.includes(name)) return;
+  // Decoded, because base64 has several spellings of the same bytes.
+  const signature = Buffer.from(String(request.headers[SIGNATURE_HEADER]).split(".")[1]!, "base64");
+  await limiter.spend("singleUseRequests", session.account_id);
+  await limiter.spend("signatures", signature.toString("hex"));
 }

@@ -90,15 +90,21 @@ export async function startBackend(engine, options = {}) {
     return { status, data, outcome: status === 200 ? "ok" : `${status} ${data.error}` };
   }
 
+  /** Added to a signature's time, so that a repeated call is no replay. */
+  let requestsSigned = 0;
+
   /** Without the account's `identity`, it signs nothing. */
   function caller(token, identity) {
-    function signatureOf(name, { id, body = "" } = {}) {
+    function signatureOf(name, { id, body = "" } = {}, time = clock.now()) {
       const text = typeof body === "string" ? body : JSON.stringify(body);
       const request = { route: routes[name], id, tokenHash: hashSecret(token), body: text };
-      return { [SIGNATURE_HEADER]: signRequest(identity, { ...request, time: clock.now() }) };
+      return { [SIGNATURE_HEADER]: signRequest(identity, { ...request, time }) };
     }
     function send(name, request = {}) {
-      const signature = identity && needsSignature(routes[name]) && signatureOf(name, request);
+      const signature =
+        identity &&
+        needsSignature(routes[name]) &&
+        signatureOf(name, request, clock.now() + ++requestsSigned);
       return attempt(token, name, { ...request, headers: { ...signature, ...request.headers } });
     }
     return {
