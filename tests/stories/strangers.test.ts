@@ -1,7 +1,17 @@
 import { randomBytes, randomUUID } from "node:crypto";
 import { expect, it } from "vitest";
 import { scene } from "../support/scene";
-import { apiAs, edit, goOnline, noticesOf, remotePhone, revoke, unlock, walkUp } from "./steps";
+import {
+  apiAs,
+  edit,
+  goOnline,
+  HOUR,
+  noticesOf,
+  remotePhone,
+  revoke,
+  unlock,
+  walkUp,
+} from "./steps";
 
 const doorsOf = (phone) =>
   phone.client.store
@@ -91,4 +101,18 @@ it("takes a bounded load from a stranger, and still carries the real owner's rev
   await unlock(guest, lock);
   await world.settle(6000);
   expect(door.keypad("730461")).toBe(false);
+});
+
+it("tells the owner of an invitation that waits for the day's allowance, until it is mailed", async () => {
+  const { world, owner, lock } = await scene();
+  const ids = [];
+  for (let n = 0; n < 21; n++)
+    ids.push(await owner.give(lock, `Guest ${n}`, { invite_email: `guest${n}@example.com` }));
+  const unmailed = () =>
+    ids.filter((id) => owner.grant(id).notices[0].text.includes("not been mailed"));
+  expect(unmailed()).toEqual([ids[20]]);
+  await world.jumpTo("2027-03-02T11:00:00Z");
+  await world.settle(HOUR);
+  expect(unmailed()).toEqual([]);
+  expect(world.sim.mail.inbox("guest20@example.com")).toHaveLength(1);
 });

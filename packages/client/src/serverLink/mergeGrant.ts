@@ -66,6 +66,7 @@ export function mergeServerGrant(
     ...intent,
     account_id: sameInvitee ? theirs.account_id : null,
     account_public_key: sameInvitee ? theirs.account_public_key : null,
+    invite_unmailed: sameInvitee ? theirs.invite_unmailed : undefined,
     sealed_for: theirs.sealed_for,
     app_user_left: intent.stamps.ble === theirs.stamps.ble ? theirs.app_user_left : undefined,
     key_lost: intent.stamps.ble === theirs.stamps.ble ? theirs.key_lost : undefined,

@@ -92,7 +92,7 @@ export function grantStatus(situation: GrantSituation): GrantStatus {
     return status("revoked", "neutral", "Ended", LAPSED);
   if (situation.foreignKey && !grant.revoked) {
     const detail = "The lock has a key that this device lacks, so this access cannot be checked.";
-    return status("unconfirmed", "danger", "Unconfirmed", detail);
+    return { ...status("unconfirmed", "danger", "Unconfirmed", detail), since: lock.synced_at };
   }
   if (grant.synced) return confirmedStatus(situation);
   if (grant.revoked) {

@@ -94,7 +94,11 @@ function noticesOf(
     const text = op
       ? `The invitation to ${email} goes out once this device is online.`
       : `Bluetooth works once ${email} has signed up and this app has been online since.`;
-    notices.push({ kind: "invitee_unregistered", text });
+    const unmailed =
+      grant.invite_unmailed && !op
+        ? " Their invitation has not been mailed, so tell them yourself."
+        : "";
+    notices.push({ kind: "invitee_unregistered", text: text + unmailed });
   }
   if (email && grant.app_user_left) {
     const text = `${email} has taken this door out of their app. To invite them again, turn the app off for them here, save, and turn it on.`;

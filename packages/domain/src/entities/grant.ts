@@ -98,6 +98,8 @@ export const grantRecordSchema = grantIntentSchema.extend({
   sealed_for: z.string().nullable(),
   /** The app user has taken this door out of their app. The grant itself still stands. */
   app_user_left: z.boolean().optional(),
+  /** The app user has no account, and the server has not mailed them this owner's invitation. */
+  invite_unmailed: z.boolean().optional(),
   /** The current grant key was on a phone that the app user has lost. */
   key_lost: z.boolean().optional(),
   /** The newest receipt. Read it through `heldBy`. */

@@ -40,6 +40,7 @@ export function presentStoredGrant(grant: StoredGrant, lock: LockRecord, now: nu
     sealed_for: currentSealedKey(grant, lock)?.sealed_for ?? null,
     key_lost: grant.lostStamp === grant.intent.stamps.ble || undefined,
     held: grant.held,
+    ...(grant.inviteUnmailed && { invite_unmailed: true }),
     ...(grant.left && { app_user_left: true }),
     reach: grant.onlySession ? ("server" as const) : undefined,
     parked:

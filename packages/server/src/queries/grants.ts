@@ -26,6 +26,7 @@ export interface StoredGrant {
   /** The account at `invite_email`. */
   account: { id: string; public_key: string } | null;
   left: AppUserLeft;
+  inviteUnmailed?: true;
   /** The session that made the grant, until that sends it to the lock or anyone else is handed it. */
   onlySession?: string;
 }
@@ -64,6 +65,15 @@ const grantsById = preparedSlices((db, slice) =>
       "receipt",
     ])
     .select(["accounts.id as account_id", "public_key"])
+    .select((eb) =>
+      eb
+        .selectFrom("invites")
+        .innerJoin("locks", "locks.owner_id", "invites.owner_id")
+        .select("mailed_at")
+        .whereRef("locks.id", "=", "grants.lock_id")
+        .whereRef("invites.email", "=", "grants.invite_email")
+        .as("invited_at")
+    )
     .where("grants.id", "in", slice)
 );
 
@@ -76,6 +86,7 @@ export async function findGrants(db: Db, ids: string[]): Promise<Map<string, Sto
   for (const row of rows) {
     const intact = readIntent(row);
     if (!intact) continue;
+    const isUnmailed = intact.intent.invite_email && !row.account_id && row.invited_at === null;
     grants.set(row.id, {
       ...intact,
       sealed: row.sealed_for ? { sealed_for: row.sealed_for, box: row.sealed_key! } : null,
@@ -83,6 +94,7 @@ export async function findGrants(db: Db, ids: string[]): Promise<Map<string, Sto
       held: row.receipt === null ? null : receiptColumn.readIfIntact(row.receipt, row.id),
       frames: frames[row.id] ?? [],
       left: row.app_user_left ?? null,
+      ...(isUnmailed && { inviteUnmailed: true }),
       account: row.account_id ? { id: row.account_id, public_key: row.public_key! } : null,
     });
   }

@@ -102,3 +102,21 @@ export async function findInviters(db: Db, email: string): Promise<string[]> {
     .execute();
   return rows.map((row) => row.email);
 }
+
+/** One owner's grants for those of these addresses that have no account. */
+export function grantsOfNewcomers(
+  db: Db,
+  ownerId: string,
+  emails: string[]
+): Promise<{ id: string }[]> {
+  return inSlices(emails, (slice) =>
+    db
+      .selectFrom("grants")
+      .innerJoin("locks", "locks.id", "grants.lock_id")
+      .leftJoin("accounts", "accounts.email", "grants.invite_email")
+      .select("grants.id")
+      .where("invite_email", "in", slice)
+      .where("locks.owner_id", "=", ownerId)
+      .where("accounts.id", "is", null)
+  );
+}

@@ -28,6 +28,8 @@ type Change =
   /** An app user has left these grants, or taken them back. */
   | { type: "appUserLeft"; accountId: string; ownerId: string; grantIds: string[] }
   | { type: "people"; ownerId: string; ids: string[] }
+  /** The invitations for these grants were mailed, or have to wait again. */
+  | { type: "invitations"; ownerId: string; grantIds: string[] }
   | { type: "group"; group: LockGroup }
   | { type: "gateway"; gateway: Owned }
   /** These gateways came online or went offline, and their locks with them. */
@@ -84,6 +86,9 @@ export async function announce(write: Write, change: Change): Promise<void> {
       return;
     case "people":
       return change.ids.forEach((id) => write.addToFeed(change.ownerId, "person", id));
+    case "invitations":
+      for (const id of change.grantIds) write.addToFeed(change.ownerId, "grant", id);
+      return;
     case "group":
       tellOwners(write, "group", [change.group]);
       if (change.group.deleted) tellOwners(write, "lock", await locksOfGroup(db, change.group));

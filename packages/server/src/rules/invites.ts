@@ -5,13 +5,14 @@ import type { Mail } from "../common/mail";
 import { loadAccount, type AccountRow } from "../queries/accounts";
 import {
   deleteInvitesWaitingSince,
+  grantsOfNewcomers,
   markInviteUnmailed,
   ownersWithWaitingInvites,
   queueInvites,
   takeInvites,
 } from "../queries/invites";
 import type { Write } from "../storage/write";
-import type { GrantChange } from "./announce";
+import { announce, type GrantChange } from "./announce";
 import type { Context } from "./context";
 import { isListedForSignUp } from "./signUp";
 
@@ -35,12 +36,21 @@ export async function mailInvites(context: Context, ownerId: string): Promise<vo
   const { store } = context;
   const owner = await loadAccount(store.db, ownerId);
   if (!isListedForSignUp(context, owner.email)) return;
-  const emails = await store.write(ownerId, (write) =>
-    takeInvites(write, ownerId, dailyAllowance(write.now - owner.created_at))
-  );
+  async function tellOwner(write: Write, emails: string[]): Promise<void> {
+    const grants = await grantsOfNewcomers(write.db, ownerId, emails);
+    await announce(write, { type: "invitations", ownerId, grantIds: grants.map(({ id }) => id) });
+  }
+  const emails = await store.write(ownerId, async (write) => {
+    const taken = await takeInvites(write, ownerId, dailyAllowance(write.now - owner.created_at));
+    await tellOwner(write, taken);
+    return taken;
+  });
   for (const email of emails) {
-    if (!(await trySending(context, invitation(owner, email))))
-      await markInviteUnmailed(store.db, ownerId, email);
+    if (await trySending(context, invitation(owner, email))) continue;
+    await store.write(ownerId, async (write) => {
+      await markInviteUnmailed(write.db, ownerId, email);
+      await tellOwner(write, [email]);
+    });
   }
 }
 
