@@ -16,7 +16,7 @@ import {
 } from "@smartlock/domain";
 import { STORAGE_FULL } from "../rules/receipts";
 import { instantStatus, usedStatus } from "./instantStatus";
-import { describeHubWait, PIN_NOT_CLEARED, PIN_REFUSED, unconfirmedTimes } from "./hubWords";
+import { describeHubWait, describePinRefusal, PIN_NOT_CLEARED, unconfirmedTimes } from "./hubWords";
 import type { GrantStatus, GrantStatusKind, LockView, Tone } from "./state";
 import { stillOpensWords } from "./stillOpensWords";
 
@@ -74,7 +74,7 @@ export function grantStatus(situation: GrantSituation): GrantStatus {
     const effect = "Only the lockdown stops this until the lock syncs";
     return undeliveredStatus(situation, { label: "Not ended yet", effect });
   }
-  if (opening && grant.synced && lock.hub && !isClockWrong(lock)) {
+  if (opening && lock.hub && (grant.synced || refusalOf(situation)) && !isClockWrong(lock)) {
     return {
       ...status("still_opens", "danger", "May still open", PIN_NOT_CLEARED),
       since: grant.valid_to,
@@ -131,11 +131,13 @@ export function grantStatus(situation: GrantSituation): GrantStatus {
         "The lock has this person's tag for someone else, or no room for it. Their other ways in work."
       );
     case "duplicate":
+      if (lock.hub)
+        return status("refused", "danger", "PIN refused", describePinRefusal(grant, lock));
       return status(
         "refused",
         "danger",
         "PIN already in use",
-        lock.hub ? PIN_REFUSED : "The lock has this PIN for someone else. Choose another."
+        "The lock has this PIN for someone else. Choose another."
       );
   }
   return grant.state === "expired"

@@ -1,11 +1,24 @@
 /** What differs for a Matter lock: it keeps no times of its own, and no phone can reach it. */
-import { count, formatDoorTime, type Gateway, type Grant, type Lock } from "@smartlock/domain";
+import {
+  count,
+  formatDoorTime,
+  pinLengthProblem,
+  type Gateway,
+  type Grant,
+  type Lock,
+} from "@smartlock/domain";
 import type { LockProblem } from "./state";
 
 export const PIN_NOT_CLEARED = "The hub has not confirmed that it took this PIN off the lock.";
-export const PIN_REFUSED =
-  "The lock refused this PIN. Another app may have put the same one there. Choose another.";
 export const SET_HUB_CLOCK = "Set the time on the hub's computer.";
+
+/** A Matter lock gives no reason. */
+export function describePinRefusal({ pin_length }: Grant, lock: Lock): string {
+  const cause =
+    (pin_length && pinLengthProblem(lock, pin_length)) ||
+    "The lock refused this PIN. Another app may have put the same one there.";
+  return `${cause} Choose another.`;
+}
 
 export function describeHubWait(lock: Lock, uploaded = true): string {
   if (!uploaded) return "Waiting for this device to be online.";
@@ -34,10 +47,12 @@ export function unconfirmedTimes(
 
 /** `since` is in door time. */
 export function hubOutOfReach(hub: Gateway, since: string): LockProblem {
-  const cause = hub.online
-    ? `Its hub cannot reach it, so no PIN starts or ends. Check its batteries and network. Last seen on ${since}.`
-    : `Its hub, ${hub.name}, has been offline since ${since}. If it is switched off, no PIN starts or ends.`;
-  return { kind: hub.online ? "unreachable" : "gateway_offline", tone: "warning", text: cause };
+  if (hub.online) {
+    const text = `Its hub cannot reach it, so no PIN starts or ends. Check its batteries and network. Last seen on ${since}.`;
+    return { kind: "unreachable", tone: "warning", text };
+  }
+  const text = `Its hub, ${hub.name}, has been offline since ${since}. If it is switched off, no PIN starts or ends.`;
+  return { kind: "gateway_offline", tone: "warning", text };
 }
 
 export function crowdedAhead({ hub, capacity, time_zone }: Lock, now: number): LockProblem | null {

@@ -1,7 +1,8 @@
-import { PIN_LENGTH } from "@smartlock/domain";
+import { PIN_LENGTH, pinLengthsAt } from "@smartlock/domain";
+import { range } from "es-toolkit";
 import { useState, type ReactElement } from "react";
 import { Button, IconButton, TextField } from "@/components/ui";
-import { useClient } from "@/hooks/useClient";
+import { useClient, useClientState } from "@/hooks/useClient";
 import { countOf } from "@/utils/countOf";
 import { MaskedPin } from "../MaskedPin";
 import { FormTextField } from "./FormTextField";
@@ -15,6 +16,10 @@ const DIGITS = Array<RegExp>(PIN_LENGTH.max + 1).fill(/\d/);
 export function PinField({ form }: { form: GrantForm }): ReactElement {
   const { grant, person, lockIds, values, baseline } = form;
   const client = useClient();
+  const matterLocks = useClientState(({ locks }) =>
+    lockIds.flatMap((id) => locks.get(id) ?? []).filter(({ hub }) => hub)
+  );
+  const { min, max } = pinLengthsAt(matterLocks);
   const [replacing, setReplacing] = useState(false);
   const [generating, setGenerating] = useState(false);
   const hadPin = grant !== undefined && baseline.methods.includes("pin");
@@ -32,7 +37,9 @@ export function PinField({ form }: { form: GrantForm }): ReactElement {
         : "For this access only. Nothing changes at their other doors.";
     }
     if (hadPin && !kept) return "The old PIN works until the lock has this one.";
-    return `${PIN_LENGTH.min} to ${PIN_LENGTH.max} digits, then # at the door.`;
+    const digits = `${min < max ? `${min} to ${max}` : min} digits`;
+    // Other makers' keypads end a PIN in their own ways.
+    return matterLocks.length > 0 ? `${digits}.` : `${digits}, then # at the door.`;
   }
 
   if (!values.methods.includes("pin")) {
@@ -78,7 +85,7 @@ export function PinField({ form }: { form: GrantForm }): ReactElement {
         field="pin"
         label="PIN"
         hint={hint()}
-        error={taken ? "Someone else has this PIN at this lock. Choose another." : null}
+        error={taken ? grant.status.detail : null}
         value={values.pin}
         onChangeText={(pin) => {
           setReplacing(true);
@@ -99,6 +106,7 @@ export function PinField({ form }: { form: GrantForm }): ReactElement {
       />
       {generating && (
         <PinGeneratorDialog
+          lengths={range(min, max + 1)}
           lockIds={lockIds}
           onUse={(pin) => form.change({ pin })}
           onClose={() => setGenerating(false)}

@@ -1,25 +1,20 @@
-import { PIN_LENGTH } from "@smartlock/domain";
-import { range } from "es-toolkit";
 import { useState, type ReactElement } from "react";
 import { Button, Card, copyText, Dialog, Row, SegmentedControl, Text } from "@/components/ui";
 import { useClient } from "@/hooks/useClient";
 import { useTheme } from "@/themes";
 
-const LENGTHS = range(PIN_LENGTH.min, PIN_LENGTH.max + 1).map((value) => ({
-  value,
-  label: `${value} digits`,
-}));
-
 interface Props {
   lockIds: string[];
+  lengths: number[];
   onUse: (pin: string) => void;
   onClose: () => void;
 }
 
-export function PinGeneratorDialog({ lockIds, onUse, onClose }: Props): ReactElement {
+export function PinGeneratorDialog({ lockIds, lengths, onUse, onClose }: Props): ReactElement {
   const { grants } = useClient();
   const { type } = useTheme();
   const [pin, setPin] = useState(() => grants.generatePin(lockIds));
+  const options = lengths.map((value) => ({ value, label: `${value} digits` }));
   const draw = (length: number): void => setPin(grants.generatePin(lockIds, { length }));
 
   function accept(): void {
@@ -38,7 +33,7 @@ export function PinGeneratorDialog({ lockIds, onUse, onClose }: Props): ReactEle
         </>
       }
     >
-      <SegmentedControl label="Length" options={LENGTHS} value={pin.length} onChange={draw} />
+      <SegmentedControl label="Length" options={options} value={pin.length} onChange={draw} />
       <Card highlighted>
         <Text
           variant="code"

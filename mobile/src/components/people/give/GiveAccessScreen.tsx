@@ -84,9 +84,6 @@ function GiveAccessSteps(): ReactElement {
   const [further, setFurther] = useState(copy?.further ?? []);
   const [choosing, setChoosing] = useState(lockIds.length === 0);
   const [saved, setSaved] = useState<SavedAccess | null>(null);
-  const someUnreachable = useClientState(({ locks }) =>
-    lockIds.some((id) => locks.get(id)?.unlock.via === null)
-  );
   const form = useGrantForm({
     lockIds,
     atLockId: lockIds.length === 1 ? lockIds[0] : undefined,
@@ -153,7 +150,7 @@ function GiveAccessSteps(): ReactElement {
         </>
       }
     >
-      {someUnreachable && <BluetoothOffer purpose="to send this to the locks near you" />}
+      <BluetoothOffer lockIds={lockIds} purpose="to send this to the locks near you" />
       <ChosenLocks lockIds={lockIds} onPress={() => setChoosing(true)} />
       <GrantFields
         form={form}
