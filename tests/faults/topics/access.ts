@@ -5,7 +5,7 @@ import { byOwner, DAY, onGrant } from "../actors";
 export const PINS = ["482915", "591837", "730164", "8264019", "90417352"];
 export const TAGS = ["A1", "B2"];
 
-function someSchedule({ dice, world }) {
+export function someSchedule({ dice, world }) {
   const at = (ms) => toDoorTime(world.clock.now() + ms, "Europe/Berlin");
   return dice.pick([
     { from: null, to: null, weekly: [] },

@@ -9,6 +9,7 @@ import { lockCondition } from "./lockCondition";
 import { lockdown } from "./lockdown";
 import { ownership } from "./ownership";
 import { replacement } from "./replacement";
+import { people } from "./people";
 import { replays } from "./replays";
 import { restores } from "./restores";
 import { savedWork } from "./savedWork";
@@ -28,6 +29,7 @@ import { stillOpens } from "./stillOpens";
  */
 export const TOPICS = [
   access,
+  people,
   doorUse,
   lockCondition,
   lockdown,

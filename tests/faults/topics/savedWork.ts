@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { grantsOn } from "../actors";
-import { FIELDS, shownValues } from "../grantValues";
+import { FIELDS, isNoNewer, shownValues } from "../grantValues";
 
 function assertKept(phone, { grant, values }) {
   const final = phone.grant(grant.id);
@@ -8,8 +8,8 @@ function assertKept(phone, { grant, values }) {
   assert.ok(final.revoked || !grant.revoked, "A revocation was lost");
   if (final.revoked) return;
   for (const field of FIELDS) {
-    assert.ok(final.stamps[field] >= grant.stamps[field], `A change of ${field} was lost`);
-    if (final.stamps[field] === grant.stamps[field])
+    assert.ok(isNoNewer(grant, final, field), `A change of ${field} was lost`);
+    if (isNoNewer(final, grant, field))
       assert.deepEqual(shownValues(phone, final)[field], values[field]);
   }
   for (const { id, removed } of grant.credentials) {

@@ -2,21 +2,23 @@ import assert from "node:assert/strict";
 import { isDeepStrictEqual } from "node:util";
 import { ALWAYS } from "../../support/phone";
 import { grantsOn } from "../actors";
-import { FIELDS } from "../grantValues";
+import { FIELDS, inForce, isNoNewer, stampsOf } from "../grantValues";
 import { PINS } from "./access";
 
 /** A phone's idea of the server's time can be this far out. */
 const LEEWAY_MS = 5000;
 
-const workingTags = (row) => row.credentials.filter((id) => !row.missing.includes(id));
+const workingTags = (row) =>
+  row.credentials.filter((id) => !row.nfc_off && !row.missing.includes(id));
 
 /** Whether the row opens, now or later, for anything that the grant does not allow. */
-function opensTooMuch(row, grant, pin, now) {
+function opensTooMuch(stored, grant, pin, now) {
+  const row = stored && inForce(stored);
   if (!row || row.slot === null || row.suspended || row.paused) return false;
   const [held, tags] = [row.schedule, workingTags(row)];
   if (now >= (held.valid_to ?? Infinity)) return false;
   if (row.code === null && !row.ble && tags.length === 0) return false;
-  const isBehind = (field) => row.stamps[field] <= grant.stamps[field];
+  const isBehind = (field) => isNoNewer(row, grant, field);
   const hasMoreTimes =
     Math.max(now, held.valid_from ?? 0) < (grant.valid_from ?? 0) ||
     (held.valid_to ?? Infinity) > (grant.valid_to ?? Infinity) ||
@@ -29,6 +31,7 @@ function opensTooMuch(row, grant, pin, now) {
     (isBehind("schedule") && hasMoreTimes) ||
     (isBehind("pin") && row.code !== null && row.code !== pin) ||
     (isBehind("ble") && row.ble && grant.invite_email === null) ||
+    (isBehind("nfc_off") && grant.nfc_off && tags.length > 0) ||
     grant.credentials.some(({ id, removed }) => removed && tags.includes(id))
   );
 }
@@ -64,7 +67,12 @@ export function stillOpens(history) {
   const seen = new Map();
   let worstSkewMs = 0;
   const partsOf = (id, stamps, tags) =>
-    [...FIELDS.map((field) => field + stamps[field]), ...tags].map((part) => id + part);
+    [
+      ...FIELDS.flatMap((field) =>
+        stampsOf({ stamps }, field).map((stamp, index) => field + index + stamp)
+      ),
+      ...tags,
+    ].map((part) => id + part);
 
   function checkGrant(lock, phone, grant) {
     const { flash } = lock;
