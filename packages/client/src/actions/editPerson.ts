@@ -106,7 +106,7 @@ export function formerHoldersOfTag(
   personId?: string
 ): { personId: string; credentialId: string }[] {
   const { person: people, grant: grants } = context.db.tables;
-  return people.all().flatMap(({ id, credentials, fields }) => {
+  return people.where("tag", uidEnc).flatMap(({ id, credentials, fields }) => {
     const credentialId = findKey(
       credentials,
       (each) => each.uid_enc === uidEnc && each.removed_at === undefined

@@ -76,9 +76,7 @@ export function createHubActions(current: () => ActionContext): HubActions {
       }
       const { hardware_id, known } = result;
       await context.server.syncNow();
-      const owned = context.db.tables.lock
-        .all()
-        .find((lock) => lock.hardware_id === hardware_id && !isReset(lock));
+      const owned = context.db.tables.lock.ofHardware(hardware_id).find((lock) => !isReset(lock));
       if (!owned || !known) return { hardware_id, restored_id: owned?.id ?? null };
       const message = `This lock is already in your account, as "${owned.name}".`;
       throw new Refusal("taken", message, "pairing_code");

@@ -50,7 +50,7 @@ async function exchangeAndCommit(
   const status = await ask(link, { t: "sync", envelopes: [], cursor: null }, "synced");
   const finished = await settlePairings(context, hardware_id, status.report);
   if (finished) return finished;
-  const owned = context.db.tables.lock.all().find(({ key_id }) => key_id === status.key_id);
+  const [owned] = context.db.tables.lock.where("keyId", status.key_id ?? "");
   if (owned)
     throw new Refusal("taken", `This lock is already in your account, as "${owned.name}".`);
   const { key, publicKey } = await agreeOnKey(link, ports.random);
@@ -122,7 +122,7 @@ async function pair(context: ActionContext, typed: Request): Promise<string> {
     hub_id
       ? work(new HubChannel(context, hub_id).linkTo(id))
       : context.lockLink.connections.forUser(id, work);
-  const keysBefore = new Set(context.db.tables.lock.all().map(({ key_id }) => key_id));
+  const keysBefore = new Set(context.db.tables.lock.ofHardware(id).map(({ key_id }) => key_id));
   let committing = false;
   const onStep: PairingRequest["onStep"] = (step) => {
     committing = step === "confirming";
@@ -138,8 +138,8 @@ async function pair(context: ActionContext, typed: Request): Promise<string> {
     await withLink((link) => finishPairings(context, id, link)).catch(() => null);
     // The lock's changed advert may have had the pairing finished in the background first.
     const paired = context.db.tables.lock
-      .all()
-      .find(({ hardware_id, key_id }) => hardware_id === id && !keysBefore.has(key_id));
+      .ofHardware(id)
+      .find(({ key_id }) => !keysBefore.has(key_id));
     if (paired) return paired.id;
     throw new Refusal(
       "interrupted",

@@ -162,9 +162,10 @@ export function setGroups(edit: PersonEdit, passIds: string[], groupIds: string[
   if (added.length === 0) return;
   const given = new Map(edit.doors(passIds).map(({ door, grant }) => [grant.lock_id, door]));
   const recordIds = added.flatMap((id) => groupRecords(context, id).map((group) => group.id));
-  for (const { id, group_id } of context.db.tables.lock.all()) {
-    if (recordIds.includes(group_id ?? ""))
-      noteGroup(edit, given.get(id) ?? doorOf(passes[0]!, id), group_id);
+  for (const { id, group_id } of recordIds.flatMap((id) =>
+    context.db.tables.lock.where("group", id)
+  )) {
+    noteGroup(edit, given.get(id) ?? doorOf(passes[0]!, id), group_id);
   }
 }
 

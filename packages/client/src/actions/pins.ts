@@ -2,7 +2,8 @@ import {
   accept,
   generatePin,
   isExpired,
-  layersOf,
+  newestRegister,
+  passIdOf,
   PIN_LENGTH,
   pinLengthFor,
   pinLengthProblem,
@@ -13,12 +14,13 @@ import {
   type Lock,
 } from "@smartlock/domain";
 import { clamp, compact, memoize, once, uniqBy } from "es-toolkit";
-import { sealSecret } from "../keys/personSecrets";
+import { isUnderCurrentKey, sealSecret } from "../keys/personSecrets";
 import type { ActionContext } from "./context";
+
+type GrantsByPin = Map<string, GrantRecord[]>;
 
 /** The PINs in the account, read once for however many checks follow. */
 export class PinIndex {
-  private readonly byLock = new Map<string, Map<string, GrantRecord[]>>();
   private readonly newGrantsAt = new Map<string, number>();
 
   readonly currentGrantsAt = memoize((lockId: string) => {
@@ -27,20 +29,25 @@ export class PinIndex {
     return grants.filter((grant) => !grant.revoked && !isExpired(grant, now)).length;
   });
 
-  private readonly sealedPinsOfPeople = once(() => {
-    const layers = this.context.db.tables.person.all().flatMap(layersOf);
-    return new Set(layers.map(({ fields }) => fields.pin?.value?.sealed));
+  private readonly peopleWith = memoize((pin: string) =>
+    this.context.db.tables.person.where("pin", sealSecret(this.context.keyring, pin))
+  );
+
+  /** A lock's past guests can be thousands, so those that `peopleWith` finds are not decrypted. */
+  private readonly openedAt = memoize((lockId: string) => {
+    const now = this.context.now();
+    const grants = this.context.db.tables.grant.ofLock(lockId);
+    const toOpen = grants.filter((grant) => !isExpired(grant, now) || !this.isPinOnRecord(grant));
+    const pins = this.open(this.context.ownedLock(lockId), toOpen);
+    return { pins, isWhole: toOpen.length === grants.length };
   });
 
   /** Of people who have no record yet, and those generated here. */
   private readonly otherPins = once(() => {
     const { db, keyring, ownedLock } = this.context;
-    const unadopted = db.tables.grant
-      .all()
-      .filter(
-        ({ code_enc, revoked, person_id }) =>
-          code_enc && !revoked && !db.tables.person.get(person_id)
-      );
+    const unadopted = db
+      .grantsWithoutPerson()
+      .filter(({ code_enc, revoked }) => code_enc && !revoked);
     const distinct = uniqBy(unadopted, ({ person_id, stamps }) => person_id + stamps.pin);
     return new Set(
       compact(distinct.map((grant) => keyring.openPin(ownedLock(grant.lock_id), grant)))
@@ -53,21 +60,8 @@ export class PinIndex {
    * The grants that have each PIN on a lock. An expired grant keeps its PIN, since it can be extended.
    * A PIN that is revoked or replaced stays taken until the lock confirms.
    */
-  on(lock: Lock): Map<string, GrantRecord[]> {
-    const known = this.byLock.get(lock.id);
-    if (known) return known;
-    const { db, keyring } = this.context;
-    const pins = new Map<string, GrantRecord[]>();
-    for (const grant of db.tables.grant.ofLock(lock.id).filter(({ held }) => !held?.deleted)) {
-      for (const pin of compact([
-        keyring.openPin(lock, grant),
-        ...keyring.replacedPins(lock, grant).keys(),
-      ])) {
-        pins.set(pin, [...(pins.get(pin) ?? []), grant]);
-      }
-    }
-    this.byLock.set(lock.id, pins);
-    return pins;
+  on(lock: Lock): GrantsByPin {
+    return this.open(lock, this.context.db.tables.grant.ofLock(lock.id));
   }
 
   /** Why these people could not have this PIN on these locks, or null. */
@@ -87,7 +81,7 @@ export class PinIndex {
     const pin = this.context.keyring.openPin(lock, grant);
     if (!pin) return;
     this.refuseIfUnfit(lock, pin, [grant.person_id]);
-    this.on(lock).set(pin, [grant]);
+    this.openedAt(lock.id).pins.set(pin, [grant]);
   }
 
   noteNewGrant(lockId: string): void {
@@ -102,11 +96,11 @@ export class PinIndex {
     lockIds: string[],
     { length, minLength = PIN_LENGTH.min }: { length?: number; minLength?: number } = {}
   ): string {
-    const { keyring, ports, ownedLock } = this.context;
+    const { ports, ownedLock } = this.context;
     const isTaken = (pin: string): boolean =>
       this.otherPins().has(pin) ||
-      this.sealedPinsOfPeople().has(sealSecret(keyring, pin)) ||
-      lockIds.some((id) => this.on(ownedLock(id)).has(pin));
+      this.peopleWith(pin).length > 0 ||
+      lockIds.some((id) => this.grantsWith(ownedLock(id), pin).length > 0);
     const needed = lockIds.map((id) =>
       pinLengthFor(this.currentGrantsAt(id) + (this.newGrantsAt.get(id) ?? 1))
     );
@@ -120,12 +114,45 @@ export class PinIndex {
     return pin;
   }
 
+  private open(lock: Lock, grants: GrantRecord[]): GrantsByPin {
+    const { keyring } = this.context;
+    const pins: GrantsByPin = new Map();
+    for (const grant of grants.filter(({ held }) => !held?.deleted)) {
+      for (const pin of compact([
+        keyring.openPin(lock, grant),
+        ...keyring.replacedPins(lock, grant).keys(),
+      ])) {
+        pins.set(pin, [...(pins.get(pin) ?? []), grant]);
+      }
+    }
+    return pins;
+  }
+
+  /** As `on(lock).get(pin)`, with the PINs claimed here. */
+  private grantsWith(lock: Lock, pin: string): GrantRecord[] {
+    const { pins, isWhole } = this.openedAt(lock.id);
+    const others = (isWhole ? [] : this.peopleWith(pin))
+      .flatMap(({ id }) => this.context.db.tables.grant.ofPerson(id))
+      .filter(({ lock_id }) => lock_id === lock.id);
+    return [pins, this.open(lock, others)].flatMap((each) => each.get(pin) ?? []);
+  }
+
+  /** Whether the grant's only PIN is a copy of one that its person's record still has. */
+  private isPinOnRecord(grant: GrantRecord): boolean {
+    const { db, keyring } = this.context;
+    const person = db.tables.person.get(grant.person_id);
+    const pass = person?.passes[passIdOf(person, grant) ?? ""];
+    if (!person || !pass || grant.earlier?.length) return false;
+    const pin = newestRegister("pin", [person, pass, pass.doors[grant.lock_id]!]);
+    return pin?.stamp === grant.stamps.pin && isUnderCurrentKey(keyring, pin.value?.sealed ?? "");
+  }
+
   private refuseIfUnfit(lock: Lock, pin: string, personIds: string[]): void {
     const wrongLength = pinLengthProblem(lock, pin.length);
     if (wrongLength) throw new Refusal("unsupported", wrongLength, "pin");
-    const holder = this.on(lock)
-      .get(pin)
-      ?.find(({ person_id }) => !personIds.includes(person_id));
+    const holder = this.grantsWith(lock, pin).find(
+      ({ person_id }) => !personIds.includes(person_id)
+    );
     if (!holder) return;
     const isEnded = holder.revoked || this.context.keyring.openPin(lock, holder) !== pin;
     const until = isEnded ? ", until the lock syncs" : "";

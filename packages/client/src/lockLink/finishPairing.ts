@@ -28,9 +28,7 @@ import { recordReport } from "./storedReports";
 
 /** The record that this same physical lock had before it was reset. */
 export function knownLock(context: KeyContext, publicKey: string): Lock | undefined {
-  return context.db.tables.lock
-    .all()
-    .find((lock) => lock.public_key === publicKey && !lock.removing);
+  return context.db.tables.lock.where("publicKey", publicKey).find((lock) => !lock.removing);
 }
 
 /** The settings that a pairing sends, and that its record starts with. */

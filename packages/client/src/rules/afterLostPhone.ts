@@ -38,7 +38,10 @@ const retireLostGrantKeys: Step = (context, tx) => {
 
 const resealPeople: Step = ({ db, keyring }, tx) => {
   if (keyring.accountKeys.length === 1) return;
-  for (const person of db.tables.person.all()) {
+  const people = db.tables.person;
+  const otherKeys = people.terms("sealedUnder").filter((id) => !isUnderCurrentKey(keyring, id));
+  const behind = otherKeys.flatMap((id) => people.where("sealedUnder", id));
+  for (const person of new Set([...people.where("pending"), ...behind])) {
     const { op } = tx.entry("person", person.id)!;
     if (op) tx.put("person", withSecretsRenewed(keyring, person));
     else if (!isUnderCurrentKey(keyring, person.server_version ?? ""))

@@ -7,16 +7,19 @@ import {
   type Pass,
   type PersonRecord,
 } from "@smartlock/domain";
-import { groupBy, union } from "es-toolkit";
+import { compact, groupBy, union } from "es-toolkit";
 import type { GroupDifference } from "../actions/peopleTypes";
+import { narrowed } from "../views/onDemandMap";
+import type { LockView } from "../views/state";
 import type { PeopleState } from "./passViews";
 import { findPerson } from "./personViews";
 
 export function withEntrances({ locks }: Pick<PeopleState, "locks">, lockIds: string[]): string[] {
   const groupIds = new Set(lockIds.map((id) => locks.get(id)?.group_id));
-  const entrances = [...locks.values()].filter(
-    (lock) => lock.entrance && !lock.removing && groupIds.has(lock.group_id)
-  );
+  const parts = new Set(compact([...groupIds]).map((id) => narrowed(locks, "group", id)));
+  const entrances = [...parts]
+    .flatMap((part) => [...part.values()])
+    .filter((lock) => lock.entrance && !lock.removing && groupIds.has(lock.group_id));
   return union(
     lockIds,
     entrances.map(({ id }) => id)
@@ -30,11 +33,11 @@ interface Fleet {
   lockIdsOfGroup: Record<string, string[]>;
 }
 
-function fleetOf({ locks, groups }: PeopleState, move?: LockMove): Fleet {
+function fleetOf({ groups }: PeopleState, locks: LockView[], move?: LockMove): Fleet {
   const listed = new Map(
     groups.flatMap(({ id, merged_ids = [id] }) => merged_ids.map((each) => [each, id] as const))
   );
-  const usable = [...locks.values()].filter(
+  const usable = locks.filter(
     (lock) => !lock.removing && !isReset(lock) && lock.admin_key_enc && takesPeople(lock)
   );
   const moved = new Set(move?.lock_ids);
@@ -100,14 +103,26 @@ interface LockMove {
 
 /** Who would gain or lose a lock if it followed its group: as things are, or after a move. */
 export function groupDifferences(state: PeopleState, move?: LockMove): GroupDifference[] {
+  return differencesAt(state, () => [...state.locks.values()], move);
+}
+
+export function groupDifferencesAt(state: PeopleState, lockId: string): GroupDifference[] {
+  return differencesAt(state, () => compact([state.locks.get(lockId)]));
+}
+
+function differencesAt(
+  state: PeopleState,
+  locks: () => LockView[],
+  move?: LockMove
+): GroupDifference[] {
   const people =
     withGroups.get(state.people) ??
-    [...state.people.values()].filter(({ passes }) =>
+    [...narrowed(state.people, "group").values()].filter(({ passes }) =>
       Object.values(passes).some(({ fields }) => fields.group_ids?.value.length)
     );
   withGroups.set(state.people, people);
   if (people.length === 0) return [];
-  const fleet = fleetOf(state, move);
+  const fleet = fleetOf(state, locks(), move);
   return people
     .flatMap((person) => differencesOf(state, person, fleet))
     .sort((a, b) => compareNames(a.name, b.name));

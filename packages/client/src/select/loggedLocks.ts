@@ -1,4 +1,6 @@
 import type { LogFilter, RemovedLock } from "@smartlock/domain";
+import { compact } from "es-toolkit";
+import { narrowed } from "../views/onDemandMap";
 import type { ClientState, LockView } from "../views/state";
 
 /** A lock whose events the account can read: one that it owns, or one that it has removed. */
@@ -14,7 +16,9 @@ export function loggedLocks(
     ...lock,
     group: groups.find(({ id }) => id === lock.group_id)?.name ?? null,
   }));
-  const matching = [...locks.values(), ...gone].filter(
+  const inGroup = group_id ? narrowed(locks, "group", group_id) : locks;
+  const owned = lock_id ? compact([locks.get(lock_id)]) : inGroup.values();
+  const matching = [...owned, ...gone].filter(
     (lock) => (!lock_id || lock.id === lock_id) && (!group_id || lock.group_id === group_id)
   );
   return new Map(matching.map((lock) => [lock.id, lock]));

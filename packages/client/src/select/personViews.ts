@@ -1,16 +1,18 @@
 import {
-  compareNames,
+  foldName,
   latestOf,
   MINUTE_MS,
   sharedValue,
   toScheduleDraft,
   type PersonRecord,
 } from "@smartlock/domain";
-import { compact, groupBy, maxBy, uniq } from "es-toolkit";
+import { compact, maxBy, uniq } from "es-toolkit";
 import type { PassDraft } from "../actions/peopleTypes";
+import { narrowed } from "../views/onDemandMap";
 import type { GrantView } from "../views/state";
 import { credentialViews, type CredentialView } from "./credentialViews";
 import { passViews, type PassView, type PeopleState } from "./passViews";
+import { lockFactsOf, Roster } from "./roster";
 
 export interface PersonView {
   id: string;
@@ -86,7 +88,6 @@ function drawPerson(state: PeopleState, id: string, grants: GrantView[]): Person
 interface Drawn {
   view: PersonView;
   record: PersonRecord | undefined;
-  /** What the view takes from the locks, which change far more often than people do. */
   lockFacts: string;
 }
 
@@ -95,10 +96,7 @@ const drawnByFirstGrant = new WeakMap<GrantView, Drawn>();
 /** Keeps its identity until something in it changes. */
 function personView(state: PeopleState, id: string, grants: GrantView[]): PersonView {
   const record = state.people.get(id);
-  const lockFacts = grants
-    .map(({ lock_id }) => state.locks.get(lock_id))
-    .map((lock) => `${lock?.group_id}${lock?.time_zone}`)
-    .join();
+  const lockFacts = grants.map(({ lock_id }) => lockFactsOf(state.locks.get(lock_id))).join();
   const known = drawnByFirstGrant.get(grants[0]!);
   const hasSameGrants =
     known?.view.grants.length === grants.length &&
@@ -109,48 +107,38 @@ function personView(state: PeopleState, id: string, grants: GrantView[]): Person
   return view;
 }
 
-const grouped = new WeakMap<PeopleState["grants"], Record<string, GrantView[]>>();
+const rosters = new WeakMap<object, Roster<PersonView>>();
 
-function grantsByPerson({ grants }: PeopleState): Record<string, GrantView[]> {
-  const byPerson =
-    grouped.get(grants) ?? groupBy([...grants.values()].flat(), (grant) => grant.person_id);
-  grouped.set(grants, byPerson);
-  return byPerson;
+function rosterOf({ account, grants }: PeopleState): Roster<PersonView> {
+  const roster = rosters.get(account ?? grants) ?? new Roster(personView);
+  rosters.set(account ?? grants, roster);
+  return roster;
 }
-
-const lists = new WeakMap<
-  PeopleState["grants"],
-  Pick<PeopleState, "people" | "locks"> & { views: PersonView[] }
->();
 
 /** Everyone who has or had access, in natural order. Two people with one name stay two people. */
 export function listPeople(state: PeopleState): PersonView[] {
-  const { grants, people, locks } = state;
-  const known = lists.get(grants);
-  if (known?.people === people && known.locks === locks) return known.views;
-  const byPerson = grantsByPerson(state);
-  const isAsKnown = known?.views.every(
-    (view) => view === personView(state, view.id, byPerson[view.id]!)
-  );
-  const views =
-    known && isAsKnown
-      ? known.views
-      : Object.entries(byPerson)
-          .map(([id, theirs]) => personView(state, id, theirs))
-          .sort((a, b) => compareNames(a.name, b.name) || (a.id < b.id ? -1 : 1));
-  lists.set(grants, { people, locks, views });
-  return views;
+  return rosterOf(state).list(state);
 }
 
 export function findPerson(state: PeopleState, id: string): PersonView | undefined {
-  const byPerson = grantsByPerson(state);
-  return Object.hasOwn(byPerson, id) ? personView(state, id, byPerson[id]!) : undefined;
+  return rosterOf(state).find({ ...state, grants: narrowed(state.grants, "person", id) }, id);
+}
+
+/** Those with this id or name, in any letter case. */
+export function peopleCalled(state: PeopleState, text: string): PersonView[] {
+  const key = foldName(text);
+  return listPeople({ ...state, grants: narrowed(state.grants, "called", key) }).filter(
+    ({ id, name }) => id === key || foldName(name) === key
+  );
 }
 
 export function findPass(state: PeopleState, passId: string): PassView | undefined {
-  return listPeople(state)
-    .flatMap(({ passes }) => passes)
-    .find(({ ids }) => ids.includes(passId));
+  const among = (grants: PeopleState["grants"]): PassView | undefined =>
+    listPeople({ ...state, grants })
+      .flatMap(({ passes }) => passes)
+      .find(({ ids }) => ids.includes(passId));
+  // No record lists the pass of a grant that has yet to be adopted.
+  return among(narrowed(state.grants, "pass", passId)) ?? among(state.grants);
 }
 
 /** The passes whose end `people.extend` moves. */

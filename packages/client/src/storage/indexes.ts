@@ -29,7 +29,8 @@ const TABLE_INDEXES = {
   lock: {
     called: ({ id, name, hardware_id }) => [id, name, hardware_id].map(foldName),
     group: (lock) => lock.group_id,
-    key: (lock) => [lock.key_id, lock.public_key],
+    keyId: (lock) => lock.key_id,
+    publicKey: (lock) => lock.public_key,
     keyUnsettled: (lock) => !!lock.handover || lock.door_key_id !== lock.key_id,
     clockWrong: (lock) => isClockWrong(lock),
     zoneTable: ({ zone_held, time_zone }) => zone_held && JSON.stringify([zone_held, time_zone]),
@@ -43,6 +44,8 @@ const TABLE_INDEXES = {
     called: ({ fields }) => fields.name && foldName(fields.name.value),
     pin: (person) => layersOf(person).map(({ fields }) => fields.pin?.value?.sealed),
     tag: (person) => Object.values(person.credentials).map(({ uid_enc }) => uid_enc),
+    pass: ({ id, passes }) => Object.keys(passes).filter((passId) => passId !== id),
+    sealedUnder: ({ server_version }) => server_version?.split(".")[0] ?? "nothing",
     group: ({ passes }) =>
       Object.values(passes).flatMap(({ fields }) => fields.group_ids?.value ?? []),
   },

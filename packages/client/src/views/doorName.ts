@@ -1,4 +1,5 @@
-import { UNGROUPED } from "@smartlock/domain";
+import { foldName, UNGROUPED } from "@smartlock/domain";
+import { narrowed } from "./onDemandMap";
 import type { ClientState } from "./state";
 
 type Locks = ClientState["locks"];
@@ -16,6 +17,7 @@ function findRepeated(locks: Locks): Set<string> {
 export function doorName(lockId: string, locks: Locks): string | undefined {
   const lock = locks.get(lockId);
   if (!lock) return undefined;
-  const repeated = repeatedNames.get(locks) ?? findRepeated(locks);
+  const alike = narrowed(locks, "called", foldName(lock.name));
+  const repeated = repeatedNames.get(alike) ?? findRepeated(alike);
   return repeated.has(lock.name) ? `${lock.name} (${lock.group ?? UNGROUPED})` : lock.name;
 }

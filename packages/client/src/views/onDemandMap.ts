@@ -1,19 +1,15 @@
-import { once } from "es-toolkit";
-import type { IndexOf } from "../storage/indexes";
-
-/** The indexes that locks and people both have. */
-export type SharedIndex = Extract<IndexOf<"lock">, IndexOf<"person">>;
+/** `called` is a folded name or an id. Grants are narrowed by what their person has. */
+export type Narrowing = "called" | "group" | "pass" | "person";
 
 interface Lookups<Value> {
   one(id: string): Value | undefined;
   all(): [id: string, value: Value][];
-  /** Without a term, those that the index lists at all. */
-  idsWhere?(index: SharedIndex, term?: string): string[];
+  some(by: Narrowing, term?: string): [id: string, value: Value][];
 }
 
 /** A map that works out a value when it is asked for. Only going through it works out all. */
 export class OnDemandMap<Value> implements ReadonlyMap<string, Value> {
-  private readonly whole = once(() => new Map(this.lookups.all()));
+  private all: Map<string, Value> | undefined;
 
   constructor(readonly lookups: Lookups<Value>) {}
 
@@ -22,7 +18,7 @@ export class OnDemandMap<Value> implements ReadonlyMap<string, Value> {
   }
 
   get(id: string): Value | undefined {
-    return this.lookups.one(id);
+    return this.all ? this.all.get(id) : this.lookups.one(id);
   }
 
   has(id: string): boolean {
@@ -48,17 +44,20 @@ export class OnDemandMap<Value> implements ReadonlyMap<string, Value> {
   [Symbol.iterator](): MapIterator<[string, Value]> {
     return this.entries();
   }
+
+  private whole(): Map<string, Value> {
+    return (this.all ??= new Map(this.lookups.all()));
+  }
 }
 
 /**
- * The state's locks or people that may match an index of `storage/indexes.ts`. The caller still
- * filters: where all records are in memory, these are all of them.
+ * At least the part of the state's locks, grants or people that has this term, or any term. The caller
+ * still filters: where all records are in memory, the part is the whole.
  */
-export function candidatesIn<Value>(
+export function narrowed<Value>(
   map: ReadonlyMap<string, Value>,
-  index: SharedIndex,
+  by: Narrowing,
   term?: string
-): Value[] {
-  const ids = map instanceof OnDemandMap ? map.lookups.idsWhere?.(index, term) : undefined;
-  return ids ? ids.flatMap((id) => map.get(id) ?? []) : [...map.values()];
+): ReadonlyMap<string, Value> {
+  return map instanceof OnDemandMap ? new Map<string, Value>(map.lookups.some(by, term)) : map;
 }
