@@ -1,8 +1,8 @@
-import { type GrantChanges, type GrantView } from "@smartlock/client";
+import { findPerson, type GrantChanges, type GrantView } from "@smartlock/client";
 import { Refusal } from "@smartlock/domain";
 import type { Command } from "commander";
 import { isUndefined, omitBy, uniq } from "es-toolkit";
-import { allGrants, findKnownLock, findGrant, findLock } from "../device/find";
+import { findKnownLock, findGrant, findLock } from "../device/find";
 import { knownPersonId } from "../device/findPeople";
 import { signedIn, type Run } from "../device/run";
 import { accessFormat, grantFormat } from "../output/grantFormat";
@@ -106,7 +106,7 @@ function addForPerson(
       await change(run, [named.id]);
       return deliver(run, named.id);
     }
-    const all = allGrants(run).filter((each) => each.person_id === named.person_id && isOpen(each));
+    const all = findPerson(run.state(), named.person_id)!.grants.filter(isOpen);
     const ids = all.map((each) => each.id);
     await change(run, ids);
     await run.sync(uniq(all.map((each) => each.lock_id)));

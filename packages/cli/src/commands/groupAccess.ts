@@ -1,4 +1,4 @@
-import { groupDifferences, type GroupDifference } from "@smartlock/client";
+import { groupDifferencesAt, type GroupDifference } from "@smartlock/client";
 import { firstFew } from "@smartlock/domain";
 import { compact, uniqBy } from "es-toolkit";
 import type { Run } from "../device/run";
@@ -13,7 +13,7 @@ export const WITH_ACCESS = [
 
 /** After a lock has joined or left a group. Resolves to whether its access was changed. */
 export async function settleGroupAccess(run: Run, lockId: string, apply = false): Promise<boolean> {
-  const differences = groupDifferences(run.state()).filter(({ lock_id }) => lock_id === lockId);
+  const differences = groupDifferencesAt(run.state(), lockId);
   if (differences.length === 0) return false;
 
   function line(change: GroupDifference["change"], heading: string): string | false {

@@ -18,6 +18,7 @@ import {
   Refusal,
   type AccessEvent,
   type LogFilter,
+  type RemovedLock,
 } from "@smartlock/domain";
 import { Option, type Command } from "commander";
 import { findGroup, findLock } from "../device/find";
@@ -79,17 +80,17 @@ function eventFormat(locks: Locks): Format<AccessEvent> {
 }
 
 /** A removed lock is found only if no present one has that name. */
-function findLoggedLock(run: Run, locks: Locks, text: string): LoggedLock {
+function findLoggedLock(run: Run, removed: RemovedLock[], text: string): LoggedLock {
   try {
     return findLock(run, text);
   } catch (error) {
     if (!(error instanceof Refusal) || error.code !== "not_found") throw error;
-    return lockFinder(locks.values())(text);
+    return lockFinder(loggedLocks(run.state(), removed).values())(text);
   }
 }
 
-function readFilter(run: Run, locks: Locks, options: LogOptions): LogFilter {
-  const lock = options.lock === undefined ? undefined : findLoggedLock(run, locks, options.lock);
+function readFilter(run: Run, removed: RemovedLock[], options: LogOptions): LogFilter {
+  const lock = options.lock === undefined ? undefined : findLoggedLock(run, removed, options.lock);
   const zone = lock?.time_zone ?? localZone();
   return {
     lock_id: lock?.id,
@@ -112,7 +113,7 @@ async function* eventPages(
 
 async function showLogs(run: Run, options: LogOptions): Promise<void> {
   const removed = run.state().connection === "offline" ? [] : await run.client.logs.removedLocks();
-  const filter = readFilter(run, loggedLocks(run.state(), removed), options);
+  const filter = readFilter(run, removed, options);
   if (options.csv) {
     for await (const lines of logCsv(run.client, filter, options.limit)) await say(lines);
     return;

@@ -1,11 +1,18 @@
-import { doorName, findPass, listPeople, type PassView, type PersonView } from "@smartlock/client";
+import {
+  doorName,
+  findPass,
+  findPerson,
+  peopleCalled,
+  type PassView,
+  type PersonView,
+} from "@smartlock/client";
 import { accept, contactSchema, foldName, isSameContact, Refusal } from "@smartlock/domain";
+import { uniq } from "es-toolkit";
 import type { Run } from "./run";
 
 /** The one person with this id or name. */
 export function requirePerson({ state }: Run, text: string): PersonView {
-  const key = foldName(text);
-  const people = listPeople(state()).filter(({ id, name }) => id === key || foldName(name) === key);
+  const people = peopleCalled(state(), text);
   if (!people[0]) throw new Refusal("not_found", `Nobody called "${text}" has had access.`);
   if (people.length === 1) return people[0];
   const candidates = people.map(
@@ -23,7 +30,7 @@ export function knownPersonId(run: Run, name: string, typed: string | null): str
   if (typed === null) return undefined;
   const contact = accept(contactSchema, typed);
   const key = foldName(name);
-  return listPeople(run.state()).find(
+  return peopleCalled(run.state(), name).find(
     (person) => foldName(person.name) === key && isSameContact(person.contact, contact)
   )?.id;
 }
@@ -39,9 +46,6 @@ export function requirePass({ state }: Run, id: string): PassView {
 
 /** Delivers what waits at these people's locks, and leaves every other lock alone. */
 export function syncPeople(run: Run, personIds: string[]): Promise<void> {
-  const ids = new Set(personIds);
-  const behind = [...run.state().grants].filter(([, grants]) =>
-    grants.some(({ person_id, synced }) => ids.has(person_id) && !synced)
-  );
-  return run.sync(behind.map(([lockId]) => lockId));
+  const grants = personIds.flatMap((id) => findPerson(run.state(), id)?.grants ?? []);
+  return run.sync(uniq(grants.filter(({ synced }) => !synced).map(({ lock_id }) => lock_id)));
 }
