@@ -141,6 +141,40 @@ test("a link lost before or after the lock takes its key, and a restart, lose no
   await app.see("Unlocked over Bluetooth");
 });
 
+test("Cancel stops a pairing, and Pair again after a cut keeps the group and zone", async () => {
+  const demo = await openDemo();
+  const air = spoilRadios(demo);
+  const hardwareId = await demo.sim.addLock();
+  const app = await openAddLock(demo);
+  await choose(app, hardwareId, "Cellar");
+  await app.press(/^Group:/);
+  await app.press("New group");
+  await app.fill("Group name", "Harbour");
+  await app.press("Create");
+  await app.press(/zone:/i);
+  await app.page.getByRole("dialog").getByRole("searchbox").fill("Lisbon");
+  await app
+    .text(/Lisbon/)
+    .first()
+    .click();
+
+  const exchange = vi.fn(() => ({ delay_ms: 2000 }));
+  air.fault = ({ t }) => (t === "pair" ? exchange() : undefined);
+  await app.press("Pair lock");
+  await expect.poll(() => exchange).toHaveBeenCalled();
+  await app.press("Cancel");
+  await expect.poll(() => app.role("button", "Pair lock").isEnabled()).toBe(true);
+  expect(await demo.sim.lock(hardwareId)).toMatchObject({ paired: false });
+
+  air.fault = ({ envelopes }) => (envelopes?.length ? "disconnect" : undefined);
+  await app.press("Pair lock");
+  await app.role("button", "Try again").waitFor();
+  await app.page.goto("/");
+  await app.press("Pair again");
+  await app.role("button", "Group: Harbour").waitFor();
+  await app.see(/Lisbon/);
+});
+
 test("a reset lock is recognised, and pairing it again restores its name and PINs", async () => {
   const demo = await openDemo();
   const owner = await demo.device();

@@ -39,12 +39,25 @@ test("among blocks of like units: search, select, filter, rename and remove", as
   await app.screenshot("lock");
   expect((await app.text("Abe Cleaner").last().boundingBox()).y).toBeLessThan(844 / 2);
   await app.role("tab", "Settings").click();
+  await owner.client.transfers.send(locks[0].id, (await demo.device("buyer@example.com")).email);
+  await app.see(/buyer@example.com/);
+  await app.press(/^Change key/);
+  await app.see("This cancels the transfer to buyer@example.com.");
+  await app.page.getByRole("dialog").getByRole("button", { name: "Cancel" }).click();
   await app.press("Remove lock");
+  await app.see("This cancels the transfer to buyer@example.com.");
   await app.page.getByRole("dialog").getByRole("button", { name: "Remove lock" }).click();
   await app.see("Unit 1 was removed");
   await app.role("button", "Block 1, 6 locks").waitFor();
   await app.page.setViewportSize({ width: 320, height: 568 });
   await app.screenshot("locks-small");
+  await app.press(/^Unit 2, Block 1/);
+  await app.screenshot("lock-small");
+  await app.press("Add person");
+  await app.role("radio", "Weekly").click();
+  const topOf = async (day) => (await app.role("checkbox", day).boundingBox()).y;
+  expect(await topOf("Sunday")).toBe(await topOf("Monday"));
+  await app.page.goto("/");
 
   await app.page.setViewportSize({ width: 1180, height: 820 });
   await app.see("Choose a lock");

@@ -8,11 +8,13 @@ export const SIGNED_IN_ROUTES = [
   "edit-access",
   "give-access",
   "groups",
+  "helpers",
   "import",
   "lock/[id]",
   "lockdown",
   "lost-phone",
   "person/[id]",
+  "round/[id]",
   "settings",
   "transfer",
 ];

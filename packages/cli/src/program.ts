@@ -7,6 +7,7 @@ import { addDoorCommands } from "./commands/doors";
 import { addGatewayCommands } from "./commands/gateways";
 import { addGrantCommands } from "./commands/grants";
 import { addGroupCommands } from "./commands/groups";
+import { addHelperCommands } from "./commands/helpers";
 import { addHostingCommands } from "./commands/hosting";
 import { addLockdownCommands } from "./commands/lockdown";
 import { addLockCommands } from "./commands/locks";
@@ -51,6 +52,7 @@ export function createProgram(): Command {
   addGrantCommands(program);
   addTransferCommands(program);
   addAccessCommands(program);
+  addHelperCommands(program);
   addGatewayCommands(program);
   addDoorCommands(program);
   addLockdownCommands(program);

@@ -6,6 +6,7 @@ import { createBlockActions, type BlockActions } from "./actions/blockActions";
 import { createGatewayActions } from "./actions/gatewayActions";
 import { createGrantActions } from "./actions/grantActions";
 import { createGroupActions } from "./actions/groupActions";
+import { createHelperActions, type HelperActions } from "./actions/helperActions";
 import { createHubActions, type HubActions } from "./actions/hubActions";
 import { createImportActions, type ImportActions } from "./actions/importActions";
 import { createInstantActions, type InstantActions } from "./actions/instantActions";
@@ -76,6 +77,7 @@ export interface Client {
   hubs: HubActions;
   transfers: TransferActions;
   blocks: BlockActions;
+  helpers: HelperActions;
 }
 
 export function createClient(ports: ClientPorts, options: ClientOptions = {}): Client {
@@ -119,5 +121,6 @@ export function createClient(ports: ClientPorts, options: ClientOptions = {}): C
     hubs: createHubActions(current),
     transfers: createTransferActions(current),
     blocks: createBlockActions(current),
+    helpers: createHelperActions(current),
   };
 }

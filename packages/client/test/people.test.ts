@@ -89,8 +89,8 @@ describe("the list of people", () => {
 
 describe("searching people", () => {
   const locks = new Map([
-    ["1", { id: "1", name: "Boiler room" }],
-    ["2", { id: "2", name: "Shed" }],
+    ["1", { id: "1", name: "Boiler room", group: "Block 2" }],
+    ["2", { id: "2", name: "Shed 2", group: "Block 1" }],
   ]);
   const listed = people(
     grant("a", "José Álvarez", "1", { contact: "+49 170 555-0101" }),
@@ -105,6 +105,7 @@ describe("searching people", () => {
     ["0049 170 555", ["José Álvarez"]],
     ["cole@", ["Marianne Cole"]],
     ["boiler", ["José Álvarez"]],
+    ["block 2", ["José Álvarez"]],
     ["mariane", ["Marianne Cole"]],
     ["guest 13", []],
     ["(", []],

@@ -35,8 +35,8 @@ const OUTCOMES = {
   forgetLock: OWNER_ONLY,
   changeLockKey: OWNER_ONLY,
   retryDelivery: OWNER_ONLY,
-  listFrames: { owner: "ok", appUser: "ok" },
-  uploadReports: { owner: "ok", appUser: "ok", revokedUser: "ok" },
+  listFrames: { owner: "ok", appUser: "ok", helper: "ok" },
+  uploadReports: { owner: "ok", appUser: "ok", revokedUser: "ok", helper: "ok" },
   remoteUnlock: {
     owner: "409 gateway_offline",
     appUser: "409 gateway_offline",
@@ -55,6 +55,8 @@ const OUTCOMES = {
   reserveInstantCodes: { owner: "409 no_instant_code" },
   savePeople: OWN_RECORDS,
   saveGroup: OWNER_ONLY,
+  saveHelper: OWNER_ONLY,
+  stopHelping: { helper: "ok", helperElsewhere: "ok" },
   listLogs: OWNER_ONLY,
   listRemovedLocks: OWN_RECORDS,
   addGateway: OWNER_ONLY,
@@ -91,7 +93,7 @@ const TOKEN_ALONE_WRITES = ["signOut", "uploadReports"];
 async function expectStolenTokensToChangeNothing({ backend, users, door, requests }, name) {
   const before = await backend.dump();
   const expected = TOKEN_ALONE_READS.includes(name) ? /^(ok|404)/ : /^403 bad_signature$/;
-  for (const role of ["owner", "appUser", "recipient"]) {
+  for (const role of ["owner", "appUser", "helper", "recipient"]) {
     for (const wrongKey of [undefined, users.stranger.identity]) {
       const thief = backend.caller(users[role].token, wrongKey);
       const { outcome, data } = await thief.attempt(name, requests[name]);

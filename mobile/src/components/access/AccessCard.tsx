@@ -1,13 +1,14 @@
-import type { AccessView } from "@smartlock/client";
+import type { MyDoor } from "@smartlock/client";
 import { describeSchedule } from "@smartlock/domain";
 import { upperFirst } from "es-toolkit";
 import type { ReactElement } from "react";
 import { Badge, Card, Column, IconBadge, LabelledValue, Row, Text } from "@/components/ui";
 import { UnlockButton } from "@/components/unlock/UnlockButton";
 import { deviceTimeZone } from "@/platform/device";
+import { describeOrigin } from "./describeOrigin";
 import { LeaveMenu } from "./LeaveMenu";
 
-export function AccessCard({ access }: { access: AccessView }): ReactElement {
+export function AccessCard({ door: { access, further } }: { door: MyDoor }): ReactElement {
   const { lock, past, status } = access;
   return (
     <Card>
@@ -20,23 +21,29 @@ export function AccessCard({ access }: { access: AccessView }): ReactElement {
             </Column>
             <LeaveMenu access={access} />
           </Row>
-          <Text variant="small" tone="secondary">{`From ${access.owner_name}`}</Text>
+          <Text variant="small" tone="secondary">
+            {describeOrigin(access)}
+          </Text>
           <Badge label={status.label} tone={status.tone === "good" ? "success" : status.tone} />
         </Column>
       </Row>
-      {!access.revoked && (
-        <LabelledValue
-          icon="calendar-outline"
-          label="Valid"
-          value={upperFirst(describeSchedule(access, lock.time_zone, deviceTimeZone()))}
-        />
-      )}
+      {status.advice ? <Text variant="small">{status.advice}</Text> : null}
+      {!access.revoked &&
+        [access, ...further].map((grant) => (
+          <LabelledValue
+            key={grant.id}
+            icon="calendar-outline"
+            label={grant === access ? "Valid" : grant.status.label}
+            value={upperFirst(describeSchedule(grant, lock.time_zone, deviceTimeZone()))}
+          />
+        ))}
       {!past && (
         <UnlockButton
           lockId={access.lock_id}
           route={access.unlock}
           open={lock.toggle_mode ? null : false}
           lockName={lock.name}
+          standing={`${access.id} ${status.label}`}
         />
       )}
     </Card>

@@ -1,32 +1,82 @@
-import { partition } from "es-toolkit";
-import { type ReactElement } from "react";
+import {
+  createNearbyDoors,
+  myDoors,
+  myDoorSections,
+  type MyDoor,
+  type MyDoorSection,
+  type RoundView,
+} from "@smartlock/client";
+import { useState, type ReactElement } from "react";
+import { RoundCard } from "@/components/helpers/RoundCard";
 import { CardList } from "@/components/lists/CardList";
 import { OfflineBanner } from "@/components/shell/OfflineBanner";
 import { OnceLoaded } from "@/components/shell/OnceLoaded";
-import { EmptyState, Screen } from "@/components/ui";
+import { EmptyState, Screen, SearchField, Section } from "@/components/ui";
 import { BluetoothNotice } from "@/components/unlock/BluetoothNotice";
 import { useClientState } from "@/hooks/useClient";
 import { AccessCard } from "./AccessCard";
 
+/** Fewer fit on a screen or two. */
+const SEARCH_FROM_DOORS = 4;
+
+type Line = { key: string } & (
+  | { type: "round"; round: RoundView }
+  | { type: "heading"; title: string }
+  | { type: "door"; door: MyDoor }
+);
+
+function doorLines(sections: MyDoorSection[]): Line[] {
+  return sections.flatMap(({ key, title, doors }): Line[] => [
+    ...(sections.length > 1 ? [{ type: "heading", key, title } as const] : []),
+    ...doors.map((door): Line => ({ type: "door", key: door.access.lock_id, door })),
+  ]);
+}
+
+function drawLine(line: Line): ReactElement {
+  if (line.type === "round") return <RoundCard round={line.round} />;
+  return line.type === "door" ? <AccessCard door={line.door} /> : <Section title={line.title} />;
+}
+
 export function MyAccessScreen(): ReactElement {
   const access = useClientState((state) => state.access);
+  const rounds = useClientState((state) => state.rounds);
   const email = useClientState((state) => state.account?.email);
+  const [nearbyDoors] = useState(createNearbyDoors);
+  const nearbyIds = useClientState(nearbyDoors);
+  const [query, setQuery] = useState("");
 
-  const [past, current] = partition(access, (grant) => grant.past);
+  const searchable = query !== "" || myDoors(access).length >= SEARCH_FROM_DOORS;
+  const lines = [
+    ...(query ? [] : rounds).map((round): Line => ({ type: "round", key: round.id, round })),
+    ...doorLines(myDoorSections(myDoors(access, query), nearbyIds)),
+  ];
 
   return (
-    <Screen title="My access">
+    <Screen
+      title="My access"
+      toolbar={
+        searchable && <SearchField label="Search doors" value={query} onChangeText={setQuery} />
+      }
+    >
       <OfflineBanner />
-      {access.length > 0 ? (
+      {lines.length > 0 ? (
         <CardList
-          data={[...current, ...past]}
-          keyExtractor={({ id }) => id}
-          drawRow={(grant) => <AccessCard access={grant} />}
+          data={lines}
+          subject={query}
+          keyExtractor={({ key }) => key}
+          getItemType={({ type }) => type}
+          drawRow={drawLine}
           ListHeaderComponent={
-            current.length > 0 ? (
+            access.some(({ past }) => !past) ? (
               <BluetoothNotice purpose="to open a door that you are standing at" spaced />
             ) : null
           }
+        />
+      ) : query ? (
+        <EmptyState
+          icon="search"
+          title="No doors match"
+          message="Search by a door’s name, its group or its owner."
         />
       ) : (
         <OnceLoaded what="your doors">

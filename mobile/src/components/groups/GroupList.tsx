@@ -3,6 +3,7 @@ import { UNGROUPED } from "@smartlock/domain";
 import { countBy } from "es-toolkit";
 import { useState, type ReactElement } from "react";
 import { FlatList } from "react-native";
+import { HelpersButton } from "@/components/helpers/HelpersButton";
 import { OnceLoaded } from "@/components/shell/OnceLoaded";
 import { EmptyState, Fab, IconButton, Screen, useConfirm, useToast } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
@@ -85,15 +86,18 @@ export function GroupList(): ReactElement {
       back
       title="Groups"
       actions={
-        (groups.length > 1 || reordering) && (
-          <IconButton
-            icon={reordering ? "checkmark" : "swap-vertical"}
-            label={reordering ? "Done reordering" : "Reorder groups"}
-            tone={reordering ? "accent" : "text"}
-            outlined
-            onPress={() => setReordering(!reordering)}
-          />
-        )
+        <>
+          {groups.length > 0 && !reordering && <HelpersButton />}
+          {(groups.length > 1 || reordering) && (
+            <IconButton
+              icon={reordering ? "checkmark" : "swap-vertical"}
+              label={reordering ? "Done reordering" : "Reorder groups"}
+              tone={reordering ? "accent" : "text"}
+              outlined
+              onPress={() => setReordering(!reordering)}
+            />
+          )}
+        </>
       }
       floating={!reordering && <Fab label="New group" onPress={() => setNaming({})} />}
     >

@@ -1,15 +1,16 @@
 import { walkingList, type Concern, type LockView, type WalkingRound } from "@smartlock/client";
 import { UNGROUPED } from "@smartlock/domain";
 import { sumBy } from "es-toolkit";
+import { useRouter } from "expo-router";
 import { useMemo, useState, type ReactElement } from "react";
-
+import { WalkingAdvice } from "@/components/helpers/WalkingAdvice";
 import { CardList } from "@/components/lists/CardList";
 import { GroupAccessNotice } from "@/components/people/groupAccess/GroupAccessNotice";
 import { useGroupDifferences } from "@/components/people/groupAccess/useGroupDifferences";
 import { OfflineBanner } from "@/components/shell/OfflineBanner";
 import { OnceLoaded } from "@/components/shell/OnceLoaded";
 import {
-  Banner,
+  Button,
   Chip,
   Column,
   EmptyState,
@@ -19,7 +20,6 @@ import {
   Section,
   Text,
 } from "@/components/ui";
-import { BluetoothNotice } from "@/components/unlock/BluetoothNotice";
 import { useAction } from "@/hooks/useAction";
 import { useClient, useClientState } from "@/hooks/useClient";
 import { useTheme } from "@/themes";
@@ -72,20 +72,9 @@ function AttentionLine({ line }: { line: Line }): ReactElement {
   );
 }
 
-function WalkingAdvice(): ReactElement {
-  const scanning = useClientState((state) => state.radio === "on");
-  return scanning ? (
-    <Banner
-      icon="walk"
-      message="Keep the app open as you walk. Each lock syncs by itself when you pass it."
-    />
-  ) : (
-    <BluetoothNotice purpose="to sync locks as you pass them" />
-  );
-}
-
 export function AttentionList(): ReactElement {
   const { space } = useTheme();
+  const router = useRouter();
   const client = useClient();
   const fleet = useClientState(({ locks, groups }) => ({ locks, groups }));
 
@@ -120,13 +109,20 @@ export function AttentionList(): ReactElement {
             <GroupAccessNotice differences={differences} />
             {lines.length > 0 && <WalkingAdvice />}
             {fleet.groups.length > 0 && (lines.length > 0 || filtered) && (
-              <Row>
+              <Row wrap justify="space-between">
                 <Chip
                   menu
                   icon="folder-outline"
                   label={chosen.label}
                   selected={filtered}
                   onPress={() => setChoosing(true)}
+                />
+                <Button
+                  label="Ask a helper"
+                  icon="walk"
+                  variant="quiet"
+                  compact
+                  onPress={() => router.push("/helpers")}
                 />
               </Row>
             )}

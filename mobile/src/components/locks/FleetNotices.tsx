@@ -1,6 +1,7 @@
 import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
 import { ContestedNames } from "@/components/groups/ContestedNames";
+import { UnfinishedRounds } from "@/components/helpers/RoundCard";
 import { LockdownNotice } from "@/components/lockdown/LockdownNotice";
 import { LostPhoneNotice } from "@/components/settings/lost-phone/LostPhoneNotice";
 import { UnfinishedPairings } from "@/components/pairing/UnfinishedPairings";
@@ -20,6 +21,7 @@ export function FleetNotices(): ReactElement {
       <LostPhoneNotice />
       <OpenTransfers />
       <ContestedNames />
+      <UnfinishedRounds />
       <UnfinishedPairings
         onPairAgain={(lock) => router.push({ pathname: "/add-lock", params: { lock } })}
       />

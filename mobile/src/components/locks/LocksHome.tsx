@@ -30,7 +30,7 @@ export function LocksHome(): ReactElement {
       </View>
       {split && (
         <View style={{ flex: 1, borderLeftWidth: 1, borderColor: colors.border }}>
-          <LockPane lockId={openId} onRename={() => setRenaming(true)} />{" "}
+          <LockPane lockId={openId} onRename={() => setRenaming(true)} />
         </View>
       )}
       {renaming && openId ? (

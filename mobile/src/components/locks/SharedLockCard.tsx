@@ -2,6 +2,7 @@ import type { AccessView } from "@smartlock/client";
 import { batteryWarning } from "@smartlock/domain";
 import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
+import { describeOrigin } from "@/components/access/describeOrigin";
 import { Badge, Card, Column, IconBadge, Row, Text } from "@/components/ui";
 import { Fact } from "./Fact";
 import { batteryReading } from "./wording";
@@ -23,10 +24,11 @@ export function SharedLockCard({ access }: { access: AccessView }): ReactElement
             <Fact {...battery} />
           </Row>
           <Row wrap>
-            <Text variant="small" tone="muted">{`From ${access.owner_name}`}</Text>
-            {online ? (
-              <Fact icon="wifi" label="Online" tone="success" />
-            ) : (
+            <Text variant="small" tone="muted">
+              {describeOrigin(access)}
+            </Text>
+            {online && <Fact icon="wifi" label="Online" tone="success" />}
+            {!online && access.has_gateway && (
               <Fact icon="cloud-offline-outline" label="Offline" tone="neutral" />
             )}
             {warning && (

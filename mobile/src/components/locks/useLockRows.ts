@@ -1,14 +1,14 @@
 import {
   createLockOutline,
   createLockSearch,
-  filterByWords,
+  myDoors,
   type AccessView,
   type LockFilter,
   type LockSearchResult,
   type LockSection,
   type LockSort,
 } from "@smartlock/client";
-import { uniqBy, xor } from "es-toolkit";
+import { xor } from "es-toolkit";
 import { useMemo, useState } from "react";
 
 import { useClientState } from "@/hooks/useClient";
@@ -66,15 +66,14 @@ function groupedRows(sections: readonly LockSection[], closed: string[]): LockRo
 }
 
 function sharedRows(access: readonly AccessView[], query: string): LockRow[] {
-  const shown = filterByWords(
+  const shown = myDoors(
     access.filter(({ past }) => !past),
-    query,
-    ({ lock }) => [lock.name]
+    query
   );
   if (shown.length === 0) return [];
   return [
     { type: "sharedHeading", key: "shared" },
-    ...uniqBy(shown, ({ lock_id }) => lock_id).map((grant): LockRow => ({
+    ...shown.map(({ access: grant }): LockRow => ({
       type: "shared",
       key: grant.id,
       access: grant,

@@ -6,6 +6,7 @@ import { useClient } from "@/hooks/useClient";
 import type { Tone } from "@/themes";
 
 const ANSWER_SHOWN_MS = 5000;
+const ERROR_SHOWN_MS = 30_000;
 const WAYS = {
   ble: { icon: "bluetooth", words: "over Bluetooth" },
   remote: { icon: "wifi", words: "through the gateway" },
@@ -21,6 +22,8 @@ interface Props {
   open: boolean | null;
   /** Tells the buttons of a list apart for screen readers. */
   lockName?: string;
+  /** The state of the user's access. An error from before it changed is no longer shown. */
+  standing?: string;
 }
 
 export function UnlockButton(props: Props): ReactElement {
@@ -28,13 +31,13 @@ export function UnlockButton(props: Props): ReactElement {
   return <DoorButton key={props.lockId} {...props} />;
 }
 
-function DoorButton({ lockId, route, open, lockName }: Props): ReactElement {
+function DoorButton({ lockId, route, open, lockName, standing }: Props): ReactElement {
   const { locks } = useClient();
   const [answer, setAnswer] = useState<UnlockResult | null>(null);
-  const [pressed, setPressed] = useState<Move | null>(null);
+  const [pressed, setPressed] = useState<{ move: Move; standing?: string } | null>(null);
   const action = useAction(
     async (move: Move) => {
-      setPressed(move);
+      setPressed({ move, standing });
       setAnswer(null);
       setAnswer(
         await (move === "Lock" ? locks.lock(lockId) : locks.unlock(lockId, { keepOpen: true }))
@@ -48,6 +51,13 @@ function DoorButton({ lockId, route, open, lockName }: Props): ReactElement {
     const timer = setTimeout(() => setAnswer(null), ANSWER_SHOWN_MS);
     return () => clearTimeout(timer);
   }, [answer]);
+
+  useEffect(() => {
+    if (!action.error) return;
+    const timer = setTimeout(() => setPressed(null), ERROR_SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [action.error]);
+  const error = pressed && pressed.standing === standing ? action.error : null;
 
   function note(): [IconName, Tone, string] {
     if (action.busy) return ["time-outline", "neutral", "Waiting for the lock…"];
@@ -77,21 +87,21 @@ function DoorButton({ lockId, route, open, lockName }: Props): ReactElement {
             icon={MOVE_ICONS[move]}
             variant={place > 0 ? "tinted" : undefined}
             grow
-            busy={action.busy && move === pressed}
+            busy={action.busy && move === pressed?.move}
             disabled={route.via === null}
             onPress={() => action.run(move)}
           />
         ))}
       </Row>
-      {action.error && (
+      {error && (
         <Row role="alert" gap="xs" justify="center" align="flex-start">
           <Icon name="alert-circle" tone="danger" size={18} />
           <Text variant="label" tone="danger">
-            {action.error.message}
+            {error.message}
           </Text>
         </Row>
       )}
-      {action.error?.message !== text && (
+      {error?.message !== text && (
         <Row role="status" aria-live="polite" gap="xs" justify="center" align="flex-start">
           <Icon name={icon} tone={tone} size={18} />
           <Text variant={answer ? "label" : "small"} tone={tone}>

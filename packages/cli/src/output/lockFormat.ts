@@ -99,12 +99,13 @@ export const lockFormat: Format<LockView | AccessView> = {
   record: (item) => ("lock" in item ? grantedRecord(item) : ownRecord(item)),
   row(item) {
     const [lock, own] = "lock" in item ? [item.lock, null] : [item, item];
+    const hasGateway = "lock" in item ? item.has_gateway : item.gateway_id !== null;
     return {
       Name: lock.name,
       Group: own && (own.group ?? UNGROUPED),
       "Hardware ID": lock.hardware_id,
       Battery: batteryText(item.battery, lock.battery_pct),
-      Gateway: lock.online ? "online" : own?.gateway_id ? "offline" : "none",
+      Gateway: lock.online ? "online" : hasGateway ? "offline" : "none",
       Toggle: (lock.toggle_mode ? "on" : "off") + (own?.settings_waiting ? " (unconfirmed)" : ""),
       Door: own && describeBolt(own, Date.now()),
       "Last synced": own?.synced_at && describeAge(own.synced_at, Date.now()),

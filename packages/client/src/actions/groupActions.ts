@@ -4,6 +4,7 @@ import { ensureGroup, foldGroups, groupNamed, groupRecords } from "../rules/grou
 import type { Transaction } from "../storage/database";
 import { transacting, type ActionContext } from "./context";
 import { settleGroupAccess } from "./editPass";
+import { endHelpers, helpersOf } from "./helperActions";
 import { editPeople } from "./peopleEdit";
 import type { GroupActions } from "./types";
 
@@ -79,6 +80,7 @@ export function createGroupActions(current: () => ActionContext): GroupActions {
 
     remove: (groupId) =>
       change((context, tx) => {
+        endHelpers(tx, helpersOf(context, groupId));
         for (const group of groupRecords(context, groupId))
           tx.save("group", { ...group, deleted: true });
       }),

@@ -71,7 +71,7 @@ function openerOf(context: ActionContext, lockId: string): Opener {
   }
   const access = currentAccess(context, lockId);
   const key = context.keyring.openGrantKey(access);
-  const block = accessBlock(access, context.links.connection());
+  const block = accessBlock(context, access);
   if (block || !key)
     throw new Refusal("denied", block ?? "This device cannot read your key to this lock.");
   return {

@@ -1,9 +1,9 @@
-import type { Access, Cursor, ParkedFrame } from "@smartlock/domain";
+import type { Cursor, ParkedFrame, RoundStop } from "@smartlock/domain";
 import { packParked, type Courier, type SyncReply } from "@smartlock/protocol";
 import type { StorageContext } from "../storage/context";
 import { keepReport, readingCursor } from "./storedReports";
 
-/** An app user's phone at the door. It can read neither what it delivers nor what it brings back. */
+/** An app user's or helper's phone at the door. It can read neither what it delivers nor what it brings back. */
 export class GuestCourier implements Courier<ParkedFrame> {
   readonly keyId: string;
   readonly cursor: Cursor;
@@ -13,11 +13,11 @@ export class GuestCourier implements Courier<ParkedFrame> {
 
   constructor(
     private readonly context: StorageContext,
-    access: Access
+    { lock_id, lock }: Pick<RoundStop, "lock_id" | "lock">
   ) {
-    this.lockId = access.lock_id;
-    this.keyId = access.lock.key_id;
-    this.cursor = this.readTo = readingCursor(context, access.lock_id, access.lock.cursor);
+    this.lockId = lock_id;
+    this.keyId = lock.key_id;
+    this.cursor = this.readTo = readingCursor(context, lock_id, lock.cursor);
   }
 
   parcels(): ParkedFrame[] {

@@ -1,4 +1,11 @@
-import { DAY_MS, isClockWrong, MINUTE_MS, Refusal } from "@smartlock/domain";
+import {
+  DAY_MS,
+  isClockWrong,
+  MINUTE_MS,
+  Refusal,
+  type Access,
+  type RoundStop,
+} from "@smartlock/domain";
 import {
   backoffMs,
   endsAccess,
@@ -150,16 +157,26 @@ export class LockSync {
 
   private get advert(): Advert | undefined {
     const { lock, access } = this.context.db.tables;
-    const known = lock.get(this.lockId) ?? access.ofLock(this.lockId)[0]?.lock;
+    const known =
+      lock.get(this.lockId) ?? (this.reasonToCarry ?? access.ofLock(this.lockId)[0])?.lock;
     return known && this.radio.adverts.get(known.hardware_id);
+  }
+
+  /** The record by which this phone serves someone else's lock. */
+  private get reasonToCarry(): Access | RoundStop | undefined {
+    const { access, roundStop } = this.context.db.tables;
+    return (
+      access.ofLock(this.lockId).find(({ revoked }) => !revoked) ??
+      roundStop.ofLock(this.lockId).find(({ done_at }) => done_at === null)
+    );
   }
 
   private courier(): PhoneCourier | null {
     const { context, lockId } = this;
     const lock = context.db.tables.lock.get(lockId);
     if (lock) return context.keyring.usableKey(lock) ? new OwnerCourier(context, lock) : null;
-    const access = context.db.tables.access.ofLock(lockId).find(({ revoked }) => !revoked);
-    return access ? new GuestCourier(context, access) : null;
+    const { reasonToCarry } = this;
+    return reasonToCarry ? new GuestCourier(context, reasonToCarry) : null;
   }
 
   private due(courier: PhoneCourier | null): Parcel[] {

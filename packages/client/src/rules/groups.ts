@@ -1,4 +1,11 @@
-import { compareNames, foldName, NAME_LIMITS, Refusal, type LockGroup } from "@smartlock/domain";
+import {
+  compareNames,
+  foldName,
+  groupIdentity,
+  NAME_LIMITS,
+  Refusal,
+  type LockGroup,
+} from "@smartlock/domain";
 import { groupBy, sortBy } from "es-toolkit";
 import type { StorageContext } from "../storage/context";
 import type { Transaction } from "../storage/database";
@@ -42,7 +49,7 @@ export function foldGroups(groups: LockGroup[]): FoldedGroups {
     groups.filter(({ deleted }) => !deleted),
     ["id"]
   );
-  const sets = Object.values(groupBy(live, (it) => `${it.renamed_as} ${foldName(it.name)}`));
+  const sets = Object.values(groupBy(live, groupIdentity));
   const taken = new Set(live.map(({ name }) => foldName(name)));
   const byName = new Map<string, ListedGroup>();
   const byId = new Map<string, ListedGroup>();

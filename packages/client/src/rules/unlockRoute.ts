@@ -1,6 +1,6 @@
 import { describeDenial, type Access, type Lock } from "@smartlock/domain";
 import type { Database } from "../storage/database";
-import { bluetoothProblem, type Connection, type LinkStatus } from "./linkStatus";
+import { bluetoothProblem, type LinkStatus } from "./linkStatus";
 
 /** How the door would be opened now, or why it cannot be. */
 export type UnlockRoute = { via: "ble" | "remote"; reason: null } | { via: null; reason: string };
@@ -35,9 +35,21 @@ export function unlockRoute(
 }
 
 /** Why an app user cannot even ask the lock. A pause that was seen offline may have ended since. */
-export function accessBlock(access: Access, connection: Connection): string | null {
+export function accessBlock(
+  { links, db }: { links: LinkStatus; db: Database },
+  access: Access
+): string | null {
   if (access.revoked) return describeDenial("revoked");
-  if (access.paused && connection === "online") return describeDenial("paused");
-  if (access.sealed_key) return null;
-  return `Waiting for ${access.owner_name} to open the app, which sends you the key.`;
+  if (access.paused && links.connection() === "online") return describeDenial("paused");
+  return access.sealed_key ? null : describeMissingKey(db, access);
+}
+
+/** An owner who has not trusted an account's new keys seals nothing to it, for any door. */
+function describeMissingKey(db: Database, { owner_id, owner_name }: Access): string {
+  const needsTrust = db.tables.access
+    .all()
+    .some((each) => each.owner_id === owner_id && each.keys_replaced);
+  return needsTrust
+    ? `Your account has new keys. Ask ${owner_name} to trust them, under Needs attention in their app.`
+    : `Waiting for ${owner_name} to open the app, which sends you the key.`;
 }

@@ -11,11 +11,12 @@ const LEAST_BYTES_PER_LOCK = 1024;
 
 const bytesOf = (frames: ParkedFrame[]): number => JSON.stringify(frames).length;
 
-/** Brings up to date the parked frames that an app user's phone takes to its doors. */
+/** Brings up to date the parked frames that an app user's or helper's phone takes to its doors. */
 export async function fetchCarriedFrames(context: ServerContext): Promise<void> {
   const { db } = context;
+  const stops = db.tables.roundStop.all().filter(({ done_at }) => done_at === null);
   const owners = new Map(
-    db.tables.access.all().map((access) => [access.lock_id, access.owner_id ?? ""])
+    [...db.tables.access.all(), ...stops].map(({ lock_id, owner_id }) => [lock_id, owner_id ?? ""])
   );
   const left = db.tables.carried.all().filter(({ id }) => !owners.has(id));
   if (left.length > 0)

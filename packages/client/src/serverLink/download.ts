@@ -10,6 +10,7 @@ import { mergeServerGroup } from "./mergeGroup";
 import { dropLock, mergeServerLock } from "./mergeLock";
 
 import { planGatewayRestores } from "./restoreGateways";
+import { mergeServerHelper, mergeServerRound } from "./syncHelpers";
 import { mergeServerPerson } from "./syncPeople";
 
 /** The time of the last sync is worth a write only this often. */
@@ -59,6 +60,8 @@ function apply(context: ServerContext, tx: Transaction, changes: Changes): void 
       tx.put("carried", { id: access.lock_id, frames: stale ? frames : [], stale });
     tx.put("access", access);
   }
+  for (const helper of changes.helpers) mergeServerHelper(tx, helper);
+  for (const round of changes.rounds) mergeServerRound(context, tx, round);
   for (const { kind, id } of changes.removed) {
     if (kind === "lock") keepLateChanges(context, tx, id, changes.transfers);
     if (kind === "lock") dropLock(context, tx, id);
@@ -72,16 +75,20 @@ function apply(context: ServerContext, tx: Transaction, changes: Changes): void 
 
 /** The server was restored from a backup, and may lack anything that this device has. */
 function markAllUnsent(context: ServerContext): Promise<void> {
-  const { group, lock, grant, person, note, transfer, access } = context.db.tables;
+  const { group, lock, grant, person, note, transfer, access, helper, round, roundStop } =
+    context.db.tables;
   return context.db.transact((tx) => {
     for (const record of group.all()) tx.save("group", record);
     for (const record of lock.all()) tx.save("lock", record, "pair");
     for (const record of grant.all())
       tx.save("grant", { ...record, sealed_for: null, reach: undefined });
     for (const record of person.all()) tx.save("person", { ...record, server_version: null });
+    for (const record of helper.all()) tx.save("helper", record);
     for (const { id } of note.all()) tx.remove("note", id);
     planGatewayRestores(context, tx);
     for (const { id } of transfer.all()) tx.remove("transfer", id);
     for (const { id } of access.all()) tx.remove("access", id);
+    for (const { id } of round.all()) tx.remove("round", id);
+    for (const { id } of roundStop.all()) tx.remove("roundStop", id);
   });
 }

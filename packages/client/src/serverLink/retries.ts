@@ -23,6 +23,7 @@ export function isUrgent(
   now: number
 ): boolean {
   if ("removing" in record) return record.removing;
+  if ("ended_by" in record) return record.ended_by !== null;
   // Only its record tells other devices that a person has been paused or revoked.
   if ("passes" in record) return true;
   if (!("held" in record)) return false;

@@ -20,6 +20,7 @@ import { mergeServerLock } from "./mergeLock";
 import { eachInParallel } from "./parallel";
 import { restoreGateway } from "./restoreGateways";
 import type { Retries } from "./retries";
+import { uploadHelper } from "./syncHelpers";
 import { uploadPeople } from "./syncPeople";
 import { uploadGrants } from "./uploadGrants";
 
@@ -62,6 +63,9 @@ export async function upload(context: ServerContext, retries: Retries): Promise<
   refusals.push(...(await uploadGrants(context, retries)));
   // After the grants, which are all that the locks wait for.
   refusals.push(...(await uploadPeople(context, retries)));
+  await eachInParallel(db.tables.helper.pending().filter(isDue), async (entry) => {
+    await attempt("helper", [entry], uploadHelper(context, entry));
+  });
   await eachInParallel(db.tables.gatewayRestore.pending().filter(isDue), async (entry) => {
     await attempt("gatewayRestore", [entry], restoreGateway(context, entry.record));
   });

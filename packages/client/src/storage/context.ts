@@ -1,6 +1,6 @@
 import { nextStamp, Refusal, type Account, type Lock, type Stamp } from "@smartlock/domain";
 import { randomId } from "@smartlock/protocol";
-import { union } from "es-toolkit";
+import { uniq } from "es-toolkit";
 import type { ClientPorts } from "../platform/ports";
 import { Database } from "./database";
 import { ServerTime } from "./serverTime";
@@ -18,7 +18,7 @@ export interface StorageContext {
   stampAfter(...seen: (Stamp | undefined)[]): Stamp;
   /** Refuses a lock that the account does not own. */
   ownedLock(lockId: string): Lock;
-  /** The locks with this hardware ID that the account owns or has access to. */
+  /** The locks with this hardware ID that the account owns, has access to or helps with. */
   lockIdsAt(hardwareId: string): string[];
   noteOf(lockId: string): LockNote;
   editNote(lockId: string, edit: (note: LockNote) => Partial<LockNote>): Promise<void>;
@@ -56,10 +56,11 @@ export function createStorageContext(
     },
 
     lockIdsAt: (hardwareId) =>
-      union(
-        db.tables.lock.ofHardware(hardwareId).map(({ id }) => id),
-        db.tables.access.ofHardware(hardwareId).map(({ lock_id }) => lock_id)
-      ),
+      uniq([
+        ...db.tables.lock.ofHardware(hardwareId).map(({ id }) => id),
+        ...db.tables.access.ofHardware(hardwareId).map(({ lock_id }) => lock_id),
+        ...db.tables.roundStop.ofHardware(hardwareId).map(({ lock_id }) => lock_id),
+      ]),
 
     editNote: (lockId, edit) =>
       db.transact((tx) => {

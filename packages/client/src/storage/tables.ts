@@ -6,9 +6,12 @@ import {
   gatewaySchema,
   grantRecordSchema,
   groupSchema,
+  helperSchema,
   lockSchema,
   parkedFrameSchema,
   personRecordSchema,
+  roundSchema,
+  roundStopSchema,
   transferSchema,
   type Account,
 } from "@smartlock/domain";
@@ -95,6 +98,13 @@ export type LateChanges = z.infer<typeof lateChangesSchema>;
 const storedPersonSchema = personRecordSchema.extend({ server_version: z.string().nullable() });
 export type StoredPerson = z.infer<typeof storedPersonSchema>;
 
+/** Its id is the lock's. `done_at` is set once the server knows of this phone's visit. */
+const storedStopSchema = roundStopSchema.extend({
+  id: z.string(),
+  owner_id: z.string(),
+  done_at: z.number().nullable(),
+});
+
 const profileSchema = z.object({
   id: z.literal("profile"),
   account: accountSchema,
@@ -123,7 +133,10 @@ export const TABLE_SCHEMAS = {
   /** News of a transfer that the user has put away. */
   dismissedNews: z.object({ id: z.string() }),
   access: accessSchema,
-  /** Frames that an app user carries; `stale` until fetched for the latest change. By lock id. */
+  helper: helperSchema,
+  round: roundSchema.omit({ stops: true }),
+  roundStop: storedStopSchema,
+  /** Frames that an app user or helper carries; `stale` until fetched for the latest change. By lock id. */
   carried: z.object({ id: z.string(), frames: z.array(parkedFrameSchema), stale: z.boolean() }),
   report: storedReportSchema,
   pairing: pairingCandidateSchema,

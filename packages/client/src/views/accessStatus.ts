@@ -23,8 +23,19 @@ export function accessStatus(access: Access, now: number): AccessView["status"] 
   if (access.sealed_key === null) return { label: "Waiting for the owner", tone: "warning" };
   if (!access.synced) return { label: "Waiting for the lock", tone: "warning" };
   if (access.schedule_type !== "always") {
-    if (access.clock_lost) return { label: "Lock's clock lost", tone: "warning" };
-    if (isClockWrong(access.lock)) return { label: "Lock's clock wrong", tone: "warning" };
+    const remedy = `Ask ${access.owner_name} to visit it with their app, which sets the clock.`;
+    if (access.clock_lost)
+      return {
+        label: "Lock's clock lost",
+        tone: "warning",
+        advice: `The lock cannot tell the time, so it refuses timed access. ${remedy}`,
+      };
+    if (isClockWrong(access.lock))
+      return {
+        label: "Lock's clock wrong",
+        tone: "warning",
+        advice: `The lock may refuse you within your times. ${remedy}`,
+      };
   }
   const zone = access.lock.time_zone;
   if (!isKnownZone(zone)) return { label: "Update the app to check your hours", tone: "neutral" };

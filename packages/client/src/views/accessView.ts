@@ -18,7 +18,7 @@ export function accessView(context: ViewContext, access: Access, now: number): A
   // The lock is left to decide if the times may have changed since, or cannot be worked out here.
   const canTell = connection !== "offline" && isKnownZone(lock.time_zone);
   const denial = canTell ? checkSchedule(access, now, zoneTable(lock.time_zone, now)) : null;
-  const block = accessBlock(access, connection) ?? (denial && describeDenial(denial));
+  const block = accessBlock(context, access) ?? (denial && describeDenial(denial));
   return {
     ...access,
     status: accessStatus(access, now),

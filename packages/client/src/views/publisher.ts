@@ -8,6 +8,7 @@ import { accessView } from "./accessView";
 import { BatteryNotices } from "./batteryNotices";
 import type { ViewContext } from "./context";
 import { firstAfter, GrantLists } from "./grantLists";
+import { helperViews, roundViews } from "./helperViews";
 import { conditionChangesAt } from "./lockCondition";
 import { isGone, lockView } from "./lockView";
 import { CopyOnWrite, reuse, reuseList } from "./reuse";
@@ -128,6 +129,8 @@ export class Publisher {
       radio: context.links.radio(),
       nearby: this.nearbyChanged ? new Map(context.links.adverts) : before.nearby,
       groups: reuseList(before.groups, this.groups.listed),
+      helpers: reuseList(before.helpers, helperViews(context, this.groups)),
+      rounds: reuseList(before.rounds, roundViews(context, now)),
       gateways: reuseList(before.gateways, gateway.all()),
       transfers: reuseList(
         before.transfers,

@@ -12,6 +12,7 @@ import type { Advert, RadioState } from "@smartlock/protocol";
 import type { ListedGroup } from "../rules/groups";
 import type { Connection, DeliveryProgress } from "../rules/linkStatus";
 import type { UnlockRoute } from "../rules/unlockRoute";
+import type { HelperView, RoundView } from "./helperState";
 
 export type Tone = "good" | "neutral" | "warning" | "danger";
 
@@ -134,7 +135,8 @@ export interface LockView extends Lock {
 export type GroupView = ListedGroup;
 
 export interface AccessView extends Access {
-  status: { label: string; tone: Tone };
+  /** `advice` says what the user can do about it. */
+  status: { label: string; tone: Tone; advice?: string };
   battery: BatteryLevel;
   unlock: UnlockRoute;
   /** Revoked or expired. */
@@ -190,6 +192,10 @@ export interface ClientState {
   groups: readonly GroupView[];
   /** The account's own grants on any lock, ordered by lock name. */
   access: readonly AccessView[];
+  /** Who carries changes for this account's groups. */
+  helpers: readonly HelperView[];
+  /** The doors that other owners ask this account to visit. */
+  rounds: readonly RoundView[];
   gateways: readonly Gateway[];
   /** Open transfers, both ways: incoming ones have the account's address as `to_email`. */
   transfers: readonly Transfer[];
@@ -215,6 +221,8 @@ export const EMPTY_FLEET = {
   people: new Map(),
   groups: [],
   access: [],
+  helpers: [],
+  rounds: [],
   gateways: [],
   transfers: [],
   transferNews: [],

@@ -10,6 +10,7 @@ import {
   groupIntentSchema,
   groupSchema,
   hardwareIdSchema,
+  helperSchema,
   hubEnvelopeSchema,
   idSchema,
   instantSchema,
@@ -18,6 +19,7 @@ import {
   logFilterSchema,
   MAX_UNSENT_GRANTS,
   removedLockSchema,
+  roundSchema,
   sealedPersonSchema,
   transferSchema,
 } from "../entities";
@@ -41,6 +43,8 @@ const changesSchema = z.object({
   gateways: z.array(gatewaySchema),
   transfers: z.array(transferSchema),
   access: z.array(accessSchema),
+  helpers: z.array(helperSchema),
+  rounds: z.array(roundSchema),
   /** A removed lock takes its grants with it. */
   removed: z.array(z.object({ kind: z.enum(["lock", "gateway", "access"]), id: idSchema })),
 });

@@ -3,6 +3,7 @@ import { accountRoutes } from "./accounts";
 import { blockRoutes } from "./blocks";
 import { fleetRoutes } from "./fleet";
 import { grantRoutes } from "./grants";
+import { helperRoutes } from "./helpers";
 import { lockRoutes } from "./locks";
 import { peopleRoutes } from "./people";
 
@@ -28,6 +29,7 @@ export const routes = {
   ...peopleRoutes,
   ...fleetRoutes,
   ...blockRoutes,
+  ...helperRoutes,
 };
 
 export type RouteName = keyof typeof routes;

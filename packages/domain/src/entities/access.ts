@@ -23,6 +23,9 @@ export const accessSchema = z.object({
     key_id: true,
     cursor: true,
   }),
+  /** The name of the lock's group. */
+  group: z.string().optional(),
+  has_gateway: z.boolean().optional(),
   /** The lock has lost its clock, so timed access opens nothing. */
   clock_lost: z.boolean().optional(),
   /** Absent from what release 0.1.0 stored on a phone. */
@@ -39,6 +42,8 @@ export const accessSchema = z.object({
   ble_stamp: stampSchema,
   /** Null until the owner's app has sealed the current grant key, and once the grant is revoked. */
   sealed_key: sealedSecretSchema.nullable(),
+  /** The account has had new keys since this was given, which the owner has to trust by hand. */
+  keys_replaced: z.boolean().optional(),
   /** The lock may still take a grant key from a phone that this account has lost. */
   lost_key_opens: z.boolean().optional(),
   /** How many parked frames the lock has; 0 once the grant is revoked. */

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { groupNameSchema } from "../rules";
+import { foldName, groupNameSchema } from "../rules";
 import { idSchema } from "./fields";
 import { mergeStamped, stampSchema } from "./stamp";
 
@@ -17,6 +17,10 @@ export type GroupIntent = z.infer<typeof groupIntentSchema>;
 
 export const groupSchema = groupIntentSchema.extend({ owner_id: idSchema });
 export type LockGroup = z.infer<typeof groupSchema>;
+
+/** Records that agree in this were made alike on two devices, and count as one group. */
+export const groupIdentity = ({ renamed_as, name }: GroupIntent): string =>
+  `${renamed_as} ${foldName(name)}`;
 
 export function mergeGroups<Ours extends GroupIntent>(ours: Ours, theirs: GroupIntent): Ours {
   return {

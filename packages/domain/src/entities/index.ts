@@ -7,6 +7,7 @@ export * from "./fields";
 export * from "./gateway";
 export * from "./grant";
 export * from "./group";
+export * from "./helper";
 export * from "./hub";
 export * from "./instantCode";
 export * from "./lock";

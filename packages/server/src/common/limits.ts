@@ -34,6 +34,10 @@ export const ACCOUNT_LIMITS = {
   locks: 25_000,
   /** One owner's grants that name one app user, and have not ended. */
   grantsPerAppUser: 2500,
+  /** Current ones, each counted once for every group. */
+  helpers: 500,
+  /** The doors of one owner that a helper is shown at a time. */
+  roundStops: 1000,
   bytesAtFirst: 5 * MB,
   /** Room that an account leaves unused does not pile up beyond this. */
   bytesSavedUp: 1000 * MB,

@@ -15,6 +15,7 @@ export async function eraseAccount(db: Db, { id, email }: AccountRow): Promise<v
   await db.deleteFrom("removed_locks").where("owner_id", "=", id).execute();
   await db.deleteFrom("lock_groups").where("owner_id", "=", id).execute();
   await db.deleteFrom("people").where("owner_id", "=", id).execute();
+  await db.deleteFrom("helpers").where("owner_id", "=", id).execute();
   await db.deleteFrom("invites").where("owner_id", "=", id).execute();
   await db.deleteFrom("blocks").where("owner_id", "=", id).execute();
   for (const table of ["feed", "blocks", "storage_used"] as const) {

@@ -8,6 +8,7 @@ import { announce } from "../rules/announce";
 import type { Context } from "../rules/context";
 import { cancelTransfers } from "../rules/endTransfers";
 import { deleteGateway } from "../rules/gateways";
+import { endHelpers } from "../rules/helpers";
 import { endSessions } from "../rules/sessions";
 import type { Handlers } from "./handler";
 
@@ -28,6 +29,8 @@ export const accountDeletionHandlers: Handlers<"checkPassword" | "deleteAccount"
         await deleteGateway(write, gateway, null);
       }
       await cancelTransfers(write, "to_id", account.id, "account_change");
+      await endHelpers(write, { owner_id: account.id }, "owner");
+      await endHelpers(write, { email: account.email }, "helper");
       await endSessions(write, account.id, {});
       await announce(write, { type: "publicKey", account });
       await eraseAccount(write.db, account);

@@ -15,7 +15,7 @@ import { accountFull } from "../rules/quotas";
 import { ingestReports, verifiedReport } from "../rules/reports";
 import type { Handlers } from "./handler";
 
-/** The routes that a lock's app users share with its owner. */
+/** The routes that a lock's app users and helpers share with its owner. */
 export const carrierHandlers: Handlers<"listFrames" | "uploadReports" | "remoteUnlock"> = {
   listFrames: ({ store, clock }, { id, query, caller }) =>
     handOut(store, () =>

@@ -10,6 +10,7 @@ import { gatewayHandlers } from "./gateways";
 import { grantHandlers } from "./grants";
 import { groupHandlers } from "./groups";
 import type { Handlers } from "./handler";
+import { helperHandlers } from "./helpers";
 import { instantCodeHandlers } from "./instantCodes";
 import { lockKeyHandlers } from "./lockKeys";
 import { lockHandlers } from "./locks";
@@ -34,4 +35,5 @@ export const handlers: Handlers<RouteName> = {
   ...logHandlers,
   ...transferHandlers,
   ...blockHandlers,
+  ...helperHandlers,
 };

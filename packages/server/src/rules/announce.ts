@@ -1,12 +1,13 @@
 import type { LockGroup } from "@smartlock/domain";
-import { compact } from "es-toolkit";
-import type { AccountRow } from "../queries/accounts";
+import { compact, uniq } from "es-toolkit";
+import { findAccountsBy, type AccountRow } from "../queries/accounts";
 import {
   appUsersGrants,
   grantIdsOfLock,
   grantsInviting,
   type StoredGrant,
 } from "../queries/grants";
+import { accountsHelping, findCurrentHelpers, type HelperRow } from "../queries/helpers";
 import { lockIdsBy, locksOfGateways, locksOfGroup, type LockRecord } from "../queries/locks";
 import type { TransferRow } from "../queries/transfers";
 import type { FeedKind, Owned } from "../storage/tables";
@@ -18,7 +19,11 @@ type Change =
   | { type: "displayName"; accountId: string }
   /** A new account or public key, to which owners must seal its grant keys. */
   | { type: "publicKey"; account: AccountRow }
-  | { type: "locks"; locks: Owned[] }
+  /** With `ownerOnly`, nothing has changed that a helper sees. */
+  | { type: "locks"; locks: Owned[]; ownerOnly?: boolean }
+  /** Frames were parked for these locks, or dropped. */
+  | { type: "frames"; locks: Owned[] }
+  | { type: "helpers"; helpers: HelperRow[] }
   /** A lock's name, or something else that even its revoked app users see. */
   | { type: "lockIdentity"; lockIds: string[] }
   /** What only current app users need: battery, settings, being online, waiting frames. */
@@ -50,16 +55,23 @@ export async function announce(write: Write, change: Change): Promise<void> {
       return write.addToFeed(change.accountId, "account", change.accountId);
     case "displayName":
       write.addToFeed(change.accountId, "account", change.accountId);
+      await tellHelpers(write, [{ owner_id: change.accountId }]);
       return tellAppUsers(write, await lockIdsBy(db, "owner_id", change.accountId), "all");
     case "publicKey": {
       const { id, email } = change.account;
       const grants = await grantsInviting(db, email);
       write.addToFeed(id, "account", id);
       for (const grant of grants) write.addToFeed(id, "access", grant.id);
+      await announce(write, { type: "helpers", helpers: await findCurrentHelpers(db, { email }) });
       return tellOwners(write, "grant", grants);
     }
     case "locks":
+      if (!change.ownerOnly) await tellHelpers(write, change.locks);
       return tellOwners(write, "lock", change.locks);
+    case "frames":
+      return tellHelpers(write, change.locks);
+    case "helpers":
+      return tellOwnersAndHelpers(write, change.helpers);
     case "lockIdentity":
       return tellAppUsers(write, change.lockIds, "all");
     case "lockStatus":
@@ -89,15 +101,19 @@ export async function announce(write: Write, change: Change): Promise<void> {
     case "invitations":
       for (const id of change.grantIds) write.addToFeed(change.ownerId, "grant", id);
       return;
-    case "group":
+    case "group": {
+      const locks = await locksOfGroup(db, change.group);
       tellOwners(write, "group", [change.group]);
-      if (change.group.deleted) tellOwners(write, "lock", await locksOfGroup(db, change.group));
-      return;
+      if (change.group.deleted) tellOwners(write, "lock", locks);
+      await tellHelpers(write, [change.group]);
+      return tellAppUsers(write, idsOf(locks), "unrevoked");
+    }
     case "gateway":
       return tellOwners(write, "gateway", [change.gateway]);
     case "presence": {
       const locks = await locksOfGateways(db, idsOf(change.gateways));
       tellOwners(write, "gateway", change.gateways);
+      await tellHelpers(write, locks);
       tellOwners(write, "lock", locks);
       return tellAppUsers(write, idsOf(locks), "unrevoked");
     }
@@ -121,4 +137,23 @@ async function tellAppUsers(
 ): Promise<void> {
   const grants = await appUsersGrants[which](write.db, lockIds);
   for (const { id, account_id } of grants) write.addToFeed(account_id, "access", id);
+}
+
+async function tellHelpers(write: Write, records: { owner_id: string }[]): Promise<void> {
+  const accounts = await accountsHelping(write.db, uniq(records.map(({ owner_id }) => owner_id)));
+  for (const { id, owner_id } of accounts) write.addToFeed(id, "round", owner_id);
+}
+
+async function tellOwnersAndHelpers(write: Write, helpers: HelperRow[]): Promise<void> {
+  tellOwners(write, "helper", helpers);
+  const accounts = await findAccountsBy(
+    write.db,
+    "email",
+    helpers.map(({ email }) => email)
+  );
+  const accountIds = new Map(accounts.map(({ id, email }) => [email, id]));
+  for (const { email, owner_id } of helpers) {
+    const accountId = accountIds.get(email);
+    if (accountId) write.addToFeed(accountId, "round", owner_id);
+  }
 }

@@ -1,6 +1,7 @@
 import { appUserOf, type GrantIntent } from "@smartlock/domain";
 import { notFound } from "../common/errors";
 import { findAppUserGrants } from "../queries/grants";
+import { findHelpedGroups } from "../queries/helpedGroups";
 import { findLock, type StoredLock } from "../queries/locks";
 import type { Session } from "../queries/sessions";
 import type { Db } from "../storage/tables";
@@ -13,6 +14,7 @@ interface Guarded {
   owner_id?: string;
   from_id?: string;
   to_id?: string;
+  helper_email?: string;
   grants?: Pick<GrantIntent, "invite_email" | "ble_off" | "revoked">[];
 }
 
@@ -22,6 +24,7 @@ const ROLES = {
     grants.some((grant) => appUserOf(grant) === caller.email && !grant.revoked),
   revokedAppUser: (caller, { grants = [] }) =>
     grants.some((grant) => appUserOf(grant) === caller.email && grant.revoked),
+  helper: (caller, { helper_email }) => helper_email === caller.email,
   sender: (caller, { from_id }) => from_id === caller.account_id,
   recipient: (caller, { to_id }) => to_id === caller.account_id,
 } satisfies Record<string, (caller: Caller, record: Guarded) => boolean>;
@@ -33,14 +36,16 @@ const PERMISSIONS = {
   /** With its grants, keys and gateway link. */
   "lock.edit": ["owner"],
   "lock.transfer": ["owner"],
-  "lock.carryFrames": ["owner", "appUser"],
-  "lock.uploadReports": ["owner", "appUser", "revokedAppUser"],
+  "lock.carryFrames": ["owner", "appUser", "helper"],
+  "lock.uploadReports": ["owner", "appUser", "revokedAppUser", "helper"],
   /** A revoked app user is let this far to be told why the unlock is refused. */
   "lock.requestUnlock": ["owner", "appUser", "revokedAppUser"],
   "lock.unlockWithoutGrant": ["owner"],
   "lock.leave": ["appUser", "revokedAppUser"],
   "access.read": ["appUser", "revokedAppUser"],
   "group.edit": ["owner"],
+  "helper.edit": ["owner"],
+  "round.leave": ["helper"],
   "gateway.edit": ["owner"],
   "transfer.offer": ["sender"],
   "transfer.answer": ["recipient"],
@@ -74,7 +79,15 @@ export async function authorisedLock(
   grants: GrantIntent[] = []
 ): Promise<StoredLock> {
   const lock = await findLock(db, id);
-  return authorise(caller, action, lock && { lock, owner_id: lock.record.owner_id, grants }).lock;
+  if (lock && isAllowed(caller, action, { owner_id: lock.record.owner_id, grants })) return lock;
+  const isHelper = lock && (await helpsWith(db, caller, lock));
+  return authorise(caller, action, isHelper ? { lock, helper_email: caller.email } : undefined)
+    .lock;
+}
+
+async function helpsWith(db: Db, { email }: Caller, { record }: StoredLock): Promise<boolean> {
+  const groups = await findHelpedGroups(db, record.owner_id, email);
+  return groups.some(({ id }) => id === record.group_id);
 }
 
 /** For the actions that app users may take too. `grants` are the caller's own on this lock. */

@@ -5,6 +5,7 @@ import type { Owned } from "../storage/tables";
 import type { Write } from "../storage/write";
 import { announce } from "./announce";
 import type { Caller } from "./authorise";
+import { endHelpers } from "./helpers";
 
 // Leaving hides a grant from its app user and tells the owner. Only the owner can end the grant.
 
@@ -35,6 +36,7 @@ export async function blockOwner(
     to: "owner",
   });
   await announce(write, { type: "appUserLeft", accountId: account_id, ownerId, grantIds });
+  await endHelpers(write, { owner_id: ownerId, email }, "helper");
   await announce(write, { type: "transfers", transfers: await declineTransfersFrom(db, block) });
 }
 

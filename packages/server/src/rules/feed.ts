@@ -13,11 +13,13 @@ import { countFrames } from "../queries/frames";
 import { findGateways } from "../queries/gateways";
 import { findGrants, type StoredGrant } from "../queries/grants";
 import { findGroups } from "../queries/groups";
+import { findHelpers } from "../queries/helpers";
 import { findLocks, lockIdsBy } from "../queries/locks";
 import { findPeople } from "../queries/people";
 import { findTransfersBy } from "../queries/transfers";
 import type { Db, FeedKind } from "../storage/tables";
 import { isAllowed, type Caller } from "./authorise";
+import { describeHelpers, readRound } from "./helpers";
 
 type Records = Omit<Changes, "epoch" | "cursor" | "more" | "now">;
 
@@ -61,6 +63,8 @@ export async function readFeedRecords(
     gateways,
     transfers: (await findTransfersBy(db, "id", idsOf("transfer"))).map(presentTransfer),
     access,
+    helpers: await describeHelpers(db, await findHelpers(db, idsOf("helper"))),
+    rounds: await Promise.all(idsOf("round").map((id) => readRound(db, id, caller.email))),
     removed: [...goneLocks, ...gone("gateway", gateways), ...gone("access", access)],
   };
 }
@@ -101,6 +105,8 @@ async function readAccess(
   const frameCounts = await countFrames(db, lockIds);
   const ownerIds = [...locks.values()].map(({ record }) => record.owner_id);
   const owners = new Map((await findAccountsBy(db, "id", ownerIds)).map((row) => [row.id, row]));
+  const groupIds = uniq([...locks.values()].flatMap(({ record }) => record.group_id ?? []));
+  const groups = new Map((await findGroups(db, groupIds)).map((group) => [group.id, group]));
 
   // Only current grants are limited when they are saved, so ended ones could pile up without bound.
   const hasEnded = ({ intent }: StoredGrant): boolean => intent.revoked || isExpired(intent, now);
@@ -111,9 +117,14 @@ async function readAccess(
   return grants.flatMap((grant) => {
     const lock = locks.get(grant.intent.lock_id);
     if (!lock) return [];
-    const { id, owner_id } = lock.record;
+    const { id, owner_id, group_id } = lock.record;
     if (hasEnded(grant) && overLimit.includes(owner_id)) return [];
-    const sources = { lock, owner: owners.get(owner_id)!, frameCount: frameCounts.get(id) ?? 0 };
+    const sources = {
+      lock,
+      owner: owners.get(owner_id)!,
+      group: groups.get(group_id ?? ""),
+      frameCount: frameCounts.get(id) ?? 0,
+    };
     return presentAccess(grant, sources, now);
   });
 }

@@ -7,6 +7,7 @@ import { findGrants } from "../queries/grants";
 import type { LockRecord } from "../queries/locks";
 import type { Db } from "../storage/tables";
 import type { Write } from "../storage/write";
+import { announce } from "./announce";
 import { wakeGateway } from "./gatewayNotices";
 import { isUnsent, type Handout } from "./handOut";
 
@@ -38,7 +39,9 @@ export async function replaceFrames(
   );
   await deleteFrames(write.db, dropped);
   await insertFrames(write.db, added);
-  return dropped.length + added.length > 0;
+  if (dropped.length + added.length === 0) return false;
+  await announce(write, { type: "frames", locks: changes.map(({ lock }) => lock) });
+  return true;
 }
 
 /** Call it within a transaction, and through `handOut` if the frames leave the server. */

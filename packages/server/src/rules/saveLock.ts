@@ -50,13 +50,17 @@ export async function saveLock(
   }
   const { after, framesChanged } = await reconcileLockFrames(write, wanted, frame);
   const [was, is] = [before.record, after.record];
-  if (!isEqual(before, after)) await writeLocks(write, [after]);
+  if (!isEqual(before, after)) {
+    await writeLocks(write, [after], {
+      ownerOnly: isEqual(shownToHelpers(was), shownToHelpers(is)),
+    });
+  }
 
   if (was.key_id !== is.key_id) await cancelTransfers(write, "lock_id", is.id, "key_change");
   if (is.removing && !was.removing) await cancelTransfers(write, "lock_id", is.id, "removal");
   if (!isEqual(fieldsThatGrantsDependOn(was), fieldsThatGrantsDependOn(is))) {
     await announce(write, { type: "allGrantsOfLock", lock: is });
-  } else if (was.name !== is.name) {
+  } else if (was.name !== is.name || was.group_id !== is.group_id) {
     await announce(write, { type: "lockIdentity", lockIds: [is.id] });
   } else if (framesChanged || !isEqual(shownToAppUsers(was), shownToAppUsers(is))) {
     await announce(write, { type: "lockStatus", lockIds: [is.id] });
@@ -85,9 +89,13 @@ export async function saveAndPresent(
 }
 
 /** Stores the locks as they are and tells their owners, with none of `saveLock`'s consequences. */
-export async function writeLocks(write: Write, locks: StoredLock[]): Promise<void> {
+export async function writeLocks(
+  write: Write,
+  locks: StoredLock[],
+  { ownerOnly = false } = {}
+): Promise<void> {
   await updateLocks(write.db, locks);
-  await announce(write, { type: "locks", locks: locks.map(({ record }) => record) });
+  await announce(write, { type: "locks", locks: locks.map(({ record }) => record), ownerOnly });
 }
 
 export async function deleteLock(write: Write, lock: LockRecord): Promise<void> {
@@ -157,5 +165,14 @@ function shownToAppUsers(lock: LockRecord): unknown {
     Math.floor((lock.battery_updated_at ?? 0) / DAY_MS),
     Math.floor(lock.cursor.seq / CURSOR_STEP),
     Math.floor(lock.cursor.rev / CURSOR_STEP),
+  ];
+}
+
+function shownToHelpers(lock: LockRecord): unknown {
+  return [
+    pick(lock, ["name", "group_id", "gateway_id", "key_id", "delivery_failed"]),
+    isReset(lock),
+    lock.key_frames.length,
+    lock.cursor.rev,
   ];
 }

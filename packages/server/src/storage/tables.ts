@@ -1,4 +1,4 @@
-import type { AccessEvent, ParcelKind, Transfer } from "@smartlock/domain";
+import type { AccessEvent, HelperIntent, ParcelKind, Transfer } from "@smartlock/domain";
 import type { Generated, Kysely } from "kysely";
 
 /** Flags are 0 or 1, and records are JSON text, because those read the same on both engines. */
@@ -6,7 +6,16 @@ type Flag = number;
 type Json = string;
 
 export type FeedKind =
-  "account" | "lock" | "grant" | "person" | "group" | "gateway" | "transfer" | "access";
+  | "account"
+  | "lock"
+  | "grant"
+  | "person"
+  | "group"
+  | "gateway"
+  | "transfer"
+  | "access"
+  | "helper"
+  | "round";
 
 /** Why a grant is hidden from its app user: they left the door, or blocked its owner. */
 export type AppUserLeft = "door" | "owner" | null;
@@ -69,6 +78,7 @@ export interface Tables {
   rate_limits: { key: string; points: number; expire: number | null };
   /** `account_id` takes no doors or transfers from `owner_id`. */
   blocks: { account_id: string; owner_id: string };
+  helpers: HelperIntent & { owner_id: string };
   health_checks: { writes: number };
   lock_groups: { id: string; owner_id: string; deleted: Flag; record: Json };
   locks: {

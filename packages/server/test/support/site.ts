@@ -13,6 +13,9 @@ export async function busySite(engine, options) {
     "appUser",
     "revokedUser",
     "recipient",
+    "helper",
+    "endedHelper",
+    "helperElsewhere",
     "stranger",
   ]) {
     users[role] = await backend.signUp(`${role.toLowerCase()}@example.com`);
@@ -30,11 +33,17 @@ export async function busySite(engine, options) {
   const invites = () => backend.mails.filter(({ subject }) => /access/.test(subject));
   await eventually(() => expect(invites()).toHaveLength(2));
   await door.revoke(ended);
-  await door.edit();
+  const group = await owner.call("saveGroup", { body: groupBody() });
+  await door.edit({ group: 2 }, { group_id: group.id });
   await door.visit();
   door.lock.enterPin("482915");
   await door.visit();
-  const group = await owner.call("saveGroup", { body: groupBody() });
+  const otherGroup = await owner.call("saveGroup", { body: { ...groupBody(), name: "Elsewhere" } });
+  const ask = ({ email }, { id: group_id }, ended_by = null) =>
+    owner.call("saveHelper", { body: { id: randomUUID(), group_id, email, ended_by } });
+  const helper = await ask(users.helper, group);
+  await ask(users.endedHelper, group, "owner");
+  await ask(users.helperElsewhere, otherGroup);
   const gateway = await addGateway(owner, [door]);
   const transfer = await owner.call("sendTransfer", { body: door.transferBody(recipient) });
   await backend.nobody.call("signIn", { body: { ...owner.credentials, device_name: "Tablet" } });
@@ -92,6 +101,8 @@ export async function busySite(engine, options) {
     listGroups: {},
     listRemovedLocks: {},
     saveGroup: { body: { ...group, deleted: true } },
+    saveHelper: { body: { ...helper, ended_by: "owner" } },
+    stopHelping: { id: owner.id, body: { block: true } },
     listLogs: { query: { lock_id: id, from: 0, method: "pin", after: `9_9_${randomUUID()}` } },
     addGateway: { body: { ...gateway.body, name: "Porch" } },
     linkLocks: { id: gateway.id, body: { link: [id], unlink: [] } },

@@ -14,6 +14,9 @@ export function LostPhoneSteps({ progress }: { progress: LostPhoneProgress }): R
   const advice = useClientState((state) =>
     howToSync(locks.flatMap(({ id }) => state.locks.get(id) ?? []))
   );
+  const helpers = useClientState((state) =>
+    state.helpers.filter(({ status }) => status.kind !== "stopped")
+  );
   return (
     <>
       <Banner
@@ -59,6 +62,22 @@ export function LostPhoneSteps({ progress }: { progress: LostPhoneProgress }): R
           items={toReview}
           uncounted
           row={(person) => <PersonRow key={person.id} person={person} />}
+        />
+      )}
+      {helpers.length > 0 && (
+        <StepCard
+          title="Check your helpers"
+          text="They can take the new keys to the locks, and see which are still waiting. End any that you did not ask."
+          items={helpers}
+          uncounted
+          row={({ id, email, group }) => (
+            <ListRow
+              key={id}
+              label={email}
+              detail={group}
+              onPress={() => router.push("/helpers")}
+            />
+          )}
         />
       )}
       <PinSteps progress={progress} />

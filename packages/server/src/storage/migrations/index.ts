@@ -9,6 +9,7 @@ import { instantCodes } from "./008-instant-codes";
 import { transferNews } from "./009-transfer-news";
 import { removedLocks } from "./010-removed-locks";
 import { people } from "./011-people";
+import { helpers } from "./012-helpers";
 import type { MigrationStep } from "./step";
 
 /** Applied in the order of their names. Never edit or rename a released step: add the next one. */
@@ -24,4 +25,5 @@ export const MIGRATIONS: Record<string, MigrationStep> = {
   "009-transfer-news": transferNews,
   "010-removed-locks": removedLocks,
   "011-people": people,
+  "012-helpers": helpers,
 };

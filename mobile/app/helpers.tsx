@@ -1,0 +1,1 @@
+export { HelpersScreen as default } from "@/components/helpers/HelpersScreen";

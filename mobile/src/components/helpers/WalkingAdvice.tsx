@@ -1,0 +1,16 @@
+import type { ReactElement } from "react";
+import { Banner } from "@/components/ui";
+import { BluetoothNotice } from "@/components/unlock/BluetoothNotice";
+import { useClientState } from "@/hooks/useClient";
+
+export function WalkingAdvice(): ReactElement {
+  const scanning = useClientState((state) => state.radio === "on");
+  return scanning ? (
+    <Banner
+      icon="walk"
+      message="Keep the app open as you walk. Each lock syncs by itself when you pass it."
+    />
+  ) : (
+    <BluetoothNotice purpose="to sync locks as you pass them" />
+  );
+}
