@@ -20,6 +20,7 @@ export * from "./select/groupAccess";
 export type { CredentialView } from "./select/credentialViews";
 export type { PassView, PeopleState } from "./select/passViews";
 export * from "./select/myDoors";
+export { describeLockLimits } from "./select/lockLimits";
 export * from "./select/logFeed";
 export * from "./select/lostPhone";
 export { MIN_PASSWORD_LENGTH } from "./keys/accountKeys";

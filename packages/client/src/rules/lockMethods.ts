@@ -1,6 +1,6 @@
 import { lockCan, Refusal, type Lock, type Method } from "@smartlock/domain";
 
-const METHOD_NAMES: Record<Method, string> = {
+export const METHOD_NAMES: Record<Method, string> = {
   pin: "PINs",
   nfc: "NFC tags",
   fingerprint: "fingerprints",

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { Section } from "@/components/ui";
 import { InstantCodeOffer } from "./InstantCodeOffer";
+import { LockLimits } from "./LockLimits";
 import { MethodFields } from "./MethodFields";
 import { ContactField, PersonField } from "./PersonFields";
 import { PinField } from "./PinField";
@@ -24,6 +25,12 @@ export function GrantFields({ form, underTimes }: Props): ReactElement {
         onChange={(schedule) => form.change({ schedule })}
         errors={form.errors}
         timeZones={form.timeZones}
+      />
+      <LockLimits
+        lockIds={form.lockIds}
+        methods={form.values.methods}
+        schedule={form.values.schedule}
+        personId={form.person?.id}
       />
       {underTimes}
       <InstantCodeOffer instant={form.instant} />

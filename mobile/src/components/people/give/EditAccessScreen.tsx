@@ -2,6 +2,7 @@ import { findPass, findPerson, type PassView, type PersonView } from "@smartlock
 import { isKnownZone } from "@smartlock/domain";
 import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
+import { LockLimits } from "@/components/grants/form/LockLimits";
 import { ScheduleFields } from "@/components/grants/form/ScheduleFields";
 import { METHODS, methodsOf } from "@/components/grants/methods";
 import { UNKNOWN_ZONE } from "@/components/grants/wording";
@@ -64,6 +65,12 @@ function AccessForm({ person, pass, exceptions }: Props): ReactElement {
         onChange={form.setSchedule}
         errors={errors}
         timeZones={[pass.time_zone]}
+      />
+      <LockLimits
+        lockIds={choice.doors.lock_ids}
+        methods={form.methods}
+        schedule={form.schedule}
+        personId={person.id}
       />
       {exceptions !== "" && (
         <Banner
