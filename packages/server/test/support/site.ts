@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { bytes32, eventually, startBackend } from "./backend";
-import { addGateway, LockFixture, groupBody } from "./lockFixture";
+import { addGateway, LockFixture, groupBody, stamp } from "./lockFixture";
 import { expect } from "vitest";
 
 /** One lock, with someone in every role towards it. */
@@ -34,7 +34,7 @@ export async function busySite(engine, options) {
   await eventually(() => expect(invites()).toHaveLength(2));
   await door.revoke(ended);
   const group = await owner.call("saveGroup", { body: groupBody() });
-  await door.edit({ group: 2 }, { group_id: group.id });
+  await door.edit({ group_id: stamp(2) }, { group_id: group.id });
   await door.visit();
   door.lock.enterPin("482915");
   await door.visit();
