@@ -41,7 +41,7 @@ test("a guest and a plumber get codes for a door out of reach", async () => {
     `grants add Flat --name Dana --pin instant --from ${from} --to ${to} --json`
   );
   const stay = JSON.parse(stdout);
-  expect(stderr).toMatch(/starts later than you asked.*16:00.*ends earlier.*11:00/);
+  expect(stderr).toMatch(/16:00 to .*11:00. That starts later and ends earlier than you asked/);
   expect(stay).toMatchObject({
     valid_from: `${from}T16:00:00.000Z`,
     valid_to: `${to}T11:00:00.000Z`,

@@ -1,5 +1,6 @@
 import { expect, test } from "vitest";
 import {
+  describeInstantOffer,
   describeSchedule,
   formatDoorTime,
   nearestInstantOffer,
@@ -16,7 +17,12 @@ function offerFor(draft, now = MORNING) {
   const asked = resolveSchedule({ from: null, to: null, weekly: [], ...draft }, zone);
   const offer = nearestInstantOffer(asked, lock, now);
   const deadline = formatDoorTime(offer.first_use_by, zone, "end");
-  return { ...offer, valid: describeSchedule(offer.schedule, zone), deadline };
+  return {
+    ...offer,
+    valid: describeSchedule(offer.schedule, zone),
+    deadline,
+    words: describeInstantOffer(offer, zone),
+  };
 }
 
 test("a stay from check-in to check-out is offered as it was asked", () => {
@@ -30,26 +36,21 @@ test("a stay from check-in to check-out is offered as it was asked", () => {
 
 test("each end that differs is named, and so is whether the code opens more than was asked", () => {
   expect(offerFor({ from: "2027-03-01T18:00", to: "2027-03-04T09:00" })).toMatchObject({
-    differences: [
-      "It starts earlier than you asked: Mon 1 Mar 2027, 15:00.",
-      "It ends later than you asked: Thu 4 Mar 2027, 11:00.",
-    ],
+    words:
+      "Valid from Mon 1 Mar 2027, 15:00 to Thu 4 Mar 2027, 11:00. That starts earlier and ends later than you asked. It must first be used by Tue 2 Mar 2027, 23:59.",
+    differences: ["starts earlier", "ends later"],
     widens: true,
   });
   expect(offerFor({ from: "2027-03-01", to: "2027-03-02" })).toMatchObject({
-    differences: [
-      "It starts later than you asked: Mon 1 Mar 2027, 15:00.",
-      "It ends earlier than you asked: Tue 2 Mar 2027, 11:00.",
-    ],
+    words:
+      "Valid from Mon 1 Mar 2027, 15:00 to Tue 2 Mar 2027, 11:00. That starts later and ends earlier than you asked.",
+    differences: ["starts later", "ends earlier"],
     deadline: "Tue 2 Mar 2027, 11:00",
     widens: false,
   });
   expect(offerFor({ once: true, from: "2027-03-01T14:00", to: "2027-03-01T16:00" })).toMatchObject({
     valid: "once, from Mon 1 Mar 2027, 00:00 to Tue 2 Mar 2027, 23:59",
-    differences: [
-      "It starts earlier than you asked: now.",
-      "It ends later than you asked: Tue 2 Mar 2027, 23:59.",
-    ],
+    differences: ["starts earlier", "ends later"],
     widens: true,
   });
 });

@@ -15,6 +15,7 @@ import {
 } from "@/components/ui";
 import { useClientState } from "@/hooks/useClient";
 import { GrantFields } from "./form/GrantFields";
+import { ReachReminder } from "./form/InstantCodeOffer";
 import { useGrantEditor, type EditorSubject } from "./useGrantEditor";
 import { describeSlots, UNKNOWN_ZONE } from "./wording";
 
@@ -42,6 +43,7 @@ function EditorForm({ lock, ...subject }: EditorSubject & { lock: LockView }): R
             />
           )}
           {form.grant && offer}
+          <ReachReminder instant={form.instant} />
           <ProblemLine message={form.summary} />
           <Row wrap>
             {form.values.methods.includes("pin") && !stuck && (

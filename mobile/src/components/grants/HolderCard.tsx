@@ -1,5 +1,5 @@
 import { statusRank, type GrantView } from "@smartlock/client";
-import { minBy } from "es-toolkit";
+import { maxBy, minBy } from "es-toolkit";
 import { useState, type ReactElement } from "react";
 import { GrantCard } from "./GrantCard";
 import { useSavedGrant } from "./savedGrant";
@@ -13,12 +13,15 @@ interface Props {
   onToggle: (open: boolean) => void;
 }
 
-/** Closed, it shows the stay that is most urgent. Open, it shows the one last chosen or saved. */
+/** Closed, it shows the most urgent stay, or the newest past one. Open, the one last chosen or saved. */
 export function HolderCard({ stays, open, onToggle }: Props): ReactElement | null {
   const saved = useSavedGrant();
   const [choice, setChoice] = useState<{ grantId: string; after: typeof saved }>();
   const chosenId = (choice?.after === saved ? choice : saved).grantId;
-  const shown = (open && stays.find(({ id }) => id === chosenId)) || minBy(stays, statusRank);
+  const foremost = stays[0]?.past
+    ? maxBy(stays, ({ created_at }) => created_at)
+    : minBy(stays, statusRank);
+  const shown = (open && stays.find(({ id }) => id === chosenId)) || foremost;
   if (!shown) return null;
   return (
     <SwipeToRevoke grants={stays}>

@@ -1,5 +1,5 @@
 import { doorName, type ClientState, type DoorOffer, type InstantChoice } from "@smartlock/client";
-import { describeSchedule, firstFew, formatDoorTime } from "@smartlock/domain";
+import { describeInstantOffer, firstFew } from "@smartlock/domain";
 import { groupBy } from "es-toolkit";
 import { deviceTimeZone } from "@/platform/device";
 
@@ -7,13 +7,9 @@ const NAMED_DOORS = 3;
 
 export type DoorChoice = InstantChoice & { lockId: string };
 
-export function describeOffer(offer: DoorOffer, locks: ClientState["locks"]): string {
+function describeOffer(offer: DoorOffer, locks: ClientState["locks"]): string {
   const zone = locks.get(offer.lock_id)?.time_zone ?? deviceTimeZone();
-  return [
-    `Valid ${describeSchedule(offer.schedule, zone, deviceTimeZone())}.`,
-    ...offer.differences,
-    `It must first be used by ${formatDoorTime(offer.first_use_by, zone, "end")}.`,
-  ].join(" ");
+  return describeInstantOffer(offer, zone, deviceTimeZone());
 }
 
 /** A paragraph for each distinct offer or reason. Doors are named unless all are alike. */

@@ -1,18 +1,17 @@
 import type { DoorOffer, PassDraft, GrantView, InstantChoice } from "@smartlock/client";
-import { Refusal, type ScheduleDraft } from "@smartlock/domain";
+import { describeInstantOffer, Refusal, type ScheduleDraft } from "@smartlock/domain";
 import type { Run } from "../device/run";
 import { note } from "../output/terminal";
 import type { GrantOptions } from "./grantOptions";
 
-/** The offer, after a note of each time that differs from what was asked. */
+/** The offer, after a note of its times, which may not be those asked for. */
 function accepted({ state }: Run, lockId: string, { offer, reason }: InstantChoice): DoorOffer {
-  const name = state().locks.get(lockId)?.name;
+  const { name, time_zone } = state().locks.get(lockId)!;
   if (!offer) {
     const message = `No instant code for ${name}. ${reason} "--pin auto" gives a PIN that works once the lock syncs.`;
     throw new Refusal("no_instant_code", message);
   }
-  if (offer.differences.length > 0)
-    note(`Instant code for ${name}: ${offer.differences.join(" ")}`);
+  note(`Instant code for ${name}: ${describeInstantOffer(offer, time_zone)}`);
   return offer;
 }
 

@@ -1,3 +1,4 @@
+import { describeSchedule } from "./describeSchedule";
 import { formatDoorTime } from "./doorTime";
 import {
   doorDay,
@@ -16,7 +17,7 @@ export interface InstantOffer {
   terms: InstantTerms;
   schedule: Schedule;
   first_use_by: number;
-  /** A sentence for each way in which its times are not those asked for. */
+  /** How its times differ from those asked for, such as "starts earlier". */
   differences: string[];
   /** It opens at some time that was not asked for. */
   widens: boolean;
@@ -62,11 +63,7 @@ export function nearestInstantOffer(
   const startOf = ({ valid_from }: Schedule): number => Math.max(now, valid_from ?? 0);
   const endOf = ({ valid_to }: Schedule): number => valid_to ?? Infinity;
   const difference = (edge: "start" | "end", given: number, wanted: number): string[] =>
-    given === wanted
-      ? []
-      : [
-          `It ${edge}s ${given < wanted ? "earlier" : "later"} than you asked: ${given === now ? "now" : formatDoorTime(given, time_zone, edge)}.`,
-        ];
+    given === wanted ? [] : [`${edge}s ${given < wanted ? "earlier" : "later"}`];
   return {
     terms,
     schedule,
@@ -77,4 +74,16 @@ export function nearestInstantOffer(
     ],
     widens: startOf(schedule) < startOf(asked) || endOf(schedule) > endOf(asked),
   };
+}
+
+export function describeInstantOffer(
+  { schedule, differences, first_use_by }: InstantOffer,
+  timeZone: string,
+  viewerZone?: string
+): string {
+  const sentences = [`Valid ${describeSchedule(schedule, timeZone, viewerZone)}.`];
+  if (differences.length > 0) sentences.push(`That ${differences.join(" and ")} than you asked.`);
+  if (first_use_by !== schedule.valid_to)
+    sentences.push(`It must first be used by ${formatDoorTime(first_use_by, timeZone, "end")}.`);
+  return sentences.join(" ");
 }

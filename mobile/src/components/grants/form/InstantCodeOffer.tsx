@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { Banner } from "@/components/ui";
+import { Banner, Text } from "@/components/ui";
 import { useClientState } from "@/hooks/useClient";
 import { countOf } from "@/utils/countOf";
 import { describeChoices } from "../instantWords";
@@ -11,10 +11,10 @@ export function InstantCodeOffer({
 }: {
   instant: InstantChoiceState;
 }): ReactElement | null {
-  const { unreachableIds, doors, chosen, choose } = instant;
+  const { doors, chosen, choose } = instant;
   const terms = useClientState(({ locks }) => describeChoices(doors, locks));
-  const firstName = useClientState(({ locks }) => locks.get(unreachableIds[0] ?? "")?.name);
-  if (unreachableIds.length === 0) return null;
+  const firstName = useClientState(({ locks }) => locks.get(doors[0]?.lockId ?? "")?.name);
+  if (doors.length === 0) return null;
   const offers = doors.flatMap(({ offer }) => offer ?? []);
   const several = offers.length > 1;
   if (chosen) {
@@ -28,20 +28,36 @@ export function InstantCodeOffer({
       />
     );
   }
-  const subject = unreachableIds.length > 1 ? countOf(unreachableIds.length, "door") : firstName;
+  const subject = doors.length > 1 ? countOf(doors.length, "door") : firstName;
   const label = several ? "Use instant codes" : "Use an instant code";
-  const alternative = offers.length > 0 ? " An instant code needs no sync." : "";
+  const alternative = offers.length > 0 ? " An instant code needs no sync:" : "";
   return (
     <Banner
       tone="warning"
       icon="cloud-offline-outline"
       title={`${subject} cannot be reached now`}
-      message={
-        doors.length > 0
-          ? `A PIN works only once the lock syncs.${alternative}\n\n${terms}`
-          : "What you save takes effect at the door once the lock syncs."
-      }
+      message={`A PIN works only once the lock syncs.${alternative}\n\n${terms}`}
       action={offers.length > 0 ? { label, onPress: () => choose(true) } : undefined}
     />
   );
+}
+
+function reminderOf({ unreachableIds, doors, chosen }: InstantChoiceState): string | null {
+  const offers = chosen ? doors.flatMap(({ offer }) => offer ?? []) : [];
+  if (offers.some(({ widens }) => widens))
+    return "The instant code opens for longer than you asked.";
+  const waiting = unreachableIds.length - offers.length;
+  if (waiting === 0) return null;
+  const isOffered = !chosen && doors.some(({ offer }) => offer);
+  return `This waits for a sync at ${countOf(waiting, "door")} out of reach${isOffered ? ", unless you use an instant code" : ""}.`;
+}
+
+/** Beside the save button, since the offer itself may be scrolled out of sight. */
+export function ReachReminder({ instant }: { instant: InstantChoiceState }): ReactElement | null {
+  const reminder = reminderOf(instant);
+  return reminder ? (
+    <Text variant="small" tone="warning">
+      {reminder}
+    </Text>
+  ) : null;
 }

@@ -26,6 +26,8 @@ interface Props {
   errors: ScheduleErrors;
   /** The distinct zones of the locks. */
   timeZones: string[];
+  /** False where no door gets exactly these times. */
+  readBack?: boolean;
 }
 
 function ReadBack({ value, timeZones }: Pick<Props, "value" | "timeZones">): ReactElement {
@@ -45,7 +47,13 @@ function ReadBack({ value, timeZones }: Pick<Props, "value" | "timeZones">): Rea
   );
 }
 
-export function ScheduleFields({ value, onChange, errors, timeZones }: Props): ReactElement {
+export function ScheduleFields({
+  value,
+  onChange,
+  errors,
+  timeZones,
+  readBack = true,
+}: Props): ReactElement {
   const change = (changes: Partial<ScheduleValues>): void => onChange({ ...value, ...changes });
   // Dates that are already entered go on limiting the access, unless they are switched off.
   const hasDates = Boolean(value.from.date || value.to.date);
@@ -87,7 +95,7 @@ export function ScheduleFields({ value, onChange, errors, timeZones }: Props): R
           timeZone={timeZones[0] ?? deviceTimeZone()}
         />
       )}
-      {!(errors.from || errors.to || errors.weekly) && (
+      {readBack && !(errors.from || errors.to || errors.weekly) && (
         <ReadBack value={value} timeZones={timeZones} />
       )}
     </>

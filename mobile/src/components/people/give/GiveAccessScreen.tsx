@@ -10,6 +10,7 @@ import { router, useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { accessToGive } from "@/components/grants/form/accessToGive";
 import { GrantFields } from "@/components/grants/form/GrantFields";
+import { ReachReminder } from "@/components/grants/form/InstantCodeOffer";
 import { useGrantForm } from "@/components/grants/form/useGrantForm";
 import { UNKNOWN_ZONE } from "@/components/grants/wording";
 import { OnceLoaded } from "@/components/shell/OnceLoaded";
@@ -140,6 +141,7 @@ function GiveAccessSteps(): ReactElement {
       scroll
       footer={
         <>
+          <ReachReminder instant={form.instant} />
           <ProblemLine message={form.summary} />
           <Button
             label={`Give access to ${countOf(total, "lock")}`}
