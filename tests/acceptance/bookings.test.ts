@@ -101,3 +101,29 @@ test("a host imports bookings, sends the codes, and keeps up with next week's fi
   for (const words of ["Cancelled · 1", "Changed · 2", "Unchanged · 1"]) await app.see(words);
   await app.screenshot("import-calendar");
 });
+
+test("a stay at a door that cannot be reached is offered an instant code", async () => {
+  const demo = await openDemo();
+  const owner = await demo.device();
+  const [cabin] = await owner.pairLocks([{ name: "Cabin" }]);
+  await owner.client.locks.changeSettings([cabin.id], { check_in: "00:00" });
+  await owner.client.sync();
+  const app = await openSignedIn(demo);
+  await app.setBluetooth(false);
+  await app.role("tab", /People/).click();
+
+  await openFile(
+    app,
+    "stays.csv",
+    `Listing,Guest,Arrival,Departure\nCabin,Tove,${day(0)},${day(3)}`
+  );
+  await app.press("Import 1 row");
+  await app.screenshot("import-instant");
+  await app.press("Use an instant code");
+  await app.gone("Use an instant code");
+  await app.screenshot("import-instant-taken");
+  await app.press("Send code to Tove");
+  const message = await app.text(/code for Cabin/).innerText();
+  const code = /\d[\d ]{9,}/.exec(message)[0].replaceAll(" ", "");
+  expect(await demo.sim.keypad(cabin.hardware_id, code)).toBe(true);
+});

@@ -23,6 +23,24 @@ test("a corrected name or contact is kept, and adds nobody", async () => {
   ]);
 });
 
+test("someone who came from no file, and was corrected, is not added again unasked", async () => {
+  const { world, owner, locks, apply } = await importScene("Flat 1");
+  const typeIn = async (name, contact, pin) =>
+    owner.grant(await owner.give(locks[0], name, { pin, contact })).person_id;
+  const jon = await typeIn("Jon", "jon@example.com", "482915");
+  const ana = await typeIn("Ana", "ana@exmaple.com", "591837");
+  await typeIn("Bo", "bo@example.com", "730461");
+  await world.settle(5000);
+  await owner.act(({ people }) => people.edit(jon, { name: "John" }));
+  await owner.act(({ people }) => people.edit(ana, { contact: "ana@example.com" }));
+  const file = ownFile(
+    "Flat 1,,Jon,jon@example.com",
+    "Flat 1,,Ana,ana@exmaple.com",
+    "Flat 1,,Bo's son,bo@example.com"
+  );
+  expect(outcomes(await apply(file))).toEqual(["(new)", "(new)", "new"]);
+});
+
 test.each([true, false])("whoever was ended or revoked stays out (update: %s)", async (update) => {
   const { world, owner, locks, apply } = await importScene("Flat 1");
   const typed = await owner.give(locks[0], "Di", { pin: "482915" });

@@ -53,6 +53,8 @@ it("refuses an error page, a download that was cut short and too many events", a
     await expect(readRows(whole.slice(0, end))).rejects.toThrow(/cut short/);
   }
   await expect(readRows(calendar(...Array(20_001).fill(STAY)))).rejects.toThrow(/20,000/);
+  const forCenturies = Array(1000).fill(`${STAY}|RRULE:FREQ=DAILY;UNTIL=29990101`);
+  await expect(readRows(calendar(...forCenturies))).rejects.toThrow(/20,000/);
 });
 
 it.each([
@@ -60,6 +62,10 @@ it.each([
   [`${STAY}|RRULE:FREQ=DAILY;COUNT=999999999`, /more than 366/],
   [`${STAY}|RRULE:FREQ=DAILY;BYMONTH=2;BYMONTHDAY=30;COUNT=2`, /cannot be imported/],
   [`${STAY}|RRULE:FREQ=DAILY;INTERVAL=9999999999;COUNT=2`, /cannot be imported/],
+  [
+    "DTSTART:20290201|DURATION:P1D|RRULE:FREQ=MONTHLY;INTERVAL=12;BYMONTHDAY=31;COUNT=2",
+    /fits no day/,
+  ],
   [`${STAY}|no colon here`, /damaged/],
   ["DTSTART;VALUE=DATE:20290231|DURATION:P1D", /not a day/],
   ["DTSTART;VALUE=DATE:20290201|DURATION:P99999999999W", /too long/],

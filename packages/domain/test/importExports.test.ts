@@ -32,6 +32,11 @@ describe("exports", () => {
     expect(columns.find(({ heading }) => heading === "Paid Thru Date").meaning).toBe("ignored");
   });
 
+  it("takes a row of totals for no person, unless it reads as one", async () => {
+    const rows = await readRows("Tenant,Unit,Move-in,Balance\nTotal,B1,,5\nTotal,,2 units,5");
+    expect(rows.map(({ noAccess }) => noAccess)).toEqual([null, "This row adds up the others."]);
+  });
+
   it("keeps units of one name in two buildings apart", async () => {
     const rows = await readRows(
       "Facility,Building name,Unit,Tenant\nLarch,East,1,Ann\nLarch,West,1,Bo\nLarch,West,2,Cy"

@@ -71,6 +71,7 @@ function CheckImport({
     const question = questionBeforeSaving(preview.plan.rows, chosen);
     if (!question || (await confirm(question))) await save.run();
   }
+  const idleLabel = preview.plan.question ? "Import" : "Nothing to import";
   const unit = preview.file.kind === "calendar" ? "event" : "row";
   return (
     <Screen
@@ -88,7 +89,7 @@ function CheckImport({
               onPress={importing.chooseFile}
             />
             <Button
-              label={chosen.size > 0 ? `Import ${countOf(chosen.size, unit)}` : "Nothing to import"}
+              label={chosen.size > 0 ? `Import ${countOf(chosen.size, unit)}` : idleLabel}
               grow
               busy={save.busy}
               disabled={chosen.size === 0 || isReading}

@@ -1,22 +1,37 @@
-import { foldName, isExpired, isSameContact, Refusal, type SlicedMap } from "@smartlock/domain";
+import {
+  foldName,
+  isExpired,
+  isSameContact,
+  Refusal,
+  stampTime,
+  type SlicedMap,
+} from "@smartlock/domain";
 import { memoize } from "es-toolkit";
 import type { Client } from "../client";
 import type { ClientState, GrantView } from "../views/state";
 import { append } from "./collections";
 import { personKey } from "./facts";
+import { LockRoom } from "./lockRoom";
 import type { ResolvedRow, ValidRow } from "./resolveRow";
 import type { Recipient } from "./types";
 
 /** Access that someone has at a lock, or that a row gives them. */
 export type Holding = { recipient: Recipient } & ({ grant: GrantView } | { row: ValidRow });
 
+const SAME_SAVE_MS = 1000;
+
+function wasHolderCorrected({ stamps, created_at }: GrantView): boolean {
+  return stampTime(stamps.holder) > created_at + SAME_SAVE_MS;
+}
+
 /** Who has what at each lock: the saved grants, and then the rows that have been planned. */
 export class Ledger {
+  readonly room: LockRoom;
   private readonly savedById = new Map<string, Recipient>();
   private readonly byContact = new Map<string, Recipient[]>();
   private readonly holdings = new Map<string, Holding[]>();
   private readonly currentGrants = new Map<string, GrantView[]>();
-  private readonly counts = new Map<string, number>();
+  private readonly correctedAt = new Map<string, GrantView[]>();
   private readonly entrancesWithOwnRow = new Set<string>();
   private readonly grantsByName = new Map<string, GrantView[]>();
   private readonly fold = memoize(foldName);
@@ -33,7 +48,9 @@ export class Ledger {
   constructor(
     private readonly client: Client,
     private readonly state: ClientState
-  ) {}
+  ) {
+    this.room = new LockRoom(state.locks, client.now());
+  }
 
   /** `isFromThisSource` picks out the grants that rows are matched with instead. */
   async read(
@@ -45,12 +62,14 @@ export class Ledger {
     await map([...this.state.grants.values()].flat(), (grant) => {
       const { person_id: id, holder_name: name, contact, lock_id } = grant;
       const recipient = this.saved({ id, name, contact });
-      if (!isFromThisSource(grant.id))
+      if (!isFromThisSource(grant.id)) {
         append(this.holdings, lock_id + this.fold(name), { recipient, grant });
+        if (wasHolderCorrected(grant)) append(this.correctedAt, lock_id, grant);
+      }
       if (grant.revoked || isExpired(grant, now)) return;
       append(this.currentGrants, id, grant);
       append(this.grantsByName, this.fold(name), grant);
-      this.countOneMore(lock_id);
+      this.room.add([lock_id], { pin: id, schedule: grant });
     });
     for (const { place, name, contact } of rows) {
       if (place?.locks[0].entrance)
@@ -90,6 +109,14 @@ export class Ledger {
     return this.holdings.get(lockId + this.fold(name)) ?? [];
   }
 
+  /** Those at the row's lock who have its name or its contact, and were edited after they got access. */
+  correctedLike({ name, contact, place }: ValidRow): GrantView[] {
+    return (this.correctedAt.get(place.locks[0].id) ?? []).filter(
+      (grant) =>
+        this.fold(grant.holder_name) === this.fold(name) || isSameContact(grant.contact, contact)
+    );
+  }
+
   enter(row: ValidRow, recipient: Recipient): void {
     if (this.withContact(row) !== recipient) this.learnContact(row, recipient);
     if (row.pin && !row.contact) this.pinsOfName(this.fold(row.name)).set(row.pin, recipient);
@@ -103,14 +130,6 @@ export class Ledger {
     return isNamed || !this.entrancesWithOwnRow.has(lockId + personKey(name, contact));
   }
 
-  countAt(lockId: string): number {
-    return this.counts.get(lockId) ?? 0;
-  }
-
-  countOneMore(lockId: string): void {
-    this.counts.set(lockId, this.countAt(lockId) + 1);
-  }
-
   /** Who has each PIN. Built at first use, since it decrypts them. */
   readonly pinsAt = memoize((lockId: string): Map<string, { user: Recipient; line?: number }> => {
     const { grants } = this.client;
@@ -122,8 +141,9 @@ export class Ledger {
     );
   });
 
-  /** Refuses a PIN that someone else has at any of the locks. */
+  /** Refuses a PIN that one of the locks cannot take, or that someone else has there. */
   claimPin(pin: string | null, lockIds: string[], user: Recipient, { line }: ValidRow): void {
+    this.room.requireFit(pin, lockIds);
     if (!pin) return;
     for (const lockId of lockIds) {
       const other = this.pinsAt(lockId).get(pin);

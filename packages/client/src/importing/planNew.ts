@@ -1,7 +1,6 @@
 import {
   attempt,
   describeSchedule,
-  firstFew,
   isExpired,
   MINUTE_MS,
   PIN_LENGTH,
@@ -91,21 +90,26 @@ function pinToKeep(
   const [pin, other] = uniq(ledger.grantsOf(recipient).map(({ id }) => client.grants.pinOf(id)));
   if (!pin || other !== undefined || pin.length > PIN_LENGTH.max) return null;
   const suits = (lockId: string): boolean =>
-    pin.length >= pinLengthFor(ledger.countAt(lockId) + 1) &&
+    pin.length >= pinLengthFor(ledger.room.countAt(lockId) + 1) &&
     (ledger.pinsAt(lockId).get(pin)?.user ?? recipient) === recipient;
-  return lockIds.every(suits) ? pin : null;
+  const unfit = attempt(() => ledger.room.requireFit(pin, lockIds));
+  return !unfit && lockIds.every(suits) ? pin : null;
 }
 
-function capacityWarnings({ client, ledger }: Planning, lockIds: string[]): string[] {
-  const { locks } = client.store.getState();
-  const full = lockIds
-    .flatMap((id) => locks.get(id) ?? [])
-    .filter(({ id, capacity }) => ledger.countAt(id) > capacity)
-    .map(({ name }) => name);
-  if (full.length === 0) return [];
-  return [
-    `Lock storage full at ${firstFew(full, 1)}: the PINs that start last wait for a free slot.`,
-  ];
+/** Access that was typed in, or imported by version 0.1.0, keeps no record of what a file said. */
+function doubtAboutCorrection(
+  { ledger, zoneOf }: Planning,
+  row: ValidRow,
+  { id }: Recipient
+): string | null {
+  const like = ledger
+    .correctedLike(row)
+    .find(
+      (grant) =>
+        grant.person_id !== id &&
+        timesKey(timeFacts(grant, zoneOf(grant.lock_id))) === timesKey(row.facts)
+    );
+  return like ? `This may be ${like.holder_name}, whose name or contact you changed.` : null;
 }
 
 /** A row that no standing stay came from. `revoked` is the one that the owner has revoked. */
@@ -141,19 +145,21 @@ export function planNew(planning: Planning, row: ValidRow, revoked?: EarlierStay
   const twin = planning.fromOtherSource(row.facts);
   const isEnded = revoked || wasEnded || twin?.grants.length === 0;
   const isDouble = twin && overlap(twin.facts, row.facts);
-  const reason = isEnded ? ENDED_BY_HAND : isDouble ? HAS_TWIN : row.doubt;
+  const doubt = row.doubt ?? doubtAboutCorrection(planning, row, recipient);
+  const reason = isEnded ? ENDED_BY_HAND : isDouble ? HAS_TWIN : doubt;
 
   const clash = attempt(() => ledger.claimPin(pin, lockIds, recipient, row));
   if (clash && isEnded) return planned(row, { outcome: "nothing", reason });
   if (clash) throw clash;
   ledger.enter(row, recipient);
-  if (!reason) for (const id of lockIds) ledger.countOneMore(id);
+  const { schedule } = row.times;
+  if (!reason) ledger.room.add(lockIds, { pin: recipient.id ?? `line ${row.line}`, schedule });
   return planned(row, {
     id: `new ${bookingCode(row.facts) ?? row.eventId ?? factsKey(row.facts)} ${row.place.id} ${row.facts.name}`,
     outcome: "new",
     ticked: reason === null,
     reason,
-    warnings: [...capacityWarnings(planning, lockIds), ...(twin && !reason ? [HAS_TWIN] : [])],
+    warnings: [...ledger.room.warnings(lockIds, schedule), ...(twin && !reason ? [HAS_TWIN] : [])],
     new_lock_ids: lockIds,
     adds: {
       recipient,

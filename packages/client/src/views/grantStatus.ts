@@ -121,7 +121,9 @@ export function grantStatus(situation: GrantSituation): GrantStatus {
         "refused",
         "danger",
         STORAGE_FULL,
-        "This does not open the door, as of the lock's last sync. Revoke someone else to make room."
+        (grant.valid_from ?? 0) > now
+          ? "Access that starts first has the slots. This goes in at the first sync after one is free, and opens nothing until then."
+          : "This does not open the door, as of the lock's last sync. Revoke someone else to make room."
       );
     case "tag_refused":
       return status(

@@ -6,7 +6,8 @@ import { IMPORT_LIMITS } from "./limits";
 import { refuseFile } from "./refuse";
 import type { ImportFile, ImportRow, SlicedMap } from "./types";
 
-const TOO_MANY = "This calendar has more than 20,000 events. Export a shorter period.";
+const TOO_MANY =
+  "This calendar has more than 20,000 events, counting each repeat. Export a shorter period.";
 const NO_TIMES: Occurrence = { from: null, to: null, repeatId: null };
 
 function parseCalendar(text: string): ICAL.Component {
@@ -41,12 +42,12 @@ interface ReadEvent {
   isException: boolean;
 }
 
-function readEvent(text: string, calendar: ICAL.Component): ReadEvent {
+function readEvent(text: string, calendar: ICAL.Component, onRepeat: () => void): ReadEvent {
   let event = new ICAL.Component("vevent");
   let rows: ImportRow[];
   try {
     event = new ICAL.Component(ICAL.parse(`BEGIN:VEVENT${text}END:VEVENT`), calendar);
-    rows = occurrencesOf(event).map((occurrence) => rowOf(event, occurrence));
+    rows = occurrencesOf(event, onRepeat).map((occurrence) => rowOf(event, occurrence));
   } catch (error) {
     // The library throws plain errors for bad values.
     const problem = error instanceof Refusal ? error.message : "This event is damaged.";
@@ -62,10 +63,11 @@ export async function openCalendar(text: string, map: SlicedMap): Promise<Import
   const parts = await map(pieces, (piece) => piece.split(/^END:VEVENT *\n/im));
   const calendar = parseCalendar(head + parts.map(([, after = ""]) => after).join(""));
 
-  let count = 0;
+  // The repeats of a refused event count too, since working them out is what takes the time.
+  let count = pieces.length;
   const events = await map(parts, ([inside = ""]) => {
-    const event = readEvent(inside, calendar);
-    if ((count += event.rows.length) > IMPORT_LIMITS.rows) refuseFile(TOO_MANY);
+    const event = readEvent(inside, calendar, () => count++);
+    if (count > IMPORT_LIMITS.rows) refuseFile(TOO_MANY);
     return event;
   });
   const replaced = new Set(

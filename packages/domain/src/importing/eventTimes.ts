@@ -53,7 +53,11 @@ function doorText(time: ICAL.Time, property: ICAL.Property): string {
   return time.toJSDate().toISOString();
 }
 
-function repeatStarts(event: ICAL.Component, dtstart: ICAL.Time): ICAL.Time[] {
+function repeatStarts(
+  event: ICAL.Component,
+  dtstart: ICAL.Time,
+  onRepeat: () => void
+): ICAL.Time[] {
   for (const rule of rulesOf(event)) {
     if (!rule.isFinite()) {
       refuseCell("This event repeats without end. Give it a last date, or give weekly hours.");
@@ -63,14 +67,17 @@ function repeatStarts(event: ICAL.Component, dtstart: ICAL.Time): ICAL.Time[] {
   const expansion = new ICAL.RecurExpansion({ component: event, dtstart });
   const starts: ICAL.Time[] = [];
   for (let start = expansion.next(); start; start = expansion.next()) {
+    if (starts.length > 0) onRepeat();
     if (starts.push(start.clone()) > MOST_REPEATS) {
       refuseCell(`This event repeats more than ${MOST_REPEATS} times.`);
     }
   }
+  if (starts.length === 0 && !event.hasProperty("exdate"))
+    refuseCell("This event repeats by a rule that fits no day.");
   return starts;
 }
 
-export function occurrencesOf(event: ICAL.Component): Occurrence[] {
+export function occurrencesOf(event: ICAL.Component, onRepeat: () => void): Occurrence[] {
   const [start, end, duration, replaces] = ["dtstart", "dtend", "duration", "recurrence-id"].map(
     (name) => event.getFirstProperty(name)
   );
@@ -91,7 +98,7 @@ export function occurrencesOf(event: ICAL.Component): Occurrence[] {
     const to = end ? textOf(end) : endAfter(timeOf(start));
     return [{ from: textOf(start), to, repeatId: replaces ? textOf(replaces) : null }];
   }
-  return repeatStarts(event, timeOf(start)).map((time) => {
+  return repeatStarts(event, timeOf(start), onRepeat).map((time) => {
     const from = doorText(time, start);
     return { from, to: endAfter(time), repeatId: from };
   });

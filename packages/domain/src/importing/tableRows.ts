@@ -46,6 +46,7 @@ type Cells = (meaning: ColumnMeaning) => string[];
 const MAX_CELL_LENGTH = 2000;
 const SHIFTED =
   "This row has more cells than the header. Put quotation marks around any cell that holds a comma or a semicolon.";
+const TOTAL = /^(?:grand |sub-?)?totals?:?$/i;
 const ANY_HOUR = /^(?:24 ?[/x] ?7|24[ -]?(?:h|hrs?|hours?)|any|all)$/i;
 
 function cellsOf(sheet: Sheet, { cells }: TableRow): Cells {
@@ -163,6 +164,8 @@ function readRow(sheet: Sheet, tableRow: TableRow): ImportRow {
   if (!name) problems.push("This row has no name.");
   const isShifted = tableRow.cells.slice(sheet.width).some(Boolean);
   row.problem = isShifted ? SHIFTED : uniq(problems).join(" ") || null;
+  if (row.problem && TOTAL.test(tableRow.cells.find(Boolean) ?? ""))
+    row.noAccess = "This row adds up the others.";
   return row;
 }
 
