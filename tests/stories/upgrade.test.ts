@@ -1,42 +1,6 @@
-import { readFileSync } from "node:fs";
-import Sqlite from "better-sqlite3";
-import { describe, expect, it, onTestFinished } from "vitest";
-import { freshDatabase } from "../../packages/server/test/support/backend";
-import { memoryStore } from "../../packages/simulator/src/store";
-import { World } from "../support/world";
+import { describe, expect, it } from "vitest";
+import { savedSite } from "./savedSite";
 import { goOnline, unlock, walkUp } from "./steps";
-
-const sample = JSON.parse(readFileSync(new URL("site-format-1.json", import.meta.url), "utf8"));
-
-/** The sample's phones start offline, and away from the locks. */
-async function savedSite() {
-  const database = await freshDatabase("sqlite");
-  new Sqlite(database.sqlite).exec(sample.database.join(";\n")).close();
-  const store = memoryStore();
-  for (const [area, entries] of Object.entries(sample.simulator))
-    store.write(area, Object.entries(entries));
-  const world = await World.create({ start: sample.saved_at, server: { database }, store });
-  onTestFinished(() => world.close());
-  for (const door of world.sim.locks()) door.set({ in_range: true });
-  async function open(role) {
-    const phone = await world.phone(`${role}@example.com`, {
-      signedOut: true,
-      radio: { state: "off" },
-    });
-    phone.setOnline(false);
-    phone.stored = new Map(Object.entries(sample[role].stored));
-    phone.secrets = new Map(Object.entries(sample[role].secrets));
-    return phone.launch();
-  }
-  const [owner, guest] = [await open("owner"), await open("guest")];
-  const locks = Object.fromEntries(
-    [...owner.state.locks.values()].map(({ id, name, hardware_id }) => [
-      name,
-      { id, door: world.sim.lock(hardware_id) },
-    ])
-  );
-  return { world, owner, guest, locks };
-}
 
 function expectWaitingWorkAtTheDoors({ "Storage A": a, "Storage B": removed }) {
   expect(a.door.snapshot().toggle_mode).toBe(true);
@@ -49,7 +13,7 @@ function expectWaitingWorkAtTheDoors({ "Storage A": a, "Storage B": removed }) {
 
 describe("work that was waiting when version 0.1.0 saved it", () => {
   it.each(["locks", "server"])("is finished by the owner's phone, %s first", async (first) => {
-    const { world, owner, locks } = await savedSite();
+    const { world, owner, locks } = await savedSite("site-format-1.json");
     expect(owner.state.unfinishedPairings).toMatchObject([{ name: "Storage D" }]);
     if (first === "server") await goOnline(world, owner);
     await walkUp(world, owner);
@@ -76,7 +40,7 @@ describe("work that was waiting when version 0.1.0 saved it", () => {
   });
 
   it("is carried by an app user's phone, whose key still opens", async () => {
-    const { world, guest, locks } = await savedSite();
+    const { world, guest, locks } = await savedSite("site-format-1.json");
     const lock = locks["Storage A"];
     expect(lock.door.keypad("606061")).toBe(true);
     await walkUp(world, guest);

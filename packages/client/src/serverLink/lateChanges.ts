@@ -30,7 +30,9 @@ export function keepLateChanges(
     // The lock's own delete is final, and reaches the new owner in its next report.
     if (record.revoked && record.held && covers(record.held, grantVersion(record))) return [];
     const { id, holder_name, still_opens } = presentGrant(record, lock, context.now());
-    const isNewlyPaused = record.paused && op.base?.paused !== record.stamps.paused;
+    const isNewlyPaused = (["paused", "person_paused"] as const).some(
+      (field) => record[field] && op.base?.[field] !== record.stamps[field]
+    );
     const ends_access = record.revoked || isNewlyPaused || still_opens;
     return ends_access || !isEqual(op.base, record.stamps) ? { id, holder_name, ends_access } : [];
   });

@@ -1,15 +1,17 @@
 import {
   covers,
+  GRANT_COLUMNS,
   grantVersion,
   isReset,
   sealingLabel,
+  ZERO_STAMP,
   type Grant,
   type GrantIntent,
   type GrantRecord,
   type GrantSave,
   type Lock,
 } from "@smartlock/domain";
-import { omit } from "es-toolkit";
+import { omit, pick } from "es-toolkit";
 import type { KeyContext } from "../keys/context";
 import { provenEarlierValues, isGrantProven } from "../keys/proofs";
 import { keepEndedAccess, mergeWithUnsentEdits } from "../rules/misdatedEdits";
@@ -41,6 +43,22 @@ function includes(newer: GrantIntent, older: GrantIntent): boolean {
 }
 
 /**
+ * A grant's person decides whose PIN it is given next, so the server's word alone never changes that.
+ * A record made for an unknown entry has no person yet.
+ */
+function withKnownHolder(
+  { keyring }: KeyContext,
+  lock: Lock,
+  theirs: GrantRecord,
+  ours?: GrantRecord
+): GrantRecord {
+  if (!ours || ours.person_id === theirs.person_id || ours.stamps.holder === ZERO_STAMP)
+    return theirs;
+  if (theirs.pass_id && isGrantProven(keyring, lock, theirs)) return theirs;
+  return { ...theirs, ...pick(ours, GRANT_COLUMNS.holder) };
+}
+
+/**
  * Merges the server's copy in, and decides whether this device now owes the server something: a change
  * that it lacks, a frame to park, or a grant key. `sent` is the upload that this copy answers.
  */
@@ -52,9 +70,10 @@ export function mergeServerGrant(
 ): void {
   const lock = tx.get("lock", reply.lock_id);
   if (!lock) return;
-  const theirs: GrantRecord = omit(reply, ["methods", "state", "slot_no", "synced", "still_opens"]);
+  const entry = tx.entry("grant", reply.id);
+  const stored = omit(reply, ["methods", "state", "slot_no", "synced", "still_opens"]);
+  const theirs = withKnownHolder(context, lock, stored, entry?.record);
   theirs.earlier = provenEarlierValues(context.keyring, lock, theirs);
-  const entry = tx.entry("grant", theirs.id);
   const seenAtDoor = lock.unknown_entries.find(({ grant }) => grant === theirs.id) ?? null;
   const intent = entry
     ? mergeWithUnsentEdits(context, lock, entry, theirs)

@@ -105,8 +105,11 @@ export class Database {
     return personIds.filter((id) => !person.get(id)).flatMap((id) => grant.ofPerson(id));
   }
 
+  /** A person and the grant that copies their edit count as one change. */
   get unsent(): number {
-    return Object.values(this.tables).reduce((sum, table) => sum + table.pendingCount, 0);
+    const { person, grant } = this.tables;
+    const all = Object.values(this.tables).reduce((sum, table) => sum + table.pendingCount, 0);
+    return all - Math.min(person.pendingCount, grant.pendingCount);
   }
 
   close(): Promise<void> {

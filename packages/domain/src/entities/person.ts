@@ -71,12 +71,14 @@ export function layersOf(person: PersonRecord): { fields: Registers }[] {
   return [person, ...passes, ...passes.flatMap(({ doors }) => Object.values(doors))];
 }
 
-/** The pass that lists a grant. The grant's own word only chooses among several that do. */
-export function passIdOf(person: PersonRecord, grant: GrantIntent): string | undefined {
+/** The pass that lists a grant. A device that lacked that pass may have adopted the grant as well. */
+export function passIdOf({ passes }: PersonRecord, grant: GrantIntent): string | undefined {
   const lists = (id: string): boolean =>
-    person.passes[id]?.doors[grant.lock_id]?.grants[grant.id] !== undefined;
-  if (grant.pass_id && lists(grant.pass_id)) return grant.pass_id;
-  return Object.keys(person.passes).find(lists);
+    passes[id]?.doors[grant.lock_id]?.grants[grant.id] !== undefined;
+  const gave = (id: string): boolean => lists(id) && !passes[id]!.adopted;
+  if (grant.pass_id && gave(grant.pass_id)) return grant.pass_id;
+  const ids = Object.keys(passes);
+  return ids.find(gave) ?? ids.find(lists);
 }
 
 /** Every grant that the person's passes have ever had. */
