@@ -187,6 +187,21 @@ describe("an instant code", () => {
     expect(opens()).toEqual([true, true]);
   });
 
+  it("switches no method back on at the door whose PIN it replaces", async () => {
+    const { owner, lock } = await scene();
+    const gate = await owner.pair("Gate");
+    owner.radio.setState("off");
+    const person = { name: "Dana", pin: "482915", invite_email: "dana@example.com" };
+    const passes = [{ lock_ids: [lock.id, gate.id], schedule: ALWAYS }];
+    const [{ grant_ids }] = await owner.act(({ people }) => people.give([{ person, passes }]));
+    const [waiting] = grant_ids;
+    await edit(owner, waiting, { methods: ["pin"] });
+    const [id] = await owner.act(({ instant }) =>
+      instant.replace({ [waiting]: instant.offerFor(waiting).offer })
+    );
+    expect(owner.grant(id)).toMatchObject({ methods: ["pin"], status: { kind: "instant" } });
+  });
+
   it("replaces a saved PIN in its pass, and ends with that pass", async () => {
     const { world, owner, lock, door } = await farAway();
     const waiting = await owner.give(lock, "Dana", { pin: "482915", schedule: STAY });

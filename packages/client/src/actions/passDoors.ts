@@ -67,7 +67,7 @@ function nextDoorStamp({ context }: PersonEdit, { grants, fields }: PassDoor): S
   return context.stampAfter(fields.revoked?.stamp, ...Object.values(grants));
 }
 
-/** Gives the pass a new grant at this lock, with none of the exceptions that an earlier one had. */
+/** Gives the pass a new grant at this lock. Only an instant code keeps an earlier one's exceptions. */
 export function giveDoor(
   edit: PersonEdit,
   passId: string,
@@ -88,7 +88,7 @@ export function giveDoor(
   edit.isIdSpare = false;
   const pass = person.passes[passId]!;
   const door = doorOf(pass, lockId);
-  for (const name of EXCEPTIONS) {
+  for (const name of seed ? [] : EXCEPTIONS) {
     if (!door.fields[name] || newestRegister(name, [person, pass, door]) !== door.fields[name])
       continue;
     const unset = name === "pin" || name === "ble" ? null : false;

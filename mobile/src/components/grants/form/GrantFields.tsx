@@ -16,6 +16,7 @@ interface Props {
 
 /** Name, PIN and times fit a small phone together, so that nobody saves without seeing the times. */
 export function GrantFields({ form, underTimes }: Props): ReactElement {
+  const { chosen, doors } = form.instant;
   return (
     <>
       <PersonField form={form} />
@@ -25,6 +26,7 @@ export function GrantFields({ form, underTimes }: Props): ReactElement {
         onChange={(schedule) => form.change({ schedule })}
         errors={form.errors}
         timeZones={form.timeZones}
+        readBack={!chosen || doors.filter(({ offer }) => offer).length < form.lockIds.length}
       />
       <LockLimits
         lockIds={form.lockIds}
