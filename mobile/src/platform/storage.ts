@@ -32,9 +32,9 @@ export async function openStorage(scope: string): Promise<Storage> {
     async write(entries) {
       const changes = new Map(entries.map(([key, value]) => [scoped(key), value]));
       const [kept, deleted] = partition([...changes], ([, value]) => value !== null);
-      for (const [key] of kept) list(key);
       // Deletes go last: what replaces an entry must be on disk before the entry is gone.
       for (const batch of chunk(kept, KEYS_PER_CALL)) {
+        for (const [key] of batch) list(key);
         await database.setMany(Object.fromEntries(batch as [string, string][]));
       }
       for (const batch of chunk(deleted, KEYS_PER_CALL)) {

@@ -68,7 +68,7 @@ function EditorForm({ lock, ...subject }: EditorSubject & { lock: LockView }): R
       {full && (
         <Banner
           tone="warning"
-          message={`${describeSlots(lock)}. Unless someone's access has expired, revoke one to make room.`}
+          message={`${describeSlots(lock)}. Unless someone's access has expired or starts later, revoke one to make room.`}
         />
       )}
       <Column style={{ pointerEvents: saving ? "none" : "auto" }}>

@@ -1,5 +1,4 @@
-import type { GrantView } from "@smartlock/client";
-import { groupBy, sortBy } from "es-toolkit";
+import type { Client, GrantView } from "@smartlock/client";
 import { useMemo, useState, type ReactElement, type ReactNode } from "react";
 import { CardList } from "@/components/lists/CardList";
 import { DoorProgress } from "@/components/people/DoorProgress";
@@ -17,39 +16,50 @@ interface Props {
   header?: ReactNode;
 }
 
+/** Grant ids by person. Those whose access was only cancelled come last. */
+function inOrderOfArrival(client: Client, grantIds: string[]): Map<string, string[]> {
+  const arrivals = grantIds
+    .flatMap((id) => client.grants.find(id) ?? [])
+    .map(({ id, person_id, revoked, valid_from }) => ({
+      id,
+      person_id,
+      at: revoked ? Number.MAX_VALUE : (valid_from ?? 0),
+    }))
+    .sort((a, b) => a.at - b.at);
+  const byPerson = new Map<string, string[]>();
+  for (const { id, person_id } of arrivals)
+    byPerson.set(person_id, [...(byPerson.get(person_id) ?? []), id]);
+  return byPerson;
+}
+
 /** The people whom an import reached, those who arrive first on top, each with their code to send. */
-export function SendCodes({ made, changed, header }: Props): ReactElement {
+export function SendCodes({ made, changed = [], header }: Props): ReactElement {
   const client = useClient();
   const { space } = useTheme();
   const fleet = usePacedFleet();
   const [onlyUnsent, setOnlyUnsent] = useState(false);
-  const [instantCodes, setInstantCodes] = useState<string[]>([]);
-  const { grantIds, people } = useMemo(() => {
-    const saved = made
-      .concat(changed ?? [], instantCodes)
-      .flatMap((id) => client.grants.find(id) ?? []);
-    const start = ({ revoked, valid_from }: GrantView): number =>
-      revoked ? Infinity : (valid_from ?? 0);
-    return {
-      grantIds: new Set(saved.map(({ id }) => id)),
-      people: Object.values(
-        groupBy(sortBy(saved, [start, "holder_name"]), ({ person_id }) => person_id)
-      ),
-    };
-  }, [client, made, changed, instantCodes]);
+  const [idsByPerson, setIdsByPerson] = useState(() =>
+    inOrderOfArrival(client, made.concat(changed))
+  );
   const { grants, withCode, unsent } = useMemo(() => {
-    const all = [...fleet.grants.values()].flatMap((atLock) =>
-      atLock.filter(({ id }) => grantIds.has(id))
-    );
-    const standing = all.filter(({ revoked }) => !revoked);
-    const peopleOf = (some: GrantView[]): Set<string> =>
-      new Set(some.map(({ person_id }) => person_id));
-    return {
-      grants: all,
-      withCode: peopleOf(standing),
-      unsent: peopleOf(standing.filter(({ shared_at }) => !shared_at)),
+    const tally = {
+      grants: [] as GrantView[],
+      withCode: new Set<string>(),
+      unsent: new Set<string>(),
     };
-  }, [fleet, grantIds]);
+    for (const atLock of fleet.grants.values()) {
+      for (const grant of atLock) {
+        if (!idsByPerson.get(grant.person_id)?.includes(grant.id)) continue;
+        tally.grants.push(grant);
+        if (!grant.revoked) tally.withCode.add(grant.person_id);
+        if (!grant.revoked && !grant.shared_at) tally.unsent.add(grant.person_id);
+      }
+    }
+    return tally;
+  }, [fleet, idsByPerson]);
+  const personIds = useMemo(() => [...idsByPerson.keys()], [idsByPerson]);
+  const addGrants = (personId: string, ids: string[]): void =>
+    setIdsByPerson((before) => new Map(before).set(personId, before.get(personId)!.concat(ids)));
 
   const summary = (
     <Column style={{ paddingBottom: space.md }}>
@@ -72,13 +82,10 @@ export function SendCodes({ made, changed, header }: Props): ReactElement {
   return (
     <CardList
       ListHeaderComponent={summary}
-      data={onlyUnsent ? people.filter((own) => unsent.has(own[0]!.person_id)) : people}
-      keyExtractor={(own) => own[0]!.person_id}
-      drawRow={(own) => (
-        <RecipientCard
-          grantIds={own.map(({ id }) => id)}
-          onReplaced={(ids) => setInstantCodes((before) => [...before, ...ids])}
-        />
+      data={onlyUnsent ? personIds.filter((id) => unsent.has(id)) : personIds}
+      keyExtractor={(id) => id}
+      drawRow={(id) => (
+        <RecipientCard grantIds={idsByPerson.get(id)!} onReplaced={(ids) => addGrants(id, ids)} />
       )}
     />
   );
