@@ -104,7 +104,7 @@ test("extending, pausing and renaming reach one person's doors and not their nam
   expect(await opens(paired, "482915")).toEqual([true, true, true]);
   await app.press("Close");
 
-  await app.press("Edit name and contact");
+  await app.press("Edit name, contact and note");
   await app.fill("Name", "Sam Ray");
   await app.press("Save");
   const end = Date.parse("2090-03-08T11:00Z");

@@ -92,8 +92,8 @@ test("a school of 26 doors and 80 staff is run from the phone", async () => {
   await app.press("Back");
 
   await app.press("Clear search");
-  await app.press("Group: All groups");
-  await app.role("radio", "Offices").click();
+  await app.press("Filter and sort");
+  await app.role("checkbox", "Offices").click();
   await app.role("button", /^Secretary 1 /).click({ delay: 900 });
   await app.press("Select all");
   await app.role("heading", "17 selected").waitFor();

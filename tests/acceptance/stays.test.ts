@@ -1,26 +1,8 @@
-import { listPeople } from "@smartlock/client";
 import { parseWeekly } from "@smartlock/domain";
 import { expect, test } from "vitest";
-import { openDemo, openSignedIn } from "./harness";
+import { openSignedIn } from "./harness";
+import { house } from "./house";
 import { answer, beginPerson, card, save } from "./pinsScreens";
-
-async function house() {
-  const demo = await openDemo();
-  const owner = await demo.device();
-  const locks = await owner.pairLocks([
-    ...["Street door", "Flat 1", "Flat 2"].map((name) => ({ name, group: "House" })),
-    { name: "Shed" },
-  ]);
-  await owner.client.locks.setEntrance(locks[0].id, true);
-  await owner.client.sync();
-  const openedBy = (pin: string) =>
-    locks.flatMap((lock) => (demo.simulator().lock(lock.hardware_id).keypad(pin) ? lock.name : []));
-  async function passesOf(name: string) {
-    await owner.client.sync([]);
-    return listPeople(owner.client.store.getState()).find((one) => one.name === name)?.passes;
-  }
-  return { demo, owner, locks, openedBy, passesOf };
-}
 
 test("a guest gets the street door with their flat, and a second stay with the same PIN", async () => {
   const { demo, locks, openedBy } = await house();
@@ -74,7 +56,7 @@ test("limits follow a person to new doors, to a colleague, and through a revocat
   await app.press("Close");
   await app.press("Add locks");
   await app.role("checkbox", "Flat 2").click();
-  await app.screenshot("stays-add-locks");
+  await app.see(/^Valid .* until Wed 1 Mar 2090, 11:00, like their other locks/);
   await app.press("Add 2 locks");
   await app.see("Confirmed by 2 of 2 locks");
   await app.press("Close");

@@ -58,6 +58,7 @@ test("opening a saved schedule in the form does not alter it", () => {
   const draft = {
     from: "2027-03-28T03:00",
     to: "2027-10-31T23:59",
+    once: false,
     weekly: [
       { day: 0, start: "00:00", end: "23:59" },
       { day: 1, start: "09:00", end: "12:00" },

@@ -8,7 +8,7 @@ const NOW = 1000 * DAY;
 
 function grant(person_id, holder_name, lock_id, rest = {}) {
   return {
-    id: `${person_id} ${lock_id}`,
+    id: crypto.randomUUID(),
     ...{ person_id, holder_name, lock_id, contact: null, invite_email: null },
     ...{ revoked: false, past: false, valid_to: null, created_at: 1, changed_at: 1 },
     ...{ schedule_type: rest.valid_to ? "range" : "always", valid_from: null, weekly_windows: [] },

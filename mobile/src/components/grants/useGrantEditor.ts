@@ -1,5 +1,5 @@
-import { withEntrances, type GrantChanges, type GrantView } from "@smartlock/client";
-import { isEmptyObject, isEqual, union, without } from "es-toolkit";
+import { awaitsLock, withEntrances, type GrantChanges, type GrantView } from "@smartlock/client";
+import { compact, isEmptyObject, union, without, xor } from "es-toolkit";
 import { useNavigation } from "expo-router";
 import { useState } from "react";
 import { Keyboard } from "react-native";
@@ -12,6 +12,7 @@ import { accessToGive } from "./form/accessToGive";
 import { changesBetween } from "./form/grantValues";
 import { useGrantForm, type GrantForm } from "./form/useGrantForm";
 import { entrancesOnlyFor, lockIdsOf, nameOtherDoors, otherDoorsOf } from "./otherDoors";
+import { changedGrants, useOutcome } from "./outcome";
 import { useSavedGrant } from "./savedGrant";
 import { useShareGrants } from "./useShareGrants";
 
@@ -35,6 +36,9 @@ interface GrantEditorState {
 function isRefused(grant: GrantView | undefined): boolean {
   return grant?.sync_error === "slot_full" || grant?.sync_error === "duplicate";
 }
+
+const isUnsettled = (grant: GrantView): boolean =>
+  awaitsLock(grant) && grant.status.kind !== "instant";
 
 export function useGrantEditor(subject: EditorSubject): GrantEditorState {
   const { lockId, personId } = subject;
@@ -63,8 +67,9 @@ export function useGrantEditor(subject: EditorSubject): GrantEditorState {
   const share = useShareGrants();
   const release = useLeaveGuard(form.dirty);
   const changes = changesBetween(form.baseline, form.values);
-  const isOffered =
-    !grant || changes.schedule || !isEqual(form.values.methods, form.baseline.methods);
+  // A finger stays at the lock that read it.
+  const switched = without(xor(form.values.methods, form.baseline.methods), "fingerprint");
+  const isOffered = !grant || changes.schedule || switched.length > 0;
 
   /** Locks that each read the same tag by themselves know it by different ids. */
   function withEveryCopy({ remove_credentials: removed, ...rest }: GrantChanges): GrantChanges {
@@ -75,37 +80,46 @@ export function useGrantEditor(subject: EditorSubject): GrantEditorState {
     return { ...rest, remove_credentials: union(removed, tags?.flatMap(({ ids }) => ids) ?? []) };
   }
 
-  async function edit(id: string): Promise<string> {
+  /** Each of these resolves to this door's grant, and then those of the other doors concerned. */
+  async function edit({ id, person_id }: GrantView): Promise<string[]> {
+    if (isEmptyObject(changes)) return [id];
     const ids = [id, ...(isOffered && withOthers ? others.map((other) => other.id) : [])];
-    if (!isEmptyObject(changes)) await client.grants.edit(ids, withEveryCopy(changes));
-    return id;
+    return union(
+      [id],
+      await changedGrants(client, [person_id], () =>
+        client.grants.edit(ids, withEveryCopy(changes))
+      )
+    );
   }
 
-  async function give(): Promise<string | undefined> {
+  async function give(): Promise<string[]> {
     const pass = { lock_ids: lockIds, seeds: await form.instant.reserve() };
     const [given] = await client.people.give([accessToGive(client, form, [pass])]);
     const id = given?.grant_ids[0];
     if (form.person?.grants.some((had) => had.id === id)) {
       toast(`${form.person.name} already had this door at these times.`, { tone: "neutral" });
     }
-    return id;
+    return given?.grant_ids ?? [];
   }
 
   const save = useAction(async (andShare: boolean) => {
-    const id = await (grantId ? edit(grantId) : give()).catch((error: unknown) =>
+    const grantIds = await (grant ? edit(grant) : give()).catch((error: unknown) =>
       form.refuse(asRefusal(error))
     );
-    if (!id) return;
+    if (!grantIds?.[0]) return;
+    const id = grantIds[0];
     setGrantId(id);
     form.markSaved();
-    if (form.dirty || !grantId) {
-      const answered = await awaitLock(client, id);
-      if (isRefused(answered) || !navigation.isFocused()) return;
-    }
+    const awaited = form.dirty || !grantId ? grantIds : [];
+    const [here, ...elsewhere] = await Promise.all(awaited.map((each) => awaitLock(client, each)));
+    if (isRefused(here) || !navigation.isFocused()) return;
     if (andShare) await share.run([id]);
     useSavedGrant.setState({ grantId: id });
     release();
     goBack(`/lock/${lockId}`);
+    // The card that opens next speaks only for this door.
+    if (compact(elsewhere).some(isUnsettled))
+      useOutcome.setState({ outcome: { title: "Access saved", grantIds } });
   });
 
   return {

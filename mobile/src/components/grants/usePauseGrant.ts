@@ -1,10 +1,10 @@
 import { findPerson, type GrantView } from "@smartlock/client";
 import { delay } from "es-toolkit";
-import { useRouter } from "expo-router";
 import { useConfirm, useToast } from "@/components/ui";
 import { useAction, type Action } from "@/hooks/useAction";
 import { useClient } from "@/hooks/useClient";
 import { lockIdsOf, nameOtherDoors } from "./otherDoors";
+import { changePeople } from "./outcome";
 
 const DOUBLE_TAP_MS = 500;
 
@@ -13,7 +13,6 @@ export function usePauseGrant(grant: GrantView): Action<[]> {
   const { id, lock_id: lockId, person_id: personId, holder_name: name } = grant;
   const client = useClient();
   const confirm = useConfirm();
-  const router = useRouter();
   const toast = useToast();
 
   function nameOthers(paused: boolean): string {
@@ -24,10 +23,11 @@ export function usePauseGrant(grant: GrantView): Action<[]> {
     return nameOtherDoors(state, lockIdsOf(others ?? []));
   }
 
-  const pauseEverywhere = useAction(async () => {
-    await client.people.pause([personId]);
-    router.push(`/person/${personId}`);
-  });
+  const pauseEverywhere = useAction(() =>
+    changePeople(client, [personId], { title: "Pause everywhere" }, () =>
+      client.people.pause([personId])
+    )
+  );
 
   async function pause(): Promise<void> {
     await client.grants.edit([id], { paused: true });
@@ -47,7 +47,10 @@ export function usePauseGrant(grant: GrantView): Action<[]> {
       message: `They were paused at all their doors, so ${others} will open for them too.`,
       confirmLabel: "Resume all",
     };
-    if (!others || (await confirm(question))) await client.people.resume([personId]);
+    const resumePerson = (): Promise<unknown> => client.people.resume([personId]);
+    if (!others) await resumePerson();
+    else if (await confirm(question))
+      await changePeople(client, [personId], { title: "Resume everywhere" }, resumePerson);
   }
 
   return useAction(async () => {

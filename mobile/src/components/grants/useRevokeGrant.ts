@@ -7,6 +7,7 @@ import { useAction, type Action } from "@/hooks/useAction";
 import { useClient } from "@/hooks/useClient";
 import type { Offer } from "@/stores/overlayStore";
 import { awaitLock } from "./awaitLock";
+import { lookalikeWarning } from "./describePerson";
 import { entrancesOnlyFor, lockIdsOf, nameOtherDoors } from "./otherDoors";
 
 /** For one person at one lock: asks, revokes, and then says whether the lock has confirmed it. */
@@ -46,6 +47,7 @@ export function useRevokeGrant(): Action<GrantView[]> {
         `${name} loses ${stays.length > 1 ? `${stays.length} stays at` : "access to"} ${doors}.`,
         elsewhere && `They keep ${elsewhere}.`,
         "This cannot be undone.",
+        lookalikeWarning(state, personId),
       ]).join(" "),
       confirmLabel: "Revoke",
       danger: true,

@@ -12,9 +12,9 @@ export function SelectingButtons({ selection, listedIds }: Props): ReactElement 
   return (
     <>
       <Button
-        label={all ? "None" : "All"}
+        label="All"
         spokenLabel={all ? "Deselect all" : "Select all"}
-        variant="outline"
+        variant={all ? "primary" : "outline"}
         compact
         onPress={() => selection.toggle(listedIds)}
       />

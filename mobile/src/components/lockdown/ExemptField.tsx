@@ -1,20 +1,12 @@
-import { doorName, selectPeople, type ClientState, type ExemptPerson } from "@smartlock/client";
-import { firstFew } from "@smartlock/domain";
-import { compact, uniq } from "es-toolkit";
+import { listPeople, type ClientState, type ExemptPerson } from "@smartlock/client";
 import { useState, type ReactElement } from "react";
+import { personOptions } from "@/components/grants/describePerson";
 import { Chip, OptionPicker, Row, type Option } from "@/components/ui";
 import { useClient } from "@/hooks/useClient";
 
-const DOORS_SHOWN = 2;
-
-function peopleWithAccess({ grants, locks }: ClientState): Option<ExemptPerson>[] {
-  return selectPeople(grants).flatMap(({ id, name, contact, grants: theirs }) => {
-    const doors = uniq(
-      compact(theirs.map(({ lock_id, past }) => !past && doorName(lock_id, locks)))
-    );
-    const detail = compact([contact, firstFew(doors, DOORS_SHOWN)]).join(" · ");
-    return doors.length > 0 ? [{ value: { id, name }, label: name, detail }] : [];
-  });
+function peopleWithAccess(state: ClientState): Option<ExemptPerson>[] {
+  const people = listPeople(state).filter(({ grants }) => grants.some(({ past }) => !past));
+  return personOptions(people, state.locks);
 }
 
 interface Props {
@@ -47,7 +39,7 @@ export function ExemptField({ people, onChange }: Props): ReactElement {
         <OptionPicker
           title="Who keeps their access?"
           options={offered}
-          onChange={(person) => onChange([...without(person.id), person])}
+          onChange={({ id, name }) => onChange([...without(id), { id, name }])}
           onClose={() => setOffered(null)}
         />
       )}

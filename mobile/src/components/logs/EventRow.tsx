@@ -24,6 +24,10 @@ export function EventRow({ event, viewerZone, removed }: Props): ReactElement {
     const zone = locks.get(event.lock_id)?.time_zone ?? viewerZone;
     return [doorName(event.lock_id, locks) ?? "Removed lock", zone] as const;
   });
+  // A row that was loaded before a rename still carries the old name.
+  const name = useClientState(
+    ({ people }) => people.get(event.person_id ?? "")?.fields.name?.value
+  );
   const granted = event.result === "granted";
   return (
     <Column testID="event">
@@ -36,7 +40,7 @@ export function EventRow({ event, viewerZone, removed }: Props): ReactElement {
           />
           <Column grow gap="none">
             <Row wrap justify="space-between" align="flex-start" gap="xs">
-              <Text variant="strong">{eventPerson(event) ?? "Unknown person"}</Text>
+              <Text variant="strong">{name ?? eventPerson(event) ?? "Unknown person"}</Text>
               <Badge label={EVENT_RESULTS[event.result]} tone={granted ? "success" : "danger"} />
             </Row>
             <Text variant="small" tone="secondary">

@@ -1,9 +1,9 @@
 import {
   EVENT_METHODS,
   EVENT_RESULTS,
+  listPeople,
   loggedLocks,
   loggedName,
-  selectPeople,
   type ClientState,
 } from "@smartlock/client";
 import {
@@ -15,6 +15,7 @@ import {
 } from "@smartlock/domain";
 import { format, parseISO } from "date-fns";
 import { useState, type PropsWithChildren, type ReactElement } from "react";
+import { personOptions } from "@/components/grants/describePerson";
 import { Chip, OptionPicker, Row, type Option } from "@/components/ui";
 import { useClient, useClientState } from "@/hooks/useClient";
 import { DateRangeDialog, type DateRange } from "./DateRangeDialog";
@@ -49,10 +50,14 @@ function lockOptions(
     .sort((a, b) => compareNames(a.label, b.label));
 }
 
-function personOptions({ grants }: ClientState, lockId?: string): Option<string>[] {
-  return selectPeople(lockId ? new Map([[lockId, grants.get(lockId) ?? []]]) : grants).map(
-    ({ id, name, contact }) => ({ value: id, label: name, detail: contact ?? undefined })
+function peopleAt(state: ClientState, lockId?: string): Option<string>[] {
+  const people = listPeople(state).filter(
+    ({ grants }) => !lockId || grants.some(({ lock_id }) => lock_id === lockId)
   );
+  return personOptions(people, state.locks).map((option) => ({
+    ...option,
+    value: option.value.id,
+  }));
 }
 
 function describeRange({ from, to }: DateRange): string | undefined {
@@ -97,7 +102,7 @@ export function LogFilters({ lockId, removed, choices, onChange, children }: Pro
       <FilterChip
         name="Person"
         any="Everyone"
-        options={() => personOptions(store.getState(), lockId ?? choices.lock_id?.value)}
+        options={() => peopleAt(store.getState(), lockId ?? choices.lock_id?.value)}
         chosen={choices.person_id}
         onChange={(person_id) => onChange({ ...choices, person_id })}
       />

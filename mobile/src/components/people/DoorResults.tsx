@@ -1,6 +1,6 @@
 import { awaitsLock, statusRank, type GrantView } from "@smartlock/client";
 import { compareNames } from "@smartlock/domain";
-import { partition } from "es-toolkit";
+import { groupBy, partition, uniqBy } from "es-toolkit";
 import { router } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
 import { FlatList } from "react-native";
@@ -8,13 +8,17 @@ import { GrantStatusBadge } from "@/components/grants/GrantStatusBadge";
 import { Column, Divider, Row, Text, Touchable } from "@/components/ui";
 import { useTheme } from "@/themes";
 import { DoorProgress } from "./DoorProgress";
+import { listNames } from "./peopleWords";
 import { usePacedFleet } from "./usePacedFleet";
+
+const NAMED_HOLDERS = 2;
+const EXPLAINED = ["still_opens", "refused", "unconfirmed"];
 
 interface Props {
   grantIds: string[];
   /** Grants that were there before, and were left as they are. */
   untouchedIds?: string[];
-  /** Names the holder on each line, when there are several. */
+  /** Names the holders on each line, when there are several. */
   withHolders?: boolean;
   header?: ReactNode;
   /** Replaces going to the lock when a line is tapped. */
@@ -37,6 +41,11 @@ export function DoorResults(props: Props): ReactElement {
     awaitsLock
   );
   const grants = [...waiting.sort((a, b) => statusRank(a) - statusRank(b)), ...settled];
+  const lines = Object.values(
+    groupBy(grants, ({ id, lock_id, status }) =>
+      [lock_id, status.kind, status.label, untouched.has(id)].join()
+    )
+  );
 
   const summary = (
     <Column style={{ paddingBottom: space.sm }}>
@@ -47,19 +56,26 @@ export function DoorResults(props: Props): ReactElement {
 
   return (
     <FlatList
-      data={grants}
-      keyExtractor={({ id }) => id}
+      data={lines}
+      keyExtractor={([first]) => first!.id}
       ListHeaderComponent={summary}
       ItemSeparatorComponent={Divider}
       initialNumToRender={15}
       windowSize={5}
-      renderItem={({ item: grant }) => {
+      renderItem={({ item: alike }) => {
+        const grant = alike[0]!;
         const { status } = grant;
         const detail = [
-          withHolders && grant.holder_name,
           locks.get(grant.lock_id)?.group,
+          withHolders &&
+            listNames(
+              uniqBy(alike, (one) => one.person_id).map((one) => one.holder_name),
+              NAMED_HOLDERS
+            ),
           untouched.has(grant.id) && "Already had access, left as it is",
-          ["refused", "unconfirmed"].includes(status.kind) && status.detail,
+          EXPLAINED.includes(status.kind) &&
+            alike.every((one) => one.status.detail === status.detail) &&
+            status.detail,
         ]
           .filter(Boolean)
           .join(" · ");

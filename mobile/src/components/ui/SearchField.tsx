@@ -12,10 +12,10 @@ interface Props {
   value: string;
   onChangeText: (text: string) => void;
   /** Adds the square button at the right. */
-  onSort?: () => void;
+  onArrange?: () => void;
 }
 
-export function SearchField({ label, value, onChangeText, onSort }: Props): ReactElement {
+export function SearchField({ label, value, onChangeText, onArrange }: Props): ReactElement {
   const theme = useTheme();
   const [focused, setFocused] = useState(false);
   return (
@@ -41,11 +41,11 @@ export function SearchField({ label, value, onChangeText, onSort }: Props): Reac
           <IconButton icon="close-circle" label="Clear search" onPress={() => onChangeText("")} />
         )}
       </View>
-      {onSort && (
+      {onArrange && (
         <IconButton
           icon="funnel-outline"
-          label="Sort"
-          onPress={onSort}
+          label="Filter and sort"
+          onPress={onArrange}
           outlined
           size={theme.size.control}
         />

@@ -42,7 +42,8 @@ export function SegmentedControl<Value>({
             aria-checked={chosen}
             onPress={() => onChange(option.value)}
             style={{
-              flex: 1,
+              flexGrow: 1,
+              flexShrink: 1,
               justifyContent: "center",
               padding: space.xs,
               borderRadius: radius.small,

@@ -17,7 +17,7 @@ import {
   type Method,
   type ScheduleDraft,
 } from "@smartlock/domain";
-import { compact, groupBy, uniq } from "es-toolkit";
+import { compact, groupBy, intersection, uniq } from "es-toolkit";
 import { sealSecret } from "../keys/personSecrets";
 import type { GrantPlace } from "../rules/copyToGrants";
 import { requireMethods } from "../rules/lockMethods";
@@ -117,7 +117,14 @@ export function editAtDoors(
 ): void {
   const { pin, invite_email, add_credentials, remove_credentials } = changes;
   const named = methodsNamed(pin, invite_email, add_credentials);
-  for (const { grant } of places) requireMethods(edit.context.ownedLock(grant.lock_id), named);
+  const [first, ...rest] = places as [GrantPlace, ...GrantPlace[]];
+  const { lock_id } = first.grant;
+  requireMethods(edit.context.ownedLock(lock_id), named);
+  // The other doors follow what is switched at the first, and keep their own choice of the rest.
+  const { methods } = changes;
+  const switched = methodSchema.options.filter(
+    (method) => methods && methods.includes(method) !== edit.opensBy(first, method)
+  );
   const withdrawn = compact<"pin" | "ble" | false>([
     pin === null && "pin",
     invite_email === null && "ble",
@@ -130,7 +137,6 @@ export function editAtDoors(
     switchMethod(edit, places, "door", method, false);
   for (const method of named) switchMethod(edit, places, "door", method, true);
 
-  const lock_id = places[0]!.grant.lock_id;
   editPerson(people, edit, {
     name: changes.holder_name,
     contact: changes.contact,
@@ -140,7 +146,12 @@ export function editAtDoors(
     remove_credentials,
   });
   supplyValues(edit, places, named);
-  if (changes.methods) setMethods(edit, places, "door", changes.methods);
+  if (methods) {
+    setMethods(edit, [first], "door", methods);
+    for (const method of switched)
+      switchMethod(edit, rest, "door", method, methods.includes(method));
+    supplyValues(edit, rest, intersection(switched, methods));
+  }
   const hasNoMethod = (place: GrantPlace): boolean =>
     !methodSchema.options.some((method) => edit.opensBy(place, method));
   if (withdrawn.length > 0 && !changes.paused && places.some(hasNoMethod)) throw noMethod();

@@ -123,7 +123,7 @@ function setPassSchedule(
 }
 
 /** Moves only the end, so a door keeps its own hours, and an end of its own that is earlier. */
-export function extendPerson(edit: PersonEdit, to: string | null): void {
+export function extendPerson(edit: PersonEdit, to: string | null, only?: string[]): void {
   const passes = byPass(edit.doors()).map((places) => {
     const { schedule, zone } = commonTimes(edit, places);
     return { ...schedule, zone, places };
@@ -132,6 +132,7 @@ export function extendPerson(edit: PersonEdit, to: string | null): void {
   const latest = latestOf(passes, [...edit.grants.values()], now);
   if (latest.length === 0) throw noCurrentAccess(edit);
   for (const { places, zone, ...schedule } of latest) {
+    if (only && !only.includes(places[0]!.passId)) continue;
     const atDoors = places.map((place) => {
       const own = edit.scheduleAt(place);
       const moved = amendSchedule(own, { to }, zoneAt(edit, place));

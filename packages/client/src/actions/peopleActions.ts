@@ -54,7 +54,7 @@ export function createPeopleActions(current: () => ActionContext): PeopleActions
     pause: (personIds) => editEach(personIds, pausePerson),
     resume: (personIds) => editEach(personIds, resumePerson),
     revoke: (personIds) => editEach(personIds, revokePerson),
-    extend: (personIds, to) => editEach(personIds, (edit) => extendPerson(edit, to)),
+    extend: (personIds, to, only) => editEach(personIds, (edit) => extendPerson(edit, to, only)),
     addDoors: (personIds, doors) => editEach(personIds, (edit) => addDoorsToMainPass(edit, doors)),
     pinOf: (personId) => pinOfPerson(current(), personId),
 

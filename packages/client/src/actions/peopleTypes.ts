@@ -97,8 +97,8 @@ export interface PeopleActions {
   /** Ends the person's pause or, if they have none, that of each of their doors. */
   resume(personIds: string[]): Promise<string[]>;
   revoke(personIds: string[]): Promise<string[]>;
-  /** Moves the end of each person's latest passes. */
-  extend(personIds: string[], to: string | null): Promise<string[]>;
+  /** Moves the end of each person's latest passes, or of those among them that `only` names. */
+  extend(personIds: string[], to: string | null, only?: string[]): Promise<string[]>;
   /** Adds them to each person's running pass with the most doors, or else to their next one. */
   addDoors(
     personIds: string[],

@@ -173,6 +173,7 @@ export interface GrantChanges {
   /** Parts left out stay as each grant has them: `{ to }` extends or shortens. */
   schedule?: Partial<ScheduleDraft>;
   paused?: boolean;
+  /** At the first door. What that switches on or off is switched at the others too. */
   methods?: Method[];
   add_credentials?: Credential[];
   remove_credentials?: string[];

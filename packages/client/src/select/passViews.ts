@@ -32,6 +32,8 @@ export interface PassView extends Schedule, PassRef {
   grants: GrantView[];
   /** Doors with other times or fewer methods. */
   exception_lock_ids: string[];
+  /** The doors with other times, each with the zone that they are meant in. */
+  own_times: { grant: GrantView; time_zone: string }[];
   revoked: boolean;
   /** Revoked or expired, and it opens nothing. */
   past: boolean;
@@ -84,6 +86,9 @@ function singlePassView(
     lock_ids: doors.map(({ lock_id }) => lock_id),
     grants: uniq([...doors, ...all.filter(({ past }) => !past)]),
     exception_lock_ids: doors.filter(isException).map(({ lock_id }) => lock_id),
+    own_times: doors
+      .filter((grant) => !isSameSchedule(grant, schedule))
+      .map((grant) => ({ grant, time_zone: zoneOf(grant) })),
     revoked: typical.revoked || (!!pass && isPassRevoked(person, pass)),
     past: all.every(({ past }) => past),
     source: pass?.fields.source?.value ?? null,
@@ -103,6 +108,7 @@ function joined(views: PassView[]): PassView {
     lock_ids: all(({ lock_ids }) => lock_ids),
     grants: all(({ grants }) => grants),
     exception_lock_ids: all(({ exception_lock_ids }) => exception_lock_ids),
+    own_times: all(({ own_times }) => own_times),
     past: views.every(({ past }) => past),
   };
 }

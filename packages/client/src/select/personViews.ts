@@ -6,7 +6,7 @@ import {
   toScheduleDraft,
   type PersonRecord,
 } from "@smartlock/domain";
-import { compact, maxBy, uniq } from "es-toolkit";
+import { compact, difference, maxBy, uniq } from "es-toolkit";
 import type { PassDraft } from "../actions/peopleTypes";
 import { narrowed } from "../views/onDemandMap";
 import type { GrantView } from "../views/state";
@@ -161,10 +161,25 @@ export function sameAccessAs({ passes }: PersonView): PassDraft[] {
   const last = Math.max(...passes.map(endedAt));
   const chosen =
     current.length > 0 ? current : passes.filter((pass) => last - endedAt(pass) < MINUTE_MS);
-  return chosen.map((pass) => ({
-    lock_ids: pass.lock_ids,
+  return chosen.flatMap(draftsOf);
+}
+
+/** A door with times of its own gets a draft of its own, so that a copy never opens it for longer. */
+function draftsOf(pass: PassView): PassDraft[] {
+  const methods = pass.methods.length > 0 && { methods: pass.methods };
+  const apart = pass.own_times.map(({ grant, time_zone }) => ({
+    lock_ids: [grant.lock_id],
+    schedule: toScheduleDraft(grant, time_zone),
+    ...methods,
+  }));
+  const together = {
+    lock_ids: difference(
+      pass.lock_ids,
+      apart.flatMap(({ lock_ids }) => lock_ids)
+    ),
     group_ids: pass.group_ids,
     schedule: toScheduleDraft(pass, pass.time_zone),
-    ...(pass.methods.length > 0 && { methods: pass.methods }),
-  }));
+    ...methods,
+  };
+  return [together, ...apart];
 }

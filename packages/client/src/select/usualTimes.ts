@@ -1,5 +1,6 @@
 import { isExpired, isKnownZone, toScheduleDraft, type ScheduleDraft } from "@smartlock/domain";
 import { maxBy } from "es-toolkit";
+import type { Client } from "../client";
 import type { PassView } from "./passViews";
 import { latestPasses, type PersonView } from "./personViews";
 
@@ -29,4 +30,24 @@ export function usualTimes(person: PersonView, lockIds: string[], now: number): 
     needsDates,
     schedule: needsDates ? { ...schedule, from: null, to: null } : schedule,
   };
+}
+
+/** The person's own PIN, unless it is known to others or these locks cannot take it. */
+function keptPin(client: Client, person: PersonView, lockIds: string[]): string | null {
+  const pin = client.people.pinOf(person.id);
+  if (!pin || client.people.pinProblem(person.id, lockIds, pin)) return null;
+  const isExposed = person.grants.some(
+    ({ id, notices }) =>
+      notices.some(({ kind }) => kind === "inherited_pin" || kind === "lost_pin") &&
+      client.grants.pinOf(id) === pin
+  );
+  return isExposed ? null : pin;
+}
+
+export function suggestedPin(
+  client: Client,
+  person: PersonView | undefined,
+  lockIds: string[]
+): string {
+  return (person && keptPin(client, person, lockIds)) ?? client.grants.generatePin(lockIds);
 }

@@ -1,5 +1,5 @@
-import { doorName, type ClientState, type PersonView } from "@smartlock/client";
-import { firstFew, foldName, isSameContact } from "@smartlock/domain";
+import type { PersonView } from "@smartlock/client";
+import { foldName, isSameContact } from "@smartlock/domain";
 import { useState, type ReactElement } from "react";
 import {
   Banner,
@@ -13,20 +13,12 @@ import {
 } from "@/components/ui";
 import { useClientState } from "@/hooks/useClient";
 import { countOf } from "@/utils/countOf";
+import { describePerson, personOptions } from "../describePerson";
 import { FormTextField } from "./FormTextField";
 import type { GrantForm } from "./useGrantForm";
 
 const SUGGESTIONS = 3;
-const NAMED_DOORS = 2;
 const SUGGEST_FROM_LETTERS = 2;
-
-function describe(person: PersonView, locks: ClientState["locks"]): string {
-  const doors = person.lock_ids.flatMap((id) => doorName(id, locks) ?? []);
-  const stillOpens = person.grants.some(({ past }) => !past);
-  const none = stillOpens ? "Revoked, but still opens a door" : "No access now";
-  const access = firstFew(doors, NAMED_DOORS) || none;
-  return [person.contact ?? person.invite_email, access].filter(Boolean).join(" · ");
-}
 
 function nameHint({ grant, person, values, baseline }: GrantForm): string | undefined {
   const others = person?.lock_ids.filter((id) => id !== grant?.lock_id).length ?? 0;
@@ -54,7 +46,7 @@ function Suggestions({
           key={match.id}
           icon="person-circle-outline"
           label={match.name}
-          detail={describe(match, locks)}
+          detail={describePerson(match, locks)}
           onPress={() => form.choosePerson(match)}
         />
       ))}
@@ -74,7 +66,7 @@ export function PersonField({ form }: { form: GrantForm }): ReactElement {
           <ListRow
             icon="person-circle"
             label={person.name}
-            detail={describe(person, locks)}
+            detail={describePerson(person, locks)}
             trailing={
               <Button
                 label="Change"
@@ -134,11 +126,7 @@ export function PersonField({ form }: { form: GrantForm }): ReactElement {
       {picking && (
         <OptionPicker
           title="Choose a person"
-          options={people.map((one) => ({
-            value: one,
-            label: one.name,
-            detail: describe(one, locks),
-          }))}
+          options={personOptions(people, locks)}
           onChange={form.choosePerson}
           onClose={() => setPicking(false)}
         />

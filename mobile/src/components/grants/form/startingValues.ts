@@ -1,5 +1,6 @@
 import {
   findPerson,
+  suggestedPin,
   usualTimes,
   type Client,
   type GrantView,
@@ -8,26 +9,6 @@ import {
 import { methodsOf } from "../methods";
 import { BLANK_VALUES, valuesOf, type GrantValues } from "./grantValues";
 import { ALWAYS_VALUES, renewedValues } from "./scheduleValues";
-
-/** The person's own PIN, unless it is known to others or these locks cannot take it. */
-function keptPin(client: Client, person: PersonView, lockIds: string[]): string | null {
-  const pin = client.people.pinOf(person.id);
-  if (!pin || client.people.pinProblem(person.id, lockIds, pin)) return null;
-  const isExposed = person.grants.some(
-    ({ id, notices }) =>
-      notices.some(({ kind }) => kind === "inherited_pin" || kind === "lost_pin") &&
-      client.grants.pinOf(id) === pin
-  );
-  return isExposed ? null : pin;
-}
-
-export function suggestedPin(
-  client: Client,
-  person: PersonView | undefined,
-  lockIds: string[]
-): string {
-  return (person && keptPin(client, person, lockIds)) ?? client.grants.generatePin(lockIds);
-}
 
 /** New access for someone known starts from what they have, so that no limit is dropped unseen. */
 export function newAccessValues(

@@ -1,4 +1,4 @@
-import { listPeople, type GrantView, type PersonView } from "@smartlock/client";
+import { listPeople, suggestedPin, type GrantView, type PersonView } from "@smartlock/client";
 import { isExpired, PIN_LENGTH, resolveSchedule, type Refusal } from "@smartlock/domain";
 import { isEmptyObject, isEqual, union, uniq } from "es-toolkit";
 import { useState } from "react";
@@ -12,13 +12,7 @@ import {
   type GrantValues,
 } from "./grantValues";
 import { scheduleErrors, toDraft } from "./scheduleValues";
-import {
-  newAccessValues,
-  sharedTags,
-  startingValues,
-  suggestedPin,
-  type FormSubject,
-} from "./startingValues";
+import { newAccessValues, sharedTags, startingValues, type FormSubject } from "./startingValues";
 import { useInstantChoice, type InstantChoiceState } from "./useInstantChoice";
 
 const FIELDS = Object.keys(FIELD_NAMES) as GrantFieldName[];

@@ -1,18 +1,18 @@
 import { latestPasses, type PassView, type PersonView } from "@smartlock/client";
-import { amendSchedule, Refusal, toDoorTime } from "@smartlock/domain";
+import { Refusal, toDoorTime } from "@smartlock/domain";
 import type { Duration } from "date-fns";
-import { partition } from "es-toolkit";
+import { partition, uniq } from "es-toolkit";
 import { useState, type ReactElement } from "react";
 import { FormDialog } from "@/components/forms/FormDialog";
 import { problemOf } from "@/components/forms/FormProblem";
 import { ExtendChips } from "@/components/grants/form/ExtendChips";
 import { ALWAYS_VALUES, extendEnd } from "@/components/grants/form/scheduleValues";
+import { changePeople } from "@/components/grants/outcome";
 import { Checkbox, DateTimeField, Row, Text } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
 import { useClient, useClientState } from "@/hooks/useClient";
 import { deviceTimeZone } from "@/platform/device";
 import { listNames, nameLocks } from "../peopleWords";
-import { changePeople } from "./outcome";
 
 interface Props {
   people: PersonView[];
@@ -43,16 +43,13 @@ export function ExtendDialog({ people, onSaved, onClose }: Props): ReactElement 
   const save = useAction(
     async () => {
       if (changed.length === 0) throw new Refusal("invalid", "Choose a new end.", "to");
-      for (const pass of changed) {
-        if (to <= toDoorTime(client.now(), pass.time_zone)) {
-          throw new Refusal("invalid", "This end has already passed. Choose a later one.", "to");
-        }
-        // An end that does not fit one of them is refused before any is saved.
-        amendSchedule(pass, { to }, pass.time_zone);
+      if (changed.some(({ time_zone }) => to <= toDoorTime(client.now(), time_zone))) {
+        throw new Refusal("invalid", "This end has already passed. Choose a later one.", "to");
       }
-      const ids = people.map(({ id }) => id);
+      const ids = uniq(changed.map(({ person_id }) => person_id));
+      const passIds = changed.flatMap((pass) => pass.ids);
       await changePeople(client, ids, { title: "New end date" }, () =>
-        Promise.all(changed.map((pass) => client.passes.edit(pass, { schedule: { to } })))
+        client.people.extend(ids, to, passIds)
       );
       onClose();
       onSaved?.();

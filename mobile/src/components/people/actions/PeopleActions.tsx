@@ -3,6 +3,7 @@ import { isKnownZone } from "@smartlock/domain";
 import { partition } from "es-toolkit";
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
+import { changePeople } from "@/components/grants/outcome";
 import { UNKNOWN_ZONE } from "@/components/grants/wording";
 import { Row, useConfirm, useToast } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
@@ -11,7 +12,6 @@ import { keepChoice } from "@/utils/lockChoice";
 import { namePeople } from "../shortNames";
 import { ActionButton } from "./ActionButton";
 import { ExtendDialog } from "./ExtendDialog";
-import { changePeople } from "./outcome";
 import { RevokeDialog } from "./RevokeDialog";
 
 interface Props {

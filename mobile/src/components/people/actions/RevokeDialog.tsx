@@ -2,12 +2,14 @@ import { findLookalikes, listPeople, type PersonView } from "@smartlock/client";
 import { xor } from "es-toolkit";
 import { useState, type ReactElement } from "react";
 import { FormProblem } from "@/components/forms/FormProblem";
+import { changePeople } from "@/components/grants/outcome";
 import { Banner, Button, Checkbox, Dialog } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
 import { useClient, useClientState } from "@/hooks/useClient";
-import { nameLocks } from "../peopleWords";
+import { listNames, nameLocks } from "../peopleWords";
 import { namePeople } from "../shortNames";
-import { changePeople } from "./outcome";
+
+const NAMED_PEOPLE = 8;
 
 interface Props {
   people: PersonView[];
@@ -37,7 +39,15 @@ export function RevokeDialog({ people, onSaved, onClose }: Props): ReactElement 
     people.flatMap(({ lock_ids }) => lock_ids),
     locks
   );
-  const loss = doors ? `They lose ${doors}.` : "Their access can no longer be extended.";
+  // A selection outlives the search or filter that it was made in.
+  const who =
+    people.length > 1
+      ? listNames(
+          people.map(({ name }) => name),
+          NAMED_PEOPLE
+        )
+      : "They";
+  const loss = doors ? `${who} lose ${doors}.` : "Their access can no longer be extended.";
   return (
     <Dialog
       title={`Revoke ${namePeople(people)}?`}

@@ -1,38 +1,64 @@
-import { findPerson, type PersonView } from "@smartlock/client";
-import { intersection } from "es-toolkit";
+import { findPerson, type PassView, type PersonView } from "@smartlock/client";
+import { describeSchedule } from "@smartlock/domain";
+import { compact, intersection, sortBy, union, upperFirst } from "es-toolkit";
 import { Redirect, useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
-import { ProblemLine, Text } from "@/components/ui";
+import { changePeople } from "@/components/grants/outcome";
+import { ProblemLine, SelectField, Text } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
-import { useClient } from "@/hooks/useClient";
+import { useClient, useClientState } from "@/hooks/useClient";
 import { goBack } from "@/utils/goBack";
 import { chosenLockIds } from "@/utils/lockChoice";
-import { changePeople } from "../actions/outcome";
-import { namePeople } from "../shortNames";
+import { namePeople, namePlaces } from "../shortNames";
 import { ChooseDoorsStep } from "./ChooseDoorsStep";
 import { useDoorChoice } from "./useDoorChoice";
 
-function describeTimes(people: PersonView[]): string {
-  const several = people.some(({ passes }) => passes.filter(({ past }) => !past).length > 1);
-  const times = several
-    ? "The new locks get the times of their present access, or of the one with most locks."
-    : "The new locks get the same times and end date as their others.";
-  return people.some(({ paused }) => paused) ? `${times} A pause goes on.` : times;
+const currentPasses = ({ passes }: PersonView): PassView[] =>
+  passes.filter(({ grants }) =>
+    grants.some(({ state }) => state !== "revoked" && state !== "expired")
+  );
+
+const timesOf = (pass: PassView): string => describeSchedule(pass, pass.time_zone);
+
+function describeTimes(people: PersonView[], passes: PassView[]): string {
+  const several = people.some((person) => currentPasses(person).length > 1);
+  return compact([
+    passes.length === 1 && `Valid ${timesOf(passes[0]!)}, like their other locks.`,
+    people.length > 1 &&
+      (several
+        ? "Each person gets the times of their running access with most locks."
+        : "Each person keeps their own times and end date."),
+    people.some(({ paused }) => paused) && "Whoever is paused stays paused.",
+  ]).join(" ");
 }
 
 export function AddLocksScreen(): ReactElement {
   const client = useClient();
+  const locks = useClientState((state) => state.locks);
   const params = useLocalSearchParams<{ choice?: string }>();
   const [people] = useState(() =>
     chosenLockIds(params.choice).flatMap((id) => findPerson(client.store.getState(), id) ?? [])
   );
   const choice = useDoorChoice(() => ({ lock_ids: [] }));
+  // Only one person's times can be chosen among. A running access with many doors comes first.
+  const passes = sortBy(people.length === 1 ? people.flatMap(currentPasses) : [], [
+    ({ grants, valid_from }) => (grants.every(({ upcoming }) => upcoming) ? valid_from : 0),
+    ({ lock_ids }) => -lock_ids.length,
+  ]);
+  const [pass, setPass] = useState(passes[0]);
+  const note = describeTimes(people, passes);
 
   const save = useAction(
     async () => {
       const ids = people.map(({ id }) => id);
+      const { lock_ids, group_ids } = choice.doors;
       await changePeople(client, ids, { title: "Add locks" }, () =>
-        client.people.addDoors(ids, choice.doors)
+        pass
+          ? client.passes.edit(pass, {
+              add_lock_ids: lock_ids,
+              group_ids: union(pass.group_ids, group_ids),
+            })
+          : client.people.addDoors(ids, choice.doors)
       );
       goBack("/people");
     },
@@ -47,15 +73,32 @@ export function AddLocksScreen(): ReactElement {
       title="Add locks"
       subtitle={`For ${namePeople(people)}`}
       choice={choice}
-      heldIds={people.map(({ lock_ids }) => lock_ids).reduce((a, b) => intersection(a, b))}
+      heldIds={
+        pass?.lock_ids ??
+        people.map(({ lock_ids }) => lock_ids).reduce((a, b) => intersection(a, b))
+      }
       verb="Add"
       busy={save.busy}
       onDone={save.run}
     >
       <ProblemLine message={save.error?.message} />
-      <Text variant="small" tone="secondary">
-        {describeTimes(people)}
-      </Text>
+      {passes.length > 1 && (
+        <SelectField
+          label="At which times"
+          options={passes.map((one) => ({
+            value: one,
+            label: upperFirst(timesOf(one)),
+            detail: namePlaces(one.lock_ids, locks),
+          }))}
+          value={pass}
+          onChange={setPass}
+        />
+      )}
+      {note !== "" && (
+        <Text variant="small" tone="secondary">
+          {note}
+        </Text>
+      )}
     </ChooseDoorsStep>
   );
 }

@@ -154,10 +154,8 @@ function GiveAccessSteps(): ReactElement {
     >
       <BluetoothOffer lockIds={lockIds} purpose="to send this to the locks near you" />
       <ChosenLocks lockIds={lockIds} onPress={() => setChoosing(true)} />
-      <GrantFields
-        form={form}
-        underTimes={<FurtherAccess passes={further} onChange={setFurther} />}
-      />
+      <FurtherAccess passes={further} onChange={setFurther} />
+      <GrantFields form={form} />
     </Screen>
   );
 }

@@ -1,8 +1,7 @@
 import { listPeople, type PersonView } from "@smartlock/client";
-import { compact } from "es-toolkit";
 import { useState, type ReactElement } from "react";
+import { personOptions } from "@/components/grants/describePerson";
 import { Button, OptionPicker } from "@/components/ui";
-import { namePlaces } from "../shortNames";
 import { usePacedFleet } from "../usePacedFleet";
 
 interface Props {
@@ -26,11 +25,7 @@ export function SameAccessButton({ onChoose }: Props): ReactElement | null {
       {picking && (
         <OptionPicker
           title="Same access as"
-          options={people.map((person) => ({
-            value: person,
-            label: person.name,
-            detail: compact([person.contact, namePlaces(person.lock_ids, fleet.locks)]).join(" · "),
-          }))}
+          options={personOptions(people, fleet.locks)}
           onChange={onChoose}
           onClose={() => setPicking(false)}
         />

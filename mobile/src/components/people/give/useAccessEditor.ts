@@ -1,7 +1,8 @@
 import type { PassChanges, PassView, PersonView } from "@smartlock/client";
 import type { Method } from "@smartlock/domain";
-import { difference, isEmptyObject, xor } from "es-toolkit";
+import { compact, difference, isEmptyObject, xor } from "es-toolkit";
 import { useState } from "react";
+import { lookalikeWarning } from "@/components/grants/describePerson";
 import {
   scheduleChanges,
   scheduleErrors,
@@ -9,11 +10,11 @@ import {
   type ScheduleErrors,
   type ScheduleValues,
 } from "@/components/grants/form/scheduleValues";
+import { changePeople } from "@/components/grants/outcome";
 import { useConfirm, useLeaveGuard } from "@/components/ui";
 import { useAction, type Action } from "@/hooks/useAction";
 import { useClient } from "@/hooks/useClient";
 import { goBack } from "@/utils/goBack";
-import { changePeople } from "../actions/outcome";
 import { nameLocks } from "../peopleWords";
 import { useDoorChoice, type DoorChoice } from "./useDoorChoice";
 
@@ -73,11 +74,15 @@ export function useAccessEditor(person: PersonView, pass: PassView): AccessEdito
   );
 
   const revoke = useAction(async () => {
-    const doors = nameLocks(pass.lock_ids, client.store.getState().locks);
+    const state = client.store.getState();
+    const doors = nameLocks(pass.lock_ids, state.locks);
     const hasMore = person.passes.some(({ id, past }) => id !== pass.id && !past);
     const sure = await confirm({
       title: "Revoke this access?",
-      message: `${person.name} loses ${doors}${hasMore ? " at these times, and keeps their other access" : ""}. This cannot be undone.`,
+      message: compact([
+        `${person.name} loses ${doors}${hasMore ? " at these times, and keeps their other access" : ""}. This cannot be undone.`,
+        lookalikeWarning(state, person.id),
+      ]).join(" "),
       confirmLabel: "Revoke",
       danger: true,
     });

@@ -7,7 +7,7 @@ import { endGroupReview, useGroupReview } from "@/components/groups/groupReview"
 import { Button, Checkbox, Dialog } from "@/components/ui";
 import { useClient } from "@/hooks/useClient";
 import { nameLocks } from "../peopleWords";
-import { describeDifferences, settleLabel } from "./groupAccessWords";
+import { settleLabel } from "./groupAccessWords";
 import { useSettleAccess } from "./useSettleAccess";
 
 const keyOf = ({ person_id, change }: GroupDifference): string => `${change} ${person_id}`;
@@ -31,7 +31,7 @@ function Review({ lockIds }: { lockIds: ReadonlySet<string> }): ReactElement {
   return (
     <Dialog
       title="Update who has access?"
-      message={describeDifferences(differences, fleet.locks)}
+      message="These people were given a whole group, and its locks have changed."
       scroll={false}
       onClose={endGroupReview}
       actions={
@@ -55,6 +55,7 @@ function Review({ lockIds }: { lockIds: ReadonlySet<string> }): ReactElement {
       )}
       <FlatList
         data={rows}
+        persistentScrollbar
         extraData={unticked}
         keyExtractor={([key]) => key}
         initialNumToRender={15}

@@ -1,26 +1,37 @@
 import type { ClientState, GroupDifference } from "@smartlock/client";
-import { compact, partition } from "es-toolkit";
+import { compact, partition, uniq, uniqBy } from "es-toolkit";
 import { countOf } from "@/utils/countOf";
-import { nameLocks } from "../peopleWords";
+import { listNames, nameLocks } from "../peopleWords";
+
+const NAMED_PEOPLE = 2;
 
 const split = (all: GroupDifference[]): [gains: GroupDifference[], losses: GroupDifference[]] =>
   partition(all, ({ change }) => change === "gains");
 
-function countPeople(some: GroupDifference[], one = "person", many = "people"): string {
-  return countOf(new Set(some.map(({ person_id }) => person_id)).size, one, many);
-}
+const peopleIn = (some: GroupDifference[]): GroupDifference[] =>
+  uniqBy(some, ({ person_id }) => person_id);
+
+const countPeople = (some: GroupDifference[]): string =>
+  countOf(peopleIn(some).length, "person", "people");
 
 export function describeDifferences(all: GroupDifference[], locks: ClientState["locks"]): string {
   const [gains, losses] = split(all);
-  const who = (some: GroupDifference[]): string => countPeople(some, "person has", "people have");
+  const who = (some: GroupDifference[]): string =>
+    listNames(
+      peopleIn(some).map(({ name }) => name),
+      NAMED_PEOPLE
+    );
+  const have = (some: GroupDifference[]): string => (peopleIn(some).length > 1 ? "have" : "has");
   const doors = (some: GroupDifference[]): string =>
     nameLocks(
       some.map(({ lock_id }) => lock_id),
       locks
     );
+  const groups = listNames(uniq(gains.flatMap(({ lock_id }) => locks.get(lock_id)?.group ?? [])));
   return compact([
-    gains.length > 0 && `${who(gains)} the rest of the group, but not ${doors(gains)}.`,
-    losses.length > 0 && `${who(losses)} ${doors(losses)} only through a former group.`,
+    gains.length > 0 && `${who(gains)} ${have(gains)} ${groups}, but not yet ${doors(gains)}.`,
+    losses.length > 0 &&
+      `${who(losses)} still ${have(losses)} ${doors(losses)}, which left their group.`,
   ]).join(" ");
 }
 
@@ -28,6 +39,6 @@ export function settleLabel(applied: GroupDifference[]): string {
   const [gains, losses] = split(applied);
   if (applied.length === 0) return "Leave it so";
   if (losses.length === 0) return `Add ${countPeople(gains)}`;
-  if (gains.length === 0) return `Revoke ${countPeople(losses)} there`;
-  return `Add ${countPeople(gains)} and revoke ${countPeople(losses)}`;
+  if (gains.length === 0) return `Take ${countPeople(losses)} off`;
+  return `Add ${peopleIn(gains).length}, take ${peopleIn(losses).length} off`;
 }

@@ -1,8 +1,8 @@
 import type { GroupDifference } from "@smartlock/client";
 import { uniq } from "es-toolkit";
+import { changePeople } from "@/components/grants/outcome";
 import { useAction, type Action } from "@/hooks/useAction";
 import { useClient } from "@/hooks/useClient";
-import { changePeople } from "../actions/outcome";
 
 type Decision = [differences: GroupDifference[], applies: (one: GroupDifference) => boolean];
 

@@ -4,7 +4,6 @@ import {
   searchPeople,
   sortPeople,
   type PeopleFilter,
-  type PeopleOrder,
   type PersonView,
 } from "@smartlock/client";
 import { partition } from "es-toolkit";
@@ -23,10 +22,8 @@ import {
   Fab,
   IconButton,
   Loading,
-  OptionPicker,
   Screen,
   SearchField,
-  type Option,
 } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
 import { useClient } from "@/hooks/useClient";
@@ -34,33 +31,25 @@ import { setPreferences, usePreferences } from "@/stores/preferences";
 import { useTheme } from "@/themes";
 import { PeopleActions } from "../actions/PeopleActions";
 import { usePacedFleet } from "../usePacedFleet";
-import { PeopleFilters } from "./PeopleFilters";
+import { ActiveFilters, FilterDialog, PEOPLE_ORDERS } from "./PeopleFilters";
 import { PersonCard } from "./PersonCard";
 import { VacantLocks } from "./VacantLocks";
-
-const ORDERS: Option<PeopleOrder>[] = [
-  { value: "name", label: "Name" },
-  { value: "attention", label: "Needs attention first" },
-  { value: "ending", label: "Ending soonest" },
-  { value: "doors", label: "Most locks" },
-  { value: "newest", label: "Newest access" },
-];
 
 const giveAccess = (): void => router.push("/give-access");
 const openPerson = (id: string): void => router.push(`/person/${id}`);
 
 export function PeopleScreen(): ReactElement {
   const client = useClient();
-  const { size, space } = useTheme();
+  const { size } = useTheme();
   const fleet = usePacedFleet();
   const { locks, grantsLoaded } = fleet;
   const selection = useSelection();
 
   const sorts = usePreferences((preferences) => preferences.sorts);
-  const order = ORDERS.find(({ value }) => value === sorts.people)?.value ?? "name";
+  const order = PEOPLE_ORDERS.find(([value]) => value === sorts.people)?.[0] ?? "name";
   const [query, setQuery] = useState("");
   const [filter, setFilter] = useState<PeopleFilter>({});
-  const [sorting, setSorting] = useState(false);
+  const [arranging, setArranging] = useState(false);
   const [showPast, setShowPast] = useState(false);
   const refresh = useAction(() => client.sync([]));
 
@@ -103,7 +92,7 @@ export function PeopleScreen(): ReactElement {
     }
     return (
       <CardList
-        subject={`${order} ${wanted}`}
+        subject={JSON.stringify([order, wanted, filter])}
         data={rows}
         keyExtractor={(row) => (row === "past" ? row : row.id)}
         getItemType={(row) => typeof row}
@@ -127,12 +116,7 @@ export function PeopleScreen(): ReactElement {
         refreshing={refresh.busy}
         onRefresh={() => void refresh.run()}
         contentContainerStyle={{ paddingBottom: size.fabClearance }}
-        ListHeaderComponent={
-          <Column gap="xs" style={{ paddingBottom: space.md }}>
-            <PeopleFilters filter={filter} onChange={setFilter} />
-            {!narrowed && <VacantLocks />}
-          </Column>
-        }
+        ListHeaderComponent={narrowed ? null : <VacantLocks />}
         ListEmptyComponent={
           <EmptyState
             icon="search"
@@ -174,12 +158,15 @@ export function PeopleScreen(): ReactElement {
       }
       toolbar={
         people.length > 0 && (
-          <SearchField
-            label="Search people"
-            value={query}
-            onChangeText={setQuery}
-            onSort={() => setSorting(true)}
-          />
+          <Column gap="sm">
+            <SearchField
+              label="Search people"
+              value={query}
+              onChangeText={setQuery}
+              onArrange={() => setArranging(true)}
+            />
+            <ActiveFilters filter={filter} onFilter={setFilter} />
+          </Column>
         )
       }
       footer={selection.active && <PeopleActions people={selected} onDone={selection.end} />}
@@ -189,14 +176,15 @@ export function PeopleScreen(): ReactElement {
     >
       <OfflineBanner />
       {content()}
-      <OptionPicker
-        visible={sorting}
-        title="Sort by"
-        options={ORDERS}
-        value={order}
-        onChange={(chosen) => setPreferences({ sorts: { ...sorts, people: chosen } })}
-        onClose={() => setSorting(false)}
-      />
+      {arranging && (
+        <FilterDialog
+          filter={filter}
+          onFilter={setFilter}
+          order={order}
+          onOrder={(chosen) => setPreferences({ sorts: { ...sorts, people: chosen } })}
+          onClose={() => setArranging(false)}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,7 +1,11 @@
-import type { PersonView } from "@smartlock/client";
+import type { GrantView, PersonView } from "@smartlock/client";
+import { describeSchedule } from "@smartlock/domain";
+import { upperFirst } from "es-toolkit";
 import type { ReactElement } from "react";
 import { Badge, Card, Column, Icon, IconBadge, Row, Text } from "@/components/ui";
 import { useClientState } from "@/hooks/useClient";
+import { useTightLayout } from "@/hooks/useLayout";
+import { deviceTimeZone } from "@/platform/device";
 import { useTheme } from "@/themes";
 import { statusBadges } from "../peopleWords";
 import { namePlaces } from "../shortNames";
@@ -14,12 +18,28 @@ interface Props {
   onLongPress: (personId: string) => void;
 }
 
+/** Beside access that runs now, a later stay needs no badge unless something is amiss with it. */
+function withoutLaterStays(grants: GrantView[]): GrantView[] {
+  const present = grants.filter(({ status }) => status.kind !== "upcoming");
+  return present.some(({ status }) => status.kind === "active") ? present : grants;
+}
+
+/** Nothing for the usual case of one access without limits. */
+function describeTimes({ passes }: PersonView): string | null {
+  const [first, ...more] = passes.filter(({ past, revoked }) => !past && !revoked);
+  if (!first || (first.schedule_type === "always" && !first.once && more.length === 0)) return null;
+  const times = upperFirst(describeSchedule(first, first.time_zone, deviceTimeZone()));
+  return more.length > 0 ? `${times}, and other times` : times;
+}
+
 export function PersonCard({ person, selected, onPress, onLongPress }: Props): ReactElement {
   const { size } = useTheme();
+  const tight = useTightLayout();
   const current = person.grants.filter(({ past }) => !past);
   const shown = current.length > 0 ? current : person.grants;
   const lockIds = shown.map(({ lock_id }) => lock_id);
   const doors = useClientState(({ locks }) => namePlaces(lockIds, locks, 2));
+  const times = describeTimes(person);
   const contact = person.contact ?? person.invite_email;
   return (
     <Card
@@ -29,7 +49,7 @@ export function PersonCard({ person, selected, onPress, onLongPress }: Props): R
     >
       <Row gap="md">
         {selected === undefined ? (
-          <IconBadge icon="person" tone={current.length > 0 ? "accent" : "neutral"} />
+          !tight && <IconBadge icon="person" tone={current.length > 0 ? "accent" : "neutral"} />
         ) : (
           <Row justify="center" style={{ width: size.iconBadge }}>
             <Icon
@@ -50,9 +70,14 @@ export function PersonCard({ person, selected, onPress, onLongPress }: Props): R
             <Text variant="small" tone="secondary">
               {doors || "No locks"}
             </Text>
+            {times && (
+              <Text variant="small" tone="secondary">
+                {times}
+              </Text>
+            )}
           </Column>
           <Row wrap gap="xs">
-            {statusBadges(shown).map((badge) => (
+            {statusBadges(withoutLaterStays(shown)).map((badge) => (
               <Badge key={badge.label} {...badge} />
             ))}
             {person.code_not_sent && <Badge label="Code not sent" />}

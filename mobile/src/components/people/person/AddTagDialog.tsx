@@ -7,11 +7,11 @@ import { FormDialog } from "@/components/forms/FormDialog";
 import { problemOf } from "@/components/forms/FormProblem";
 import { EnrolDialog } from "@/components/grants/form/EnrolDialog";
 import { freeLabel, useEnrolment } from "@/components/grants/form/useEnrolment";
+import { changePeople } from "@/components/grants/outcome";
 import { Banner, SelectField, TextField } from "@/components/ui";
 import { BluetoothOffer } from "@/components/unlock/BluetoothNotice";
 import { useAction } from "@/hooks/useAction";
 import { useClient, useClientState } from "@/hooks/useClient";
-import { changePeople } from "../actions/outcome";
 
 const NONE_IN_RANGE = "Stand at any of your locks, with Bluetooth on, to read the tag.";
 

@@ -3,10 +3,10 @@ import { emailSchema } from "@smartlock/domain";
 import { useState, type ReactElement } from "react";
 import { FormDialog } from "@/components/forms/FormDialog";
 import { problemOf } from "@/components/forms/FormProblem";
+import { changePeople } from "@/components/grants/outcome";
 import { TextField } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
 import { useClient } from "@/hooks/useClient";
-import { changePeople } from "../actions/outcome";
 
 interface Props {
   person: PersonView;

@@ -1,12 +1,12 @@
 import type { ClientState, CredentialView, PersonView } from "@smartlock/client";
 import { compact } from "es-toolkit";
 import type { ReactElement } from "react";
+import { changePeople } from "@/components/grants/outcome";
 import { METHODS } from "@/components/grants/methods";
 import { Button, ListRow, useConfirm } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
 import { useClient, useClientState } from "@/hooks/useClient";
 import { countOf } from "@/utils/countOf";
-import { changePeople } from "../actions/outcome";
 import { nameLocks } from "../peopleWords";
 
 function describe(credential: CredentialView, locks: ClientState["locks"]): string {

@@ -3,12 +3,12 @@ import { compareNames, describeSchedule, listWithAnd, type Schedule } from "@sma
 import { uniq, upperFirst } from "es-toolkit";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
+import { useOutcome } from "@/components/grants/outcome";
 import { METHODS } from "@/components/grants/methods";
 import { Badge, Button, Card, Column, Row, Text } from "@/components/ui";
 import { useClientState } from "@/hooks/useClient";
 import { deviceTimeZone } from "@/platform/device";
 import { countOf } from "@/utils/countOf";
-import { useOutcome } from "../actions/outcome";
 import { statusBadges } from "../peopleWords";
 import { PinsAtDoors } from "../PinsAtDoors";
 import { namePlaces } from "../shortNames";

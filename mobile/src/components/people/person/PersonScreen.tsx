@@ -2,6 +2,7 @@ import { awaitsLock, findPerson, type PersonView } from "@smartlock/client";
 import { partition } from "es-toolkit";
 import { router } from "expo-router";
 import { useState, type ReactElement, type ReactNode } from "react";
+import { useOutcome } from "@/components/grants/outcome";
 import { PastToggle } from "@/components/lists/PastToggle";
 import { OfflineBanner } from "@/components/shell/OfflineBanner";
 import { OnceLoaded } from "@/components/shell/OnceLoaded";
@@ -16,7 +17,6 @@ import {
   Screen,
   Section,
 } from "@/components/ui";
-import { useOutcome } from "../actions/outcome";
 import { PeopleActions } from "../actions/PeopleActions";
 import { waitingNotes } from "../peopleWords";
 import { usePacedFleet } from "../usePacedFleet";
