@@ -105,6 +105,28 @@ it("takes no word of the old lock's for the new one", async () => {
   expect([fitted.keypad("482915"), tablet.state.unsent]).toEqual([false, 0]);
 });
 
+it("revokes again someone whom an offline device had removed from the old lock only", async () => {
+  const { world, owner, lock, door } = await scene();
+  const ada = await owner.give(lock, "Ada", { pin: "482915" });
+  const tablet = await remotePhone(world);
+  owner.setOnline(false);
+  await revoke(owner, ada);
+  owner.radio.setState("off");
+  door.set({ battery_pct: 0 });
+
+  await walkUp(world, tablet);
+  const fitted = world.sim.addLock();
+  tablet.radio.fault = () =>
+    tablet.lock(lock).hardware_id === fitted.hardwareId ? "disconnect_after" : null;
+  await replace(world, tablet, lock, fitted);
+  await world.settle(3000);
+  tablet.kill();
+  await goOnline(world, owner);
+  expect([fitted.keypad("482915"), owner.grant(ada).still_opens]).toEqual([true, true]);
+  await walkUp(world, owner);
+  expect([fitted.keypad("482915"), owner.grant(ada).status.label]).toEqual([false, "Removed"]);
+});
+
 it("finishes after a lost reply, with a PIN that another device gave under a new key meanwhile", async () => {
   const { world, owner, lock, door } = await scene();
   const tablet = await remotePhone(world);

@@ -8,9 +8,17 @@ export function claims(history) {
   const removedAt = new Map();
 
   return {
+    /** The new lock gets whatever the device that pairs it does not know to be revoked. */
+    replaced(lock, phone) {
+      for (const id of lock.flash.replaced.deleted)
+        if (!phone.grant(id)?.revoked) removedAt.delete(id);
+    },
+
     check(lock) {
       const { rows, rowAtRev, events } = lock.flash;
       for (const phone of history.phones) {
+        // Until it hears of a replacement, a phone speaks of the old lock.
+        if (phone.isDead || phone.lock(lock)?.hardware_id !== lock.door.hardwareId) continue;
         for (const grant of grantsOn(phone, lock)) {
           if (grant.status.kind === "removed") {
             assert.ok(lock.flash.hasDeleted(grant.id), "A removed grant is on the lock");

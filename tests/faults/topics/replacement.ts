@@ -29,6 +29,7 @@ export function replacement(history) {
       history.start(attempt);
       await world.run(attempt.catch(() => null));
     }
+    history.tell("replaced", lock, phone);
   }
 
   return {

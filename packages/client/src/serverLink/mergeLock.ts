@@ -77,6 +77,16 @@ function resendUnknownGrants(tx: Transaction, theirs: Lock): void {
   }
 }
 
+/** The device that paired the lock afresh had not heard of these, so it may have put them back. */
+function repeatUnsharedDeletions({ db }: KeyContext, tx: Transaction, lock: Lock): void {
+  for (const { id } of db.tables.grant.ofLock(lock.id)) {
+    const entry = tx.entry("grant", id);
+    const held = entry?.record.held;
+    if (!entry?.record.revoked || !held?.deleted || held.rev > lock.paired_rev) continue;
+    if (entry.op || !entry.record.parked) tx.save("grant", { ...entry.record, held: null });
+  }
+}
+
 /** As `mergeServerGrant`, for a lock. */
 export function mergeServerLock(
   context: KeyContext,
@@ -89,6 +99,8 @@ export function mergeServerLock(
   const hasUnsentReports = context.db.tables.report.ofLock(theirs.id).length > 0;
   const lock = entry ? mergeLocks(context.keyring, entry.record, theirs, hasUnsentReports) : theirs;
   resendUnknownGrants(tx, theirs);
+  if (entry && lock.paired_rev > entry.record.paired_rev)
+    repeatUnsharedDeletions(context, tx, lock);
   const isReplaced = !!entry && !isSameHardware(entry.record, lock);
   if (isReplaced && lock.past_keys_enc.length > theirs.past_keys_enc.length)
     return tx.save("lock", lock, "pair");
