@@ -1,4 +1,5 @@
 import assert from "node:assert/strict";
+import { ONCE_GRACE_MS } from "@smartlock/domain";
 import { grantsOn } from "../actors";
 import { assertRowIsAsShown } from "../grantValues";
 
@@ -6,6 +7,14 @@ import { assertRowIsAsShown } from "../grantValues";
 export function claims(history) {
   /** By grant id, how long the lock's log was when a phone first showed it as removed. */
   const removedAt = new Map();
+  /** By grant id, when a phone first showed it as used. Its card says that it opens a little longer. */
+  const shownUsedAt = new Map();
+
+  function isInGrace({ id, held }) {
+    const now = history.world.clock.now();
+    if (held?.used && !shownUsedAt.has(id)) shownUsedAt.set(id, now);
+    return now - shownUsedAt.get(id) < ONCE_GRACE_MS;
+  }
 
   return {
     /** The new lock gets whatever the device that pairs it does not know to be revoked. */
@@ -22,7 +31,8 @@ export function claims(history) {
         for (const grant of grantsOn(phone, lock)) {
           if (grant.status.kind === "removed") {
             assert.ok(lock.flash.hasDeleted(grant.id), "A removed grant is on the lock");
-            if (!removedAt.has(grant.id)) removedAt.set(grant.id, events.length);
+            if (!removedAt.has(grant.id) && !isInGrace(grant))
+              removedAt.set(grant.id, events.length);
           } else if (grant.synced) {
             // Another device may have changed the lock since, so take the row that the receipt was for.
             assertRowIsAsShown(rowAtRev.get(grant.held.rev), phone, grant);
