@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { isDeepStrictEqual } from "node:util";
+import { issuedValues, ZERO_STAMP } from "@smartlock/domain";
 import { ALWAYS } from "../../support/phone";
 import { grantsOn } from "../actors";
 import { FIELDS, inForce, isNoNewer, stampsOf } from "../grantValues";
@@ -10,6 +11,15 @@ const LEEWAY_MS = 5000;
 
 const workingTags = (row) =>
   row.credentials.filter((id) => !row.nfc_off && !row.missing.includes(id));
+
+const UNSTAMPED = Object.fromEntries(FIELDS.map((field) => [field, ZERO_STAMP]));
+
+/** The row that the lock makes when the grant's instant code is typed. */
+function instantRow(grant, pin) {
+  const schedule = issuedValues(grant);
+  const code = (schedule.code_enc === grant.code_enc && pin) || "as issued";
+  return { slot: 0, code, schedule, stamps: UNSTAMPED, credentials: [], missing: [] };
+}
 
 /** Whether the row opens, now or later, for anything that the grant does not allow. */
 function opensTooMuch(stored, grant, pin, now) {
@@ -85,6 +95,7 @@ export function stillOpens(history) {
       credentials.map(({ id }) => id)
     ))
       known.add(part);
+    if (grant.instant) for (const part of partsOf(id, UNSTAMPED, [])) known.add(part);
     assert.equal(grant.still_opens, status.kind === "still_opens");
 
     const [now, pin, row] = [phone.client.now(), phone.client.grants.pinOf(id), flash.rows.get(id)];
@@ -95,8 +106,9 @@ export function stillOpens(history) {
     if (status.detail?.startsWith("Does not open the door yet."))
       assert.equal(row, undefined, "Said not to open, but it is on the lock");
     if (status.detail?.startsWith("Still opens")) {
+      const claimed = held ? flash.rowAtRev.get(held.rev) : instantRow(grant, pin);
       assert.ok(
-        opensTooMuch(flash.rowAtRev.get(held.rev), grant, pin, now - leeway - lockLag),
+        opensTooMuch(claimed, grant, pin, now - leeway - lockLag),
         `"Still opens" for a door that refused: ${status.detail}`
       );
     } else if (!grant.still_opens && opensTooMuch(row, grant, pin, now + leeway)) {
