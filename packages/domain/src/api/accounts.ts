@@ -121,6 +121,7 @@ export const accountRoutes = {
   editAccount: {
     method: "PATCH",
     path: "/account",
+    singleUse: true,
     summary: "Set the display name",
     body: z.object({ display_name: personNameSchema }),
     reply: accountSchema,
@@ -134,6 +135,7 @@ export const accountRoutes = {
   changeCredentials: {
     method: "PUT",
     path: "/account/credentials",
+    singleUse: true,
     summary: "Replace the password (which signs other devices out), recovery key or account key",
     body: credentialChangeSchema,
     reply: accountSchema,

@@ -10,18 +10,21 @@ export const blockRoutes = {
   leaveLock: {
     method: "POST",
     path: "/locks/:id/leave",
+    singleUse: true,
     summary: "Stop being shown one's own grants on a lock, until invited anew",
     reply: doneSchema,
   },
   blockLockOwner: {
     method: "POST",
     path: "/locks/:id/block",
+    singleUse: true,
     summary: "Leave all doors of this lock's owner, and take no more doors or transfers from them",
     reply: doneSchema,
   },
   blockTransferSender: {
     method: "POST",
     path: "/transfers/:id/block",
+    singleUse: true,
     summary: "Block the sender of a transfer, which declines all that they offer",
     reply: doneSchema,
   },
@@ -34,6 +37,7 @@ export const blockRoutes = {
   unblockOwner: {
     method: "DELETE",
     path: "/blocks/:id",
+    singleUse: true,
     summary: "Unblock an owner, which brings their doors back",
     reply: doneSchema,
   },

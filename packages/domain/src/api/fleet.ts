@@ -99,6 +99,7 @@ export const fleetRoutes = {
   addGateway: {
     method: "POST",
     path: "/gateways",
+    singleUse: true,
     summary: "Register a gateway by the SHA-256 of its token",
     body: z.object({
       id: idSchema,
@@ -113,6 +114,7 @@ export const fleetRoutes = {
   linkLocks: {
     method: "POST",
     path: "/gateways/:id/locks",
+    singleUse: true,
     summary: "Link locks to a gateway, or unlink them",
     body: z.object({ link: z.array(idSchema).max(2000), unlink: z.array(idSchema).max(2000) }),
     reply: doneSchema,
@@ -120,6 +122,7 @@ export const fleetRoutes = {
   removeGateway: {
     method: "POST",
     path: "/gateways/:id/remove",
+    singleUse: true,
     summary: "Remove a gateway, unlink its locks, and order it to forget its settings",
     body: z.object({ removal_key: bytes32Schema.nullable() }),
     reply: doneSchema,

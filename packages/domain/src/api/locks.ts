@@ -71,6 +71,7 @@ export const lockRoutes = {
   forgetLock: {
     method: "DELETE",
     path: "/locks/:id",
+    singleUse: true,
     summary: "Forget a lock without waiting for its wipe",
     reply: doneSchema,
   },

@@ -9,6 +9,8 @@ export interface Route {
   open?: true;
   /** A write that can do no harm in the hands of a token's thief, and so is not signed. */
   unsigned?: true;
+  /** A replay could undo a later change, so each signature is taken once. */
+  singleUse?: true;
   body?: z.ZodType;
   query?: z.ZodType;
   reply: z.ZodType;

@@ -69,7 +69,7 @@ export function registerRoutes(app: FastifyInstance, services: Services): void {
         if (needsSignature(route)) {
           const session = sessions.get(request)!;
           requireSignature(request, reply, { route, session, now: services.clock.now() });
-          await refuseRepeat(services.limiter, request, name, session);
+          if (route.singleUse) await refuseRepeat(services.limiter, request, session);
         }
         const caller = route.open ? { address: request.ip } : sessions.get(request);
         return handler(services, { body, query, id: params.id, caller });

@@ -1,4 +1,4 @@
-import type { Route, RouteName } from "@smartlock/domain";
+import type { Route } from "@smartlock/domain";
 import {
   requestClaim,
   SERVER_TIME_HEADER,
@@ -69,10 +69,9 @@ const SINGLE_USE_ROUTES: RouteName[] = [
 export async function refuseRepeat(
   limiter: RateLimiter,
   request: FastifyRequest,
-  name: RouteName,
+
   session: Session
 ): Promise<void> {
-  if (!SINGLE_USE_ROUTES.includes(name)) return;
   // Decoded, because base64 has several spellings of the same bytes.
   const signature = Buffer.from(String(request.headers[SIGNATURE_HEADER]).split(".")[1]!, "base64");
   await limiter.spend("singleUseRequests", session.account_id);
