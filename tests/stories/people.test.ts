@@ -150,6 +150,18 @@ describe("one PIN", () => {
     expect(hall.door.keypad(pin)).toBe(true);
   });
 
+  it("that is cleared while tags are switched off leaves no way in, and the card says so", async () => {
+    const { owner, hall } = await school();
+    const ada = await giveAda(owner, [hall]);
+    await addTag(owner, ada, hall, "04A1");
+    await editPass(owner, ada, { methods: ["pin"] });
+    await editPerson(owner, ada, { pin: null });
+    expect([hall.door.tag("04A1"), grantAt(owner, ada, hall).status.label]).toEqual([
+      false,
+      "No way in",
+    ]);
+  });
+
   it("that someone else has at a new door is refused, and nobody gets the door", async () => {
     const { owner, hall, lab } = await school();
     const ada = await giveAda(owner, [hall]);

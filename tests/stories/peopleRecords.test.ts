@@ -1,6 +1,8 @@
 /** A person's record through restores, key changes, lockdowns and a full account. */
 import { PERSON_BYTES } from "@smartlock/domain";
+import Sqlite from "better-sqlite3";
 import { expect, it, onTestFinished } from "vitest";
+import { freshDatabase } from "../../packages/server/test/support/backend";
 import { pairedHubScene } from "../hub/scriptedLock";
 import { restorableScene } from "../support/restorableScene";
 import {
@@ -117,6 +119,21 @@ it("refuses more doors for a record at its largest, and still revokes the person
     false,
     "revoked",
   ]);
+});
+
+it("carries a lost tag and a pause to the door while the account is full", async () => {
+  const database = await freshDatabase("sqlite");
+  const { world, owner, hall } = await school({ server: { database } });
+  const ada = await giveAda(owner, [hall]);
+  const tag = await addTag(owner, ada, hall, "04A1");
+  const tablet = await remotePhone(world);
+  new Sqlite(database.sqlite).exec("update storage_used set bytes = 1e15").close();
+  await editPerson(tablet, ada, { remove_credentials: [tag] });
+  expect(hall.door.tag("04A1")).toBe(false);
+  await everywhere(tablet, "pause", ada);
+  expect([hall.door.keypad(PIN), tablet.state.unsent]).toEqual([false, 0]);
+  await givePass(tablet, { name: "Ben" }, [hall]);
+  expect(tablet.state.unsent).toBe(1);
 });
 
 it.each([1, 2, 3])(

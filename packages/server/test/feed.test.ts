@@ -26,6 +26,25 @@ describe.each(ENGINES)("the change feed on %s", (engine) => {
     expect(await writeAll()).toBe(await writeAll());
   });
 
+  it("puts only so many large people in one reply", async () => {
+    const { owner } = await setUp();
+    const sealed = `${"0".repeat(16)}.${"A".repeat(1_500_000)}`;
+    const saves = [1, 2, 3].map(() => ({ id: crypto.randomUUID(), sealed, replaces: null }));
+    await owner.call("savePeople", { body: { saves } });
+    const first = await owner.call("changes", { query: { since: 0 } });
+    const second = await owner.call("changes", { query: { since: first.cursor } });
+    expect([first, second].map(({ people, more }) => [people.length, more])).toEqual([
+      [2, true],
+      [1, false],
+    ]);
+    const { results } = await owner.call("savePeople", { body: { saves } });
+    expect(results.map(({ newer, error }) => error ?? newer.id)).toEqual([
+      saves[0].id,
+      saves[1].id,
+      "send_again",
+    ]);
+  });
+
   it("pages a large import, with each grant's lock on its page", async () => {
     const { owner, door } = await setUp();
     await owner.news();

@@ -23,6 +23,7 @@ import { BatchSizes } from "./batchSizes";
 
 const TIMEOUT_MS = 30_000;
 const TEMPORARY_CODES = [
+  "send_again",
   "account_full",
   "key_changed",
   "server_error",

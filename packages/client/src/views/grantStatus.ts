@@ -33,6 +33,8 @@ export interface GrantSituation {
   lapsed: boolean;
   /** The lock is under a key that this device lacks, so what it holds now cannot be read. */
   foreignKey: boolean;
+  /** Whose PIN it is, if the lock refused it as someone else's. */
+  pinOpensAs?: string;
   failed: boolean;
   progress: LockView["progress"];
   /** The server has the latest change, so others can carry it. */
@@ -139,7 +141,9 @@ export function grantStatus(situation: GrantSituation): GrantStatus {
         "refused",
         "danger",
         "PIN already in use",
-        "The lock has this PIN for someone else. Choose another."
+        situation.pinOpensAs
+          ? `This PIN opens the door as ${situation.pinOpensAs}. Choose another.`
+          : "The lock has this PIN for someone else. Choose another."
       );
   }
   return grant.state === "expired"
@@ -169,7 +173,10 @@ function confirmedStatus({ grant, lock, held, lapsed, now }: GrantSituation): Gr
   }
   const doubt = unconfirmedTimes(grant, lock, now);
   if (doubt) return status("unconfirmed", "warning", doubt.label, doubt.detail);
-  const hasWorkingTag = held?.credentials?.some((id) => !held.missing?.includes(id));
+  const hasWorkingTag = grant.credentials.some(
+    ({ id, kind, removed }) =>
+      !removed && grant.methods.includes(kind) && !held?.missing?.includes(id)
+  );
   if (!grant.code_enc && !grant.invite_email && !hasWorkingTag) {
     return status(
       "unconfirmed",

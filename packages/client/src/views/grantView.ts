@@ -53,6 +53,7 @@ function drawGrant(context: ViewContext, lock: Lock, record: GrantRecord, now: n
     proven: grant.synced || lapsed || isGrantProven(context.keyring, lock, record),
     foreignKey:
       lock.door_key_id !== lock.key_id && !context.keyring.keyById(lock, lock.door_key_id),
+    pinOpensAs: otherHolderOfPin(context, lock, record),
     failed: hasFailed(op) || deliveryHasFailed(context, lock),
     progress: context.links.progressOf(lock.id),
     uploaded: op === null,
@@ -71,6 +72,19 @@ function drawGrant(context: ViewContext, lock: Lock, record: GrantRecord, now: n
     notices: past || grant.revoked ? [] : noticesOf(context, situation, op),
     sync_error: refusalOf(situation) ?? (status.canRetry ? ("failed" as const) : null),
   });
+}
+
+function otherHolderOfPin(
+  { db, keyring }: ViewContext,
+  lock: Lock,
+  grant: GrantRecord
+): string | undefined {
+  const pin = grant.held?.err === "duplicate" && keyring.openPin(lock, grant);
+  if (!pin) return undefined;
+  return db.tables.grant
+    .ofLock(lock.id)
+    .filter(({ held }) => held?.slot !== undefined && held.err !== "duplicate")
+    .find((other) => keyring.openPin(lock, other) === pin)?.holder_name;
 }
 
 /** The person's record knows it too, since a new door gets the PIN under a key that was never lost. */

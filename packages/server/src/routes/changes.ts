@@ -2,6 +2,7 @@ import { CHANGES_PAGE_LIMIT, type Grant } from "@smartlock/domain";
 import { difference } from "es-toolkit";
 import { feedEntriesAfter, feedHead } from "../queries/feed";
 import { findGrants } from "../queries/grants";
+import { countPeopleThatFit } from "../queries/people";
 import { listDamagedGrants } from "../rules/damagedRecords";
 import { readFeedRecords } from "../rules/feed";
 import { handOut, isUnsent } from "../rules/handOut";
@@ -19,6 +20,22 @@ async function unsentByOthers(db: Db, grants: Grant[], sessionId: string): Promi
     .map(({ intent }) => intent.id);
 }
 
+type FeedEntries = Awaited<ReturnType<typeof feedEntriesAfter>>;
+
+/** People can be far larger than other records, so their size ends a page too. */
+async function withinOneReply(db: Db, ownerId: string, entries: FeedEntries): Promise<FeedEntries> {
+  const people = entries.filter(({ kind }) => kind === "person");
+  const firstLeftOut =
+    people[
+      await countPeopleThatFit(
+        db,
+        ownerId,
+        people.map(({ record_id }) => record_id)
+      )
+    ];
+  return firstLeftOut ? entries.slice(0, entries.indexOf(firstLeftOut)) : entries;
+}
+
 export const changeHandlers: Handlers<"changes"> = {
   changes: ({ store, epoch, clock, background }, { query, caller }) =>
     handOut(store, () =>
@@ -29,8 +46,8 @@ export const changeHandlers: Handlers<"changes"> = {
         const now = clock.now();
         const { limit = CHANGES_PAGE_LIMIT } = query;
         const entries = await feedEntriesAfter(db, caller.account_id, since, limit + 1);
-        const more = entries.length > limit;
-        const page = entries.slice(0, limit);
+        const page = await withinOneReply(db, caller.account_id, entries.slice(0, limit));
+        const more = entries.length > page.length;
         const idsOf = (kind: FeedKind): string[] =>
           page.filter((entry) => entry.kind === kind).map(({ record_id }) => record_id);
         const cursor = page.at(-1)?.seq ?? head;
