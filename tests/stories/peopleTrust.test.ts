@@ -1,5 +1,5 @@
 /** One PIN opens many doors, so whoever could misdirect or read it at one would have them all. */
-import { listPeople, selectLostPhone } from "@smartlock/client";
+import { listPeople, peopleSharedWithOtherLocks, selectLostPhone } from "@smartlock/client";
 import Sqlite from "better-sqlite3";
 import { describe, expect, it } from "vitest";
 import { openPerson } from "../../packages/client/src/keys/personSecrets";
@@ -157,6 +157,14 @@ describe("a transferred lock", () => {
     for (const lock of [lab, gym]) await handOver(owner, buyer, lock);
     return { ...setting, buyer, ada, tag };
   }
+
+  it("is known beforehand to show PINs that open the seller's other doors", async () => {
+    const { owner, hall, lab } = await school();
+    await giveAda(owner, [hall, lab]);
+    await givePass(owner, { name: "Ben" }, [lab]);
+    expect(peopleSharedWithOtherLocks(owner.state, [lab.id])).toMatchObject([{ name: "Ada" }]);
+    expect(peopleSharedWithOtherLocks(owner.state, [hall.id, lab.id])).toEqual([]);
+  });
 
   it("keeps its people, whom each owner then edits at their own doors", async () => {
     const { owner, buyer, ada, tag, locks } = await sold();

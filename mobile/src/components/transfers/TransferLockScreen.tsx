@@ -119,7 +119,7 @@ function TransferForm({ lockIds }: { lockIds: string[] }): ReactElement {
           message={`${nameLocks(sent, locks)}. You can cancel an offer on the Locks screen.`}
         />
       )}
-      {owned.length > 0 && <TransferTerms />}
+      {owned.length > 0 && <TransferTerms lockIds={owned} />}
     </Screen>
   );
 }

@@ -1,8 +1,12 @@
+import { peopleSharedWithOtherLocks } from "@smartlock/client";
 import { DAY_MS, TRANSFER_LIFETIME_MS } from "@smartlock/domain";
 import type { ReactElement } from "react";
 import { Card, ListRow, Section } from "@/components/ui";
+import { useClientState } from "@/hooks/useClient";
+import { countOf } from "@/utils/countOf";
 
-export function TransferTerms(): ReactElement {
+export function TransferTerms({ lockIds }: { lockIds: string[] }): ReactElement {
+  const shared = useClientState((state) => peopleSharedWithOtherLocks(state, lockIds).length);
   return (
     <Section title="What happens">
       <Card>
@@ -16,6 +20,13 @@ export function TransferTerms(): ReactElement {
           label="People keep their access"
           detail="PINs, tags, fingerprints and the log go with a lock."
         />
+        {shared > 0 && (
+          <ListRow
+            icon="warning-outline"
+            label={`${countOf(shared, "person also opens", "people also open")} doors that you keep`}
+            detail="The new owner can read their PINs and tags. Replace those after the transfer."
+          />
+        )}
         <ListRow
           icon="exit-outline"
           label="You lose yours"

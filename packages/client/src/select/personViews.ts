@@ -183,3 +183,17 @@ function draftsOf(pass: PassView): PassDraft[] {
   };
   return [together, ...apart];
 }
+
+/** Those with a PIN or tag both at one of these locks and at another, which a new owner would learn. */
+export function peopleSharedWithOtherLocks(state: PeopleState, lockIds: string[]): PersonView[] {
+  const chosen = new Set(lockIds);
+  return listPeople(state).filter(({ grants }) =>
+    (["pin", "nfc"] as const).some((method) => {
+      const using = grants.filter(({ methods }) => methods.includes(method));
+      return (
+        using.some(({ lock_id }) => chosen.has(lock_id)) &&
+        using.some((grant) => isCurrent(grant) && !chosen.has(grant.lock_id))
+      );
+    })
+  );
+}
