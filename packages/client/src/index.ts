@@ -34,5 +34,7 @@ export * from "./select/logExport";
 export * from "./select/loggedLocks";
 export { lockdownProblem } from "./views/lockdownWords";
 export { describeBolt, mayBeHeldOpen } from "./views/lockCondition";
+export { narrowed } from "./views/onDemandMap";
+export { UnreadableStorage } from "./storage/format";
 export { doorName } from "./views/doorName";
 export { firstUseBy } from "./views/instantStatus";

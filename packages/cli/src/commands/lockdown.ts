@@ -3,7 +3,7 @@ import { compareNames, lockdownState, Refusal, UNGROUPED } from "@smartlock/doma
 import type { Command } from "commander";
 import { compact, uniq } from "es-toolkit";
 import { setTimeout as sleep } from "node:timers/promises";
-import { findGroup, findLock } from "../device/find";
+import { findGroup, findLock, locksOfGroup } from "../device/find";
 import { requirePerson } from "../device/findPeople";
 import { signedIn, type Run } from "../device/run";
 import { lockFormat } from "../output/lockFormat";
@@ -19,11 +19,10 @@ interface LockdownOptions {
 }
 
 function chosenLockIds(run: Run, { lock = [], group = [] }: LockdownOptions): string[] {
-  const all = [...run.state().locks.values()];
-  if (lock.length + group.length === 0) return all.map(({ id }) => id);
+  if (lock.length + group.length === 0) return [...run.state().locks.keys()];
   const grouped = group.flatMap((text) => {
     const { id, name } = findGroup(run, text);
-    const members = all.filter(({ group_id }) => group_id === id);
+    const members = locksOfGroup(run, id);
     if (members.length === 0) throw new Refusal("not_found", `${name} has no locks.`);
     return members;
   });

@@ -2,7 +2,7 @@ import { usualTimes, withEntrances, type PassDraft, type PersonView } from "@sma
 import { Refusal, type ScheduleDraft } from "@smartlock/domain";
 import type { Command } from "commander";
 import { isEmptyObject, uniq } from "es-toolkit";
-import { findGroup, findLock } from "../device/find";
+import { findGroup, findLock, locksOfGroup } from "../device/find";
 import { knownPersonId, requirePass, requirePerson, syncPeople } from "../device/findPeople";
 import { signedIn, type Run } from "../device/run";
 import { passFormat } from "../output/personFormat";
@@ -36,9 +36,9 @@ async function deliver(run: Run, passId: string): Promise<void> {
 
 function chosenDoors(run: Run, options: GiveOptions): Pick<PassDraft, "lock_ids" | "group_ids"> {
   const group_ids = uniq((options.group ?? []).map((text) => findGroup(run, text).id));
-  const members = [...run.state().locks.values()].filter(
-    ({ group_id, removing }) => !removing && group_id !== null && group_ids.includes(group_id)
-  );
+  const members = group_ids
+    .flatMap((id) => locksOfGroup(run, id))
+    .filter(({ removing }) => !removing);
   const named = uniq([...lockIdsOf(run, options.lock), ...members.map(({ id }) => id)]);
   if (named.length === 0) {
     throw new Refusal(

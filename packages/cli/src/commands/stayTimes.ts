@@ -2,7 +2,7 @@ import type { LockView } from "@smartlock/client";
 import { Refusal } from "@smartlock/domain";
 import type { Command } from "commander";
 import { uniq } from "es-toolkit";
-import { findGroup, findLock } from "../device/find";
+import { findGroup, findLock, locksOfGroup } from "../device/find";
 import { signedIn, type Run } from "../device/run";
 import { lockFormat } from "../output/lockFormat";
 
@@ -19,7 +19,7 @@ async function setTimes(run: Run, names: string[], options: Options): Promise<vo
   if (names.length === 0 && group === undefined)
     throw new Refusal("invalid", "Name a lock, or a group with --group.");
   const groupId = group === undefined ? undefined : findGroup(run, group).id;
-  const inGroup = [...run.state().locks.values()].filter((lock) => lock.group_id === groupId);
+  const inGroup = groupId ? locksOfGroup(run, groupId) : [];
   const ids = uniq([...names.map((name) => findLock(run, name)), ...inGroup].map(({ id }) => id));
   await run.client.locks.changeSettings(ids, { check_in: checkIn, check_out: checkOut });
   await run.sync(ids);

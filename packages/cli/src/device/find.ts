@@ -1,5 +1,6 @@
 import {
   lockFinder,
+  narrowed,
   type AccessView,
   type ClientState,
   type GrantView,
@@ -31,7 +32,8 @@ export function findKnownLock({ state }: Run, text: string): KnownLock {
     id: lock_id,
     group: null,
   });
-  const current = [...locks.values(), ...grantedLocks(state()).map(asKnownLock)];
+  const own = narrowed(locks, "called", foldName(text));
+  const current = [...own.values(), ...grantedLocks(state()).map(asKnownLock)];
   try {
     return lockFinder(current)(text);
   } catch (error) {
@@ -64,6 +66,7 @@ export function findGrant({ client }: Run, id: string): GrantView {
   );
 }
 
-export function allGrants({ state }: Run): GrantView[] {
-  return [...state().grants.values()].flat();
+export function locksOfGroup({ state }: Run, groupId: string): LockView[] {
+  const locks = narrowed(state().locks, "group", groupId);
+  return [...locks.values()].filter(({ group_id }) => group_id === groupId);
 }

@@ -41,6 +41,10 @@ export function nodePorts(server: string): Omit<ClientPorts, "storage" | "secret
   };
 }
 
+export function unreadable(folder: string, problem: string | null): Refusal {
+  return new Refusal("unreadable", `${folder} cannot be read. ${problem}`);
+}
+
 /** The phone's client on this computer, started, with whatever session its folder holds. */
 export async function openDevice(
   { server, folder, radio: url }: DeviceSettings,
@@ -60,5 +64,5 @@ export async function openDevice(
   const { phase, storageProblem } = client.store.getState();
   if (phase !== "unreadable") return { client, close };
   await close();
-  throw new Refusal("unreadable", `${folder} cannot be read. ${storageProblem}`);
+  throw unreadable(folder, storageProblem);
 }

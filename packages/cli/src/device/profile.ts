@@ -48,8 +48,10 @@ function storageOn(database: Database.Database): Storage {
       else put.run(key, value);
     }
   });
+  const readNow = (prefix: string): [string, string][] => select.all(prefix, `${prefix}\uffff`);
   return {
-    read: async (prefix) => select.all(prefix, `${prefix}\uffff`),
+    readNow,
+    read: async (prefix) => readNow(prefix),
     write: async (entries) => write(entries),
   };
 }

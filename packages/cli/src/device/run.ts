@@ -1,6 +1,7 @@
 import {
   OFFLINE_BANNER,
   STORAGE_FULL_BANNER,
+  UnreadableStorage,
   type Client,
   type ClientState,
 } from "@smartlock/client";
@@ -8,7 +9,7 @@ import { Refusal } from "@smartlock/domain";
 import type { Command } from "commander";
 import { createPrinter, type Printer } from "../output/printer";
 import { note } from "../output/terminal";
-import { openDevice } from "./openDevice";
+import { openDevice, unreadable } from "./openDevice";
 import { readDeviceSettings } from "./settings";
 
 /** What a command works with. */
@@ -36,7 +37,8 @@ function noteRefusedUpload({ grants }: ClientState): void {
 }
 
 export async function onDevice(command: Command, work: (run: Run) => Promise<void>): Promise<void> {
-  const { client, close } = await openDevice(readDeviceSettings(process.env));
+  const settings = readDeviceSettings(process.env);
+  const { client, close } = await openDevice(settings);
   const state = client.store.getState;
   async function sync(lockIds?: string[]): Promise<void> {
     const email = state().account?.email;
@@ -49,6 +51,8 @@ export async function onDevice(command: Command, work: (run: Run) => Promise<voi
   try {
     const print = createPrinter(command.optsWithGlobals().json === true);
     await work({ client, print, state, sync });
+  } catch (error) {
+    throw error instanceof UnreadableStorage ? unreadable(settings.folder, error.message) : error;
   } finally {
     const { phase, connection, unsent } = state();
     if (phase === "ready" && connection === "offline") {

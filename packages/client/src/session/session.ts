@@ -154,7 +154,7 @@ export class Session {
         byLockId.includes(table) ? record.id : (record.lock_id ?? [])
       )
     );
-    this.views.publishChanges(new Set(changes.map(({ table }) => table)), lockIds);
+    this.views.publishChanges(changes, lockIds);
     if (changes.some(({ entry }) => entry?.op?.attempts === 0)) this.server.uploadSoon();
     // Only the server's time can tell whether it is the lock or this device that is wrong.
     const locks = changes.flatMap(

@@ -1,9 +1,9 @@
 import { compareNames, isTransferOpen, MINUTE_MS, type Lock } from "@smartlock/domain";
-import { pick, uniqBy } from "es-toolkit";
+import { groupBy, pick, uniqBy } from "es-toolkit";
 import type { StoreApi } from "zustand/vanilla";
 import { mapInSlices } from "../platform/slices";
 import { foldGroups, type FoldedGroups } from "../rules/groups";
-import type { TableName } from "../storage/tables";
+import type { Change } from "../storage/database";
 import { accessView } from "./accessView";
 import { BatteryNotices } from "./batteryNotices";
 import type { ViewContext } from "./context";
@@ -11,6 +11,7 @@ import { firstAfter, GrantLists } from "./grantLists";
 import { helperViews, roundViews } from "./helperViews";
 import { conditionChangesAt } from "./lockCondition";
 import { isGone, lockView } from "./lockView";
+import { OnDemandViews } from "./onDemandViews";
 import { CopyOnWrite, reuse, reuseList } from "./reuse";
 import type { AccessView, ClientState, GrantView, LockView } from "./state";
 import { transferNews } from "./transferNews";
@@ -22,6 +23,7 @@ export class Publisher {
   private readonly changesAt = new Map<string, number>();
   private readonly battery: BatteryNotices;
   private readonly grantLists: GrantLists;
+  private readonly onDemand: OnDemandViews | null;
   private groups: FoldedGroups = foldGroups([]);
   private nearbyChanged = false;
   private scheduled = false;
@@ -35,6 +37,10 @@ export class Publisher {
   ) {
     this.battery = new BatteryNotices(context);
     this.grantLists = new GrantLists(context);
+    this.onDemand =
+      context.db.readsOnDemand && !context.background
+        ? new OnDemandViews(context, this.grantLists, () => this.groups)
+        : null;
   }
 
   private get state(): ClientState {
@@ -59,20 +65,21 @@ export class Publisher {
     if (this.scheduled) this.publish();
   }
 
-  publishChanges(tables: Set<TableName>, lockIds: Set<string>): void {
+  publishChanges(changes: Change[], lockIds: Set<string>): void {
     const { grant } = this.context.db.tables;
+    const { group, invitee = [], person } = groupBy(changes, ({ table }) => table);
     for (const id of lockIds) this.touch(id);
-    if (tables.has("group")) this.regroup();
-    if (tables.has("invitee")) {
-      for (const { invite_email, lock_id } of grant.all()) if (invite_email) this.touch(lock_id);
-    }
-    this.publish(tables.has("person") ? { people: this.people() } : {});
+    if (group) this.regroup();
+    for (const { record } of invitee)
+      for (const { lock_id } of grant.where("invitee", record.id)) this.touch(lock_id);
+    this.publish(person ? { people: this.people(person) } : {});
   }
 
   /** Works out every grant's status once the grants are loaded, without holding up the screen. */
   async publishGrants(): Promise<void> {
     const { context } = this;
-    await mapInSlices(context.ports.clock, context.db.tables.lock.all(), ({ id }) => {
+    const locks = this.onDemand ? [] : context.db.tables.lock.all();
+    await mapInSlices(context.ports.clock, locks, ({ id }) => {
       const lock = context.db.tables.lock.get(id);
       if (lock) this.grantLists.of(lock, context.now());
     });
@@ -83,14 +90,21 @@ export class Publisher {
   publishAll(patch?: Partial<ClientState>): void {
     const { lock, group, access } = this.context.db.tables;
     this.groups = foldGroups(group.all());
-    for (const id of [...this.state.locks.keys(), ...lock.all().map(({ id }) => id)])
-      this.dirty.add(id);
+    if (this.onDemand) this.onDemand.forgetAll();
+    else
+      for (const id of [...this.state.locks.keys(), ...lock.all().map(({ id }) => id)])
+        this.dirty.add(id);
     for (const { lock_id } of access.all()) this.dirty.add(lock_id);
     this.publish(patch);
   }
 
-  private people(): ClientState["people"] {
-    return new Map(this.context.db.tables.person.all().map((person) => [person.id, person]));
+  private people(changes?: Change[]): ClientState["people"] {
+    if (this.onDemand) return this.onDemand.people();
+    const { person } = this.context.db.tables;
+    if (!changes) return new Map(person.all().map((record) => [record.id, record]));
+    const people = new CopyOnWrite(this.state.people);
+    for (const { record } of changes) people.set(record.id, person.get(record.id));
+    return people.map;
   }
 
   private touch(lockId: string): void {
@@ -102,6 +116,7 @@ export class Publisher {
     const { lock, group } = this.context.db.tables;
     const before = this.groups.byId;
     this.groups = foldGroups(group.all());
+    if (this.onDemand) return this.onDemand.forgetAll();
     for (const { id, group_id } of lock.all()) {
       const [was, is] = [before.get(group_id ?? ""), this.groups.byId.get(group_id ?? "")];
       if (was?.id !== is?.id || was?.name !== is?.name) this.dirty.add(id);
@@ -121,7 +136,7 @@ export class Publisher {
       .sort((a, b) => b.created_at - a.created_at);
     const next: ClientState = {
       ...before,
-      ...this.redrawLocks(before, now),
+      ...(this.onDemand?.locks(this.dirty) ?? this.redrawLocks(before, now)),
       access: this.redrawAccess(before.access, now),
       account: reuse(before.account, context.profile().account),
       connection: context.links.connection(),

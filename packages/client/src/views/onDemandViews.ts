@@ -1,0 +1,110 @@
+import { foldName, type Lock } from "@smartlock/domain";
+import { uniq } from "es-toolkit";
+import type { FoldedGroups } from "../rules/groups";
+import type { StoredPerson } from "../storage/tables";
+import type { ViewContext } from "./context";
+import type { GrantLists } from "./grantLists";
+import { isGone, lockView } from "./lockView";
+import { OnDemandMap, type Narrowing } from "./onDemandMap";
+import type { ClientState, GrantView, LockView } from "./state";
+
+function byId<View>(locks: Lock[], draw: (lock: Lock) => View): [string, View][] {
+  return locks.filter((lock) => !isGone(lock)).map((lock) => [lock.id, draw(lock)]);
+}
+
+/** For the command line, which shows a lock or two and ends: a view is drawn when it is read. */
+export class OnDemandViews {
+  private readonly drawn = new Map<string, LockView>();
+
+  constructor(
+    private readonly context: ViewContext,
+    private readonly grantLists: GrantLists,
+    private readonly groups: () => FoldedGroups
+  ) {}
+
+  forgetAll(): void {
+    this.drawn.clear();
+  }
+
+  locks(changedIds: Iterable<string>): Pick<ClientState, "locks" | "grants"> {
+    for (const id of changedIds) this.drawn.delete(id);
+    const table = this.context.db.tables.lock;
+    return {
+      locks: new OnDemandMap({
+        one: (id) => byId(this.owned([id]), this.viewOf)[0]?.[1],
+        all: () => byId(table.all(), this.viewInPassing),
+        some: (by, term) => byId(this.locksWith(by, term), this.viewOf),
+      }),
+      grants: new OnDemandMap({
+        one: (id) => byId(this.owned([id]), this.grantsOf)[0]?.[1],
+        all: () => byId(table.all(), this.grantsOf),
+        some: (by, term) => this.grantsOfPeople(this.personIdsWith(by, term)),
+      }),
+    };
+  }
+
+  people(): ClientState["people"] {
+    const { person } = this.context.db.tables;
+    return new OnDemandMap({
+      one: (id) => person.get(id),
+      all: () => person.all().map((record) => [record.id, record]),
+      some: (by, term) => this.peopleWith(by, term).map((record) => [record.id, record]),
+    });
+  }
+
+  private owned(lockIds: string[]): Lock[] {
+    return lockIds.flatMap((id) => this.context.db.tables.lock.get(id) ?? []);
+  }
+
+  private locksWith(by: Narrowing, term?: string): Lock[] {
+    const table = this.context.db.tables.lock;
+    if (term === undefined || by === "pass" || by === "person") return table.all();
+    const merged = by === "group" ? this.groups().byId.get(term)?.merged_ids : undefined;
+    return (merged ?? [term]).flatMap((each) => table.where(by, each));
+  }
+
+  private peopleWith(by: Narrowing, term?: string): StoredPerson[] {
+    const table = this.context.db.tables.person;
+    return (term === undefined ? table.terms(by) : [term]).flatMap((each) => table.where(by, each));
+  }
+
+  /** The term itself may be a person's id, which their first pass shares. */
+  private personIdsWith(by: Narrowing, term?: string): Set<string> {
+    const withoutRecord = by === "called" ? this.context.db.grantsWithoutPerson() : [];
+    return new Set([
+      term ?? "",
+      ...this.peopleWith(by, term).map(({ id }) => id),
+      ...withoutRecord.flatMap((it) => (foldName(it.holder_name) === term ? it.person_id : [])),
+    ]);
+  }
+
+  private grantsOfPeople(personIds: Set<string>): [string, GrantView[]][] {
+    const grants = [...personIds].flatMap((id) => this.context.db.tables.grant.ofPerson(id));
+    return byId(this.owned(uniq(grants.map(({ lock_id }) => lock_id))), (lock) =>
+      this.grantsOf(lock).filter(({ person_id }) => personIds.has(person_id))
+    );
+  }
+
+  private readonly grantsOf = (lock: Lock): readonly GrantView[] =>
+    this.grantLists.of(lock, this.context.now()).views;
+
+  private readonly viewOf = (lock: Lock): LockView => {
+    const { context } = this;
+    const view =
+      this.drawn.get(lock.id) ??
+      lockView(context, lock, {
+        group: this.groups().byId.get(lock.group_id ?? ""),
+        grants: this.grantsOf(lock),
+        now: context.now(),
+      });
+    this.drawn.set(lock.id, view);
+    return view;
+  };
+
+  /** A list of all locks holds the grants of one at a time. */
+  private readonly viewInPassing = (lock: Lock): LockView => {
+    const view = this.context.db.briefly(() => this.viewOf(lock));
+    this.grantLists.forget(lock.id);
+    return view;
+  };
+}
