@@ -66,6 +66,8 @@ test("My access finds a door among many, and forgets an error once access change
   await sam.role("heading", "Block 1").waitFor();
   await sam.role("heading", "Nearby").waitFor();
   await sam.screenshot("my-access");
+  await sam.press(/^Unit 2.*Block 1/);
+  await expect.poll(() => sam.role("button", /^Unlock/).count()).toBe(2);
   await sam.role("searchbox", "Search doors").fill("block 2 unit 2");
   await expect.poll(() => sam.role("button", /^Unlock/).count()).toBe(1);
 

@@ -16,7 +16,11 @@ it("shows a door once after access is given again, with the stay that opens now 
   await revoke(owner, await invite(lock));
   expect(myDoors(guest.state.access)).toMatchObject([{ access: { revoked: true } }]);
   const later = await invite(lock, { from: "2027-04-01T15:00", to: "2027-04-03T11:00" });
-  const now = await invite(lock, { to: "2027-03-03T11:00" });
+  const schedule = { from: null, to: "2027-03-03T11:00", weekly: [] };
+  const passes = [{ lock_ids: [lock.id], schedule, methods: ["ble"] }];
+  const person = { id: owner.grant(later).person_id };
+  const [given] = await owner.act(({ people }) => people.give([{ person, passes }]));
+  const [now] = given.grant_ids;
   expect(myDoors(guest.state.access)).toMatchObject([
     { access: { id: now }, further: [{ id: later }] },
   ]);

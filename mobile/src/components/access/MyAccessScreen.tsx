@@ -15,26 +15,25 @@ import { EmptyState, Screen, SearchField, Section } from "@/components/ui";
 import { BluetoothNotice } from "@/components/unlock/BluetoothNotice";
 import { useClientState } from "@/hooks/useClient";
 import { AccessCard } from "./AccessCard";
+import { DoorRow } from "./DoorRow";
 
-/** Fewer fit on a screen or two. */
-const SEARCH_FROM_DOORS = 4;
+/** From here on the list has a search field, and only the nearest door starts as a whole card. */
+const MANY_DOORS = 4;
 
 type Line = { key: string } & (
   | { type: "round"; round: RoundView }
   | { type: "heading"; title: string }
-  | { type: "door"; door: MyDoor }
+  | { type: "card" | "row"; door: MyDoor }
 );
 
-function doorLines(sections: MyDoorSection[]): Line[] {
+function doorLines(sections: MyDoorSection[], isWhole: (lockId: string) => boolean): Line[] {
   return sections.flatMap(({ key, title, doors }): Line[] => [
     ...(sections.length > 1 ? [{ type: "heading", key, title } as const] : []),
-    ...doors.map((door): Line => ({ type: "door", key: door.access.lock_id, door })),
+    ...doors.map((door): Line => {
+      const key = door.access.lock_id;
+      return { type: isWhole(key) ? "card" : "row", key, door };
+    }),
   ]);
-}
-
-function drawLine(line: Line): ReactElement {
-  if (line.type === "round") return <RoundCard round={line.round} />;
-  return line.type === "door" ? <AccessCard door={line.door} /> : <Section title={line.title} />;
 }
 
 export function MyAccessScreen(): ReactElement {
@@ -43,13 +42,29 @@ export function MyAccessScreen(): ReactElement {
   const email = useClientState((state) => state.account?.email);
   const [nearbyDoors] = useState(createNearbyDoors);
   const nearbyIds = useClientState(nearbyDoors);
+  const [openedIds, setOpenedIds] = useState<string[]>([]);
   const [query, setQuery] = useState("");
 
-  const searchable = query !== "" || myDoors(access).length >= SEARCH_FROM_DOORS;
+  const searchable = query !== "" || myDoors(access).length >= MANY_DOORS;
+  const doors = myDoors(access, query);
+  const isWhole = (id: string): boolean =>
+    doors.length < MANY_DOORS || id === nearbyIds[0] || openedIds.includes(id);
   const lines = [
     ...(query ? [] : rounds).map((round): Line => ({ type: "round", key: round.id, round })),
-    ...doorLines(myDoorSections(myDoors(access, query), nearbyIds)),
+    ...doorLines(myDoorSections(doors, nearbyIds), isWhole),
   ];
+
+  function drawLine(line: Line): ReactElement {
+    if (line.type === "round") return <RoundCard round={line.round} />;
+    if (line.type === "heading") return <Section title={line.title} />;
+    if (line.type === "card") return <AccessCard door={line.door} />;
+    return (
+      <DoorRow
+        access={line.door.access}
+        onPress={() => setOpenedIds((ids) => [...ids, line.key])}
+      />
+    );
+  }
 
   return (
     <Screen
@@ -66,6 +81,7 @@ export function MyAccessScreen(): ReactElement {
           keyExtractor={({ key }) => key}
           getItemType={({ type }) => type}
           drawRow={drawLine}
+          gapAfter={({ type }) => (type === "row" ? "sm" : "md")}
           ListHeaderComponent={
             access.some(({ past }) => !past) ? (
               <BluetoothNotice purpose="to open a door that you are standing at" spaced />

@@ -14,8 +14,11 @@ export function needAttention(count: number): string {
 }
 
 /** What gets these locks to sync. No phone reaches a Matter lock. */
-export function howToSync(locks: Pick<LockView, "hub">[]): string {
-  const visit = `Take this phone to ${locks.length > 1 ? "each" : "the"} lock, or bring its gateway online.`;
+export function howToSync(locks: Pick<LockView, "hub" | "gateway_id">[]): string {
+  const otherwise = locks.every(({ gateway_id }) => gateway_id)
+    ? "check its gateway"
+    : "send a helper";
+  const visit = `Visit ${locks.length > 1 ? "each door" : "the door"} with this device, or ${otherwise}.`;
   if (!locks.some(({ hub }) => hub)) return visit;
   const viaHub = "A Matter lock syncs once its hub is online and can reach it.";
   return locks.every(({ hub }) => hub) ? viaHub : `${visit} ${viaHub}`;

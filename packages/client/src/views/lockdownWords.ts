@@ -6,8 +6,8 @@ import {
   lockdownState,
   type Lock,
 } from "@smartlock/domain";
-import { describeHubWait } from "./hubWords";
 import type { LockProblem } from "./state";
+import { describeWait } from "./waitWords";
 
 /** The one wording of a door's lockdown; null if it has none. */
 export function lockdownProblem(lock: Lock): LockProblem | null {
@@ -30,18 +30,17 @@ export function lockdownProblem(lock: Lock): LockProblem | null {
     ? {
         kind: "lockdown_starting",
         tone: "danger",
-        text: `Lockdown not confirmed, so it may open as usual. ${describeWait(lock)}`,
+        text: `Lockdown not confirmed, so it may open as usual. ${describeObstacle(lock)}`,
       }
     : {
         kind: "lockdown_ending",
         tone: "warning",
-        text: `May still be locked down. ${describeWait(lock)}`,
+        text: `May still be locked down. ${describeObstacle(lock)}`,
       };
 }
 
-function describeWait(lock: Lock): string {
+function describeObstacle(lock: Lock): string {
   if (isReset(lock)) return "The lock was reset.";
   if (!lockCan(lock, "lockdown")) return "At its last sync, its firmware had no lockdown.";
-  if (lock.hub) return describeHubWait(lock);
-  return lock.online ? "Waiting for the gateway to deliver it." : "Take a phone to the lock.";
+  return describeWait(lock);
 }

@@ -7,6 +7,6 @@ export function describeWait(lock: Lock, uploaded = true): string {
   if (!uploaded) {
     return `Take this device to ${lock.name}${lock.gateway_id ? ", or go online" : ""}.`;
   }
-  if (lock.online) return "Its gateway is delivering this.";
+  if (lock.online) return "Waiting for the gateway to deliver it.";
   return `Someone must visit ${lock.name} with the app${lock.gateway_id ? ", or check its gateway" : ""}.`;
 }
