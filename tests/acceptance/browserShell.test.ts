@@ -46,11 +46,16 @@ test("a session ended elsewhere leads from any screen to Sign-in", async () => {
   expect(await app.page.getByText("Storage A").count()).toBe(0);
 });
 
-test("a low battery is noticed in the page once, and not again after a reload", async () => {
+test("a low battery is noticed below the notch once, and not again after a reload", async () => {
   const { app, demo, lock } = await signedInWithLock({ size: "small", dark: true });
+  const devTools = await app.context.newCDPSession(app.page);
+  await devTools.send("Emulation.setSafeAreaInsetsOverride", { insets: { top: 47 } });
+  await app.page.reload();
+  await app.see("Storage A");
   await demo.sim.setLock(lock.hardware_id, { battery_pct: 15 });
   const notice = app.role("region", "Notification");
   expect(await notice.innerText()).toContain("Storage A");
+  expect((await notice.boundingBox()).y).toBeGreaterThanOrEqual(47);
   expect(await app.accessProblems()).toEqual([]);
   await app.screenshot("notice");
 

@@ -43,6 +43,7 @@ describe("a helper", () => {
     const { world, owner, lock, door, elsewhere, ada, sam } = await withHelper();
     const cy = await owner.give(lock, "Cy Tenant", { pin: "730164" });
     expect([helpersOf(owner), stopsOf(sam)]).toEqual([["helping"], ["Storage A: urgent"]]);
+    expect(owner.grant(ada).status.detail).toContain("Someone must visit Storage A with the app.");
     owner.kill();
     const stored = JSON.stringify([...sam.stored]);
     for (const secret of ["Tenant", "482915", "730164", "Flat 1", "South", ada, cy])

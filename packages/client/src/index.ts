@@ -36,5 +36,6 @@ export { lockdownProblem } from "./views/lockdownWords";
 export { describeBolt, mayBeHeldOpen } from "./views/lockCondition";
 export { narrowed } from "./views/onDemandMap";
 export { UnreadableStorage } from "./storage/format";
+export { describeWait } from "./views/waitWords";
 export { doorName } from "./views/doorName";
 export { firstUseBy } from "./views/instantStatus";

@@ -1,13 +1,18 @@
-import type { LockView } from "@smartlock/client";
+import { describeWait, type LockProblem, type LockView } from "@smartlock/client";
 import type { ReactElement } from "react";
 import { Banner, Column, ProgressBar, Text } from "@/components/ui";
+import { useClientState } from "@/hooks/useClient";
 import { useRemedies } from "./useRemedies";
 import { problemReading } from "./wording";
+
+const ENDED_BY_A_SYNC: LockProblem["kind"][] = ["still_opens", "key_change"];
 
 export function LockProblems({ lock }: { lock: LockView }): ReactElement {
   const remedies = useRemedies(lock);
   // A waiting change says so on its own row. A banner would flash, and move that row, at each save.
   const problems = lock.problems.filter(({ kind }) => kind !== "waiting");
+  const isOnline = useClientState(({ connection }) => connection === "online");
+  const advised = !lock.in_range && problems.find(({ kind }) => ENDED_BY_A_SYNC.includes(kind));
   return (
     <>
       {problems.map((problem) => {
@@ -17,7 +22,11 @@ export function LockProblems({ lock }: { lock: LockView }): ReactElement {
             key={problem.kind}
             icon={icon}
             tone={tone}
-            message={problem.text}
+            message={
+              problem === advised
+                ? `${problem.text}. ${describeWait(lock, isOnline)}`
+                : problem.text
+            }
             action={remedies[problem.kind]}
           />
         );

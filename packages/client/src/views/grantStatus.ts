@@ -16,9 +16,10 @@ import {
 } from "@smartlock/domain";
 import { STORAGE_FULL } from "../rules/receipts";
 import { instantStatus, usedStatus } from "./instantStatus";
-import { describeHubWait, describePinRefusal, PIN_NOT_CLEARED, unconfirmedTimes } from "./hubWords";
+import { describePinRefusal, PIN_NOT_CLEARED, unconfirmedTimes } from "./hubWords";
 import type { GrantStatus, GrantStatusKind, LockView, Tone } from "./state";
 import { stillOpensWords } from "./stillOpensWords";
+import { describeWait } from "./waitWords";
 
 export const SYNC_FAILED = "Sync failed – retry";
 
@@ -234,7 +235,7 @@ function undeliveredStatus(
       kind("waiting"),
       tone,
       label ?? "Pending sync",
-      `${effect}. ${describeWait(situation)}`
+      `${effect}. ${describeWait(situation.lock, situation.uploaded)}`
     ),
     since,
   };
@@ -244,13 +245,4 @@ function effectUntilSync({ grant, held }: GrantSituation): string {
   if (held?.slot !== undefined) return "The earlier settings apply until the lock syncs";
   // Once the grant has left this device, it may have arrived with its receipt still on the way.
   return `Does not open the door yet${grant.reach === "device" ? "" : ", as far as is known"}`;
-}
-
-function describeWait({ lock, uploaded }: GrantSituation): string {
-  if (lock.hub) return describeHubWait(lock, uploaded);
-  if (!lock.gateway_id) return "Waiting for a phone to come near the lock.";
-  if (!uploaded) return "Waiting for this device to be online or near the lock.";
-  return lock.online
-    ? "Waiting for the gateway to deliver it."
-    : "Waiting for the lock to come back online, or for a phone near it.";
 }
