@@ -146,7 +146,7 @@ export class Session {
     };
   }
 
-  private onStored(changes: Change[]): void {
+  private async onStored(changes: Change[]): Promise<void> {
     if (this.closed) return;
     const byLockId = ["lock", "note", "carried"];
     const lockIds = new Set(
@@ -154,7 +154,8 @@ export class Session {
         byLockId.includes(table) ? record.id : (record.lock_id ?? [])
       )
     );
-    this.views.publishChanges(changes, lockIds);
+    await this.views.publishChanges(changes, lockIds);
+    if (this.closed) return;
     if (changes.some(({ entry }) => entry?.op?.attempts === 0)) this.server.uploadSoon();
     // Only the server's time can tell whether it is the lock or this device that is wrong.
     const locks = changes.flatMap(

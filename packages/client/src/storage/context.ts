@@ -30,7 +30,7 @@ export function createStorageContext(
   account: Account
 ): StorageContext {
   const newId = (): string => randomId(ports.random);
-  const db = new Database(ports.storage, account.id, newId);
+  const db = new Database(ports, account.id, newId);
   const profile = (): Profile => db.tables.profile.get("profile") ?? blankProfile(account);
   const now = (): number => ports.clock.now() + profile().clock_offset;
   const noteOf = (lockId: string): LockNote => db.tables.note.get(lockId) ?? blankNote(lockId);

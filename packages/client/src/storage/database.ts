@@ -1,7 +1,8 @@
 import { Refusal } from "@smartlock/domain";
 import { dequal } from "dequal/lite";
 import pLimit from "p-limit";
-import type { Storage } from "../platform/ports";
+import type { ClientPorts } from "../platform/ports";
+import { mapInSlices } from "../platform/slices";
 import { decodeEntry, encodeEntry, entryKey } from "./format";
 import { indexersOf, type IndexOf } from "./indexes";
 import { OnDemandReader, type Write } from "./onDemandReader";
@@ -10,6 +11,8 @@ import { TABLE_NAMES } from "./tables";
 import type { Entry, PendingOp, TableName, Tables } from "./tables";
 
 export type { Change };
+
+type Listener = (changes: Change[]) => void | Promise<void>;
 
 /** Reads see the transaction's own writes. */
 export interface Transaction {
@@ -35,15 +38,16 @@ export class Database {
   /** How many PendingOps have been made since the start. */
   saves = 0;
   private readonly inTurn = pLimit(1);
-  private readonly listeners: ((changes: Change[]) => void)[] = [];
+  private readonly listeners: Listener[] = [];
   private readonly reader: OnDemandReader | undefined;
   private closed = false;
 
   constructor(
-    private readonly storage: Storage,
+    private readonly ports: Pick<ClientPorts, "storage" | "clock">,
     private readonly accountId: string,
     private readonly newId: () => string
   ) {
+    const { storage } = ports;
     this.reader = storage.readNow && new OnDemandReader(storage.readNow, accountId);
   }
 
@@ -51,8 +55,8 @@ export class Database {
     return !!this.reader;
   }
 
-  /** The listener hears of each transaction once it is stored. */
-  onChange(listener: (changes: Change[]) => void): void {
+  /** The listener hears of each transaction once it is stored, and the next one waits for it. */
+  onChange(listener: Listener): void {
     this.listeners.push(listener);
   }
 
@@ -77,18 +81,21 @@ export class Database {
       if (this.closed) throw new Refusal("signed_out", "Sign in to continue.");
       const writes = new Map<string, Change>();
       const result = await work(this.begin(writes));
-      const changes = [...writes].filter(
-        ([, { table, record, entry }]) => !dequal(entry, this.table(table).entry(record.id) ?? null)
-      );
-      if (changes.length === 0) return result;
-      const stored = changes.map(([, change]) => change);
-      const entries = changes.map(([key, { entry }]): Write => [key, entry && encodeEntry(entry)]);
+      const stored: Change[] = [];
+      const entries: Write[] = [];
+      await mapInSlices(this.ports.clock, writes, ([key, change]) => {
+        const { table, record, entry } = change;
+        if (dequal(entry, this.table(table).entry(record.id) ?? null)) return;
+        stored.push(change);
+        entries.push([key, entry && encodeEntry(entry)]);
+      });
+      if (stored.length === 0) return result;
       const indexing = this.reader?.indexing(stored, (table, id) => this.table(table).entry(id));
-      await this.storage.write(entries.concat(indexing ?? [])).catch(() => {
+      await this.ports.storage.write(entries.concat(indexing ?? [])).catch(() => {
         throw new Refusal("storage", "This device could not save. Free some space and try again.");
       });
       for (const { table, record, entry } of stored) this.table(table).set(record.id, entry);
-      for (const listener of this.listeners) listener(stored);
+      for (const listener of this.listeners) await listener(stored);
       return result;
     });
   }
@@ -121,12 +128,12 @@ export class Database {
   /** After `close`. The profile goes first, so that a half-erased cache is fetched again in full. */
   async erase(keep: TableName[]): Promise<void> {
     const names = TABLE_NAMES.filter((name) => !keep.includes(name));
-    if (this.reader) return this.storage.write(this.reader.erasing(names));
+    if (this.reader) return this.ports.storage.write(this.reader.erasing(names));
     for (const name of names) {
       const keys = this.table(name)
         .all()
         .map(({ id }) => this.key(name, id));
-      if (keys.length > 0) await this.storage.write(keys.map((key) => [key, null]));
+      if (keys.length > 0) await this.ports.storage.write(keys.map((key) => [key, null]));
     }
   }
 
@@ -142,12 +149,12 @@ export class Database {
   private async indexedReader(): Promise<OnDemandReader | undefined> {
     const { reader } = this;
     if (reader && !reader.isIndexed)
-      await this.storage.write(reader.reindexing()).catch(() => null);
+      await this.ports.storage.write(reader.reindexing()).catch(() => null);
     return reader?.isIndexed ? reader : undefined;
   }
 
   private async loadTable(name: TableName): Promise<void> {
-    for (const [, text] of await this.storage.read(this.key(name, ""))) {
+    for (const [, text] of await this.ports.storage.read(this.key(name, ""))) {
       const entry = decodeEntry(name, text);
       this.table(name).set(entry.record.id, entry);
     }

@@ -9,13 +9,13 @@ const UNKNOWN_EPOCH = "moved";
 
 /** For an account that a restore lost, and that was then made again under another id. */
 export async function moveRecords(
-  { storage, random }: Pick<ClientPorts, "storage" | "random">,
+  ports: Pick<ClientPorts, "storage" | "clock" | "random">,
   fromId: string,
   account: Account
 ): Promise<void> {
-  const newId = (): string => randomId(random);
-  const from = new Database(storage, fromId, newId);
-  const to = new Database(storage, account.id, newId);
+  const newId = (): string => randomId(ports.random);
+  const from = new Database(ports, fromId, newId);
+  const to = new Database(ports, account.id, newId);
   await Promise.all([from.load(TABLE_NAMES), to.load(TABLE_NAMES)]);
   await to.transact((tx) => {
     tx.put("profile", { ...blankProfile(account), epoch: UNKNOWN_EPOCH });

@@ -1,4 +1,5 @@
 import { compareNames, isTransferOpen, MINUTE_MS, type Lock } from "@smartlock/domain";
+import { sleep } from "@smartlock/protocol";
 import { groupBy, pick, uniqBy } from "es-toolkit";
 import type { StoreApi } from "zustand/vanilla";
 import { mapInSlices } from "../platform/slices";
@@ -15,6 +16,9 @@ import { OnDemandViews } from "./onDemandViews";
 import { CopyOnWrite, reuse, reuseList } from "./reuse";
 import type { AccessView, ClientState, GrantView, LockView } from "./state";
 import { transferNews } from "./transferNews";
+
+/** More than can be redrawn at once without holding up the screen. */
+const MANY_CHANGES = 1000;
 
 /** Turns records into what the screens show. It redraws only the locks that something touched. */
 export class Publisher {
@@ -65,10 +69,17 @@ export class Publisher {
     if (this.scheduled) this.publish();
   }
 
-  publishChanges(changes: Change[], lockIds: Set<string>): void {
+  async publishChanges(changes: Change[], lockIds: Set<string>): Promise<void> {
     const { grant } = this.context.db.tables;
     const { group, invitee = [], person } = groupBy(changes, ({ table }) => table);
-    for (const id of lockIds) this.touch(id);
+    for (const id of lockIds) this.grantLists.forget(id);
+    if (changes.length > MANY_CHANGES && !this.onDemand) {
+      // Storing so many and publishing them each fill a slice of their own.
+      await sleep(this.context.ports.clock, 0);
+      await this.drawGrantsInSlices(lockIds);
+      await sleep(this.context.ports.clock, 0);
+    }
+    for (const id of lockIds) this.dirty.add(id);
     if (group) this.regroup();
     for (const { record } of invitee)
       for (const { lock_id } of grant.where("invitee", record.id)) this.touch(lock_id);
@@ -77,12 +88,8 @@ export class Publisher {
 
   /** Works out every grant's status once the grants are loaded, without holding up the screen. */
   async publishGrants(): Promise<void> {
-    const { context } = this;
-    const locks = this.onDemand ? [] : context.db.tables.lock.all();
-    await mapInSlices(context.ports.clock, locks, ({ id }) => {
-      const lock = context.db.tables.lock.get(id);
-      if (lock) this.grantLists.of(lock, context.now());
-    });
+    if (!this.onDemand)
+      await this.drawGrantsInSlices(this.context.db.tables.lock.all().map(({ id }) => id));
     this.publishAll({ grantsLoaded: true, people: this.people() });
   }
 
@@ -96,6 +103,14 @@ export class Publisher {
         this.dirty.add(id);
     for (const { lock_id } of access.all()) this.dirty.add(lock_id);
     this.publish(patch);
+  }
+
+  private async drawGrantsInSlices(lockIds: Iterable<string>): Promise<void> {
+    const { context } = this;
+    await mapInSlices(context.ports.clock, lockIds, (id) => {
+      const lock = context.db.tables.lock.get(id);
+      if (lock) this.grantLists.of(lock, context.now(), this.state.grants.get(id));
+    });
   }
 
   private people(changes?: Change[]): ClientState["people"] {
