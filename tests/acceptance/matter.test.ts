@@ -12,6 +12,7 @@ test(
     await sim.getByRole("button", { name: "Add a Matter lock" }).click();
     const door = sim.getByRole("article", { name: "Matter lock 1" });
     const pairingCode = await door.getByText(/^\d{4}-\d{3}-\d{4}$/).innerText({ timeout: 90_000 });
+    expect(await sim.getByText("No locks yet").isVisible()).toBe(false);
     const setupCode = await sim.locator("#setup-code").innerText();
 
     await app.page.bringToFront();
@@ -34,7 +35,7 @@ test(
     await app.press("Find lock");
     await app.fill("Name", "Flat 1");
     await app.press("Pair lock");
-    await app.see("It is not certified for Matter");
+    await app.see("It may not be certified for Matter");
 
     await app.press("Add person");
     await app.fill("Name", "Ana");
@@ -46,6 +47,7 @@ test(
     await app.role("radio", "Always").click();
     await app.press("Save");
     await app.see("Active");
+    await app.see("Opens through the hub");
     await app.screenshot("matter-lock");
 
     await demo.restart();

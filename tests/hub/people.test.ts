@@ -106,7 +106,7 @@ test("what a Matter lock will not do is said before saving", async () => {
     expect.stringMatching(/^Flat 1 holds 1 PIN at once.* from .*4 Mar/),
   ]);
   expect(limits({ methods: ["pin", "nfc"] })).toEqual([
-    "Only a PIN opens Flat 1: NFC tags do not work there.",
+    "Only a PIN opens Flat 1: NFC tags are not possible there.",
   ]);
   expect(limits({ schedule: { ...access.schedule, once: true } })).toEqual([
     "One-time access is not possible at Flat 1.",

@@ -122,6 +122,18 @@ test("a clear that the lock refuses shows as failed, and holds up no other", asy
   expect([labelOf(owner, stuck), door.keypad("482915")]).toEqual(["Removed", false]);
 });
 
+test("weekly hours are unconfirmed while the lock refuses to clear the PIN", async () => {
+  const { world, owner, door, lock } = await pairedHubScene();
+  const weekly = [{ day: 1, start: "08:00", end: "09:02" }];
+  const id = await owner.give(lock, "Cleaner", { pin: "482915", schedule: { weekly } });
+  door.fault = (command) => (command === "clear" ? "refused" : undefined);
+  await world.settle(125_000);
+  expect([labelOf(owner, id), door.keypad("482915")]).toEqual(["Hours unconfirmed", true]);
+  door.fault = () => undefined;
+  await world.settle(61_000);
+  expect([labelOf(owner, id), door.keypad("482915")]).toEqual(["Active", false]);
+});
+
 test("a PIN that lands after it was given up on and revoked is taken off again", async () => {
   const { world, owner, door, lock } = await pairedHubScene();
   door.fault = (command) => (command === "add" ? "late" : undefined);

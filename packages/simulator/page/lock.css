@@ -121,6 +121,14 @@
   background: var(--danger);
 }
 
+#matter .door {
+  margin-bottom: 12px;
+}
+
+#setup-code {
+  display: inline-block;
+}
+
 #matter {
   margin-bottom: 16px;
 }

@@ -59,9 +59,10 @@ function render() {
   // A lock that beeps is being looked for, so it shows even from beyond the limit.
   const beeping = locks.slice(limit).filter((lock) => lock.beeping);
   showLocks([...beeping, ...locks.slice(0, limit)], idOf);
-  const total = latest.locks.length;
-  write(byId("lock-count"), locks.length < total ? `${locks.length} of ${total}` : `${total}`);
+  const [shown, total] = [locks, latest.locks].map(({ length }) => length + latest.matterLocks);
+  write(byId("lock-count"), shown < total ? `${shown} of ${total}` : `${total}`);
   showEmpty("locks", latest.locks, locks, "Add one, then pair it in the app.");
+  if (shown > 0) byId("no-locks").hidden = true;
   byId("more").hidden = locks.length <= limit;
   write(byId("more"), `Show more (${locks.length - limit} left)`);
 
@@ -82,7 +83,13 @@ async function refresh() {
   const answers = await Promise.all(reads).catch(() => null);
   if (turn !== refreshes) return;
   byId("offline").hidden = answers !== null;
-  if (answers) latest = { locks: answers[0], gateways: answers[1], mail: answers[2] };
+  if (answers)
+    latest = {
+      locks: answers[0],
+      gateways: answers[1],
+      mail: answers[2],
+      matterLocks: answers[3].locks.length,
+    };
   if (answers) showMatter(answers[3]);
   render();
   if (!document.hidden) timer = setTimeout(refresh, REFRESH_MS);

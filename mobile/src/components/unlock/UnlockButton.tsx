@@ -2,7 +2,7 @@ import type { UnlockResult, UnlockRoute } from "@smartlock/client";
 import { useEffect, useState, type ReactElement } from "react";
 import { Button, Column, Icon, Row, Text, type IconName } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
-import { useClient } from "@/hooks/useClient";
+import { useClient, useClientState } from "@/hooks/useClient";
 import type { Tone } from "@/themes";
 
 const ANSWER_SHOWN_MS = 5000;
@@ -10,6 +10,7 @@ const ERROR_SHOWN_MS = 30_000;
 const WAYS = {
   ble: { icon: "bluetooth", words: "over Bluetooth" },
   remote: { icon: "wifi", words: "through the gateway" },
+  hub: { icon: "wifi", words: "through the hub" },
 } as const;
 
 const MOVE_ICONS = { Unlock: "lock-open", Lock: "lock-closed" } as const;
@@ -33,6 +34,7 @@ export function UnlockButton(props: Props): ReactElement {
 
 function DoorButton({ lockId, route, open, lockName, standing }: Props): ReactElement {
   const { locks } = useClient();
+  const isMatter = useClientState((state) => !!state.locks.get(lockId)?.hub);
   const [answer, setAnswer] = useState<UnlockResult | null>(null);
   const [pressed, setPressed] = useState<{ move: Move; standing?: string } | null>(null);
   const action = useAction(
@@ -62,14 +64,14 @@ function DoorButton({ lockId, route, open, lockName, standing }: Props): ReactEl
   function note(): [IconName, Tone, string] {
     if (action.busy) return ["time-outline", "neutral", "Waiting for the lock…"];
     if (answer) {
-      const done = `${answer.open ? "Unlocked" : "Locked"} ${WAYS[answer.via].words}`;
+      const done = `${answer.open ? "Unlocked" : "Locked"} ${WAYS[isMatter ? "hub" : answer.via].words}`;
       return ["checkmark-circle", "success", done];
     }
     if (route.via === null) return ["information-circle-outline", "neutral", route.reason];
     return [
       WAYS[route.via].icon,
       "neutral",
-      `${open ? "Locks" : "Opens"} ${WAYS[route.via].words}`,
+      `${open ? "Locks" : "Opens"} ${WAYS[isMatter ? "hub" : route.via].words}`,
     ];
   }
   const [icon, tone, text] = note();

@@ -89,7 +89,7 @@ export function describeLockLimits(state: State, access: IntendedAccess, now: nu
     without.length > 0 &&
       `No access can be given to ${namesOf(without)}, where PINs cannot be set over Matter.`,
     withKeypad.length > 0 && !hasPin && `${onlyPins}. Switch it on under Methods.`,
-    withKeypad.length > 0 && hasPin && others && `${onlyPins}: ${others} do not work there.`,
+    withKeypad.length > 0 && hasPin && others && `${onlyPins}: ${others} are not possible there.`,
     withKeypad.length > 0 &&
       access.schedule.once &&
       `One-time access is not possible at ${namesOf(withKeypad)}.`,

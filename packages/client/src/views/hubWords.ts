@@ -39,9 +39,10 @@ export function unconfirmedTimes(
     const detail = "The hub has not confirmed that it put this PIN on the lock.";
     return { label: "May not have started", detail };
   }
-  if (online || grant.schedule_type !== "weekly") return null;
-  const detail =
-    "While the hub is off or cannot reach the lock, this PIN stays on or off whatever the hour.";
+  if (grant.schedule_type !== "weekly" || (online && !hub.clear_refused)) return null;
+  const detail = online
+    ? "The lock has refused to clear a PIN, so this one may open outside its hours."
+    : "While the hub is off or cannot reach the lock, this PIN stays on or off whatever the hour.";
   return { label: "Hours unconfirmed", detail };
 }
 

@@ -17,6 +17,8 @@ export const hubStatusSchema = z.object({
   pin_digits: z.object({ min: counterSchema, max: counterSchema }).nullable(),
   /** The lock has no schedules. Its PINs were last made to match them at this time. */
   schedules_applied_at: instantSchema,
+  /** The lock refuses to give up a PIN that should be off it. */
+  clear_refused: z.boolean().optional(),
   /** The first moment ahead when more PINs may be needed than it has room for. */
   crowded_at: instantSchema.nullable(),
 });
@@ -81,6 +83,6 @@ export const pairingCodeSchema = z
 export const MATTER_TRANSFER_REFUSAL =
   "A Matter lock cannot be transferred, because your hub holds its key. Remove it, and the new owner can add it to their own hub.";
 export const NOT_CERTIFIED =
-  "It is not certified for Matter: the hub could not confirm who made it.";
+  "It may not be certified for Matter: the hub could not confirm who made it.";
 export const TAKES_NO_PINS =
   "This lock takes no PINs over Matter. You can lock it, unlock it and read its log here; give out PINs in its maker's app.";
