@@ -85,7 +85,7 @@ test("a dead lock is replaced, and its zone corrected", async () => {
   fitted.finger("whorl");
   await app.see("Finger read");
   await app.screenshot("replaced-enrol");
-  await app.press(/^Save/);
+  await app.press("Save");
   await expect.poll(() => fitted.finger("whorl"), { timeout: 30_000 }).toBe(true);
   await app.gone("Enrol again at this lock");
   await app.press("Done");

@@ -5,6 +5,10 @@ export const DAY = 86_400_000;
 export const grantsOn = (phone, lock) =>
   phone.isDead ? [] : (phone.state.grants.get(lock.id) ?? []);
 
+/** Until it hears of a replacement, what an owner's device says is about the old lock. */
+export const knowsFittedLock = (lock) => (phone) =>
+  !phone.isDead && phone.lock(lock)?.hardware_id === lock.door.hardwareId;
+
 export const onPhone = (act) => (history, lock) =>
   act(history, lock, history.dice.pick(history.phones));
 

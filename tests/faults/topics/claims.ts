@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { ONCE_GRACE_MS } from "@smartlock/domain";
-import { grantsOn } from "../actors";
+import { grantsOn, knowsFittedLock } from "../actors";
 import { assertRowIsAsShown } from "../grantValues";
 
 /** What the app shows as confirmed is what the lock's flash holds. */
@@ -25,9 +25,7 @@ export function claims(history) {
 
     check(lock) {
       const { rows, rowAtRev, events } = lock.flash;
-      for (const phone of history.phones) {
-        // Until it hears of a replacement, a phone speaks of the old lock.
-        if (phone.isDead || phone.lock(lock)?.hardware_id !== lock.door.hardwareId) continue;
+      for (const phone of history.phones.filter(knowsFittedLock(lock))) {
         for (const grant of grantsOn(phone, lock)) {
           if (grant.status.kind === "removed") {
             assert.ok(lock.flash.hasDeleted(grant.id), "A removed grant is on the lock");

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { isDeepStrictEqual } from "node:util";
 import { issuedValues, ZERO_STAMP } from "@smartlock/domain";
 import { ALWAYS } from "../../support/phone";
-import { grantsOn } from "../actors";
+import { grantsOn, knowsFittedLock } from "../actors";
 import { FIELDS, inForce, isNoNewer, stampsOf } from "../grantValues";
 import { PINS } from "./access";
 
@@ -131,7 +131,7 @@ export function stillOpens(history) {
     steps: { endUnconfirmed: [5, endUnconfirmed] },
 
     check(lock) {
-      for (const phone of history.phones) {
+      for (const phone of history.phones.filter(knowsFittedLock(lock))) {
         const grants = grantsOn(phone, lock);
         for (const grant of grants) checkGrant(lock, phone, grant);
         if (grants.length === 0) continue;
