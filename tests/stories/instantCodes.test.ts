@@ -120,6 +120,24 @@ describe("an instant code", () => {
     expect([door.keypad(used.code), door.keypad(unused.code)]).toEqual([true, true]);
   });
 
+  it.each([{ check_in: "18:00" }, { time_zone: "America/New_York" }])(
+    "keeps its times while the lock has not heard of %j",
+    async (changes) => {
+      const { world, owner, lock, door } = await farAway();
+      const { id, code } = await giveCode(owner, lock, STAY);
+      await owner.act(({ locks }) => locks.changeSettings([lock.id], changes));
+      expect(owner.grant(id).status.tone).not.toBe("good");
+      expect(door.keypad(code)).toBe(false);
+      await world.jumpTo("2027-03-01T14:00Z");
+      expect(door.keypad(code)).toBe(true);
+      await walkUp(world, owner);
+      await world.clock.jump(owner.grant(id).valid_to - 30_000 - world.clock.now());
+      expect(door.keypad(code)).toBe(true);
+      await world.clock.jump(60_000);
+      expect(door.keypad(code)).toBe(false);
+    }
+  );
+
   it("is also the PIN at the person's doors in reach, and each door out of reach has its own", async () => {
     const { world, owner, lock: entrance } = await scene();
     const flats = [await owner.pair("Flat 1"), await owner.pair("Flat 2")];
