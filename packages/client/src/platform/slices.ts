@@ -12,10 +12,18 @@ export async function mapInSlices<Item, Result>(
   let sliceStart = clock.uptime();
   for (const item of items) {
     if (clock.uptime() - sliceStart > SLICE_MS) {
-      await sleep(clock, 0);
+      await endSlice(clock);
       sliceStart = clock.uptime();
     }
     results.push(work(item));
   }
   return results;
+}
+
+/** More records than can be gone through at once without holding up the screen. */
+export const MANY_RECORDS = 1000;
+
+/** Lets the screen draw and answer. */
+export function endSlice(clock: Clock): Promise<void> {
+  return sleep(clock, 0);
 }

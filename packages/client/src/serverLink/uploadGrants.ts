@@ -9,6 +9,7 @@ import {
 import { sealCommands, toBase64 } from "@smartlock/protocol";
 import { chunk, partition, pick } from "es-toolkit";
 import { isGrantProven } from "../keys/proofs";
+import { endSlice, MANY_RECORDS } from "../platform/slices";
 import { grantFrame } from "../rules/wantedFrames";
 import type { Pending } from "../storage/table";
 import { ServerRefusal } from "./api";
@@ -88,6 +89,8 @@ export async function uploadGrants(
   retries: Retries
 ): Promise<ServerRefusal[]> {
   const { grant: grants, lock: locks } = context.db.tables;
+  const isLarge = grants.pendingCount > MANY_RECORDS;
+  if (isLarge) await endSlice(context.ports.clock);
   const due = grants.pending().filter((entry) => retries.isDue(entry));
   const refusals: ServerRefusal[] = [];
   const now = context.now();
@@ -96,6 +99,7 @@ export async function uploadGrants(
   for (const planned of [ordered.flat(), madeOffline].flatMap((all) =>
     chunk(all, context.api.batchSize(GRANT_BATCH_LIMIT))
   )) {
+    if (isLarge) await endSlice(context.ports.clock);
     const ids = planned.map(({ record }) => record.id);
     if (ids.some((id) => isOnlyHere(grants.get(id)))) await markAsUploaded(context, ids);
     // Earlier batches took time, in which these may have changed or gone.

@@ -1,8 +1,7 @@
 import { compareNames, isTransferOpen, MINUTE_MS, type Lock } from "@smartlock/domain";
-import { sleep } from "@smartlock/protocol";
 import { groupBy, pick, uniqBy } from "es-toolkit";
 import type { StoreApi } from "zustand/vanilla";
-import { mapInSlices } from "../platform/slices";
+import { endSlice, MANY_RECORDS, mapInSlices } from "../platform/slices";
 import { foldGroups, type FoldedGroups } from "../rules/groups";
 import type { Change } from "../storage/database";
 import { accessView } from "./accessView";
@@ -16,9 +15,6 @@ import { OnDemandViews } from "./onDemandViews";
 import { CopyOnWrite, reuse, reuseList } from "./reuse";
 import type { AccessView, ClientState, GrantView, LockView } from "./state";
 import { transferNews } from "./transferNews";
-
-/** More than can be redrawn at once without holding up the screen. */
-const MANY_CHANGES = 1000;
 
 /** Turns records into what the screens show. It redraws only the locks that something touched. */
 export class Publisher {
@@ -73,11 +69,11 @@ export class Publisher {
     const { grant } = this.context.db.tables;
     const { group, invitee = [], person } = groupBy(changes, ({ table }) => table);
     for (const id of lockIds) this.grantLists.forget(id);
-    if (changes.length > MANY_CHANGES && !this.onDemand) {
+    if (changes.length > MANY_RECORDS && !this.onDemand) {
       // Storing so many and publishing them each fill a slice of their own.
-      await sleep(this.context.ports.clock, 0);
+      await endSlice(this.context.ports.clock);
       await this.drawGrantsInSlices(lockIds);
-      await sleep(this.context.ports.clock, 0);
+      await endSlice(this.context.ports.clock);
     }
     for (const id of lockIds) this.dirty.add(id);
     if (group) this.regroup();
