@@ -2,12 +2,13 @@ import {
   awaitsLock,
   countStatuses,
   doorName,
+  hasNoWayIn,
   type ClientState,
   type GrantStatusKind,
   type GrantView,
 } from "@smartlock/client";
 import { compareNames, listWithAnd } from "@smartlock/domain";
-import { uniq } from "es-toolkit";
+import { partition, uniq } from "es-toolkit";
 import { howToSync } from "@/components/locks/wording";
 import type { Tone } from "@/themes";
 import { countOf } from "@/utils/countOf";
@@ -46,11 +47,15 @@ const STATUS_WORDS: Record<GrantStatusKind, [string, Tone]> = {
 
 /** One badge for each state that the grants are in. A count is added when they differ. */
 export function statusBadges(grants: GrantView[]): { label: string; tone: Tone }[] {
-  const counts = countStatuses(grants);
-  return counts.map(([kind, count]) => {
-    const [word, tone] = STATUS_WORDS[kind];
-    return { label: counts.length > 1 ? `${word} · ${count}` : word, tone };
-  });
+  const [shut, rest] = partition(grants, hasNoWayIn);
+  const counts = countStatuses(rest).map(
+    ([kind, count]) => [...STATUS_WORDS[kind], count] as const
+  );
+  if (shut.length > 0) counts.push(["No way in", "warning", shut.length]);
+  return counts.map(([word, tone, count]) => ({
+    label: counts.length > 1 ? `${word} · ${count}` : word,
+    tone,
+  }));
 }
 
 const NAMED_DOORS = 5;
@@ -64,7 +69,11 @@ export interface WaitingNote {
 /** Names the doors that have not confirmed a change, those that still open first. */
 export function waitingNotes(grants: GrantView[], locks: ClientState["locks"]): WaitingNote[] {
   const doors = (...kinds: GrantStatusKind[]): string[] =>
-    uniq(grants.filter(({ status }) => kinds.includes(status.kind)).map(({ lock_id }) => lock_id));
+    uniq(
+      grants
+        .filter((grant) => awaitsLock(grant) && kinds.includes(grant.status.kind))
+        .map(({ lock_id }) => lock_id)
+    );
   const note = (ids: string[], tone: Tone, title: string, advice: string): WaitingNote[] =>
     ids.length === 0
       ? []

@@ -1,3 +1,4 @@
+import { suggestedPin, type PersonView } from "@smartlock/client";
 import { parseWeekly, Refusal, type ScheduleDraft } from "@smartlock/domain";
 import { InvalidArgumentError, type Command } from "commander";
 import type { Run } from "../device/run";
@@ -70,15 +71,15 @@ export function given(option: string | false | undefined): string | null | undef
 export const isInstant = ({ pin }: GrantOptions): boolean =>
   !!pin && pin.trim().toLowerCase() === "instant";
 
-/** "auto" is the PIN that the person has, if one is passed, or else a new one. */
+/** "auto" is the PIN that `holder` has, if it can be used here, or else a new one. */
 export function chosenPin(
   { client }: Run,
   lockIds: string[],
-  { pin }: GrantOptions,
-  theirPin?: string | null
+  { pin, once }: GrantOptions,
+  holder?: PersonView
 ): string | null | undefined {
   const isAuto = pin && pin.trim().toLowerCase() === "auto";
-  return isAuto ? (theirPin ?? client.grants.generatePin(lockIds)) : given(pin);
+  return isAuto ? suggestedPin(client, once ? undefined : holder, lockIds) : given(pin);
 }
 
 /** Only the parts that the options name. */

@@ -36,14 +36,14 @@ async function add(
   }
   const contact = options.contact || null;
   const person_id = knownPersonId(run, options.name, contact);
-  const theirPin = person_id && run.client.people.pinOf(person_id);
+  const holder = findPerson(run.state(), person_id ?? "");
   const schedule = { from: null, to: null, weekly: [], ...chosenSchedule(options) };
   const seeds = isInstant(options) ? await reserveCodes(run, [lock.id], schedule) : undefined;
   const draft = {
     person_id,
     holder_name: options.name,
     contact,
-    pin: seeds ? null : (chosenPin(run, [lock.id], options, theirPin) ?? null),
+    pin: seeds ? null : (chosenPin(run, [lock.id], options, holder) ?? null),
     invite_email: given(options.ble) ?? null,
     schedule,
     seeds,

@@ -74,19 +74,23 @@ async function give(run: Run, text: string | undefined, options: GiveOptions): P
   const theirPin = known && run.client.people.pinOf(known.id);
   const schedule = timesFor(run, known, options);
   const seeds = isInstant(options) ? await reserveCodes(run, doors.lock_ids, schedule) : undefined;
-  const pin = seeds ? undefined : (chosenPin(run, doors.lock_ids, options, theirPin) ?? undefined);
+  const pin = seeds
+    ? undefined
+    : (chosenPin(run, doors.lock_ids, options, known ?? undefined) ?? undefined);
+  // Giving one more door must not change the PIN at the others.
+  const isPinOwn = Boolean(known?.lock_ids.length) || schedule.once;
+  const newPin = pin === theirPin ? undefined : pin;
   const person = {
     ...(known ? { id: known.id } : { name: options.name }),
     ...(options.contact && { contact: options.contact }),
     ...(options.ble && { invite_email: given(options.ble) }),
-    ...(pin && !theirPin && { pin }),
+    pin: isPinOwn ? undefined : newPin,
   };
   const pass = {
     ...doors,
     schedule,
     seeds,
-    // Giving one more door must not change the PIN at the others.
-    ...(pin && theirPin && pin !== theirPin && { own_pin: pin }),
+    own_pin: isPinOwn ? newPin : undefined,
   };
   const [made] = await run.client.people.give([{ person, passes: [pass] }]);
   await deliver(run, made?.pass_ids[0] ?? "");

@@ -1,5 +1,4 @@
 import {
-  awaitsLock,
   doorName,
   type Client,
   type ClientState,
@@ -43,10 +42,11 @@ function describeDoors(source: Source, grants: GrantView[]): string {
 }
 
 function deliveryRecord(grants: GrantView[]): object {
+  const waiting = grants.filter(({ synced }) => !synced);
   return {
-    synced: !grants.some(awaitsLock),
+    synced: waiting.length === 0,
     still_opens: grants.some(({ still_opens }) => still_opens),
-    waiting_lock_ids: uniq(grants.filter(awaitsLock).map(({ lock_id }) => lock_id)),
+    waiting_lock_ids: uniq(waiting.map(({ lock_id }) => lock_id)),
   };
 }
 

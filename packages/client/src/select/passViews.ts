@@ -87,7 +87,7 @@ function singlePassView(
     grants: uniq([...doors, ...all.filter(({ past }) => !past)]),
     exception_lock_ids: doors.filter(isException).map(({ lock_id }) => lock_id),
     own_times: doors
-      .filter((grant) => !isSameSchedule(grant, schedule))
+      .filter((grant) => !hasSameDoorTimes(grant))
       .map((grant) => ({ grant, time_zone: zoneOf(grant) })),
     revoked: typical.revoked || (!!pass && isPassRevoked(person, pass)),
     past: all.every(({ past }) => past),

@@ -63,9 +63,16 @@ export function statusRank(grant: GrantView): number {
   return STATUS_ORDER.indexOf(grant.status.kind);
 }
 
+/** Its last tag or finger was removed, and the lock has confirmed that. */
+export function hasNoWayIn({ synced, status, methods }: GrantView): boolean {
+  return (
+    synced && status.kind === "unconfirmed" && status.tone === "warning" && methods.length === 0
+  );
+}
+
 /** Whether the lock has yet to confirm that it holds what the owner wants. */
 export function awaitsLock(grant: GrantView): boolean {
-  return statusRank(grant) < STATUS_ORDER.indexOf("active");
+  return statusRank(grant) < STATUS_ORDER.indexOf("active") && !hasNoWayIn(grant);
 }
 
 /** How many of the grants are in each state, most urgent first. */

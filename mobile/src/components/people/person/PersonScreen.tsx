@@ -1,4 +1,4 @@
-import { awaitsLock, findPerson, type PersonView } from "@smartlock/client";
+import { awaitsLock, findPerson, hasNoWayIn, type PersonView } from "@smartlock/client";
 import { partition } from "es-toolkit";
 import { router } from "expo-router";
 import { useState, type ReactElement, type ReactNode } from "react";
@@ -18,7 +18,7 @@ import {
   Section,
 } from "@/components/ui";
 import { PeopleActions } from "../actions/PeopleActions";
-import { waitingNotes } from "../peopleWords";
+import { nameLocks, waitingNotes } from "../peopleWords";
 import { usePacedFleet } from "../usePacedFleet";
 import { CredentialsCard } from "./CredentialsCard";
 import { DetailsDialog } from "./DetailsDialog";
@@ -88,6 +88,7 @@ export function PersonScreen({ personId, tries }: Props): ReactElement {
   }
 
   const waiting = person.grants.filter((grant) => !grant.past && awaitsLock(grant));
+  const shutIds = person.grants.filter(hasNoWayIn).map(({ lock_id }) => lock_id);
   const showWaiting = (): void =>
     useOutcome.setState({
       outcome: { title: "Doors still waiting", grantIds: waiting.map(({ id }) => id) },
@@ -113,6 +114,12 @@ export function PersonScreen({ personId, tries }: Props): ReactElement {
       {waitingNotes(waiting, fleet.locks).map((note) => (
         <Banner key={note.title} {...note} action={{ label: "Show doors", onPress: showWaiting }} />
       ))}
+      {shutIds.length > 0 && (
+        <Banner
+          tone="warning"
+          message={`They have nothing to open ${nameLocks(shutIds, fleet.locks)} with. Add a tag or a PIN.`}
+        />
+      )}
       {person.note !== "" && (
         <Card>
           <LabelledValue icon="document-text-outline" label="Note" value={person.note} />
