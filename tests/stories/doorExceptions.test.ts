@@ -1,4 +1,4 @@
-import { sameAccessAs } from "@smartlock/client";
+import { sameAccessAs, usualTimes } from "@smartlock/client";
 import { expect, it } from "vitest";
 import {
   addTag,
@@ -9,6 +9,7 @@ import {
   NEW_PIN,
   personOf,
   pinOpens,
+  revokeAtDoor,
   school,
   tagOpens,
 } from "./peopleSteps";
@@ -24,6 +25,15 @@ it("keeps one door's shorter hours for a colleague who gets the same access", as
   expect(pinOpens(locks, NEW_PIN)).toEqual([true, false, true]);
   await world.jumpTo("2027-03-01T18:00:00Z");
   expect(pinOpens(locks, NEW_PIN)).toEqual([true, true, true]);
+});
+
+it("starts from a door's former hours when that door is given again", async () => {
+  const { owner, hall, lab, locks } = await school();
+  const ada = await giveAda(owner, locks);
+  await editAtDoor(owner, ada, lab, EVENINGS);
+  await revokeAtDoor(owner, ada, lab);
+  const weeklyAt = ({ id }) => usualTimes(owner.client, personOf(owner, ada), [id]).schedule.weekly;
+  expect([hall, lab].map(weeklyAt)).toEqual([[], EVENINGS.schedule.weekly]);
 });
 
 it("extends only the passes named, and keeps one door's shorter hours", async () => {

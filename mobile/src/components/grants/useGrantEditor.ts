@@ -128,9 +128,7 @@ export function useGrantEditor(subject: EditorSubject): GrantEditorState {
     otherDoors:
       otherDoors && isOffered
         ? {
-            label: grant
-              ? `Also change this at ${otherDoors}`
-              : `Also ${otherDoors}, at the same times`,
+            label: grant ? `Also change this at ${otherDoors}` : `Also give ${otherDoors}`,
             checked: withOthers,
             onChange: setOthersChoice,
           }

@@ -65,6 +65,9 @@ export function DoorResults(props: Props): ReactElement {
       renderItem={({ item: alike }) => {
         const grant = alike[0]!;
         const { status } = grant;
+        const isExplained =
+          EXPLAINED.includes(status.kind) &&
+          alike.every((one) => one.status.detail === status.detail);
         const detail = [
           locks.get(grant.lock_id)?.group,
           withHolders &&
@@ -73,9 +76,6 @@ export function DoorResults(props: Props): ReactElement {
               NAMED_HOLDERS
             ),
           untouched.has(grant.id) && "Already had access, left as it is",
-          EXPLAINED.includes(status.kind) &&
-            alike.every((one) => one.status.detail === status.detail) &&
-            status.detail,
         ]
           .filter(Boolean)
           .join(" · ");
@@ -98,6 +98,11 @@ export function DoorResults(props: Props): ReactElement {
                 />
               </Row>
             </Row>
+            {isExplained && (
+              <Text variant="small" tone="secondary">
+                {status.detail}
+              </Text>
+            )}
           </Touchable>
         );
       }}

@@ -59,9 +59,14 @@ function chosenPerson(run: Run, text: string | undefined, options: GiveOptions):
 }
 
 /** With no time named, a known person keeps the limits that they have. */
-function timesFor(run: Run, person: PersonView | null, options: GiveOptions): ScheduleDraft {
+function timesFor(
+  run: Run,
+  person: PersonView | null,
+  lockIds: string[],
+  options: GiveOptions
+): ScheduleDraft {
   const chosen = chosenSchedule(options);
-  const usual = person && isEmptyObject(chosen) && usualTimes(person, [], run.client.now());
+  const usual = person && isEmptyObject(chosen) && usualTimes(run.client, person, lockIds);
   if (!usual) return { from: null, to: null, weekly: [], ...chosen };
   if (!usual.needsDates) return usual.schedule;
   const message = `${person.name}'s last access had an end. Name a new one with --to, or add --no-to.`;
@@ -72,7 +77,7 @@ async function give(run: Run, text: string | undefined, options: GiveOptions): P
   const known = chosenPerson(run, text, options);
   const doors = chosenDoors(run, options);
   const theirPin = known && run.client.people.pinOf(known.id);
-  const schedule = timesFor(run, known, options);
+  const schedule = timesFor(run, known, doors.lock_ids, options);
   const seeds = isInstant(options) ? await reserveCodes(run, doors.lock_ids, schedule) : undefined;
   const pin = seeds
     ? undefined

@@ -18,7 +18,7 @@ export function newAccessValues(
 ): GrantValues {
   const blank = { ...BLANK_VALUES, pin: suggestedPin(client, person, lockIds) };
   if (!person) return blank;
-  const usual = usualTimes(person, lockIds, client.now());
+  const usual = usualTimes(client, person, lockIds);
   const methods = methodsOf(person).filter((method) => method !== "fingerprint");
   return {
     ...blank,
@@ -28,7 +28,7 @@ export function newAccessValues(
     inviteEmail: person.invite_email ?? "",
     // A tag that only one lock has read cannot open another.
     ...withMethods(methods.filter((method) => method !== "nfc" || sharedTags(person).length > 0)),
-    schedule: usual ? renewedValues(usual.pass, usual.pass.time_zone, client.now()) : ALWAYS_VALUES,
+    schedule: usual ? renewedValues(usual.times, usual.time_zone, client.now()) : ALWAYS_VALUES,
   };
 }
 

@@ -16,7 +16,7 @@ export function VacantLocks(): ReactElement | null {
       <ListRow
         icon="lock-closed-outline"
         tone="secondary"
-        label={`Nobody has access to ${countOf(vacant.length, "lock")}`}
+        label={`Nobody is on ${countOf(vacant.length, "lock")}`}
         onPress={() => setOpen(true)}
       />
       {open && (
