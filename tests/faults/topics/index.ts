@@ -5,6 +5,7 @@ import { connections } from "./connections";
 import { convergence } from "./convergence";
 import { crashes } from "./crashes";
 import { doorUse } from "./doorUse";
+import { instantCodes } from "./instantCodes";
 import { lockCondition } from "./lockCondition";
 import { lockdown } from "./lockdown";
 import { ownership } from "./ownership";
@@ -31,6 +32,7 @@ export const TOPICS = [
   access,
   people,
   doorUse,
+  instantCodes,
   lockCondition,
   lockdown,
   ownership,
