@@ -51,20 +51,6 @@ export function requireSignature(
   }
 }
 
-/** A repeat of these could undo a later change. Other writes merge, or name an id or a challenge. */
-const SINGLE_USE_ROUTES: RouteName[] = [
-  "editAccount",
-  "changeCredentials",
-  "leaveLock",
-  "blockLockOwner",
-  "blockTransferSender",
-  "unblockOwner",
-  "addGateway",
-  "linkLocks",
-  "removeGateway",
-  "forgetLock",
-];
-
 /** For a request whose signature has been checked. */
 export async function refuseRepeat(
   limiter: RateLimiter,
