@@ -34,7 +34,7 @@ export * from "./select/logExport";
 export * from "./select/loggedLocks";
 export { lockdownProblem } from "./views/lockdownWords";
 export { describeBolt, mayBeHeldOpen } from "./views/lockCondition";
-export { narrowed } from "./views/onDemandMap";
+export { inPassing, narrowed } from "./views/onDemandMap";
 export { UnreadableStorage } from "./storage/format";
 export { describeWait } from "./views/waitWords";
 export { doorName } from "./views/doorName";

@@ -1,4 +1,4 @@
-import type { LockView } from "@smartlock/client";
+import { inPassing, type AccessView, type LockView } from "@smartlock/client";
 import { compareNames, isUngrouped, UNGROUPED } from "@smartlock/domain";
 import { Argument, type Command } from "commander";
 import { findLock, grantedLocks } from "../device/find";
@@ -11,10 +11,23 @@ import { addReplaceCommand } from "./replaceLock";
 import { advertisedId, requireRadio, scanFor } from "./scan";
 import { addStayTimesCommand } from "./stayTimes";
 
+type Place = { isGranted: boolean; name: string };
+
+const OWN_FIRST_BY_NAME = {
+  key: (item: LockView | AccessView): Place => ({
+    isGranted: "lock" in item,
+    name: ("lock" in item ? item.lock : item).name,
+  }),
+  compare: (a: Place, b: Place): number =>
+    Number(a.isGranted) - Number(b.isGranted) || compareNames(a.name, b.name),
+};
+
 async function list({ state, print }: Run): Promise<void> {
-  const own = [...state().locks.values()].sort((a, b) => compareNames(a.name, b.name));
-  const locks = [...own, ...grantedLocks(state())];
-  await print.list(lockFormat, locks, "No locks yet. Add your first lock.");
+  function* locks(): Generator<LockView | AccessView> {
+    yield* inPassing(state().locks);
+    yield* grantedLocks(state());
+  }
+  await print.sorted(lockFormat, locks(), OWN_FIRST_BY_NAME, "No locks yet. Add your first lock.");
 }
 
 async function pair(

@@ -20,6 +20,8 @@ function openEntries(file: string): Database.Database {
   closeSync(openSync(file, "a", 0o600));
   const database = new Database(file);
   try {
+    // The folder is claimed, and taking a file lock for each small read would double its cost.
+    database.pragma("locking_mode = EXCLUSIVE");
     database.pragma("journal_mode = WAL");
     database.pragma("synchronous = FULL");
     database.pragma("secure_delete = ON");

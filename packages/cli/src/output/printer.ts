@@ -16,6 +16,13 @@ export interface Printer {
   remark(text: string): void;
   one<Item>(format: Format<Item>, item: Item): Promise<void>;
   list<Item>(format: Format<Item>, items: readonly Item[], whenEmpty: string): Promise<void>;
+  /** As `list`, in the order of their keys. It keeps only what it prints of each item. */
+  sorted<Item, Key>(
+    format: Format<Item>,
+    items: Iterable<Item>,
+    order: { key(item: Item): Key; compare(a: Key, b: Key): number },
+    whenEmpty: string
+  ): Promise<void>;
   /** Prints page by page, so that a long list is never held whole. */
   pages<Item>(
     format: Format<Item>,
@@ -59,6 +66,18 @@ export function createPrinter(json: boolean): Printer {
     remark: (text) => void (json || note(text)),
     one: (format, item) => printer.result(format.record(item), fields(format.row(item))),
     list: (format, items, whenEmpty) => printer.pages(format, [items], whenEmpty),
+    sorted(format, items, { key, compare }, whenEmpty) {
+      const lines = Array.from(items, (item) => ({
+        key: key(item),
+        record: json ? format.record(item) : {},
+        row: json ? {} : format.row(item),
+      })).sort((a, b) => compare(a.key, b.key));
+      return printer.list(
+        { record: ({ record }) => record, row: ({ row }) => row },
+        lines,
+        whenEmpty
+      );
+    },
     async pages(format, pages, whenEmpty) {
       const table = tableWriter();
       let started = false;

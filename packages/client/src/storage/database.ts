@@ -148,9 +148,15 @@ export class Database {
   /** Storage that is too full for its indexes is read whole, as a phone's is. */
   private async indexedReader(): Promise<OnDemandReader | undefined> {
     const { reader } = this;
-    if (reader && !reader.isIndexed)
-      await this.ports.storage.write(reader.reindexing()).catch(() => null);
-    return reader?.isIndexed ? reader : undefined;
+    if (!reader || reader.isIndexed) return reader;
+    for (const batch of reader.reindexing()) {
+      try {
+        await this.ports.storage.write(batch);
+      } catch {
+        return undefined;
+      }
+    }
+    return reader;
   }
 
   private async loadTable(name: TableName): Promise<void> {

@@ -1,4 +1,4 @@
-import { uniq } from "es-toolkit";
+import { chunk, uniq } from "es-toolkit";
 import type { Storage } from "../platform/ports";
 import { decodeEntry, entryKey } from "./format";
 import { indexersOf, termsOf } from "./indexes";
@@ -9,6 +9,7 @@ import { FORMAT } from "./upgrades";
 export type Write = [key: string, value: string | null];
 type EntryBefore = (table: TableName, id: string) => Entry<Keyed> | undefined;
 
+const RECORDS_A_BATCH = 5000;
 const LAYOUT = JSON.stringify([
   FORMAT,
   TABLE_NAMES.map((table) => [table, ...Object.keys(indexersOf(table))]),
@@ -95,15 +96,24 @@ export class OnDemandReader {
     return writes;
   }
 
-  /** The writes that make the indexes afresh, for storage that another version wrote. */
-  reindexing(): Write[] {
-    const records = TABLE_NAMES.flatMap((table) =>
-      this.sourceOf(table)
-        .entries()
-        .map((entry) => ({ table, record: entry.record, entry }))
-    );
-    const indexes = this.indexing(records, () => undefined);
-    return this.erasing([]).concat(indexes, [[`${this.root}layout`, LAYOUT]]);
+  /** Batches of writes that index what another version stored. Only the last makes them count. */
+  *reindexing(): Generator<Write[]> {
+    yield this.erasing([]);
+    for (const table of TABLE_NAMES) {
+      const inOtherTable: EntryBefore = (name, id) =>
+        name === table ? undefined : this.sourceOf(name).entry(id);
+      for (const texts of chunk(
+        this.values(entryKey(this.accountId, table, "")),
+        RECORDS_A_BATCH
+      )) {
+        const entries = texts.map((text) => decodeEntry(table, text));
+        yield this.indexing(
+          entries.map((entry) => ({ table, record: entry.record, entry })),
+          inOtherTable
+        );
+      }
+    }
+    yield [[`${this.root}layout`, LAYOUT]];
   }
 
   /** The writes that delete these tables, and all indexes. */

@@ -31,6 +31,7 @@ export class Table<Record extends Keyed, Index extends string = never> {
   private readonly entries = new Map<string, Entry<Record>>();
   /** Each is made when first used. With a source, it has only the terms that were asked for. */
   private readonly indexes = new Map<string, IdsByTerm>();
+  private readonly absent = new Set<string>();
   /** Null while all records are in memory. */
   private source: TableSource<Record> | null = null;
 
@@ -43,11 +44,11 @@ export class Table<Record extends Keyed, Index extends string = never> {
 
   entry(id: string): Entry<Record> | undefined {
     const known = this.entries.get(id);
-    if (known || !this.source) return known;
+    if (known || !this.source || this.absent.has(id)) return known;
     const entry = this.source.entry(id);
-    if (!entry) return undefined;
-    this.entries.set(id, entry);
-    this.source.onRead(() => this.source && this.entries.delete(id));
+    if (entry) this.entries.set(id, entry);
+    else this.absent.add(id);
+    this.source.onRead(() => this.source && (entry ? this.entries : this.absent).delete(id));
     return entry;
   }
 

@@ -3,7 +3,7 @@ export type Narrowing = "called" | "group" | "pass" | "person";
 
 interface Lookups<Value> {
   one(id: string): Value | undefined;
-  all(): [id: string, value: Value][];
+  all(): Iterable<[id: string, value: Value]>;
   some(by: Narrowing, term?: string): [id: string, value: Value][];
 }
 
@@ -48,6 +48,11 @@ export class OnDemandMap<Value> implements ReadonlyMap<string, Value> {
   private whole(): Map<string, Value> {
     return (this.all ??= new Map(this.lookups.all()));
   }
+}
+
+/** The values one by one, in no set order, with none kept. */
+export function* inPassing<Value>(map: ReadonlyMap<string, Value>): Generator<Value> {
+  for (const [, value] of map instanceof OnDemandMap ? map.lookups.all() : map) yield value;
 }
 
 /**

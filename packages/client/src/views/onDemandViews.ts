@@ -32,7 +32,7 @@ export class OnDemandViews {
     return {
       locks: new OnDemandMap({
         one: (id) => byId(this.owned([id]), this.viewOf)[0]?.[1],
-        all: () => byId(table.all(), this.viewInPassing),
+        all: () => this.everyView(),
         some: (by, term) => byId(this.locksWith(by, term), this.viewOf),
       }),
       grants: new OnDemandMap({
@@ -88,23 +88,31 @@ export class OnDemandViews {
   private readonly grantsOf = (lock: Lock): readonly GrantView[] =>
     this.grantLists.of(lock, this.context.now()).views;
 
+  private readonly draw = (lock: Lock): LockView =>
+    lockView(this.context, lock, {
+      group: this.groups().byId.get(lock.group_id ?? ""),
+      grants: this.grantsOf(lock),
+      now: this.context.now(),
+    });
+
   private readonly viewOf = (lock: Lock): LockView => {
-    const { context } = this;
-    const view =
-      this.drawn.get(lock.id) ??
-      lockView(context, lock, {
-        group: this.groups().byId.get(lock.group_id ?? ""),
-        grants: this.grantsOf(lock),
-        now: context.now(),
-      });
+    const view = this.drawn.get(lock.id) ?? this.draw(lock);
     this.drawn.set(lock.id, view);
     return view;
   };
 
-  /** A list of all locks holds the grants of one at a time. */
-  private readonly viewInPassing = (lock: Lock): LockView => {
-    const view = this.context.db.briefly(() => this.viewOf(lock));
-    this.grantLists.forget(lock.id);
-    return view;
-  };
+  /** Holds the records of one lock at a time. */
+  private *everyView(): Generator<[string, LockView]> {
+    const { db } = this.context;
+    for (const hardwareId of db.tables.lock.terms("hardware")) {
+      const views = db.briefly(() =>
+        byId(
+          db.tables.lock.ofHardware(hardwareId),
+          (lock) => this.drawn.get(lock.id) ?? this.draw(lock)
+        )
+      );
+      for (const [id] of views) this.grantLists.forget(id);
+      yield* views;
+    }
+  }
 }
