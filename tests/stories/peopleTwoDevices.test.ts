@@ -198,6 +198,21 @@ it("a grant that arrives before its person can be paused, and stays in its pass"
   expect(pinOpens([hall, lab], NEW_PIN)).toEqual([true, true]);
 });
 
+it("a pause and a lost tag that a key change did not know of are sent again", async () => {
+  const { world, owner, tablet, ada, hall, apart } = await twoDevices();
+  const tag = await addTag(owner, ada, hall, "04A1");
+  await apart(
+    () => editPerson(owner, ada, { remove_credentials: [tag] }),
+    () => everywhere(owner, "pause", ada),
+    () => goOnline(world, tablet),
+    () => tablet.act(({ locks }) => locks.changeKey(hall.id)),
+    () => walkUp(world, tablet)
+  );
+  expect(hall.door.keypad(PIN)).toBe(false);
+  await everywhere(tablet, "resume", ada);
+  expect([hall.door.keypad(PIN), hall.door.tag("04A1")]).toEqual([true, false]);
+});
+
 it("a PIN that two devices gave to two people says whom it opens as", async () => {
   const { world, owner, tablet, ada, hall } = await twoDevices();
   tablet.setOnline(false);

@@ -6,6 +6,7 @@ import { fromBase64, reportKeyOf } from "@smartlock/protocol";
 import { expect, it, onTestFinished } from "vitest";
 import { PASSWORD } from "../support/phone";
 import { scene } from "../support/scene";
+import { addTag } from "./peopleSteps";
 import {
   adminKeyOf,
   apiAs,
@@ -85,6 +86,8 @@ it("a full run leaves no PIN, key or password in the database, logs, traffic or 
   const secrets = { password: PASSWORD, wifi: "wifi secret", newPassword: "another password" };
   Object.assign(secrets, { pin: "48291537", nextPin: "59183742", mistyped: "48291538" });
   const id = await owner.give(lock, "Gus", { pin: secrets.pin, invite_email: guest.email });
+  secrets.tag = "04A1B2C3D4E5F6";
+  await addTag(owner, owner.grant(id).person_id, lock, secrets.tag);
   (await owner.linkGateway([lock])).radio.tap = tap;
   secrets.adminKey = adminKeyOf(world, owner, lock);
   secrets.grantKey = keyringOf(world, guest).openGrantKey(guest.state.access[0]);
