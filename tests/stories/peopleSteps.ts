@@ -54,7 +54,7 @@ export const everywhere = (phone, verb, ...ids) => phone.act(({ people }) => peo
 
 export async function addTag(phone, id, lock, uid) {
   const options = { person_id: id, onReady: () => lock.door.tag(uid) };
-  const tag = await phone.act(({ grants }) => grants.enrol(lock.id, "nfc", `Fob ${uid}`, options));
+  const tag = await phone.act(({ grants }) => grants.enrol(lock.id, "nfc", "Fob", options));
   await editPerson(phone, id, { add_credentials: [tag] });
   return tag.id;
 }
