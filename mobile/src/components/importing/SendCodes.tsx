@@ -1,5 +1,13 @@
 import type { Client, GrantView } from "@smartlock/client";
-import { useMemo, useState, type ReactElement, type ReactNode } from "react";
+import { compact } from "es-toolkit";
+import {
+  startTransition,
+  useEffect,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from "react";
 import { CardList } from "@/components/lists/CardList";
 import { DoorProgress } from "@/components/people/DoorProgress";
 import { usePacedFleet } from "@/components/people/usePacedFleet";
@@ -17,15 +25,16 @@ interface Props {
 }
 
 /** Grant ids by person. Those whose access was only cancelled come last. */
-function inOrderOfArrival(client: Client, grantIds: string[]): Map<string, string[]> {
-  const arrivals = grantIds
-    .flatMap((id) => client.grants.find(id) ?? [])
-    .map(({ id, person_id, revoked, valid_from }) => ({
-      id,
-      person_id,
-      at: revoked ? Number.MAX_VALUE : (valid_from ?? 0),
-    }))
-    .sort((a, b) => a.at - b.at);
+async function inOrderOfArrival(
+  client: Client,
+  grantIds: string[]
+): Promise<Map<string, string[]>> {
+  const found = await client.imports.mapInSlices(grantIds, (id) => {
+    const grant = client.grants.find(id);
+    const at = grant?.revoked ? Number.MAX_VALUE : (grant?.valid_from ?? 0);
+    return grant && { id, person_id: grant.person_id, at };
+  });
+  const arrivals = compact(found).sort((a, b) => a.at - b.at);
   const byPerson = new Map<string, string[]>();
   for (const { id, person_id } of arrivals)
     byPerson.set(person_id, [...(byPerson.get(person_id) ?? []), id]);
@@ -33,14 +42,17 @@ function inOrderOfArrival(client: Client, grantIds: string[]): Map<string, strin
 }
 
 /** The people whom an import reached, those who arrive first on top, each with their code to send. */
-export function SendCodes({ made, changed = [], header }: Props): ReactElement {
+export function SendCodes({ made, changed, header }: Props): ReactElement {
   const client = useClient();
   const { space } = useTheme();
   const fleet = usePacedFleet();
   const [onlyUnsent, setOnlyUnsent] = useState(false);
-  const [idsByPerson, setIdsByPerson] = useState(() =>
-    inOrderOfArrival(client, made.concat(changed))
-  );
+  const [idsByPerson, setIdsByPerson] = useState(new Map<string, string[]>());
+  useEffect(() => {
+    void inOrderOfArrival(client, made.concat(changed ?? [])).then((ordered) =>
+      startTransition(() => setIdsByPerson(ordered))
+    );
+  }, [client, made, changed]);
   const { grants, withCode, unsent } = useMemo(() => {
     const tally = {
       grants: [] as GrantView[],
@@ -64,7 +76,7 @@ export function SendCodes({ made, changed = [], header }: Props): ReactElement {
   const summary = (
     <Column style={{ paddingBottom: space.md }}>
       {header}
-      <DoorProgress grants={grants} locks={fleet.locks} />
+      {grants.length > 0 && <DoorProgress grants={grants} locks={fleet.locks} />}
       {withCode.size > 0 && (
         <Row wrap justify="space-between">
           <Text variant="strong">
