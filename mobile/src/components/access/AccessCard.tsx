@@ -4,16 +4,20 @@ import { upperFirst } from "es-toolkit";
 import type { ReactElement } from "react";
 import { Badge, Card, Column, IconBadge, LabelledValue, Row, Text } from "@/components/ui";
 import { UnlockButton } from "@/components/unlock/UnlockButton";
+import { useTightLayout } from "@/hooks/useLayout";
 import { deviceTimeZone } from "@/platform/device";
 import { describeOrigin } from "./describeOrigin";
 import { LeaveMenu } from "./LeaveMenu";
 
 export function AccessCard({ door: { access, further } }: { door: MyDoor }): ReactElement {
   const { lock, past, status } = access;
+  const tight = useTightLayout();
   return (
     <Card>
       <Row gap="md">
-        <IconBadge icon={past ? "key-outline" : "key"} tone={past ? "neutral" : "accent"} />
+        {!tight && (
+          <IconBadge icon={past ? "key-outline" : "key"} tone={past ? "neutral" : "accent"} />
+        )}
         <Column grow gap="xs">
           <Row>
             <Column grow>
@@ -28,15 +32,6 @@ export function AccessCard({ door: { access, further } }: { door: MyDoor }): Rea
         </Column>
       </Row>
       {status.advice ? <Text variant="small">{status.advice}</Text> : null}
-      {!access.revoked &&
-        [access, ...further].map((grant) => (
-          <LabelledValue
-            key={grant.id}
-            icon="calendar-outline"
-            label={grant === access ? "Valid" : grant.status.label}
-            value={upperFirst(describeSchedule(grant, lock.time_zone, deviceTimeZone()))}
-          />
-        ))}
       {!past && (
         <UnlockButton
           lockId={access.lock_id}
@@ -46,6 +41,15 @@ export function AccessCard({ door: { access, further } }: { door: MyDoor }): Rea
           standing={`${access.id} ${status.label}`}
         />
       )}
+      {!access.revoked &&
+        [access, ...further].map((grant) => (
+          <LabelledValue
+            key={grant.id}
+            icon="calendar-outline"
+            label={grant === access ? "Valid" : grant.status.label}
+            value={upperFirst(describeSchedule(grant, lock.time_zone, deviceTimeZone()))}
+          />
+        ))}
     </Card>
   );
 }
