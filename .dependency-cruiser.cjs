@@ -18,7 +18,7 @@ const MAY_IMPORT = {
  */
 const FOLDER_LAYERS = {
   "packages/domain/src": ["rules", "entities", "api importing", "index.ts"],
-  "packages/protocol/src": ["*.ts", "index.ts"],
+  "packages/protocol/src": ["primitives", "*.ts", "index.ts"],
   "packages/client/src": [
     "platform",
     "storage",
@@ -115,13 +115,13 @@ const otherRules = [
   {
     name: "no-node-modules-on-phones",
     comment: "This code runs on phones. Clock, randomness, storage and radio are passed in.",
-    from: { path: [PORTABLE, "^mobile/(app|src)/"], pathNot: TESTS },
+    from: { path: [PORTABLE, "^mobile/(app|src)/"], pathNot: [...TESTS, "/primitives/node\\.ts$"] },
     to: { dependencyTypes: ["core"] },
   },
   {
     name: "no-ui-in-portable-packages",
     comment: "The command line and the server run this code too. Use zustand/vanilla for stores.",
-    from: { path: PORTABLE },
+    from: { path: PORTABLE, pathNot: "/primitives/phone\\.ts$" },
     to: { path: [`${LIBRARIES}@?(react|expo)[-/]`, `${LIBRARIES}zustand/(|esm/)(index|react)`] },
   },
   {

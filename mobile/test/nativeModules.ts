@@ -6,7 +6,7 @@ jest.mock("react-native-reanimated/mock", () => ({
   ...jest.requireActual("react-native-reanimated/mock"),
   useReducedMotion: () => true,
 }));
-jest.mock("react-native-quick-crypto", () => require("node:crypto"));
+jest.mock("react-native-quick-crypto", () => require("../../tests/support/quickCrypto"));
 jest.mock("react-native-safe-area-context", () => ({
   __esModule: true,
   ...require("react-native-safe-area-context/jest/mock").default,

@@ -19,14 +19,12 @@ const { histories, from, seed, jobs } = new Command("npm run faults --")
 
 const here = (path) => fileURLToPath(new URL(path, import.meta.url));
 const worker = here(`../../node_modules/.cache/faults/worker-${process.pid}.mjs`);
-const substitutes = {
-  name: "substitutes",
+const workspacesOnly = {
+  name: "workspaces-only",
   setup(bundler) {
-    bundler.onResolve({ filter: /^[^./]/ }, ({ path, importer }) => {
-      if (path.endsWith("/ed25519.js") && importer.includes("packages"))
-        return { path: here("nativeCurves.ts") };
-      return path.startsWith("@smartlock/") ? null : { external: true };
-    });
+    bundler.onResolve({ filter: /^[^./#]/ }, ({ path }) =>
+      path.startsWith("@smartlock/") ? null : { external: true }
+    );
   },
 };
 await build({
@@ -35,7 +33,7 @@ await build({
   bundle: true,
   format: "esm",
   platform: "node",
-  plugins: [substitutes],
+  plugins: [workspacesOnly],
 });
 
 const first = (seed ?? from) - ((seed ?? from) % HISTORIES_PER_WORLD);

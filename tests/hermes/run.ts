@@ -34,6 +34,8 @@ async function bundleStory(phone: object) {
     bundle: true,
     write: false,
     conditions: ["react-native"],
+    // The command line has no native modules.
+    alias: { "#primitives": join(ROOT, "packages/protocol/src/primitives/browser.ts") },
     define: { PHONE: JSON.stringify(phone) },
   });
   const file = join(FOLDER, "story.js");

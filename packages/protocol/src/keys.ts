@@ -1,17 +1,18 @@
 import type { Stamp } from "@smartlock/domain";
-import { ed25519, x25519 } from "@noble/curves/ed25519.js";
-import { hkdf } from "@noble/hashes/hkdf.js";
-import { hmac } from "@noble/hashes/hmac.js";
-import { sha256 } from "@noble/hashes/sha2.js";
-import { toBase64, toHex, toUtf8, type RandomBytes } from "./bytes";
+import { ed25519, ED25519_TORSION_SUBGROUP, x25519 } from "@noble/curves/ed25519.js";
+import { bytesToNumberLE } from "@noble/curves/utils.js";
+import { primitives } from "#primitives";
+import { fromHex, toBase64, toHex, toUtf8, type RandomBytes } from "./bytes";
 import { parseUntrusted } from "./errors";
 
 export type Key = Uint8Array;
 export const KEY_BYTES = 32;
+export const SIGNATURE_BYTES = 64;
+const NO_SALT: Uint8Array = new Uint8Array();
 
 /** HKDF-SHA256, with `smartlock/1/<label>` as its info. */
-export function derive(key: Key, label: string, length = KEY_BYTES, salt?: Uint8Array): Key {
-  return hkdf(sha256, key, salt, toUtf8(`smartlock/1/${label}`), length);
+export function derive(key: Key, label: string, length = KEY_BYTES, salt = NO_SALT): Key {
+  return primitives.hkdfSha256(key, salt, toUtf8(`smartlock/1/${label}`), length);
 }
 
 const subkeys = new WeakMap<Key, Map<string, Key>>();
@@ -24,10 +25,10 @@ export function subkey(key: Key, label: string, length = KEY_BYTES): Key {
   return derived;
 }
 
-export const mac = (key: Key, message: Uint8Array): Uint8Array => hmac(sha256, key, message);
+export const mac: (key: Key, message: Uint8Array) => Uint8Array = primitives.hmacSha256;
 
 /** How the server stores a token or secret: base64 of the SHA-256 of its text. */
-export const hashSecret = (secret: string): string => toBase64(sha256(toUtf8(secret)));
+export const hashSecret = (secret: string): string => toBase64(primitives.sha256(toUtf8(secret)));
 
 export const keyIdOf = (adminKey: Key): string => toHex(subkey(adminKey, "key-id", 8));
 export const reportKeyOf = (adminKey: Key): Key => subkey(adminKey, "report-key");
@@ -39,11 +40,18 @@ export function grantKeyOf(adminKey: Key, grantId: string, bleStamp: Stamp): Key
 
 /** A lock, gateway or account has one Ed25519 key; key exchange uses its X25519 form. */
 export const publicKeyOf = (secret: Key): Uint8Array => ed25519.getPublicKey(secret);
-export const sign = (secret: Key, message: Uint8Array): Uint8Array => ed25519.sign(message, secret);
+export const sign: (secret: Key, message: Uint8Array) => Uint8Array = primitives.signEd25519;
 
-export type Verify = (publicKey: Uint8Array, message: Uint8Array, signature: Uint8Array) => boolean;
-export const verify: Verify = (publicKey, message, signature) =>
-  ed25519.verify(signature, message, publicKey);
+const yOf = (point: Uint8Array): bigint => bytesToNumberLE(point) & ((1n << 255n) - 1n);
+/** Anyone can sign for a key of small order, and OpenSSL lets them. */
+const SMALL_ORDER_YS = ED25519_TORSION_SUBGROUP.map((point) => yOf(fromHex(point)));
+
+export function verify(publicKey: Uint8Array, message: Uint8Array, signature: Uint8Array): boolean {
+  if (publicKey.length !== KEY_BYTES || signature.length !== SIGNATURE_BYTES) return false;
+  const y = yOf(publicKey);
+  if (y >= ed25519.Point.Fp.ORDER || SMALL_ORDER_YS.includes(y)) return false;
+  return primitives.verifyEd25519(publicKey, message, signature);
+}
 
 export type Exchange = "pairing" | "key-change" | "box";
 
@@ -57,7 +65,7 @@ export interface Offer {
 export function offerKey(random: RandomBytes): Offer {
   const secret = random(KEY_BYTES);
   return {
-    ephemeral: x25519.getPublicKey(secret),
+    ephemeral: primitives.x25519(secret, x25519.GuBytes),
     agree: (publicKey, exchange, salt) =>
       parseUntrusted("public key", () =>
         deriveSharedKey(secret, ed25519.utils.toMontgomery(publicKey), exchange, salt)
@@ -77,5 +85,5 @@ export function acceptKey(
 }
 
 function deriveSharedKey(secret: Key, peer: Uint8Array, exchange: Exchange, salt: Uint8Array): Key {
-  return derive(x25519.getSharedSecret(secret, peer), exchange, KEY_BYTES, salt);
+  return derive(primitives.x25519(secret, peer), exchange, KEY_BYTES, salt);
 }

@@ -17,12 +17,10 @@ import {
 import { z } from "zod";
 import { concatBytes, toUtf8, type RandomBytes } from "./bytes";
 import { byColumn, inEitherForm } from "./columns";
-import { ProtocolError, parseUntrusted } from "./errors";
+import { ProtocolError } from "./errors";
 import { openJson, sealJson } from "./envelope";
-import { sign, verify, type Key, type Verify } from "./keys";
+import { sign, SIGNATURE_BYTES, verify, type Key } from "./keys";
 import { binarySchema, decodeMessage, encodeMessage } from "./messages";
-
-const SIGNATURE_BYTES = 64;
 
 const reportHeaderSchema = z.object({
   /** Rises with every report, across restarts and resets. */
@@ -148,19 +146,11 @@ export interface ReportReader {
 }
 
 /** Throws a ProtocolError unless the lock signed it. */
-export function readReport(
-  reader: ReportReader,
-  bytes: Uint8Array,
-  isSigned: Verify = verify
-): Report {
+export function readReport(reader: ReportReader, bytes: Uint8Array): Report {
   const signedPart = bytes.subarray(0, -SIGNATURE_BYTES);
   const { body, ...header } = decodeMessage(signedPart, signedPartSchema);
   const message = signedBytes(reader.hardwareId, signedPart);
-  if (
-    !parseUntrusted("report", () =>
-      isSigned(reader.publicKey, message, bytes.subarray(-SIGNATURE_BYTES))
-    )
-  ) {
+  if (!verify(reader.publicKey, message, bytes.subarray(-SIGNATURE_BYTES))) {
     throw new ProtocolError("The report is not signed by this lock");
   }
   if (!body || header.key_id !== reader.keyId) return { ...header, body: null };

@@ -4,11 +4,11 @@ import {
   SERVER_TIME_HEADER,
   SIGNATURE_HEADER,
   SIGNATURE_LIFETIME_MS,
+  verify,
 } from "@smartlock/protocol";
 import type { FastifyReply, FastifyRequest } from "fastify";
 import { HttpError } from "../common/errors";
 import type { RateLimiter } from "../common/rateLimiter";
-import { verifyNatively } from "../common/verifyNatively";
 import type { Session } from "../queries/sessions";
 import { bodyText } from "./body";
 
@@ -32,13 +32,7 @@ export function requireSignature(
     time,
     body: bodyText(request),
   });
-  if (
-    !verifyNatively(
-      Buffer.from(session.public_key, "base64"),
-      claim,
-      Buffer.from(parts[2]!, "base64")
-    )
-  ) {
+  if (!verify(Buffer.from(session.public_key, "base64"), claim, Buffer.from(parts[2]!, "base64"))) {
     throw new HttpError(403, "bad_signature", "This device does not hold the account's key.");
   }
   if (Math.abs(now - time) > SIGNATURE_LIFETIME_MS) {

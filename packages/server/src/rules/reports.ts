@@ -8,7 +8,6 @@ import {
   type Report,
 } from "@smartlock/protocol";
 import { compact, pick } from "es-toolkit";
-import { verifyNatively } from "../common/verifyNatively";
 import type { StoredLock } from "../queries/locks";
 import type { Write } from "../storage/write";
 import { storeEvents } from "./events";
@@ -35,7 +34,7 @@ export function verifiedReport(
     keyId: record.key_id,
     reportKey: Buffer.from(reportKey, "base64"),
   };
-  const report = unlessForged(null, () => readReport(reader, bytes, verifyNatively));
+  const report = unlessForged(null, () => readReport(reader, bytes));
   return report && isFromEarlierPairing(report, record) ? null : report;
 }
 

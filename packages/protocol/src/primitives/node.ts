@@ -1,0 +1,41 @@
+import crypto, { type KeyObject } from "node:crypto";
+import type { Primitives } from "./types";
+
+/** Node takes ten times longer to read a secret key than to use it, so each is read once. */
+function secretReader(pkcs8Prefix: string): (secret: Uint8Array) => KeyObject {
+  const known = new WeakMap<Uint8Array, KeyObject>();
+  return (secret) => {
+    if (!known.has(secret)) {
+      const key = Buffer.concat([Buffer.from(pkcs8Prefix, "hex"), secret]);
+      known.set(secret, crypto.createPrivateKey({ key, format: "der", type: "pkcs8" }));
+    }
+    return known.get(secret)!;
+  };
+}
+const readEd25519Secret = secretReader("302e020100300506032b657004220420");
+const readX25519Secret = secretReader("302e020100300506032b656e04220420");
+
+function readPublicKey(crv: "Ed25519" | "X25519", bytes: Uint8Array): KeyObject {
+  const key = { kty: "OKP", crv, x: Buffer.from(bytes).toString("base64url") };
+  return crypto.createPublicKey({ key, format: "jwk" });
+}
+
+// Results are copied out of their Buffers, whose `slice` shares memory.
+export const primitives: Primitives = {
+  sha256: (message) => new Uint8Array(crypto.hash("sha256", message, "buffer")),
+  hmacSha256: (key, message) =>
+    new Uint8Array(crypto.createHmac("sha256", key).update(message).digest()),
+  hkdfSha256: (key, salt, info, length) =>
+    new Uint8Array(crypto.hkdfSync("sha256", key, salt, info, length)),
+  signEd25519: (secret, message) =>
+    new Uint8Array(crypto.sign(null, message, readEd25519Secret(secret))),
+  verifyEd25519: (publicKey, message, signature) =>
+    crypto.verify(null, message, readPublicKey("Ed25519", publicKey), signature),
+  x25519: (secret, point) =>
+    new Uint8Array(
+      crypto.diffieHellman({
+        privateKey: readX25519Secret(secret),
+        publicKey: readPublicKey("X25519", point),
+      })
+    ),
+};

@@ -1,0 +1,11 @@
+/** What each platform supplies as `#primitives`. The bundler picks one, by `imports` in package.json. */
+export interface Primitives {
+  sha256(message: Uint8Array): Uint8Array;
+  hmacSha256(key: Uint8Array, message: Uint8Array): Uint8Array;
+  hkdfSha256(key: Uint8Array, salt: Uint8Array, info: Uint8Array, length: number): Uint8Array;
+  signEd25519(secret: Uint8Array, message: Uint8Array): Uint8Array;
+  /** Platforms differ over malformed and weak keys, which `verify` in keys.ts keeps from them. */
+  verifyEd25519(publicKey: Uint8Array, message: Uint8Array, signature: Uint8Array): boolean;
+  /** Throws if the point is of small order. */
+  x25519(secret: Uint8Array, point: Uint8Array): Uint8Array;
+}
