@@ -1,6 +1,8 @@
+import { randomUUID } from "node:crypto";
 import { describe, expect, it } from "vitest";
 import { ENGINES, startBackend } from "./support/backend";
 import { LockFixture } from "./support/lockFixture";
+import { busySite } from "./support/site";
 
 describe.each(ENGINES)("a recorded signature on %s", (engine) => {
   it("holds for its own route, record, body and session, and for five minutes", async () => {
@@ -39,5 +41,17 @@ describe.each(ENGINES)("a recorded signature on %s", (engine) => {
     expect(await backend.caller(owner.token).outcome("editAccount", recorded)).toMatch(/^429/);
     expect((await owner.call("getAccount")).display_name).toBe("Second");
     expect((await owner.call("editAccount", first)).display_name).toBe("First");
+  });
+
+  it("cannot stop a helper who has been asked again", async () => {
+    const { backend, users, requests } = await busySite(engine, { rateLimits: {} });
+    const { owner, helper } = users;
+    const { stopHelping, saveHelper } = requests;
+    const recorded = { ...stopHelping, headers: helper.signatureOf("stopHelping", stopHelping) };
+    await helper.call("stopHelping", recorded);
+    await owner.call("saveHelper", {
+      body: { ...saveHelper.body, id: randomUUID(), ended_by: null },
+    });
+    expect(await backend.caller(helper.token).outcome("stopHelping", recorded)).toMatch(/^429/);
   });
 });

@@ -13,6 +13,7 @@ export const helperRoutes = {
   stopHelping: {
     method: "POST",
     path: "/rounds/:id/leave",
+    singleUse: true,
     summary: "Stop carrying changes for the owner with this id, and block them if asked",
     body: z.object({ block: z.boolean() }),
     reply: doneSchema,

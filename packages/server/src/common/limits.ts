@@ -15,7 +15,12 @@ export const SIZE_LIMITS = {
 export const UNREAD_LIMITS = {
   socketBytes: 2 * 1024 * 1024,
   allSocketsBytes: 32 * 1024 * 1024,
-  repliesOfAccountBytes: 32 * 1024 * 1024,
+} as const;
+
+/** Of unfinished requests, and again of unread replies. One stolen token cannot use up its account's. */
+export const TRANSIT_LIMITS = {
+  sessionBytes: 24 * 1024 * 1024,
+  accountBytes: 48 * 1024 * 1024,
 } as const;
 
 /** In bytes as stored. Each is a little over the largest that a real lock and app can make. */
@@ -32,6 +37,9 @@ export const RECORD_LIMITS = {
 
 export const ACCOUNT_LIMITS = {
   locks: 25_000,
+  sessions: 100,
+  /** In each process. */
+  socketsPerSession: 4,
   /** One owner's grants that name one app user, and have not ended. */
   grantsPerAppUser: 2500,
   /** Current ones, each counted once for every group. */

@@ -22,6 +22,7 @@ const RATES = {
   singleUseRequests: { max: 5000, windowMs: 2 * SIGNATURE_LIFETIME_MS, what: "changes" },
   transfers: { max: 10_000, windowMs: HOUR_MS, what: "transfer requests" },
   unlocks: { max: 6000, windowMs: MINUTE_MS, what: "unlock requests" },
+  hubOrders: { max: 600, windowMs: MINUTE_MS, what: "requests to hubs" },
 };
 type RateName = keyof typeof RATES;
 

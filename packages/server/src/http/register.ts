@@ -6,7 +6,7 @@ import {
   type Route,
   type RouteName,
 } from "@smartlock/domain";
-import type { FastifyInstance, FastifyRequest } from "fastify";
+import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
 import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
 import { z } from "zod";
 import { HttpError } from "../common/errors";
@@ -15,8 +15,8 @@ import type { Session } from "../queries/sessions";
 import { handlers } from "../routes";
 import type { Services } from "../routes/handler";
 import { findSession } from "../rules/sessions";
+import { BytesInTransit } from "./bytesInTransit";
 import { refuseRepeat, requireSignature } from "./signature";
-import { UnreadReplies } from "./unreadReplies";
 
 type AnyHandler = (services: Services, call: object) => Promise<unknown>;
 
@@ -24,14 +24,16 @@ const paramsSchema = z.object({ id: idSchema });
 
 export function registerRoutes(app: FastifyInstance, services: Services): void {
   const sessions = new WeakMap<FastifyRequest, Session>();
-  const unread = new UnreadReplies();
+  const uploads = new BytesInTransit("uploads");
+  const downloads = new BytesInTransit("downloads");
   app.setValidatorCompiler(validatorCompiler).setSerializerCompiler(serializerCompiler);
 
-  async function requireSession(request: FastifyRequest): Promise<void> {
+  async function requireSession(request: FastifyRequest, reply: FastifyReply): Promise<void> {
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? "")?.[1];
     const session = token && (await findSession(services, token));
     if (!session) throw new HttpError(401, "unauthorised", "You are signed out. Sign in again.");
     sessions.set(request, session);
+    uploads.admit(session, reply, mostBodyBytes(request));
   }
 
   async function limitByAddress(request: FastifyRequest): Promise<void> {
@@ -60,8 +62,7 @@ export function registerRoutes(app: FastifyInstance, services: Services): void {
       onRequest: route.open ? limitByAddress : requireSession,
       async onSend(request, reply, payload) {
         const session = sessions.get(request);
-        if (session && typeof payload === "string")
-          unread.admit(session.account_id, reply, payload.length);
+        if (session && typeof payload === "string") downloads.admit(session, reply, payload.length);
         return payload;
       },
       async handler(request, reply) {
@@ -76,6 +77,11 @@ export function registerRoutes(app: FastifyInstance, services: Services): void {
       },
     });
   }
+}
+
+function mostBodyBytes({ headers, routeOptions: { bodyLimit } }: FastifyRequest): number {
+  if (headers["transfer-encoding"]) return bodyLimit;
+  return Math.min(bodyLimit, Number(headers["content-length"] ?? 0));
 }
 
 function bodyLimit(name: RouteName, route: Route): number {

@@ -1,4 +1,5 @@
 import { SOCKET_UNAUTHORISED, type FromServer } from "@smartlock/domain";
+import { ACCOUNT_LIMITS } from "../common/limits";
 import { presentEvent } from "../presenters/events";
 import { findEvents } from "../queries/events";
 import { listSessions } from "../queries/sessions";
@@ -28,6 +29,9 @@ export class Phones {
       peers.delete(peer);
       if (peers.size === 0) this.accounts.delete(account_id);
     });
+    const ofSession = [...peers.keys()].filter((each) => peers.get(each) === session.id);
+    for (const oldest of ofSession.slice(0, -ACCOUNT_LIMITS.socketsPerSession))
+      oldest.close(CLOSE.goingAway);
     peer.onMessage = (message) => {
       if (message.type === "ping") peer.send({ type: "pong" });
       else peer.close(CLOSE.badMessage);

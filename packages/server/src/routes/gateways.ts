@@ -81,7 +81,8 @@ export const gatewayHandlers: Handlers<"addGateway" | "linkLocks" | "removeGatew
         return {};
       }),
 
-    async orderHub({ store, realtime }, { id, body, caller }) {
+    async orderHub({ store, limiter, realtime }, { id, body, caller }) {
+      await limiter.spend("hubOrders", caller.account_id);
       const hub = authorise(caller, "gateway.edit", await findGateway(store.db, "id", id));
       if (!hub.hub_key_enc) throw conflict("needs_hub", `${hub.name} is not a hub.`);
       if (hub.connection_id === null) {

@@ -1,9 +1,12 @@
 import { MINUTE_MS } from "@smartlock/domain";
 import { hashSecret, toHex } from "@smartlock/protocol";
+import { sortBy } from "es-toolkit";
+import { ACCOUNT_LIMITS } from "../common/limits";
 import {
   deleteSessions,
   findSessionByHash,
   insertSession,
+  listSessions,
   markSessionSeen,
   type Session,
   type SessionChoice,
@@ -32,6 +35,7 @@ export async function startSession(
   deviceName: string
 ): Promise<string> {
   const token = toHex(random(32));
+  await makeRoomForSession(write, accountId);
   await insertSession(write.db, {
     id: write.newId(),
     account_id: accountId,
@@ -41,6 +45,14 @@ export async function startSession(
     last_seen_at: write.now,
   });
   return token;
+}
+
+/** Drops those unused for longest. They get no tombstone, so each device keeps its key and unsent work. */
+async function makeRoomForSession(write: Write, accountId: string): Promise<void> {
+  const sessions = sortBy(await listSessions(write.db, accountId), ["last_seen_at"]);
+  const surplus = sessions.slice(0, 1 - ACCOUNT_LIMITS.sessions);
+  for (const { id } of surplus) await deleteSessions(write.db, accountId, { only: id });
+  if (surplus.length > 0) write.notify({ type: "signed_out", account: accountId });
 }
 
 /** Signs devices out and closes their sockets. Returns how many there were. */
