@@ -7,7 +7,7 @@ const event = (seq, result = "granted") => ({ id: `e${seq}`, seq, occurred_at: s
 /** A feed whose pages are answered by the test, in any order. */
 function followed(filter = {}) {
   const requests = [];
-  const store = createStore(() => ({ connection: "online" }));
+  const store = createStore(() => ({ locks: new Map(), connection: "online" }));
   let listener;
   const logs = {
     page: (_, after) => new Promise((resolve, reject) => requests.push({ after, resolve, reject })),
