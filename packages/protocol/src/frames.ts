@@ -122,6 +122,8 @@ export const frameSchema = z.discriminatedUnion("op", [
     ephemeral: bytes32Schema,
     /** The `grantDigest`, under the new key, of each grant that stays in force. */
     accepted: z.array(z.string().regex(/^[0-9a-f]{16}$/)).max(MAX_ACCEPTED_GRANTS),
+    /** The owner has checked every row that was without a slot at this `rev`. */
+    checked_rev: counterSchema.optional(),
   }),
   z.object({ op: z.literal("wipe") }),
 ]);

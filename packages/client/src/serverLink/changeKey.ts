@@ -1,6 +1,9 @@
 import {
+  covers,
   grantVersion,
+  heldBy,
   isExpired,
+  isLongOver,
   isReset,
   issuedValues,
   Refusal,
@@ -85,6 +88,22 @@ function acceptedRows(keyring: Keyring, lock: Lock, grant: GrantRecord): GrantCo
   ];
 }
 
+/** How far the lock's slotless rows are all past guests', just as the owner left them. Those can stay. */
+function checkedRev({ db, now }: ServerContext, lock: Lock): number | undefined {
+  if (lock.unknown_entries.length > 0) return undefined;
+  let [upTo, lastPast] = [lock.cursor.rev, 0];
+  for (const grant of db.tables.grant.ofLock(lock.id)) {
+    const held = heldBy(lock, grant.held);
+    if (!held || held.deleted || held.slot !== undefined) continue;
+    const version = grantVersion(grant);
+    const isPast = isLongOver(grant, now()) && covers(held, version) && covers(version, held);
+    if (isPast) lastPast = Math.max(lastPast, held.rev);
+    else upTo = Math.min(upTo, held.rev - 1);
+  }
+  const rev = Math.min(upTo, lastPast);
+  return rev > 0 ? rev : undefined;
+}
+
 /**
  * The lock forgets its settings' stamps when its key changes. Stamping them afresh now has their frame
  * parked behind the change. No grant is restamped, since that could beat another device's edit: the
@@ -116,7 +135,13 @@ export async function changeKey(context: ServerContext, lockId: string): Promise
     .flatMap((grant) => acceptedRows(keyring, lock, grant))
     .slice(0, MAX_ACCEPTED_GRANTS)
     .map((row) => grantDigest(newKey, row));
-  const frame = { op: "change_key", ephemeral: toBase64(ephemeral), accepted } as const;
+  const checked_rev = checkedRev(context, lock);
+  const frame = {
+    op: "change_key",
+    ephemeral: toBase64(ephemeral),
+    accepted,
+    checked_rev,
+  } as const;
   const body = {
     from_key_id: lock.key_id,
     key_id: keyIdOf(newKey),

@@ -19,5 +19,6 @@ export * from "./receipt";
 export * from "./registers";
 export * from "./settings";
 export * from "./stamp";
+export * from "./pastGrants";
 export * from "./stillOpens";
 export * from "./transfer";

@@ -40,6 +40,7 @@ export function changeKey(parts: LockParts, frame: FrameOf<"change_key">): boole
   // The old key could have left any row, so none is trusted unless accepted.
   const accepted = new Set(frame.accepted);
   const isCrowded = memory.rows.entries.size > memory.limits.rows / 2;
+  const checkedRev = parts.grants.scarceSpareRows() === undefined ? (frame.checked_rev ?? 0) : 0;
   for (const row of [...memory.rows.entries.values()]) {
     if (row.slot !== null) {
       const digest = grantDigest(key, { ...row, tags: parts.credentials.sentTagsOf(row) });
@@ -48,7 +49,7 @@ export function changeKey(parts: LockParts, frame: FrameOf<"change_key">): boole
     } else if (isCrowded && (row.deleted || isClearedByKeyChange(row))) {
       memory.rows.set(row.grant, undefined);
     } else if (!row.deleted) {
-      memory.putRow(blankRow(row.grant));
+      if (row.rev > checkedRev) memory.putRow(blankRow(row.grant));
     } else if (row.pass) {
       // The old key could have revoked a pass that the next owner will make.
       memory.rows.set(row.grant, { ...row, pass: null });

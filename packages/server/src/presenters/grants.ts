@@ -3,6 +3,7 @@ import {
   grantVersion,
   heldBy,
   isExpired,
+  isLongOver,
   isOutstanding,
   presentGrant,
   sealingLabel,
@@ -27,7 +28,9 @@ export function isFrameNeeded(
   lock: LockRecord,
   now: number
 ): boolean {
-  const held = awaitsKeyChange(lock) && !grant.held?.deleted ? null : heldBy(lock, grant.held);
+  // If a key change does clear a past guest's row, the lock's receipt asks for the frame.
+  const isOver = grant.held?.deleted || isLongOver(grant.intent, now);
+  const held = awaitsKeyChange(lock) && !isOver ? null : heldBy(lock, grant.held);
   return isOutstanding(version, held, isExpired(grant.intent, now));
 }
 

@@ -69,8 +69,14 @@ export const deleteFrames = preparedSlices((db, slice: number[]) =>
   db.deleteFrom("frames").where("position", "in", slice)
 );
 
-export async function deleteFramesOfLock(db: Db, lockId: string): Promise<void> {
-  await db.deleteFrom("frames").where("lock_id", "=", lockId).execute();
+/** Returns the ids of the grants that had one. */
+export async function deleteFramesOfLock(db: Db, lockId: string): Promise<string[]> {
+  const rows = await db
+    .deleteFrom("frames")
+    .where("lock_id", "=", lockId)
+    .returning("grant_id")
+    .execute();
+  return rows.flatMap(({ grant_id }) => grant_id ?? []);
 }
 
 type FrameWithEnvelope = Omit<Tables["frames"], "position" | "version"> & { version: Version };

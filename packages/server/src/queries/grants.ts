@@ -1,6 +1,7 @@
 import {
   appUserOf,
   grantIntentSchema,
+  isReclaimed,
   type GrantIntent,
   type GrantSave,
   type Receipt,
@@ -125,6 +126,25 @@ export async function grantIdsOfLock(
   const all = db.selectFrom("grants").select("id").where("lock_id", "=", lockId).orderBy("id");
   const rows = await (page ? all.where("id", ">", page.afterId).limit(page.limit) : all).execute();
   return rows.map(({ id }) => id);
+}
+
+/** A lock's grants, less those with no grant key whose row the lock has deleted or reclaimed. */
+export async function grantIdsUnderKey(db: Db, lockId: string): Promise<string[]> {
+  const rows = await db
+    .selectFrom("grants")
+    .leftJoin("receipts", (join) =>
+      join
+        .onRef("receipts.grant_id", "=", "grants.id")
+        .onRef("receipts.lock_id", "=", "grants.lock_id")
+    )
+    .select(["grants.id", "sealed_for", "receipt"])
+    .where("grants.lock_id", "=", lockId)
+    .orderBy("grants.id")
+    .execute();
+  return rows.flatMap(({ id, sealed_for, receipt }) => {
+    const held = receipt && !sealed_for && receiptColumn.readIfIntact(receipt, id);
+    return held && (held.deleted || isReclaimed(held)) ? [] : id;
+  });
 }
 
 export async function lockIdsOfGrants(db: Db, ownerId: string, ids: string[]): Promise<string[]> {

@@ -12,11 +12,11 @@ import { blankStatus } from "@smartlock/protocol";
 import { compact, pick, uniq } from "es-toolkit";
 import { conflict, keyChanged, lockRemoving, notFound } from "../common/errors";
 import { presentLock } from "../presenters/locks";
-import { deleteFramesOfLock } from "../queries/frames";
 import { changeLock, findLock, insertLock, type StoredLock } from "../queries/locks";
 import { hasTombstone } from "../queries/tombstones";
 import { announce } from "../rules/announce";
 import { authorise, authorisedLock } from "../rules/authorise";
+import { dropAllFrames } from "../rules/frames";
 import { admitLock } from "../rules/quotas";
 import { saveAndPresent } from "../rules/saveLock";
 import type { Write } from "../storage/write";
@@ -39,7 +39,7 @@ export const lockKeyHandlers: Handlers<"pairLock" | "changeLockKey"> = {
       const merged = changeLock(known, mergeLockIntents(record, { ...body, removing: false }));
       if (!hasNewerKeys({ ...record, ...body }, record))
         return saveAndPresent(write, known, isSameLock ? withPastKeys(merged, body) : merged);
-      await deleteFramesOfLock(write.db, record.id);
+      await dropAllFrames(write, record);
       const rekeyed = withNewerKeys(merged, body);
       const isNewPairing = body.paired_rev > record.paired_rev;
       return saveAndPresent(
@@ -57,7 +57,7 @@ export const lockKeyHandlers: Handlers<"pairLock" | "changeLockKey"> = {
       if (body.from_key_id !== record.key_id || lock.keyIds.includes(body.key_id))
         throw keyChanged();
       if (record.removing) throw lockRemoving();
-      await deleteFramesOfLock(write.db, id);
+      await dropAllFrames(write, record);
       const changed = changeLock(withKey(lock, body), {
         key_changes: record.key_changes + 1,
         past_keys_enc: body.past_keys_enc,

@@ -4,6 +4,7 @@ import { findAccountsBy, type AccountRow } from "../queries/accounts";
 import {
   appUsersGrants,
   grantIdsOfLock,
+  grantIdsUnderKey,
   grantsInviting,
   type StoredGrant,
 } from "../queries/grants";
@@ -28,7 +29,8 @@ type Change =
   | { type: "lockIdentity"; lockIds: string[] }
   /** What only current app users need: battery, settings, being online, waiting frames. */
   | { type: "lockStatus"; lockIds: string[] }
-  | { type: "allGrantsOfLock"; lock: Owned }
+  | { type: "allGrantsOfLock" | "grantsUnderKey"; lock: Owned }
+  | { type: "droppedFrames"; lock: Owned; grantIds: string[] }
   | { type: "grants"; changes: GrantChange[] }
   /** An app user has left these grants, or taken them back. */
   | { type: "appUserLeft"; accountId: string; ownerId: string; grantIds: string[] }
@@ -76,10 +78,13 @@ export async function announce(write: Write, change: Change): Promise<void> {
       return tellAppUsers(write, change.lockIds, "all");
     case "lockStatus":
       return tellAppUsers(write, change.lockIds, "unrevoked");
+    case "droppedFrames":
+      return change.grantIds.forEach((id) => write.addToFeed(change.lock.owner_id, "grant", id));
+    case "grantsUnderKey":
     case "allGrantsOfLock": {
       const { id, owner_id } = change.lock;
-      for (const grantId of await grantIdsOfLock(db, id))
-        write.addToFeed(owner_id, "grant", grantId);
+      const find = change.type === "grantsUnderKey" ? grantIdsUnderKey : grantIdsOfLock;
+      for (const grantId of await find(db, id)) write.addToFeed(owner_id, "grant", grantId);
       return tellAppUsers(write, [id], "all");
     }
     case "grants":

@@ -2,7 +2,13 @@ import { covers, type ParkedFrame } from "@smartlock/domain";
 import { difference } from "es-toolkit";
 import { presentFrames } from "../presenters/frames";
 import { presentStoredGrant } from "../presenters/grants";
-import { deleteFrames, findFramesToCarry, insertFrames, type StoredFrame } from "../queries/frames";
+import {
+  deleteFrames,
+  deleteFramesOfLock,
+  findFramesToCarry,
+  insertFrames,
+  type StoredFrame,
+} from "../queries/frames";
 import { findGrants } from "../queries/grants";
 import type { LockRecord } from "../queries/locks";
 import type { Db } from "../storage/tables";
@@ -42,6 +48,12 @@ export async function replaceFrames(
   if (dropped.length + added.length === 0) return false;
   await announce(write, { type: "frames", locks: changes.map(({ lock }) => lock) });
   return true;
+}
+
+/** For frames under a key that the lock is leaving. Their grants need new ones. */
+export async function dropAllFrames(write: Write, lock: LockRecord): Promise<void> {
+  const grantIds = await deleteFramesOfLock(write.db, lock.id);
+  await announce(write, { type: "droppedFrames", lock, grantIds });
 }
 
 /** Call it within a transaction, and through `handOut` if the frames leave the server. */

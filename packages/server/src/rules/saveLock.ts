@@ -60,6 +60,8 @@ export async function saveLock(
   if (is.removing && !was.removing) await cancelTransfers(write, "lock_id", is.id, "removal");
   if (!isEqual(fieldsThatGrantsDependOn(was), fieldsThatGrantsDependOn(is))) {
     await announce(write, { type: "allGrantsOfLock", lock: is });
+  } else if (was.key_id !== is.key_id || awaitsKeyChange(was) !== awaitsKeyChange(is)) {
+    await announce(write, { type: "grantsUnderKey", lock: is });
   } else if (was.name !== is.name || was.group_id !== is.group_id) {
     await announce(write, { type: "lockIdentity", lockIds: [is.id] });
   } else if (framesChanged || !isEqual(shownToAppUsers(was), shownToAppUsers(is))) {
@@ -149,9 +151,9 @@ async function reconcileLockFrames(
   };
 }
 
-/** What `held`, `parked` and `sealed_for` of every grant on the lock rest on. */
+/** What `held`, `parked` and `sealed_for` of every grant on the lock rest on, besides its key. */
 function fieldsThatGrantsDependOn(lock: LockRecord): unknown {
-  return [lock.owner_id, lock.paired_rev, isReset(lock), lock.key_id, awaitsKeyChange(lock)];
+  return [lock.owner_id, lock.paired_rev, isReset(lock)];
 }
 
 function shownToAppUsers(lock: LockRecord): unknown {
