@@ -58,13 +58,16 @@ test("one PIN, one tag and one change reach all of a person's doors", async () =
 }, 180_000);
 
 test("a lock follows its group only when asked, and a namesake is pointed out", async () => {
-  const { owner, openedBy } = await house();
+  const { demo, owner, openedBy } = await house();
   const { pin, person_id } = await owner.json("people give --name Cleo --group House");
   expect((await owner.run("locks move Shed House")).stderr).toContain("not this lock: Cleo");
   expect(openedBy(pin)).not.toContain("Shed");
   await owner.json("locks move Shed House --with-access");
   await owner.json("locks move Flat1 Ungrouped --with-access");
   expect(openedBy(pin)).toEqual(["Street", "Flat2", "Shed"]);
+  const fitted = await demo.sim.addLock();
+  await owner.json("locks pair --name Flat3 --group House --with-access", fitted);
+  expect(await demo.sim.keypad(fitted, pin)).toBe(true);
 
   expect(await owner.refusal("people give --name Bo")).toContain("--lock");
   const namesake = await owner.json("people give --name Cleo --lock Shed");
