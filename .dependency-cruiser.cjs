@@ -64,6 +64,7 @@ const FOLDER_LAYERS = {
     "hooks",
     "components/forms components/lists components/shell",
     "components/unlock",
+    "components/helpers",
     "components/auth components/grants components/groups",
     "components/access components/pairing components/people",
     "components/gateways components/importing components/lockdown components/logs components/transfers",
