@@ -142,9 +142,9 @@ test("an import shows each problem, saves nothing until confirmed, and adds nobo
   const app = await openPeople(demo);
   await app.press("Import");
   await chooseFile(app, "Choose a file", "just,some\nother,file");
-  await app.page.getByRole("alert").filter({ hasText: /name/ }).waitFor();
+  await app.see(/has no "name" column/);
 
-  await chooseFile(app, "Choose a file", file);
+  await chooseFile(app, "Other file", file);
   await app.see("Problems · 2");
   await app.see("A PIN with all digits the same is too easy to guess.");
   await app.see(/"Cellar"/);

@@ -108,7 +108,7 @@ async function importFile(run: Run, path: string, options: ImportOptions): Promi
   if (problems > 0 && !options.skipProblems) {
     if (plan.listings.length > 0)
       note("--match NAME=LOCK says which lock a name in the file means.");
-    if (plan.hasDateOrder && !options.dates)
+    if (plan.rows.some(({ reason }) => reason?.includes("date order")))
       note("--dates dmy or --dates mdy sets the date order.");
     throw new Refusal(
       "invalid",
