@@ -61,7 +61,7 @@ function whileServing(folder, command, check) {
 
 /** A hub without locks opens no Matter socket. The demo's hub runs Matter, in memory. */
 async function checkHub(folder, url) {
-  const endsWithCode = (line) => assert.match(line, / (\w{4}-){5}\w{4}$/);
+  const endsWithCode = (line) => assert.match(line, / (\w{4}-){7}\w{4}$/);
   await whileRunning(folder, ["hub"], endsWithCode, { SMARTLOCK_SERVER: url });
   const added = await fetch(`${url}/sim/matter-locks`, { method: "POST" });
   assert.match((await added.json()).pairing_code, /^\d{11}$/);

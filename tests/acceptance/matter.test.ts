@@ -20,7 +20,7 @@ test(
     await app.press("A Matter lock");
     await app.fill("Setup code", pairingCode);
     await app.press("Link hub");
-    await app.see("A hub's setup code has 24 letters and digits");
+    await app.see("A hub's setup code has 32 letters and digits");
     await app.screenshot("matter-link-hub");
     await app.fill("Setup code", setupCode.toLowerCase());
     await app.press("Link hub");

@@ -25,6 +25,7 @@ test("a lost phone is shut out, and the PINs that it knew are replaced", async (
 
   expect(await owner.json("lost-phone replace-pins")).toMatchObject({
     done: true,
+    ...{ known_tags: [], hubs: [], helpers: [] },
     pins_to_share: [{ name: "Ada" }],
   });
   expect(await demo.sim.keypad(door, "482915")).toBe(false);

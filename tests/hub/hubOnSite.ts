@@ -38,12 +38,12 @@ export class HubOnSite {
     onTestFinished(() => this.stop());
   }
 
-  async start() {
+  async start(retiredCode) {
     await this.stop();
     const { clock, random, api } = this.world;
     const life = { dead: false, hub: null };
     this.diesAtWrite = Infinity;
-    life.hub = await startHub({
+    const ports = {
       server: "http://locks.test",
       clock: {
         now: () => clock.now() + this.clockSkewMs,
@@ -63,7 +63,8 @@ export class HubOnSite {
       }),
       openNetwork: this.openNetwork,
       log: (line) => this.logged.push(line),
-    });
+    };
+    life.hub = await startHub(ports, retiredCode);
     this.running = life;
     return this;
   }

@@ -9,7 +9,7 @@ test("a setup code is read as people type it, and a slip is caught", () => {
   const sloppy = ` ${code.toLowerCase().replaceAll("-", " ").replaceAll("0", "o").replaceAll("1", "l")}\n`;
   expect(readSetupCode(sloppy)).toEqual(readSetupCode(code));
   expect(() => readSetupCode((code[0] === "A" ? "B" : "A") + code.slice(1))).toThrow("a mistake");
-  expect(() => readSetupCode(PAIRING_CODE)).toThrow("24 letters and digits");
+  expect(() => readSetupCode(PAIRING_CODE)).toThrow("32 letters and digits");
 });
 
 test("the server sees no code, PIN or key, and an order that it repeats does nothing", async () => {

@@ -1,3 +1,5 @@
+import { routes } from "@smartlock/domain";
+import { sleep } from "@smartlock/protocol";
 import { expect, it } from "vitest";
 import { scene } from "../support/scene";
 import { noticesOf, remotePhone, walkUp } from "./steps";
@@ -55,4 +57,30 @@ it("tells an owner that their app user has no account, and ends an offer to them
   await deleteAccount(guest);
   expect(noticesOf(owner, id)).toEqual(["invitee_unregistered"]);
   expect(owner.state.transfers).toEqual([]);
+});
+
+it("is no failure, and leaves nothing here, when its reply is lost", async () => {
+  const { world, owner } = await withPin();
+  const { id } = owner.state.account;
+  const { adapter } = owner.network;
+  owner.network.adapter = async (request) => {
+    const response = await adapter(request);
+    if (request.url !== routes.deleteAccount.path || request.method === "get") return response;
+    await sleep(world.clock, 30_000);
+    throw new Error("The request timed out");
+  };
+  await deleteAccount(owner, { locks: "wipe" });
+  expect(owner.state).toMatchObject({ phase: "signed_out", expiredEmail: null });
+  expect(JSON.stringify([...owner.stored, ...owner.secrets])).not.toContain(id);
+});
+
+it("does not say that a locked-down door's codes work while its wipe waits", async () => {
+  const { owner, lock, door } = await withPin();
+  await owner.act(({ lockdown }) => lockdown.start([lock.id]));
+  door.set({ in_range: false });
+  await expect(deleteAccount(owner, { locks: "wipe" })).rejects.toThrow("not deleted yet");
+  expect(door.keypad("482915")).toBe(false);
+  expect(owner.lock(lock).problems.find(({ kind }) => kind === "removing").text).toBe(
+    "Removing. It stays locked down until the lock confirms the wipe."
+  );
 });

@@ -1,7 +1,7 @@
 import type { LockView } from "@smartlock/client";
 import { router, usePathname } from "expo-router";
 import type { ReactElement } from "react";
-import { howToSync, OTHER_APPS_STAY } from "@/components/locks/wording";
+import { howToSync, lockdownsThatStay, OTHER_APPS_STAY } from "@/components/locks/wording";
 import { Banner, Button, useConfirm, useToast } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
 import { useClient } from "@/hooks/useClient";
@@ -40,7 +40,7 @@ export function RemoveLock({ lock }: { lock: LockView }): ReactElement {
   const forget = useAction(async () => {
     const sure = await confirm({
       title: `Forget ${lock.name}?`,
-      message: `The lock has not been wiped. ${effects.forget} Its log stays in Logs. Do this only if it is broken or gone.`,
+      message: `The lock has not been wiped. ${effects.forget}${lockdownsThatStay([lock])} Its log stays in Logs. Do this only if it is broken or gone.`,
       confirmLabel: "Forget anyway",
       danger: true,
     });
@@ -55,7 +55,7 @@ export function RemoveLock({ lock }: { lock: LockView }): ReactElement {
       <Banner
         tone="warning"
         title="Waiting to wipe this lock"
-        message={`Its codes still open the door. ${howToSync([lock])}`}
+        message={`${lock.lockdown_held?.on ? "It is still locked down" : "Its codes still open the door"}. ${howToSync([lock])}`}
         action={{ label: "Forget anyway", busy: forget.busy, onPress: forget.run }}
       />
     );

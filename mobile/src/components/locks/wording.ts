@@ -1,4 +1,5 @@
 import type { LockProblem, LockView } from "@smartlock/client";
+import { firstFew } from "@smartlock/domain";
 import type { IconName } from "@/components/ui";
 import type { Tone } from "@/themes";
 import { countOf } from "@/utils/countOf";
@@ -82,4 +83,12 @@ export function problemReading({ kind, tone }: LockProblem, lock?: LockView): Re
   const [icon, usualLabel] = PROBLEMS[kind];
   const label = lock?.hub && kind === "gateway_offline" ? "Hub offline" : usualLabel;
   return { icon, label, tone: tone === "good" ? "success" : tone };
+}
+
+/** Nobody can end the lockdown of a lock that has been forgotten. Empty, or starts with a space. */
+export function lockdownsThatStay(locks: LockView[]): string {
+  const names = locks.filter((lock) => lock.lockdown_held?.on).map(({ name }) => name);
+  return names.length > 0
+    ? ` But the lockdown at ${firstFew(names, 3)} stays until a reset, and shuts out all who are not exempt.`
+    : "";
 }

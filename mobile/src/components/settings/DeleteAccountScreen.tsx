@@ -4,7 +4,7 @@ import { useState, type ReactElement } from "react";
 import { FormProblem, problemOf } from "@/components/forms/FormProblem";
 import { Banner, Button, Screen, Text, TextField, useConfirm, useToast } from "@/components/ui";
 import type { Question } from "@/stores/overlayStore";
-import { howToSync, OTHER_APPS_STAY } from "@/components/locks/wording";
+import { howToSync, lockdownsThatStay, OTHER_APPS_STAY } from "@/components/locks/wording";
 import { BluetoothOffer } from "@/components/unlock/BluetoothNotice";
 import { APP_NAME } from "@/constants/app";
 import { useAction } from "@/hooks/useAction";
@@ -55,8 +55,7 @@ function nextStep(fleet: LockView[]): Question & Pick<AccountDeletion, "locks"> 
   return {
     locks: "forget",
     title: `Leave ${countOf(owned, "lock")} unwiped?`,
-    message:
-      "Codes, tags and fingerprints go on working there, and nobody can change them without resetting the lock.",
+    message: `Codes, tags and fingerprints go on working there, and nobody can change them without resetting the lock.${lockdownsThatStay(fleet)}`,
     confirmLabel: "Delete anyway",
   };
 }

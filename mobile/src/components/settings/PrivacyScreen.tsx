@@ -8,21 +8,21 @@ import { useServerAddress } from "@/hooks/useServerAddress";
 const TOPICS = {
   "What the server keeps": [
     "Your e-mail address and display name, the names of your signed-in devices, and when each was last used.",
-    "Your locks, groups and gateways. For each person with access: their name, any contact details that you entered, and their schedule. The log of who opened which door, how and when.",
+    "Your locks, groups, gateways and hubs, and the addresses of your helpers. For each person with access: their name, any contact details that you entered, and their schedule. The log of who opened which door, how and when.",
     "Network addresses are used to limit abuse, and can appear in the server’s own log.",
   ],
   "What it cannot read": [
-    "Your password never leaves your device. PINs and lock keys are encrypted before they are sent. Fingerprints stay in the lock.",
+    "Your password never leaves your device. PINs, tags and lock keys are encrypted before they are sent. Fingerprints stay in the lock.",
   ],
   "Who else sees it": [
-    "A lock’s owner sees when you use that lock. People you invite see your name, your address and the locks that they may open. A transferred lock takes its people and log to the new owner.",
+    "A lock’s owner sees when you use that lock. People you invite see your name, your address and the locks that they may open. A helper sees your name and which of a group’s doors wait for a change. A transferred lock takes its people and log to the new owner.",
     "Mail goes through the operator’s mail service. The app has no advertising and no tracking, and does not use your location.",
   ],
   "Crash reports": [
     "A phone app built with crash reports sends them to Google’s Firebase Crashlytics: where the app failed, your account’s random id, an installation id and facts about the device. The app adds no name, address or PIN.",
   ],
   "How long it stays": [
-    "A lock’s people and log stay until the lock leaves your account. The rest stays until you delete the account, and in the operator’s backups for as long as they keep those.",
+    "Your people and your log stay after a lock is removed. All of it stays until you delete the account, and in the operator’s backups for as long as they keep those.",
     "What other owners have recorded about you at their locks is theirs. Ask them to remove it.",
   ],
 };

@@ -68,6 +68,7 @@ export function addHostingCommands(program: Command): void {
       "--unicast <address>",
       "use only this IP address and no mDNS; pair locks with --address"
     )
+    .option("--retire-code <code>", "replace this setup code by a new one, as after a lost phone")
     .action((options, command: Command) =>
       runUntilStopped(command, async () => (await import("../hosting/hub")).runHub(options))
     );

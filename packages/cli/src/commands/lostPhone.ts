@@ -20,6 +20,10 @@ const HEADINGS = {
   awaiting_locks: "Old PINs that work until the lock syncs",
   pins_to_share: 'New PINs to send; see "smartlock grants share"',
   to_review: "Access given or changed in the 30 days before; revoke any that was not your doing",
+  known_tags:
+    "People whose tags could be copied from the phone; give them new ones where it matters",
+  hubs: 'Hubs whose key was on the phone; run "smartlock hub --retire-code" there, and link the new code',
+  helpers: "Helpers; end any that you did not ask",
 };
 
 function progressOf(run: Run): Progress {
@@ -48,6 +52,9 @@ function printProgress(run: Run): Promise<void> {
     awaiting_locks: progress.awaitingLocks.map(personItem),
     pins_to_share: progress.pinsToShare.map(personItem),
     to_review: progress.toReview.map(personItem),
+    known_tags: progress.knownTags.map(personItem),
+    hubs: progress.hubs.map(({ id, name, hardware_id }) => ({ id, name, detail: hardware_id })),
+    helpers: progress.helpers.map(({ id, email, group }) => ({ id, name: email, detail: group })),
   };
   const sections = (Object.keys(lists) as (keyof typeof lists)[])
     .filter((list) => lists[list].length > 0)
@@ -57,9 +64,7 @@ function printProgress(run: Run): Promise<void> {
         ...lists[list].map(({ name, detail }) => `  ${name} (${detail})`),
       ].join("\n")
     );
-  const summary = progress.remaining
-    ? `The lost phone is shut out of the account. ${progress.remaining}`
-    : "No key or PIN that was on the lost phone opens a door.";
+  const summary = `The lost phone is shut out of the account. ${progress.summary}`;
   return printWithRecoveryKey(
     run,
     { done: !progress.remaining, ...lists },

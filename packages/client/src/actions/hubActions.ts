@@ -1,6 +1,7 @@
 import { accept, isReset, lockNameSchema, pairingCodeSchema, Refusal } from "@smartlock/domain";
 import { hashSecret, readSetupCode, type CommissioningProblem } from "@smartlock/protocol";
-import { HubChannel, hubKeyScope } from "../serverLink/hubChannel";
+import { hubKeyScope } from "../keys/keyring";
+import { HubChannel } from "../serverLink/hubChannel";
 import type { ActionContext } from "./context";
 
 export interface FoundLock {
@@ -50,13 +51,17 @@ export function createHubActions(current: () => ActionContext): HubActions {
       const name = accept(lockNameSchema, typedName?.trim() || hardware_id, "name");
       return context.server.online(async () => {
         const known = context.db.tables.gateway.all().find((it) => it.hardware_id === hardware_id);
+        const token_hash = hashSecret(token);
+        // A new code makes a new record, which takes over the locks and outlasts a restore.
+        const unchanged = known?.token_hash === token_hash ? known : undefined;
         const body = {
-          id: known?.id ?? context.newId(),
+          id: unchanged?.id ?? context.newId(),
           hardware_id,
           name: known && !typedName?.trim() ? known.name : name,
-          token_hash: hashSecret(token),
+          token_hash,
           removal_key_enc: null,
-          hub_key_enc: context.keyring.wrap(hubKeyScope(hardware_id), key),
+          hub_key_enc:
+            unchanged?.hub_key_enc ?? context.keyring.wrap(hubKeyScope(hardware_id), key),
         };
         return (await context.api("addGateway", { body })).id;
       });

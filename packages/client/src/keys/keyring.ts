@@ -2,6 +2,7 @@ import {
   Refusal,
   type Access,
   type Credential,
+  type Gateway,
   type GrantIntent,
   type Lock,
 } from "@smartlock/domain";
@@ -32,6 +33,12 @@ import { identityOf, splitKeys, type AccountKeys } from "./accountKeys";
 /** Keys are bound to the lock's own identity, so the server cannot swap that for another. */
 export type LockIdentity = Pick<Lock, "hardware_id" | "public_key">;
 const scopeOf = (lock: LockIdentity): string => `${lock.hardware_id}/${lock.public_key}`;
+
+/** A hub's key is wrapped as a lock's key is. The label keeps one from passing for it. */
+export const hubKeyScope = (hardware_id: string): LockIdentity => ({
+  hardware_id,
+  public_key: "hub",
+});
 
 /** Labels a wrapped admin key that a lost phone knew, once it is under the new account key. */
 const LOST_LABEL = "lost";
@@ -73,6 +80,14 @@ export class Keyring {
         .filter((key) => this.lost.has(key))
         .map(keyIdOf)
     );
+  }
+
+  /** A hub's key is never wrapped anew, so one under an earlier account key was on a lost phone. */
+  isHubKeyLost({ hardware_id, hub_key_enc }: Gateway): boolean {
+    if (!hub_key_enc || this.accountKeys.length === 1) return false;
+    const hub = hubKeyScope(hardware_id);
+    const keys = this.cached(hub, hub_key_enc, () => [this.unwrap(hub, hub_key_enc)]);
+    return keys.every((key) => this.lost.has(key));
   }
 
   private copiesOfKeys(lock: Lock): Key[] {
@@ -209,7 +224,7 @@ export class Keyring {
     return keys;
   }
 
-  private cached(lock: Lock, sealed: string, read: () => Key[]): Key[] {
+  private cached(lock: LockIdentity, sealed: string, read: () => Key[]): Key[] {
     const name = scopeOf(lock) + sealed;
     const keys = this.opened.get(name) ?? unlessForged([], read);
     this.opened.set(name, keys);

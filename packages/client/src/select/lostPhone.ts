@@ -1,7 +1,8 @@
 import { compareNames, count, DAY_MS, isReset, stampTime } from "@smartlock/domain";
 import { compact } from "es-toolkit";
 import { pinKeyId } from "../keys/keyring";
-import type { AccessView, ClientState, GrantView, LockView } from "../views/state";
+import type { AccessView, ClientState, GatewayView, GrantView, LockView } from "../views/state";
+import type { HelperView } from "../views/helperState";
 import { selectPeople, type Person } from "./people";
 
 /** What is left to do after a lost phone. It follows from the records, so any device can go on with it. */
@@ -9,6 +10,8 @@ export interface LostPhoneProgress {
   startedAt: number;
   /** A sentence on what still opens a door, or null once nothing does. */
   remaining: string | null;
+  /** `remaining` or its absence, and then what the phone knows that opens no door by itself. */
+  summary: string;
   /** The locks that have not confirmed a key which the lost phone never had. */
   locks: { id: string; name: string; detail: string }[];
   /** Other owners' doors that still take the lost phone's key. */
@@ -19,6 +22,11 @@ export interface LostPhoneProgress {
   pinsToShare: Person[];
   /** Whoever held the phone may have given or changed their access. */
   toReview: Person[];
+  /** The phone held the UIDs of these people's tags, from which a tag can be copied. */
+  knownTags: Person[];
+  hubs: GatewayView[];
+  /** Whoever held the phone may have asked them. */
+  helpers: HelperView[];
 }
 
 const REVIEW_MS = 30 * DAY_MS;
@@ -41,7 +49,7 @@ function lockDetail(lock: LockView): string {
 }
 
 export function selectLostPhone(
-  state: Pick<ClientState, "account" | "locks" | "grants" | "access">
+  state: Pick<ClientState, "account" | "locks" | "grants" | "access" | "gateways" | "helpers">
 ): LostPhoneProgress | null {
   const startedAt = state.account?.key_replaced_at;
   if (!startedAt) return null;
@@ -62,6 +70,15 @@ export function selectLostPhone(
     const pins = compact([code_enc, ...earlier.map(({ values }) => values?.code_enc)]);
     return pins.some((pin) => lost.includes(pinKeyId(pin) ?? ""));
   }
+  function hasKnownTag({ lock_id, credentials, revoked }: GrantView): boolean {
+    const lost = state.locks.get(lock_id)?.lost_key_ids ?? [];
+    const tags = revoked ? [] : credentials.filter(({ removed }) => !removed);
+    // By its date too, since a door that is added later gets the tag under a key that was never lost.
+    return tags.some(
+      ({ uid_enc, enrolled_at }) =>
+        uid_enc && (enrolled_at <= startedAt! || lost.includes(pinKeyId(uid_enc) ?? ""))
+    );
+  }
   const wasOnPhone = ({ created_at }: GrantView): boolean => created_at <= startedAt;
 
   const locks = paired
@@ -81,9 +98,18 @@ export function selectLostPhone(
     awaitingLocks.length > 0 &&
       `The old PIN of ${count(awaitingLocks.length, "person", "people")} works until the locks sync.`,
   ]);
+  const knownTags = peopleWith(hasKnownTag);
+  const hubs = state.gateways.filter(({ key_lost }) => key_lost);
+  const summary = compact([
+    remaining.join(" ") || "No key or PIN that was on the lost phone opens a door.",
+    knownTags.length > 0 &&
+      `The tags of ${count(knownTags.length, "person", "people")} could be copied from the phone.`,
+    hubs.length > 0 && `Give ${count(hubs.length, "hub")} a new setup code.`,
+  ]).join(" ");
   return {
-    ...{ startedAt, locks, sharedDoors, pinsToReplace, awaitingLocks },
+    ...{ startedAt, summary, locks, sharedDoors, pinsToReplace, awaitingLocks, knownTags, hubs },
     remaining: remaining.join(" ") || null,
+    helpers: state.helpers.filter(({ status }) => status.kind !== "stopped"),
     // Getters, since the notice on the Locks screen needs neither.
     get pinsToShare() {
       return peopleWith(

@@ -12,19 +12,13 @@ import {
   type Key,
   type Link,
 } from "@smartlock/protocol";
-import type { LockIdentity } from "../keys/keyring";
+import { hubKeyScope } from "../keys/keyring";
 import type { ServerContext } from "./context";
 
 const CHALLENGE_TRIES = 3;
 /** A lock that has just been added takes a moment to connect. */
 const RELAY_TRIES = 20;
 const RELAY_PAUSE_MS = 500;
-
-/** A hub's key is wrapped as a lock's key is. The label keeps one from passing for it. */
-export const hubKeyScope = (hardware_id: string): LockIdentity => ({
-  hardware_id,
-  public_key: "hub",
-});
 
 /** Orders to one hub. The server carries them, and can neither read nor make them. */
 export class HubChannel {

@@ -3,6 +3,7 @@ import { createGatewayActions } from "../actions/gatewayActions";
 import { createLockActions } from "../actions/lockActions";
 import { passwordWrapper } from "../keys/accountKeys";
 import { askScreenLock } from "../platform/screenLock";
+import { isRefusal } from "../serverLink/api";
 import type { Session } from "./session";
 import type { Sessions } from "./sessions";
 
@@ -48,7 +49,11 @@ export async function deleteAccount(sessions: Sessions, request: AccountDeletion
   // Only the owner's order returns a gateway to setup mode.
   const gateways = createGatewayActions(() => context);
   for (const { id } of context.db.tables.gateway.all()) await gateways.remove(id);
-  await context.api("deleteAccount", { body: { secret } });
-  await sessions.end(session, "signed_out");
-  await session.storage.db.erase([]);
+  const { token } = (await sessions.heldFor(email))!;
+  await context.api("deleteAccount", { body: { secret } }).catch(async (error: unknown) => {
+    const isOnlyReplyLost =
+      isRefusal(error, "offline") && (await sessions.wasEndedOnPurpose(token));
+    if (!isOnlyReplyLost) throw error;
+  });
+  await sessions.erase(session);
 }

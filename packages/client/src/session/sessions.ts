@@ -80,6 +80,13 @@ export class Sessions {
     });
   }
 
+  /** For a deleted account. Its socket may have ended the session first, as if it had expired. */
+  async erase(session: Session): Promise<void> {
+    await this.end(session, "signed_out");
+    this.store.setState({ expiredEmail: null });
+    await session.storage.db.erase([]);
+  }
+
   close(): Promise<void> {
     return this.inTurn(() => this.closeOpen());
   }
@@ -89,14 +96,19 @@ export class Sessions {
     this.open?.setForeground(active);
   }
 
+  /** False too if the server cannot be asked. */
+  async wasEndedOnPurpose(token: string): Promise<boolean> {
+    const body = { token_hash: hashSecret(token) };
+    const reply = await createApi(this.ports)("checkSignedOut", { body }).catch(() => null);
+    return !!reply?.on_purpose;
+  }
+
   /**
    * A server that was restored, or started on the wrong data, refuses sessions too, and this may be
    * the last copy of the key to the account's locks. So only a sign-out on purpose erases it.
    */
   private async keepKeysUnlessSignedOut(saved: SavedSession): Promise<void> {
-    const body = { token_hash: hashSecret(saved.token) };
-    const reply = await createApi(this.ports)("checkSignedOut", { body }).catch(() => null);
-    if (!reply?.on_purpose)
+    if (!(await this.wasEndedOnPurpose(saved.token)))
       await this.keychain.setKept(saved.account.email, { ...saved, token: "" });
   }
 

@@ -6,6 +6,7 @@ import {
   isLockedDownFor,
   isPairedElsewhere,
   isReset,
+  lockdownState,
   unconfirmedSettings,
 } from "@smartlock/domain";
 import { compact } from "es-toolkit";
@@ -75,8 +76,10 @@ export function lockProblems(
       "The lock has a key that this device lacks. If going online does not help, reset it and pair it again.";
     add("foreign_key", "danger", text);
   }
-  if (lock.removing)
-    add("removing", "warning", "Removing. Its codes work until the lock confirms the wipe.");
+  if (lock.removing) {
+    const effect = lockdownState(lock) === "on" ? "It stays locked down" : "Its codes work";
+    add("removing", "warning", `Removing. ${effect} until the lock confirms the wipe.`);
+  }
 
   const { lock: locks, grant: records } = context.db.tables;
   const ownWork = lock.settings_waiting || lock.removing || keyBehind;

@@ -157,7 +157,10 @@ export class Publisher {
       groups: reuseList(before.groups, this.groups.listed),
       helpers: reuseList(before.helpers, helperViews(context, this.groups)),
       rounds: reuseList(before.rounds, roundViews(context, now)),
-      gateways: reuseList(before.gateways, gateway.all()),
+      gateways: reuseList(
+        before.gateways,
+        gateway.all().map((each) => ({ ...each, key_lost: context.keyring.isHubKeyLost(each) }))
+      ),
       transfers: reuseList(
         before.transfers,
         transfer.all().filter((item) => isTransferOpen(item, now))

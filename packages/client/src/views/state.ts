@@ -108,6 +108,11 @@ export interface LockProblem {
   text: string;
 }
 
+export interface GatewayView extends Gateway {
+  /** A hub whose key was on a lost phone. */
+  key_lost: boolean;
+}
+
 export interface LockView extends Lock {
   /** The group's name. `group_id` is always the id of a listed group, or null. */
   group: string | null;
@@ -196,7 +201,7 @@ export interface ClientState {
   helpers: readonly HelperView[];
   /** The doors that other owners ask this account to visit. */
   rounds: readonly RoundView[];
-  gateways: readonly Gateway[];
+  gateways: readonly GatewayView[];
   /** Open transfers, both ways: incoming ones have the account's address as `to_email`. */
   transfers: readonly Transfer[];
   transferNews: readonly TransferNews[];

@@ -6,11 +6,18 @@ import { useClient } from "@/hooks/useClient";
 import { useDemo } from "@/hooks/useDemo";
 
 interface Props {
+  /** In place of the introduction to hubs. */
+  intro?: { heading: string; text: string };
   onLinked: (hubId: string) => void;
   onBack: () => void;
 }
 
-export function LinkHubStep({ onLinked, onBack }: Props): ReactElement {
+const FIRST_HUB = {
+  heading: "A Matter lock needs a hub",
+  text: "That is a small computer on the same network as the lock, which stays on. Run “smartlock hub” on it, and enter the setup code that it prints.",
+};
+
+export function LinkHubStep({ intro = FIRST_HUB, onLinked, onBack }: Props): ReactElement {
   const { hubs } = useClient();
   const demo = useDemo();
   const [code, setCode] = useState("");
@@ -30,18 +37,15 @@ export function LinkHubStep({ onLinked, onBack }: Props): ReactElement {
       }
     >
       <Column gap="xs">
-        <Text variant="heading">A Matter lock needs a hub</Text>
-        <Text tone="secondary">
-          That is a small computer on the same network as the lock, which stays on. Run “smartlock
-          hub” on it, and enter the setup code that it prints.
-        </Text>
+        <Text variant="heading">{intro.heading}</Text>
+        <Text tone="secondary">{intro.text}</Text>
       </Column>
       {demo && (
         <Banner message="In the demo, add a Matter lock on the simulator's page. It shows both codes." />
       )}
       <TextField
         label="Setup code"
-        hint="24 letters and digits"
+        hint="32 letters and digits"
         value={code}
         onChangeText={(text) => {
           setCode(text);

@@ -9,20 +9,19 @@ import { PersonRow } from "./PersonRow";
 import { PinSteps } from "./PinSteps";
 import { StepCard } from "./StepCard";
 
-export function LostPhoneSteps({ progress }: { progress: LostPhoneProgress }): ReactElement {
-  const { startedAt, remaining, locks, sharedDoors, toReview } = progress;
+interface Props {
+  progress: LostPhoneProgress;
+  onRelinkHub: () => void;
+}
+
+export function LostPhoneSteps({ progress, onRelinkHub }: Props): ReactElement {
+  const { startedAt, remaining, locks, sharedDoors, toReview, knownTags, hubs, helpers } = progress;
   const advice = useClientState((state) =>
     howToSync(locks.flatMap(({ id }) => state.locks.get(id) ?? []))
   );
-  const helpers = useClientState((state) =>
-    state.helpers.filter(({ status }) => status.kind !== "stopped")
-  );
   return (
     <>
-      <Banner
-        tone={remaining ? "warning" : "success"}
-        message={remaining ?? "No key or PIN that was on the lost phone opens a door."}
-      />
+      <Banner tone={remaining ? "warning" : "success"} message={progress.summary} />
       <StepCard
         title="Your account"
         text={`Other devices were signed out, and the password and keys replaced, on ${format(startedAt, "d MMM yyyy 'at' HH:mm")}.`}
@@ -81,6 +80,30 @@ export function LostPhoneSteps({ progress }: { progress: LostPhoneProgress }): R
         />
       )}
       <PinSteps progress={progress} />
+      {knownTags.length > 0 && (
+        <StepCard
+          title="Tags that could be copied"
+          text="Someone who gets at the phone’s data could make copies of these people’s tags. Where that matters, remove the tag and give them a new one."
+          items={knownTags}
+          uncounted
+          row={(person) => <PersonRow key={person.id} person={person} />}
+        />
+      )}
+      {hubs.length > 0 && (
+        <StepCard
+          title="Hubs"
+          text="The phone has their key. It opens no door unless its holder also controls your server."
+          items={hubs}
+          row={({ id, name }) => (
+            <ListRow
+              key={id}
+              label={name}
+              detail="Give it a new setup code"
+              onPress={onRelinkHub}
+            />
+          )}
+        />
+      )}
     </>
   );
 }

@@ -3,8 +3,8 @@ import { useMemo } from "react";
 import { useClientState } from "@/hooks/useClient";
 
 export function useLostPhone(): LostPhoneProgress | null {
-  const fleet = useClientState(({ account, locks, grants, access }) =>
-    account?.key_replaced_at ? { account, locks, grants, access } : null
+  const fleet = useClientState(({ account, locks, grants, access, gateways, helpers }) =>
+    account?.key_replaced_at ? { account, locks, grants, access, gateways, helpers } : null
   );
   return useMemo(() => fleet && selectLostPhone(fleet), [fleet]);
 }
