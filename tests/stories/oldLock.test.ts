@@ -5,7 +5,7 @@ import { adminKeyOf, command, DAY, edit, HOUR, pinFrame, problemsOf } from "./st
 
 const pinOf = (guest) => `48291${guest}`;
 
-/** A lock with two slots, whose five guests left over a week ago. */
+/** A lock with two slots, whose five guests left over a month ago. */
 async function oldLock() {
   const setting = await scene({ lock: { capacity: 2 } });
   const { world, owner, lock } = setting;
@@ -16,7 +16,7 @@ async function oldLock() {
     await world.settle(3 * HOUR);
   }
   owner.kill();
-  await world.settle(8 * DAY);
+  await world.settle(40 * DAY);
   await owner.launch();
   await world.settle(5000);
   const changeKey = () => owner.act(({ locks }) => locks.changeKey(lock.id));
@@ -38,6 +38,19 @@ it("changes its key without a word about the guests who lost their slots", async
     await edit(owner, ids[guest], { schedule: { to: null } });
     expect([owner.grant(ids[guest]).state, door.keypad(pinOf(guest))]).toEqual(["active", true]);
   }
+});
+
+it("gives a PIN without reading the past guests, and keeps theirs taken", async () => {
+  const { world, lock, door, ids } = await oldLock();
+  const device = await world.phone("owner@example.com", { onDemand: true, background: false });
+  await device.act((client) => client.sync());
+  device.keysRead.clear();
+  await device.launch();
+  await device.give(lock, "Ada", { pin: "591837" });
+  await device.act((client) => client.sync());
+  expect([door.keypad("591837"), device.lock(lock).people]).toEqual([true, 1]);
+  expect([...device.keysRead].join()).not.toContain(`/grant/${ids[0]}`);
+  await expect(device.give(lock, "Bo", { pin: pinOf(0) })).rejects.toThrow("by Guest 0");
 });
 
 it.each([

@@ -31,7 +31,7 @@ export function accessRows(
 ): AccessRow[] {
   const searching = query.trim() !== "";
   const matches = matcher(query);
-  const found = grants.filter((grant) => matches(searchText(grant)));
+  const found = searching ? grants.filter((grant) => matches(searchText(grant))) : grants;
   if (searching && found.length === 0) return [{ kind: "no_match", key: "no_match" }];
   const [past, current] = partition(found, (grant) => grant.past);
   const rows = cardsOf(current);

@@ -10,12 +10,15 @@ import {
 import { memoize } from "es-toolkit";
 import type { KeyContext } from "../keys/context";
 import { refuseUntilKeyIsChanged } from "../rules/lostKeys";
+import { grantsInPlay } from "../rules/grantsInPlay";
 import type { PinIndex } from "./pins";
 
 /** What each lock must be able to take, checked for every grant that one transaction changes. */
 export class GrantChecks {
   private readonly appUsersAt = memoize((lockId: string) =>
-    this.context.db.tables.grant.ofLock(lockId).filter((grant) => this.currentAppUser(grant))
+    grantsInPlay(this.context, this.context.ownedLock(lockId)).filter((grant) =>
+      this.currentAppUser(grant)
+    )
   );
 
   constructor(

@@ -2,8 +2,6 @@ import {
   accept,
   generatePin,
   isExpired,
-  newestRegister,
-  passIdOf,
   PIN_LENGTH,
   pinLengthFor,
   pinLengthProblem,
@@ -13,8 +11,9 @@ import {
   type GrantRecord,
   type Lock,
 } from "@smartlock/domain";
-import { clamp, compact, memoize, once, uniqBy } from "es-toolkit";
-import { isUnderCurrentKey, sealSecret } from "../keys/personSecrets";
+import { clamp, compact, memoize, once, union, uniqBy } from "es-toolkit";
+import { sealSecret } from "../keys/personSecrets";
+import { grantsInPlay } from "../rules/grantsInPlay";
 import type { ActionContext } from "./context";
 
 type GrantsByPin = Map<string, GrantRecord[]>;
@@ -25,7 +24,7 @@ export class PinIndex {
 
   readonly currentGrantsAt = memoize((lockId: string) => {
     const now = this.context.now();
-    const grants = this.context.db.tables.grant.ofLock(lockId);
+    const grants = grantsInPlay(this.context, this.context.ownedLock(lockId));
     return grants.filter((grant) => !grant.revoked && !isExpired(grant, now)).length;
   });
 
@@ -35,20 +34,21 @@ export class PinIndex {
 
   /** A lock's past guests can be thousands, so those that `peopleWith` finds are not decrypted. */
   private readonly openedAt = memoize((lockId: string) => {
-    const now = this.context.now();
-    const grants = this.context.db.tables.grant.ofLock(lockId);
-    const toOpen = grants.filter((grant) => !isExpired(grant, now) || !this.isPinOnRecord(grant));
-    const pins = this.open(this.context.ownedLock(lockId), toOpen);
-    return { pins, isWhole: toOpen.length === grants.length };
+    const lock = this.context.ownedLock(lockId);
+    const inPlay = grantsInPlay(this.context, lock);
+    const isWhole = inPlay.length === this.context.db.tables.grant.idsWith("lock", lockId).size;
+    const unadopted = isWhole ? [] : this.unadopted().filter(({ lock_id }) => lock_id === lockId);
+    return { pins: this.open(lock, union(inPlay, unadopted)), isWhole };
   });
+
+  private readonly unadopted = once(() =>
+    this.context.db.grantsWithoutPerson().filter(({ code_enc, revoked }) => code_enc && !revoked)
+  );
 
   /** Of people who have no record yet, and those generated here. */
   private readonly otherPins = once(() => {
-    const { db, keyring, ownedLock } = this.context;
-    const unadopted = db
-      .grantsWithoutPerson()
-      .filter(({ code_enc, revoked }) => code_enc && !revoked);
-    const distinct = uniqBy(unadopted, ({ person_id, stamps }) => person_id + stamps.pin);
+    const { keyring, ownedLock } = this.context;
+    const distinct = uniqBy(this.unadopted(), ({ person_id, stamps }) => person_id + stamps.pin);
     return new Set(
       compact(distinct.map((grant) => keyring.openPin(ownedLock(grant.lock_id), grant)))
     );
@@ -135,16 +135,6 @@ export class PinIndex {
       .flatMap(({ id }) => this.context.db.tables.grant.ofPerson(id))
       .filter(({ lock_id }) => lock_id === lock.id);
     return [pins, this.open(lock, others)].flatMap((each) => each.get(pin) ?? []);
-  }
-
-  /** Whether the grant's only PIN is a copy of one that its person's record still has. */
-  private isPinOnRecord(grant: GrantRecord): boolean {
-    const { db, keyring } = this.context;
-    const person = db.tables.person.get(grant.person_id);
-    const pass = person?.passes[passIdOf(person, grant) ?? ""];
-    if (!person || !pass || grant.earlier?.length) return false;
-    const pin = newestRegister("pin", [person, pass, pass.doors[grant.lock_id]!]);
-    return pin?.stamp === grant.stamps.pin && isUnderCurrentKey(keyring, pin.value?.sealed ?? "");
   }
 
   private refuseIfUnfit(lock: Lock, pin: string, personIds: string[]): void {

@@ -12,6 +12,7 @@ import {
   type SyncReply,
 } from "@smartlock/protocol";
 import { reportReader } from "../keys/keyring";
+import { grantsInPlay } from "../rules/grantsInPlay";
 import { clockCorrectionFor, type ClockCorrection } from "./clockCorrection";
 import type { LockLinkContext } from "./context";
 import { isUnsent, ownerParcels, type OwnerParcel } from "./ownerParcels";
@@ -43,7 +44,7 @@ export class OwnerCourier implements Courier<OwnerParcel> {
   /** A reply can be lost, so a new grant goes on record as sent before it is. */
   async parcels(): Promise<OwnerParcel[]> {
     const { db } = this.context;
-    const unsent = (): GrantRecord[] => db.tables.grant.ofLock(this.lock.id).filter(isUnsent);
+    const unsent = (): GrantRecord[] => grantsInPlay(this.context, this.lock).filter(isUnsent);
     if (unsent().length > 0) {
       const marking = db.transact((tx) => {
         for (const grant of unsent()) tx.put("grant", { ...grant, reach: undefined });

@@ -14,6 +14,7 @@ import {
 import { lockdownMark, type Frame, type Parcel } from "@smartlock/protocol";
 import type { KeyContext } from "../keys/context";
 import { isGrantProven } from "../keys/proofs";
+import { grantsInPlay } from "../rules/grantsInPlay";
 import { canSendSettings, grantFrame, settingsFrame } from "../rules/wantedFrames";
 
 /** A frame to seal when its turn comes, or a key change that is sealed already. */
@@ -28,7 +29,7 @@ const PLAIN = { own: false, tried: null } as const;
 
 /** The difference between what the owner wants and what the lock is known to hold. */
 export function ownerParcels(context: KeyContext, lock: Lock): OwnerParcel[] {
-  const { keyring, db } = context;
+  const { keyring } = context;
   if (isReset(lock) || !keyring.usableKey(lock) || !keyring.keyById(lock, lock.door_key_id))
     return [];
   const parcels: OwnerParcel[] = (lock.door_key_id === lock.key_id ? [] : lock.key_frames).map(
@@ -48,7 +49,7 @@ export function ownerParcels(context: KeyContext, lock: Lock): OwnerParcel[] {
       frame: () => settingsFrame(lock, now),
     });
   }
-  for (const grant of db.tables.grant.ofLock(lock.id)) {
+  for (const grant of grantsInPlay(context, lock)) {
     const version = grantVersion(grant);
     const held = heldBy(lock, grant.held);
     if (!isOutstanding(version, held, isExpired(grant, now))) continue;

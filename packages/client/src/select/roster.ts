@@ -1,10 +1,8 @@
 import { compareNames, type PersonRecord } from "@smartlock/domain";
 import { groupBy } from "es-toolkit";
+import { withInserted } from "../views/sortedLists";
 import type { GrantView, LockView } from "../views/state";
 import type { PeopleState } from "./passViews";
-
-/** With more changed people than this, sorting everyone is quicker than placing each. */
-const MOST_PLACED = 200;
 
 interface Named {
   id: string;
@@ -13,16 +11,6 @@ interface Named {
 
 const inOrder = (a: Named, b: Named): number =>
   compareNames(a.name, b.name) || (a.id < b.id ? -1 : 1);
-
-function placeOf(sorted: Named[], person: Named): number {
-  let [low, high] = [0, sorted.length];
-  while (low < high) {
-    const middle = (low + high) >>> 1;
-    if (inOrder(sorted[middle]!, person) < 0) low = middle + 1;
-    else high = middle;
-  }
-  return low;
-}
 
 /** What a person's view takes from a lock, which changes far more often than that. */
 export const lockFactsOf = (lock?: LockView): string => `${lock?.group_id}${lock?.time_zone}`;
@@ -63,14 +51,14 @@ export class Roster<View extends Named> {
       return was === view ? [] : { was, view };
     });
     this.stale.clear();
-    if (changes.length > MOST_PLACED) {
-      this.sorted = [...this.listed.values()].map(({ view }) => view).sort(inOrder);
-    } else if (changes.length > 0) {
-      this.sorted = [...this.sorted];
-      for (const { was, view } of changes) {
-        if (was) this.sorted.splice(this.sorted.indexOf(was), 1);
-        if (view) this.sorted.splice(placeOf(this.sorted, view), 0, view);
-      }
+    if (changes.length > 0) {
+      const outdated = new Set(changes.map(({ was }) => was));
+      const kept = this.sorted.filter((view) => !outdated.has(view));
+      this.sorted = withInserted(
+        kept,
+        changes.flatMap(({ view }) => view ?? []),
+        inOrder
+      );
     }
     return this.sorted;
   }

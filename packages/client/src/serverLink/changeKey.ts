@@ -30,6 +30,7 @@ import {
 import { pick } from "es-toolkit";
 import type { Keyring } from "../keys/keyring";
 import { isGrantProven, isSettingProven } from "../keys/proofs";
+import { grantsInPlay } from "../rules/grantsInPlay";
 import { retireKeys } from "../rules/pastKeys";
 import { withLockField } from "../rules/stamping";
 import { tagsOf } from "../rules/wantedFrames";
@@ -58,8 +59,7 @@ export function strandedKey(keyring: Keyring, lock: Lock): Key | undefined {
 /** One-time PINs are not among them: they end with the key that they were made under. */
 function grantsInForce(context: ServerContext, lock: Lock): GrantRecord[] {
   const onLock = (grant: GrantRecord): number => Number(grant.held?.slot !== undefined);
-  return context.db.tables.grant
-    .ofLock(lock.id)
+  return grantsInPlay(context, lock)
     .filter((grant) => !grant.revoked && (onLock(grant) || !isExpired(grant, context.now())))
     .filter((grant) => !grant.once && isGrantProven(context.keyring, lock, grant))
     .sort((a, b) => onLock(b) - onLock(a));
@@ -89,18 +89,18 @@ function acceptedRows(keyring: Keyring, lock: Lock, grant: GrantRecord): GrantCo
 }
 
 /** How far the lock's slotless rows are all past guests', just as the owner left them. Those can stay. */
-function checkedRev({ db, now }: ServerContext, lock: Lock): number | undefined {
-  if (lock.unknown_entries.length > 0) return undefined;
-  let [upTo, lastPast] = [lock.cursor.rev, 0];
-  for (const grant of db.tables.grant.ofLock(lock.id)) {
+function checkedRev(context: ServerContext, lock: Lock): number | undefined {
+  const hasRunOutOfSlots = context.db.tables.grant.idsWith("lock", lock.id).size > lock.capacity;
+  if (!hasRunOutOfSlots || lock.unknown_entries.length > 0) return undefined;
+  let rev = lock.cursor.rev;
+  for (const grant of grantsInPlay(context, lock)) {
     const held = heldBy(lock, grant.held);
     if (!held || held.deleted || held.slot !== undefined) continue;
     const version = grantVersion(grant);
-    const isPast = isLongOver(grant, now()) && covers(held, version) && covers(version, held);
-    if (isPast) lastPast = Math.max(lastPast, held.rev);
-    else upTo = Math.min(upTo, held.rev - 1);
+    const isPast =
+      isLongOver(grant, context.now()) && covers(held, version) && covers(version, held);
+    if (!isPast) rev = Math.min(rev, held.rev - 1);
   }
-  const rev = Math.min(upTo, lastPast);
   return rev > 0 ? rev : undefined;
 }
 

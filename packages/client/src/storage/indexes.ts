@@ -1,4 +1,12 @@
-import { foldName, isClockWrong, layersOf } from "@smartlock/domain";
+import {
+  covers,
+  DAY_MS,
+  foldName,
+  grantVersion,
+  isClockWrong,
+  isReclaimed,
+  layersOf,
+} from "@smartlock/domain";
 import type { Entry, PendingOp, TableName, Tables } from "./tables";
 
 export interface Keyed {
@@ -21,6 +29,25 @@ const COMMON_INDEXES = {
   hardware: (record) => (record.lock ?? record).hardware_id,
 } satisfies Record<string, Indexer<Keyed>>;
 
+/** Settled grants are listed in bands, so that an old lock has tens of terms. */
+const BAND = { ms: 30 * DAY_MS, revs: 64 };
+
+function settledTerm(grant: Tables["grant"], op: PendingOp | null): Term {
+  const { lock_id, held, valid_to, changed_at } = grant;
+  if (op || !held) return null;
+  if (held.deleted) return grant.revoked && `${lock_id} 0 ${Infinity}`;
+  if (!isReclaimed(held) || valid_to === null) return null;
+  const version = grantVersion(grant);
+  if (!covers(held, version) || !covers(version, held)) return null;
+  const overBy = Math.ceil(Math.max(valid_to, changed_at) / BAND.ms) * BAND.ms;
+  return `${lock_id} ${overBy} ${held.rev < BAND.revs ? held.rev : held.rev - (held.rev % BAND.revs)}`;
+}
+
+export function readSettledTerm(term: string): { overBy: number; leastRev: number } {
+  const [, overBy, leastRev] = term.split(" ");
+  return { overBy: Number(overBy), leastRev: Number(leastRev) };
+}
+
 /**
  * Work that runs at every sync or save finds its records here, since `all()` reads a whole table.
  * Stored indexes are built again when the names change, so one whose meaning changes needs a new name.
@@ -37,6 +64,7 @@ const TABLE_INDEXES = {
   },
   grant: {
     invitee: (grant) => !grant.revoked && grant.invite_email,
+    settled: settledTerm,
     keyLost: (grant) => grant.key_lost,
     once: (grant) => !grant.revoked && grant.once,
   },

@@ -49,8 +49,10 @@ export class OnDemandReader {
       entries: () =>
         this.values(entryKey(this.accountId, table, "")).map((text) => decodeEntry(table, text)),
       idsWith: (index, term) => this.values(`${this.root}${table}/${index}/${encodeTerm(term)}/`),
-      terms: (index) => {
-        const keys = this.read(`${this.root}${table}/${index}/`).map(([key]) => key);
+      terms: (index, start) => {
+        const keys = this.read(`${this.root}${table}/${index}/${encodeTerm(start)}`).map(
+          ([key]) => key
+        );
         return uniq(keys.map((key) => key.split("/").at(-2)!)).map(decodeTerm);
       },
       onRead: (forget) => void this.toForget?.push(forget),

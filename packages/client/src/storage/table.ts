@@ -19,7 +19,7 @@ export interface TableSource<Record> {
   entry(id: string): Entry<Record> | undefined;
   entries(): Entry<Record>[];
   idsWith(index: string, term: string): string[];
-  terms(index: string): string[];
+  terms(index: string, start: string): string[];
   /** Hears of each thing that the table now holds, and how to let go of it. */
   onRead(forget: () => void): void;
 }
@@ -72,8 +72,11 @@ export class Table<Record extends Keyed, Index extends string = never> {
   }
 
   /** Every term that some record has in this index. */
-  terms(index: Index | CommonIndex): string[] {
-    return this.source?.terms(index) ?? [...this.index(index).keys()];
+  terms(index: Index | CommonIndex, start = ""): string[] {
+    return (
+      this.source?.terms(index, start) ??
+      [...this.index(index).keys()].filter((term) => term.startsWith(start))
+    );
   }
 
   ofLock(lockId: string): Record[] {
@@ -132,7 +135,8 @@ export class Table<Record extends Keyed, Index extends string = never> {
     return index;
   }
 
-  private idsWith(name: string, term: string): ReadonlySet<string> {
+  /** Unlike `where`, it reads no record. */
+  idsWith(name: Index | CommonIndex, term: string): ReadonlySet<string> {
     const index = this.index(name);
     if (this.source && !index.has(term)) {
       index.set(term, new Set(this.source.idsWith(name, term)));

@@ -2,6 +2,7 @@ import { compareNames, lockTimeAt, type Lock } from "@smartlock/domain";
 import type { ViewContext } from "./context";
 import { grantView } from "./grantView";
 import { reuseList } from "./reuse";
+import { withInserted } from "./sortedLists";
 import type { GrantView } from "./state";
 
 export interface GrantList {
@@ -16,6 +17,16 @@ export function firstAfter(now: number, moments: (number | null)[]): number {
     (first, at) => (at !== null && at > now ? Math.min(first, at) : first),
     Infinity
   );
+}
+
+export const byHolder = (a: GrantView, b: GrantView): number =>
+  compareNames(a.holder_name, b.holder_name) || a.created_at - b.created_at;
+
+/** Views that are shown already keep their order, so an old lock's past guests are not sorted again. */
+function inOrder(views: GrantView[], shown: readonly GrantView[] = []): GrantView[] {
+  const fresh = new Set(views);
+  const kept = shown.filter((view) => fresh.delete(view));
+  return withInserted(kept, [...fresh], byHolder);
 }
 
 /** Each lock's grants as the screens show them, kept until a record or the time makes them stale. */
@@ -33,15 +44,19 @@ export class GrantLists {
     if (known && known.drawnAt <= now && now < known.until) return known;
     const views = this.context.db.tables.grant
       .ofLock(lock.id)
-      .map((grant) => grantView(this.context, lock, grant, now))
-      .sort((a, b) => compareNames(a.holder_name, b.holder_name) || a.created_at - b.created_at);
+      .map((grant) => grantView(this.context, lock, grant, now));
     const moments = views
+      .filter(({ past, synced }) => !(past && synced))
       .flatMap((view) => [view, ...(view.earlier ?? []).map(({ values }) => values)])
       .flatMap((schedule) => [schedule?.valid_from ?? null, schedule?.valid_to ?? null]);
     moments.push(...views.flatMap(({ instant }) => instant?.first_use_by ?? []));
     const lockLag = now - lockTimeAt(lock, now);
     if (lockLag > 0) moments.push(...moments.map((at) => at && at + lockLag));
-    const list = { views: reuseList(shown, views), drawnAt: now, until: firstAfter(now, moments) };
+    const list = {
+      views: reuseList(shown, inOrder(views, shown)),
+      drawnAt: now,
+      until: firstAfter(now, moments),
+    };
     this.lists.set(lock.id, list);
     return list;
   }

@@ -1,4 +1,5 @@
 import type { ViewContext } from "./context";
+import { narrowed } from "./onDemandMap";
 import { shareMessage, type ShareMessage } from "./shareMessage";
 import type { ClientState, GrantView } from "./state";
 
@@ -13,9 +14,10 @@ export function createGrantQueries(
   state: () => ClientState
 ): GrantQueries {
   function find(grantId: string): GrantView | undefined {
-    const lockId = current().db.tables.grant.get(grantId)?.lock_id;
-    return state()
-      .grants.get(lockId ?? "")
+    const grant = current().db.tables.grant.get(grantId);
+    if (!grant) return undefined;
+    return narrowed(state().grants, "person", grant.person_id)
+      .get(grant.lock_id)
       ?.find(({ id }) => id === grantId);
   }
   return {

@@ -1,6 +1,7 @@
 import {
   appUserOf,
   heldBy,
+  isExpired,
   isPaused,
   layersOf,
   presentGrant,
@@ -11,6 +12,7 @@ import { MAX_RETRIES } from "@smartlock/protocol";
 import { pinKeyId } from "../keys/keyring";
 import { openSecret } from "../keys/personSecrets";
 import { hasOneTimePinLapsed, isGrantProven } from "../keys/proofs";
+import { endsAccessOnTime } from "../rules/grantsInPlay";
 import { hasFailed, waitsForRoom } from "../serverLink/retries";
 import type { PendingOp } from "../storage/tables";
 import type { ViewContext } from "./context";
@@ -27,8 +29,19 @@ export function deliveryHasFailed(context: ViewContext, lock: Lock): boolean {
   );
 }
 
-/** Once the lock has deleted a grant, neither the lock nor the time can change how it shows. */
-const deletedViews = new WeakMap<GrantRecord, GrantView>();
+/** Views of grants that the lock has deleted, or has as they are and expired. */
+const pastViews = new WeakMap<GrantRecord, GrantView>();
+
+function isSurelyPast(
+  { keyring }: ViewContext,
+  lock: Lock,
+  record: GrantRecord,
+  now: number
+): boolean {
+  if (record.revoked) return !!record.held?.deleted;
+  const hasKey = lock.door_key_id === lock.key_id || !!keyring.keyById(lock, lock.door_key_id);
+  return isExpired(record, now) && hasKey && endsAccessOnTime(lock) && !!heldBy(lock, record.held);
+}
 
 export function grantView(
   context: ViewContext,
@@ -36,8 +49,9 @@ export function grantView(
   record: GrantRecord,
   now: number
 ): GrantView {
-  const view = deletedViews.get(record) ?? drawGrant(context, lock, record, now);
-  if (record.revoked && record.held?.deleted) deletedViews.set(record, view);
+  if (!isSurelyPast(context, lock, record, now)) return drawGrant(context, lock, record, now);
+  const view = pastViews.get(record) ?? drawGrant(context, lock, record, now);
+  if (view.synced) pastViews.set(record, view);
   return view;
 }
 

@@ -1,9 +1,11 @@
-import { foldName, type Lock } from "@smartlock/domain";
-import { uniq } from "es-toolkit";
+import { foldName, type GrantRecord, type Lock } from "@smartlock/domain";
+import { groupBy } from "es-toolkit";
+import { grantsInPlay } from "../rules/grantsInPlay";
 import type { FoldedGroups } from "../rules/groups";
 import type { StoredPerson } from "../storage/tables";
 import type { ViewContext } from "./context";
-import type { GrantLists } from "./grantLists";
+import { byHolder, type GrantLists } from "./grantLists";
+import { grantView } from "./grantView";
 import { isGone, lockView } from "./lockView";
 import { OnDemandMap, type Narrowing } from "./onDemandMap";
 import type { ClientState, GrantView, LockView } from "./state";
@@ -80,9 +82,13 @@ export class OnDemandViews {
 
   private grantsOfPeople(personIds: Set<string>): [string, GrantView[]][] {
     const grants = [...personIds].flatMap((id) => this.context.db.tables.grant.ofPerson(id));
-    return byId(this.owned(uniq(grants.map(({ lock_id }) => lock_id))), (lock) =>
-      this.grantsOf(lock).filter(({ person_id }) => personIds.has(person_id))
-    );
+    const byLock = groupBy(grants, ({ lock_id }) => lock_id);
+    return byId(this.owned(Object.keys(byLock)), (lock) => this.viewsOf(lock, byLock[lock.id]!));
+  }
+
+  private viewsOf(lock: Lock, grants: GrantRecord[]): GrantView[] {
+    const now = this.context.now();
+    return grants.map((grant) => grantView(this.context, lock, grant, now)).sort(byHolder);
   }
 
   private readonly grantsOf = (lock: Lock): readonly GrantView[] =>
@@ -91,7 +97,7 @@ export class OnDemandViews {
   private readonly draw = (lock: Lock): LockView =>
     lockView(this.context, lock, {
       group: this.groups().byId.get(lock.group_id ?? ""),
-      grants: this.grantsOf(lock),
+      grants: this.viewsOf(lock, grantsInPlay(this.context, lock)),
       now: this.context.now(),
     });
 
@@ -105,14 +111,12 @@ export class OnDemandViews {
   private *everyView(): Generator<[string, LockView]> {
     const { db } = this.context;
     for (const hardwareId of db.tables.lock.terms("hardware")) {
-      const views = db.briefly(() =>
+      yield* db.briefly(() =>
         byId(
           db.tables.lock.ofHardware(hardwareId),
           (lock) => this.drawn.get(lock.id) ?? this.draw(lock)
         )
       );
-      for (const [id] of views) this.grantLists.forget(id);
-      yield* views;
     }
   }
 }

@@ -1,14 +1,14 @@
-/** What lets a key change leave out a lock's past guests, who can be thousands. */
+/** What lets a sync or a key change leave out a lock's past guests, who can be thousands. */
 import { DAY_MS, isExpired } from "../rules";
 import type { GrantIntent } from "./grant";
 import type { Receipt } from "./receipt";
 import { stampIn, ZERO_STAMP } from "./stamp";
 
-const SETTLED_AFTER_MS = 7 * DAY_MS;
+export const LONG_OVER_MS = 7 * DAY_MS;
 
 /** It ended, and was last changed, so long ago that no earlier state of it is still on its way. */
 export function isLongOver(grant: GrantIntent, now: number): boolean {
-  const then = now - SETTLED_AFTER_MS;
+  const then = now - LONG_OVER_MS;
   return isExpired(grant, then) && grant.changed_at < then;
 }
 
