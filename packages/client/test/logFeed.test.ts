@@ -2,7 +2,13 @@ import { describe, expect, it } from "vitest";
 import { createStore } from "zustand/vanilla";
 import { LogFeed } from "../src/select/logFeed";
 
-const event = (seq, result = "granted") => ({ id: `e${seq}`, seq, occurred_at: seq, result });
+const event = (seq, result = "granted") => ({
+  id: `e${seq}`,
+  seq,
+  occurred_at: seq,
+  method: "pin",
+  result,
+});
 
 /** A feed whose pages are answered by the test, in any order. */
 function followed(filter = {}) {
