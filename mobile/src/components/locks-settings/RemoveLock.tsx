@@ -1,7 +1,7 @@
 import type { LockView } from "@smartlock/client";
 import { router, usePathname } from "expo-router";
 import type { ReactElement } from "react";
-import { howToSync, lockdownsThatStay, OTHER_APPS_STAY } from "@/components/locks/wording";
+import { howToSync, lockdownsThatStay, OTHER_APPS_STAY } from "@/utils/lockAdvice";
 import { Banner, Button, useConfirm, useToast } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
 import { useClient } from "@/hooks/useClient";

@@ -9,7 +9,7 @@ import {
 } from "@smartlock/client";
 import { compareNames, listWithAnd } from "@smartlock/domain";
 import { partition, uniq } from "es-toolkit";
-import { howToSync } from "@/components/locks/wording";
+import { howToSync } from "@/utils/lockAdvice";
 import type { Tone } from "@/themes";
 import { countOf } from "@/utils/countOf";
 

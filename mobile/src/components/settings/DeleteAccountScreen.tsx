@@ -4,7 +4,7 @@ import { useState, type ReactElement } from "react";
 import { FormProblem, problemOf } from "@/components/forms/FormProblem";
 import { Banner, Button, Screen, Text, TextField, useConfirm, useToast } from "@/components/ui";
 import type { Question } from "@/stores/overlayStore";
-import { howToSync, lockdownsThatStay, OTHER_APPS_STAY } from "@/components/locks/wording";
+import { howToSync, lockdownsThatStay, OTHER_APPS_STAY } from "@/utils/lockAdvice";
 import { BluetoothOffer } from "@/components/unlock/BluetoothNotice";
 import { APP_NAME } from "@/constants/app";
 import { useAction } from "@/hooks/useAction";

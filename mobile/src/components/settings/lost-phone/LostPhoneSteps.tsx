@@ -2,7 +2,7 @@ import type { LostPhoneProgress } from "@smartlock/client";
 import { format } from "date-fns";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { howToSync } from "@/components/locks/wording";
+import { howToSync } from "@/utils/lockAdvice";
 import { Banner, ListRow } from "@/components/ui";
 import { useClientState } from "@/hooks/useClient";
 import { PersonRow } from "./PersonRow";
