@@ -29,7 +29,8 @@ const FOLDER_LAYERS = {
     "views",
     "session",
     "client.ts",
-    "select importing",
+    "select",
+    "importing",
     "index.ts",
   ],
   "packages/server/src": [

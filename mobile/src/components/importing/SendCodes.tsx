@@ -49,9 +49,7 @@ export function SendCodes({ made, changed, header }: Props): ReactElement {
   const [onlyUnsent, setOnlyUnsent] = useState(false);
   const [idsByPerson, setIdsByPerson] = useState(new Map<string, string[]>());
   useEffect(() => {
-    void inOrderOfArrival(client, made.concat(changed ?? [])).then((ordered) =>
-      startTransition(() => setIdsByPerson(ordered))
-    );
+    void inOrderOfArrival(client, made.concat(changed ?? [])).then(setIdsByPerson);
   }, [client, made, changed]);
   const { grants, withCode, unsent } = useMemo(() => {
     const tally = {
