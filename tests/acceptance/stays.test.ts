@@ -47,7 +47,7 @@ test("limits follow a person to new doors, to a colleague, and through a revocat
   await owner.givePin([locks[1].id], "C. Marsh", "591837", { contact: "0044 7700 900123" });
   const limited = { schedule_type: "weekly", valid_to: Date.parse("2090-03-01T11:00Z") };
   const app = await openSignedIn(demo, { path: "/people" });
-  await app.see("Nobody is on 2 locks");
+  await app.see("2 locks have no people");
   await app.screenshot("stays-people");
 
   await app.press(/^Cleo Marsh/);
@@ -97,4 +97,41 @@ test("limits follow a person to new doors, to a colleague, and through a revocat
   await app.see("Confirmed by 3 of 3 locks");
   await expect.poll(() => passesOf("Dev Rao")).toMatchObject([limited]);
   expect(await passesOf("Cleo Marsh")).toMatchObject([limited, { revoked: true }]);
+});
+
+test("selected people get a door, a later end and a revocation together, and nobody else does", async () => {
+  const { demo, owner, locks, openedBy } = await house();
+  const stay = { schedule: { from: null, to: "2090-03-01T11:00", weekly: [] } };
+  const pins = { "Temp Ann": "482915", "Temp Bo": "591837", Cy: "730264" };
+  for (const [name, pin] of Object.entries(pins))
+    await owner.givePin([locks[1].id], name, pin, stay);
+  const doorsOpened = () => Object.values(pins).map((pin) => openedBy(pin).length);
+  const app = await openSignedIn(demo, { path: "/people" });
+  await app.role("searchbox", "Search people").fill("temp");
+  await app.role("button", /^Cy/).waitFor({ state: "hidden" });
+  async function forAll(action: string) {
+    await app.press("Select people");
+    await app.press("Select all");
+    await app.press(action);
+  }
+
+  await forAll("Add locks");
+  await app.role("checkbox", "Shed").click();
+  await app.press("Add 1 lock");
+  await app.see("Confirmed by 1 of 1 lock");
+  await app.press("Close");
+  expect(doorsOpened()).toEqual([2, 2, 1]);
+
+  await forAll("Extend");
+  await app.press("+1 week");
+  await app.press("Save");
+  await app.see("Confirmed by 2 of 2 locks");
+  await app.press("Close");
+  await expect.poll(() => app.text("Until Wed 8 Mar 2090, 11:00").count()).toBe(2);
+
+  await forAll("Revoke all");
+  await app.see("Temp Ann and Temp Bo lose Flat 1 and Shed.");
+  await app.press("Revoke");
+  await app.see("Confirmed by 2 of 2 locks");
+  expect(doorsOpened()).toEqual([0, 0, 1]);
 });

@@ -90,3 +90,18 @@ test("the editor stays clear of the notch, home bar and keyboard, and going back
   expect(await screen.findByText("No people added")).toBeVisible();
   expect(screen.queryByDisplayValue("Dana")).toBeNull();
 });
+
+test("a person's page gives a new PIN, and shows that the door has it", async () => {
+  await user.paste(await field("Name"), "Omar");
+  await user.paste(screen.getByDisplayValue(/^\d{6}$/), "591837");
+  await press("Save");
+  await press(/This person's locks/);
+  await press("New PIN");
+  await user.paste(await screen.findByDisplayValue(/^\d{6}$/), "730264");
+  await press("Save");
+  await screen.findByText("Confirmed by 1 of 1 lock");
+  expect(await act(async () => [lock.keypad("591837"), lock.keypad("730264")])).toEqual([
+    false,
+    true,
+  ]);
+});

@@ -16,7 +16,7 @@ export function VacantLocks(): ReactElement | null {
       <ListRow
         icon="lock-closed-outline"
         tone="secondary"
-        label={`Nobody is on ${countOf(vacant.length, "lock")}`}
+        label={`${countOf(vacant.length, "lock has", "locks have")} no people`}
         onPress={() => setOpen(true)}
       />
       {open && (
