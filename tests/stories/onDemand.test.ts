@@ -74,8 +74,8 @@ it.each([1, 2, 3])("shows what a device with all in memory shows: history %i", a
     onGrant((phone, { id }) => edit(phone, id, { holder_name: name() })),
   ];
 
-  for (const _round of range(6)) {
-    for (const _step of range(6)) await pick(steps)(pick([owner, device, device]));
+  for (let round = 0; round < 6; round++) {
+    for (let step = 0; step < 6; step++) await pick(steps)(pick([owner, device, device]));
     const [lived, indexes] = [shown(device), indexesOf(device)];
     const onDemand = shown(await device.launch());
     options.onDemand = false;

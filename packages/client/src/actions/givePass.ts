@@ -42,7 +42,7 @@ export function giveAccess(people: PeopleEdit, { person: changes, passes }: Acce
 }
 
 /** Returns a door for each lock of the draft, in its order. */
-export function givePass(edit: PersonEdit, draft: PassDraft): GrantPlace[] {
+function givePass(edit: PersonEdit, draft: PassDraft): GrantPlace[] {
   const { context, person } = edit;
   const lockIds = uniq(draft.lock_ids);
   if (lockIds.length === 0) throw new Refusal("invalid", "Choose at least one lock.", "locks");

@@ -1,7 +1,6 @@
 export type { ImportResult } from "../actions/importActions";
 export type { ImportChoices } from "../storage/importChoices";
 export { applyImport } from "./applyImport";
-export { personKey } from "./facts";
 export { lockFinder } from "./lockFinder";
 export { openImport, planImport } from "./planImport";
 export { recallChoices, rememberChoices } from "./rememberedChoices";

@@ -1,3 +1,4 @@
+import { Buffer } from "node:buffer";
 import crypto, { type KeyObject } from "node:crypto";
 import type { Primitives } from "./types";
 
