@@ -1,13 +1,6 @@
 import type { Client, GrantView } from "@smartlock/client";
 import { compact } from "es-toolkit";
-import {
-  startTransition,
-  useEffect,
-  useMemo,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from "react";
+import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from "react";
 import { CardList } from "@/components/lists/CardList";
 import { DoorProgress } from "@/components/people/DoorProgress";
 import { usePacedFleet } from "@/components/people/usePacedFleet";
