@@ -9,6 +9,7 @@ test("“I lost a phone” goes on after a reload, until no old key or PIN opens
   const lock = await lost.pairLock("Storage A");
   await lost.givePin([lock.id], "Dana", "482915");
   await lost.givePin([lock.id], "Kim", "591837");
+  await lost.client.locks.forget((await lost.pairLock("Old shed")).id);
   await demo.sim.setLock(lock.hardware_id, { in_range: false });
   const app = await openSignedIn(demo);
   await app.press("Settings");
@@ -26,6 +27,7 @@ test("“I lost a phone” goes on after a reload, until no old key or PIN opens
   await app.press("Shut the phone out");
   await app.press("I have saved it");
   await app.see("Needs a visit");
+  await app.see("Old shed");
   expect(await app.accessProblems()).toEqual([]);
   await app.press("Back");
   await app.see("This device");
@@ -42,7 +44,7 @@ test("“I lost a phone” goes on after a reload, until no old key or PIN opens
     .click();
   await app.see("Waiting for locks");
   await demo.sim.setLock(lock.hardware_id, { in_range: true });
-  await app.see("No key or PIN that was on the lost phone opens a door.");
+  await app.see("No key or PIN that was on the lost phone opens one of your doors.");
   expect(await demo.sim.keypad(lock.hardware_id, "482915")).toBe(false);
 
   await app.press("Back");

@@ -1,4 +1,4 @@
-import { selectLostPhone } from "@smartlock/client";
+import { locksForgottenAround, selectLostPhone } from "@smartlock/client";
 import { expect, it } from "vitest";
 import { PASSWORD } from "../support/phone";
 import { scene } from "../support/scene";
@@ -117,4 +117,22 @@ it("retires an app user's keys to other owners' doors", async () => {
   await expect(unlock(lost, lock)).rejects.toThrow("Access was revoked");
   await owner.act(({ grants }) => grants.trustInvitee(gus));
   expect(await unlock(guest, lock)).toMatchObject({ open: true });
+});
+
+it("names a lock that the finder forgot, until it is reset and paired again, and none that was wiped", async () => {
+  const { world, owner: lost, lock, door } = await scene();
+  const wiped = await lost.pair("Wiped");
+  const oldKey = adminKeyOf(world, lost, lock);
+  await lost.act(({ locks }) => locks.remove(wiped.id));
+  await lost.act(({ locks }) => locks.forget(lock.id));
+  const owner = await world.phone();
+  await lockOut(owner);
+  async function forgotten() {
+    const removed = await owner.act(({ logs }) => logs.removedLocks());
+    return namesOf(locksForgottenAround(progressOf(owner).startedAt, removed, owner.state.locks));
+  }
+  expect([await forgotten(), await opensWith(world, door, oldKey)]).toEqual([["Storage A"], true]);
+  door.factoryReset();
+  await owner.pair("Storage A", { door });
+  expect(await forgotten()).toEqual([]);
 });

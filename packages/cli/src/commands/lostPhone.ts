@@ -1,4 +1,4 @@
-import { selectLostPhone, type Person } from "@smartlock/client";
+import { locksForgottenAround, selectLostPhone, type Person } from "@smartlock/client";
 import { firstFew, Refusal } from "@smartlock/domain";
 import type { Command } from "commander";
 import { signedIn, type Run } from "../device/run";
@@ -15,6 +15,7 @@ interface Item {
 
 const HEADINGS = {
   locks: "Locks that still have the old key",
+  forgotten_locks: "Forgotten locks that the phone may still open; reset them and pair them again",
   shared_doors: "Other owners' doors that the phone still opens",
   pins_to_replace: 'PINs that the phone could show; run "smartlock lost-phone replace-pins"',
   awaiting_locks: "Old PINs that work until the lock syncs",
@@ -26,6 +27,14 @@ const HEADINGS = {
   helpers: "Helpers; end any that you did not ask",
 };
 
+function deviceItem({
+  id,
+  name,
+  hardware_id,
+}: Record<"id" | "name" | "hardware_id", string>): Item {
+  return { id, name, detail: hardware_id };
+}
+
 function progressOf(run: Run): Progress {
   const progress = selectLostPhone(run.state());
   if (progress) return progress;
@@ -35,14 +44,17 @@ function progressOf(run: Run): Progress {
   );
 }
 
-function printProgress(run: Run): Promise<void> {
+async function printProgress(run: Run): Promise<void> {
   const progress = progressOf(run);
+  const removed = run.state().connection === "offline" ? [] : await run.client.logs.removedLocks();
+  const forgotten = locksForgottenAround(progress.startedAt, removed, run.state().locks);
   const personItem = ({ id, name, grants }: Person): Item => {
     const doors = grants.map(({ lock_id }) => run.state().locks.get(lock_id)!.name);
     return { id, name, detail: firstFew(doors, DOORS_NAMED) };
   };
   const lists: Record<keyof typeof HEADINGS, Item[]> = {
     locks: progress.locks,
+    forgotten_locks: forgotten.map(deviceItem),
     shared_doors: progress.sharedDoors.map(({ lock_id, lock, owner_name }) => ({
       id: lock_id,
       name: lock.name,
@@ -53,7 +65,7 @@ function printProgress(run: Run): Promise<void> {
     pins_to_share: progress.pinsToShare.map(personItem),
     to_review: progress.toReview.map(personItem),
     known_tags: progress.knownTags.map(personItem),
-    hubs: progress.hubs.map(({ id, name, hardware_id }) => ({ id, name, detail: hardware_id })),
+    hubs: progress.hubs.map(deviceItem),
     helpers: progress.helpers.map(({ id, email, group }) => ({ id, name: email, detail: group })),
   };
   const sections = (Object.keys(lists) as (keyof typeof lists)[])

@@ -1,4 +1,11 @@
-import { compareNames, count, DAY_MS, isReset, stampTime } from "@smartlock/domain";
+import {
+  compareNames,
+  count,
+  DAY_MS,
+  isReset,
+  stampTime,
+  type RemovedLock,
+} from "@smartlock/domain";
 import { compact } from "es-toolkit";
 import { pinKeyId } from "../keys/keyring";
 import type { AccessView, ClientState, GatewayView, GrantView, LockView } from "../views/state";
@@ -101,7 +108,7 @@ export function selectLostPhone(
   const knownTags = peopleWith(hasKnownTag);
   const hubs = state.gateways.filter(({ key_lost }) => key_lost);
   const summary = compact([
-    remaining.join(" ") || "No key or PIN that was on the lost phone opens a door.",
+    remaining.join(" ") || "No key or PIN that was on the lost phone opens one of your doors.",
     knownTags.length > 0 &&
       `The tags of ${count(knownTags.length, "person", "people")} could be copied from the phone.`,
     hubs.length > 0 && `Give ${count(hubs.length, "hub")} a new setup code.`,
@@ -130,6 +137,18 @@ export function selectLostPhone(
       );
     },
   };
+}
+
+/** Whoever held the phone could have forgotten a lock, which then gets no new key. */
+export function locksForgottenAround(
+  startedAt: number,
+  removed: readonly RemovedLock[],
+  locks: ClientState["locks"]
+): RemovedLock[] {
+  const pairedAgain = new Set(Array.from(locks.values(), ({ hardware_id }) => hardware_id));
+  return removed
+    .filter(({ forgotten, hardware_id }) => forgotten && !pairedAgain.has(hardware_id))
+    .filter(({ removed_at }) => Math.abs(removed_at - startedAt) <= REVIEW_MS);
 }
 
 /** By the stamps too, since a new PIN moves `changed_at`. */

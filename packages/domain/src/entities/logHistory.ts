@@ -21,6 +21,8 @@ export const removedLockSchema = z.object({
   time_zone: z.string(),
   log_gaps: z.array(logGapSchema),
   removed_at: instantSchema,
+  /** It left the account unwiped, so its key and codes still work. */
+  forgotten: z.boolean().default(false),
 });
 export type RemovedLock = z.infer<typeof removedLockSchema>;
 

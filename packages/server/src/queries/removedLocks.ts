@@ -4,11 +4,11 @@ import type { Db, Owned } from "../storage/tables";
 
 const recordColumn = jsonColumn<RemovedLock>("removed_locks.record", removedLockSchema);
 
-/** Call it before the lock's grants are deleted. Nothing is kept of a lock without events. */
+/** Call it before the lock's grants are deleted. Nothing is kept of a wiped lock without events. */
 export async function keepNamesForLog(db: Db, owner_id: string, lock: RemovedLock): Promise<void> {
   const { id, group_id } = lock;
   const events = db.selectFrom("events").select("grant_id").where("events.lock_id", "=", id);
-  if (!(await events.limit(1).executeTakeFirst())) return;
+  if (!lock.forgotten && !(await events.limit(1).executeTakeFirst())) return;
   await db
     .insertInto("removed_locks")
     .values({ id, owner_id, group_id, record: recordColumn.write(lock) })

@@ -109,6 +109,7 @@ export async function deleteLock(write: Write, lock: LockRecord): Promise<void> 
     ...pick(lock, ["id", "hardware_id", "name", "group_id", "time_zone"]),
     log_gaps: logGapsAfter(lock, "removed", unreadableFrom),
     removed_at: write.now,
+    forgotten: !isReset(lock),
   });
   await deleteLockRow(write.db, lock.id);
   await addTombstone(write.db, { kind: "lock", id: lock.id });

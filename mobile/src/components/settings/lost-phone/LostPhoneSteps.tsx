@@ -1,8 +1,9 @@
-import type { LostPhoneProgress } from "@smartlock/client";
+import { locksForgottenAround, type LostPhoneProgress } from "@smartlock/client";
 import { format } from "date-fns";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { howToSync } from "@/utils/lockAdvice";
+import { useRemovedLocks } from "@/components/logs/useRemovedLocks";
 import { Banner, ListRow } from "@/components/ui";
 import { useClientState } from "@/hooks/useClient";
 import { PersonRow } from "./PersonRow";
@@ -18,6 +19,10 @@ export function LostPhoneSteps({ progress, onRelinkHub }: Props): ReactElement {
   const { startedAt, remaining, locks, sharedDoors, toReview, knownTags, hubs, helpers } = progress;
   const advice = useClientState((state) =>
     howToSync(locks.flatMap(({ id }) => state.locks.get(id) ?? []))
+  );
+  const removed = useRemovedLocks(true);
+  const forgotten = useClientState((state) =>
+    locksForgottenAround(startedAt, removed, state.locks)
   );
   return (
     <>
@@ -44,6 +49,21 @@ export function LostPhoneSteps({ progress, onRelinkHub }: Props): ReactElement {
           />
         )}
       />
+      {forgotten.length > 0 && (
+        <StepCard
+          title="Forgotten locks"
+          text="These left your account without being wiped, so the lost phone may still open them. Reset any that is still on a door, and pair it again."
+          items={forgotten}
+          uncounted
+          row={({ id, name, removed_at }) => (
+            <ListRow
+              key={id}
+              label={name}
+              detail={`Forgotten on ${format(removed_at, "d MMM yyyy")}`}
+            />
+          )}
+        />
+      )}
       {sharedDoors.length > 0 && (
         <StepCard
           title="Doors shared with you"
