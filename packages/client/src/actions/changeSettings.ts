@@ -33,7 +33,7 @@ export async function changeSettings(
           changes[field],
           field
         );
-        // Stamping one of these for nothing would stop instant codes until the lock confirms it.
+        // Stamping an unchanged setting would stop instant codes until the lock confirms it.
         const isInForce =
           value === lock[field] && lock.settings_held?.[field] === lock.stamps[field];
         if (isInForce && INSTANT_SETTINGS.some((name) => name === field)) continue;

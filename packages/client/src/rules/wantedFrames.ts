@@ -59,7 +59,7 @@ export function grantFrame(keyring: Keyring, lock: Lock, grant: GrantRecord): Fr
   };
 }
 
-/** If not, the frame is left to another of the owner's devices, and the grants still go. */
+/** When false, another of the owner's devices sends the settings. This one still sends the grants. */
 export function canSendSettings(keyring: Keyring, lock: Lock): boolean {
   return (
     isKnownZone(lock.time_zone) &&

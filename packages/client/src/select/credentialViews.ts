@@ -5,7 +5,7 @@ import type { GrantView } from "../views/state";
 /** One tag or finger of a person, at all doors. */
 export interface CredentialView {
   id: string;
-  /** What was enrolled at each lock by itself has an id at each. */
+  /** Several if it was enrolled separately at several locks. */
   ids: string[];
   kind: CredentialKind;
   label: string;

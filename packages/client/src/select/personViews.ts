@@ -48,7 +48,7 @@ function drawPerson(state: PeopleState, id: string, grants: GrantView[]): Person
   const record = state.people.get(id);
   const standing = grants.filter(({ revoked }) => !revoked);
   const current = standing.filter(isCurrent);
-  // Without a record, each grant was named on its own, so the latest naming wins.
+  // Without a person record, the name comes from the grant that was renamed last.
   const known = standing.length > 0 ? standing : grants;
   const named = known.reduce((a, b) => (b.stamps.holder > a.stamps.holder ? b : a));
   const invited = maxBy(
