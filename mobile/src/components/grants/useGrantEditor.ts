@@ -48,7 +48,7 @@ export function useGrantEditor(subject: EditorSubject): GrantEditorState {
   // Once a new grant is saved this is its id, so that saving again edits it and makes no second.
   const [grantId, setGrantId] = useState(subject.grantId);
   const grant = useClientState(({ grants }) =>
-    grants.get(lockId)?.find(({ id }) => id === grantId)
+    grantId ? grants.get(lockId)?.find(({ id }) => id === grantId) : undefined
   );
   const entranceIds = useClientState((state) => without(withEntrances(state, [lockId]), lockId));
   const others = useClientState((state) => (grant ? otherDoorsOf(state, grant) : []));

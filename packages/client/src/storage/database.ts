@@ -160,10 +160,11 @@ export class Database {
   }
 
   private async loadTable(name: TableName): Promise<void> {
-    for (const [, text] of await this.ports.storage.read(this.key(name, ""))) {
+    const stored = await this.ports.storage.read(this.key(name, ""));
+    await mapInSlices(this.ports.clock, stored, ([, text]) => {
       const entry = decodeEntry(name, text);
       this.table(name).set(entry.record.id, entry);
-    }
+    });
   }
 
   private begin(writes: Map<string, Change>): Transaction {

@@ -67,7 +67,7 @@ export class Table<Record extends Keyed, Index extends string = never> {
   }
 
   /** The records with this term in an index of `indexes.ts`. */
-  where(index: Index | CommonIndex, term: string = String(true)): Record[] {
+  where(index: Index | CommonIndex, term?: string): Record[] {
     return [...this.idsWith(index, term)].flatMap((id) => this.get(id) ?? []);
   }
 
@@ -92,13 +92,13 @@ export class Table<Record extends Keyed, Index extends string = never> {
   }
 
   pending(): Pending<Record>[] {
-    return [...this.idsWith("pending", String(true))]
+    return [...this.idsWith("pending")]
       .map((id) => this.entry(id))
       .filter((entry): entry is Pending<Record> => !!entry?.op);
   }
 
   get pendingCount(): number {
-    return this.idsWith("pending", String(true)).size;
+    return this.idsWith("pending").size;
   }
 
   set(id: string, entry: Entry<Record> | null): void {
@@ -136,7 +136,7 @@ export class Table<Record extends Keyed, Index extends string = never> {
   }
 
   /** Unlike `where`, it reads no record. */
-  idsWith(name: Index | CommonIndex, term: string): ReadonlySet<string> {
+  idsWith(name: Index | CommonIndex, term: string = String(true)): ReadonlySet<string> {
     const index = this.index(name);
     if (this.source && !index.has(term)) {
       index.set(term, new Set(this.source.idsWith(name, term)));

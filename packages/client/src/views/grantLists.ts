@@ -1,12 +1,14 @@
 import { compareNames, lockTimeAt, type Lock } from "@smartlock/domain";
 import type { ViewContext } from "./context";
-import { grantView } from "./grantView";
+import { grantViews } from "./grantView";
 import { reuseList } from "./reuse";
 import { withInserted } from "./sortedLists";
 import type { GrantView } from "./state";
 
 export interface GrantList {
   views: readonly GrantView[];
+  /** Less those that are past, and that the lock and the server have as they are. */
+  unsettled: GrantView[];
   drawnAt: number;
   /** When time alone next changes a view. */
   until: number;
@@ -42,18 +44,22 @@ export class GrantLists {
   of(lock: Lock, now: number, shown?: readonly GrantView[]): GrantList {
     const known = this.lists.get(lock.id);
     if (known && known.drawnAt <= now && now < known.until) return known;
-    const views = this.context.db.tables.grant
-      .ofLock(lock.id)
-      .map((grant) => grantView(this.context, lock, grant, now));
-    const moments = views
-      .filter(({ past, synced }) => !(past && synced))
+    const table = this.context.db.tables.grant;
+    const views = reuseList(
+      shown,
+      inOrder(grantViews(this.context, lock, table.ofLock(lock.id), now), shown)
+    );
+    const unsent = table.idsWith("pending");
+    const unsettled = views.filter(({ id, past, synced }) => !past || !synced || unsent.has(id));
+    const moments = unsettled
       .flatMap((view) => [view, ...(view.earlier ?? []).map(({ values }) => values)])
       .flatMap((schedule) => [schedule?.valid_from ?? null, schedule?.valid_to ?? null]);
     moments.push(...views.flatMap(({ instant }) => instant?.first_use_by ?? []));
     const lockLag = now - lockTimeAt(lock, now);
     if (lockLag > 0) moments.push(...moments.map((at) => at && at + lockLag));
     const list = {
-      views: reuseList(shown, inOrder(views, shown)),
+      views,
+      unsettled,
       drawnAt: now,
       until: firstAfter(now, moments),
     };

@@ -32,27 +32,27 @@ export function deliveryHasFailed(context: ViewContext, lock: Lock): boolean {
 /** Views of grants that the lock has deleted, or has as they are and expired. */
 const pastViews = new WeakMap<GrantRecord, GrantView>();
 
-function isSurelyPast(
-  { keyring }: ViewContext,
-  lock: Lock,
-  record: GrantRecord,
-  now: number
-): boolean {
-  if (record.revoked) return !!record.held?.deleted;
-  const hasKey = lock.door_key_id === lock.key_id || !!keyring.keyById(lock, lock.door_key_id);
-  return isExpired(record, now) && hasKey && endsAccessOnTime(lock) && !!heldBy(lock, record.held);
-}
-
-export function grantView(
+export function grantViews(
   context: ViewContext,
   lock: Lock,
-  record: GrantRecord,
+  records: GrantRecord[],
   now: number
-): GrantView {
-  if (!isSurelyPast(context, lock, record, now)) return drawGrant(context, lock, record, now);
-  const view = pastViews.get(record) ?? drawGrant(context, lock, record, now);
-  if (view.synced) pastViews.set(record, view);
-  return view;
+): GrantView[] {
+  const isExpiryFinal = endsAccessOnTime(lock) && !hasForeignKey(context, lock);
+  return records.map((record) => {
+    const isPast = record.revoked
+      ? record.held?.deleted
+      : isExpiryFinal && isExpired(record, now) && heldBy(lock, record.held);
+    const known = isPast && pastViews.get(record);
+    if (known) return known;
+    const view = drawGrant(context, lock, record, now);
+    if (isPast && view.synced) pastViews.set(record, view);
+    return view;
+  });
+}
+
+function hasForeignKey({ keyring }: ViewContext, lock: Lock): boolean {
+  return lock.door_key_id !== lock.key_id && !keyring.keyById(lock, lock.door_key_id);
 }
 
 function drawGrant(context: ViewContext, lock: Lock, record: GrantRecord, now: number): GrantView {
@@ -65,8 +65,7 @@ function drawGrant(context: ViewContext, lock: Lock, record: GrantRecord, now: n
     held: heldBy(lock, record.held),
     lapsed,
     proven: grant.synced || lapsed || isGrantProven(context.keyring, lock, record),
-    foreignKey:
-      lock.door_key_id !== lock.key_id && !context.keyring.keyById(lock, lock.door_key_id),
+    foreignKey: hasForeignKey(context, lock),
     pinOpensAs: otherHolderOfPin(context, lock, record),
     failed: hasFailed(op) || deliveryHasFailed(context, lock),
     progress: context.links.progressOf(lock.id),

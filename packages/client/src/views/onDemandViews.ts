@@ -5,7 +5,7 @@ import type { FoldedGroups } from "../rules/groups";
 import type { StoredPerson } from "../storage/tables";
 import type { ViewContext } from "./context";
 import { byHolder, type GrantLists } from "./grantLists";
-import { grantView } from "./grantView";
+import { grantViews } from "./grantView";
 import { isGone, lockView } from "./lockView";
 import { OnDemandMap, type Narrowing } from "./onDemandMap";
 import type { ClientState, GrantView, LockView } from "./state";
@@ -87,8 +87,7 @@ export class OnDemandViews {
   }
 
   private viewsOf(lock: Lock, grants: GrantRecord[]): GrantView[] {
-    const now = this.context.now();
-    return grants.map((grant) => grantView(this.context, lock, grant, now)).sort(byHolder);
+    return grantViews(this.context, lock, grants, this.context.now()).sort(byHolder);
   }
 
   private readonly grantsOf = (lock: Lock): readonly GrantView[] =>

@@ -1,4 +1,5 @@
 import { compareNames, isTransferOpen, MINUTE_MS, type Lock } from "@smartlock/domain";
+import { dequal } from "dequal/lite";
 import { groupBy, pick, uniqBy } from "es-toolkit";
 import type { StoreApi } from "zustand/vanilla";
 import { endSlice, MANY_RECORDS, mapInSlices } from "../platform/slices";
@@ -114,7 +115,12 @@ export class Publisher {
     const { person } = this.context.db.tables;
     if (!changes) return new Map(person.all().map((record) => [record.id, record]));
     const people = new CopyOnWrite(this.state.people);
-    for (const { record } of changes) people.set(record.id, person.get(record.id));
+    for (const { record } of changes) {
+      const [was, is] = [people.map.get(record.id), person.get(record.id)];
+      // An upload changes only `server_version`, which is not worth a copy of everyone.
+      const isSame = was && is && dequal({ ...was, server_version: is.server_version }, is);
+      if (!isSame) people.set(record.id, is);
+    }
     return people.map;
   }
 
@@ -197,14 +203,13 @@ export class Publisher {
       const list = before.grantsLoaded
         ? this.grantLists.of(lock, now, before.grants.get(id))
         : null;
-      const views = list?.views ?? null;
       const group = this.groups.byId.get(lock.group_id ?? "");
       const view = reuse(
         before.locks.get(id),
-        lockView(context, lock, { group, grants: views, now })
+        lockView(context, lock, { group, grants: list?.unsettled ?? null, now })
       );
       locks.set(id, view);
-      if (views) grants.set(id, views);
+      if (list) grants.set(id, list.views);
       this.watchTime(lock, list?.until ?? null, now);
       this.battery.check(view);
     }

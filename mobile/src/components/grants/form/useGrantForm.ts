@@ -1,4 +1,10 @@
-import { listPeople, suggestedPin, type GrantView, type PersonView } from "@smartlock/client";
+import {
+  findPerson,
+  listPeople,
+  suggestedPin,
+  type GrantView,
+  type PersonView,
+} from "@smartlock/client";
 import { isExpired, PIN_LENGTH, resolveSchedule, type Refusal } from "@smartlock/domain";
 import { isEmptyObject, isEqual, union, uniq } from "es-toolkit";
 import { useState } from "react";
@@ -50,7 +56,8 @@ export interface GrantForm {
 export function useGrantForm(subject: FormSubject): GrantForm {
   const { lockIds, atLockId, grant } = subject;
   const client = useClient();
-  const people = useClientState(listPeople);
+  // Read again at each edit. Following the state would go through everyone at each step of a sync.
+  const [people, setPeople] = useState(() => listPeople(client.store.getState()));
   const zones = useClientState(({ locks }) =>
     uniq(lockIds.flatMap((id) => locks.get(id)?.time_zone ?? []))
   );
@@ -63,7 +70,8 @@ export function useGrantForm(subject: FormSubject): GrantForm {
   const [timesChosen, setTimesChosen] = useState(subject.schedule !== undefined);
 
   const timeZones = zones.length > 0 ? zones : [deviceTimeZone()];
-  const person = people.find(({ id }) => id === (grant?.person_id ?? values.personId));
+  const personId = grant?.person_id ?? values.personId;
+  const person = useClientState((state) => (personId ? findPerson(state, personId) : undefined));
 
   function timeErrors(): GrantErrors {
     const found = scheduleErrors(values.schedule, timeZones);
@@ -107,6 +115,7 @@ export function useGrantForm(subject: FormSubject): GrantForm {
 
   function apply(changes: Partial<GrantValues>): void {
     setValues((before) => ({ ...before, ...changes }));
+    setPeople(listPeople(client.store.getState()));
     setRefusal(null);
   }
 
