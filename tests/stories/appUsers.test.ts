@@ -32,6 +32,38 @@ it("lets a new cleaner in, offline, and has their phone carry a revocation with 
   expect(await owner.logs({ result: "granted" })).toMatchObject([{ holder_name: "Cleaner" }]);
 });
 
+it("fetches only the frames that are new to it, and drops those that another carrier delivered", async () => {
+  const { world, owner, lock, door, guest } = await withGuest();
+  owner.radio.setState("off");
+  const ada = await owner.give(lock, "Ada", { pin: "482915" });
+  await owner.give(lock, "Ben", { pin: "593026" });
+  const fetched = [];
+  world.tap = ({ text }) => {
+    if (text.startsWith(`/locks/${lock.id}/frames`))
+      fetched.push(text.split('"envelope"').length - 1);
+  };
+  await revoke(owner, ada);
+  expect(fetched).toEqual([1]);
+
+  guest.kill();
+  await walkUp(world, owner);
+  owner.radio.setState("off");
+  await owner.give(lock, "Cy", { pin: "604137" });
+  await guest.launch();
+  await world.settle();
+  expect(fetched).toEqual([1, 1, 1]);
+  await owner.give(lock, "Di", { pin: "715248" });
+  expect(fetched).toEqual([1, 1, 1, 1]);
+  await walkUp(world, guest);
+  await unlock(guest, lock);
+  await world.settle();
+  expect(["604137", "715248", "482915"].map((pin) => door.keypad(pin))).toEqual([
+    true,
+    true,
+    false,
+  ]);
+});
+
 it("tells both sides what is awaited when the invitee has no account yet", async () => {
   const { world, owner, lock } = await scene();
   const id = await owner.give(lock, "Gus", { invite_email: " Guest@Example.com" });

@@ -1,6 +1,7 @@
 export * from "./advert";
 export * from "./box";
 export * from "./bytes";
+export * from "./carriedFrames";
 export * from "./chunking";
 export * from "./clock";
 export * from "./delivery";

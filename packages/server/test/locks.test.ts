@@ -12,6 +12,28 @@ describe.each(ENGINES)("locks on %s", (engine) => {
     return { backend, owner, door };
   }
 
+  it("answers each edit of a batch by itself", async () => {
+    const { backend, owner, door } = await setUp();
+    const other = await LockFixture.paired(backend, owner);
+    const rename = (lock) => ({
+      ...lock.editBody({ name: stamp(2) }, { name: "Annexe" }),
+      id: lock.id,
+    });
+    const edits = [
+      { ...rename(other), key_id: "0".repeat(16) },
+      rename(door),
+      { ...rename(door), id: randomUUID() },
+    ];
+    const { results } = await owner.call("editLocks", { body: { edits } });
+    expect(results).toMatchObject([
+      { error: "key_changed" },
+      { name: "Annexe" },
+      { error: "not_found" },
+    ]);
+    const { items } = await owner.call("listLocks");
+    expect(items.filter(({ name }) => name === "Annexe")).toMatchObject([{ id: door.id }]);
+  });
+
   it("takes a repeated pairing as nothing new, and lets another account use the hardware ID", async () => {
     const { backend, owner, door } = await setUp();
     expect(await owner.call("pairLock", { body: door.pairing })).toMatchObject({ battery_pct: 90 });

@@ -32,6 +32,7 @@ const OUTCOMES = {
   getLock: OWNER_ONLY,
   pairLock: OWNER_ONLY,
   editLock: OWNER_ONLY,
+  editLocks: OWNER_ONLY,
   forgetLock: OWNER_ONLY,
   changeLockKey: OWNER_ONLY,
   retryDelivery: OWNER_ONLY,

@@ -28,13 +28,24 @@ const nodeScrypt: Scrypt = (password, salt, { dkLen, ...cost }) =>
     scrypt(password, salt, dkLen, options, (error, key) => (error ? reject(error) : resolve(key)));
   });
 
+const RANDOM_POOL_BYTES = 4096;
+let unusedRandom = Buffer.alloc(0);
+
+/** A call for random bytes costs about the same at any length, and each grant makes several. */
+function pooledRandom(length: number): Uint8Array {
+  if (unusedRandom.length < length) unusedRandom = randomBytes(length + RANDOM_POOL_BYTES);
+  const bytes = new Uint8Array(unusedRandom.subarray(0, length));
+  unusedRandom = unusedRandom.subarray(length);
+  return bytes;
+}
+
 export function nodePorts(server: string): Omit<ClientPorts, "storage" | "secrets" | "radio"> {
   return {
     server,
     deviceName: `Command line on ${hostname().slice(0, 40)}`,
     timeZone: localZone(),
     clock: systemClock,
-    random: (length) => randomBytes(length),
+    random: pooledRandom,
     scrypt: nodeScrypt,
     openSocket,
     onError: report,

@@ -3,6 +3,7 @@ import {
   needsSignature,
   Refusal,
   routes,
+  type ApiError,
   type Route,
   type RouteBody,
   type RouteName,
@@ -62,6 +63,21 @@ export class ServerRefusal extends Refusal {
 
 export function isRefusal(error: unknown, code: string): error is Refusal {
   return error instanceof Refusal && error.code === code;
+}
+
+/** A batch's result for each item. If the whole call is refused, so is every item. */
+export async function eachResult<Result extends { id: string }>(
+  items: unknown[],
+  call: () => Promise<(Result | ApiError)[]>
+): Promise<(Result | ServerRefusal)[]> {
+  try {
+    return (await call()).map((result) =>
+      "id" in result ? result : new ServerRefusal(400, result.error, result.message)
+    );
+  } catch (error) {
+    if (error instanceof ServerRefusal) return items.map(() => error);
+    throw error;
+  }
 }
 
 interface ApiSession {

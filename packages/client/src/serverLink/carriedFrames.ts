@@ -1,4 +1,5 @@
 import { CARRIED_BYTES_PER_LOCK, type ParkedFrame } from "@smartlock/domain";
+import { framesDigest, newestPosition, withNewFrames } from "@smartlock/protocol";
 import { clamp, groupBy, sumBy } from "es-toolkit";
 import { ServerRefusal } from "./api";
 import type { ServerContext } from "./context";
@@ -31,7 +32,7 @@ export async function fetchCarriedFrames(context: ServerContext): Promise<void> 
       room += bytesOf(outdated);
       const reserved = clamp(room, LEAST_BYTES_PER_LOCK, CARRIED_BYTES_PER_LOCK);
       room -= reserved;
-      const frames = await fetchFrames(context, id, reserved);
+      const frames = await fetchFrames(context, id, outdated, reserved);
       room += reserved - bytesOf(frames);
       await db.transact((tx) => tx.put("carried", { id, frames, stale: false }));
     });
@@ -41,9 +42,15 @@ export async function fetchCarriedFrames(context: ServerContext): Promise<void> 
 async function fetchFrames(
   { api }: ServerContext,
   id: string,
+  outdated: ParkedFrame[],
   max_bytes: number
 ): Promise<ParkedFrame[]> {
   try {
+    const after = newestPosition(outdated);
+    const { frames, digest } = await api("listFrames", { id, query: { max_bytes, after } });
+    if (after === 0) return frames;
+    const merged = withNewFrames(outdated, frames);
+    if (framesDigest(merged) === digest) return merged;
     return (await api("listFrames", { id, query: { max_bytes } })).frames;
   } catch (error) {
     if (error instanceof ServerRefusal && !error.temporary) return [];

@@ -5,9 +5,10 @@ const PARALLEL_REQUESTS = 6;
 /** After a failure it starts no more, and rejects once those under way have ended. */
 export async function eachInParallel<T>(
   items: T[],
-  work: (item: T) => Promise<void>
+  work: (item: T) => Promise<void>,
+  atOnce = PARALLEL_REQUESTS
 ): Promise<void> {
-  const limit = pLimit(PARALLEL_REQUESTS);
+  const limit = pLimit(atOnce);
   const failures: unknown[] = [];
   const attempt = async (item: T): Promise<void> => {
     if (failures.length === 0) await work(item).catch((error: unknown) => failures.push(error));

@@ -1,4 +1,4 @@
-import { MINUTE_MS, stillOpens, type Lock } from "@smartlock/domain";
+import { lockdownState, MINUTE_MS, stillOpens, type Lock } from "@smartlock/domain";
 import { backoffMs, MAX_RETRIES, type Clock } from "@smartlock/protocol";
 import type { Transaction } from "../storage/database";
 import type { Keyed, Pending } from "../storage/table";
@@ -22,7 +22,7 @@ export function isUrgent(
   lockOf: (id: string) => Lock | undefined,
   now: number
 ): boolean {
-  if ("removing" in record) return record.removing;
+  if ("removing" in record) return record.removing || lockdownState(record) === "starting";
   if ("ended_by" in record) return record.ended_by !== null;
   // Only its record tells other devices that a person has been paused or revoked.
   if ("passes" in record) return true;

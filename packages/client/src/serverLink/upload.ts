@@ -1,35 +1,25 @@
-import {
-  groupIntentSchema,
-  lockIntentSchema,
-  REPORT_BATCH_LIMIT,
-  settingsOutstanding,
-  type Lock,
-  type LockGroup,
-} from "@smartlock/domain";
-import { reportKeyOf, sealCommands, toBase64, type Frame } from "@smartlock/protocol";
+import { groupIntentSchema, REPORT_BATCH_LIMIT, type LockGroup } from "@smartlock/domain";
 import { chunk, groupBy, pick } from "es-toolkit";
-import { proveRemoval } from "../keys/proofs";
-import { canSendSettings, settingsFrame } from "../rules/wantedFrames";
 import type { Keyed, Pending } from "../storage/table";
 import type { StoredReport, TableName } from "../storage/tables";
 import { ServerRefusal } from "./api";
 import type { ServerContext } from "./context";
 import { uploadLateChanges } from "./lateChanges";
 import { mergeServerGroup } from "./mergeGroup";
-import { mergeServerLock } from "./mergeLock";
 import { eachInParallel } from "./parallel";
 import { restoreGateway } from "./restoreGateways";
 import type { Retries } from "./retries";
 import { uploadHelper } from "./syncHelpers";
 import { uploadPeople } from "./syncPeople";
 import { uploadGrants } from "./uploadGrants";
+import { uploadLocks } from "./uploadLocks";
 
 /**
  * Sends every PendingOp that is due, and returns the refusals that it met. Being offline rejects,
  * and costs no op an attempt.
  */
 export async function upload(context: ServerContext, retries: Retries): Promise<ServerRefusal[]> {
-  const { db, keyring } = context;
+  const { db } = context;
   const refusals: ServerRefusal[] = [];
   const isDue = (entry: Pending<Keyed>): boolean => retries.isDue(entry);
 
@@ -54,12 +44,7 @@ export async function upload(context: ServerContext, retries: Retries): Promise<
   await eachInParallel(db.tables.group.pending().filter(isDue), async (entry) => {
     await attempt("group", [entry], uploadGroup(context, entry));
   });
-  const locks = db.tables.lock
-    .pending()
-    .filter((entry) => isDue(entry) && keyring.usableKey(entry.record));
-  await eachInParallel(locks, async (entry) => {
-    await attempt("lock", [entry], uploadLock(context, entry));
-  });
+  refusals.push(...(await uploadLocks(context, retries)));
   refusals.push(...(await uploadGrants(context, retries)));
   // After the grants, which are all that the locks wait for.
   refusals.push(...(await uploadPeople(context, retries)));
@@ -93,50 +78,6 @@ async function uploadGroup(
 ): Promise<void> {
   const group = await api("saveGroup", { body: pick(record, groupIntentSchema.keyof().options) });
   await db.transact((tx) => mergeServerGroup(tx, group, op.id));
-}
-
-function frameToPark(context: ServerContext, lock: Lock): Frame | null {
-  if (lock.removing) return { op: "wipe" };
-  const needed = settingsOutstanding(lock) || !lock.settings_parked;
-  return needed && canSendSettings(context.keyring, lock)
-    ? settingsFrame(lock, context.now())
-    : null;
-}
-
-async function uploadLock(
-  context: ServerContext,
-  { record: lock, op }: Pending<Lock>
-): Promise<void> {
-  const { api, keyring, ports } = context;
-  const { id, key_id, hardware_id } = lock;
-  const adminKey = keyring.adminKey(lock);
-  const intent = {
-    ...pick(lock, lockIntentSchema.keyof().options),
-    removal_proof: lock.removing ? proveRemoval(adminKey) : undefined,
-  };
-  let reply: Lock | null = null;
-  if (op.op === "pair") {
-    const body = {
-      ...intent,
-      ...pick(lock, ["public_key", "paired_rev", "key_changes", "past_keys_enc", "created_at"]),
-      ...{ id, key_id, hardware_id },
-      ...(lock.key_changes > 0 && pick(lock, ["door_key_id", "key_frames"])),
-      admin_key_enc: lock.admin_key_enc!,
-      report_key: toBase64(reportKeyOf(adminKey)),
-    };
-    reply = await api("pairLock", { body });
-  }
-  const frame = frameToPark(context, lock);
-  // If the server has a newer key than this pairing's, the merge below takes it and tries again.
-  const hadFrame = frame !== null && (reply?.key_id ?? key_id) === key_id;
-  if (!reply || hadFrame) {
-    const sealed = frame && toBase64(sealCommands(adminKey, hardware_id, [frame], ports.random));
-    reply = await api("editLock", { id, body: { ...intent, key_id, frame: sealed } });
-  }
-  const theirs = reply;
-  await context.db.transact((tx) => {
-    if (tx.get("lock", id)) mergeServerLock(context, tx, theirs, { opId: op.id, intent, hadFrame });
-  });
 }
 
 async function uploadReports(

@@ -1,7 +1,6 @@
 import {
   GRANT_BATCH_LIMIT,
   grantIntentSchema,
-  type ApiError,
   type Grant,
   type GrantRecord,
   type GrantSave,
@@ -12,9 +11,10 @@ import { isGrantProven } from "../keys/proofs";
 import { endSlice, MANY_RECORDS } from "../platform/slices";
 import { grantFrame } from "../rules/wantedFrames";
 import type { Pending } from "../storage/table";
-import { ServerRefusal } from "./api";
+import { eachResult, ServerRefusal } from "./api";
 import type { ServerContext } from "./context";
 import { mergeServerGrant, missingSeal, type GrantUpload } from "./mergeGrant";
+import { eachInParallel } from "./parallel";
 import { isAccountFull, isUrgent, type Retries } from "./retries";
 
 const INTENT_FIELDS = grantIntentSchema.keyof().options;
@@ -43,26 +43,15 @@ function toUpload(context: ServerContext, grant: GrantRecord): GrantUpload {
   return { save, seal };
 }
 
-async function send(
-  { api }: ServerContext,
-  saves: GrantSave[]
-): Promise<(Grant | ServerRefusal)[]> {
-  const refusalOf = ({ error, message }: ApiError): ServerRefusal =>
-    new ServerRefusal(400, error, message);
-  try {
-    if (saves.length > 1) {
-      const { results } = await api("saveGrants", { body: { saves } });
-      return results.map((result) => ("error" in result ? refusalOf(result) : result));
-    }
+function send({ api }: ServerContext, saves: GrantSave[]): Promise<(Grant | ServerRefusal)[]> {
+  return eachResult(saves, async () => {
+    if (saves.length > 1) return (await api("saveGrants", { body: { saves } })).results;
     const body = saves[0]!;
     const { id, lock_id, revoked } = body.grant;
     return [
       await (revoked ? api("revokeGrant", { id, body }) : api("saveGrant", { id: lock_id, body })),
     ];
-  } catch (error) {
-    if (error instanceof ServerRefusal) return saves.map(() => error);
-    throw error;
-  }
+  });
 }
 
 /** A revoked grant is uploaded as its delete, which nobody can turn back into access. */
@@ -96,9 +85,12 @@ export async function uploadGrants(
   const now = context.now();
   const [madeOffline, others] = partition(due, ({ record }) => isOnlyHere(record));
   const ordered = partition(others, ({ record }) => isUrgent(record, (id) => locks.get(id), now));
-  for (const planned of [ordered.flat(), madeOffline].flatMap((all) =>
+  const batches = [ordered.flat(), madeOffline].flatMap((all) =>
     chunk(all, context.api.batchSize(GRANT_BATCH_LIMIT))
-  )) {
+  );
+  async function upload(planned: Pending<GrantRecord>[]): Promise<void> {
+    // The rest of a large import would only be refused too.
+    if (refusals.filter(isAccountFull).length >= GRANT_BATCH_LIMIT) return;
     if (isLarge) await endSlice(context.ports.clock);
     const ids = planned.map(({ record }) => record.id);
     if (ids.some((id) => isOnlyHere(grants.get(id)))) await markAsUploaded(context, ids);
@@ -108,7 +100,7 @@ export async function uploadGrants(
       .filter(
         (entry): entry is Pending<GrantRecord> => !!entry?.op && canUpload(context, entry.record)
       );
-    if (batch.length === 0) continue;
+    if (batch.length === 0) return;
     const uploads = batch.map(({ record }) => toUpload(context, record));
     const saves = uploads.map(({ save }) => save);
     const results = await send(context, saves);
@@ -122,8 +114,8 @@ export async function uploadGrants(
         retries.failed(tx, "grant", entry, result);
       })
     );
-    // The rest of a large import would only be refused too.
-    if (refusals.filter(isAccountFull).length >= GRANT_BATCH_LIMIT) break;
   }
+  // In a large upload, the next batch is sealed while the server stores the last.
+  await eachInParallel(batches, upload, isLarge ? 2 : 1);
   return refusals;
 }

@@ -13,6 +13,7 @@ export { CHANGES_PAGE_LIMIT, type Changes } from "./fleet";
 export { type GrantSave, GRANT_BATCH_LIMIT } from "./grants";
 export {
   CARRIED_BYTES_PER_LOCK,
+  LOCK_BATCH_LIMIT,
   REPORT_BATCH_LIMIT,
   UNLOCK_TIMEOUT_MESSAGE,
   UNLOCK_TIMEOUT_MS,

@@ -14,8 +14,9 @@ import {
   sealedMessageSchema,
   sealedSecretSchema,
 } from "../entities";
-import { doneSchema, pageQuerySchema, pageSchema, type Route } from "./route";
+import { apiErrorSchema, doneSchema, pageQuerySchema, pageSchema, type Route } from "./route";
 
+export const LOCK_BATCH_LIMIT = 50;
 export const REPORT_BATCH_LIMIT = 20;
 const MAX_KEY_FRAMES = 40;
 /** The most that an app user's phone is given to carry to one lock. */
@@ -29,6 +30,12 @@ const newKeyShape = {
   past_keys_enc: lockKeysSchema.shape.past_keys_enc,
   report_key: bytes32Schema,
 };
+
+const lockEditSchema = lockIntentSchema.extend({
+  key_id: keyIdSchema,
+  /** The wipe when `removing`, else the settings; null when the lock needs neither. */
+  frame: sealedMessageSchema.nullable(),
+});
 
 export const lockRoutes = {
   listLocks: {
@@ -61,12 +68,20 @@ export const lockRoutes = {
     method: "PATCH",
     path: "/locks/:id",
     summary: "Merge a lock's name, group and settings, or order its wipe",
-    body: lockIntentSchema.extend({
-      key_id: keyIdSchema,
-      /** The wipe when `removing`, else the settings; null when the lock needs neither. */
-      frame: sealedMessageSchema.nullable(),
-    }),
+    body: lockEditSchema,
     reply: lockSchema,
+  },
+  editLocks: {
+    method: "PATCH",
+    path: "/locks",
+    summary: "Edit many locks; each has its own result, in the same order",
+    body: z.object({
+      edits: z
+        .array(lockEditSchema.extend({ id: idSchema }))
+        .min(1)
+        .max(LOCK_BATCH_LIMIT),
+    }),
+    reply: z.object({ results: z.array(z.union([lockSchema, apiErrorSchema])) }),
   },
   forgetLock: {
     method: "DELETE",
@@ -92,8 +107,12 @@ export const lockRoutes = {
     method: "GET",
     path: "/locks/:id/frames",
     summary: "Fetch the parked frames, to carry them to the door",
-    query: z.object({ max_bytes: z.coerce.number().int().min(0).optional() }),
-    reply: z.object({ frames: z.array(parkedFrameSchema) }),
+    query: z.object({
+      max_bytes: z.coerce.number().int().min(0).optional(),
+      /** Leaves out the frames up to this `position`. The digest still covers them. */
+      after: z.coerce.number().int().min(0).optional(),
+    }),
+    reply: z.object({ frames: z.array(parkedFrameSchema), digest: z.string() }),
   },
   uploadReports: {
     method: "POST",

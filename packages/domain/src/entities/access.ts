@@ -57,6 +57,10 @@ export type ParcelKind = z.infer<typeof parcelKindSchema>;
 /** A sealed frame that waits on the server for anyone to carry it to the lock. */
 export const parkedFrameSchema = z.object({
   id: z.string(),
+  /** Rises in the order of parking. A key change has none. */
+  position: counterSchema.optional(),
+  /** The same for all frames about one grant, without saying which. */
+  subject: z.string().optional(),
   kind: parcelKindSchema,
   /** It changes the grant of the person who carries it. */
   own: z.boolean(),

@@ -1,3 +1,4 @@
+import { constants } from "node:zlib";
 import compress from "@fastify/compress";
 import swagger from "@fastify/swagger";
 import { SIGNATURE_HEADER } from "@smartlock/protocol";
@@ -30,7 +31,11 @@ export async function createApp({ trustProxy, logger }: AppOptions): Promise<Fas
   addSecurityHeaders(app);
 
   // Replies only: a compressed request could unpack to any size.
-  await app.register(compress, { encodings: ["gzip"], globalDecompression: false });
+  await app.register(compress, {
+    encodings: ["gzip"],
+    globalDecompression: false,
+    zlibOptions: { level: constants.Z_BEST_SPEED },
+  });
   await app.register(swagger, {
     openapi: {
       openapi: "3.1.0",

@@ -9,6 +9,7 @@ import {
 import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
 import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
 import { z } from "zod";
+import { compiled } from "../common/compiled";
 import { HttpError } from "../common/errors";
 import { SIZE_LIMITS } from "../common/limits";
 import type { Session } from "../queries/sessions";
@@ -26,7 +27,12 @@ export function registerRoutes(app: FastifyInstance, services: Services): void {
   const sessions = new WeakMap<FastifyRequest, Session>();
   const uploads = new BytesInTransit("uploads");
   const downloads = new BytesInTransit("downloads");
-  app.setValidatorCompiler(validatorCompiler).setSerializerCompiler(serializerCompiler);
+  app.setValidatorCompiler<z.ZodType>(
+    (part) => (data) => validatorCompiler({ ...part, schema: compiled(part.schema) })(data)
+  );
+  app.setSerializerCompiler<z.ZodType>(
+    (part) => (data) => serializerCompiler({ ...part, schema: compiled(part.schema) })(data)
+  );
 
   async function requireSession(request: FastifyRequest, reply: FastifyReply): Promise<void> {
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? "")?.[1];
@@ -86,6 +92,6 @@ function mostBodyBytes({ headers, routeOptions: { bodyLimit } }: FastifyRequest)
 
 function bodyLimit(name: RouteName, route: Route): number {
   if (route.open) return SIZE_LIMITS.openBodyBytes;
-  const isBatch = name === "saveGrants" || name === "savePeople";
+  const isBatch = ["saveGrants", "savePeople", "editLocks"].includes(name);
   return isBatch ? SIZE_LIMITS.grantBatchBytes : SIZE_LIMITS.bodyBytes;
 }

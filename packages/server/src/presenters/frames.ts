@@ -13,12 +13,14 @@ export function presentFrames(
   const keyChanges = lock.key_frames.map((envelope): ParkedFrame => {
     return { id: hashSecret(envelope), kind: "key", own: false, tried: null, envelope };
   });
-  const others = frames.map(({ id, kind, grant_id, version, envelope }) => {
+  const others = frames.map(({ id, position, kind, grant_id, version, envelope }) => {
     const { held = null, still_opens = false } = grants.get(grant_id) ?? {};
     const own = grant_id !== null && ownGrantIds.includes(grant_id);
     const tried = refusedAt(heldBy(lock, held), version);
     return {
       id,
+      position,
+      subject: hashSecret(grant_id ?? lock.id).slice(0, 8),
       kind,
       own,
       still_opens,

@@ -89,12 +89,12 @@ export async function insertFrames(db: Db, frames: FrameWithEnvelope[]): Promise
 const framesOfLock = prepared((db, lockId) =>
   db
     .selectFrom("frames")
-    .select(["id", "kind", "grant_id", "version", "envelope"])
+    .select(["id", "position", "kind", "grant_id", "version", "envelope"])
     .where("lock_id", "=", lockId)
     .orderBy("position")
 );
 
-export type FrameToCarry = Omit<FrameWithEnvelope, "lock_id">;
+export type FrameToCarry = Omit<FrameWithEnvelope, "lock_id"> & { position: number };
 
 /** In the order in which they were parked. */
 export async function findFramesToCarry(db: Db, lockId: string): Promise<FrameToCarry[]> {

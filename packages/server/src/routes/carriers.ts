@@ -4,7 +4,7 @@ import {
   UNLOCK_TIMEOUT_MESSAGE,
   type GrantIntent,
 } from "@smartlock/domain";
-import { readHeader, timeOfReading } from "@smartlock/protocol";
+import { framesAfter, framesDigest, readHeader, timeOfReading } from "@smartlock/protocol";
 import { attempt } from "es-toolkit";
 import { conflict, HttpError, invalid } from "../common/errors";
 import { framesWithin } from "../presenters/frames";
@@ -31,7 +31,10 @@ export const carrierHandlers: Handlers<"listFrames" | "uploadReports" | "remoteU
           value: framesWithin(listed.value, Math.min(most, query.max_bytes ?? most)),
         };
       })
-    ).then((frames) => ({ frames })),
+    ).then((frames) => ({
+      frames: framesAfter(frames, query.after ?? 0),
+      digest: framesDigest(frames),
+    })),
 
   async uploadReports({ store }, { id, body, caller }) {
     const { lock, lackedRoom } = await store.writeAtLock(id, async (write) => {

@@ -1,16 +1,17 @@
-import { mergeLockIntents, settingsVersion, type RouteBody } from "@smartlock/domain";
-import { keyChanged } from "../common/errors";
+import { mergeLockIntents, settingsVersion, type Lock, type RouteBody } from "@smartlock/domain";
+import { HttpError, keyChanged } from "../common/errors";
 import { presentLock } from "../presenters/locks";
 import type { StoredFrame } from "../queries/frames";
 import { changeLock, pageOfLocks } from "../queries/locks";
-import { authorisedLock } from "../rules/authorise";
+import { authorisedLock, type Caller } from "../rules/authorise";
 import { wakeGateway } from "../rules/gatewayNotices";
 import { deleteLock, saveAndPresent, saveLock } from "../rules/saveLock";
+import type { Write } from "../storage/write";
 import type { Handlers } from "./handler";
 import { DEFAULT_PAGE_SIZE, idAfter, toPage } from "./paging";
 
 export const lockHandlers: Handlers<
-  "listLocks" | "getLock" | "editLock" | "forgetLock" | "retryDelivery"
+  "listLocks" | "getLock" | "editLock" | "editLocks" | "forgetLock" | "retryDelivery"
 > = {
   async listLocks({ store }, { query: { after, limit = DEFAULT_PAGE_SIZE }, caller }) {
     const locks = await pageOfLocks(store.db, caller.account_id, idAfter(after), limit + 1);
@@ -21,14 +22,19 @@ export const lockHandlers: Handlers<
     presentLock(await authorisedLock(store.db, caller, "lock.read", id)),
 
   editLock: ({ store }, { id, body, caller }) =>
+    store.write(caller.account_id, (write) => editLock(write, caller, id, body)),
+
+  editLocks: ({ store }, { body, caller }) =>
     store.write(caller.account_id, async (write) => {
-      const lock = await authorisedLock(write.db, caller, "lock.edit", id);
-      const isStale = body.key_id !== lock.record.key_id;
-      if (isStale && body.frame !== null) throw keyChanged();
-      // A device that has not seen the lock paired again must not bring an old removal back.
-      const intent = { ...body, removing: body.removing && !isStale };
-      const merged = changeLock(lock, mergeLockIntents(lock.record, intent));
-      return saveAndPresent(write, lock, merged, frameOf(body));
+      const results = [];
+      for (const { id, ...edit } of body.edits) {
+        const result = editLock(write, caller, id, edit).catch((error: unknown) => {
+          if (error instanceof HttpError) return error.body;
+          throw error;
+        });
+        results.push(await result);
+      }
+      return { results };
     }),
 
   forgetLock: ({ store }, { id, caller }) =>
@@ -45,6 +51,22 @@ export const lockHandlers: Handlers<
       return {};
     }),
 };
+
+/** Any refusal comes before the first write, so the rest of a batch can go on. */
+async function editLock(
+  write: Write,
+  caller: Caller,
+  id: string,
+  edit: RouteBody<"editLock">
+): Promise<Lock> {
+  const lock = await authorisedLock(write.db, caller, "lock.edit", id);
+  const isStale = edit.key_id !== lock.record.key_id;
+  if (isStale && edit.frame !== null) throw keyChanged();
+  // A device that has not seen the lock paired again must not bring an old removal back.
+  const intent = { ...edit, removing: edit.removing && !isStale };
+  const merged = changeLock(lock, mergeLockIntents(lock.record, intent));
+  return saveAndPresent(write, lock, merged, frameOf(edit));
+}
 
 function frameOf(edit: RouteBody<"editLock">): StoredFrame | undefined {
   if (edit.frame === null) return undefined;

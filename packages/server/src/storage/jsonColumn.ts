@@ -1,5 +1,6 @@
 import { channel } from "node:diagnostics_channel";
 import type { z } from "zod";
+import { compiled } from "../common/compiled";
 
 /** Carries a line for the log about each damaged value that was passed over. */
 export const damageReports = channel("smartlock:damaged-record");
@@ -17,7 +18,7 @@ export interface JsonColumn<Value> {
  */
 export function jsonColumn<Value>(name: string, schema: z.ZodType<Value>): JsonColumn<Value> {
   function check(value: unknown): Value {
-    const result = schema.safeParse(value);
+    const result = compiled(schema).safeParse(value);
     if (result.success) return result.data;
     // Refinements judge what people type. A name that was accepted once must stay readable.
     const flaw = result.error.issues.find(({ code }) => code !== "custom");
