@@ -63,7 +63,8 @@ export function useGrantEditor(subject: EditorSubject): GrantEditorState {
   const withOthers = othersChoice ?? areEntrances;
 
   const lockIds = !grant && withOthers ? [lockId, ...entranceIds] : [lockId];
-  const form = useGrantForm({ lockIds, atLockId: lockId, grant, personId });
+  const alsoEdited = withOthers ? others : [];
+  const form = useGrantForm({ lockIds, atLockId: lockId, grant, alsoEdited, personId });
   const share = useShareGrants();
   const release = useLeaveGuard(form.dirty);
   const changes = changesBetween(form.baseline, form.values);
@@ -84,12 +85,12 @@ export function useGrantEditor(subject: EditorSubject): GrantEditorState {
   async function edit({ id, person_id }: GrantView): Promise<string[]> {
     if (isEmptyObject(changes)) return [id];
     const ids = [id, ...(isOffered && withOthers ? others.map((other) => other.id) : [])];
-    return union(
-      [id],
-      await changedGrants(client, [person_id], () =>
-        client.grants.edit(ids, withEveryCopy(changes))
-      )
+    const changed = await changedGrants(client, [person_id], () =>
+      client.grants.edit(ids, withEveryCopy(changes))
     );
+    const codeIds = await form.instant.replace(changed);
+    const codeHere = codeIds.find((codeId) => client.grants.find(codeId)?.lock_id === lockId);
+    return union([codeHere ?? id], [...codeIds, ...changed]);
   }
 
   async function give(): Promise<string[]> {

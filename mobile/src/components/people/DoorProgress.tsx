@@ -18,6 +18,9 @@ export function DoorProgress({ grants, locks }: Props): ReactElement {
   const waiting = grants.filter(awaitsLock);
   const { confirmed, total } = doorProgress(grants);
   const failed = new Set(grants.filter(({ status }) => status.canRetry).map((g) => g.lock_id));
+  const withCode = new Set(
+    grants.filter(({ status }) => status.kind === "instant").map((g) => g.lock_id)
+  );
   const retry = useAction(() => Promise.all([...failed].map((id) => client.locks.retry(id))));
 
   return (
@@ -30,6 +33,11 @@ export function DoorProgress({ grants, locks }: Props): ReactElement {
           max={total}
           tone={confirmed === total ? "success" : "accent"}
         />
+        {withCode.size > 0 && (
+          <Text variant="small" tone="secondary">
+            {`Instant codes at ${countOf(withCode.size, "lock")} need no confirming.`}
+          </Text>
+        )}
       </Column>
       <BluetoothOffer
         lockIds={waiting.map(({ lock_id }) => lock_id)}

@@ -32,7 +32,9 @@ export function findKnownLock({ state }: Run, text: string): KnownLock {
     id: lock_id,
     group: null,
   });
-  const own = narrowed(locks, "called", foldName(text));
+  const called = narrowed(locks, "called", foldName(text));
+  // The text may be a name together with its group's, which no index holds.
+  const own = called.size > 0 ? called : locks;
   const current = [...own.values(), ...grantedLocks(state()).map(asKnownLock)];
   try {
     return lockFinder(current)(text);

@@ -1,6 +1,6 @@
 import {
   accept,
-  INSTANT_SETTINGS,
+  instantSettings,
   LOCK_SETTINGS,
   lockCan,
   Refusal,
@@ -36,7 +36,7 @@ export async function changeSettings(
         // Stamping an unchanged setting would stop instant codes until the lock confirms it.
         const isInForce =
           value === lock[field] && lock.settings_held?.[field] === lock.stamps[field];
-        if (isInForce && INSTANT_SETTINGS.some((name) => name === field)) continue;
+        if (isInForce && instantSettings(true).some((name) => name === field)) continue;
         lock = withLockField(context, lock, field, value);
       }
       tx.save("lock", lock);

@@ -2,11 +2,14 @@ import {
   heldBy,
   instantCodeObstacle,
   isExpired,
+  isStay,
   isTransferOpen,
+  MAX_STAY_NIGHTS,
   nearestInstantOffer,
   Refusal,
   TRANSFER_OBSTACLE,
   variantsOf,
+  type InstantOffer,
   type InstantTerms,
   type Lock,
   type Schedule,
@@ -52,17 +55,32 @@ export function roomForCodes({ db, now }: ActionContext, lock: Lock): number {
 
 export const LOCK_FULL = "The lock's storage is full.";
 
+const MAX_EXTRA_NIGHTS = 7;
+
+/**
+ * A whole building's guests share its entrance, and many have the same dates. So once the codes for
+ * those are given out, an entrance offers one that ends a little later. Their own doors never do.
+ */
+function nearestFreeOffer(context: ActionContext, lock: Lock, asked: Schedule): InstantOffer {
+  const mayAdd = lock.entrance_of !== null && isStay(asked) ? MAX_EXTRA_NIGHTS : 0;
+  for (let extraNights = 0; ; extraNights++) {
+    const offer = nearestInstantOffer(asked, lock, context.now(), extraNights);
+    if (freeCodes(context, lock, offer.terms).length > 0) return offer;
+    if (extraNights === mayAdd || offer.terms.nights === MAX_STAY_NIGHTS)
+      throw variantsSpent(offer.terms);
+  }
+}
+
 /** Refuses with the reason if there is none. */
 export function offerAt(context: ActionContext, lock: Lock, asked: Schedule): DoorOffer {
   const now = context.now();
   const isOnOffer = context.db.tables.transfer
     .all()
     .some((transfer) => transfer.lock_id === lock.id && isTransferOpen(transfer, now));
-  const obstacle = isOnOffer ? TRANSFER_OBSTACLE : instantCodeObstacle(lock);
+  const obstacle = isOnOffer ? TRANSFER_OBSTACLE : instantCodeObstacle(lock, isStay(asked));
   if (obstacle) throw noInstantCode(obstacle);
-  const offer = nearestInstantOffer(asked, lock, now);
+  const offer = nearestFreeOffer(context, lock, asked);
   if (roomForCodes(context, lock) < 1) throw noInstantCode(LOCK_FULL);
-  if (freeCodes(context, lock, offer.terms).length === 0) throw variantsSpent(offer.terms);
   if (context.links.connection() === "offline") {
     throw noInstantCode("An instant code needs the server, and this device is offline.");
   }

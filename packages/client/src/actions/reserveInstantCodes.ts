@@ -42,6 +42,7 @@ function seedOf(
   const instant = {
     ...pick(lock, ["key_id", "time_zone"]),
     ...pick(stayTimes, ["check_in", "check_out"]),
+    ...pick(schedule, ["valid_from", "valid_to"]),
     first_use_by,
   };
   // No `reach`: the code opens the door without ever being sent.
@@ -64,6 +65,7 @@ async function reserveAt(
     throw noInstantCode(LOCK_FULL);
   const codes = offers.map(({ terms }) => freeCodes(context, lock, terms));
   const body = {
+    for_stay: offers.some(({ terms }) => terms.kind === "stay"),
     key_id: lock.key_id,
     stamps: pick(lock.stamps, SETTINGS_FIELDS),
     choices: codes.map((variants) => variants.map(({ grant }) => grant)),

@@ -1,5 +1,5 @@
 import { firstFew, foldName, Refusal } from "@smartlock/domain";
-import { uniq } from "es-toolkit";
+import { once, uniq } from "es-toolkit";
 import type { LockView } from "../views/state";
 import { append } from "./collections";
 
@@ -18,7 +18,12 @@ function listCandidates(locks: Named[]): string {
   return firstFew(described, CANDIDATES_SHOWN);
 }
 
-/** Finds the one lock that a name, id or hardware ID means, in any letter case, or refuses. */
+const withoutPunctuation = (text: string): string => foldName(text.replace(/[\p{P}|]/gu, " "));
+
+/**
+ * Finds the one lock that a name, id or hardware ID means, in any letter case, or refuses. The name
+ * may have its group's before or after it: "Quay Flat 2", "Flat 2 (Quay)".
+ */
 export function lockFinder<Lock extends Named>(
   all: Iterable<Lock>
 ): (text: string, group?: string | null) => Lock {
@@ -26,9 +31,18 @@ export function lockFinder<Lock extends Named>(
   const indexes = (["id", "name", "hardware_id"] as const).map((field) =>
     indexBy(locks, (lock) => lock[field])
   );
+  const indexesWithGroup = once(() => {
+    const grouped = locks.filter(({ group }) => group);
+    return [
+      indexBy(grouped, ({ name, group }) => withoutPunctuation(`${group} ${name}`)),
+      indexBy(grouped, ({ name, group }) => withoutPunctuation(`${name} ${group}`)),
+    ];
+  });
+  const lookUp = (within: Map<string, Lock[]>[], key: string): Lock[] =>
+    uniq(within.flatMap((index) => index.get(key) ?? []));
   return (text, group = null) => {
-    const key = foldName(text);
-    const named = uniq(indexes.flatMap((index) => index.get(key) ?? []));
+    const exact = lookUp(indexes, foldName(text));
+    const named = exact.length > 0 ? exact : lookUp(indexesWithGroup(), withoutPunctuation(text));
     if (named.length === 0) throw new Refusal("not_found", `You have no lock called "${text}".`);
     const found = group
       ? named.filter((lock) => foldName(lock.group ?? "") === foldName(group))

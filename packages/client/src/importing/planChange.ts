@@ -2,6 +2,7 @@ import {
   amendSchedule,
   attempt,
   describeSchedule,
+  hasTimesOfCode,
   isExpired,
   isSameContact,
   Refusal,
@@ -25,7 +26,9 @@ interface TimeChange {
 }
 
 function changeOfTimes({ zoneOf }: Planning, row: ValidRow, stay: EarlierStay): TimeChange {
-  const atDoors = stay.grants.map((grant) => timeFacts(grant, zoneOf(grant.lock_id)));
+  const atDoors = stay.grants
+    .filter((grant) => !hasTimesOfCode(grant))
+    .map((grant) => timeFacts(grant, zoneOf(grant.lock_id)));
   const edited = TIME_FACTS.filter((part) =>
     atDoors.some((door) => door[part] !== stay.facts[part] && door[part] !== row.facts[part])
   );

@@ -28,6 +28,8 @@ const grantSaveSchema = z.object({
 export type GrantSave = z.infer<typeof grantSaveSchema>;
 
 const reservationSchema = z.object({
+  /** Only the code for a stay depends on the check-in and check-out times. */
+  for_stay: z.boolean().default(true),
   /** The admin key and the settings that the codes were worked out from. */
   key_id: keyIdSchema,
   stamps: settingsStampsSchema,

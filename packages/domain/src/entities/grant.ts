@@ -54,6 +54,9 @@ const instantOriginSchema = z.object({
   check_in: z.string().max(5).nullable(),
   check_out: z.string().max(5).nullable(),
   first_use_by: instantSchema,
+  /** The code's own times, which may not be those that were asked for. */
+  valid_from: instantSchema.nullable(),
+  valid_to: instantSchema.nullable(),
 });
 export type InstantOrigin = z.infer<typeof instantOriginSchema>;
 

@@ -10,25 +10,22 @@ import { ZERO_STAMP } from "./stamp";
 
 type KnownLock = LockIntent & LockKeys & LockStatus;
 
-/** The settings by which a lock reads an instant code. */
-export const INSTANT_SETTINGS = [
-  "instant_codes",
-  "time_zone",
-  "check_in",
-  "check_out",
-] as const satisfies SettingsField[];
-
-const UNCONFIRMED: Record<(typeof INSTANT_SETTINGS)[number], string> = {
+const UNCONFIRMED = {
   instant_codes: "that instant codes are on",
   time_zone: "its time zone",
   check_in: "its check-in time",
   check_out: "its check-out time",
-};
+} satisfies Partial<Record<SettingsField, string>>;
+
+/** The settings by which a lock reads an instant code. */
+export function instantSettings(forStay: boolean): (keyof typeof UNCONFIRMED)[] {
+  return ["instant_codes", "time_zone", ...(forStay ? (["check_in", "check_out"] as const) : [])];
+}
 
 export const TRANSFER_OBSTACLE = "The lock is being transferred, which will change its key.";
 
 /** Why no instant code may be issued for this lock now, or null. Phone and server both ask. */
-export function instantCodeObstacle(lock: KnownLock): string | null {
+export function instantCodeObstacle(lock: KnownLock, forStay: boolean): string | null {
   if (isReset(lock)) return "The lock was reset, and must be paired again.";
   if (lock.removing) return "The lock is being removed.";
   if (!lockCan(lock, "instant")) return "This lock does not take instant codes.";
@@ -37,7 +34,9 @@ export function instantCodeObstacle(lock: KnownLock): string | null {
     return "The lock is in lockdown, or has not confirmed its end.";
   if (!lock.admin_key_enc) return TRANSFER_OBSTACLE;
   if (lock.door_key_id !== lock.key_id) return "The lock has not confirmed its new key.";
-  const waiting = INSTANT_SETTINGS.find((name) => lock.settings_held?.[name] !== lock.stamps[name]);
+  const waiting = instantSettings(forStay).find(
+    (name) => lock.settings_held?.[name] !== lock.stamps[name]
+  );
   if (waiting) return `The lock has not confirmed ${UNCONFIRMED[waiting]}.`;
   if (!isKnownZone(lock.time_zone)) return "The lock's time zone is not known to this version.";
   if (lock.clock_lost) return "The lock has lost its clock.";
@@ -68,4 +67,13 @@ export function issuedValues({
     (name) => earlier?.find(({ field, stamp }) => field === name && stamp === ZERO_STAMP)?.values
   );
   return pin?.code_enc && schedule ? { ...ALWAYS, ...schedule, code_enc: pin.code_enc } : null;
+}
+
+/** The grant's times are those of its instant code, and so nobody's choice. */
+export function hasTimesOfCode({
+  instant,
+  valid_from,
+  valid_to,
+}: Pick<GrantIntent, "instant" | "valid_from" | "valid_to">): boolean {
+  return instant?.valid_from === valid_from && instant.valid_to === valid_to;
 }

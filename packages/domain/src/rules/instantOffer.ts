@@ -27,6 +27,8 @@ function refuse(message: string): never {
   throw new Refusal("no_instant_code", message, "pin");
 }
 
+export const isStay = ({ once, valid_to }: Schedule): boolean => !once && valid_to !== null;
+
 function nearestTerms(asked: Schedule, door: DoorTimes, now: number): InstantTerms {
   const today = doorDay(door.zone, now);
   const askedDay = doorDay(door.zone, asked.valid_from ?? 0);
@@ -41,17 +43,19 @@ function nearestTerms(asked: Schedule, door: DoorTimes, now: number): InstantTer
   return fromYesterday ? { ...stay, day: day - 1, nights: stay.nights + 1 } : stay;
 }
 
-/** Refuses, with the reason, if no kind of instant code fits. */
+/** Refuses, with the reason, if no kind of instant code fits. `extraNights` is for a stay. */
 export function nearestInstantOffer(
   asked: Schedule,
   lock: Omit<DoorTimes, "zone"> & { time_zone: string },
-  now: number
+  now: number,
+  extraNights = 0
 ): InstantOffer {
   if (asked.weekly_windows.length > 0) refuse("An instant code cannot keep to weekly hours.");
   if (isExpired(asked, now)) refuse("These times have already passed.");
   const { check_in, check_out, time_zone } = lock;
   const door = { check_in, check_out, zone: zoneTable(time_zone, now) };
-  const terms = nearestTerms(asked, door, now);
+  const nearest = nearestTerms(asked, door, now);
+  const terms = { ...nearest, nights: nearest.nights + extraNights };
   const schedule = instantSchedule(terms, door);
   if (terms.nights > MAX_STAY_NIGHTS) {
     refuse(`An instant code lasts at most ${MAX_STAY_NIGHTS} nights, and this is ${terms.nights}.`);

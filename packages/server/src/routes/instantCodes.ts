@@ -1,6 +1,6 @@
 import {
-  INSTANT_SETTINGS,
   instantCodeObstacle,
+  instantSettings,
   isTransferOpen,
   TRANSFER_OBSTACLE,
   type RouteBody,
@@ -52,14 +52,14 @@ export const instantCodeHandlers: Handlers<"reserveInstantCodes"> = {
 async function requireReadyLock(
   { db, now }: Write,
   lock: LockRecord,
-  { key_id, stamps }: RouteBody<"reserveInstantCodes">
+  { key_id, stamps, for_stay }: RouteBody<"reserveInstantCodes">
 ): Promise<void> {
   const transfers = await findTransfersBy(db, "lock_id", [lock.id]);
   const isOffered = transfers.some((transfer) => isTransferOpen(transfer, now));
-  const obstacle = isOffered ? TRANSFER_OBSTACLE : instantCodeObstacle(lock);
+  const obstacle = isOffered ? TRANSFER_OBSTACLE : instantCodeObstacle(lock, for_stay);
   if (obstacle) throw conflict("no_instant_code", obstacle);
   if (key_id !== lock.key_id) throw keyChanged();
-  if (INSTANT_SETTINGS.some((name) => stamps[name] !== lock.stamps[name])) {
+  if (instantSettings(for_stay).some((name) => stamps[name] !== lock.stamps[name])) {
     throw conflict("no_instant_code", "The lock's settings have just changed. Try again.");
   }
 }

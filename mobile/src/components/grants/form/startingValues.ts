@@ -48,6 +48,8 @@ export interface FormSubject {
   atLockId?: string;
   /** The grant to edit. */
   grant?: GrantView;
+  /** The grants at other doors that an edit of its times also changes. */
+  alsoEdited?: GrantView[];
   /** For a new grant: the person to begin with. */
   personId?: string;
   /** For a new grant: the times to begin with, in place of that person's usual ones. */

@@ -54,7 +54,7 @@ export interface GrantForm {
 }
 
 export function useGrantForm(subject: FormSubject): GrantForm {
-  const { lockIds, atLockId, grant } = subject;
+  const { lockIds, atLockId, grant, alsoEdited = [] } = subject;
   const client = useClient();
   // Read again at each edit. Following the state would go through everyone at each step of a sync.
   const [people, setPeople] = useState(() => listPeople(client.store.getState()));
@@ -82,8 +82,16 @@ export function useGrantForm(subject: FormSubject): GrantForm {
   }
 
   const timeProblems = timeErrors();
-  const givesPin = !grant && values.methods.includes("pin") && isEmptyObject(timeProblems);
-  const instant = useInstantChoice(lockIds, givesPin ? toDraft(values.schedule) : null);
+  const isNew = !grant || !isEqual(values.schedule, baseline.schedule);
+  const givesPin = isNew && values.methods.includes("pin") && isEmptyObject(timeProblems);
+  const instant = useInstantChoice(
+    union(
+      lockIds,
+      alsoEdited.map(({ lock_id }) => lock_id)
+    ),
+    givesPin ? toDraft(values.schedule) : null,
+    grant && [grant, ...alsoEdited]
+  );
 
   function pinError(): string | undefined {
     const kept = grant?.methods.includes("pin") && values.pin === baseline.pin;

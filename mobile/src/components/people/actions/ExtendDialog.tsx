@@ -6,7 +6,9 @@ import { useState, type ReactElement } from "react";
 import { FormDialog } from "@/components/forms/FormDialog";
 import { problemOf } from "@/components/forms/FormProblem";
 import { ExtendChips } from "@/components/grants/form/ExtendChips";
+import { ReachReminder } from "@/components/grants/form/InstantCodeOffer";
 import { ALWAYS_VALUES, extendEnd } from "@/components/grants/form/scheduleValues";
+import { useInstantChoice } from "@/components/grants/form/useInstantChoice";
 import { changePeople } from "@/components/grants/outcome";
 import { Checkbox, DateTimeField, Row, Text } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
@@ -39,6 +41,7 @@ export function ExtendDialog({ people, onSaved, onClose }: Props): ReactElement 
   // Where extending some would cut others short, that is asked for on its own.
   const optional = soonest !== undefined && to >= soonest;
   const changed = optional && !shorten ? extended : [...extended, ...longer];
+  const instant = useInstantChoice(uniq(changed.flatMap(({ lock_ids }) => lock_ids)), null);
 
   const save = useAction(
     async () => {
@@ -102,6 +105,7 @@ export function ExtendDialog({ people, onSaved, onClose }: Props): ReactElement 
       {changed.length > 0 && (
         <Text variant="small" tone="secondary">{`Changes the end for ${describe(changed)}.`}</Text>
       )}
+      <ReachReminder instant={instant} />
     </FormDialog>
   );
 }

@@ -1,8 +1,11 @@
 import { findPerson, type PassView, type PersonView } from "@smartlock/client";
-import { describeSchedule } from "@smartlock/domain";
-import { compact, intersection, sortBy, union, upperFirst } from "es-toolkit";
+import { describeSchedule, isKnownZone, toScheduleDraft } from "@smartlock/domain";
+import { compact, difference, intersection, sortBy, union, upperFirst } from "es-toolkit";
 import { Redirect, useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
+import { FormDialog } from "@/components/forms/FormDialog";
+import { InstantCodeOffer, ReachReminder } from "@/components/grants/form/InstantCodeOffer";
+import { useInstantChoice } from "@/components/grants/form/useInstantChoice";
 import { changePeople } from "@/components/grants/outcome";
 import { ProblemLine, SelectField, Text } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
@@ -47,6 +50,19 @@ export function AddLocksScreen(): ReactElement {
   ]);
   const [pass, setPass] = useState(passes[0]);
   const note = describeTimes(people, passes);
+  const heldIds =
+    pass?.lock_ids ??
+    people
+      .map(({ lock_ids }) => lock_ids)
+      .reduce((a, b) => intersection(a, b), people[0]?.lock_ids ?? []);
+  const givesPin =
+    pass?.methods.includes("pin") && !people[0]?.paused && isKnownZone(pass.time_zone);
+  const instant = useInstantChoice(
+    difference(choice.doors.lock_ids, heldIds),
+    pass && givesPin ? toScheduleDraft(pass, pass.time_zone) : null
+  );
+  // The list of locks leaves no room for the offer, so it comes as a step of its own.
+  const [isOffering, setOffering] = useState(false);
 
   const save = useAction(
     async () => {
@@ -54,12 +70,15 @@ export function AddLocksScreen(): ReactElement {
       const { lock_ids, group_ids } = choice.doors;
       await changePeople(client, ids, { title: "Add locks" }, () =>
         pass
-          ? client.passes.edit(pass, {
-              add_lock_ids: lock_ids,
-              group_ids: union(pass.group_ids, group_ids),
-            })
+          ? client.passes
+              .edit(pass, {
+                add_lock_ids: lock_ids,
+                group_ids: union(pass.group_ids, group_ids),
+              })
+              .then(instant.replace)
           : client.people.addDoors(ids, choice.doors)
       );
+      setOffering(false);
       goBack("/people");
     },
     { inline: true }
@@ -73,14 +92,17 @@ export function AddLocksScreen(): ReactElement {
       title="Add locks"
       subtitle={`For ${namePeople(people)}`}
       choice={choice}
-      heldIds={
-        pass?.lock_ids ??
-        people.map(({ lock_ids }) => lock_ids).reduce((a, b) => intersection(a, b))
-      }
+      heldIds={heldIds}
       verb="Add"
       busy={save.busy}
-      onDone={save.run}
+      onDone={instant.doors.length > 0 ? () => setOffering(true) : save.run}
     >
+      {isOffering && (
+        <FormDialog title="Add locks" submit={save} onClose={() => setOffering(false)}>
+          <InstantCodeOffer instant={instant} />
+        </FormDialog>
+      )}
+      <ReachReminder instant={instant} />
       <ProblemLine message={save.error?.message} />
       {passes.length > 1 && (
         <SelectField

@@ -2,6 +2,7 @@ import { findPass, findPerson, type PassView, type PersonView } from "@smartlock
 import { isKnownZone } from "@smartlock/domain";
 import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
+import { InstantCodeOffer, ReachReminder } from "@/components/grants/form/InstantCodeOffer";
 import { LockLimits } from "@/components/grants/form/LockLimits";
 import { ScheduleFields } from "@/components/grants/form/ScheduleFields";
 import { METHODS, methodsOf } from "@/components/grants/methods";
@@ -49,6 +50,7 @@ function AccessForm({ person, pass, exceptions }: Props): ReactElement {
       scroll
       footer={
         <>
+          <ReachReminder instant={form.instant} />
           <ProblemLine message={save.error?.message ?? Object.values(errors)[0]} />
           <Button
             label="Save"
@@ -72,6 +74,7 @@ function AccessForm({ person, pass, exceptions }: Props): ReactElement {
         schedule={form.schedule}
         personId={person.id}
       />
+      <InstantCodeOffer instant={form.instant} />
       {exceptions !== "" && (
         <Banner
           tone="warning"

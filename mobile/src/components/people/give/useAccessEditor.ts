@@ -7,9 +7,14 @@ import {
   scheduleChanges,
   scheduleErrors,
   scheduleValuesOf,
+  toDraft,
   type ScheduleErrors,
   type ScheduleValues,
 } from "@/components/grants/form/scheduleValues";
+import {
+  useInstantChoice,
+  type InstantChoiceState,
+} from "@/components/grants/form/useInstantChoice";
 import { changePeople } from "@/components/grants/outcome";
 import { useConfirm, useLeaveGuard } from "@/components/ui";
 import { useAction, type Action } from "@/hooks/useAction";
@@ -25,6 +30,7 @@ interface AccessEditor {
   methods: Method[];
   toggleMethod: (method: Method) => void;
   errors: ScheduleErrors;
+  instant: InstantChoiceState;
   save: Action<[]>;
   revoke: Action<[]>;
 }
@@ -53,6 +59,11 @@ export function useAccessEditor(person: PersonView, pass: PassView): AccessEdito
   const dirty = Object.keys(changes).length > 0;
   const release = useLeaveGuard(dirty);
   const errors = scheduleErrors(schedule, [opened.time_zone]);
+  const instant = useInstantChoice(
+    changes.schedule || changes.methods ? lock_ids : added,
+    methods.includes("pin") && !person.paused && isEmptyObject(errors) ? toDraft(schedule) : null,
+    pass.grants
+  );
 
   function leave(): void {
     release();
@@ -65,7 +76,7 @@ export function useAccessEditor(person: PersonView, pass: PassView): AccessEdito
       if (Object.keys(errors).length > 0) return;
       if (dirty) {
         await changePeople(client, [person.id], { title: "Access saved" }, () =>
-          client.passes.edit(pass, changes)
+          client.passes.edit(pass, changes).then(instant.replace)
         );
       }
       leave();
@@ -100,6 +111,7 @@ export function useAccessEditor(person: PersonView, pass: PassView): AccessEdito
     methods,
     toggleMethod: (method) => setMethods(xor(methods, [method])),
     errors: tried ? errors : {},
+    instant,
     save,
     revoke,
   };
