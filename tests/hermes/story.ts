@@ -1,27 +1,9 @@
-// Runs on Hermes, whose command line has no network: a signed-in phone, offline, beside a new lock.
-import "./globals";
-import "./urlGlobals";
-import { sha256 } from "@noble/hashes/sha2.js";
-import { createClient } from "@smartlock/client";
-import { toUtf8 } from "@smartlock/protocol";
-import { Simulator } from "@smartlock/simulator/core";
-import { memoryStores } from "../support/memoryStores";
-import { VirtualClock } from "../support/virtualClock";
+import { finishWith, offlinePhone, type SavedPhone } from "./offlinePhone";
 
-/** Set by run.ts. */
-declare const PHONE: { now: number; stored: [string, string][]; secrets: [string, string][] };
-
-let block = toUtf8("hermes");
-const random = (length) =>
-  Uint8Array.from({ length }, (_, at) => (at % 32 ? block : (block = sha256(block)))[at % 32]);
+declare const INPUT: SavedPhone;
 
 async function story() {
-  const clock = new VirtualClock(PHONE.now);
-  const openSocket = () => ({ send() {}, close() {}, addEventListener() {} });
-  const simulator = new Simulator({ clock, random, openSocket });
-  const door = simulator.addLock();
-  const [stored, secrets] = [new Map(PHONE.stored), new Map(PHONE.secrets)];
-  const errors = [];
+  const { clock, door, stored, errors, newClient } = offlinePhone(INPUT);
 
   async function act(work) {
     const result = await clock.until(work);
@@ -30,18 +12,7 @@ async function story() {
   }
 
   async function launch() {
-    const client = createClient({
-      server: "http://locks.test",
-      deviceName: "Hermes",
-      timeZone: "Europe/Berlin",
-      ...memoryStores(stored, secrets),
-      radio: simulator.createRadio(),
-      clock,
-      random,
-      openSocket,
-      httpAdapter: () => Promise.reject(new Error("Network Error")),
-      onError: (error) => errors.push(error.stack),
-    });
+    const client = newClient();
     await act(client.start());
     return client;
   }
@@ -65,7 +36,4 @@ async function story() {
   return { version, lock_id, grant_id, given, revoked, errors, stored: [...stored] };
 }
 
-story().then(
-  (result) => print(JSON.stringify(result)),
-  (error) => print(JSON.stringify({ errors: [error.stack] }))
-);
+finishWith(story());
