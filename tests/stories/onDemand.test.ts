@@ -1,5 +1,5 @@
 import { listPeople, peopleCalled } from "@smartlock/client";
-import { range, sortBy } from "es-toolkit";
+import { sortBy } from "es-toolkit";
 import { expect, it } from "vitest";
 import { ALWAYS } from "../support/phone";
 import { scene } from "../support/scene";
