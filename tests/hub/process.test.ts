@@ -13,7 +13,7 @@ const LOOPBACK = "127.0.0.1";
 setUpCommand();
 
 test(
-  "a hub is linked, pairs a lock by its address, and goes on after a kill",
+  "a hub is linked, pairs a lock by its address, goes on after a kill, and gets a new code",
   { timeout: 180_000 },
   async () => {
     const demo = await startTestDemo();
@@ -67,5 +67,12 @@ test(
     await owner.text("unlock Flat");
     expect(door.readout().open).toBe(true);
     expect((await second.stop()).code).toBe(0);
+
+    const third = launch([...command[0], "--retire-code", setupCode], command[1]);
+    const newCode = await third.printed(/\S+(?=\n)/);
+    expect(newCode).not.toBe(setupCode);
+    await owner.text("gateways link-hub", newCode);
+    await expect.poll(() => owner.json("locks list")).toMatchObject([{ online: true }]);
+    await third.stop();
   }
 );
