@@ -1,4 +1,1 @@
-/** "1 lock", "2,000 locks". */
-export function countOf(count: number, one: string, many = `${one}s`): string {
-  return `${count.toLocaleString("en-US")} ${count === 1 ? one : many}`;
-}
+export { count as countOf } from "@smartlock/domain";

@@ -12,9 +12,9 @@ export function firstFew(items: readonly string[], shown: number): string {
   return items.slice(0, shown).join(", ") + (more > 0 ? ` and ${more} more` : "");
 }
 
-/** "1 change", "2 changes". */
+/** "1 change", "2,000 changes". */
 export function count(amount: number, one: string, many = `${one}s`): string {
-  return `${amount} ${amount === 1 ? one : many}`;
+  return `${String(amount).replace(/\B(?=(\d{3})+$)/g, ",")} ${amount === 1 ? one : many}`;
 }
 
 /** "under a minute", "5 minutes", "3 days". */
