@@ -110,7 +110,7 @@ test("check 5: out of range, a new PIN is pending and a revoked one still opens,
   await answer(app, "Revoke access?", "Revoke");
   await cardText(app, "Dana Weiss").toContain("Revoked");
   await card(app, "Dana Weiss").click();
-  await cardText(app, "Dana Weiss").toContain("Still opens the door until the lock syncs");
+  await cardText(app, "Dana Weiss").toContain("Still opens the door with the PIN");
   expect(await app.accessProblems()).toEqual([]);
   expect([await keypad("591837"), await keypad("482915")]).toEqual([false, true]);
 

@@ -18,9 +18,15 @@ async function house() {
   return { demo, owner, locks, doorsThat, openedBy: (pin) => doorsThat((l) => l.keypad(pin)) };
 }
 
+test("an entrance in no group comes with any lock", async () => {
+  const { owner, openedBy } = await house();
+  await owner.json("locks entrance Shed on");
+  const { pin } = await owner.json("people give --name Ann --lock Flat1");
+  expect(openedBy(pin)).toEqual(["Flat1", "Shed"]);
+});
+
 test("one PIN, one tag and one change reach all of a person's doors", async () => {
   const { demo, owner, locks, doorsThat, openedBy } = await house();
-  expect(await owner.refusal("locks entrance Shed on")).toMatch(/group/);
   expect(await owner.json("locks entrance Street on")).toMatchObject({ entrance: true });
   const stay = await owner.json(
     "people give --name Ann --contact +447700900123 --lock Flat1 --to 2090-03-01T11:00"

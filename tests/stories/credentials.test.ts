@@ -106,7 +106,7 @@ describe("enrolment", () => {
     await edit(owner, id, { add_credentials: [await enrol(owner, lock, "nfc", "04B2")] });
     owner.radio.setState("off");
     await edit(owner, id, { remove_credentials: [lost.id] });
-    expect(owner.grant(id).status.detail).toContain("until the lock syncs: the removed tag");
+    expect(owner.grant(id).status.detail).toContain("the door with the removed tag");
     await walkUp(world, owner);
     expect([door.tag("04A1"), door.tag("04B2")]).toEqual([false, true]);
   });
@@ -134,7 +134,7 @@ describe("changing a grant", () => {
     const id = await owner.give(lock, "Ada", { pin: "482915" });
     owner.radio.setState("off");
     await edit(owner, id, { pin: "591837" });
-    expect(owner.grant(id).status.detail).toContain("until the lock syncs: the old PIN");
+    expect(owner.grant(id).status.detail).toContain("the door with the old PIN");
     expect(owner.client.grants.shareMessage([id]).warning).toContain("does not work yet");
     await walkUp(world, owner);
     expect([door.keypad("482915"), door.keypad("591837")]).toEqual([false, true]);

@@ -27,7 +27,7 @@ describe("revoking", () => {
     door.set({ in_range: false });
     await owner.act((client) => client.grants.revoke([id]));
     expect(owner.grant(id)).toMatchObject({ state: "revoked", synced: false, past: false });
-    expect(owner.grant(id).status.detail).toContain("Still opens the door until the lock syncs");
+    expect(owner.grant(id).status.detail).toContain("Still opens the door with");
     expect(door.keypad("482915")).toBe(true);
 
     door.set({ in_range: true });

@@ -73,11 +73,20 @@ it("lists someone who was given the group on one device while another moved a lo
   expect([offered(tablet), gym.door.keypad(NEW_PIN)]).toEqual([[], false]);
 });
 
+it("adds an entrance in no group to every lock, until it joins one", async () => {
+  const { owner, hall, lab, gym } = await scienceWing();
+  for (const { id } of [hall, gym]) await owner.act(({ locks }) => locks.setEntrance(id, true));
+  const doorsWith = ({ id }) => new Set(withEntrances(owner.state, [id]));
+  expect(doorsWith(lab)).toEqual(new Set([lab.id, hall.id, gym.id]));
+  expect(doorsWith(gym)).toEqual(new Set([gym.id]));
+  await move(owner, [gym], await owner.act(({ groups }) => groups.create("Sport")));
+  expect(doorsWith(lab)).toEqual(new Set([lab.id, hall.id]));
+});
+
 it("adds a group's entrance to any of its locks, until the entrance leaves the group", async () => {
   const { world, owner, hall, lab, gym } = await scienceWing();
   const setEntrance = (lock) => owner.act(({ locks }) => locks.setEntrance(lock.id, true));
   await setEntrance(hall);
-  await expect(setEntrance(gym)).rejects.toThrow("Put Gym in a group first.");
   const tablet = await remotePhone(world);
   const doorsWith = ({ id }) => withEntrances(tablet.state, [id]);
   expect([doorsWith(lab), doorsWith(gym)]).toEqual([[lab.id, hall.id], [gym.id]]);

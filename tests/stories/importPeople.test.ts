@@ -160,6 +160,20 @@ test("an entrance comes with a door, unless the person has a row of their own fo
   ]);
 });
 
+test("a bare number finds its unit, and one number in two buildings is never one door", async () => {
+  const { owner, locks } = await site();
+  const { rows, listings } = await importer(owner).plan(
+    "Building name,Unit number,Tenant Name\nNorth,001,A\nEast,Unit 2,B\nWest,Unit 2,C\nNorth,Room 1,D"
+  );
+  expect(rows.map((row) => row.new_lock_ids)).toEqual([[locks[0].id], [], [], []]);
+  expect(rows[1].reason).toContain('not in the group "East"');
+  expect(listings.map(({ label }) => label)).toEqual([
+    "Unit 2 (East)",
+    "Unit 2 (West)",
+    "Room 1 (North)",
+  ]);
+});
+
 test("rows beyond a lock's capacity get a warning, and too many grants are refused", async () => {
   const { plan } = await site();
   const { rows } = await plan(...range(251).map((n) => `Unit 1,,Guest ${n}`));

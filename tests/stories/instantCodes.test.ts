@@ -72,7 +72,7 @@ describe("an instant code", () => {
     const { world, owner, lock, door } = await farAway();
     const { id, code } = await giveCode(owner, lock, STAY);
     await edit(owner, id, { schedule: { to: "2027-03-09T11:00" } });
-    expect(owner.grant(id).status.detail).toMatch(/^Until the lock syncs.*Thu 4 Mar/);
+    expect(owner.grant(id).status.detail).toMatch(/^For now the code is valid only.*Thu 4 Mar/);
     expect(owner.client.grants.shareMessage([id]).warning).toMatch(/Thu 4 Mar/);
     await walkUp(world, owner);
     await world.jumpTo("2027-03-08T12:00Z");

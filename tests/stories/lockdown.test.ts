@@ -125,7 +125,7 @@ describe("a lockdown", () => {
       expect(door.keypad("482910")).toBe(false);
       const waiting = ids.map((id) => owner.grant(id)).filter(({ still_opens }) => still_opens);
       expect(new Set(waiting.map(({ status }) => status.detail.split(".")[0]))).toEqual(
-        new Set(["Only the lockdown stops this until the lock syncs"])
+        new Set(["Only the lockdown keeps this person out"])
       );
     }
   );

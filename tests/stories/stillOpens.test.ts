@@ -69,9 +69,7 @@ describe("a change made out of range", () => {
     for (const { id, named } of people) {
       await expectStillOpens(site, owner, id, true);
       for (const phone of [owner, tablet])
-        expect(phone.grant(id).status.detail).toContain(
-          `Still opens the door until the lock syncs: ${named}.`
-        );
+        expect(phone.grant(id).status.detail).toContain(`Still opens the door with ${named}.`);
     }
     await walkUp(world, owner);
     for (const { id } of people) await expectStillOpens(site, tablet, id, false);
@@ -103,7 +101,7 @@ describe("a change made out of range", () => {
     await edit(owner, id, { pin: NEW_PIN });
     expect(owner.grant(id).shared_at).toBeNull();
     await expect(owner.give(lock, "Eli", { pin: PIN })).rejects.toThrow(
-      "This PIN is already in use on Storage A, by Dana, until the lock syncs."
+      "This PIN is already in use on Storage A, by Dana. The lock has not confirmed its removal."
     );
     await walkUp(world, owner);
     expect(owner.grant(await owner.give(lock, "Eli", { pin: PIN })).state).toBe("active");

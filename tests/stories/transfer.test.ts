@@ -73,7 +73,7 @@ describe("an accepted transfer", () => {
     expect(owner.state.locks.size).toBe(0);
     expect(buyer.lock(lock).group).toBeNull();
     expect(buyer.lock(lock).problems.map(({ text }) => text)).toContain(
-      "Previous owner's key works at the door until the lock syncs"
+      "The previous owner's key still works at the door"
     );
     expect(await buyer.logs()).toMatchObject([{ holder_name: "Gus" }]);
 

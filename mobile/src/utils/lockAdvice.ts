@@ -8,7 +8,7 @@ export function howToSync(locks: Pick<LockView, "hub" | "gateway_id">[]): string
     : "send a helper";
   const visit = `Visit ${locks.length > 1 ? "each door" : "the door"} with this device, or ${otherwise}.`;
   if (!locks.some(({ hub }) => hub)) return visit;
-  const viaHub = "A Matter lock syncs once its hub is online and can reach it.";
+  const viaHub = "For a Matter lock, check that its hub is online and can reach it.";
   return locks.every(({ hub }) => hub) ? viaHub : `${visit} ${viaHub}`;
 }
 

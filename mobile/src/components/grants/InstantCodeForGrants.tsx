@@ -36,7 +36,7 @@ export function InstantCodeForGrants({ grantIds, onReplaced }: Props): ReactElem
   return (
     <Banner
       icon="flash"
-      title="An instant code needs no sync"
+      title="An instant code needs no visit"
       message={`${terms} It replaces the PIN.`}
       action={{
         label: "Use an instant code",

@@ -1,4 +1,4 @@
-import type { LockView } from "@smartlock/client";
+import { describeWait, type LockView } from "@smartlock/client";
 import type { Receipt } from "@smartlock/domain";
 import type { ReactElement } from "react";
 import { Button, Card, ListRow, Text, useConfirm, useToast } from "@/components/ui";
@@ -17,13 +17,14 @@ export function UnknownEntries({ lock }: { lock: LockView }): ReactElement | nul
     const sure = await confirm({
       title: "Remove this entry?",
       message:
-        "Whoever uses it loses access as soon as the lock syncs, even if you added them on another device. This cannot be undone.",
+        "Whoever uses it loses access, even if you added them on another device. This cannot be undone.",
       confirmLabel: "Remove",
       danger: true,
     });
     if (!sure) return;
     await client.locks.removeUnknownEntry(lock.id, entry.grant);
-    if (!lock.in_range) toast("It may open the door until the lock syncs.", { tone: "warning" });
+    if (!lock.in_range)
+      toast(`It may still open the door. ${describeWait(lock)}`, { tone: "warning" });
   });
 
   if (lock.unknown_entries.length === 0) return null;

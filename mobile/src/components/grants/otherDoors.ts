@@ -1,4 +1,4 @@
-import { doorName, findPerson, type GrantView, type PeopleState } from "@smartlock/client";
+import { doorName, findPerson, leadsTo, type GrantView, type PeopleState } from "@smartlock/client";
 import { compareNames, listWithAnd } from "@smartlock/domain";
 import { uniq } from "es-toolkit";
 import { countOf } from "@/utils/countOf";
@@ -16,11 +16,13 @@ export function otherDoorsOf(state: PeopleState, grant: GrantView): GrantView[] 
 /** The entrances that the person has only to reach this door. */
 export function entrancesOnlyFor(state: PeopleState, grant: GrantView): GrantView[] {
   const lock = state.locks.get(grant.lock_id);
-  if (!lock?.group_id || lock.entrance) return [];
-  const inGroup = otherDoorsOf(state, grant).filter(
-    ({ lock_id }) => state.locks.get(lock_id)?.group_id === lock.group_id
+  if (!lock || lock.entrance) return [];
+  const others = otherDoorsOf(state, grant);
+  const doors = others.flatMap(({ lock_id }) => state.locks.get(lock_id) ?? []);
+  const unneeded = doors.filter(
+    (gate) => leadsTo(gate, lock) && !doors.some((door) => !door.entrance && leadsTo(gate, door))
   );
-  return inGroup.every(({ lock_id }) => state.locks.get(lock_id)?.entrance) ? inGroup : [];
+  return others.filter(({ lock_id }) => unneeded.some(({ id }) => id === lock_id));
 }
 
 /** "Gate and Shed", or "12 other locks". */

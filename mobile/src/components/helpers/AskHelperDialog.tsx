@@ -6,15 +6,22 @@ import { SelectField, TextField } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
 import { useClient, useClientState } from "@/hooks/useClient";
 
+const EVERY_GROUP = "all";
+
 export function AskHelperDialog({ onClose }: { onClose: () => void }): ReactElement {
   const { helpers } = useClient();
   const groups = useClientState((state) => state.groups);
   const [email, setEmail] = useState("");
-  const [groupId, setGroupId] = useState(groups.length === 1 ? groups[0]!.id : null);
+  const [groupId, setGroupId] = useState(groups.length === 1 ? groups[0]!.id : EVERY_GROUP);
+  const options = [
+    ...(groups.length > 1 ? [{ value: EVERY_GROUP, label: `All ${groups.length} groups` }] : []),
+    ...groups.map(({ id, name }) => ({ value: id, label: name })),
+  ];
   const ask = useAction(
     async () => {
-      if (!groupId) throw new Refusal("invalid", "Choose a group.", "group");
-      await helpers.ask(groupId, email);
+      const chosen = groups.filter(({ id }) => groupId === EVERY_GROUP || id === groupId);
+      if (chosen.length === 0) throw new Refusal("invalid", "Choose a group.", "group");
+      for (const { id } of chosen) await helpers.ask(id, email);
       onClose();
     },
     { inline: true }
@@ -44,7 +51,7 @@ export function AskHelperDialog({ onClose }: { onClose: () => void }): ReactElem
       />
       <SelectField
         label="Group"
-        options={groups.map(({ id, name }) => ({ value: id, label: name }))}
+        options={options}
         value={groupId}
         error={problemOf(ask.error, "group")}
         onChange={(id) => {

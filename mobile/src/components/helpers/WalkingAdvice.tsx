@@ -8,9 +8,9 @@ export function WalkingAdvice(): ReactElement {
   return scanning ? (
     <Banner
       icon="walk"
-      message="Keep the app open as you walk. Each lock syncs by itself when you pass it."
+      message="Keep the app open as you walk. Each door gets its changes as you pass it."
     />
   ) : (
-    <BluetoothNotice purpose="to sync locks as you pass them" />
+    <BluetoothNotice purpose="to update doors as you pass them" />
   );
 }

@@ -6,7 +6,7 @@ import { useClient } from "@/hooks/useClient";
 import { useTransferWarning } from "./useTransferWarning";
 
 const KEY_CHANGE_EFFECT =
-  "After a lost phone, use “I lost a phone” in Settings instead. The old key works at the door until the lock syncs.";
+  "After a lost phone, use “I lost a phone” in Settings instead. The old key works until the new one reaches the door.";
 
 export function ChangeKeyRow({ lock }: { lock: LockView }): ReactElement {
   const { locks } = useClient();
@@ -25,7 +25,7 @@ export function ChangeKeyRow({ lock }: { lock: LockView }): ReactElement {
     });
     if (!sure) return;
     await locks.changeKey(lock.id);
-    toast("New key saved. The lock takes it when it syncs.", { tone: "accent" });
+    toast("New key saved. The old one works until it reaches the door.", { tone: "accent" });
   });
   return (
     <ListRow

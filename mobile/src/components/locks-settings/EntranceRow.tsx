@@ -14,10 +14,9 @@ export function EntranceRow({ lock }: { lock: LockView }): ReactElement {
       detail={
         lock.group
           ? `A street door or gate. It is ticked whenever you give another lock in ${lock.group}.`
-          : "Put this lock in a group to make it that group’s street door or gate."
+          : "The gate of your whole site. It is ticked whenever you give any other lock. If it serves only one group, move it there first."
       }
       value={lock.entrance}
-      disabled={!lock.group}
       onChange={(on) => void set.run(on)}
     />
   );

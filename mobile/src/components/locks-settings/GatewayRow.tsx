@@ -28,7 +28,7 @@ export function GatewayRow({ lock }: { lock: LockView }): ReactElement {
     <ListRow
       icon="wifi"
       label={gateway ? "Gateway" : "Link gateway"}
-      detail={gateway ? gateway.name : "Unlock and sync from anywhere"}
+      detail={gateway ? gateway.name : "Unlock and change access from anywhere"}
       onPress={() => router.push(`/lock/${lock.id}/gateway`)}
       trailing={
         gateway && (

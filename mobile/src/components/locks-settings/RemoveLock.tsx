@@ -11,11 +11,11 @@ import { useTransferWarning } from "./useTransferWarning";
 const EFFECTS = {
   bluetooth: {
     remove:
-      "The lock is wiped when it next syncs: every PIN, tag, fingerprint and phone stops opening it, and it leaves your account.",
+      "The lock is wiped once a phone or gateway reaches it: every PIN, tag, fingerprint and phone stops opening it, and it leaves your account.",
     forget: "Its codes, tags and fingerprints go on working, and you can no longer change them.",
   },
   matter: {
-    remove: `When the lock next syncs, the hub clears the PINs that you gave, and it leaves your account. ${OTHER_APPS_STAY}`,
+    remove: `The hub clears the PINs that you gave, and then the lock leaves your account. ${OTHER_APPS_STAY}`,
     forget: "Its PINs go on working, and you can no longer change them.",
   },
 };

@@ -60,7 +60,7 @@ function StayTimesDialog({ lock, onClose }: { lock: LockView; onClose: () => voi
       {outOfReach.length > 0 && (
         <Banner
           tone="warning"
-          message={`${countOf(outOfReach.length, "lock")} cannot be reached now, and will get no new instant codes until the next sync.`}
+          message={`${countOf(outOfReach.length, "lock")} cannot be reached now, and will get no new instant codes until someone visits with the app.`}
         />
       )}
     </FormDialog>
@@ -89,7 +89,7 @@ export function StayRows({ lock }: { lock: LockView }): ReactElement | null {
           <SwitchRow
             icon="flash-outline"
             label="Instant codes"
-            detail={`Codes that work without a sync${waiting("instant_codes")}`}
+            detail={`Codes that work without a visit${waiting("instant_codes")}`}
             value={lock.instant_codes}
             onChange={allow.run}
           />

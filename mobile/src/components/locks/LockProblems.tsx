@@ -5,12 +5,13 @@ import { useClientState } from "@/hooks/useClient";
 import { useRemedies } from "./useRemedies";
 import { problemReading } from "./wording";
 
-const ENDED_BY_A_SYNC: LockProblem["kind"][] = ["still_opens", "key_change"];
+const ENDED_BY_A_SYNC: LockProblem["kind"][] = ["still_opens", "key_change", "waiting"];
 
 export function LockProblems({ lock }: { lock: LockView }): ReactElement {
   const remedies = useRemedies(lock);
-  // A waiting change says so on its own row. A banner would flash, and move that row, at each save.
-  const problems = lock.problems.filter(({ kind }) => kind !== "waiting");
+  // At a door within reach, a banner for waiting changes would flash at each save.
+  const isInReach = lock.in_range || lock.online;
+  const problems = lock.problems.filter(({ kind }) => kind !== "waiting" || !isInReach);
   const isOnline = useClientState(({ connection }) => connection === "online");
   const advised = !lock.in_range && problems.find(({ kind }) => ENDED_BY_A_SYNC.includes(kind));
   return (

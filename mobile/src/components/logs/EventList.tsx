@@ -28,7 +28,7 @@ const UNFILTERED: LogChoices = { dates: ANY_DATE };
 function whyEmpty(cached: boolean, filtered: boolean): string {
   if (cached) return "It keeps only recent events. The rest appear once it reaches the server.";
   if (filtered) return "Nothing matches these filters.";
-  return "Events appear live through a gateway or hub, or when a lock syncs over Bluetooth.";
+  return "Events appear live through a gateway or hub, or after someone visits the door with the app.";
 }
 
 /** The filters and the live log of one lock, or of all. */

@@ -63,7 +63,7 @@ export function EventRow({ event, viewerZone, removed }: Props): ReactElement {
         <Banner
           tone="warning"
           title={`${countOf(event.lost_before, "event")} lost`}
-          message={`The memory of ${lockName} filled up before it synced.`}
+          message={`The memory of ${lockName} filled up before they were collected.`}
         />
       )}
       {event.gap_before && (

@@ -40,7 +40,7 @@ export function LastTries({ personId }: { personId: string }): ReactElement {
       <Text variant="caption" tone="muted">
         {cached
           ? "Offline – only tries that this device has seen are shown."
-          : "A door reports tries when it syncs. A mistyped PIN is logged without a name."}
+          : "Tries at a door with no gateway show after a visit. A mistyped PIN is logged without a name."}
       </Text>
     </Card>
   );

@@ -8,7 +8,7 @@ import type { GrantOptions } from "./grantOptions";
 function accepted({ state }: Run, lockId: string, { offer, reason }: InstantChoice): DoorOffer {
   const { name, time_zone } = state().locks.get(lockId)!;
   if (!offer) {
-    const message = `No instant code for ${name}. ${reason} "--pin auto" gives a PIN that works once the lock syncs.`;
+    const message = `No instant code for ${name}. ${reason} "--pin auto" gives a PIN that works once it reaches the lock.`;
     throw new Refusal("no_instant_code", message);
   }
   note(`Instant code for ${name}: ${describeInstantOffer(offer, time_zone)}`);

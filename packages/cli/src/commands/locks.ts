@@ -114,7 +114,9 @@ export function addLockCommands(program: Command): void {
   locks
     .command("entrance <lock>")
     .addArgument(new Argument("<mode>").choices(["on", "off"]))
-    .description('on: "people give" adds this lock to any other of its group')
+    .description(
+      'on: "people give" adds this lock to any other of its group, or to all if it has none'
+    )
     .action(
       changing("lock", (run, { id }, mode: string) =>
         run.client.locks.setEntrance(id, mode === "on")

@@ -51,15 +51,10 @@ export function createLockActions(current: () => ActionContext): LockActions {
 
     setEntrance: async (lockId, on) =>
       setField(current(), [lockId], "entrance_of", () => {
-        const { name, group_id } = current().ownedLock(lockId);
+        const { owner_id, group_id } = current().ownedLock(lockId);
         const isGrouped = current().db.tables.group.get(group_id ?? "")?.deleted === false;
-        if (on && !isGrouped)
-          throw new Refusal(
-            "invalid",
-            `Put ${name} in a group first. An entrance belongs to one.`,
-            "group"
-          );
-        return on ? group_id : null;
+        if (!on) return null;
+        return isGrouped ? group_id : owner_id;
       }),
 
     changeSettings: async (lockIds, changes) => changeSettings(current(), lockIds, changes),

@@ -145,8 +145,8 @@ export class PinIndex {
     );
     if (!holder) return;
     const isEnded = holder.revoked || this.context.keyring.openPin(lock, holder) !== pin;
-    const until = isEnded ? ", until the lock syncs" : "";
-    const message = `This PIN is already in use on ${lock.name}, by ${holder.holder_name}${until}.`;
+    const why = isEnded ? " The lock has not confirmed its removal." : "";
+    const message = `This PIN is already in use on ${lock.name}, by ${holder.holder_name}.${why}`;
     throw new Refusal("duplicate", message, "pin");
   }
 }

@@ -110,7 +110,7 @@ export interface UnlockResult {
 export interface LockActions {
   rename(lockId: string, name: string): Promise<void>;
   move(lockIds: string[], groupId: string | null): Promise<void>;
-  /** Whoever is given a lock of its group is then offered this one too. */
+  /** Whoever is given a lock of its group, or any lock if it has no group, is then offered this one too. */
   setEntrance(lockId: string, on: boolean): Promise<void>;
   /** Changes all of the locks or, if one lacks a setting, none. A new zone keeps the door times. */
   changeSettings(lockIds: string[], changes: Partial<Settings>): Promise<void>;

@@ -126,7 +126,7 @@ export class Ledger {
 
   /** An entrance comes with a door, unless the file has a row of the person's own for it. */
   mayAdd({ place, name, contact }: ValidRow, lockId: string): boolean {
-    const isNamed = place.isGroup || place.id === lockId;
+    const isNamed = [lockId, this.state.locks.get(lockId)?.group_id].includes(place.id);
     return isNamed || !this.entrancesWithOwnRow.has(lockId + personKey(name, contact));
   }
 

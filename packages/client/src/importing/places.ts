@@ -1,4 +1,5 @@
 import { attempt, compareNames, foldName, Refusal, type ImportRow } from "@smartlock/domain";
+import { groupBy } from "es-toolkit";
 import { withEntrances } from "../select/groupAccess";
 import type { ImportChoices } from "../storage/importChoices";
 import type { ClientState, LockView } from "../views/state";
@@ -17,10 +18,18 @@ export interface Place {
 
 type Naming = Pick<ImportRow, "lock" | "group" | "places">;
 
+/** Exports have "014" under "Unit number" for a lock called "Unit 14". */
+const NUMBERED =
+  /^(?:unit|flat|room|apartment|apt\.?|locker|space|suite)? ?#?([a-z]{0,2})-?0*(\d+[a-z]?)$/;
+
+const numberOf = (name: string): string | undefined =>
+  NUMBERED.exec(foldName(name))?.slice(1).join("");
+
 export class Places {
   readonly listings: ListingName[] = [];
   private readonly listed = new Set<string>();
   private readonly findLock;
+  private readonly byNumber: Partial<Record<string, LockView[]>>;
   private readonly groupIds: Map<string, string>;
   private readonly byId = new Map<string, Place | undefined>();
   private readonly byNaming = new Map<string, Place | null | Refusal>();
@@ -30,6 +39,7 @@ export class Places {
     private readonly choices: ImportChoices
   ) {
     this.findLock = lockFinder(state.locks.values());
+    this.byNumber = groupBy([...state.locks.values()], ({ name }) => numberOf(name) ?? "");
     this.groupIds = new Map(state.groups.map(({ id, name }) => [foldName(name), id]));
   }
 
@@ -62,7 +72,10 @@ export class Places {
       name: (lock ?? groups.find((group) => group.id === id))?.name ?? "",
       isGroup: !lock,
       locks: [first, ...others],
-      lockIds: lock ? withEntrances(this.state, [id]) : [first, ...others].map((each) => each.id),
+      lockIds: withEntrances(
+        this.state,
+        [first, ...others].map((each) => each.id)
+      ),
     };
   }
 
@@ -94,11 +107,20 @@ export class Places {
       list();
       return matched;
     }
-    const tries = (groups.length > 0 ? groups : [null]).map((within) =>
-      attempt(() => this.findLock(name, within))
-    );
+    const tries = (groups.length > 0 ? groups : [null]).map((each) => this.lockIn(each, name));
     for (const lock of tries) if (!(lock instanceof Refusal)) return lock;
     list();
     throw tries[0];
+  }
+
+  private lockIn(group: string | null, name: string): LockView | Refusal {
+    const named = attempt(() => this.findLock(name, group));
+    const number = numberOf(name);
+    // "Room 4" is not "Unit 4": only a bare number stands for a longer name.
+    if (!(named instanceof Refusal) || !number || /^\p{L}{3}/u.test(name)) return named;
+    const [only, another] = (this.byNumber[number] ?? []).filter(
+      (lock) => !group || foldName(lock.group ?? "") === foldName(group)
+    );
+    return only && !another ? only : named;
   }
 }

@@ -7,19 +7,25 @@ import {
   type Pass,
   type PersonRecord,
 } from "@smartlock/domain";
-import { compact, groupBy, union } from "es-toolkit";
+import { compact, groupBy, union, uniq, uniqBy } from "es-toolkit";
 import type { GroupDifference } from "../actions/peopleTypes";
 import { narrowed } from "../views/onDemandMap";
 import type { LockView } from "../views/state";
 import type { PeopleState } from "./passViews";
 import { findPerson } from "./personViews";
 
+/** Whether `gate` is an entrance on the way to `door`. One in no group leads to every door. */
+export function leadsTo(gate: LockView, door: LockView): boolean {
+  return gate.entrance && (gate.group_id === null || gate.group_id === door.group_id);
+}
+
 export function withEntrances({ locks }: Pick<PeopleState, "locks">, lockIds: string[]): string[] {
-  const groupIds = new Set(lockIds.map((id) => locks.get(id)?.group_id));
-  const parts = new Set(compact([...groupIds]).map((id) => narrowed(locks, "group", id)));
+  const doors = uniqBy(compact(lockIds.map((id) => locks.get(id))), ({ group_id }) => group_id);
+  const placeIds = uniq(compact(doors.flatMap(({ group_id, owner_id }) => [group_id, owner_id])));
+  const parts = new Set(placeIds.map((id) => narrowed(locks, "group", id)));
   const entrances = [...parts]
     .flatMap((part) => [...part.values()])
-    .filter((lock) => lock.entrance && !lock.removing && groupIds.has(lock.group_id));
+    .filter((gate) => gate.entrance && !gate.removing && doors.some((door) => leadsTo(gate, door)));
   return union(
     lockIds,
     entrances.map(({ id }) => id)

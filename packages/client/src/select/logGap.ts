@@ -26,12 +26,12 @@ export function describeLogGap(
     oldest.synced_at === null
       ? "It is not known how far this log is complete."
       : `Complete up to ${formatDoorTime(oldest.synced_at, timeZone)}.`;
-  if (locks.length === 1) return `${extent} Anything later appears when the lock next syncs.`;
+  if (locks.length === 1) return `${extent} Anything later is still on the lock.`;
   const names = firstFew(
     behind.map(({ name }) => name),
     NAMES_SHOWN
   );
-  return `${extent} Anything later at ${names} appears after a sync.`;
+  return `${extent} Anything later at ${names} has not been collected yet.`;
 }
 
 /** A sentence for each period, within the filter's dates, whose events can never be read. */
@@ -44,6 +44,6 @@ export function describeLostPeriods(
     .filter((gap) => gap.to > from && gap.from < to)
     .map(
       (gap) =>
-        `Events from ${time(gap.from)} to ${time(gap.to)} may be missing: the lock was ${gap.cause} before it synced.`
+        `Events from ${time(gap.from)} to ${time(gap.to)} may be missing: the lock was ${gap.cause} before they were collected.`
     );
 }

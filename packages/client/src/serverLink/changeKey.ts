@@ -42,7 +42,7 @@ const MAX_UNCONFIRMED_KEY_CHANGES = 20;
 /** For a change that the user asks for. Each unconfirmed one keeps a frame and a key from being dropped. */
 export function refuseIfKeyChangesPileUp({ name, key_frames }: Lock): void {
   if (key_frames.length < MAX_UNCONFIRMED_KEY_CHANGES) return;
-  const message = `${name} has not confirmed its last ${key_frames.length} key changes. Let it sync first.`;
+  const message = `${name} has not confirmed its last ${key_frames.length} key changes. Visit it with this device first.`;
   throw new Refusal("unconfirmed", message);
 }
 

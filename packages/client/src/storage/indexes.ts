@@ -55,7 +55,8 @@ export function readSettledTerm(term: string): { overBy: number; leastRev: numbe
 const TABLE_INDEXES = {
   lock: {
     called: ({ id, name, hardware_id }) => [id, name, hardware_id].map(foldName),
-    group: (lock) => lock.group_id,
+    // The entrance of a whole site is listed under its owner.
+    group: (lock) => [lock.group_id, lock.entrance_of === lock.owner_id && lock.owner_id],
     keyId: (lock) => lock.key_id,
     publicKey: (lock) => lock.public_key,
     keyUnsettled: (lock) => !!lock.handover || lock.door_key_id !== lock.key_id,

@@ -19,7 +19,7 @@ import { instantStatus, usedStatus } from "./instantStatus";
 import { describePinRefusal, PIN_NOT_CLEARED, unconfirmedTimes } from "./hubWords";
 import type { GrantStatus, GrantStatusKind, LockView, Tone } from "./state";
 import { stillOpensWords } from "./stillOpensWords";
-import { describeWait } from "./waitWords";
+import { describeClockRemedy, describeWait } from "./waitWords";
 
 export const SYNC_FAILED = "Sync failed – retry";
 
@@ -74,7 +74,7 @@ export function grantStatus(situation: GrantSituation): GrantStatus {
   const opening =
     grant.still_opens && (situation.proven || grant.revoked) && stillOpens(grant, lock, now);
   if (opening && isLockedDownFor(lock, grant)) {
-    const effect = "Only the lockdown stops this until the lock syncs";
+    const effect = "Only the lockdown keeps this person out";
     return undeliveredStatus(situation, { label: "Not ended yet", effect });
   }
   if (opening && lock.hub && (grant.synced || refusalOf(situation)) && !isClockWrong(lock)) {
@@ -100,7 +100,7 @@ export function grantStatus(situation: GrantSituation): GrantStatus {
   if (grant.synced) return confirmedStatus(situation);
   if (grant.revoked) {
     const detail =
-      "As far as is known, this was not opening the door. The lock confirms at its next sync.";
+      "As far as is known, this was not opening the door. The lock has not confirmed that yet.";
     return { ...status("revoked", "neutral", "Revoked", detail), since: grant.changed_at };
   }
   if (!situation.proven) {
@@ -109,9 +109,9 @@ export function grantStatus(situation: GrantSituation): GrantStatus {
     return status("unconfirmed", "danger", "Not trusted", detail);
   }
   if (held?.suspended) {
-    const detail =
-      "The lock held something else for this person when its key changed. It opens nothing until the lock syncs.";
-    return { ...undeliveredStatus(situation, { label: "On hold" }), detail };
+    const effect =
+      "Opens nothing for now: the lock held something else for this person when its key changed";
+    return undeliveredStatus(situation, { label: "On hold", effect });
   }
   if (held && !covers(grantVersion(grant), held)) {
     const detail =
@@ -125,8 +125,8 @@ export function grantStatus(situation: GrantSituation): GrantStatus {
         "danger",
         STORAGE_FULL,
         (grant.valid_from ?? 0) > now
-          ? "Access that starts first has the slots. This goes in at the first sync after one is free, and opens nothing until then."
-          : "This does not open the door, as of the lock's last sync. Revoke someone else to make room."
+          ? "Access that starts first has the slots, so this opens nothing yet. Once one is free, a visit or a gateway puts it in."
+          : "The lock had no room, so this does not open the door. Revoke someone else to make room."
       );
     case "tag_refused":
       return status(
@@ -149,7 +149,8 @@ export function grantStatus(situation: GrantSituation): GrantStatus {
   }
   return grant.state === "expired"
     ? status("expired", "neutral", "Expired")
-    : (instantStatus(grant, lock, held, now) ?? undeliveredStatus(situation, {}));
+    : (instantStatus(grant, lock, held, now, situation.uploaded) ??
+        undeliveredStatus(situation, {}));
 }
 
 /** An instant code needs no receipt for it to be certain that it opens. */
@@ -164,7 +165,7 @@ function confirmedStatus({ grant, lock, held, lapsed, now }: GrantSituation): Gr
   const lockedDown = lockdownStatus(grant, lock);
   if (lockedDown) return lockedDown;
   if (lock.clock_lost && grant.schedule_type !== "always") {
-    const detail = "The lock has lost its clock, so this opens nothing until the lock syncs.";
+    const detail = `The lock has lost its clock, so this opens nothing. ${describeClockRemedy(lock)}`;
     return status("unconfirmed", "warning", "Clock lost", detail);
   }
   if (isClockWrong(lock) && grant.schedule_type !== "always") {
@@ -214,7 +215,7 @@ function undeliveredStatus(
   words: { label?: string; effect?: string }
 ): GrantStatus {
   const { grant, failed, progress } = situation;
-  const { label, effect = effectUntilSync(situation) } = words;
+  const { label, effect = effectMeanwhile(situation) } = words;
   const since = grant.changed_at;
   const kind = (otherwise: GrantStatusKind): GrantStatusKind =>
     grant.still_opens ? "still_opens" : otherwise;
@@ -241,8 +242,8 @@ function undeliveredStatus(
   };
 }
 
-function effectUntilSync({ grant, held }: GrantSituation): string {
-  if (held?.slot !== undefined) return "The earlier settings apply until the lock syncs";
+function effectMeanwhile({ grant, held }: GrantSituation): string {
+  if (held?.slot !== undefined) return "The earlier settings still apply";
   // Once the grant has left this device, it may have arrived with its receipt still on the way.
   return `Does not open the door yet${grant.reach === "device" ? "" : ", as far as is known"}`;
 }

@@ -11,6 +11,7 @@ import {
   type Receipt,
 } from "@smartlock/domain";
 import type { GrantStatus } from "./state";
+import { describeWait } from "./waitWords";
 
 const SETTLED = { since: null, canRetry: false };
 
@@ -25,7 +26,8 @@ export function instantStatus(
   grant: Grant,
   lock: Lock,
   held: Receipt | null,
-  now: number
+  now: number,
+  uploaded: boolean
 ): GrantStatus | null {
   const issued = issuedValues(grant);
   const isUsed = held?.slot !== undefined && held.stamps?.pin === ZERO_STAMP;
@@ -33,34 +35,35 @@ export function instantStatus(
   function waiting(label: string, detail: string): GrantStatus {
     return { ...SETTLED, kind: "waiting", tone: "warning", label, detail, since: grant.changed_at };
   }
+  const advice = describeWait(lock, uploaded);
   if (lockdownState(lock) !== "off") {
     const isUnheard = lockdownState(lock) === "starting";
     return waiting(
       "Pending sync",
       isUnheard
-        ? "The code opens the door until the lock hears of the lockdown."
+        ? `The code opens the door until the lock hears of the lockdown. ${advice}`
         : "The code opens nothing while the lock is in lockdown."
     );
   }
   const obstacle = unusedCodeObstacle(grant.instant!, lock);
   if (obstacle) {
-    return waiting("Needs a sync", `${obstacle} The code may not work until the lock syncs.`);
+    return waiting("Needs a sync", `${obstacle} The code may not work. ${advice}`);
   }
   if (admitsMore(grant, issued, now)) {
     const times = describeSchedule(issued, lock.time_zone);
-    return waiting("Pending sync", `Until the lock syncs, the code is valid only ${times}.`);
+    return waiting("Pending sync", `For now the code is valid only ${times}. ${advice}`);
   }
 
   const { first_use_by } = grant.instant!;
   const deadline = formatDoorTime(first_use_by, lock.time_zone, "end");
-  const others = grant.methods.length > 1 ? " The other methods wait for a sync." : "";
+  const others = grant.methods.length > 1 ? ` The other methods do not work yet. ${advice}` : "";
   if (!isUsed && now >= first_use_by) {
-    const detail = `It works if it was first used by ${deadline}, and otherwise needs a sync.${others}`;
+    const detail = `It works if it was first used by ${deadline}. If not, someone must visit the door with the app.${others}`;
     return { ...SETTLED, kind: "instant", tone: "neutral", label: "Works if used in time", detail };
   }
   const detail = isUsed
     ? "The code has been used, and the lock keeps it."
-    : `It must first be used by ${deadline}. A battery change before that stops it until the lock syncs.`;
+    : `It must first be used by ${deadline}. A battery change before that would stop it.`;
   const label = "Works without a sync";
   return { ...SETTLED, kind: "instant", tone: "good", label, detail: detail + others };
 }

@@ -13,6 +13,7 @@ import { compact } from "es-toolkit";
 import type { ViewContext } from "./context";
 import { crowdedAhead, hubOutOfReach } from "./hubWords";
 import type { LockProblem, LockView } from "./state";
+import { describeWait } from "./waitWords";
 
 const LEFT_OPEN_MS = 12 * HOUR_MS;
 
@@ -100,7 +101,7 @@ function keypadShut(lock: Lock, now: number): LockProblem | null {
   if (lock.lockout_until === null || lock.lockout_until <= now) return null;
   const until = doorTime(lock, Math.ceil(lock.lockout_until / MINUTE_MS) * MINUTE_MS);
   const isClearing = unconfirmedSettings(lock, lock.settings_held).includes("keypad_cleared_at");
-  const clearing = isClearing ? " It is cleared when the lock syncs." : "";
+  const clearing = isClearing ? ` It is not cleared yet. ${describeWait(lock)}` : "";
   const text = `Keypad shut after too many wrong tries, until ${until}.${clearing}`;
   return { kind: "lockout", tone: "warning", text };
 }

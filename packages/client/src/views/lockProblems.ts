@@ -21,6 +21,7 @@ import { lockdownProblem } from "./lockdownWords";
 import { missingCredentials, mustEnrolAgain } from "./missingCredentials";
 import { PROBLEM_KINDS } from "./state";
 import type { GrantStatusKind, GrantView, LockProblem, LockView, Tone } from "./state";
+import { describeClockRemedy } from "./waitWords";
 
 const NAMES_SHOWN = 3;
 
@@ -62,15 +63,15 @@ export function lockProblems(
     // A hub that is only cut off from the server ends stays on time.
     const isDoubt = !!lock.hub && stillOpen.every(({ synced }) => synced);
     const effect = stillOpen.every((grant) => isLockedDownFor(lock, grant))
-      ? "would open the door but for the lockdown,"
+      ? "would open the door but for the lockdown"
       : `${isDoubt ? "may" : "can"} still open the door`;
-    add("still_opens", "danger", `${namesOf(stillOpen)} ${effect} until the lock syncs`);
+    add("still_opens", "danger", `${namesOf(stillOpen)} ${effect}`);
   }
   const keyBehind = lock.door_key_id !== lock.key_id || !lock.admin_key_enc;
   if (keyBehind && lock.inherited_key_ids.includes(lock.door_key_id ?? "")) {
-    add("key_change", "danger", "Previous owner's key works at the door until the lock syncs");
+    add("key_change", "danger", "The previous owner's key still works at the door");
   } else if (keyBehind && context.keyring.keyById(lock, lock.door_key_id)) {
-    add("key_change", "danger", "The old key works at the door until the lock syncs");
+    add("key_change", "danger", "The old key still works at the door");
   } else if (keyBehind) {
     const text =
       "The lock has a key that this device lacks. If going online does not help, reset it and pair it again.";
@@ -121,7 +122,7 @@ export function lockProblems(
   const settings = unconfirmedSettings(lock, lock.settings_held);
   const hasOtherSettings = settings.some((field) => field !== "lockdown");
   const waiting = having("waiting", "syncing").length + Number(hasOtherSettings && !failed);
-  if (waiting > 0) add("waiting", "warning", `${count(waiting, "change")} waiting to sync`);
+  if (waiting > 0) add("waiting", "warning", `${count(waiting, "change")} not on the lock yet`);
   if (isClockWrong(lock)) {
     const remedy =
       context.links.connection() === "offline"
@@ -133,8 +134,10 @@ export function lockProblems(
       `Clock ${describeClockError(lock)}. ${lock.hub ? SET_HUB_CLOCK : remedy}`
     );
   }
-  if (lock.clock_lost)
-    add("clock_lost", "danger", "Clock lost. Only permanent access opens until the lock syncs.");
+  if (lock.clock_lost) {
+    const text = `Clock lost. Only permanent access opens. ${describeClockRemedy(lock)}`;
+    add("clock_lost", "danger", text);
+  }
   problems.push(...conditionProblems(context, lock, now));
 
   return problems.sort((a, b) => PROBLEM_KINDS.indexOf(a.kind) - PROBLEM_KINDS.indexOf(b.kind));

@@ -13,11 +13,12 @@ export function lockView(
   const { group, grants, now } = options;
   // Under another key the lock's reports cannot be read.
   const live = isLive(context, lock) && lock.door_key_id === lock.key_id;
+  const placeIds = group ? (group.merged_ids ?? [group.id]) : [lock.owner_id];
   // A spread followed by new fields takes four times as long, and a start draws every lock.
   const view: LockView = Object.assign({}, lock, {
     group_id: group?.id ?? null,
     group: group?.name ?? null,
-    entrance: !!group && (group.merged_ids ?? [group.id]).includes(lock.entrance_of ?? ""),
+    entrance: placeIds.includes(lock.entrance_of ?? ""),
     unknown_entries: lock.unknown_entries.filter(
       (entry) =>
         grants &&

@@ -41,6 +41,6 @@ export function lockdownProblem(lock: Lock): LockProblem | null {
 
 function describeObstacle(lock: Lock): string {
   if (isReset(lock)) return "The lock was reset.";
-  if (!lockCan(lock, "lockdown")) return "At its last sync, its firmware had no lockdown.";
+  if (!lockCan(lock, "lockdown")) return "When it was last read, its firmware had no lockdown.";
   return describeWait(lock);
 }

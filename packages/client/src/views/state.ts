@@ -116,7 +116,7 @@ export interface GatewayView extends Gateway {
 export interface LockView extends Lock {
   /** The group's name. `group_id` is always the id of a listed group, or null. */
   group: string | null;
-  /** It is the entrance of its group. */
+  /** It is the entrance of its group or, in no group, of all the locks. */
   entrance: boolean;
   battery: BatteryLevel;
   /** Its admin keys that were on a lost phone. */

@@ -39,6 +39,6 @@ export function stillOpensWords(
   const newPin = awaitsPin ? ". The lock has not confirmed the new PIN" : "";
   return {
     label: ended ?? opens,
-    effect: `${opens} the door until the lock syncs: ${listWithAnd(names)}${times}${newPin}`,
+    effect: `${opens} the door with ${listWithAnd(names)}${times}${newPin}`,
   };
 }

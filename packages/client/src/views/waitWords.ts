@@ -10,3 +10,10 @@ export function describeWait(lock: Lock, uploaded = true): string {
   if (lock.online) return "Waiting for the gateway to deliver it.";
   return `Someone must visit ${lock.name} with the app${lock.gateway_id ? ", or check its gateway" : ""}.`;
 }
+
+/** What gives a lock the time again once it has lost it. */
+export function describeClockRemedy({ name, online }: Lock): string {
+  return online
+    ? "Waiting for the gateway to set the clock."
+    : `Take this device to ${name} to set the clock.`;
+}

@@ -33,7 +33,7 @@ export const MAX_PAST_KEYS = 200;
 export const lockIntentSchema = z.object({
   name: lockNameSchema,
   group_id: idSchema.nullable(),
-  /** The group whose entrance it is, for as long as it is in that group. */
+  /** The group whose entrance it is while it is in that group, or the owner, while it is in none. */
   entrance_of: idSchema.nullable().default(null),
   ...settingsShape,
   /** A wipe has been ordered. Only pairing the lock again takes it back. */

@@ -30,13 +30,13 @@ export function InstantCodeOffer({
   }
   const subject = doors.length > 1 ? countOf(doors.length, "door") : firstName;
   const label = several ? "Use instant codes" : "Use an instant code";
-  const alternative = offers.length > 0 ? " An instant code needs no sync:" : "";
+  const alternative = offers.length > 0 ? " An instant code needs no visit:" : "";
   return (
     <Banner
       tone="warning"
       icon="cloud-offline-outline"
       title={`${subject} cannot be reached now`}
-      message={`A PIN works only once the lock syncs.${alternative}\n\n${terms}`}
+      message={`A PIN works only after someone visits with the app.${alternative}\n\n${terms}`}
       action={offers.length > 0 ? { label, onPress: () => choose(true) } : undefined}
     />
   );
@@ -49,7 +49,7 @@ function reminderOf({ unreachableIds, doors, chosen }: InstantChoiceState): stri
   const waiting = unreachableIds.length - offers.length;
   if (waiting === 0) return null;
   const isOffered = !chosen && doors.some(({ offer }) => offer);
-  return `This waits for a sync at ${countOf(waiting, "door")} out of reach${isOffered ? ", unless you use an instant code" : ""}.`;
+  return `Someone must visit ${countOf(waiting, "door")} before this works there${isOffered ? ", unless you use an instant code" : ""}.`;
 }
 
 /** Beside the save button, since the offer itself may be scrolled out of sight. */
