@@ -1,5 +1,8 @@
+import { chunk } from "es-toolkit";
 import stringWidth from "string-width";
 import { note, printable, say } from "./terminal";
+
+const RECORDS_A_PAGE = 100;
 
 type Cell = string | number | null | undefined;
 
@@ -69,12 +72,13 @@ export function createPrinter(json: boolean): Printer {
     sorted(format, items, { key, compare }, whenEmpty) {
       const lines = Array.from(items, (item) => ({
         key: key(item),
-        record: json ? format.record(item) : {},
+        text: json ? JSON.stringify(format.record(item)) : "",
         row: json ? {} : format.row(item),
       })).sort((a, b) => compare(a.key, b.key));
-      return printer.list(
-        { record: ({ record }) => record, row: ({ row }) => row },
-        lines,
+      // A table goes in one page, so that its columns line up.
+      return printer.pages(
+        { record: ({ text }) => JSON.parse(text), row: ({ row }) => row },
+        json ? chunk(lines, RECORDS_A_PAGE) : [lines],
         whenEmpty
       );
     },
