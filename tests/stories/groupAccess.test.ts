@@ -1,4 +1,4 @@
-import { groupDifferences, withEntrances } from "@smartlock/client";
+import { groupDifferences, sameAccessAs, withEntrances, withGroupsAsNow } from "@smartlock/client";
 import { expect, it } from "vitest";
 import {
   everywhere,
@@ -6,6 +6,7 @@ import {
   givePass,
   idsOf,
   NEW_PIN,
+  personOf,
   PIN,
   pinOpens,
   revokeAtDoor,
@@ -92,4 +93,13 @@ it("adds a group's entrance to any of its locks, until the entrance leaves the g
   expect([doorsWith(lab), doorsWith(gym)]).toEqual([[lab.id, hall.id], [gym.id]]);
   await move(owner, [hall, gym], await owner.act(({ groups }) => groups.create("Sport")));
   expect([doorsWith(lab), doorsWith(gym)]).toEqual([[lab.id], [gym.id]]);
+});
+
+it("offers someone who returns their group as it is now", async () => {
+  const { owner, ada, hall, lab, gym, wing } = await scienceWing();
+  await everywhere(owner, "revoke", ada);
+  await move(owner, [gym], wing);
+  await move(owner, [lab], null);
+  const [again] = sameAccessAs(withGroupsAsNow(owner.state, personOf(owner, ada)));
+  expect(again).toMatchObject({ lock_ids: idsOf([hall, gym]), group_ids: [wing] });
 });

@@ -11,6 +11,7 @@ import {
   givePass,
   grantAt,
   NEW_PIN,
+  newPin,
   personOf,
   PIN,
   pinOpens,
@@ -132,7 +133,7 @@ describe("one PIN", () => {
     const ada = await giveAda(owner, [hall]);
     await givePass(owner, { id: ada }, [lab], stay("01", "02"));
     await world.jumpTo("2027-03-04T09:00:00Z");
-    const pin = await owner.act(({ people }) => people.newPin(ada));
+    const pin = await newPin(owner, ada);
     await editAtDoor(owner, ada, lab, { schedule: { to: null } });
     expect(pinOpens([hall, lab])).toEqual([false, false]);
     expect(pinOpens([hall, lab], pin)).toEqual([true, true]);

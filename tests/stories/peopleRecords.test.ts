@@ -16,6 +16,7 @@ import {
   grantAt,
   idsOf,
   NEW_PIN,
+  newPin,
   personOf,
   PIN,
   pinOpens,
@@ -102,7 +103,7 @@ it("gives a Matter lock the PIN of a person who also has a tag and an account, f
   await everywhere(owner, "resume", ada);
   await world.jumpTo("2027-03-04T12:00:00Z");
   expect(door.keypad(PIN)).toBe(true);
-  const pin = await owner.act(({ people }) => people.newPin(ada));
+  const pin = await newPin(owner, ada);
   expect([door.keypad(PIN), door.keypad(pin)]).toEqual([false, true]);
   expect(personOf(owner, ada).grants.filter(({ synced }) => !synced)).toEqual([]);
 });

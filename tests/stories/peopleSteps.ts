@@ -36,6 +36,13 @@ export const giveAda = (phone, locks, draft) =>
 export const editPerson = (phone, id, changes) =>
   phone.act(({ people }) => people.edit(id, changes));
 
+/** As the app's "New PIN" does. Returns the PIN. */
+export async function newPin(phone, id) {
+  const pin = phone.client.grants.generatePin(personOf(phone, id).lock_ids);
+  await editPerson(phone, id, { pin });
+  return pin;
+}
+
 /** Edits the person's first pass. */
 export const editPass = (phone, id, changes) =>
   phone.act(({ passes }) => passes.edit(personOf(phone, id).passes[0], changes));

@@ -13,6 +13,7 @@ import {
   givePass,
   grantAt,
   NEW_PIN,
+  newPin,
   personOf,
   PIN,
   pinOpens,
@@ -104,7 +105,7 @@ describe("after a lost phone", () => {
     await world.settle(3000);
     await owner.act(({ locks }) => locks.remove(gym.id));
     await lockOut(owner);
-    const pin = await owner.act(({ people }) => people.newPin(ada));
+    const pin = await newPin(owner, ada);
     await addTag(owner, ada, hall, "04A1");
 
     const { grants, people } = await everythingOnServer(world, owner);

@@ -15,6 +15,7 @@ export { walkingList, type Concern, type WalkingRound } from "./select/attention
 export * from "./select/people";
 export * from "./select/personViews";
 export * from "./select/filterPeople";
+export * from "./select/describePerson";
 export * from "./select/usualTimes";
 export * from "./select/groupAccess";
 export type { CredentialView } from "./select/credentialViews";
@@ -38,4 +39,5 @@ export { inPassing, narrowed } from "./views/onDemandMap";
 export { UnreadableStorage } from "./storage/format";
 export { describeWait } from "./views/waitWords";
 export { doorName } from "./views/doorName";
+export { namePlaces } from "./views/placeNames";
 export { firstUseBy } from "./views/instantStatus";

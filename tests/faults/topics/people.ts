@@ -31,7 +31,8 @@ function tellSaved(history, phone, personId) {
 const EDITS = {
   pausePerson: ({ people }, { id, paused }) => (paused ? people.resume([id]) : people.pause([id])),
   revokePerson: ({ people }, { id }) => people.revoke([id]),
-  newPin: ({ people }, { id }) => people.newPin(id),
+  newPin: ({ people, grants }, { id, lock_ids }) =>
+    people.edit(id, { pin: grants.generatePin(lock_ids) }),
   extend: ({ people }, { id }, { history }) => people.extend([id], someSchedule(history).to),
   addDoors: ({ people }, { id }, { history, phone }) =>
     people.addDoors([id], { lock_ids: someLockIds(history, phone) }),

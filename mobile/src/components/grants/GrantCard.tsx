@@ -1,5 +1,11 @@
-import type { GrantNotice, GrantView } from "@smartlock/client";
-import { describeSchedule } from "@smartlock/domain";
+import {
+  aboutPerson,
+  findPerson,
+  type ClientState,
+  type GrantNotice,
+  type GrantView,
+} from "@smartlock/client";
+import { describeSchedule, foldName } from "@smartlock/domain";
 import { upperFirst } from "es-toolkit";
 import type { PropsWithChildren, ReactElement } from "react";
 import { Badge, Expander, Icon, Row, Text } from "@/components/ui";
@@ -31,6 +37,21 @@ interface Props extends PropsWithChildren {
   onToggle: (open: boolean) => void;
 }
 
+/** Empty unless someone else on this lock has the same name. */
+function tellApart(state: ClientState, { lock_id, person_id, holder_name }: GrantView): string {
+  const name = foldName(holder_name);
+  const hasNamesake = state.grants
+    .get(lock_id)
+    ?.some(
+      (other) =>
+        other.person_id !== person_id &&
+        other.holder_name.length === holder_name.length &&
+        foldName(other.holder_name) === name
+    );
+  const person = hasNamesake && findPerson(state, person_id);
+  return person ? aboutPerson(person) : "";
+}
+
 function Summary({ grant }: { grant: GrantView }): ReactElement {
   const { space } = useTheme();
   return (
@@ -59,6 +80,7 @@ export function GrantCard({
   children,
 }: Props): ReactElement | null {
   const timeZone = useClientState(({ locks }) => locks.get(grant.lock_id)?.time_zone);
+  const about = useClientState((state) => tellApart(state, grant));
   if (!timeZone) return null;
   return (
     <Expander
@@ -67,6 +89,11 @@ export function GrantCard({
       leading={<Icon name="person-circle" tone={grant.past ? "muted" : "accent"} size={32} />}
       summary={
         <>
+          {about !== "" && (
+            <Text variant="small" tone="muted">
+              {about}
+            </Text>
+          )}
           {otherStays > 0 && (
             <Text variant="small" tone="accent">{`and ${countOf(otherStays, "more stay")}`}</Text>
           )}

@@ -1,34 +1,18 @@
 import {
-  doorName,
+  describePerson,
   findLookalikes,
   listPeople,
   type PeopleState,
   type PersonView,
 } from "@smartlock/client";
-import { compareNames, firstFew, foldName } from "@smartlock/domain";
+import { foldName } from "@smartlock/domain";
 import { format } from "date-fns";
-import { compact, countBy, uniq } from "es-toolkit";
+import { countBy } from "es-toolkit";
 import type { Option } from "@/components/ui";
-
-const NAMED_DOORS = 2;
 
 type Locks = PeopleState["locks"];
 
-/** Their contact and doors: what tells them from someone of the same name. */
-export function describePerson(person: PersonView, locks: Locks): string {
-  const { contact, invite_email, lock_ids, grants } = person;
-  const ids = lock_ids.length > 0 ? lock_ids : uniq(grants.map(({ lock_id }) => lock_id));
-  const doors = firstFew(
-    compact(ids.map((id) => doorName(id, locks))).sort(compareNames),
-    NAMED_DOORS
-  );
-  const ended = grants.every(({ past }) => past)
-    ? `Had ${doors}`
-    : "Access ended, but still opens a door";
-  return compact([contact ?? invite_email, lock_ids.length > 0 ? doors : ended]).join(" · ");
-}
-
-/** Those who would look the same also get their note, and when they were added. */
+/** Those who would look the same also say when they were added. */
 export function personOptions(people: PersonView[], locks: Locks): Option<PersonView>[] {
   const options = people.map((value) => ({
     value,
@@ -39,12 +23,12 @@ export function personOptions(people: PersonView[], locks: Locks): Option<Person
   const counts = countBy(options, lookOf);
   return options.map((option) => {
     if (counts[lookOf(option)] === 1) return option;
-    const { note, grants } = option.value;
+    const { grants } = option.value;
     const added = format(
       Math.min(...grants.map(({ created_at }) => created_at)),
       "d MMM yyyy, HH:mm:ss"
     );
-    return { ...option, detail: compact([option.detail, note, `Added ${added}`]).join(" · ") };
+    return { ...option, detail: `${option.detail} · Added ${added}` };
   });
 }
 

@@ -40,7 +40,7 @@ export function LastTries({ personId }: { personId: string }): ReactElement {
       <Text variant="caption" tone="muted">
         {cached
           ? "Offline – only tries that this device has seen are shown."
-          : "Tries at a door with no gateway show after a visit. A mistyped PIN is logged without a name."}
+          : "Tries at a door with no gateway show after a visit. A PIN or tag that a door does not know, such as an old one, is logged without a name."}
       </Text>
     </Card>
   );

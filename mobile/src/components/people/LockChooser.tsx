@@ -32,7 +32,13 @@ export function LockChooser({ chosen, onChange, onChooseGroup, noteOf }: Props):
   const wanted = useDeferredValue(query);
   const locks = [...owned.values()].filter((lock) => !lock.removing);
   const startOpen = locks.length <= MOST_SHOWN_OPEN || groups.length === 0;
-  const rows = choiceRows(locks, groups, wanted, (id) => flipped.includes(id) !== startOpen);
+  const rows = choiceRows(
+    locks,
+    groups,
+    wanted,
+    (id) => flipped.includes(id) !== startOpen,
+    chosen
+  );
 
   function choose(lockIds: string[], on: boolean): void {
     const next = new Set(chosen);
@@ -53,7 +59,7 @@ export function LockChooser({ chosen, onChange, onChooseGroup, noteOf }: Props):
         </Column>
       );
     }
-    const total = countOf(row.lockIds.length, "lock");
+    const total = countOf(row.lockIds.length, wanted.trim() ? "listed lock" : "lock");
     const picked = row.lockIds.filter((id) => chosen.has(id)).length;
     return (
       <Row

@@ -1,6 +1,6 @@
 import { filterByWords, type GroupView, type LockView } from "@smartlock/client";
 import { compareNames, UNGROUPED } from "@smartlock/domain";
-import { groupBy } from "es-toolkit";
+import { groupBy, union } from "es-toolkit";
 
 export type ChoiceRow =
   | { kind: "group"; id: string; name: string; lockIds: string[]; open: boolean }
@@ -11,10 +11,13 @@ export function choiceRows(
   locks: LockView[],
   groups: readonly GroupView[],
   query: string,
-  isOpen: (groupId: string) => boolean
+  isOpen: (groupId: string) => boolean,
+  chosen: ReadonlySet<string>
 ): ChoiceRow[] {
   const matching = filterByWords(locks, query, (lock) => [lock.name, lock.group ?? UNGROUPED]);
-  const byGroup = groupBy(matching, (lock) => lock.group_id ?? UNGROUPED);
+  // An entrance is ticked unasked, so a search must not hide it.
+  const entrances = locks.filter(({ id, entrance }) => entrance && chosen.has(id));
+  const byGroup = groupBy(union(matching, entrances), (lock) => lock.group_id ?? UNGROUPED);
   return [...groups, { id: UNGROUPED, name: UNGROUPED }].flatMap(({ id, name }): ChoiceRow[] => {
     const members = byGroup[id]?.sort((a, b) => compareNames(a.name, b.name));
     if (!members) return [];

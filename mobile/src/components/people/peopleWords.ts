@@ -28,6 +28,10 @@ export function nameLocks(lockIds: string[], locks: ClientState["locks"], most?:
   );
 }
 
+export function namePeople(people: { name: string }[]): string {
+  return people.length === 1 ? people[0]!.name : countOf(people.length, "person", "people");
+}
+
 const STATUS_WORDS: Record<GrantStatusKind, [string, Tone]> = {
   still_opens: ["Still opens", "danger"],
   failed: ["Sync failed", "danger"],
@@ -66,6 +70,20 @@ export interface WaitingNote {
   tone: Tone;
 }
 
+/** Nobody is sent to a door that this device or a gateway is reaching now. */
+function adviceFor(lockIds: string[], locks: ClientState["locks"]): string {
+  const far = lockIds
+    .flatMap((id) => locks.get(id) ?? [])
+    .filter((lock) => !lock.in_range && !lock.live);
+  if (far.length === 0) return "The change is on its way.";
+  if (far.length === lockIds.length) return howToSync(far);
+  const names = nameLocks(
+    far.map(({ id }) => id),
+    locks
+  );
+  return `The change is on its way, but cannot reach ${names}. ${howToSync(far)}`;
+}
+
 /** Names the doors that have not confirmed a change, those that still open first. */
 export function waitingNotes(grants: GrantView[], locks: ClientState["locks"]): WaitingNote[] {
   const doors = (...kinds: GrantStatusKind[]): string[] =>
@@ -81,7 +99,7 @@ export function waitingNotes(grants: GrantView[], locks: ClientState["locks"]): 
   const open = doors("still_opens");
   const stuck = doors("failed", "refused", "unconfirmed");
   const waiting = doors("waiting");
-  const advice = (ids: string[]): string => howToSync(ids.flatMap((id) => locks.get(id) ?? []));
+  const advice = (ids: string[]): string => adviceFor(ids, locks);
   return [
     ...note(open, "danger", `Still opens ${countOf(open.length, "door")}`, advice(open)),
     ...note(

@@ -23,6 +23,7 @@ export function TransferTerms({ lockIds }: { lockIds: string[] }): ReactElement 
         {shared > 0 && (
           <ListRow
             icon="warning-outline"
+            tone="warning"
             label={`${countOf(shared, "person also opens", "people also open")} doors that you keep`}
             detail="The new owner can read their PINs and tags. Replace those after the transfer."
           />

@@ -1,4 +1,10 @@
-import { usualTimes, withEntrances, type PassDraft, type PersonView } from "@smartlock/client";
+import {
+  peopleCalled,
+  usualTimes,
+  withEntrances,
+  type PassDraft,
+  type PersonView,
+} from "@smartlock/client";
 import { Refusal, type ScheduleDraft } from "@smartlock/domain";
 import type { Command } from "commander";
 import { isEmptyObject, uniq } from "es-toolkit";
@@ -6,6 +12,7 @@ import { findGroup, findLock, locksOfGroup } from "../device/find";
 import { knownPersonId, requirePass, requirePerson, syncPeople } from "../device/findPeople";
 import { signedIn, type Run } from "../device/run";
 import { passFormat } from "../output/personFormat";
+import { note } from "../output/terminal";
 import {
   chosenPin,
   chosenSchedule,
@@ -99,6 +106,11 @@ async function give(run: Run, text: string | undefined, options: GiveOptions): P
   };
   const [made] = await run.client.people.give([{ person, passes: [pass] }]);
   await deliver(run, made?.pass_ids[0] ?? "");
+  if (!known && peopleCalled(run.state(), options.name ?? "").length > 1) {
+    note(
+      `This added another person called "${options.name}". For someone known, leave out --name.`
+    );
+  }
 }
 
 async function edit(

@@ -1,5 +1,5 @@
 import {
-  doorName,
+  describePerson,
   findPass,
   findPerson,
   peopleCalled,
@@ -16,8 +16,7 @@ export function requirePerson({ state }: Run, text: string): PersonView {
   if (!people[0]) throw new Refusal("not_found", `Nobody called "${text}" has had access.`);
   if (people.length === 1) return people[0];
   const candidates = people.map(
-    ({ id, contact, grants: [grant] }) =>
-      `  ${id}  ${contact ?? doorName(grant?.lock_id ?? "", state().locks) ?? ""}`
+    (person) => `  ${person.id}  ${person.state}  ${describePerson(person, state().locks)}`
   );
   throw new Refusal(
     "ambiguous",

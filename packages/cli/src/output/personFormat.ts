@@ -23,15 +23,17 @@ function nameLocks({ state }: Source, lockIds: string[]): string {
   return firstFew(names.sort(compareNames), NAMED_LOCKS);
 }
 
+function labelOf({ status: { label }, still_opens }: GrantView): string {
+  return still_opens && !/open/.test(label) ? `${label}, but still opens` : label;
+}
+
 /** "Active", or "Active: Gate, Hall. Pending sync: Lab" when the doors differ. */
 function describeDoors(source: Source, grants: GrantView[]): string {
   const current = grants.filter(({ past }) => !past);
-  const byStatus = Object.entries(
-    groupBy(current.length > 0 ? current : grants, ({ status }) => status.label)
-  );
+  const byStatus = Object.entries(groupBy(current.length > 0 ? current : grants, labelOf));
   return byStatus
     .map(([label, same]) =>
-      byStatus.length === 1
+      byStatus.length === 1 && !same[0]!.still_opens
         ? label
         : `${label}: ${nameLocks(
             source,

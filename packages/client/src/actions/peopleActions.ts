@@ -10,7 +10,6 @@ import { editingPeople, editPeople, namingPerson, type PeopleEdit } from "./peop
 import type { PassActions, PeopleActions } from "./peopleTypes";
 import type { PersonEdit } from "./personEdit";
 import { PinIndex } from "./pins";
-import { giveNewPin } from "./replacePins";
 
 function pinOfPerson({ db, keyring, ownedLock }: ActionContext, personId: string): string | null {
   const person = db.tables.person.get(personId);
@@ -50,7 +49,6 @@ export function createPeopleActions(current: () => ActionContext): PeopleActions
       ),
     edit: (personId, changes) =>
       editEach([personId], (edit, people) => editPerson(people, edit, changes)),
-    newPin: (personId) => withResult((people) => giveNewPin(people.of(personId))),
     pause: (personIds) => editEach(personIds, pausePerson),
     resume: (personIds) => editEach(personIds, resumePerson),
     revoke: (personIds) => editEach(personIds, revokePerson),

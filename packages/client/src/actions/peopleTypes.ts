@@ -91,8 +91,6 @@ export interface PeopleActions {
   /** Generates a PIN for someone who needs one and has none. */
   give(items: AccessToGive[]): Promise<Given[]>;
   edit(personId: string, changes: PersonChanges): Promise<string[]>;
-  /** Returns the PIN, which nobody else in the account has. */
-  newPin(personId: string): Promise<string>;
   pause(personIds: string[]): Promise<string[]>;
   /** Ends the person's pause or, if they have none, that of each of their doors. */
   resume(personIds: string[]): Promise<string[]>;

@@ -7,12 +7,12 @@ import {
   type Pass,
   type PersonRecord,
 } from "@smartlock/domain";
-import { compact, groupBy, union, uniq, uniqBy } from "es-toolkit";
+import { compact, difference, groupBy, union, uniq, uniqBy } from "es-toolkit";
 import type { GroupDifference } from "../actions/peopleTypes";
 import { narrowed } from "../views/onDemandMap";
 import type { LockView } from "../views/state";
 import type { PeopleState } from "./passViews";
-import { findPerson } from "./personViews";
+import { findPerson, type PersonView } from "./personViews";
 
 /** Whether `gate` is an entrance on the way to `door`. One in no group leads to every door. */
 export function leadsTo(gate: LockView, door: LockView): boolean {
@@ -98,6 +98,22 @@ function differencesOf(state: PeopleState, person: PersonRecord, fleet: Fleet): 
       .filter(matters)
       .map((candidate) => ({ ...candidate, person_id: person.id, name: holder.name, pass_id }));
   });
+}
+
+/** Access that is over is never asked about, so given again it must catch up with its groups. */
+export function withGroupsAsNow(state: PeopleState, person: PersonView): PersonView {
+  const record = state.people.get(person.id);
+  if (!record || person.lock_ids.length > 0) return person;
+  const fleet = fleetOf(state, [...state.locks.values()]);
+  const passes = person.passes.map((pass) => {
+    const changes = pass.ids
+      .flatMap((id) => record.passes[id] ?? [])
+      .flatMap((one) => candidatesOf(one, fleet));
+    const those = (kind: Candidate["change"]): string[] =>
+      changes.flatMap(({ change, lock_id }) => (change === kind ? lock_id : []));
+    return { ...pass, lock_ids: union(difference(pass.lock_ids, those("loses")), those("gains")) };
+  });
+  return { ...person, passes };
 }
 
 const withGroups = new WeakMap<PeopleState["people"], PersonRecord[]>();

@@ -81,9 +81,11 @@ export function countStatuses(grants: readonly GrantView[]): [GrantStatusKind, n
   return STATUS_ORDER.filter((kind) => counts[kind]).map((kind) => [kind, counts[kind]]);
 }
 
-/** The grants that an action "everywhere" is about. */
-export function standingGrants(person: Person): GrantView[] {
-  return person.grants.filter(({ revoked, past }) => !revoked && !past);
+/** The grants that their shared message is about. */
+export function pinGrantIds(person: Person): string[] {
+  return person.grants
+    .filter(({ revoked, past, methods }) => !revoked && !past && methods.includes("pin"))
+    .map(({ id }) => id);
 }
 
 export type PeopleOrder = "name" | "attention" | "doors" | "newest" | "ending";

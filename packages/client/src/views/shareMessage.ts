@@ -2,15 +2,15 @@ import {
   compareNames,
   describeSchedule,
   formatDoorTime,
-  listWithAnd,
   pinMessage,
   Refusal,
 } from "@smartlock/domain";
-import { groupBy, uniq } from "es-toolkit";
+import { groupBy } from "es-toolkit";
 import type { ViewContext } from "./context";
 import { doorName } from "./doorName";
 import { firstUseBy } from "./instantStatus";
-import type { ClientState, GrantView } from "./state";
+import { nameEveryDoor, namePlaces } from "./placeNames";
+import type { ClientState, GrantStatusKind, GrantView, LockView } from "./state";
 
 export interface ShareMessage {
   text: string;
@@ -18,7 +18,7 @@ export interface ShareMessage {
   warning: string | null;
 }
 
-const NAMES_IN_WARNING = 3;
+const WAITING: GrantStatusKind[] = ["waiting", "syncing", "still_opens"];
 const HOW_TO_ENTER = "At the door, type the code and press #.";
 
 export function shareMessage(
@@ -43,17 +43,25 @@ export function shareMessage(
     (same) =>
       pinMessage({
         ...same[0]!,
-        lockName: listWithAnd(uniq(same.map(({ lockName }) => lockName))),
+        lockName: nameEveryDoor(
+          same.map(({ grant }) => grant.lock_id),
+          locks
+        ),
       }) + same.map((door) => deadlineAt(context, door, same.length > 1)).join("")
   );
   const text = [...lines, HOW_TO_ENTER].join("\n");
 
-  const notWorking = codes.filter(({ grant }) => grant.status.tone !== "good");
+  const notWorking = codes.filter(({ grant }) => !works(grant, locks.get(grant.lock_id)));
   if (notWorking.length === 0) return { text, warning: null };
   if (codes.length === 1) return { text, warning: whyNotWorking(notWorking[0]!.grant) };
-  const names = notWorking.slice(0, NAMES_IN_WARNING).map(({ lockName }) => lockName);
-  if (notWorking.length > names.length) names.push(`${notWorking.length - names.length} more`);
-  return { text, warning: `This code does not work yet at ${listWithAnd(names)}.` };
+  const warnings = Object.entries(groupBy(notWorking, ({ grant }) => troubleOf(grant))).map(
+    ([trouble, doors]) =>
+      `This code ${trouble} at ${namePlaces(
+        doors.map(({ grant }) => grant.lock_id),
+        locks
+      )}.`
+  );
+  return { text, warning: warnings.join(" ") };
 }
 
 /** Typing an instant code at another door does not count, so among several its own is named. */
@@ -68,16 +76,46 @@ function deadlineAt(
   return ` First use it${named ? ` at ${lockName}` : ""} by ${time}.`;
 }
 
-function whyNotWorking(grant: GrantView): string {
+function holdsPin({ held, stamps }: GrantView): boolean {
+  return (
+    held?.slot !== undefined && !held.err && !held.suspended && held.stamps?.pin === stamps.pin
+  );
+}
+
+/** A change that waits, such as a tag that was added or lost, need not touch the code or its times. */
+function works(grant: GrantView, lock: LockView | undefined): boolean {
   const { status, state, paused, held, stamps } = grant;
-  if (state === "expired") return "This code has expired.";
-  if (paused) return "This code is paused.";
+  if (status.tone === "good") return true;
+  return (
+    WAITING.includes(status.kind) &&
+    state !== "expired" &&
+    !paused &&
+    !lock?.clock_lost &&
+    !lock?.lockdown_held?.on &&
+    grant.methods.includes("pin") &&
+    holdsPin(grant) &&
+    (["schedule", "pin_off", "person_paused"] as const).every(
+      (field) => held?.stamps?.[field] === stamps[field]
+    )
+  );
+}
+
+/** Completes "This code … at Gate". */
+function troubleOf(grant: GrantView): string {
+  if (grant.state === "expired") return "has expired";
+  if (grant.paused) return "is paused";
+  if (grant.status.kind === "locked_down") return "does not work during the lockdown";
+  return holdsPin(grant) ? "may not work as described yet" : "does not work yet";
+}
+
+function whyNotWorking(grant: GrantView): string {
+  const { status, state, paused } = grant;
+  if (state === "expired" || paused || status.kind === "locked_down")
+    return `This code ${troubleOf(grant)}.`;
   if (firstUseBy(grant) !== null && status.detail) return status.detail;
-  const onLock =
-    held?.slot !== undefined && !held.err && !held.suspended && held.stamps?.pin === stamps.pin;
   if (status.kind === "refused" || status.kind === "unconfirmed")
     return `This code does not work yet. ${status.detail}`;
-  return onLock
+  return holdsPin(grant)
     ? "The lock has not confirmed the latest change, so this code may not work at the times in the message yet."
     : "This code does not work yet. The lock has not confirmed it.";
 }

@@ -29,17 +29,19 @@ function Countdown({ since }: { since: number }): ReactElement {
 
 interface Props {
   kind: CredentialKind;
+  /** For when the screen behind is not that lock's own. */
+  lockName?: string;
   step: EnrolmentStep;
   onRetry: () => void;
   onCancel: () => void;
 }
 
-export function EnrolDialog({ kind, step, onRetry, onCancel }: Props): ReactElement {
+export function EnrolDialog({ kind, lockName, step, onRetry, onCancel }: Props): ReactElement {
   const failed = step.name === "failed";
   const instruction = step.name === "waiting" ? WORDS[kind].prompt : "Connecting to the lock…";
   return (
     <Dialog
-      title={WORDS[kind].title}
+      title={lockName ? `${WORDS[kind].title} at ${lockName}` : WORDS[kind].title}
       onClose={onCancel}
       actions={
         <>

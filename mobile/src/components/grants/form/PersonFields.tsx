@@ -1,4 +1,4 @@
-import type { PersonView } from "@smartlock/client";
+import { describePerson, type PersonView } from "@smartlock/client";
 import { foldName, isSameContact } from "@smartlock/domain";
 import { useState, type ReactElement } from "react";
 import {
@@ -13,7 +13,7 @@ import {
 } from "@/components/ui";
 import { useClientState } from "@/hooks/useClient";
 import { countOf } from "@/utils/countOf";
-import { describePerson, personOptions } from "../describePerson";
+import { personOptions } from "../describePerson";
 import { FormTextField } from "./FormTextField";
 import type { GrantForm } from "./useGrantForm";
 

@@ -9,7 +9,7 @@ import { Row, useConfirm, useToast } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
 import { useClient } from "@/hooks/useClient";
 import { keepChoice } from "@/utils/lockChoice";
-import { namePeople } from "../shortNames";
+import { namePeople } from "../peopleWords";
 import { ActionButton } from "./ActionButton";
 import { ExtendDialog } from "./ExtendDialog";
 import { RevokeDialog } from "./RevokeDialog";
@@ -35,8 +35,8 @@ export function PeopleActions({ people, onDone }: Props): ReactElement {
     const sure = await confirm({
       title: `${verb} ${namePeople(some)}?`,
       message: pausing
-        ? "Their PINs and tags stop working until you resume them. You will see which doors have confirmed it."
-        : "Their PINs and tags work again, at the same times as before.",
+        ? "They are shut out until you resume them, and keep their PIN, tags and times. You will see which doors have confirmed it."
+        : "They get in again as before, at the same times.",
       confirmLabel: verb,
     });
     if (!sure) return;

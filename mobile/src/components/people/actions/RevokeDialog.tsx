@@ -1,4 +1,12 @@
-import { findLookalikes, listPeople, type PersonView } from "@smartlock/client";
+import {
+  aboutPerson,
+  describePerson,
+  findLookalikes,
+  listPeople,
+  namePlaces,
+  type PersonView,
+} from "@smartlock/client";
+import { foldName } from "@smartlock/domain";
 import { xor } from "es-toolkit";
 import { useState, type ReactElement } from "react";
 import { FormProblem } from "@/components/forms/FormProblem";
@@ -6,10 +14,9 @@ import { changePeople } from "@/components/grants/outcome";
 import { Banner, Button, Checkbox, Dialog } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
 import { useClient, useClientState } from "@/hooks/useClient";
-import { listNames, nameLocks } from "../peopleWords";
-import { namePeople } from "../shortNames";
+import { listNames, namePeople } from "../peopleWords";
 
-const NAMED_PEOPLE = 8;
+const NAMED_PEOPLE = 30;
 
 interface Props {
   people: PersonView[];
@@ -35,18 +42,19 @@ export function RevokeDialog({ people, onSaved, onClose }: Props): ReactElement 
     { inline: true }
   );
 
-  const doors = nameLocks(
+  const doors = namePlaces(
     people.flatMap(({ lock_ids }) => lock_ids),
     locks
   );
+  function nameOf(person: PersonView): string {
+    const hasNamesake = lookalikes.some(
+      (other) => foldName(other.person.name) === foldName(person.name)
+    );
+    const about = hasNamesake && aboutPerson(person);
+    return about ? `${person.name} (${about})` : person.name;
+  }
   // A selection outlives the search or filter that it was made in.
-  const who =
-    people.length > 1
-      ? listNames(
-          people.map(({ name }) => name),
-          NAMED_PEOPLE
-        )
-      : "They";
+  const who = people.length > 1 ? listNames(people.map(nameOf), NAMED_PEOPLE) : "They";
   const loss = doors ? `${who} lose ${doors}.` : "Their access can no longer be extended.";
   return (
     <Dialog
@@ -67,15 +75,13 @@ export function RevokeDialog({ people, onSaved, onClose }: Props): ReactElement 
           message="Someone else has the same name or contact. They keep their access unless you tick them."
         />
       )}
-      {lookalikes.map(({ person: { id, name, contact, lock_ids }, shares }) => (
+      {lookalikes.map(({ person, shares }) => (
         <Checkbox
-          key={id}
-          label={`Also revoke ${name}`}
-          detail={[`Same ${shares}`, contact, nameLocks(lock_ids, locks)]
-            .filter(Boolean)
-            .join(" · ")}
-          checked={alsoIds.includes(id)}
-          onChange={() => setAlsoIds(xor(alsoIds, [id]))}
+          key={person.id}
+          label={`Also revoke ${person.name}`}
+          detail={`Same ${shares} · ${describePerson(person, locks)}`}
+          checked={alsoIds.includes(person.id)}
+          onChange={() => setAlsoIds(xor(alsoIds, [person.id]))}
         />
       ))}
       <FormProblem error={revoke.error} />

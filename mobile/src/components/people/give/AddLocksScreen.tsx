@@ -1,4 +1,4 @@
-import { findPerson, type PassView, type PersonView } from "@smartlock/client";
+import { findPerson, namePlaces, type PassView, type PersonView } from "@smartlock/client";
 import { describeSchedule, isKnownZone, toScheduleDraft } from "@smartlock/domain";
 import { compact, difference, intersection, sortBy, union, upperFirst } from "es-toolkit";
 import { Redirect, useLocalSearchParams } from "expo-router";
@@ -12,7 +12,7 @@ import { useAction } from "@/hooks/useAction";
 import { useClient, useClientState } from "@/hooks/useClient";
 import { goBack } from "@/utils/goBack";
 import { chosenLockIds } from "@/utils/lockChoice";
-import { namePeople, namePlaces } from "../shortNames";
+import { namePeople } from "../peopleWords";
 import { ChooseDoorsStep } from "./ChooseDoorsStep";
 import { useDoorChoice } from "./useDoorChoice";
 

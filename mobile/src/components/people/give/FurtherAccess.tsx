@@ -1,10 +1,9 @@
-import type { PassDraft } from "@smartlock/client";
+import { namePlaces, type PassDraft } from "@smartlock/client";
 import { describeSchedule, resolveSchedule } from "@smartlock/domain";
 import { upperFirst, without } from "es-toolkit";
 import type { ReactElement } from "react";
 import { Card, IconButton, ListRow } from "@/components/ui";
 import { useClientState } from "@/hooks/useClient";
-import { namePlaces } from "../shortNames";
 
 interface Props {
   passes: PassDraft[];

@@ -1,4 +1,10 @@
-import { sameAccessAs, type Client, type PassDraft, type PersonView } from "@smartlock/client";
+import {
+  sameAccessAs,
+  withGroupsAsNow,
+  type Client,
+  type PassDraft,
+  type PersonView,
+} from "@smartlock/client";
 import { isExpired, isKnownZone, resolveSchedule, type Schedule } from "@smartlock/domain";
 import { sortBy } from "es-toolkit";
 import { renewedValues, type ScheduleValues } from "@/components/grants/form/scheduleValues";
@@ -14,11 +20,12 @@ export interface CopiedAccess {
 
 export function copiedAccess(client: Client, person: PersonView): CopiedAccess | undefined {
   if (!person.passes.every(({ time_zone }) => isKnownZone(time_zone))) return undefined;
-  const { locks } = client.store.getState();
+  const state = client.store.getState();
   const zoneOf = ({ lock_ids: [id = ""] }: PassDraft): string =>
-    locks.get(id)?.time_zone ?? deviceTimeZone();
+    state.locks.get(id)?.time_zone ?? deviceTimeZone();
   const timesOf = (pass: PassDraft): Schedule => resolveSchedule(pass.schedule, zoneOf(pass));
-  const [main, ...rest] = sortBy(sameAccessAs(person), [({ lock_ids }) => -lock_ids.length]);
+  const drafts = sameAccessAs(withGroupsAsNow(state, person));
+  const [main, ...rest] = sortBy(drafts, [({ lock_ids }) => -lock_ids.length]);
   return (
     main && {
       doors: main,

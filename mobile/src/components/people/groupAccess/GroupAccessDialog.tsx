@@ -1,10 +1,10 @@
-import { groupDifferences, type GroupDifference } from "@smartlock/client";
+import { aboutPerson, findPerson, groupDifferences, type GroupDifference } from "@smartlock/client";
 import { compareNames } from "@smartlock/domain";
-import { groupBy, xor } from "es-toolkit";
+import { compact, difference, groupBy, union, xor } from "es-toolkit";
 import { useEffect, useState, type ReactElement } from "react";
 import { FlatList } from "react-native";
 import { endGroupReview, useGroupReview } from "@/components/groups/groupReview";
-import { Button, Checkbox, Dialog } from "@/components/ui";
+import { Button, Checkbox, Column, Dialog, Divider } from "@/components/ui";
 import { useClient } from "@/hooks/useClient";
 import { nameLocks } from "../peopleWords";
 import { settleLabel } from "./groupAccessWords";
@@ -22,7 +22,8 @@ function Review({ lockIds }: { lockIds: ReadonlySet<string> }): ReactElement {
     .filter(({ lock_id }) => lockIds.has(lock_id))
     .sort((a, b) => compareNames(a.change, b.change) || compareNames(a.name, b.name));
   const rows = Object.entries(groupBy(differences, keyOf));
-  const isTicked = (difference: GroupDifference): boolean => !unticked.includes(keyOf(difference));
+  const sides = Object.entries(groupBy(differences, ({ change }) => change));
+  const isTicked = (one: GroupDifference): boolean => !unticked.includes(keyOf(one));
 
   async function confirm(): Promise<void> {
     if (await settle.run(differences, isTicked)) endGroupReview();
@@ -47,11 +48,22 @@ function Review({ lockIds }: { lockIds: ReadonlySet<string> }): ReactElement {
       }
     >
       {rows.length > 1 && (
-        <Checkbox
-          label="Everyone"
-          checked={unticked.length === 0}
-          onChange={(on) => setUnticked(on ? [] : rows.map(([key]) => key))}
-        />
+        <Column gap="none">
+          {sides.map(([change, all]) => {
+            const keys = all.map(keyOf);
+            return (
+              <Checkbox
+                key={change}
+                label={sides.length > 1 ? `Everyone who ${change} a door` : "Everyone"}
+                checked={all.every(isTicked)}
+                onChange={(on) =>
+                  setUnticked(on ? difference(unticked, keys) : union(unticked, keys))
+                }
+              />
+            );
+          })}
+          <Divider />
+        </Column>
       )}
       <FlatList
         data={rows}
@@ -60,7 +72,11 @@ function Review({ lockIds }: { lockIds: ReadonlySet<string> }): ReactElement {
         keyExtractor={([key]) => key}
         initialNumToRender={15}
         renderItem={({ item: [key, theirs] }) => {
-          const { name, change } = theirs[0]!;
+          const { name, change, person_id } = theirs[0]!;
+          const hasNamesake = differences.some(
+            (one) => one.name === name && one.person_id !== person_id
+          );
+          const about = hasNamesake && aboutPerson(findPerson(fleet, person_id)!);
           const doors = nameLocks(
             theirs.map(({ lock_id }) => lock_id),
             fleet.locks
@@ -68,7 +84,9 @@ function Review({ lockIds }: { lockIds: ReadonlySet<string> }): ReactElement {
           return (
             <Checkbox
               label={name}
-              detail={`${change === "gains" ? "Gains" : "Loses"} ${doors}`}
+              detail={compact([`${change === "gains" ? "Gains" : "Loses"} ${doors}`, about]).join(
+                " · "
+              )}
               checked={!unticked.includes(key)}
               onChange={() => setUnticked(xor(unticked, [key]))}
             />

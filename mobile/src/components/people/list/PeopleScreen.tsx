@@ -9,6 +9,7 @@ import {
 import { partition } from "es-toolkit";
 import { router } from "expo-router";
 import { useDeferredValue, useMemo, useState, type ReactElement } from "react";
+import { useShareGrants } from "@/components/grants/useShareGrants";
 import { CardList } from "@/components/lists/CardList";
 import { PastToggle } from "@/components/lists/PastToggle";
 import { SelectingButtons } from "@/components/lists/SelectingButtons";
@@ -44,6 +45,7 @@ export function PeopleScreen(): ReactElement {
   const fleet = usePacedFleet();
   const { locks, grantsLoaded } = fleet;
   const selection = useSelection();
+  const share = useShareGrants();
 
   const sorts = usePreferences((preferences) => preferences.sorts);
   const order = PEOPLE_ORDERS.find(([value]) => value === sorts.people)?.[0] ?? "name";
@@ -109,6 +111,7 @@ export function PeopleScreen(): ReactElement {
               selected={selection.active ? selection.has(row.id) : undefined}
               onPress={selection.active ? pick : openPerson}
               onLongPress={pick}
+              onShare={filter.code_not_sent && !selection.active ? share.run : undefined}
             />
           )
         }

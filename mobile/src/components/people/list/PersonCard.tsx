@@ -1,14 +1,19 @@
-import type { GrantView, PersonView } from "@smartlock/client";
+import {
+  aboutPerson,
+  namePlaces,
+  pinGrantIds,
+  type GrantView,
+  type PersonView,
+} from "@smartlock/client";
 import { describeSchedule } from "@smartlock/domain";
 import { upperFirst } from "es-toolkit";
 import type { ReactElement } from "react";
-import { Badge, Card, Column, Icon, IconBadge, Row, Text } from "@/components/ui";
+import { Badge, Card, Column, Icon, IconBadge, IconButton, Row, Text } from "@/components/ui";
 import { useClientState } from "@/hooks/useClient";
 import { useTightLayout } from "@/hooks/useLayout";
 import { deviceTimeZone } from "@/platform/device";
 import { useTheme } from "@/themes";
 import { statusBadges } from "../peopleWords";
-import { namePlaces } from "../shortNames";
 
 interface Props {
   person: PersonView;
@@ -16,6 +21,8 @@ interface Props {
   selected?: boolean;
   onPress: (personId: string) => void;
   onLongPress: (personId: string) => void;
+  /** Puts a Share button on the card, for working through those whose code is not sent. */
+  onShare?: (grantIds: string[]) => void;
 }
 
 /** Beside access that runs now, a later stay needs no badge unless something is amiss with it. */
@@ -32,7 +39,13 @@ function describeTimes({ passes }: PersonView): string | null {
   return more.length > 0 ? `${times}, and other times` : times;
 }
 
-export function PersonCard({ person, selected, onPress, onLongPress }: Props): ReactElement {
+export function PersonCard({
+  person,
+  selected,
+  onPress,
+  onLongPress,
+  onShare,
+}: Props): ReactElement {
   const { size } = useTheme();
   const tight = useTightLayout();
   const current = person.grants.filter(({ past }) => !past);
@@ -40,12 +53,24 @@ export function PersonCard({ person, selected, onPress, onLongPress }: Props): R
   const lockIds = shown.map(({ lock_id }) => lock_id);
   const doors = useClientState(({ locks }) => namePlaces(lockIds, locks, 2));
   const times = describeTimes(person);
-  const contact = person.contact ?? person.invite_email;
+  const about = aboutPerson(person);
+  // "Still opens" alone would not say that their access is over.
+  const hasEnded = person.lock_ids.length === 0 && shown.every(({ still_opens }) => still_opens);
   return (
     <Card
       selected={selected}
       onPress={() => onPress(person.id)}
       onLongPress={() => onLongPress(person.id)}
+      trailing={
+        onShare && (
+          <IconButton
+            icon="share-outline"
+            label={`Share PIN with ${person.name}`}
+            tone="accent"
+            onPress={() => onShare(pinGrantIds(person))}
+          />
+        )
+      }
     >
       <Row gap="md">
         {selected === undefined ? (
@@ -62,9 +87,9 @@ export function PersonCard({ person, selected, onPress, onLongPress }: Props): R
         <Column grow gap="xs">
           <Column gap="none">
             <Text variant="subheading">{person.name}</Text>
-            {contact && (
+            {about !== "" && (
               <Text variant="small" tone="muted">
-                {contact}
+                {about}
               </Text>
             )}
             <Text variant="small" tone="secondary">
@@ -77,13 +102,14 @@ export function PersonCard({ person, selected, onPress, onLongPress }: Props): R
             )}
           </Column>
           <Row wrap gap="xs">
+            {hasEnded && <Badge label={upperFirst(person.state)} />}
             {statusBadges(withoutLaterStays(shown)).map((badge) => (
               <Badge key={badge.label} {...badge} />
             ))}
             {person.code_not_sent && <Badge label="Code not sent" />}
           </Row>
         </Column>
-        <Icon name="chevron-forward" tone="muted" size={18} />
+        {!onShare && <Icon name="chevron-forward" tone="muted" size={18} />}
       </Row>
     </Card>
   );

@@ -59,6 +59,7 @@ export function AddTagDialog({ person, onClose }: Props): ReactElement {
     return (
       <EnrolDialog
         kind="nfc"
+        lockName={doorName(lockId ?? "", locks)}
         step={enrolment.step}
         onRetry={read.run}
         onCancel={enrolment.cancel}

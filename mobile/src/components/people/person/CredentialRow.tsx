@@ -40,7 +40,7 @@ export function CredentialRow({ person, credential }: Props): ReactElement {
   const remove = useAction(async () => {
     const sure = await confirm({
       title: `Take ${label} off every lock?`,
-      message: `${person.name} keeps their other ways in. To use it again, enrol it again.`,
+      message: `${person.name} keeps their doors and times. If you want it back later, add it again.`,
       confirmLabel: verb,
       danger: true,
     });

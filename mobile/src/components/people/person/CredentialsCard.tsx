@@ -1,4 +1,4 @@
-import { standingGrants, type PersonView } from "@smartlock/client";
+import { pinGrantIds, type PersonView } from "@smartlock/client";
 import { useState, type ReactElement } from "react";
 import { MaskedPin } from "@/components/grants/MaskedPin";
 import { METHODS } from "@/components/grants/methods";
@@ -17,9 +17,7 @@ export function CredentialsCard({ person }: { person: PersonView }): ReactElemen
   const pin = useClient().people.pinOf(person.id);
   const share = useShareGrants();
   const [dialog, setDialog] = useState<"pin" | "tag" | "account" | null>(null);
-  const sharedIds = standingGrants(person).flatMap(({ id, methods }) =>
-    methods.includes("pin") ? id : []
-  );
+  const sharedIds = pinGrantIds(person);
   const dialogProps = { person, onClose: () => setDialog(null) };
 
   return (

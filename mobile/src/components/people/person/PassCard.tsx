@@ -1,4 +1,4 @@
-import { doorName, type GrantView, type PassView } from "@smartlock/client";
+import { doorName, namePlaces, type GrantView, type PassView } from "@smartlock/client";
 import { compareNames, describeSchedule, listWithAnd, type Schedule } from "@smartlock/domain";
 import { uniq, upperFirst } from "es-toolkit";
 import { router } from "expo-router";
@@ -11,7 +11,6 @@ import { deviceTimeZone } from "@/platform/device";
 import { countOf } from "@/utils/countOf";
 import { statusBadges } from "../peopleWords";
 import { PinsAtDoors } from "../PinsAtDoors";
-import { namePlaces } from "../shortNames";
 
 export function PassCard({ pass }: { pass: PassView }): ReactElement {
   const locks = useClientState((state) => state.locks);

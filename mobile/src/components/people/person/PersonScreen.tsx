@@ -111,6 +111,12 @@ export function PersonScreen({ personId, tries }: Props): ReactElement {
       footer={person.state !== "revoked" && <PeopleActions people={[person]} />}
     >
       <OfflineBanner />
+      {person.state === "paused" && (
+        <Banner tone="neutral" icon="pause-circle" message="You have paused all their access." />
+      )}
+      {person.state === "revoked" && (
+        <Banner tone="neutral" icon="trash" message="You have revoked all their access." />
+      )}
       {waitingNotes(waiting, fleet.locks).map((note) => (
         <Banner key={note.title} {...note} action={{ label: "Show doors", onPress: showWaiting }} />
       ))}
