@@ -91,6 +91,14 @@ test("a school of 26 doors and 80 staff is run from the phone", async () => {
   expect([countDoors(opensAt(17)), countDoors(opensAt(7))]).toEqual([0, 13]);
   await app.press("Back");
 
+  await app.press("Filter and sort");
+  await app.role("checkbox", "Code not sent").click();
+  await app.press("Share PIN with Cleo Marsh");
+  await app.see("Your access code for Classrooms (all 13 doors): 48291573.");
+  await app.press("Copy");
+  await app.press("Close");
+  await app.see("Nobody matches");
+
   await app.press("Clear search");
   await app.press("Filter and sort");
   await app.role("checkbox", "Offices").click();
@@ -119,4 +127,13 @@ test("a school of 26 doors and 80 staff is run from the phone", async () => {
   await confirmedBy(1);
   expect((await demo.sim.lock(hardwareId)).slots_used).toBe(63);
   expect(await demo.sim.keypad(hardwareId, "73026418")).toBe(true);
+
+  // The room becomes an office, and the teachers keep it.
+  await app.role("tab", "Settings").click();
+  await app.press("Group: Classrooms");
+  await app.role("radio", "Offices").click();
+  await app.role("checkbox", "Everyone who loses a door").click();
+  await app.page.getByRole("dialog").getByRole("button", { name: "Add 17 people" }).click();
+  await confirmedBy(1);
+  expect((await demo.sim.lock(hardwareId)).slots_used).toBe(80);
 }, 300_000);

@@ -77,7 +77,9 @@ test("a lock follows its group only when asked, and a namesake is pointed out", 
 
   expect(await owner.refusal("people give --name Bo")).toContain("--lock");
   const namesake = await owner.json("people give --name Cleo --lock Shed");
-  expect(await owner.refusal("people revoke Cleo")).toContain("2 people are called");
+  const ambiguous = await owner.refusal("people revoke Cleo");
+  expect(ambiguous).toContain("2 people are called");
+  expect(ambiguous).toContain(`${person_id}  active  House (4 locks)`);
   expect((await owner.run("people revoke", person_id)).stderr).toContain("has the same name");
   expect([openedBy(pin), openedBy(namesake.pin)]).toEqual([[], ["Shed"]]);
   expect(await owner.json("people list")).toHaveLength(2);

@@ -32,13 +32,7 @@ export function LockChooser({ chosen, onChange, onChooseGroup, noteOf }: Props):
   const wanted = useDeferredValue(query);
   const locks = [...owned.values()].filter((lock) => !lock.removing);
   const startOpen = locks.length <= MOST_SHOWN_OPEN || groups.length === 0;
-  const rows = choiceRows(
-    locks,
-    groups,
-    wanted,
-    (id) => flipped.includes(id) !== startOpen,
-    chosen
-  );
+  const rows = choiceRows(locks, groups, wanted, (id) => flipped.includes(id) !== startOpen);
 
   function choose(lockIds: string[], on: boolean): void {
     const next = new Set(chosen);

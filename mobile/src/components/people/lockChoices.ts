@@ -1,4 +1,4 @@
-import { filterByWords, type GroupView, type LockView } from "@smartlock/client";
+import { filterByWords, leadsTo, type GroupView, type LockView } from "@smartlock/client";
 import { compareNames, UNGROUPED } from "@smartlock/domain";
 import { groupBy, union } from "es-toolkit";
 
@@ -11,12 +11,13 @@ export function choiceRows(
   locks: LockView[],
   groups: readonly GroupView[],
   query: string,
-  isOpen: (groupId: string) => boolean,
-  chosen: ReadonlySet<string>
+  isOpen: (groupId: string) => boolean
 ): ChoiceRow[] {
   const matching = filterByWords(locks, query, (lock) => [lock.name, lock.group ?? UNGROUPED]);
   // An entrance is ticked unasked, so a search must not hide it.
-  const entrances = locks.filter(({ id, entrance }) => entrance && chosen.has(id));
+  const entrances = locks.filter(
+    (gate) => gate.entrance && matching.some((door) => leadsTo(gate, door))
+  );
   const byGroup = groupBy(union(matching, entrances), (lock) => lock.group_id ?? UNGROUPED);
   return [...groups, { id: UNGROUPED, name: UNGROUPED }].flatMap(({ id, name }): ChoiceRow[] => {
     const members = byGroup[id]?.sort((a, b) => compareNames(a.name, b.name));

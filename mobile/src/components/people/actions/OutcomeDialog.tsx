@@ -34,8 +34,10 @@ function NextSteps({ outcome }: { outcome: Outcome }): ReactElement {
       />
       {withPin.some(({ shared_at }) => !shared_at) && (
         <Button
-          label="Share"
+          label="Share their PIN"
           icon="share-outline"
+          variant="tinted"
+          compact
           onPress={() => share.run(withPin.map(({ id }) => id))}
         />
       )}

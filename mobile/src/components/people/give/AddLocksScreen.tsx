@@ -31,7 +31,8 @@ function describeTimes(people: PersonView[], passes: PassView[]): string {
       (several
         ? "Each person gets the times of their running access with most locks."
         : "Each person keeps their own times and end date."),
-    people.some(({ paused }) => paused) && "Whoever is paused stays paused.",
+    people.some(({ paused }) => paused) &&
+      (people.length > 1 ? "Whoever is paused stays paused." : "They stay paused."),
   ]).join(" ");
 }
 
@@ -93,7 +94,7 @@ export function AddLocksScreen(): ReactElement {
       subtitle={`For ${namePeople(people)}`}
       choice={choice}
       heldIds={heldIds}
-      verb="Add"
+      adding
       busy={save.busy}
       onDone={instant.doors.length > 0 ? () => setOffering(true) : save.run}
     >

@@ -10,8 +10,8 @@ interface Props extends Pick<ComponentProps<typeof Screen>, "title" | "subtitle"
   choice: DoorChoice;
   /** Locks to mark as theirs already. */
   heldIds?: string[];
-  /** Leads the button's label, which ends with the number of locks. */
-  verb?: string;
+  /** The button saves, and counts only the locks that are new to them. */
+  adding?: boolean;
   busy?: boolean;
   onDone: () => void;
   /** Pinned above the button. */
@@ -19,9 +19,13 @@ interface Props extends Pick<ComponentProps<typeof Screen>, "title" | "subtitle"
 }
 
 export function ChooseDoorsStep(props: Props): ReactElement {
-  const { choice, heldIds, verb = "Continue with", busy, onDone, children, ...header } = props;
+  const { choice, heldIds, adding, busy, onDone, children, ...header } = props;
   const count = choice.doors.lock_ids.length;
   const held = new Set(heldIds);
+  const fresh = choice.doors.lock_ids.filter((id) => !held.has(id)).length;
+  const label = adding
+    ? `Add ${countOf(fresh || count, "lock")}`
+    : `Continue with ${countOf(count, "lock")}`;
   const noteOf = ({ id, entrance }: LockView): string =>
     compact([entrance && "Entrance", held.has(id) && "Already has access"]).join(" · ");
   return (
@@ -31,7 +35,7 @@ export function ChooseDoorsStep(props: Props): ReactElement {
         <>
           {children}
           <Button
-            label={count > 0 ? `${verb} ${countOf(count, "lock")}` : "Choose at least one lock"}
+            label={count > 0 ? label : "Choose at least one lock"}
             disabled={count === 0}
             busy={busy}
             onPress={onDone}
