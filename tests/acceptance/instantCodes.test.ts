@@ -107,3 +107,40 @@ test("Give access makes a code for each door out of reach, and the first opens t
     [false, false, true],
   ]);
 });
+
+test("Add locks and Edit access offer a code before saving, for a door out of reach", async () => {
+  const demo = await openDemo();
+  const owner = await demo.device();
+  const [flat, sauna] = await owner.pairLocks([{ name: "Flat" }, { name: "Sauna" }]);
+  const schedule = { from: `${inDays(1)}T00:00`, to: `${inDays(2)}T23:59`, weekly: [] };
+  const [id] = await owner.givePin([flat.id], "Ines Duarte", "482915", { schedule });
+  for (const { hardware_id } of [flat, sauna])
+    await demo.sim.setLock(hardware_id, { in_range: false, clock: `${inDays(1)}T16:00:00Z` });
+  const path = `/person/${owner.client.grants.find(id).person_id}`;
+  const app = await openSignedIn(demo, { path });
+  async function sharedCodes() {
+    await app.press("Share");
+    const message = await app.text(/Your access code/).innerText();
+    for (const title of ["Share", /^(Add locks|Access saved)$/]) await answer(app, title, "Close");
+    return message.match(/\d{3} \d{3} \d{4}/g).map((code) => code.replaceAll(" ", ""));
+  }
+
+  await app.press("Add locks");
+  await app.role("checkbox", "Sauna").click();
+  await app.press("Add 1 lock");
+  await app.see("Sauna cannot be reached now");
+  await app.press("Use an instant code");
+  await app.press("Save");
+  expect(await demo.sim.keypad(sauna.hardware_id, (await sharedCodes())[0])).toBe(true);
+
+  await app.press(/^Edit access to/);
+  await app.press("+1 week");
+  await app.press("Check-in to check-out");
+  await app.press("Use instant codes");
+  expect(await app.text(/than you asked/).count()).toBe(0);
+  await app.press("Save");
+  const [code] = await sharedCodes();
+  expect(await demo.sim.keypad(flat.hardware_id, code)).toBe(true);
+  await demo.sim.setLock(flat.hardware_id, { clock: `${inDays(9)}T10:00:00Z` });
+  expect(await demo.sim.keypad(flat.hardware_id, code)).toBe(true);
+});

@@ -1,6 +1,8 @@
+import { writeFileSync } from "node:fs";
+import { join } from "node:path";
 import { expect, onTestFinished, test } from "vitest";
 import { startTestDemo } from "../acceptance/harnessDemo";
-import { quickTerminal, setUpCommand } from "./terminal";
+import { newFolder, quickTerminal, setUpCommand } from "./terminal";
 
 setUpCommand();
 
@@ -49,6 +51,12 @@ test("a guest and a plumber get codes for a door out of reach", async () => {
   });
   await demo.sim.setLock(flat.hardware_id, { clock: stay.valid_from });
   expect(await keypad(stay.pin)).toBe(true);
+
+  const file = join(newFolder(), "stays.csv");
+  writeFileSync(file, `Listing,Guest,Arrival,Departure\nSeaside Flat,Tove,${to},${inDays(7)}`);
+  const [imported] = await owner.json("grants import --instant", file);
+  await demo.sim.setLock(flat.hardware_id, { clock: imported.valid_from });
+  expect([await keypad(stay.pin), await keypad(imported.pin)]).toEqual([false, true]);
 
   await demo.sim.setLock(flat.hardware_id, { clock: Date.now(), in_range: true });
   await owner.text("sync");

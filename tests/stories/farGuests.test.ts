@@ -133,3 +133,44 @@ test("a plumber gets a code while the lock has not heard of a new check-in time"
   );
   expect([owner.grant(id).status.kind, opens(code)[1]]).toEqual(["instant", true]);
 });
+
+test("a code for an added door leaves the street door its code", async () => {
+  const { world, owner, locks, apply, takeCode, at, opens } = await building();
+  for (const { door } of locks.slice(1)) door.set({ in_range: false });
+  const [flat] = at(1, await apply(bookings(["Ada", "Flat 1", 2, 4])));
+  const { code } = await takeCode(flat.id);
+  const [added] = await owner.act(({ people }) =>
+    people.addDoors([flat.person_id], { lock_ids: [locks[2].id] })
+  );
+  await takeCode(added);
+  await world.jumpTo("2029-03-02T14:00Z");
+  expect(opens(code)).toEqual([true, true, false, false]);
+});
+
+test("a code whose stay is cut short still opens, and is not called a new PIN", async () => {
+  const { owner, apply, leave, takeCode, offerFor, at } = await building();
+  await leave();
+  const { id } = await takeCode(at(1, await apply(bookings(["Ada", "Flat 1", 2, 6])))[0].id);
+  await apply(bookings(["Ada", "Flat 1", 2, 4]));
+  expect([owner.grant(id).status.label, offerFor(id)]).toEqual(["Still opens", null]);
+  expect(owner.grant(id).status.detail).not.toMatch(/new PIN/);
+});
+
+test("new check-in times move no stay that a later file repeats, only the end that it changes", async () => {
+  const { owner, locks, apply, at } = await building();
+  const file = (to) => bookings(["Ada", "Flat 1", 2, 4], ["Ben", "Flat 2", 2, to]);
+  const [ben] = at(2, await apply(file(4)));
+  const ids = locks.map(({ id }) => id);
+  await owner.act((client) =>
+    client.locks.changeSettings(ids, { check_in: "16:00", check_out: "10:00" })
+  );
+  expect(outcomes(await apply(file(4), { update: false }))).toEqual(["existing", "existing"]);
+  expect(outcomes(await apply(file(6)))).toEqual(["existing", "changed"]);
+  expect(owner.grant(ben.id)).toMatchObject({
+    valid_from: ben.valid_from,
+    valid_to: Date.parse("2029-03-06T09:00Z"),
+  });
+  expect((await apply(file(6))).rows).toMatchObject(
+    Array(2).fill({ outcome: "existing", warnings: [] })
+  );
+});

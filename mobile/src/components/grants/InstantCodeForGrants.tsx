@@ -37,9 +37,9 @@ export function InstantCodeForGrants({ grantIds, onReplaced }: Props): ReactElem
     <Banner
       icon="flash"
       title="An instant code needs no visit"
-      message={`${terms} It replaces the PIN.`}
+      message={`${terms} It replaces their PIN, so send it to them.`}
       action={{
-        label: "Use an instant code",
+        label: offers.length > 1 ? "Use instant codes" : "Use an instant code",
         busy: replace.busy,
         onPress: () => void replace.run(),
       }}

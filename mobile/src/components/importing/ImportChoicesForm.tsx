@@ -31,12 +31,11 @@ function useLockOptions(): Option<string | null>[] {
     const { locks } = store.getState();
     return [...locks.values()]
       .filter(({ removing }) => !removing)
-      .sort((a, b) => compareNames(a.name, b.name))
-      .map(({ id, name, group }) => ({
-        value: id,
-        label: doorName(id, locks) ?? name,
-        detail: group ?? undefined,
-      }));
+      .map(({ id, name, group }) => {
+        const label = doorName(id, locks) ?? name;
+        return { value: id, label, detail: label === name ? (group ?? undefined) : undefined };
+      })
+      .sort((a, b) => compareNames(a.label, b.label));
   });
   return options;
 }

@@ -15,9 +15,9 @@ interface Props {
 }
 
 function describePin({ outcome, pin }: PlannedRow): string | null {
-  if (outcome === "changed") return "Keeps its PIN";
+  if (outcome === "changed") return "Same PIN";
   if (outcome !== "new") return null;
-  return pin ? `PIN ${pin}` : "PIN chosen for them";
+  return pin ? `PIN ${pin}` : "Automatic PIN";
 }
 
 /** The doors, PIN and times as they were understood, so that a misread date can be caught. */
@@ -58,14 +58,14 @@ export function PlannedRowCard({ row, unit, ticked, onTick }: Props): ReactEleme
             <Text variant="strong" numberOfLines={4}>
               {row.name || "No name"}
             </Text>
-            {origin !== "" && (
-              <Text variant="caption" tone="muted" numberOfLines={4}>
-                {origin}
-              </Text>
-            )}
           </Column>
           <Badge {...OUTCOMES[row.outcome]} />
         </Row>
+        {origin !== "" && (
+          <Text variant="caption" tone="muted" numberOfLines={4}>
+            {origin}
+          </Text>
+        )}
         {details.map((detail) => (
           <Text key={detail} variant="small" tone="secondary">
             {detail}

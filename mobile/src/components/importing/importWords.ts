@@ -52,7 +52,7 @@ export function questionBeforeSaving(
     ending.length > 0 && `This revokes the access of ${firstFew(ending, 3)}.`,
   ]
     .filter(Boolean)
-    .join(" ");
+    .join("\n\n");
   if (problems > 0) {
     return {
       title: `Leave out ${countOf(problems, "row")}?`,

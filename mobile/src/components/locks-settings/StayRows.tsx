@@ -60,7 +60,7 @@ function StayTimesDialog({ lock, onClose }: { lock: LockView; onClose: () => voi
       {outOfReach.length > 0 && (
         <Banner
           tone="warning"
-          message={`${countOf(outOfReach.length, "lock")} cannot be reached now, and will get no new instant codes until someone visits with the app.`}
+          message={`${countOf(outOfReach.length, "lock")} cannot be reached now. Until someone visits with the app, you can make no instant code for a stay there, even if you change the times back.`}
         />
       )}
     </FormDialog>

@@ -35,7 +35,7 @@ export function DoorProgress({ grants, locks }: Props): ReactElement {
         />
         {withCode.size > 0 && (
           <Text variant="small" tone="secondary">
-            {`Instant codes at ${countOf(withCode.size, "lock")} need no confirming.`}
+            {`At ${countOf(withCode.size, "lock")}, an instant code works without confirmation.`}
           </Text>
         )}
       </Column>

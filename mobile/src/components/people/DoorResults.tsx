@@ -14,6 +14,8 @@ import { usePacedFleet } from "./usePacedFleet";
 const NAMED_HOLDERS = 2;
 const EXPLAINED = ["still_opens", "refused", "unconfirmed"];
 
+const doorKey = ({ lock_id, pass_id }: GrantView): string => `${lock_id} ${pass_id}`;
+
 interface Props {
   grantIds: string[];
   /** Grants that were there before, and were left as they are. */
@@ -34,10 +36,15 @@ export function DoorResults(props: Props): ReactElement {
   const wanted = new Set(grantIds);
   const untouched = new Set(untouchedIds);
   const nameOf = (grant: GrantView): string => locks.get(grant.lock_id)?.name ?? "";
+  const named = [...locks.values()]
+    .sort((a, b) => compareNames(a.name, b.name))
+    .flatMap((lock) => all.get(lock.id)?.filter(({ id }) => wanted.has(id)) ?? []);
+  const withCode = new Set(
+    named.filter(({ instant, revoked }) => instant && !revoked).map(doorKey)
+  );
+  const isReplaced = (grant: GrantView): boolean => grant.revoked && withCode.has(doorKey(grant));
   const [waiting, settled] = partition(
-    [...locks.values()]
-      .sort((a, b) => compareNames(a.name, b.name))
-      .flatMap((lock) => all.get(lock.id)?.filter(({ id }) => wanted.has(id)) ?? []),
+    named.filter((grant) => grant.still_opens || !isReplaced(grant)),
     awaitsLock
   );
   const grants = [...waiting.sort((a, b) => statusRank(a) - statusRank(b)), ...settled];
@@ -75,6 +82,7 @@ export function DoorResults(props: Props): ReactElement {
               uniqBy(alike, (one) => one.person_id).map((one) => one.holder_name),
               NAMED_HOLDERS
             ),
+          isReplaced(grant) && "Their old code",
           untouched.has(grant.id) && "Already had access, left as it is",
         ]
           .filter(Boolean)

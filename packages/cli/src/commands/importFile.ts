@@ -16,6 +16,7 @@ import { signedIn, type Run } from "../device/run";
 import { grantFormat } from "../output/grantFormat";
 import { importSummary, plannedFormat, rowNotes, type PlannedGrant } from "../output/importFormat";
 import { causeOf, note } from "../output/terminal";
+import { replaceWaitingPins } from "./instantCodes";
 
 interface ImportOptions extends Pick<ImportChoices, "dates" | "bookings" | "lock"> {
   column?: string[];
@@ -23,6 +24,7 @@ interface ImportOptions extends Pick<ImportChoices, "dates" | "bookings" | "lock
   include?: string[];
   update?: true;
   cancelMissing?: true;
+  instant?: true;
   dryRun?: true;
   skipProblems?: true;
 }
@@ -120,11 +122,21 @@ async function importFile(run: Run, path: string, options: ImportOptions): Promi
     return note(importSummary(plan, chosen, false));
   }
   const { made, changed } = await applyImport(run.client, plan, chosen);
-  const ids = [...made, ...changed];
-  await run.sync(uniq(ids.map((id) => findGrant(run, id).lock_id)));
+  let ids = [...made, ...changed];
+  const lockIds = uniq(ids.map((id) => findGrant(run, id).lock_id));
+  await run.sync(lockIds);
+  if (options.instant) {
+    ids = await replaceWaitingPins(run, ids);
+    await run.sync(lockIds);
+  }
   const grants = ids.map((id) => findGrant(run, id));
   await run.print.list(grantFormat(run), grants, "Nothing is new.");
   note(importSummary(plan, chosen, true));
+  if (!options.instant && ids.some((id) => run.client.instant.offerFor(id))) {
+    note(
+      'Some doors cannot be reached. "grants edit ID --pin instant" gives a code that needs no visit, as --instant does for a whole file.'
+    );
+  }
 }
 
 const repeatable = (value: string, earlier: string[] = []): string[] => [...earlier, value];
@@ -136,6 +148,7 @@ export function addImportCommand(grants: Command): void {
     .option("--lock <lock>", "the lock that a calendar, or a file that names none, is for")
     .addOption(new Option("--dates <order>", "how to read 03/04/2027").choices(["dmy", "mdy"]))
     .option("--update", "also change and cancel what earlier files from this source made")
+    .option("--instant", "give instant codes for the doors that cannot be reached")
     .option("--dry-run", "print what it would do, and save nothing")
     .option("--skip-problems", "import the other rows when some have a problem")
     .option(

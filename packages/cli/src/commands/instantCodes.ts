@@ -51,3 +51,26 @@ export async function replaceByCode(
   });
   return id!;
 }
+
+/** Returns the ids, each replaced by that of its code if it got one. One failure stops no other. */
+export async function replaceWaitingPins(run: Run, grantIds: string[]): Promise<string[]> {
+  const { grants, instant } = run.client;
+  const ids = [...grantIds];
+  // One at a time, since each code that is taken changes what an entrance can offer next.
+  for (const [index, id] of grantIds.entries()) {
+    const choice = instant.offerFor(id);
+    if (!choice) continue;
+    const { lock_id, holder_name } = grants.find(id)!;
+    note(
+      choice.offer ? `For ${holder_name}:` : `No instant code for ${holder_name}. ${choice.reason}`
+    );
+    if (!choice.offer) continue;
+    try {
+      ids[index] = (await instant.replace({ [id]: accepted(run, lock_id, choice) }))[0]!;
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      note(error.message);
+    }
+  }
+  return ids;
+}

@@ -83,11 +83,16 @@ function replaceByCode(edit: PersonEdit, grantId: string, seed: GrantSeed): void
   const before = edit.doors().find(({ grant }) => grant.id === grantId);
   if (!before || !isWaitingPin(context, before.grant)) throw changedMeanwhile();
   giveDoor(edit, before.passId, before.grant.lock_id, { paused: false, seed });
+  const pinOf = (grant: GrantRecord): string | null =>
+    context.keyring.openPin(context.ownedLock(grant.lock_id), grant);
   const unsent = edit
     .doors([before.passId])
     .filter(
       ({ grant }) =>
-        !grant.instant && isUnused(grant, context.now()) && canBeReached(context, grant.lock_id)
+        !grant.instant &&
+        pinOf(grant) === pinOf(before.grant) &&
+        isUnused(grant, context.now()) &&
+        canBeReached(context, grant.lock_id)
     );
   shareInstantCode(edit, unsent, seed);
 }

@@ -13,7 +13,7 @@ import type { PersonChanges } from "../actions/peopleTypes";
 import { isCurrent, type EarlierStay } from "./earlierStays";
 import { factsKey, TIME_FACTS, timeFacts, timesKey } from "./facts";
 import type { Planning } from "./planning";
-import { planned, type ValidRow } from "./resolveRow";
+import { planned, withEarlierHours, type ValidRow } from "./resolveRow";
 import type { PlannedRow } from "./types";
 
 const BOTH_CHANGED = "You changed this stay by hand, and the file's change would replace that.";
@@ -62,7 +62,8 @@ function changeOfPerson(
 }
 
 /** What a row does to the stay that an earlier file made from it, and that is not revoked. */
-export function planChange(planning: Planning, row: ValidRow, stay: EarlierStay): PlannedRow {
+export function planChange(planning: Planning, asRead: ValidRow, stay: EarlierStay): PlannedRow {
+  const row = withEarlierHours(asRead, stay.facts);
   const { client, ledger, now, update, zoneOf } = planning;
   const grant = stay.grants[0]!;
   const zone = zoneOf(grant.lock_id);

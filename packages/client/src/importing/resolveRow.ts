@@ -7,6 +7,7 @@ import {
   type Schedule,
   type ScheduleDraft,
 } from "@smartlock/domain";
+import { pick } from "es-toolkit";
 import type { LockView } from "../views/state";
 import { timeFacts, type Facts, type TimeFacts } from "./facts";
 import type { Place, Places } from "./places";
@@ -23,6 +24,8 @@ export interface ResolvedRow extends Omit<ImportRow, "schedule"> {
   facts: Facts;
   /** The owner has said that its listing has no lock. */
   hasNoLock: boolean;
+  /** The ends for which the file gives a day, and the lock's settings the hour. */
+  dayOnly: ("from" | "to")[];
   place?: Place;
   times?: Times;
 }
@@ -30,21 +33,25 @@ export interface ResolvedRow extends Omit<ImportRow, "schedule"> {
 /** A row that asks for access, and has no problem. */
 export type ValidRow = Required<ResolvedRow>;
 
+const isDayOnly = (time: string | null): boolean => !!time && !time.includes("T");
+
 function withStayTimes({ from, to, weekly }: ScheduleDraft, lock: LockView): ScheduleDraft {
   const at = (day: string | null, time: string): string | null =>
-    day && !day.includes("T") ? `${day}T${time}` : day;
+    isDayOnly(day) ? `${day}T${time}` : day;
   return { from: at(from, lock.check_in), to: at(to, lock.check_out), weekly };
+}
+
+function timesIn(draft: ScheduleDraft, zone: string): Times {
+  const schedule = resolveSchedule(draft, zone);
+  return { draft, schedule, facts: timeFacts(schedule, zone) };
 }
 
 /** `onlyLock` is the id of the lock for a file that names none. */
 export function rowResolver(places: Places, onlyLock?: string): (row: ImportRow) => ResolvedRow {
-  const timesOf = readOnce((text): Times => {
-    const [draft, zone] = JSON.parse(text) as [ScheduleDraft, string];
-    const schedule = resolveSchedule(draft, zone);
-    return { draft, schedule, facts: timeFacts(schedule, zone) };
-  });
+  const timesOf = readOnce((text) => timesIn(...(JSON.parse(text) as [ScheduleDraft, string])));
   return (row) => {
-    const resolved: ResolvedRow = { ...row, facts: {}, hasNoLock: false };
+    const dayOnly = (["from", "to"] as const).filter((end) => isDayOnly(row.schedule[end]));
+    const resolved: ResolvedRow = { ...row, facts: {}, hasNoLock: false, dayOnly };
     const refusal = attempt(() => {
       const place = places.namedBy(onlyLock ? { lock: onlyLock, group: null, places: [] } : row);
       if (!place) return void (resolved.hasNoLock = true);
@@ -63,6 +70,24 @@ export function rowResolver(places: Places, onlyLock?: string): (row: ImportRow)
     };
     return resolved;
   };
+}
+
+const WHOLE_DAY = { from: "T00:00", to: "T23:59" };
+
+/** A guest keeps the hours that they were given, although the lock's check-in times have changed since. */
+export function withEarlierHours(row: ValidRow, earlier: TimeFacts): ValidRow {
+  const kept = row.dayOnly.filter((end) => {
+    const [was = "", is = ""] = [earlier[end], row.facts[end]];
+    // A whole day was no check-in time: the earlier file was not read as bookings.
+    return was !== is && was.slice(0, 10) === is.slice(0, 10) && !was.endsWith(WHOLE_DAY[end]);
+  });
+  if (kept.length === 0) return row;
+  const times = attempt(() =>
+    timesIn({ ...row.times.draft, ...pick(earlier, kept) }, row.place.locks[0].time_zone)
+  );
+  return times instanceof Refusal
+    ? row
+    : { ...row, times, facts: { ...row.facts, ...times.facts } };
 }
 
 /** The row as the preview shows it. Unless `plan` says more, nothing is to be done for it. */

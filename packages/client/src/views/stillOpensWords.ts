@@ -1,5 +1,6 @@
 import {
   isPaused,
+  issuedValues,
   listWithAnd,
   UNKNOWN_VALUE,
   type Grant,
@@ -35,7 +36,8 @@ export function stillOpensWords(
     ...unrestricted.map((way) => nameOf(grant, way, false)),
   ]);
   const times = !ended && unrestricted.length > 0 ? ", at the earlier times" : "";
-  const awaitsPin = !ended && grant.code_enc && grant.stamps.pin > (grant.held?.stamps?.pin ?? "");
+  const isNewPin = grant.code_enc && grant.code_enc !== issuedValues(grant)?.code_enc;
+  const awaitsPin = !ended && isNewPin && grant.stamps.pin > (grant.held?.stamps?.pin ?? "");
   const newPin = awaitsPin ? ". The lock has not confirmed the new PIN" : "";
   return {
     label: ended ?? opens,

@@ -11,6 +11,7 @@ import {
   type ScheduleErrors,
   type ScheduleValues,
 } from "./scheduleValues";
+import { StayTimesChip } from "./StayTimesChip";
 
 interface MomentProps {
   edge: "Start" | "End";
@@ -52,10 +53,17 @@ interface Props {
   value: ScheduleValues;
   onChange: (changes: Partial<ScheduleValues>) => void;
   errors: ScheduleErrors;
+  lockIds: string[];
   timeZone: string;
 }
 
-export function DateRangeFields({ value, onChange, errors, timeZone }: Props): ReactElement {
+export function DateRangeFields({
+  value,
+  onChange,
+  errors,
+  lockIds,
+  timeZone,
+}: Props): ReactElement {
   const client = useClient();
   return (
     <>
@@ -77,6 +85,7 @@ export function DateRangeFields({ value, onChange, errors, timeZone }: Props): R
         <ExtendChips
           onExtend={(by) => onChange({ to: extendEnd(value, by, client.now(), timeZone) })}
         />
+        <StayTimesChip lockIds={lockIds} value={value} onChange={onChange} />
         {value.from.date !== "" && (
           <Chip label="Start now" onPress={() => onChange({ from: NO_START })} />
         )}

@@ -25,6 +25,7 @@ export function GrantFields({ form, underTimes }: Props): ReactElement {
         value={form.values.schedule}
         onChange={(schedule) => form.change({ schedule })}
         errors={form.errors}
+        lockIds={form.lockIds}
         timeZones={form.timeZones}
         readBack={!chosen || doors.filter(({ offer }) => offer).length < form.lockIds.length}
       />

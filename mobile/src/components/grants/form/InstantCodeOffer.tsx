@@ -36,7 +36,7 @@ export function InstantCodeOffer({
       tone="warning"
       icon="cloud-offline-outline"
       title={`${subject} cannot be reached now`}
-      message={`A PIN works only after someone visits with the app.${alternative}\n\n${terms}`}
+      message={`This works only after someone visits with the app.${alternative}\n\n${terms}`}
       action={offers.length > 0 ? { label, onPress: () => choose(true) } : undefined}
     />
   );

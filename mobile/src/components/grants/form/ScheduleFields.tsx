@@ -24,6 +24,7 @@ interface Props {
   value: ScheduleValues;
   onChange: (value: ScheduleValues) => void;
   errors: ScheduleErrors;
+  lockIds: string[];
   /** The distinct zones of the locks. */
   timeZones: string[];
   /** False where no door gets exactly these times. */
@@ -51,6 +52,7 @@ export function ScheduleFields({
   value,
   onChange,
   errors,
+  lockIds,
   timeZones,
   readBack = true,
 }: Props): ReactElement {
@@ -92,6 +94,7 @@ export function ScheduleFields({
           value={value}
           onChange={change}
           errors={errors}
+          lockIds={lockIds}
           timeZone={timeZones[0] ?? deviceTimeZone()}
         />
       )}

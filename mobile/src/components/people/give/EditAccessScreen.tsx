@@ -66,6 +66,7 @@ function AccessForm({ person, pass, exceptions }: Props): ReactElement {
         value={form.schedule}
         onChange={form.setSchedule}
         errors={errors}
+        lockIds={choice.doors.lock_ids}
         timeZones={[pass.time_zone]}
       />
       <LockLimits
