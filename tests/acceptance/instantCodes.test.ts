@@ -140,6 +140,7 @@ test("Add locks and Edit access offer a code before saving, for a door out of re
   expect(await app.text(/than you asked/).count()).toBe(0);
   await app.press("Save");
   const [code] = await sharedCodes();
+  await expect.poll(() => app.role("button", "Show PIN").count()).toBe(2);
   expect(await demo.sim.keypad(flat.hardware_id, code)).toBe(true);
   await demo.sim.setLock(flat.hardware_id, { clock: `${inDays(9)}T10:00:00Z` });
   expect(await demo.sim.keypad(flat.hardware_id, code)).toBe(true);

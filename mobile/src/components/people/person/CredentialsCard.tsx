@@ -14,15 +14,18 @@ import { NewPinDialog } from "./NewPinDialog";
 export function CredentialsCard({ person }: { person: PersonView }): ReactElement {
   // The compiler would keep the PIN for as long as the id is the same, even once it is replaced.
   "use no memo";
-  const pin = useClient().people.pinOf(person.id);
+  const { people, grants } = useClient();
+  const pin = people.pinOf(person.id);
   const share = useShareGrants();
   const [dialog, setDialog] = useState<"pin" | "tag" | "account" | null>(null);
   const sharedIds = pinGrantIds(person);
+  // Instant codes may have replaced it at every door, and then it must not be read out to a guest.
+  const isInUse = sharedIds.length === 0 || sharedIds.some((id) => grants.pinOf(id) === pin);
   const dialogProps = { person, onClose: () => setDialog(null) };
 
   return (
     <Card>
-      {pin && <MaskedPin pin={pin} />}
+      {pin && isInUse && <MaskedPin pin={pin} />}
       <Row wrap>
         {sharedIds.length > 0 && (
           <Button
