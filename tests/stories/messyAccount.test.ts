@@ -2,7 +2,15 @@ import { selectLostPhone } from "@smartlock/client";
 import { newSetupCode, readSetupCode, sealJson, toBase64 } from "@smartlock/protocol";
 import { describe, expect, it } from "vitest";
 import { giveInstantCode, messyAccount } from "./messyAccount";
-import { addDoors, addTag, editPass, editPerson, grantAt, pinOpens } from "./peopleSteps";
+import {
+  addDoors,
+  addTag,
+  editPerson,
+  everywhere,
+  givePass,
+  grantAt,
+  pinOpens,
+} from "./peopleSteps";
 import { apiAs, problemsOf } from "./steps";
 
 const progressOf = (phone) => selectLostPhone(phone.state);
@@ -65,9 +73,28 @@ describe("a lost phone in an account that uses everything", () => {
     expect(
       [instantCode, owner.client.grants.pinOf(stay)].map((pin) => hut.door.keypad(pin))
     ).toEqual([false, true]);
+  });
 
-    await editPass(owner, people.expired, { schedule: { to: "2027-04-01T10:00" } });
-    expect(namesOf(progressOf(owner).pinsToReplace)).toEqual(["Eve"]);
+  const to = "2027-04-01T10:00";
+  it.each([
+    ["an extension", (owner, id) => owner.act(({ people }) => people.extend([id], to))],
+    ["a new stay", (owner, id, hall) => givePass(owner, { id }, [hall], { schedule: { to } })],
+    [
+      "access after a revocation",
+      async (owner, id, hall) => {
+        await everywhere(owner, "revoke", id);
+        await givePass(owner, { id }, [hall], { methods: ["pin"] });
+      },
+    ],
+  ])("does not get an expired person's PIN back by %s", async (_, bringBack) => {
+    const { sync, owner, people, hall } = await afterLockOut();
+    const [id, known] = [people.expired, "730164"];
+    await expect(givePass(owner, { id, pin: known }, [hall])).rejects.toThrow("a phone was lost");
+    await bringBack(owner, id, hall);
+    await sync(owner);
+    const pins = [known, owner.client.people.pinOf(id)];
+    expect(pins.map((pin) => hall.door.keypad(pin))).toEqual([false, true]);
+    expect(namesOf(progressOf(owner).pinsToReplace)).not.toContain("Eve");
   });
 
   it("is said to know a tag, at a later door too, until that is replaced", async () => {

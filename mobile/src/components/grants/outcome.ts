@@ -43,6 +43,11 @@ export async function changePeople(
   outcome: Pick<Outcome, "title" | "pin">,
   change: () => Promise<unknown>
 ): Promise<void> {
+  const withHolders = personIds.length > 1;
+  const ownPin = (): string | null => (withHolders ? null : client.people.pinOf(personIds[0]!));
+  const before = ownPin();
   const grantIds = await changedGrants(client, personIds, change);
-  useOutcome.setState({ outcome: { ...outcome, grantIds, withHolders: personIds.length > 1 } });
+  // A PIN that was on a lost phone is replaced by the change that would bring it back.
+  const pin = ownPin() === before ? undefined : (ownPin() ?? undefined);
+  useOutcome.setState({ outcome: { pin, ...outcome, grantIds, withHolders } });
 }

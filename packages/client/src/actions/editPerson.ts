@@ -79,6 +79,7 @@ export function setPin(edit: PersonEdit, pin: string | null): void {
   if (differsAtADoor || sharedValue(edit.person, "pin")?.sealed !== value?.sealed)
     edit.set(edit.person, "pin", value);
   if (!pin) return;
+  edit.isPinChosen = true;
   for (const { grant } of edit.doors()) refuseUntilKeyIsChanged(keyring, ownedLock(grant.lock_id));
   switchOnIfNowhere(edit, "pin");
 }

@@ -8,6 +8,7 @@ import { grantsOfPerson } from "../rules/repairGrants";
 import type { Transaction } from "../storage/database";
 import { transacting, type ActionContext } from "./context";
 import { GrantChecks } from "./grantChecks";
+import { replaceRevivedPin } from "./lostPins";
 import { PersonEdit } from "./personEdit";
 import { PinIndex } from "./pins";
 
@@ -59,6 +60,7 @@ export class PeopleEdit {
     const named = [...this.edits.values()].filter(({ name }) => name);
     const changed = await mapInSlices(context.ports.clock, named, (edit) => {
       onEach?.();
+      namingPerson(edit, named.length, () => replaceRevivedPin(tx, edit));
       const stored = tx.get("person", edit.person.id);
       const person = { ...edit.person, server_version: stored?.server_version ?? null };
       if (!isEqual(person, stored)) tx.save("person", person);

@@ -37,6 +37,7 @@ const ALSO_COPIED_AS: Partial<Record<RegisterName, string>> = {
 export class PersonEdit {
   /** A new person's first pass and grant take the person's id, which their frame can then leave out. */
   isIdSpare = false;
+  isPinChosen = false;
   private readonly stamps = new Map<RegisterName, Stamp>();
 
   constructor(

@@ -3,16 +3,15 @@ import {
   heldBy,
   isExpired,
   isPaused,
-  layersOf,
   presentGrant,
   type GrantRecord,
   type Lock,
 } from "@smartlock/domain";
 import { MAX_RETRIES } from "@smartlock/protocol";
 import { pinKeyId } from "../keys/keyring";
-import { openSecret } from "../keys/personSecrets";
 import { hasOneTimePinLapsed, isGrantProven } from "../keys/proofs";
 import { endsAccessOnTime } from "../rules/grantsInPlay";
+import { lostPinsOf } from "../rules/lostKeys";
 import { hasFailed, waitsForRoom } from "../serverLink/retries";
 import type { PendingOp } from "../storage/tables";
 import type { ViewContext } from "./context";
@@ -100,13 +99,9 @@ function otherHolderOfPin(
     .find((other) => keyring.openPin(lock, other) === pin)?.holder_name;
 }
 
-/** The person's record knows it too, since a new door gets the PIN under a key that was never lost. */
-function wasPinOnLostPhone({ db, keyring }: ViewContext, lock: Lock, grant: GrantRecord): boolean {
-  if (keyring.lostKeyIds(lock).includes(pinKeyId(grant.code_enc!) ?? "")) return true;
-  const person = db.tables.person.get(grant.person_id);
-  return (person ? layersOf(person) : []).some(
-    ({ fields: { pin } }) =>
-      pin?.value?.lost && openSecret(keyring, pin.value.sealed) === keyring.openPin(lock, grant)
+function wasPinOnLostPhone(context: ViewContext, lock: Lock, grant: GrantRecord): boolean {
+  return lostPinsOf(context, grant.person_id, [grant]).some(
+    (pin) => pin === context.keyring.openPin(lock, grant)
   );
 }
 
