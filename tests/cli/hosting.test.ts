@@ -29,6 +29,15 @@ test("the sample site is made once, and its gateway finds the demo on a new port
   expect(await away.json("locks list")).toHaveLength(locks.length);
   expect(await away.json("logs")).toEqual(events);
   expect(await away.json("unlock", "Front door")).toMatchObject({ via: "remote", open: true });
+
+  const opens = async (door, name) => {
+    const { pin } = (await away.json("grants list", door)).find((one) => one.holder_name === name);
+    return second.sim.keypad(locks.find((lock) => lock.name === door).hardware_id, pin);
+  };
+  expect(await opens("Front door", "Sample guest")).toBe(true);
+  expect(await opens("Room 2", "Sample plumber")).toBe(true);
+  expect(await opens("Unit 2", "New tenant")).toBe(true);
+  expect(await opens("Gate", "Late payer")).toBe(false);
 });
 
 test("an empty demo offers no sign-in and has no devices", async () => {
