@@ -69,6 +69,18 @@ test("a dead lock is replaced, and its zone corrected", async () => {
   await app.screenshot("replace-choose");
   await app.press(new RegExp(`^${fitted.hardwareId}`));
   await app.screenshot("replace-confirm");
+  fitted.flashFault = () => {
+    fitted.set({ in_range: false });
+    return true;
+  };
+  await app.press("Replace lock");
+  await app.see("Not replaced yet");
+  fitted.flashFault = () => false;
+  fitted.restart();
+  fitted.set({ in_range: true });
+  await app.page.goto("/");
+  await app.see("Replacing “Unit 7” did not finish");
+  await app.press("Pair again");
   await app.press("Replace lock");
   await app.see("It has confirmed the access of 2 people.");
   await app.role("button", /Ada Marsh.*Right thumb$/).waitFor();

@@ -29,8 +29,8 @@ test("among blocks of like units: search, select, filter, rename and remove", as
 
   await app.press("Filter and sort");
   await app.screenshot("funnel");
-  await app.role("checkbox", "Nobody has access").click();
-  await app.see("Nobody has access: 19 locks");
+  await app.role("checkbox", "Vacant").click();
+  await app.see("Vacant: 19 locks");
   expect(await app.accessProblems()).toEqual([]);
   await app.press("Show all");
 

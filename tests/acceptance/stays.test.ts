@@ -47,7 +47,7 @@ test("limits follow a person to new doors, to a colleague, and through a revocat
   await owner.givePin([locks[1].id], "C. Marsh", "591837", { contact: "0044 7700 900123" });
   const limited = { schedule_type: "weekly", valid_to: Date.parse("2090-03-01T11:00Z") };
   const app = await openSignedIn(demo, { path: "/people" });
-  await app.see("2 locks have no people");
+  await app.see("2 doors are vacant");
   await app.screenshot("stays-people");
 
   await app.press(/^Cleo Marsh/);

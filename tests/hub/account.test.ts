@@ -76,6 +76,31 @@ test.for(["the hub was linked", "a revocation"])(
   }
 );
 
+test("a group is sold without its Matter lock, which goes on working for the seller", async () => {
+  const { world, owner, door, lock } = await pairedHubScene();
+  owner.radio.setState("on");
+  const unit = await owner.pair("Unit 2", { group: "Block 1" });
+  await owner.act(({ locks }) => locks.move([lock.id], owner.lock(unit).group_id));
+  const schedule = { from: null, to: null, weekly: [] };
+  const draft = { holder_name: "Ana", contact: null, pin: "482915", invite_email: null, schedule };
+  await owner.act(({ grants }) => grants.give([lock.id, unit.id], draft));
+  const buyer = await remotePhone(world, "buyer@example.com");
+  const send = ({ id }) => owner.act(({ transfers }) => transfers.send(id, buyer.email));
+  await expect(send(lock)).rejects.toThrow("cannot be transferred");
+  const offer = await send(unit);
+  await buyer.act(({ transfers }) => transfers.accept(offer.id));
+  await world.settle(5000);
+  expect([owner, buyer].map(({ state }) => [...state.locks.keys()])).toEqual([
+    [lock.id],
+    [unit.id],
+  ]);
+  expect(door.keypad("482915")).toBe(true);
+
+  await revoke(owner, owner.state.grants.get(lock.id)[0].id);
+  await world.settle(5000);
+  expect([door.keypad("482915"), unit.door.keypad("482915")]).toEqual([false, true]);
+});
+
 test("deleting the account clears the hub's PINs and leaves another app's", async () => {
   const { world, owner, door, lock } = await pairedHubScene();
   await owner.give(lock, "Ana", { pin: "482915" });

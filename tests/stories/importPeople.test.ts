@@ -174,6 +174,25 @@ test("a bare number finds its unit, and one number in two buildings is never one
   ]);
 });
 
+test("a later file takes the site's gate from a tenant whose unit has left the account", async () => {
+  const { owner, locks } = await importScene(
+    ["Unit 1", { group: "North" }],
+    ["Unit 2", { group: "South" }],
+    "Gate"
+  );
+  const { apply } = importer(owner, { update: true });
+  const gate = locks[2];
+  await owner.act((client) => client.locks.setEntrance(gate.id, true));
+  const { grants } = await apply(ownFile("Unit 1,,Ann", "Unit 2,,Bo"));
+  const pins = grants.filter(({ lock_id }) => lock_id === gate.id).map(({ pin }) => pin);
+  await owner.act((client) => client.locks.remove(locks[1].id));
+  await owner.act((client) => client.sync());
+  expect(pins.map((pin) => gate.door.keypad(pin))).toEqual([true, true]);
+  expect(outcomes(await apply(ownFile("Unit 1,,Ann")))).toEqual(["existing", "cancelled"]);
+  await owner.act((client) => client.sync());
+  expect(pins.map((pin) => gate.door.keypad(pin))).toEqual([true, false]);
+});
+
 test("rows beyond a lock's capacity get a warning, and too many grants are refused", async () => {
   const { plan } = await site();
   const { rows } = await plan(...range(251).map((n) => `Unit 1,,Guest ${n}`));

@@ -47,7 +47,7 @@ it("leaves nothing on the lost phone that opens a door, reads a PIN or gets back
 
   await owner.act(({ grants }) => grants.replacePins([ada]));
   expect(progressOf(owner).remaining).toBe(
-    "The phone still opens 1 door. The old PIN of 1 person works until the locks sync."
+    "The phone still opens 1 door. The old PIN of 1 person still works."
   );
   await walkUp(world, guest);
   expect(progressOf(owner).remaining).toBeNull();

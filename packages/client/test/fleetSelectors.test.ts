@@ -3,7 +3,7 @@ import { describe, expect, it } from "vitest";
 import { walkingList } from "../src/select/attention";
 import { describeByGroup } from "../src/select/describeByGroup";
 import { createLockOutline } from "../src/select/locks";
-import { createOccupantLookup } from "../src/select/occupant";
+import { createOccupantLookup, vacantLockIds } from "../src/select/occupant";
 import { createLockSearch } from "../src/select/searchLocks";
 import { filterByWords } from "../src/select/searchWords";
 
@@ -53,14 +53,15 @@ describe("the outline of locks", () => {
   });
 
   it("filters, and follows a lock into and out of the filter", () => {
-    const outline = createLockOutline("name", "nobody");
-    const vacant = (a, b) =>
+    const outline = createLockOutline("name", "vacant");
+    const vacant = (rentedId) =>
       outline({
-        locks: byId(lock("A", "north", { people: a }), lock("B", "harbour", { people: b })),
+        locks: byId(lock("A", "north"), lock("B", "harbour")),
+        grants: new Map([[rentedId, [{ person_id: "Zoe" }]]]),
         groups,
       }).map(({ name, lockIds }) => [name, ...lockIds]);
-    expect(vacant(0, 2)).toEqual([["North", "A"]]);
-    expect(vacant(1, 0)).toEqual([["Harbour", "B"]]);
+    expect(vacant("B")).toEqual([["North", "A"]]);
+    expect(vacant("A")).toEqual([["Harbour", "B"]]);
   });
 
   it("leaves alone what an update does not move", () => {
@@ -97,6 +98,21 @@ it("names a door's tenant, and not the cleaner who has every door", () => {
     null,
   ]);
   expect(occupantOf(new Map(grants).set("booked", []), "let")).toBe("Abe Cleaner, Zoe");
+});
+
+it("calls a unit vacant though a manager opens every door, but not a paused tenant's", () => {
+  const units = Array.from({ length: 11 }, (_, n) =>
+    lock(`Unit ${n}`, n < 3 ? "north" : "harbour")
+  );
+  const holder = (name, kind) => ({ person_id: name, holder_name: name, status: { kind } });
+  const grants = new Map(units.map(({ id }) => [id, [holder("Max", "active")]]));
+  grants.get("Unit 0").push(holder("Zoe", "paused"));
+  expect(vacantLockIds({ locks: byId(...units), grants })).toEqual(["Unit 1", "Unit 2"]);
+  const occupantOf = createOccupantLookup();
+  expect(["Unit 0", "Unit 1"].map((id) => occupantOf(grants, id))).toEqual([
+    "Zoe (paused) +1",
+    "1 person",
+  ]);
 });
 
 describe("search", () => {

@@ -14,7 +14,7 @@ interface Props {
   onTick: (ticked: boolean) => void;
 }
 
-function describePin({ outcome, pin }: PlannedRow): string | null {
+function describePin({ outcome, pin, adds }: PlannedRow): string | null {
   if (outcome === "changed") return "Same PIN";
   if (outcome !== "new") return null;
   return pin ? `PIN ${pin}` : "Automatic PIN";

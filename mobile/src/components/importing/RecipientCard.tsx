@@ -24,10 +24,7 @@ export function RecipientCard({ grantIds, onReplaced }: Props): ReactElement | n
   const { locks } = client.store.getState();
   const standing = grants.filter(({ revoked }) => !revoked);
   const described = standing.length > 0 ? standing : grants;
-  const worst = minBy(
-    grants.filter((grant) => described.includes(grant) || grant.still_opens),
-    statusRank
-  );
+  const worst = minBy(described, statusRank);
   if (!worst) return null;
 
   const doors = nameLocks(uniq(described.map(({ lock_id }) => lock_id)), locks);
@@ -47,6 +44,9 @@ export function RecipientCard({ grantIds, onReplaced }: Props): ReactElement | n
       <Row wrap justify="space-between">
         <Row wrap style={{ flexShrink: 1 }}>
           <GrantStatusBadge status={worst.status} />
+          {grants.some((grant) => grant.still_opens && !described.includes(grant)) && (
+            <Badge label="Old door still opens" tone="danger" icon="alert-circle" />
+          )}
           {standing.length > 0 && isSent && (
             <Badge label="Code sent" tone="success" icon="paper-plane" />
           )}

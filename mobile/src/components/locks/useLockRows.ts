@@ -23,7 +23,7 @@ export const LOCK_SORTS: Record<LockSort, string> = {
 
 export const LOCK_FILTERS: Record<LockFilter, string> = {
   all: "All locks",
-  nobody: "Nobody has access",
+  vacant: "Vacant",
   attention: "Needs attention",
   battery: "Low battery",
   nearby: "Nearby",

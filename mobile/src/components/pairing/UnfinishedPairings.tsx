@@ -39,7 +39,7 @@ function Notice({ pairing, onPairAgain }: Props & { pairing: UnfinishedPairing }
     <Banner
       tone="warning"
       icon="bluetooth"
-      title={`Pairing “${name}” did not finish`}
+      title={`${replacedId ? "Replacing" : "Pairing"} “${name}” did not finish`}
       message={pairable ? `${hardware_id} is nearby and ready to be paired again.` : advice}
       action={pairable ? { label: "Pair again", onPress: pairAgain } : undefined}
       onDismiss={dismiss.run}

@@ -18,7 +18,7 @@ const HEADINGS = {
   forgotten_locks: "Forgotten locks that the phone may still open; reset them and pair them again",
   shared_doors: "Other owners' doors that the phone still opens",
   pins_to_replace: 'PINs that the phone could show; run "smartlock lost-phone replace-pins"',
-  awaiting_locks: "Old PINs that work until the lock syncs",
+  awaiting_locks: "Old PINs that still work",
   pins_to_share: 'New PINs to send; see "smartlock grants share"',
   to_review: "Access given or changed in the 30 days before; revoke any that was not your doing",
   known_tags:

@@ -46,7 +46,10 @@ export async function readEarlierImports(
       const grantIds = Object.values(doors).flatMap((door) => Object.keys(door.grants));
       for (const grantId of grantIds) sourceOfGrant.set(grantId, source.id);
       const facts: Facts = source.read;
-      const place = places.withId(facts.place ?? "");
+      // Once its unit is sold or removed, a stay goes on at the entrance, where a file can still end it.
+      const place = [facts.place ?? "", ...Object.keys(doors)]
+        .map((each) => places.withId(each))
+        .find(Boolean);
       if (source.cancelled || !place) continue;
 
       const person = { id, name: fields.name?.value ?? "", contact: fields.contact?.value ?? null };

@@ -1,7 +1,8 @@
 import { compareNames, UNGROUPED } from "@smartlock/domain";
-import { groupBy } from "es-toolkit";
+import { groupBy, xor } from "es-toolkit";
 import type { ClientState, GroupView, LockView } from "../views/state";
 import { urgency } from "./attention";
+import { vacantLockIds } from "./occupant";
 
 /** Lower comes first; equals go by name. */
 const SORT_KEYS = {
@@ -31,11 +32,11 @@ const isGrave = (lock: LockView): boolean => lock.problems.some(({ tone }) => to
 const FILTERS = {
   all: () => true,
   attention: isTroubled,
-  nobody: (lock) => lock.people === 0,
+  vacant: (lock, vacantIds) => vacantIds.has(lock.id),
   battery: (lock) => lock.problems.some(({ kind }) => kind === "battery"),
   nearby: (lock) => lock.in_range,
   not_online: (lock) => !lock.online,
-} satisfies Record<string, (lock: LockView) => boolean>;
+} satisfies Record<string, (lock: LockView, vacantIds: Set<string>) => boolean>;
 
 export type LockFilter = keyof typeof FILTERS;
 
@@ -94,14 +95,23 @@ function buildSection(group: GroupView | null, locks: LockView[], sort: LockSort
 export function createLockOutline(
   sort: LockSort,
   filter: LockFilter = "all"
-): (fleet: Fleet) => readonly LockSection[] {
-  const isShown = FILTERS[filter];
+): (fleet: Fleet & Pick<ClientState, "grants">) => readonly LockSection[] {
+  let vacantIds = new Set<string>();
+  let counted: ClientState["grants"] | undefined;
+  const isShown = (lock: LockView): boolean => FILTERS[filter](lock, vacantIds);
   let seen: Fleet = { locks: new Map(), groups: [] };
   let sections: readonly LockSection[] = [];
 
-  return ({ locks, groups }) => {
-    if (locks === seen.locks && groups === seen.groups) return sections;
+  return ({ locks, groups, grants }) => {
+    const needsRecount = filter === "vacant" && (grants !== counted || locks !== seen.locks);
+    if (locks === seen.locks && groups === seen.groups && !needsRecount) return sections;
     const disturbed = disturbedGroups(seen.locks, locks, { sort, isShown });
+    if (needsRecount) {
+      counted = grants;
+      const vacant = vacantLockIds({ locks, grants });
+      for (const id of xor(vacant, [...vacantIds])) disturbed.add(locks.get(id)?.group_id);
+      vacantIds = new Set(vacant);
+    }
     const regrouped = groups !== seen.groups;
     seen = { locks, groups };
     if (disturbed.size === 0 && !regrouped) return sections;

@@ -10,6 +10,7 @@ import {
 } from "@smartlock/domain";
 import type { LogPage } from "../actions/types";
 import type { Client } from "../client";
+import { byGroupAndName } from "../views/doorName";
 import { EVENT_METHODS, EVENT_RESULTS, eventNotes, eventPerson } from "./eventWords";
 import { describeLostPeriods, mayHaveUnreadEvents } from "./logGap";
 import { loggedLocks, loggedName, type LoggedLock } from "./loggedLocks";
@@ -75,6 +76,7 @@ export async function* logCsv(
   }
   const remarks = [...withoutEvents.values()]
     .filter((lock) => isIncomplete(lock, filter))
+    .sort(byGroupAndName)
     .map(({ id }): Row => ({ ...lockCells.get(id), Notes: "No events in this file" }));
   if (isCutShort) remarks.push({ Notes: `Only the newest ${count(limit ?? 0, "event")}` });
   if (remarks.length > 0) yield linesOf(remarks);

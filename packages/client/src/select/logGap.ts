@@ -1,5 +1,6 @@
 import { firstFew, formatDoorTime, type LogFilter } from "@smartlock/domain";
 import { sortBy } from "es-toolkit";
+import { byGroupAndName } from "../views/doorName";
 import type { LockView } from "../views/state";
 import type { LoggedLock } from "./loggedLocks";
 
@@ -26,12 +27,15 @@ export function describeLogGap(
     oldest.synced_at === null
       ? "It is not known how far this log is complete."
       : `Complete up to ${formatDoorTime(oldest.synced_at, timeZone)}.`;
-  if (locks.length === 1) return `${extent} Anything later is still on the lock.`;
+  if (locks.length === 1) return `${extent} Newer events may still be on the lock.`;
+  const isOneGroup = locks.every(({ group }) => group === oldest.group);
   const names = firstFew(
-    behind.map(({ name }) => name),
+    behind
+      .sort(byGroupAndName)
+      .map(({ name, group }) => (group && !isOneGroup ? `${name} (${group})` : name)),
     NAMES_SHOWN
   );
-  return `${extent} Anything later at ${names} has not been collected yet.`;
+  return `${extent} Newer events may still be on the lock at ${names}.`;
 }
 
 /** A sentence for each period, within the filter's dates, whose events can never be read. */

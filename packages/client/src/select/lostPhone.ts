@@ -51,7 +51,7 @@ function lockDetail(lock: LockView): string {
     return "It has a key that this device lacks. Reset it and pair it again.";
   }
   if (removing) return "Being removed, and not wiped yet";
-  if (online || in_range) return "Waiting for it to sync";
+  if (online || in_range) return "Waiting for it to confirm the new key";
   return lock.hub ? "Waiting for its hub to reach it" : "Needs a visit";
 }
 
@@ -103,7 +103,7 @@ export function selectLostPhone(
     pinsToReplace.length > 0 &&
       `Replace the PIN of ${count(pinsToReplace.length, "person", "people")}.`,
     awaitingLocks.length > 0 &&
-      `The old PIN of ${count(awaitingLocks.length, "person", "people")} works until the locks sync.`,
+      `The old PIN of ${count(awaitingLocks.length, "person", "people")} still works.`,
   ]);
   const knownTags = peopleWith(hasKnownTag);
   const hubs = state.gateways.filter(({ key_lost }) => key_lost);

@@ -1,16 +1,35 @@
 import { count } from "@smartlock/domain";
-import { minBy, uniqBy } from "es-toolkit";
+import { countBy, minBy, partition, uniqBy } from "es-toolkit";
 import type { ClientState, GrantView } from "../views/state";
 
 type Grants = ClientState["grants"];
 
 const MOST_NAMED = 2;
+/** Whoever has more is taken to be staff. */
+const MOST_DOORS_OF_A_TENANT = 10;
 
 const peopleAt = (grants: readonly GrantView[] = []): GrantView[] =>
   uniqBy(
     grants.filter(({ past, revoked }) => !past && !revoked),
     ({ person_id }) => person_id
   );
+
+const nameOf = (grant: GrantView): string =>
+  grant.status.kind === "paused" ? `${grant.holder_name} (paused)` : grant.holder_name;
+
+/** Locks that nobody has and, in a group that has tenants, those that only staff have. */
+export function vacantLockIds({ locks, grants }: Pick<ClientState, "locks" | "grants">): string[] {
+  const people = new Map([...grants].map(([lockId, list]) => [lockId, peopleAt(list)]));
+  const doorCounts = countBy([...people.values()].flat(), ({ person_id }) => person_id);
+  const [rented, others] = partition(
+    [...locks.values()].filter(({ removing }) => !removing),
+    ({ id }) => !!people.get(id)?.some((it) => doorCounts[it.person_id]! <= MOST_DOORS_OF_A_TENANT)
+  );
+  const groupsWithTenants = new Set(rented.map(({ group_id }) => group_id));
+  return others
+    .filter(({ id, group_id }) => !people.get(id)?.length || groupsWithTenants.has(group_id))
+    .map(({ id }) => id);
+}
 
 /**
  * Makes a selector of whose door a lock is: "Ann Lee +2", "Next: Bo Yu" or "40 people". The tenant is
@@ -42,8 +61,9 @@ export function createOccupantLookup(): (grants: Grants, lockId: string) => stri
       const next = minBy(tenants, ({ valid_from }) => valid_from ?? 0);
       return next ? `Next: ${next.holder_name}` : null;
     }
-    if (present.length > MOST_NAMED) return count(people.length, "person", "people");
+    if (present.length > MOST_NAMED || fewest > MOST_DOORS_OF_A_TENANT)
+      return count(people.length, "person", "people");
     const others = people.length - present.length;
-    return present.map((it) => it.holder_name).join(", ") + (others > 0 ? ` +${others}` : "");
+    return present.map(nameOf).join(", ") + (others > 0 ? ` +${others}` : "");
   };
 }

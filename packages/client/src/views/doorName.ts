@@ -1,6 +1,6 @@
-import { foldName, UNGROUPED } from "@smartlock/domain";
+import { compareNames, foldName, UNGROUPED } from "@smartlock/domain";
 import { narrowed } from "./onDemandMap";
-import type { ClientState } from "./state";
+import type { ClientState, LockView } from "./state";
 
 type Locks = ClientState["locks"];
 
@@ -12,6 +12,12 @@ function findRepeated(locks: Locks): Set<string> {
   repeatedNames.set(locks, repeated);
   return repeated;
 }
+
+type Placed = Pick<LockView, "group" | "name">;
+
+/** The order in which one would walk past them. */
+export const byGroupAndName = (a: Placed, b: Placed): number =>
+  compareNames(a.group ?? "", b.group ?? "") || compareNames(a.name, b.name);
 
 /** A lock's name, with its group when another lock has the same one: every site has a Unit 1. */
 export function doorName(lockId: string, locks: Locks): string | undefined {

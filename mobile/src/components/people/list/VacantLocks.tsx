@@ -1,30 +1,30 @@
-import { doorName } from "@smartlock/client";
-import { compareNames } from "@smartlock/domain";
+import { byGroupAndName, doorName, vacantLockIds } from "@smartlock/client";
 import { router } from "expo-router";
-import { useState, type ReactElement } from "react";
+import { useMemo, useState, type ReactElement } from "react";
 import { ListRow, OptionPicker } from "@/components/ui";
-import { useClientState } from "@/hooks/useClient";
+import { usePacedFleet } from "../usePacedFleet";
 import { countOf } from "@/utils/countOf";
 
 export function VacantLocks(): ReactElement | null {
-  const locks = useClientState((state) => state.locks);
+  const { locks, grants } = usePacedFleet();
   const [open, setOpen] = useState(false);
-  const vacant = [...locks.values()].filter((lock) => lock.people === 0 && !lock.removing);
+  const vacant = useMemo(() => vacantLockIds({ locks, grants }), [locks, grants]);
   if (vacant.length === 0) return null;
   return (
     <>
       <ListRow
         icon="lock-closed-outline"
         tone="secondary"
-        label={`${countOf(vacant.length, "lock has", "locks have")} no people`}
+        label={`${countOf(vacant.length, "door is", "doors are")} vacant`}
         onPress={() => setOpen(true)}
       />
       {open && (
         <OptionPicker
-          title="Locks with nobody on them"
+          title="Vacant doors"
           options={vacant
-            .map(({ id, name }) => ({ value: id, label: doorName(id, locks) ?? name }))
-            .sort((a, b) => compareNames(a.label, b.label))}
+            .map((id) => locks.get(id)!)
+            .sort(byGroupAndName)
+            .map(({ id, name }) => ({ value: id, label: doorName(id, locks) ?? name }))}
           onChange={(id) => router.push(`/lock/${id}`)}
           onClose={() => setOpen(false)}
         />

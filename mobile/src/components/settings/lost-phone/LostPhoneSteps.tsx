@@ -36,7 +36,7 @@ export function LostPhoneSteps({ progress, onRelinkHub }: Props): ReactElement {
         title="Lock keys"
         text={
           locks.length > 0
-            ? `The lost phone opens these until they sync. ${advice}`
+            ? `The lost phone still opens these. ${advice}`
             : "Every lock has confirmed its new key."
         }
         items={locks}
@@ -67,7 +67,7 @@ export function LostPhoneSteps({ progress, onRelinkHub }: Props): ReactElement {
       {sharedDoors.length > 0 && (
         <StepCard
           title="Doors shared with you"
-          text="The lost phone opens these until their owner’s app has been online and the lock has synced. Ask the owner to trust your new keys."
+          text="The lost phone still opens these. Ask their owner to trust your new keys, and to take the change to each door."
           items={sharedDoors}
           row={({ id, lock, owner_name }) => (
             <ListRow key={id} label={lock.name} detail={owner_name} />

@@ -19,7 +19,8 @@ export function PinSteps({ progress }: { progress: LostPhoneProgress }): ReactEl
   const replace = useAction(async (people: Person[]) => {
     const sure = await confirm({
       title: `Replace the PIN of ${people.length > 1 ? count(people.length, "person", "people") : people[0]!.name}?`,
-      message: "The old PIN stops working as each lock syncs, so send them the new one next.",
+      message:
+        "The old PIN stops working as the change reaches each door, so send them the new one next.",
       confirmLabel: "Replace",
     });
     if (sure) await grants.replacePins(grantIdsOf(people));
@@ -62,7 +63,7 @@ export function PinSteps({ progress }: { progress: LostPhoneProgress }): ReactEl
       {awaitingLocks.length > 0 && (
         <StepCard
           title="Waiting for locks"
-          text="Their old access works at these doors until the lock syncs."
+          text="Their old access still works at these doors. Needs attention lists those that someone must visit."
           items={awaitingLocks}
           row={(person) => <PersonRow key={person.id} person={person} />}
         />
