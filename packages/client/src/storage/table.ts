@@ -31,6 +31,8 @@ export class Table<Record extends Keyed, Index extends string = never> {
   private readonly entries = new Map<string, Entry<Record>>();
   /** Each is made when first used. With a source, it has only the terms that were asked for. */
   private readonly indexes = new Map<string, IdsByTerm>();
+  /** By index, what the source last gave for `terms`. */
+  private readonly termsRead = new Map<string, { start: string; terms: string[] }>();
   private readonly absent = new Set<string>();
   /** Null while all records are in memory. */
   private source: TableSource<Record> | null = null;
@@ -73,10 +75,10 @@ export class Table<Record extends Keyed, Index extends string = never> {
 
   /** Every term that some record has in this index. */
   terms(index: Index | CommonIndex, start = ""): string[] {
-    return (
-      this.source?.terms(index, start) ??
-      [...this.index(index).keys()].filter((term) => term.startsWith(start))
-    );
+    if (!this.source) return [...this.index(index).keys()].filter((term) => term.startsWith(start));
+    if (this.termsRead.get(index)?.start !== start)
+      this.termsRead.set(index, { start, terms: this.source.terms(index, start) });
+    return [...this.termsRead.get(index)!.terms];
   }
 
   ofLock(lockId: string): Record[] {
@@ -105,6 +107,10 @@ export class Table<Record extends Keyed, Index extends string = never> {
     const before = this.entries.get(id);
     if (entry) this.entries.set(id, entry);
     else this.entries.delete(id);
+    for (const name of this.termsRead.keys()) {
+      if ([before, entry].some((it) => termsOf(this.indexers[name]!, it).length > 0))
+        this.termsRead.delete(name);
+    }
     this.indexes.forEach((index, name) => {
       const terms = termsOf(this.indexers[name]!, entry);
       for (const term of termsOf(this.indexers[name]!, before)) {
