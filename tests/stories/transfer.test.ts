@@ -157,6 +157,30 @@ describe("an accepted transfer", () => {
   });
 });
 
+it("a check code keeps the lock's key from a key that the server put in the buyer's place", async () => {
+  const { world, owner, buyer, lock } = await forSale();
+  const impostor = await remotePhone(world, "impostor@example.com");
+  const code = buyer.client.transfers.ownCheckCode();
+  const shown = () =>
+    owner.act(({ transfers }) => transfers.recipientCheckCode(lock.id, buyer.email));
+  const sendChecked = () =>
+    owner.act(({ transfers }) => transfers.send(lock.id, buyer.email, code));
+  const { adapter } = owner.network;
+  owner.network.adapter = async (request) => {
+    const reply = await adapter(request);
+    const { public_key } = impostor.state.account;
+    return request.url.includes("recipient")
+      ? { ...reply, data: JSON.stringify({ public_key }) }
+      : reply;
+  };
+  expect(await shown()).toBe(impostor.client.transfers.ownCheckCode());
+  await expect(sendChecked()).rejects.toThrow("another check code");
+
+  owner.network.adapter = adapter;
+  expect(await shown()).toBe(code);
+  expect(await sendChecked()).toMatchObject({ state: "pending" });
+});
+
 describe("news of a transfer", () => {
   const newsOf = (phone) => phone.state.transferNews.map(({ text }) => text).join(" ");
   const mailOf = (world, phone) =>

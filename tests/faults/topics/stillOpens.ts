@@ -116,19 +116,12 @@ export function stillOpens(history) {
         (part) => !known.has(part)
       );
       const gotInSinceRefusal = held?.err && held.rev < row.rev && status.since !== null;
-      // Only another device's key change puts a row back, and this one has not read the lock since.
-      const wasPutBack =
-        held?.rev < row.rev &&
-        FIELDS.some((field) => !isNoNewer(held, row, field)) &&
-        history.phones.some(
-          (other) => !other.isDead && other.lock(lock)?.key_changes > phone.lock(lock).key_changes
-        );
       // As for a seller who has not heard that the buyer changed the key.
       const saysItCannotCheck =
         status.kind === "unconfirmed" &&
         phone.lock(lock).problems.some(({ kind }) => kind === "foreign_key");
       assert.ok(
-        saysItCannotCheck || wasPutBack || isFromElsewhere || gotInSinceRefusal,
+        saysItCannotCheck || isFromElsewhere || gotInSinceRefusal,
         `"${status.label}" for a door that still opens`
       );
     }

@@ -27,6 +27,7 @@ const NOTICE_LABELS: Record<GrantNotice["kind"], string> = {
   enrol_again: "Enrol again",
   inherited_pin: "Previous owner knows the PIN",
   lost_pin: "PIN was on a lost phone",
+  overtaken: "Differs on the lock",
   not_uploaded: "Only on this device",
 };
 

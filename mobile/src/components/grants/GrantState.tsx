@@ -28,6 +28,14 @@ export function GrantState({ grant }: { grant: GrantView }): ReactElement {
     });
     if (sure) await client.grants.trustInvitee(grant.id);
   });
+  const overrule = useAction(async () => {
+    const sure = await confirm({
+      title: "Use what is shown here?",
+      message: `If another device paused ${grant.holder_name}, or changed their PIN or times, that is undone at this door.`,
+      confirmLabel: "Use this",
+    });
+    if (sure) await client.grants.overruleLock([grant.id]);
+  });
 
   const edit = (): void => router.push(editorRoute(grant.lock_id, { grant: grant.id }));
   const retrying = { label: "Retry", busy: retry.busy, onPress: () => void retry.run() };
@@ -36,6 +44,7 @@ export function GrantState({ grant }: { grant: GrantView }): ReactElement {
     enrol_again: { label: "Enrol again", onPress: edit },
     lost_pin: { label: "Replace PIN", onPress: edit },
     inherited_pin: { label: "Replace PIN", onPress: edit },
+    overtaken: { label: "Use what is shown here", onPress: () => void overrule.run() },
     not_uploaded: status.canRetry ? undefined : retrying,
   };
 

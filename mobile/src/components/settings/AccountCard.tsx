@@ -10,6 +10,8 @@ import { RecoveryKeyDialog } from "./RecoveryKeyDialog";
 
 export function AccountCard(): ReactElement {
   const account = useClientState((state) => state.account);
+  const { transfers } = useClient();
+  const [checkCode] = useState(() => transfers.ownCheckCode());
   const [editing, setEditing] = useState<"name" | "password" | "recovery" | null>(null);
   const close = (): void => setEditing(null);
   return (
@@ -35,6 +37,7 @@ export function AccountCard(): ReactElement {
         }
         onPress={() => setEditing("recovery")}
       />
+      <ListRow icon="swap-horizontal" label="Check code" detail={checkCode} />
       {editing === "name" && <NameDialog present={account?.display_name ?? ""} onClose={close} />}
       {editing === "password" && <PasswordDialog onClose={close} />}
       {editing === "recovery" && <RecoveryKeyDialog onClose={close} />}

@@ -54,16 +54,20 @@ function TransferForm({ lockIds }: { lockIds: string[] }): ReactElement {
     async () => {
       const recipient = accept(emailSchema, email, "email");
       const many = unsent.length > 1;
+      const code = await transfers
+        .recipientCheckCode(unsent[0]!, recipient)
+        .catch((error) => blame(unsent[0]!, error));
+      const effect = many
+        ? `Once ${recipient} accepts, the locks are theirs and you cannot take them back.`
+        : `Once ${recipient} accepts, the lock is theirs and you cannot take it back.`;
       const sure = await confirm({
         title: `Transfer ${many ? countOf(unsent.length, "lock") : nameLocks(unsent, locks)}?`,
-        message: many
-          ? `Once ${recipient} accepts, the locks are theirs and you cannot take them back.`
-          : `Once ${recipient} accepts, the lock is theirs and you cannot take it back.`,
+        message: `${effect}\n\nTo be sure that it is their account, ask for the check code in their Settings, under Account. It must be:\n${code}`,
         confirmLabel: "Transfer",
         danger: true,
       });
       if (!sure || !(await ownerAllows("Confirm the transfer"))) return;
-      for (const id of unsent) await transfers.send(id, recipient).catch((e) => blame(id, e));
+      for (const id of unsent) await transfers.send(id, recipient, code).catch((e) => blame(id, e));
       toast("Transfer request sent");
       release();
       goBack("/");

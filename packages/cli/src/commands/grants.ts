@@ -143,6 +143,9 @@ export function addGrantCommands(program: Command): void {
   addForPerson(grants, "resume", "let a paused grant work again", (run, ids) =>
     run.client.grants.edit(ids, { paused: false })
   );
+  addForPerson(grants, "overrule", "undo what a device that is gone put on the lock", (run, ids) =>
+    run.client.grants.overruleLock(ids)
+  );
   addForPerson(grants, "revoke", "end a grant for good", (run, ids) =>
     run.client.grants.revoke(ids)
   );

@@ -27,9 +27,22 @@ const transferFormat: Format<Transfer> = {
   }),
 };
 
-async function send(run: Run, lock: string, email: string): Promise<void> {
-  const transfer = await run.client.transfers.send(findLock(run, lock).id, email);
+async function send(
+  run: Run,
+  lock: string,
+  email: string,
+  { checkCode }: { checkCode?: string }
+): Promise<void> {
+  const transfer = await run.client.transfers.send(findLock(run, lock).id, email, checkCode);
   await run.print.one(transferFormat, transfer);
+}
+
+async function showCheckCode({ client, print }: Run): Promise<void> {
+  const format: Format<string> = {
+    record: (check_code) => ({ check_code }),
+    row: (code) => ({ "Check code": code }),
+  };
+  await print.one(format, client.transfers.ownCheckCode());
 }
 
 async function list({ client, print, state }: Run): Promise<void> {
@@ -67,7 +80,12 @@ export function addTransferCommands(program: Command): void {
   transfers
     .command("send <lock> <email>")
     .description("offer a lock to an account, for 7 days")
+    .option("--check-code <code>", "send only if this is the recipient's check code")
     .action(signedIn(send));
+  transfers
+    .command("check-code")
+    .description("print the code by which a sender can be sure of this account")
+    .action(signedIn(showCheckCode));
   transfers
     .command("list")
     .description("list waiting transfers, and tell once how others ended")

@@ -2,6 +2,7 @@ import { Refusal, type GrantRecord } from "@smartlock/domain";
 import { groupBy, uniq, zipObject } from "es-toolkit";
 import { isGrantProven } from "../keys/proofs";
 import { mapInSlices } from "../platform/slices";
+import { overrulingLock } from "../rules/overruleLock";
 import { transacting, type ActionContext } from "./context";
 import { editAtDoors, existingGrant, giveDraft } from "./editAtDoors";
 import { revokeGrant } from "./editPerson";
@@ -113,6 +114,12 @@ export function createGrantActions(current: () => ActionContext): GrantActions {
       changePeople(async (people) => {
         const personIds = uniq(grantIds.map((id) => recordOf(people.context, id).person_id));
         await mapInSlices(people.context.ports.clock, personIds, (id) => giveNewPin(people.of(id)));
+      }),
+
+    overruleLock: (grantIds) =>
+      change((context, tx) => {
+        for (const id of grantIds)
+          tx.save("grant", overrulingLock(context, editableRecord(context, id)));
       }),
 
     trustInvitee: (grantId) =>

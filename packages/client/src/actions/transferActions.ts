@@ -1,11 +1,24 @@
 import { accept, emailSchema, Refusal, type Transfer } from "@smartlock/domain";
+import { accountPublicKey } from "../keys/accountKeys";
+import { checkCodeOf } from "../keys/checkCode";
 import type { ActionContext } from "./context";
 import type { TransferActions } from "./types";
 
-async function send(context: ActionContext, lockId: string, email: string): Promise<Transfer> {
+const digitsOf = (code: string): string => code.replace(/\D/g, "");
+
+async function send(
+  context: ActionContext,
+  lockId: string,
+  email: string,
+  checkCode?: string
+): Promise<Transfer> {
   const { api, keyring } = context;
   const { lock: locks, grant: grants } = context.db.tables;
   const { public_key } = await api("findRecipient", { id: lockId, body: { email } });
+  if (checkCode !== undefined && digitsOf(checkCode) !== digitsOf(checkCodeOf(public_key))) {
+    const message = `The server's key for ${email} has another check code, so nothing was sent.`;
+    throw new Refusal("untrusted", message);
+  }
   const lock = context.ownedLock(lockId);
   keyring.adminKey(lock);
   if (locks.entry(lockId)?.op || grants.pending().some(({ record }) => record.lock_id === lockId)) {
@@ -35,10 +48,17 @@ export function createTransferActions(current: () => ActionContext): TransferAct
     return server.online(() => api(route, { id }));
   }
   return {
-    async send(lockId, typedEmail) {
+    ownCheckCode: () => checkCodeOf(accountPublicKey(current().keyring.accountKey)),
+    async recipientCheckCode(lockId, typedEmail) {
+      const { api, server } = current();
+      const body = { email: accept(emailSchema, typedEmail, "email") };
+      const { public_key } = await server.online(() => api("findRecipient", { id: lockId, body }));
+      return checkCodeOf(public_key);
+    },
+    async send(lockId, typedEmail, checkCode) {
       const context = current();
       const email = accept(emailSchema, typedEmail, "email");
-      return context.server.online(() => send(context, lockId, email));
+      return context.server.online(() => send(context, lockId, email, checkCode));
     },
     accept: (id) => answer("acceptTransfer", id),
     decline: (id) => answer("declineTransfer", id),

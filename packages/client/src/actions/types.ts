@@ -201,6 +201,8 @@ export interface GrantActions {
   revoke(grantIds: string[]): Promise<void>;
   /** Generates a new PIN for the person of each of these, at all of their doors. */
   replacePins(grantIds: string[]): Promise<void>;
+  /** Answers an `overtaken` notice: these grants replace the newer change that their locks hold. */
+  overruleLock(grantIds: string[]): Promise<void>;
   /** Accepts the changed account key behind a `key_changed` notice. */
   trustInvitee(grantId: string): Promise<void>;
   /** For one new person with several drafts. */
@@ -261,7 +263,12 @@ export interface GatewayActions {
 
 /** All online. */
 export interface TransferActions {
-  send(lockId: string, email: string): Promise<Transfer>;
+  /** Worked out from this device's own key, so the server has no say in it. */
+  ownCheckCode(): string;
+  /** Equals the recipient's `ownCheckCode`, unless the server gave out another key. */
+  recipientCheckCode(lockId: string, email: string): Promise<string>;
+  /** With `checkCode`, the lock's key is sealed only to a key that has that code. */
+  send(lockId: string, email: string, checkCode?: string): Promise<Transfer>;
   accept(transferId: string): Promise<Transfer>;
   decline(transferId: string): Promise<Transfer>;
   cancel(transferId: string): Promise<Transfer>;

@@ -8,6 +8,7 @@ import {
   isPaused,
   isReset,
   lockdownState,
+  staysOnHold,
   stillOpens,
   unusedCodeObstacle,
   type Grant,
@@ -107,6 +108,11 @@ export function grantStatus(situation: GrantSituation): GrantStatus {
     const detail =
       "This was changed outside your devices, so it is not sent to the lock. Revoke it and give access again.";
     return status("unconfirmed", "danger", "Not trusted", detail);
+  }
+  if (staysOnHold(grantVersion(grant), held)) {
+    const detail =
+      "Opens nothing for now: when its key changed, the lock held a newer change from another device. That applies once the device is online.";
+    return status("unconfirmed", "danger", "On hold", detail);
   }
   if (held?.suspended) {
     const effect =

@@ -8,10 +8,12 @@ import {
   type Lock,
 } from "@smartlock/domain";
 import { MAX_RETRIES } from "@smartlock/protocol";
+import { checkCodeOf } from "../keys/checkCode";
 import { pinKeyId } from "../keys/keyring";
 import { hasOneTimePinLapsed, isGrantProven } from "../keys/proofs";
 import { endsAccessOnTime } from "../rules/grantsInPlay";
 import { lostPinsOf } from "../rules/lostKeys";
+import { isOvertakenAtLock } from "../rules/overruleLock";
 import { hasFailed, waitsForRoom } from "../serverLink/retries";
 import type { PendingOp } from "../storage/tables";
 import type { ViewContext } from "./context";
@@ -128,7 +130,7 @@ function noticesOf(
   }
   const pinnedKey = context.db.tables.invitee.get(email ?? "")?.public_key;
   if (publicKey && pinnedKey && publicKey !== pinnedKey) {
-    const text = `The account ${email} has new keys, as after a password reset. Check with them before you trust it.`;
+    const text = `The account ${email} has new keys, as after a password reset. Before you trust it, ask them whether their check code is ${checkCodeOf(publicKey)}.`;
     notices.push({ kind: "key_changed", text });
   }
   const missing = grant.credentials.filter(
@@ -151,6 +153,10 @@ function noticesOf(
   const mayBeLost = context.profile().account.key_replaced_at && !lock.removing;
   if (codeEnc && mayBeLost && wasPinOnLostPhone(context, lock, grant)) {
     notices.push({ kind: "lost_pin", text: "This PIN was on a lost phone. Replace it." });
+  }
+  if (!grant.synced && isOvertakenAtLock(lock, grant)) {
+    const text = "If the device that changed this is gone, give the lock what is shown here.";
+    notices.push({ kind: "overtaken", text });
   }
   if (op?.error && (hasFailed(op) || waitsForRoom(op))) {
     notices.push({

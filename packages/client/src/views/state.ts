@@ -60,6 +60,7 @@ export interface GrantNotice {
     | "enrol_again"
     | "inherited_pin"
     | "lost_pin"
+    | "overtaken"
     | "not_uploaded";
   text: string;
 }

@@ -12,6 +12,7 @@ export * from "./hub";
 export * from "./instantCode";
 export * from "./lock";
 export * from "./lockdown";
+export * from "./overtaken";
 export * from "./pass";
 export * from "./person";
 export * from "./presentGrant";

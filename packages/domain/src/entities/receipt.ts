@@ -2,6 +2,7 @@ import { mapValues } from "es-toolkit";
 import { z } from "zod";
 import { counterSchema, idSchema, instantSchema } from "./fields";
 import { MATTER_TEXT_LENGTH } from "./hub";
+import { overtakenFields } from "./overtaken";
 import { covers, stampSchema, type Version } from "./stamp";
 
 /** Each shuts a door, or one way in, by itself. So no edit of another field can undo it. */
@@ -58,6 +59,8 @@ export const receiptSchema = z.object({
   missing: z.array(idSchema).optional(),
   /** Did not match the list that came with a key change, and opens nothing. */
   suspended: z.boolean().optional(),
+  /** With `suspended`: an older frame would have opened more, so only one as new as the row is taken. */
+  contested: z.boolean().optional(),
   /** With `err`, in answer to a frame: the lock's `contents` at the time of the refusal. */
   tried: z.string().max(40).optional(),
   /** This is no grant, but a user that another app gave a Matter lock: its name there, or empty. */
@@ -80,8 +83,14 @@ export function newerReceipt(known: Receipt | null, incoming: Receipt | null): R
   return incoming.tried ? incoming : known;
 }
 
+/** The row opens nothing, and no frame of this version or an earlier one can change that. */
+export function staysOnHold(version: Version, held: Receipt | null): boolean {
+  return !!held?.contested && !version.deleted && overtakenFields(version, held).length > 0;
+}
+
 /** Whether a frame carrying `version` could still change what the lock holds. */
 export function isOutstanding(version: Version, held: Receipt | null, expired: boolean): boolean {
+  if (staysOnHold(version, held)) return false;
   if (!held || held.suspended || !covers(held, version)) return true;
   return !held.deleted && !expired && (held.err !== undefined || held.slot === undefined);
 }

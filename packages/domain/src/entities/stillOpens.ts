@@ -6,6 +6,7 @@ import { mapValues, pick, uniqBy } from "es-toolkit";
 import { admitsMore, ALWAYS, isExpired, lockTimeAt } from "../rules";
 import { DOOR_COLUMNS, earlierValues, type DoorValues } from "./earlierValues";
 import {
+  grantVersion,
   heldBy,
   isPaused,
   OFF_SWITCH,
@@ -14,7 +15,14 @@ import {
   type Method,
 } from "./grant";
 import { isReset, type Lock, type LockPairing } from "./lock";
-import { DOOR_FIELDS, perSwitch, type DoorField, type Receipt, type SwitchField } from "./receipt";
+import {
+  DOOR_FIELDS,
+  perSwitch,
+  staysOnHold,
+  type DoorField,
+  type Receipt,
+  type SwitchField,
+} from "./receipt";
 import { stampIn, ZERO_STAMP, type Stamp } from "./stamp";
 
 type TrackedGrant = GrantIntent & Pick<GrantRecord, "held" | "parked" | "reach">;
@@ -62,10 +70,11 @@ export function stillOpens(
   const held = heldBy(lock, grant.held);
   if (isReset(lock) || held?.deleted || wasNeverSent(grant)) return null;
   if (!held && isAsIssued(grant, now)) return null;
+  if (held?.contested && staysOnHold(grantVersion(grant), held)) return null;
   const refusal = held && refusalStands(held, lock) ? held.err : undefined;
   if (refusal === "slot_full") return null;
 
-  // A row that is on hold opens nothing, and the next frame replaces it whatever its stamps.
+  // A row that is on hold opens nothing, and even an older frame may replace it.
   const row = held?.suspended ? null : held;
   const wanted = wantedValues(grant, row);
   // A slow clock keeps access open past its end, and so does a hub that has not cleared the PIN.

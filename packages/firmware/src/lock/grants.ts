@@ -1,6 +1,7 @@
 import { covers, isPaused, type Receipt } from "@smartlock/domain";
 import type { FrameOf, GrantFrame } from "@smartlock/protocol";
 import { maxBy, minBy } from "es-toolkit";
+import { replaceSuspended, suspendedIfBleIsOutdated } from "./afterKeyChange";
 import type { Credentials } from "./credentials";
 import type { LockMemory } from "./memory";
 import { frameRow, mergeIds, mergeRows } from "./merge";
@@ -77,12 +78,16 @@ export class Grants {
     return receipt.err ? { ...receipt, tried: this.occupancyVersion() } : receipt;
   }
 
-  private merge(held: Row, frame: GrantFrame): Row {
-    if (held.deleted) return held;
+  private merge(stored: Row, frame: GrantFrame): Row {
+    if (stored.deleted) return stored;
     const sent = frameRow(frame);
+    const held = suspendedIfBleIsOutdated(stored, sent);
     let row: Row;
-    if (held.suspended) row = { ...sent, slot: held.slot };
-    else if (held.slot !== null) row = mergeRows(held, sent);
+    if (held.suspended) {
+      const replacement = replaceSuspended(held, sent, this.time.isLost() ? 0 : this.time.now());
+      if (!replacement) return this.memory.putRow({ ...held, contested: true });
+      row = replacement;
+    } else if (held.slot !== null) row = mergeRows(held, sent);
     else if (covers(sent, held)) row = { ...sent, ...mergeIds(held, sent) };
     else return held;
     const isOfRevokedPass =

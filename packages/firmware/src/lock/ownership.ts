@@ -45,7 +45,9 @@ export function changeKey(parts: LockParts, frame: FrameOf<"change_key">): boole
     if (row.slot !== null) {
       const digest = grantDigest(key, { ...row, tags: parts.credentials.sentTagsOf(row) });
       const suspended = row.suspended || !accepted.has(digest);
-      memory.putRow({ ...row, suspended, ble: false, stamps: { ...row.stamps, ble: ZERO_STAMP } });
+      const retired = row.stamps.ble !== ZERO_STAMP && { retired_ble: row.stamps.ble };
+      const stamps = { ...row.stamps, ble: ZERO_STAMP };
+      memory.putRow({ ...row, ...retired, suspended, ble: false, stamps });
     } else if (isCrowded && (row.deleted || isClearedByKeyChange(row))) {
       memory.rows.set(row.grant, undefined);
     } else if (!row.deleted) {

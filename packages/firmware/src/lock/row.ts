@@ -6,6 +6,7 @@ import {
   perSwitch,
   receiptSchema,
   scheduleShape,
+  stampSchema,
   ZERO_STAMP,
   type Receipt,
 } from "@smartlock/domain";
@@ -35,6 +36,9 @@ export const rowSchema = z.object({
   /** With `deleted`: its one opening did that. `at` is null if the clock was lost. */
   used: z.object({ at: counterSchema.nullable() }).optional(),
   suspended: z.boolean(),
+  contested: receiptSchema.shape.contested,
+  /** The Bluetooth stamp that a key change set to zero. */
+  retired_ble: stampSchema.optional(),
   /** Gave up its slot after it expired. */
   reclaimed: z.boolean(),
 });
@@ -93,5 +97,6 @@ export function receiptOf(row: Row): Receipt {
     ...(dropped.length > 0 && { dropped }),
     ...(missing.length > 0 && { missing }),
     ...(row.suspended && { suspended: true }),
+    ...(row.contested && { contested: true }),
   };
 }
