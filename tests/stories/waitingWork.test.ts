@@ -127,6 +127,33 @@ describe("signing out", () => {
     expect(await tablet.act(({ account }) => account.devices())).toHaveLength(1);
   });
 
+  it("from elsewhere erases every name but those of unsent work, which is not lost", async () => {
+    const { world, owner, lock, door } = await scene({ lock: { group: "North" } });
+    const id = await owner.give(lock, "Ada", { pin: "482915" });
+    const shed = await owner.pair("Boat shed");
+    const other = await owner.give(shed, "Grace Hopper", { pin: "591837" });
+    const neighbour = await owner.give(lock, "Alan Turing", { pin: "730164" });
+    door.keypad("730164");
+    await world.settle(2000);
+    await owner.logs();
+    const tablet = await remotePhone(world);
+    owner.radio.setState("off");
+    owner.setOnline(false);
+    await revoke(owner, id);
+    const devices = await tablet.act(({ account }) => account.devices());
+    await tablet.act(({ account }) => account.signOutDevice(devices.find((d) => !d.current).id));
+    await expect(goOnline(world, owner)).rejects.toMatchObject({ code: "signed_out" });
+    await world.settle();
+    expect([...owner.stored.values()].join()).not.toMatch(/Hopper|Turing|Boat shed/);
+
+    await owner.launch();
+    await owner.signIn();
+    await walkUp(world, tablet);
+    expect([door.keypad("482915"), owner.state.unsent]).toEqual([false, 0]);
+    const labels = [id, other, neighbour].map((each) => owner.grant(each).status.label);
+    expect(labels).toEqual(["Removed", "Active", "Active"]);
+  });
+
   it("keeps an unsent revocation for the next sign-in", async () => {
     const { world, owner, lock, door } = await scene();
     const id = await owner.give(lock, "Ada", { pin: "482915" });

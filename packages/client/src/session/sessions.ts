@@ -6,6 +6,7 @@ import { withPastKeys, type AccountKeys } from "../keys/accountKeys";
 import { Keyring } from "../keys/keyring";
 import type { ClientPorts } from "../platform/ports";
 import { createApi } from "../serverLink/api";
+import { eraseCache } from "../storage/eraseCache";
 import { openDevice, UnreadableStorage } from "../storage/format";
 import { moveRecords } from "../storage/moveRecords";
 import { EMPTY_FLEET, type ClientState } from "../views/state";
@@ -72,11 +73,13 @@ export class Sessions {
       await this.closeOpen();
       const expiredEmail = cause === "expired" ? session.storage.profile().account.email : null;
       this.store.setState({ ...EMPTY_FLEET, phase: "signed_out", expiredEmail });
-      if (cause === "expired") await this.keepKeysUnlessSignedOut(secrets.saved);
+      const { saved } = secrets;
+      // A server that was restored, or started on the wrong data, refuses sessions too, and this may
+      // be the last copy of the account's key and records. So only a sign-out on purpose erases them.
+      const onPurpose = cause === "signed_out" || (await this.wasEndedOnPurpose(saved.token));
+      if (!onPurpose) await this.keychain.setKept(saved.account.email, { ...saved, token: "" });
       await this.keychain.setSession(null);
-      if (cause === "signed_out" && session.storage.db.unsent === 0) {
-        await session.storage.db.erase(["pairing", "invitee", "note"]);
-      }
+      if (onPurpose) await eraseCache(session.storage.db);
     });
   }
 
@@ -101,15 +104,6 @@ export class Sessions {
     const body = { token_hash: hashSecret(token) };
     const reply = await createApi(this.ports)("checkSignedOut", { body }).catch(() => null);
     return !!reply?.on_purpose;
-  }
-
-  /**
-   * A server that was restored, or started on the wrong data, refuses sessions too, and this may be
-   * the last copy of the key to the account's locks. So only a sign-out on purpose erases it.
-   */
-  private async keepKeysUnlessSignedOut(saved: SavedSession): Promise<void> {
-    if (!(await this.wasEndedOnPurpose(saved.token)))
-      await this.keychain.setKept(saved.account.email, { ...saved, token: "" });
   }
 
   private async closeOpen(): Promise<void> {

@@ -126,14 +126,25 @@ export class Database {
   }
 
   /** After `close`. The profile goes first, so that a half-erased cache is fetched again in full. */
-  async erase(keep: TableName[]): Promise<void> {
+  async erase(keep: TableName[], spared: [TableName, id: string][] = []): Promise<void> {
+    const { storage } = this.ports;
     const names = TABLE_NAMES.filter((name) => !keep.includes(name));
-    if (this.reader) return this.ports.storage.write(this.reader.erasing(names));
-    for (const name of names) {
-      const keys = this.table(name)
+    const staying = new Set(spared.map(([name, id]) => this.key(name, id)));
+    const profile = spared.length > 0 && this.tables.profile.get("profile");
+    if (profile) {
+      // Unsent work needs its epoch and clock offset, so only the cursor goes.
+      const key = this.key("profile", profile.id);
+      const record = { ...profile, cursor: 0, synced_at: null };
+      await storage.write([[key, encodeEntry({ record, op: null })]]);
+      staying.add(key);
+    }
+    const erasing = (name: TableName): Write[] =>
+      this.table(name)
         .all()
-        .map(({ id }) => this.key(name, id));
-      if (keys.length > 0) await this.ports.storage.write(keys.map((key) => [key, null]));
+        .map(({ id }) => [this.key(name, id), null]);
+    for (const batch of this.reader ? [this.reader.erasing(names)] : names.map(erasing)) {
+      const writes = batch.filter(([key]) => !staying.has(key));
+      if (writes.length > 0) await storage.write(writes);
     }
   }
 
