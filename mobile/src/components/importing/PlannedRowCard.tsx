@@ -17,7 +17,8 @@ interface Props {
 function describePin({ outcome, pin, adds }: PlannedRow): string | null {
   if (outcome === "changed") return "Same PIN";
   if (outcome !== "new") return null;
-  return pin ? `PIN ${pin}` : "Automatic PIN";
+  if (pin) return `PIN ${pin}`;
+  return adds?.pass.pin ? "Same PIN" : "Automatic PIN";
 }
 
 /** The doors, PIN and times as they were understood, so that a misread date can be caught. */
