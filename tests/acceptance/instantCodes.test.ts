@@ -119,7 +119,7 @@ test("Add locks and Edit access offer a code before saving, for a door out of re
   const path = `/person/${owner.client.grants.find(id).person_id}`;
   const app = await openSignedIn(demo, { path });
   async function sharedCodes() {
-    await app.press("Share");
+    await app.press("Share their PIN");
     const message = await app.text(/Your access code/).innerText();
     for (const title of ["Share", /^(Add locks|Access saved)$/]) await answer(app, title, "Close");
     return message.match(/\d{3} \d{3} \d{4}/g).map((code) => code.replaceAll(" ", ""));
