@@ -21,7 +21,8 @@ test("a site is handed over at once, after a stop for the network, and its PINs 
       .getByRole("button", { name: "Transfer" })
       .click();
   };
-  await send("nobody@example.com");
+  await ann.fill("Recipient’s e-mail", "nobody@example.com");
+  await ann.press("Send request");
   await ann.see("That address has no account yet.");
 
   let allowed = 1;

@@ -60,7 +60,7 @@ test("check 9: a battery at 15% shows the badge and is notified once, across a r
 test("check 10: an accepted transfer moves the lock, and its PINs go on working", async () => {
   const { demo, owner, lock } = await oneLock();
   await owner.givePin([lock.id], "Dana", "482915");
-  await demo.device("bea@example.com");
+  const buyer = await demo.device("bea@example.com");
   const [ann, bea] = await Promise.all([
     openSignedIn(demo),
     openSignedIn(demo, { email: "bea@example.com" }),
@@ -72,6 +72,8 @@ test("check 10: an accepted transfer moves the lock, and its PINs go on working"
   await ann.fill("Recipient’s e-mail", " Bea@Example.com");
   expect(await ann.accessProblems()).toEqual([]);
   await ann.press("Send request");
+  await ann.see(new RegExp(buyer.client.transfers.ownCheckCode()));
+  await ann.screenshot("transfer-check-code");
   await ann.press("Transfer");
   await ann.see("Transfer pending");
 
