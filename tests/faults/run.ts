@@ -8,6 +8,7 @@ import { HISTORIES_PER_WORLD } from "./history";
 
 /** A history takes about a second. One that never comes to rest is a failure too. */
 const PATIENCE_MS = 60_000;
+const PROGRESS_EVERY = 250;
 
 const { histories, from, seed, jobs } = new Command("npm run faults --")
   .option("--histories <count>", "how many to run", Number, 100_000)
@@ -40,6 +41,8 @@ const first = (seed ?? from) - ((seed ?? from) % HISTORIES_PER_WORLD);
 const last = seed ?? first + histories - 1;
 const startedAt = performance.now();
 let [next, passed, failed] = [first, 0, 0];
+/** The first seed of each world that is running. */
+const unfinished = new Set();
 
 function startWorker() {
   const child = fork(worker, { execArgv: ["--max-semi-space-size=64"] });
@@ -51,7 +54,9 @@ async function work() {
   while (next <= last) {
     const lowest = next;
     next = Math.min(lowest + HISTORIES_PER_WORLD, last + 1);
+    unfinished.add(lowest);
     const { failure, isStuck } = await runWorld(child, lowest, next - 1);
+    unfinished.delete(lowest);
     if (failure)
       console.error(`${failure}\n`, failed++ ? "" : "Repeat it with: npm run faults -- --seed N\n");
     if (isStuck) {
@@ -77,7 +82,10 @@ function runWorld(child, lowest, highest) {
       if (message !== "passed") return finish(message);
       running++;
       watchdog.refresh();
-      if (++passed % 1000 === 0) console.log(`${passed} histories`);
+      if (++passed % PROGRESS_EVERY === 0)
+        console.log(
+          `${passed} histories. If stopped, go on with --from ${Math.min(...unfinished)}`
+        );
     });
     child.send(highest);
   });
