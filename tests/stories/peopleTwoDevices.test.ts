@@ -262,3 +262,9 @@ describe("a device whose clock is wrong", () => {
     expect(gym.door.keypad(PIN)).toBe(true);
   });
 });
+
+it("shows the same record on the device that uploaded it and on one that downloaded it", async () => {
+  const { owner, tablet } = await twoDevices();
+  expect(owner.state.people.size).toBe(1);
+  expect(tablet.state.people).toEqual(owner.state.people);
+});

@@ -1,10 +1,16 @@
-import { compareNames, isTransferOpen, MINUTE_MS, type Lock } from "@smartlock/domain";
-import { dequal } from "dequal/lite";
+import {
+  compareNames,
+  isTransferOpen,
+  MINUTE_MS,
+  type Lock,
+  type PersonRecord,
+} from "@smartlock/domain";
 import { groupBy, pick, uniqBy } from "es-toolkit";
 import type { StoreApi } from "zustand/vanilla";
 import { endSlice, MANY_RECORDS, mapInSlices } from "../platform/slices";
 import { foldGroups, type FoldedGroups } from "../rules/groups";
 import type { Change } from "../storage/database";
+import type { StoredPerson } from "../storage/tables";
 import { accessView } from "./accessView";
 import { BatteryNotices } from "./batteryNotices";
 import type { ViewContext } from "./context";
@@ -16,6 +22,9 @@ import { OnDemandViews } from "./onDemandViews";
 import { CopyOnWrite, reuse, reuseList } from "./reuse";
 import type { AccessView, ClientState, GrantView, LockView } from "./state";
 import { transferNews } from "./transferNews";
+
+/** An upload changes only `server_version`, which is not worth a copy of everyone. */
+const shown = ({ server_version, ...person }: StoredPerson): PersonRecord => person;
 
 /** Turns records into what the screens show. It redraws only the locks that something touched. */
 export class Publisher {
@@ -113,13 +122,11 @@ export class Publisher {
   private people(changes?: Change[]): ClientState["people"] {
     if (this.onDemand) return this.onDemand.people();
     const { person } = this.context.db.tables;
-    if (!changes) return new Map(person.all().map((record) => [record.id, record]));
+    if (!changes) return new Map(person.all().map((record) => [record.id, shown(record)]));
     const people = new CopyOnWrite(this.state.people);
     for (const { record } of changes) {
-      const [was, is] = [people.map.get(record.id), person.get(record.id)];
-      // An upload changes only `server_version`, which is not worth a copy of everyone.
-      const isSame = was && is && dequal({ ...was, server_version: is.server_version }, is);
-      if (!isSame) people.set(record.id, is);
+      const stored = person.get(record.id);
+      people.set(record.id, stored && reuse(people.map.get(record.id), shown(stored)));
     }
     return people.map;
   }
