@@ -190,7 +190,13 @@ test("a transfer moves the lock only when it is accepted, and its PINs go on wor
   expect(await recipient.json("transfers decline", await send())).toMatchObject({
     state: "declined",
   });
-  const id = await send();
+  const { check_code } = await recipient.json("transfers check-code");
+  const { id } = await sender.json(
+    "transfers send Shop",
+    recipient.email,
+    "--check-code",
+    check_code
+  );
   expect(await recipient.json("transfers list")).toMatchObject([{ id, state: "pending" }]);
   expect(await recipient.json("transfers accept", id)).toMatchObject({ state: "accepted" });
   expect(await sender.json("locks list")).toEqual([]);
