@@ -1,7 +1,7 @@
 /** Stands in for react-native-quick-crypto, which is Node's API on OpenSSL, plus `Ed` for raw keys. */
 import { primitives } from "../../packages/protocol/src/primitives/node";
 
-export { createHash, createHmac, hkdfSync, scrypt } from "node:crypto";
+export { createCipheriv, createHash, createHmac, hkdfSync, scrypt } from "node:crypto";
 
 export function Ed(curve) {
   return {

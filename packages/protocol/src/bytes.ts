@@ -1,5 +1,6 @@
 import { base64 } from "@scure/base";
 import { v4 } from "uuid";
+import { primitives } from "#primitives";
 import { parseUntrusted } from "./errors";
 
 export { bytesToHex as toHex, concatBytes, hexToBytes as fromHex } from "@noble/hashes/utils.js";
@@ -7,7 +8,7 @@ export { bytesToHex as toHex, concatBytes, hexToBytes as fromHex } from "@noble/
 /** Cryptographically strong bytes. */
 export type RandomBytes = (length: number) => Uint8Array;
 
-export const toBase64: (bytes: Uint8Array) => string = base64.encode;
+export const toBase64: (bytes: Uint8Array) => string = primitives.toBase64;
 /** The schemas let through base64 with stray padding bits, which is a ProtocolError here. */
 export const fromBase64 = (text: string): Uint8Array =>
   parseUntrusted("base64", () => base64.decode(text));

@@ -1,10 +1,11 @@
 import { equalBytes } from "@noble/curves/utils.js";
-import aes from "aes-js";
 import { deflateSync, inflateSync } from "fflate";
 import type { z } from "zod";
+import { primitives } from "#primitives";
 import { concatBytes, fromUtf8, toUtf8, type RandomBytes } from "./bytes";
 import { ProtocolError, parseUntrusted } from "./errors";
 import { KEY_BYTES, mac, subkey, type Key } from "./keys";
+import { aesJsCtr } from "./primitives/aesJs";
 
 const FORMAT = 1;
 const IV_BYTES = 16;
@@ -44,10 +45,6 @@ export interface EnvelopeHeader {
   label: string;
 }
 
-export function aesCtr(key: Key, iv: Uint8Array, data: Uint8Array): Uint8Array {
-  return new aes.ModeOfOperation.ctr(key, new aes.Counter(iv.slice())).encrypt(data);
-}
-
 export function seal(
   sealing: Sealing & { label?: string; deflate?: boolean },
   plaintext: Uint8Array,
@@ -60,7 +57,7 @@ export function seal(
     Uint8Array.of(FORMAT, (PURPOSES.indexOf(purpose) + 1) | (deflate ? DEFLATED : 0), label.length),
     label,
     iv,
-    aesCtr(cipherKey(sealing), iv, deflate ? deflateSync(plaintext) : plaintext)
+    aesCtr(sealing, iv, deflate ? deflateSync(plaintext) : plaintext)
   );
   return concatBytes(body, tag(sealing, body));
 }
@@ -84,7 +81,7 @@ export function open(sealing: Sealing, envelope: Uint8Array): Uint8Array {
   }
   const ivAt = 3 + body[2]!;
   const iv = Uint8Array.from(body.subarray(ivAt, ivAt + IV_BYTES));
-  const plaintext = aesCtr(cipherKey(sealing), iv, body.subarray(ivAt + IV_BYTES));
+  const plaintext = aesCtr(sealing, iv, body.subarray(ivAt + IV_BYTES));
   if (!(body[1]! & DEFLATED)) return plaintext;
   const inflated = parseUntrusted("envelope", () =>
     inflateSync(plaintext, { out: new Uint8Array(MAX_PLAINTEXT_BYTES + 1) })
@@ -111,8 +108,10 @@ export function openJson<T>(sealing: Sealing, envelope: Uint8Array, schema: z.Zo
   );
 }
 
-function cipherKey({ key, purpose }: Sealing): Key {
-  return subkey(key, purpose, 2 * KEY_BYTES).subarray(0, KEY_BYTES);
+/** aes-js encrypts `admin_key_enc` and `code_enc`. The rest can be long, and takes the platform's AES. */
+function aesCtr({ key, purpose }: Sealing, iv: Uint8Array, data: Uint8Array): Uint8Array {
+  const cipher = purpose === "lock-key" || purpose === "pin" ? aesJsCtr : primitives.aes256Ctr;
+  return cipher(subkey(key, purpose, 2 * KEY_BYTES).subarray(0, KEY_BYTES), iv, data);
 }
 
 function tag({ key, purpose, scope }: Sealing, body: Uint8Array): Uint8Array {

@@ -15,13 +15,19 @@ export function derive(key: Key, label: string, length = KEY_BYTES, salt = NO_SA
   return primitives.hkdfSha256(key, salt, toUtf8(`smartlock/1/${label}`), length);
 }
 
-const subkeys = new WeakMap<Key, Map<string, Key>>();
+/** Remembers what `make` gives for a key, for as long as the key is kept. */
+export function perKey<Value>(make: (key: Key) => Value): (key: Key) => Value {
+  const known = new WeakMap<Key, Value>();
+  return (key) => known.get(key) ?? known.set(key, make(key)).get(key)!;
+}
+
+const subkeysOf = perKey(() => new Map<string, Key>());
 
 /** `derive`, remembered for as long as the key is: HKDF is slow on a phone, which has no JIT. */
 export function subkey(key: Key, label: string, length = KEY_BYTES): Key {
-  const known = subkeys.get(key) ?? new Map<string, Key>();
+  const known = subkeysOf(key);
   const derived = known.get(label) ?? derive(key, label, length);
-  subkeys.set(key, known.set(label, derived));
+  known.set(label, derived);
   return derived;
 }
 
@@ -30,7 +36,7 @@ export const mac: (key: Key, message: Uint8Array) => Uint8Array = primitives.hma
 /** How the server stores a token or secret: base64 of the SHA-256 of its text. */
 export const hashSecret = (secret: string): string => toBase64(primitives.sha256(toUtf8(secret)));
 
-export const keyIdOf = (adminKey: Key): string => toHex(subkey(adminKey, "key-id", 8));
+export const keyIdOf = perKey((adminKey) => toHex(derive(adminKey, "key-id", 8)));
 export const reportKeyOf = (adminKey: Key): Key => subkey(adminKey, "report-key");
 
 /** Derived, so a new admin key or a new Bluetooth stamp retires it without a key crossing the air. */

@@ -46,6 +46,9 @@ describe.each(Object.entries({ browser, node, phone }))("the primitives of %s", 
     const agrees = (bytes) => {
       const [key, message] = [bytes.subarray(1, 33), bytes.subarray(33)];
       const results = (side) => [
+        side.toBase64(message),
+        side.aes256Ctr(key, key.subarray(16), message),
+        side.aes256Ctr(key, new Uint8Array(16).fill(255), message),
         side.sha256(message),
         side.hmacSha256(key, message),
         side.hkdfSha256(key, message, message, 64),

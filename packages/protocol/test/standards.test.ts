@@ -2,7 +2,6 @@ import { ed25519 } from "@noble/curves/ed25519.js";
 import { bytesToNumberLE, numberToBytesLE } from "@noble/curves/utils.js";
 import { expect, test } from "vitest";
 import {
-  aesCtr,
   concatBytes,
   derive,
   fromHex,
@@ -13,6 +12,7 @@ import {
   toHex,
   toUtf8,
 } from "../src";
+import { aesJsCtr } from "../src/primitives/aesJs";
 
 test("X25519 gives the values of RFC 7748, section 6.1", () => {
   const alice = offerKey(() =>
@@ -102,6 +102,6 @@ test("AES-256-CTR gives the values of NIST SP 800-38A, F.5.5, and leaves the IV 
   const ciphertext =
     "601ec313775789a5b7a7f504bbf3d228f443e3ca4d62b59aca84e990cacaf5c5" +
     "2b0930daa23de94ce87017ba2d84988ddfc9c58db67aada613c2dd08457941a6";
-  expect(toHex(aesCtr(key, iv, fromHex(plaintext)))).toBe(ciphertext);
-  expect(toHex(aesCtr(key, iv, fromHex(ciphertext)))).toBe(plaintext);
+  expect(toHex(aesJsCtr(key, iv, fromHex(plaintext)))).toBe(ciphertext);
+  expect(toHex(aesJsCtr(key, iv, fromHex(ciphertext)))).toBe(plaintext);
 });

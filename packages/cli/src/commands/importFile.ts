@@ -82,9 +82,11 @@ function checkSettled({ question, needsLock, columns }: ImportPlan, { lock }: Im
   throw new Refusal("invalid", `${question} See ${options.join(" and ")} in --help.`);
 }
 
+const lockIdsOf = (row: PlannedRow): string[] => (row.adds ? row.new_lock_ids : row.lock_ids);
+
 function plannedGrants({ state }: Run, rows: PlannedRow[]): PlannedGrant[] {
   return rows.flatMap((row) =>
-    (row.adds ? row.new_lock_ids : row.lock_ids).flatMap((id) => {
+    lockIdsOf(row).flatMap((id) => {
       const lock = state().locks.get(id);
       return lock ? [{ row, lock }] : [];
     })
@@ -123,7 +125,10 @@ async function importFile(run: Run, path: string, options: ImportOptions): Promi
   }
   const { made, changed } = await applyImport(run.client, plan, chosen);
   let ids = [...made, ...changed];
-  const lockIds = uniq(ids.map((id) => findGrant(run, id).lock_id));
+  const lockIds = uniq([
+    ...chosen.flatMap(lockIdsOf),
+    ...changed.map((id) => findGrant(run, id).lock_id),
+  ]);
   await run.sync(lockIds);
   if (options.instant) {
     ids = await replaceWaitingPins(run, ids);

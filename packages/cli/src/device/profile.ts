@@ -42,7 +42,10 @@ function storageOn(database: Database.Database): Storage {
       "SELECT key, value FROM entries WHERE key >= ? AND key < ?"
     )
     .raw();
-  const put = database.prepare("REPLACE INTO entries VALUES (?, ?)");
+  // REPLACE would move the row, and so write a page of the index too.
+  const put = database.prepare(
+    "INSERT INTO entries VALUES (?, ?) ON CONFLICT DO UPDATE SET value = excluded.value"
+  );
   const remove = database.prepare("DELETE FROM entries WHERE key = ?");
   const write = database.transaction((entries: [string, string | null][]) => {
     for (const [key, value] of entries) {

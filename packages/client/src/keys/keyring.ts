@@ -47,6 +47,7 @@ const NO_KEY_IDS: readonly string[] = [];
 /** Opens and seals all that the account key guards. Nothing is decrypted until it is needed. */
 export class Keyring {
   private readonly opened = new Map<string, Key[]>();
+  private lockKeys = new WeakMap<Lock, Key[]>();
   private readonly lost = new WeakSet<Key>();
   private readonly pins = new Map<string, string>();
   private readonly sealerFor: (publicKey: string) => BoxSealer;
@@ -65,11 +66,14 @@ export class Keyring {
   useAccountKeys(keys: AccountKeys): void {
     this.accountKeys = keys;
     this.opened.clear();
+    this.lockKeys = new WeakMap();
   }
 
   /** Every admin key that the lock has had and that this account can read. */
   keysOf(lock: Lock): Key[] {
-    return uniqBy(this.copiesOfKeys(lock), keyIdOf);
+    const keys = this.lockKeys.get(lock) ?? uniqBy(this.copiesOfKeys(lock), keyIdOf);
+    this.lockKeys.set(lock, keys);
+    return keys;
   }
 
   /** The admin keys that were ever under an earlier account key, and so on a lost phone. */
@@ -146,7 +150,9 @@ export class Keyring {
 
   sealPin(lock: Lock, grantId: string, pin: string, key: Key = this.adminKey(lock)): string {
     const sealing = { ...pinSealing(key, grantId), label: keyIdOf(key) };
-    return toBase64(seal(sealing, toUtf8(pin), this.random));
+    const codeEnc = toBase64(seal(sealing, toUtf8(pin), this.random));
+    this.pins.set(grantId + codeEnc, pin);
+    return codeEnc;
   }
 
   openPin(lock: Lock, grant: GrantIntent): string | null {

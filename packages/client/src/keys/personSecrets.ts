@@ -7,6 +7,7 @@ import {
   keyIdOf,
   mac,
   open,
+  perKey,
   seal,
   subkey,
   toBase64,
@@ -42,14 +43,28 @@ export function isUnderCurrentKey(keyring: Keyring, sealed: string): boolean {
   return sealed.startsWith(keyIdOf(keyring.accountKey));
 }
 
+/** A new PIN is sealed to search for it, sealed to store it, and opened to copy it to its grants. */
+const sealedHere = perKey(() => ({
+  bySecret: new Map<string, string>(),
+  bySealed: new Map<string, string>(),
+}));
+
 /** A PIN or a tag's UID. Equal secrets get equal text, so the account is searched without decrypting. */
 export function sealSecret(keyring: Keyring, secret: string): string {
+  const { bySecret, bySealed } = sealedHere(keyring.accountKey);
+  const known = bySecret.get(secret);
+  if (known) return known;
   const digest = mac(subkey(keyring.accountKey, "secret-iv"), toUtf8(secret));
-  return sealText(keyring, SECRET_SCOPE, secret, (length) => digest.subarray(0, length));
+  const sealed = sealText(keyring, SECRET_SCOPE, secret, (length) => digest.subarray(0, length));
+  bySecret.set(secret, sealed);
+  bySealed.set(sealed, secret);
+  return sealed;
 }
 
 export function openSecret(keyring: Keyring, sealed: string): string | null {
-  return openText(keyring, SECRET_SCOPE, sealed);
+  return (
+    sealedHere(keyring.accountKey).bySealed.get(sealed) ?? openText(keyring, SECRET_SCOPE, sealed)
+  );
 }
 
 export function sealPersonPin(keyring: Keyring, pin: string): SealedPin {

@@ -15,8 +15,8 @@ import {
   type LockIntent,
   type SettingsField,
 } from "@smartlock/domain";
-import { keyIdOf, mac, subkey, toBase64, toUtf8, type Key } from "@smartlock/protocol";
-import { isEqual } from "es-toolkit";
+import { keyIdOf, mac, perKey, subkey, toBase64, toUtf8, type Key } from "@smartlock/protocol";
+import { isEqual, memoize } from "es-toolkit";
 import type { Keyring } from "./keyring";
 
 const GRANT_VALUES: Record<DoorField, (grant: GrantIntent) => unknown> = {
@@ -34,9 +34,16 @@ const GRANT_VALUES: Record<DoorField, (grant: GrantIntent) => unknown> = {
   ...perSwitch((field) => (grant: GrantIntent) => !!grant[field]),
 };
 
+/** A proof is made once, and then checked in each later copy of its record. */
+const proverOf = perKey((key) =>
+  memoize((claim: string) => {
+    const tag = mac(subkey(key, "proof"), toUtf8(claim));
+    return `${keyIdOf(key)}.${toBase64(tag.subarray(0, 16))}`;
+  })
+);
+
 function proofOf(key: Key, claim: unknown[]): string {
-  const tag = mac(subkey(key, "proof"), toUtf8(JSON.stringify(claim)));
-  return `${keyIdOf(key)}.${toBase64(tag.subarray(0, 16))}`;
+  return proverOf(key)(JSON.stringify(claim));
 }
 
 export function proveGrantField(key: Key, grant: GrantIntent, field: DoorField): string {

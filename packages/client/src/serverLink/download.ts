@@ -1,4 +1,5 @@
-import { CHANGES_PAGE_LIMIT, type Changes } from "@smartlock/domain";
+import { CHANGES_PAGE_LIMIT, type Changes, type Echo } from "@smartlock/domain";
+import { sortBy } from "es-toolkit";
 import { repairGrants } from "../rules/repairGrants";
 import type { Transaction } from "../storage/database";
 import { adoptServerTime } from "./adoptServerTime";
@@ -44,6 +45,17 @@ export async function download(context: ServerContext): Promise<void> {
     more = changes.more;
   }
   await fetchCarriedFrames(context);
+}
+
+/** Moves the cursor past what this device has uploaded and stored, as far as nothing else came between. */
+export async function skipEchoes(context: ServerContext, echoes: Echo[]): Promise<void> {
+  if (echoes.length === 0) return;
+  await context.db.transact((tx) => {
+    const profile = { ...context.profile() };
+    for (const { epoch, since, cursor } of sortBy(echoes, ["since"]))
+      if (epoch === profile.epoch && since === profile.cursor) profile.cursor = cursor;
+    tx.put("profile", profile);
+  });
 }
 
 function apply(context: ServerContext, tx: Transaction, changes: Changes): void {

@@ -3,6 +3,7 @@ import {
   mergePeople,
   PEOPLE_BATCH_LIMIT,
   sealedVersion,
+  type Echo,
   type PersonSave,
   type SealedPerson,
 } from "@smartlock/domain";
@@ -54,7 +55,8 @@ type Upload = { entry: Pending<StoredPerson>; save: PersonSave };
 async function send(
   context: ServerContext,
   retries: Retries,
-  batch: Upload[]
+  batch: Upload[],
+  echoes: Echo[]
 ): Promise<ServerRefusal[]> {
   const refusals: ServerRefusal[] = [];
   const reply = await context
@@ -63,6 +65,7 @@ async function send(
       if (error instanceof ServerRefusal) return error;
       throw error;
     });
+  if ("echo" in reply && reply.echo) echoes.push(reply.echo);
   await context.db.transact((tx) =>
     batch.forEach(({ entry, save }, index) => {
       const result = reply instanceof ServerRefusal ? reply : reply.results[index]!;
@@ -85,10 +88,11 @@ async function send(
   return refusals;
 }
 
-/** Returns the refusals that it met. */
+/** Adds to `echoes`, and returns the refusals that it met. */
 export async function uploadPeople(
   context: ServerContext,
-  retries: Retries
+  retries: Retries,
+  echoes: Echo[]
 ): Promise<ServerRefusal[]> {
   const { api, db, keyring, ports } = context;
   const due = db.tables.person.pending().filter((entry) => retries.isDue(entry));
@@ -104,7 +108,7 @@ export async function uploadPeople(
       batch.push({ entry, save: { ...sealed, replaces: entry.record.server_version } });
       bytes += sealed.sealed.length;
     }
-    refusals.push(...(await send(context, retries, batch)));
+    refusals.push(...(await send(context, retries, batch, echoes)));
   }
   return refusals;
 }

@@ -1,9 +1,15 @@
-import { groupIntentSchema, REPORT_BATCH_LIMIT, type LockGroup } from "@smartlock/domain";
+import {
+  groupIntentSchema,
+  REPORT_BATCH_LIMIT,
+  type Echo,
+  type LockGroup,
+} from "@smartlock/domain";
 import { chunk, groupBy, pick } from "es-toolkit";
 import type { Keyed, Pending } from "../storage/table";
 import type { StoredReport, TableName } from "../storage/tables";
 import { ServerRefusal } from "./api";
 import type { ServerContext } from "./context";
+import { skipEchoes } from "./download";
 import { uploadLateChanges } from "./lateChanges";
 import { mergeServerGroup } from "./mergeGroup";
 import { eachInParallel } from "./parallel";
@@ -45,9 +51,11 @@ export async function upload(context: ServerContext, retries: Retries): Promise<
     await attempt("group", [entry], uploadGroup(context, entry));
   });
   refusals.push(...(await uploadLocks(context, retries)));
-  refusals.push(...(await uploadGrants(context, retries)));
+  const echoes: Echo[] = [];
+  refusals.push(...(await uploadGrants(context, retries, echoes)));
   // After the grants, which are all that the locks wait for.
-  refusals.push(...(await uploadPeople(context, retries)));
+  refusals.push(...(await uploadPeople(context, retries, echoes)));
+  await skipEchoes(context, echoes);
   await eachInParallel(db.tables.helper.pending().filter(isDue), async (entry) => {
     await attempt("helper", [entry], uploadHelper(context, entry));
   });

@@ -1,6 +1,7 @@
 import {
   GRANT_BATCH_LIMIT,
   grantIntentSchema,
+  type Echo,
   type Grant,
   type GrantRecord,
   type GrantSave,
@@ -43,9 +44,17 @@ function toUpload(context: ServerContext, grant: GrantRecord): GrantUpload {
   return { save, seal };
 }
 
-function send({ api }: ServerContext, saves: GrantSave[]): Promise<(Grant | ServerRefusal)[]> {
+function send(
+  { api }: ServerContext,
+  saves: GrantSave[],
+  echoes: Echo[]
+): Promise<(Grant | ServerRefusal)[]> {
   return eachResult(saves, async () => {
-    if (saves.length > 1) return (await api("saveGrants", { body: { saves } })).results;
+    if (saves.length > 1) {
+      const { results, echo } = await api("saveGrants", { body: { saves } });
+      if (echo) echoes.push(echo);
+      return results;
+    }
     const body = saves[0]!;
     const { id, lock_id, revoked } = body.grant;
     return [
@@ -72,10 +81,11 @@ async function markAsUploaded({ api, db }: ServerContext, ids: string[]): Promis
   });
 }
 
-/** Uploads what ends access first, and returns the refusals that it met. */
+/** Uploads what ends access first, adds to `echoes`, and returns the refusals that it met. */
 export async function uploadGrants(
   context: ServerContext,
-  retries: Retries
+  retries: Retries,
+  echoes: Echo[]
 ): Promise<ServerRefusal[]> {
   const { grant: grants, lock: locks } = context.db.tables;
   const isLarge = grants.pendingCount > MANY_RECORDS;
@@ -103,7 +113,7 @@ export async function uploadGrants(
     if (batch.length === 0) return;
     const uploads = batch.map(({ record }) => toUpload(context, record));
     const saves = uploads.map(({ save }) => save);
-    const results = await send(context, saves);
+    const results = await send(context, saves, echoes);
     await context.db.transact((tx) =>
       batch.forEach((entry, index) => {
         const result = results[index]!;

@@ -9,7 +9,7 @@ import {
   settingsStampsSchema,
 } from "../entities";
 import { INSTANT_KINDS } from "../rules";
-import { apiErrorSchema, pageQuerySchema, pageSchema, type Route } from "./route";
+import { apiErrorSchema, echoSchema, pageQuerySchema, pageSchema, type Route } from "./route";
 
 export const GRANT_BATCH_LIMIT = 250;
 const MOST_VARIANTS = Math.max(...Object.values(INSTANT_KINDS).map(({ variants }) => variants));
@@ -64,7 +64,10 @@ export const grantRoutes = {
     path: "/grants",
     summary: "Save or revoke many grants; each has its own result, in the same order",
     body: z.object({ saves: z.array(grantSaveSchema).min(1).max(GRANT_BATCH_LIMIT) }),
-    reply: z.object({ results: z.array(z.union([grantSchema, apiErrorSchema])) }),
+    reply: z.object({
+      results: z.array(z.union([grantSchema, apiErrorSchema])),
+      echo: echoSchema.optional(),
+    }),
   },
   reserveInstantCodes: {
     method: "POST",

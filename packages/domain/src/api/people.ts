@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { sealedPersonSchema } from "../entities";
-import { apiErrorSchema, type Route } from "./route";
+import { apiErrorSchema, echoSchema, type Route } from "./route";
 
 export const PEOPLE_BATCH_LIMIT = 500;
 
@@ -19,6 +19,9 @@ export const peopleRoutes = {
     path: "/people",
     summary: "Store sealed people with their passes; each has its own result, in the same order",
     body: z.object({ saves: z.array(personSaveSchema).min(1).max(PEOPLE_BATCH_LIMIT) }),
-    reply: z.object({ results: z.array(z.union([personSavedSchema, apiErrorSchema])) }),
+    reply: z.object({
+      results: z.array(z.union([personSavedSchema, apiErrorSchema])),
+      echo: echoSchema.optional(),
+    }),
   },
 } satisfies Record<string, Route>;

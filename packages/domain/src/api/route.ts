@@ -27,6 +27,13 @@ export type ApiError = z.infer<typeof apiErrorSchema>;
 
 export const doneSchema = z.object({});
 
+/**
+ * A stretch of the change feed that holds only what a reply has told its caller. A device whose cursor
+ * is `since` may move it to `cursor`.
+ */
+export const echoSchema = z.object({ epoch: z.string(), since: z.int(), cursor: z.int() });
+export type Echo = z.infer<typeof echoSchema>;
+
 export const pageQuerySchema = z.object({
   /** The `next` of the page before. */
   after: z.string().max(200).optional(),

@@ -2,10 +2,14 @@ import { ed25519, x25519 } from "@noble/curves/ed25519.js";
 import { hkdf } from "@noble/hashes/hkdf.js";
 import { hmac } from "@noble/hashes/hmac.js";
 import { sha256 } from "@noble/hashes/sha2.js";
+import { base64 } from "@scure/base";
+import { aesJsCtr } from "./aesJs";
 import type { Primitives } from "./types";
 
 /** Plain JavaScript, because WebCrypto is asynchronous, and missing from a page served over HTTP. */
 export const primitives: Primitives = {
+  toBase64: base64.encode,
+  aes256Ctr: aesJsCtr,
   sha256,
   hmacSha256: (key, message) => hmac(sha256, key, message),
   hkdfSha256: (key, salt, info, length) => hkdf(sha256, key, salt, info, length),

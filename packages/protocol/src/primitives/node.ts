@@ -23,6 +23,9 @@ function readPublicKey(crv: "Ed25519" | "X25519", bytes: Uint8Array): KeyObject 
 
 // Results are copied out of their Buffers, whose `slice` shares memory.
 export const primitives: Primitives = {
+  toBase64: (bytes) => Buffer.from(bytes).toString("base64"),
+  aes256Ctr: (key, iv, data) =>
+    new Uint8Array(crypto.createCipheriv("aes-256-ctr", key, iv).update(data)),
   sha256: (message) => new Uint8Array(crypto.hash("sha256", message, "buffer")),
   hmacSha256: (key, message) =>
     new Uint8Array(crypto.createHmac("sha256", key).update(message).digest()),

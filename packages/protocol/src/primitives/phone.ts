@@ -1,10 +1,13 @@
-import { createHash, createHmac, Ed, hkdfSync } from "react-native-quick-crypto";
+import { base64 } from "@scure/base";
+import { createCipheriv, createHash, createHmac, Ed, hkdfSync } from "react-native-quick-crypto";
 import type { Primitives } from "./types";
 
 const ed25519 = new Ed("ed25519", {});
 const x25519 = new Ed("x25519", {});
 
 export const primitives: Primitives = {
+  toBase64: base64.encode,
+  aes256Ctr: (key, iv, data) => new Uint8Array(createCipheriv("aes-256-ctr", key, iv).update(data)),
   sha256: (message) => new Uint8Array(createHash("sha256").update(message).digest()),
   hmacSha256: (key, message) => new Uint8Array(createHmac("sha256", key).update(message).digest()),
   hkdfSha256: (key, salt, info, length) =>

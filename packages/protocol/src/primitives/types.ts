@@ -1,5 +1,8 @@
 /** What each platform supplies as `#primitives`. The bundler picks one, by `imports` in package.json. */
 export interface Primitives {
+  toBase64(bytes: Uint8Array): string;
+  /** Encrypts and decrypts. */
+  aes256Ctr(key: Uint8Array, iv: Uint8Array, data: Uint8Array): Uint8Array;
   sha256(message: Uint8Array): Uint8Array;
   hmacSha256(key: Uint8Array, message: Uint8Array): Uint8Array;
   hkdfSha256(key: Uint8Array, salt: Uint8Array, info: Uint8Array, length: number): Uint8Array;

@@ -31,15 +31,16 @@ export const grantHandlers: Handlers<"listGrants" | "saveGrant" | "revokeGrant" 
   },
 
   async saveGrants(context, { body, caller }) {
-    const results = await saveGrants(context, caller, body.saves);
+    const { results, echo } = await saveGrants(context, caller, body.saves);
     return {
       results: results.map((result) => (result instanceof HttpError ? result.body : result)),
+      echo,
     };
   },
 };
 
 async function saveOne(context: Context, caller: Session, save: GrantSave): Promise<Grant> {
-  const [result] = await saveGrants(context, caller, [save]);
+  const [result] = (await saveGrants(context, caller, [save])).results;
   if (result instanceof HttpError) throw result;
   return result!;
 }

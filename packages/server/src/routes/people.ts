@@ -14,8 +14,8 @@ const SEND_AGAIN = {
 };
 
 export const peopleHandlers: Handlers<"savePeople"> = {
-  savePeople: ({ store }, { body: { saves }, caller: { account_id: ownerId } }) =>
-    store.write(ownerId, async (write) => {
+  async savePeople({ store, epoch }, { body: { saves }, caller: { account_id: ownerId } }) {
+    const { results, write, told } = await store.write(ownerId, async (write) => {
       const savedIds = saves.map(({ id }) => id);
       const fitting = await countPeopleThatFit(write.db, ownerId, savedIds);
       const found = await findPeople(write.db, ownerId, savedIds.slice(0, fitting));
@@ -45,6 +45,8 @@ export const peopleHandlers: Handlers<"savePeople"> = {
       );
       await addStorageUsed(write.db, ownerId, bytesAdded);
       await announce(write, { type: "people", ownerId, ids });
-      return { results };
-    }),
+      return { results, write, told: ids.length };
+    });
+    return { results, echo: write.echo(ownerId, told, epoch) };
+  },
 };

@@ -4,6 +4,7 @@ import {
   grantVersion,
   mergeGrants,
   scheduleSchema,
+  type Echo,
   type Grant,
   type GrantSave,
 } from "@smartlock/domain";
@@ -33,9 +34,9 @@ export async function saveGrants(
   context: Context,
   caller: Session,
   saves: GrantSave[]
-): Promise<(Grant | HttpError)[]> {
+): Promise<{ results: (Grant | HttpError)[]; echo: Echo | undefined }> {
   const ownerId = caller.account_id;
-  const { results, mailWaits } = await context.store.write(ownerId, async (write) => {
+  const { results, write, told, mailWaits } = await context.store.write(ownerId, async (write) => {
     const { db, now } = write;
     const intents = saves.map(({ grant }) => grant);
     const ids = intents.map(({ id }) => id);
@@ -91,10 +92,14 @@ export async function saveGrants(
     const changed = [...changes.values()];
     await storeGrants(write, changed);
     await writeLocks(write, withoutEntriesNowKnown(locks, changes));
-    return { results, mailWaits: await recordInvites(write, ownerId, changed) };
+    // Only the feed says whether an invitation was mailed, and has a device repair edits that met.
+    const told = changed.filter(
+      ({ before, after }) => !before && !after.held && !after.intent.invite_email
+    ).length;
+    return { results, write, told, mailWaits: await recordInvites(write, ownerId, changed) };
   });
   if (mailWaits) context.background.run(() => mailInvites(context, ownerId));
-  return results;
+  return { results, echo: write.echo(ownerId, told, context.epoch) };
 }
 
 function applySave(

@@ -1,3 +1,4 @@
+import type { Echo } from "@smartlock/domain";
 import { chunk } from "es-toolkit";
 import type { Notice } from "./notices";
 import type { Db, FeedKind, Tables } from "./tables";
@@ -20,6 +21,7 @@ type FeedEntry = Pick<Tables["feed"], "kind" | "record_id">;
 /** One writing transaction. Feed entries and notices are collected, and sent as it commits. */
 export class Write {
   private readonly feedEntries = new Map<string, Map<string, FeedEntry>>();
+  private readonly feedHeads = new Map<string, number>();
   private readonly notices = new Map<string, Notice>();
 
   constructor(
@@ -38,6 +40,13 @@ export class Write {
     this.notices.set(JSON.stringify(notice), notice);
   }
 
+  /** After the commit: what it added to a feed, unless that is more than the `told` records in its reply. */
+  echo(accountId: string, told: number, epoch: string): Echo | undefined {
+    if (this.feedEntries.get(accountId)?.size !== told) return undefined;
+    const cursor = this.feedHeads.get(accountId)!;
+    return { epoch, since: cursor - told, cursor };
+  }
+
   /** A head's row stays locked until the commit, so an account's entries commit in `seq` order. */
   async finish(): Promise<Notice[]> {
     const rows: Tables["feed"][] = [];
@@ -49,6 +58,7 @@ export class Write {
         .where("account_id", "=", account_id)
         .returning("seq")
         .executeTakeFirstOrThrow();
+      this.feedHeads.set(account_id, head.seq);
       let seq = head.seq - entries.size;
       for (const entry of entries.values()) rows.push({ account_id, ...entry, seq: ++seq });
       this.notify({ type: "changed", account: account_id });
