@@ -115,6 +115,23 @@ it("calls a unit vacant though a manager opens every door, but not a paused tena
   ]);
 });
 
+it("does not take a visitor with a one-time PIN for the tenant", () => {
+  const holder = (name, kind, once) => ({
+    person_id: name,
+    holder_name: name,
+    status: { kind },
+    once,
+  });
+  const grants = new Map([
+    ["Flat 1", [holder("Bo", "upcoming"), holder("Plumber", "active", true)]],
+    ["Flat 2", [holder("Viewer", "active", true)]],
+  ]);
+  expect(createOccupantLookup()(grants, "Flat 1")).toBe("Next: Bo");
+  expect(vacantLockIds({ locks: byId(lock("Flat 1"), lock("Flat 2")), grants })).toEqual([
+    "Flat 2",
+  ]);
+});
+
 describe("search", () => {
   const fleet = {
     locks: byId(

@@ -18,12 +18,11 @@ import type {
 import type { RadioState } from "@smartlock/protocol";
 import type { GroupDifference, PassDraft } from "./peopleTypes";
 
-/** All online. */
 /** The last two ask for the same call with a mailed code: for a new address, and after a restore. */
 export type SignInStatus = "signed_in" | "code_sent" | "restored";
 
+/** All online. */
 export interface AuthActions {
-  /** `code_sent`: the address is new; call again with the mailed code. */
   signIn(email: string, password: string, code?: string): Promise<SignInStatus>;
   recover(
     email: string,

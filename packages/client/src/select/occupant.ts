@@ -14,12 +14,16 @@ const peopleAt = (grants: readonly GrantView[] = []): GrantView[] =>
     ({ person_id }) => person_id
   );
 
+/** A one-time PIN is for a visit, and does not make the door its holder's. */
+const regularsAt = (grants: readonly GrantView[] = []): GrantView[] =>
+  peopleAt(grants.filter(({ once }) => !once));
+
 const nameOf = (grant: GrantView): string =>
   grant.status.kind === "paused" ? `${grant.holder_name} (paused)` : grant.holder_name;
 
 /** Locks that nobody has and, in a group that has tenants, those that only staff have. */
 export function vacantLockIds({ locks, grants }: Pick<ClientState, "locks" | "grants">): string[] {
-  const people = new Map([...grants].map(([lockId, list]) => [lockId, peopleAt(list)]));
+  const people = new Map([...grants].map(([lockId, list]) => [lockId, regularsAt(list)]));
   const doorCounts = countBy([...people.values()].flat(), ({ person_id }) => person_id);
   const [rented, others] = partition(
     [...locks.values()].filter(({ removing }) => !removing),
@@ -43,7 +47,7 @@ export function createOccupantLookup(): (grants: Grants, lockId: string) => stri
   function tally(grants: Grants, unlessIn: Grants, step: number): void {
     grants.forEach((list, lockId) => {
       if (unlessIn.get(lockId) === list) return;
-      for (const grant of peopleAt(list)) doorCounts.set(grant.person_id, doorsOf(grant) + step);
+      for (const grant of regularsAt(list)) doorCounts.set(grant.person_id, doorsOf(grant) + step);
     });
   }
 
@@ -54,8 +58,9 @@ export function createOccupantLookup(): (grants: Grants, lockId: string) => stri
       counted = grants;
     }
     const people = peopleAt(grants.get(lockId));
-    const fewest = Math.min(...people.map(doorsOf));
-    const tenants = people.filter((grant) => doorsOf(grant) === fewest);
+    const regulars = regularsAt(grants.get(lockId));
+    const fewest = Math.min(...regulars.map(doorsOf));
+    const tenants = regulars.filter((grant) => doorsOf(grant) === fewest);
     const present = tenants.filter(({ status }) => status.kind !== "upcoming");
     if (present.length === 0) {
       const next = minBy(tenants, ({ valid_from }) => valid_from ?? 0);
