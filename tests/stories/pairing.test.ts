@@ -202,3 +202,13 @@ describe("a lock that was reset", () => {
     expect(await unlock(guest, lock)).toMatchObject({ open: true });
   });
 });
+
+it("counts a pairing as the lock's first sync, on every device", async () => {
+  const { world, owner } = await scene();
+  owner.radio.setState("off");
+  const installer = await world.phone(owner.email, { background: false });
+  const lock = await installer.pair("Gate");
+  await installer.act((client) => (installer.radio.setState("off"), client.sync()));
+  for (const phone of [installer, owner])
+    expect(world.clock.now() - phone.lock(lock).synced_at).toBeLessThan(5000);
+});

@@ -19,7 +19,13 @@ import {
   type Link,
 } from "@smartlock/protocol";
 import { reportReader } from "../keys/keyring";
-import { finishPairings, knownLock, pairedIntent, settlePairings } from "../lockLink/finishPairing";
+import {
+  finishPairings,
+  FROM_THE_START,
+  knownLock,
+  pairedIntent,
+  settlePairings,
+} from "../lockLink/finishPairing";
 import { explainLinkProblem } from "../lockLink/linkProblems";
 import { settingsFrame } from "../rules/wantedFrames";
 import { HubChannel } from "../serverLink/hubChannel";
@@ -102,7 +108,11 @@ async function exchangeAndCommit(
     [{ op: "commit", now, count_from }, settings],
     ports.random
   );
-  const reply = await ask(link, { t: "sync", envelopes: [commit], cursor: null }, "synced");
+  const reply = await ask(
+    link,
+    { t: "sync", envelopes: [commit], cursor: FROM_THE_START },
+    "synced"
+  );
   const lockId = await settlePairings(context, hardware_id, reply.report);
   if (lockId) return lockId;
   if (reply.key_id !== null) throw new DeviceError("not_in_setup");

@@ -4,6 +4,7 @@ import {
   RESTAMPED_SETTINGS,
   SETTINGS_FIELDS,
   ZERO_STAMP,
+  type Cursor,
   type Lock,
   type LockIntent,
 } from "@smartlock/domain";
@@ -25,6 +26,9 @@ import { retireKeys } from "../rules/pastKeys";
 import type { Transaction } from "../storage/database";
 import type { PairingCandidate } from "../storage/tables";
 import { recordReport } from "./storedReports";
+
+/** A pairing reads the lock's log like any visit, so the lock counts as synced from then. */
+export const FROM_THE_START: Cursor = { rev: 0, seq: 0 };
 
 /** The record that this same physical lock had before it was reset. */
 export function knownLock(context: KeyContext, publicKey: string): Lock | undefined {
@@ -170,6 +174,10 @@ export async function finishPairings(
   hardwareId: string,
   link: Link
 ): Promise<string | null> {
-  const { report } = await ask(link, { t: "sync", envelopes: [], cursor: null }, "synced");
+  const { report } = await ask(
+    link,
+    { t: "sync", envelopes: [], cursor: FROM_THE_START },
+    "synced"
+  );
   return settlePairings(context, hardwareId, report);
 }
