@@ -1,5 +1,6 @@
 import {
   describePerson,
+  doorsApart,
   findLookalikes,
   listPeople,
   type PeopleState,
@@ -7,7 +8,7 @@ import {
 } from "@smartlock/client";
 import { foldName } from "@smartlock/domain";
 import { format } from "date-fns";
-import { countBy } from "es-toolkit";
+import { compact, countBy } from "es-toolkit";
 import type { Option } from "@/components/ui";
 
 type Locks = PeopleState["locks"];
@@ -17,7 +18,7 @@ export function personOptions(people: PersonView[], locks: Locks): Option<Person
   const options = people.map((value) => ({
     value,
     label: value.name,
-    detail: describePerson(value, locks),
+    detail: compact([describePerson(value, locks), doorsApart(value, people, locks)]).join(" · "),
   }));
   const lookOf = ({ label, detail }: Option<PersonView>): string => `${foldName(label)} ${detail}`;
   const counts = countBy(options, lookOf);

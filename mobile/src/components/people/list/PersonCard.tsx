@@ -1,12 +1,14 @@
 import {
   aboutPerson,
+  doorsApart,
+  listPeople,
   namePlaces,
   pinGrantIds,
   type GrantView,
   type PersonView,
 } from "@smartlock/client";
 import { describeSchedule } from "@smartlock/domain";
-import { upperFirst } from "es-toolkit";
+import { compact, upperFirst } from "es-toolkit";
 import type { ReactElement } from "react";
 import { Badge, Card, Column, Icon, IconBadge, IconButton, Row, Text } from "@/components/ui";
 import { useClientState } from "@/hooks/useClient";
@@ -53,7 +55,8 @@ export function PersonCard({
   const lockIds = shown.map(({ lock_id }) => lock_id);
   const doors = useClientState(({ locks }) => namePlaces(lockIds, locks, 2));
   const times = describeTimes(person);
-  const about = aboutPerson(person);
+  const apart = useClientState((state) => doorsApart(person, listPeople(state), state.locks));
+  const about = compact([aboutPerson(person), apart]).join(" · ");
   // "Still opens" alone would not say that their access is over.
   const hasEnded = person.lock_ids.length === 0 && shown.every(({ still_opens }) => still_opens);
   return (
