@@ -8,6 +8,7 @@ import { byHolder, type GrantLists } from "./grantLists";
 import { grantViews } from "./grantView";
 import { isGone, lockView } from "./lockView";
 import { OnDemandMap, type Narrowing } from "./onDemandMap";
+import { shownPerson } from "./shownPerson";
 import type { ClientState, GrantView, LockView } from "./state";
 
 function byId<View>(locks: Lock[], draw: (lock: Lock) => View): [string, View][] {
@@ -48,9 +49,13 @@ export class OnDemandViews {
   people(): ClientState["people"] {
     const { person } = this.context.db.tables;
     return new OnDemandMap({
-      one: (id) => person.get(id),
-      all: () => person.all().map((record) => [record.id, record]),
-      some: (by, term) => this.peopleWith(by, term).map((record) => [record.id, record]),
+      one: (id) => {
+        const record = person.get(id);
+        return record && shownPerson(record);
+      },
+      all: () => person.all().map((record) => [record.id, shownPerson(record)]),
+      some: (by, term) =>
+        this.peopleWith(by, term).map((record) => [record.id, shownPerson(record)]),
     });
   }
 

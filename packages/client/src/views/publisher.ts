@@ -1,16 +1,9 @@
-import {
-  compareNames,
-  isTransferOpen,
-  MINUTE_MS,
-  type Lock,
-  type PersonRecord,
-} from "@smartlock/domain";
+import { compareNames, isTransferOpen, MINUTE_MS, type Lock } from "@smartlock/domain";
 import { groupBy, pick, uniqBy } from "es-toolkit";
 import type { StoreApi } from "zustand/vanilla";
 import { endSlice, MANY_RECORDS, mapInSlices } from "../platform/slices";
 import { foldGroups, type FoldedGroups } from "../rules/groups";
 import type { Change } from "../storage/database";
-import type { StoredPerson } from "../storage/tables";
 import { accessView } from "./accessView";
 import { BatteryNotices } from "./batteryNotices";
 import type { ViewContext } from "./context";
@@ -20,11 +13,9 @@ import { conditionChangesAt } from "./lockCondition";
 import { isGone, lockView } from "./lockView";
 import { OnDemandViews } from "./onDemandViews";
 import { CopyOnWrite, reuse, reuseList } from "./reuse";
+import { shownPerson } from "./shownPerson";
 import type { AccessView, ClientState, GrantView, LockView } from "./state";
 import { transferNews } from "./transferNews";
-
-/** An upload changes only `server_version`, which is not worth a copy of everyone. */
-const shown = ({ server_version, ...person }: StoredPerson): PersonRecord => person;
 
 /** Turns records into what the screens show. It redraws only the locks that something touched. */
 export class Publisher {
@@ -122,11 +113,11 @@ export class Publisher {
   private people(changes?: Change[]): ClientState["people"] {
     if (this.onDemand) return this.onDemand.people();
     const { person } = this.context.db.tables;
-    if (!changes) return new Map(person.all().map((record) => [record.id, shown(record)]));
+    if (!changes) return new Map(person.all().map((record) => [record.id, shownPerson(record)]));
     const people = new CopyOnWrite(this.state.people);
     for (const { record } of changes) {
       const stored = person.get(record.id);
-      people.set(record.id, stored && reuse(people.map.get(record.id), shown(stored)));
+      people.set(record.id, stored && reuse(people.map.get(record.id), shownPerson(stored)));
     }
     return people.map;
   }
