@@ -48,7 +48,8 @@ function storageOn(database: Database.Database): Storage {
   );
   const remove = database.prepare("DELETE FROM entries WHERE key = ?");
   const write = database.transaction((entries: [string, string | null][]) => {
-    for (const [key, value] of entries) {
+    // In key order, a large write visits each page once. The sort is stable.
+    for (const [key, value] of [...entries].sort(([a], [b]) => (a < b ? -1 : Number(a > b)))) {
       if (value === null) remove.run(key);
       else put.run(key, value);
     }

@@ -26,6 +26,8 @@ import type { PersonEdit } from "./personEdit";
 import { switchMethod } from "./switchMethods";
 
 const MOST_CREDENTIALS_EVER = CREDENTIAL_LIMITS.ever / 2;
+const contactOrNoneSchema = contactSchema.nullable();
+const pinOrNoneSchema = pinSchema.nullable();
 
 export function editPerson(people: PeopleEdit, edit: PersonEdit, changes: PersonChanges): void {
   const { person, context } = edit;
@@ -39,15 +41,12 @@ export function editPerson(people: PeopleEdit, edit: PersonEdit, changes: Person
   if (isNew || changes.name !== undefined)
     setText("name", accept(personNameSchema, changes.name, "holder_name"));
   if (isNew || changes.contact !== undefined) {
-    setText(
-      "contact",
-      accept(contactSchema.nullable(), changes.contact?.trim() || null, "contact")
-    );
+    setText("contact", accept(contactOrNoneSchema, changes.contact?.trim() || null, "contact"));
   }
   if (changes.note !== undefined) setText("note", accept(noteSchema, changes.note, "note"));
   if (changes.invite_email !== undefined)
     setAccount(edit, accept(emailSchema.nullable(), changes.invite_email, "invite_email"));
-  if (changes.pin !== undefined) setPin(edit, accept(pinSchema.nullable(), changes.pin, "pin"));
+  if (changes.pin !== undefined) setPin(edit, accept(pinOrNoneSchema, changes.pin, "pin"));
   for (const id of changes.remove_credentials ?? []) {
     const credential = person.credentials[id] ?? credentialOfGrants(edit, id);
     if (credential) person.credentials[id] = { removed_at: context.now(), ...credential };

@@ -26,8 +26,10 @@ import type { AccessToGive, Given, PassDraft } from "./peopleTypes";
 import type { PersonEdit } from "./personEdit";
 import { ensurePin, noMethod, shareAdoptedValues } from "./switchMethods";
 
+const optionalIdSchema = idSchema.optional();
+
 export function giveAccess(people: PeopleEdit, { person: changes, passes }: AccessToGive): Given {
-  const edit = people.ofOrNew(accept(idSchema.optional(), changes.id, "person"));
+  const edit = people.ofOrNew(accept(optionalIdSchema, changes.id, "person"));
   // A pause does not outlive the access that it paused.
   if (edit.person.fields.person_paused?.value && edit.doors().length === 0) {
     edit.set(edit.person, "person_paused", false);

@@ -8,15 +8,18 @@ import {
   type SealedPerson,
 } from "@smartlock/domain";
 import { dequal } from "dequal/lite";
+import { range } from "es-toolkit";
 import type { KeyContext } from "../keys/context";
 import { openPerson, sealPerson, withSecretsRenewed } from "../keys/personSecrets";
+import { MANY_RECORDS } from "../platform/slices";
 import { misdatedConflictRule } from "../rules/misdatedEdits";
 import { repairGrants } from "../rules/repairGrants";
 import type { Transaction } from "../storage/database";
-import type { Pending } from "../storage/table";
+import { byRecordId, type Pending } from "../storage/table";
 import type { StoredPerson } from "../storage/tables";
 import { ServerRefusal } from "./api";
 import type { ServerContext } from "./context";
+import { eachInParallel } from "./parallel";
 import type { Retries } from "./retries";
 
 const BATCH_BYTES = 500_000;
@@ -95,20 +98,27 @@ export async function uploadPeople(
   echoes: Echo[]
 ): Promise<ServerRefusal[]> {
   const { api, db, keyring, ports } = context;
-  const due = db.tables.person.pending().filter((entry) => retries.isDue(entry));
+  const due = db.tables.person
+    .pending()
+    .filter((entry) => retries.isDue(entry))
+    .sort(byRecordId);
   const refusals: ServerRefusal[] = [];
-  while (due.length > 0) {
-    const batch: Upload[] = [];
-    for (
-      let bytes = 0;
-      due.length > 0 && batch.length < PEOPLE_BATCH_LIMIT && bytes < api.batchSize(BATCH_BYTES);
-    ) {
-      const entry = due.pop()!;
-      const sealed = sealPerson(keyring, entry.record, ports.random);
-      batch.push({ entry, save: { ...sealed, replaces: entry.record.server_version } });
-      bytes += sealed.sealed.length;
+  async function sendRest(): Promise<void> {
+    while (due.length > 0) {
+      const batch: Upload[] = [];
+      for (
+        let bytes = 0;
+        due.length > 0 && batch.length < PEOPLE_BATCH_LIMIT && bytes < api.batchSize(BATCH_BYTES);
+      ) {
+        const entry = due.pop()!;
+        const sealed = sealPerson(keyring, entry.record, ports.random);
+        batch.push({ entry, save: { ...sealed, replaces: entry.record.server_version } });
+        bytes += sealed.sealed.length;
+      }
+      refusals.push(...(await send(context, retries, batch, echoes)));
     }
-    refusals.push(...(await send(context, retries, batch, echoes)));
   }
+  // In a large upload, the next batch is sealed while the server stores the last.
+  await eachInParallel(range(due.length > MANY_RECORDS ? 2 : 1), sendRest);
   return refusals;
 }

@@ -11,7 +11,7 @@ import { chunk, partition, pick } from "es-toolkit";
 import { isGrantProven } from "../keys/proofs";
 import { endSlice, MANY_RECORDS } from "../platform/slices";
 import { grantFrame } from "../rules/wantedFrames";
-import type { Pending } from "../storage/table";
+import { byRecordId, type Pending } from "../storage/table";
 import { eachResult, ServerRefusal } from "./api";
 import type { ServerContext } from "./context";
 import { mergeServerGrant, missingSeal, type GrantUpload } from "./mergeGrant";
@@ -91,6 +91,8 @@ export async function uploadGrants(
   const isLarge = grants.pendingCount > MANY_RECORDS;
   if (isLarge) await endSlice(context.ports.clock);
   const due = grants.pending().filter((entry) => retries.isDue(entry));
+  // Neighbours by id share pages, in the server's database and in this device's.
+  if (isLarge) due.sort(byRecordId);
   const refusals: ServerRefusal[] = [];
   const now = context.now();
   const [madeOffline, others] = partition(due, ({ record }) => isOnlyHere(record));

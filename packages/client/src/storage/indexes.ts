@@ -7,6 +7,7 @@ import {
   isReclaimed,
   layersOf,
 } from "@smartlock/domain";
+import { memoize } from "es-toolkit";
 import type { Entry, PendingOp, TableName, Tables } from "./tables";
 
 export interface Keyed {
@@ -85,9 +86,10 @@ export type IndexOf<T extends TableName> = T extends keyof typeof TABLE_INDEXES
   ? keyof (typeof TABLE_INDEXES)[T] & string
   : never;
 
-export function indexersOf(table: TableName): Record<string, Indexer<Keyed>> {
-  return { ...COMMON_INDEXES, ...(TABLE_INDEXES as Partial<Record<TableName, object>>)[table] };
-}
+export const indexersOf = memoize((table: TableName): Record<string, Indexer<Keyed>> => ({
+  ...COMMON_INDEXES,
+  ...(TABLE_INDEXES as Partial<Record<TableName, object>>)[table],
+}));
 
 export function termsOf<Record>(indexer: Indexer<Record>, entry?: Entry<Record> | null): string[] {
   const terms = entry && indexer(entry.record, entry.op);

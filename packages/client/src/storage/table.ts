@@ -7,6 +7,9 @@ export interface Pending<Record> extends Entry<Record> {
   op: PendingOp;
 }
 
+export const byRecordId = (a: Entry<Keyed>, b: Entry<Keyed>): number =>
+  a.record.id < b.record.id ? -1 : 1;
+
 export interface Change {
   table: TableName;
   /** The record as it now is, or as it last was. */
