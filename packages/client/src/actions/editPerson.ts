@@ -12,18 +12,16 @@ import {
   listedGrantIds,
   sharedValue,
   type Credential,
-  type Method,
   type PersonRecord,
 } from "@smartlock/domain";
 import { findKey, omit } from "es-toolkit";
-import { sealPersonPin } from "../keys/personSecrets";
-import { refuseUntilKeyIsChanged } from "../rules/lostKeys";
 import { withChangeTime } from "../rules/stamping";
 import type { StorageContext } from "../storage/context";
 import type { PeopleEdit } from "./peopleEdit";
 import type { PersonChanges } from "./peopleTypes";
 import type { PersonEdit } from "./personEdit";
-import { switchMethod } from "./switchMethods";
+import { setPin } from "./replacePins";
+import { switchMethod, switchOnIfNowhere } from "./switchMethods";
 
 const MOST_CREDENTIALS_EVER = CREDENTIAL_LIMITS.ever / 2;
 const contactOrNoneSchema = contactSchema.nullable();
@@ -67,22 +65,6 @@ function credentialOfGrants(
   return found && omit(found, ["id", "removed", "uid_enc"]);
 }
 
-export function setPin(edit: PersonEdit, pin: string | null): void {
-  const { keyring, ownedLock } = edit.context;
-  const value = pin === null ? null : sealPersonPin(keyring, pin);
-  const differsAtADoor = edit
-    .doors()
-    .some(
-      ({ grant }) => grant.code_enc && keyring.openPin(ownedLock(grant.lock_id), grant) !== pin
-    );
-  if (differsAtADoor || sharedValue(edit.person, "pin")?.sealed !== value?.sealed)
-    edit.set(edit.person, "pin", value);
-  if (!pin) return;
-  edit.isPinChosen = true;
-  for (const { grant } of edit.doors()) refuseUntilKeyIsChanged(keyring, ownedLock(grant.lock_id));
-  switchOnIfNowhere(edit, "pin");
-}
-
 function setAccount(edit: PersonEdit, email: string | null): void {
   const differsAtADoor = edit
     .doors()
@@ -90,13 +72,6 @@ function setAccount(edit: PersonEdit, email: string | null): void {
   if (differsAtADoor || sharedValue(edit.person, "ble") !== email)
     edit.set(edit.person, "ble", email);
   if (email) switchOnIfNowhere(edit, "ble");
-}
-
-/** Someone's first PIN, account or tag would otherwise open none of the doors that they have. */
-function switchOnIfNowhere(edit: PersonEdit, method: Method): void {
-  const doors = edit.doors();
-  if (doors.every((place) => edit.isSetAt(place, `${method}_off`)))
-    switchMethod(edit, doors, "pass", method, true);
 }
 
 /** Refuses a tag that opens, or will open, for someone else. Returns those who have it and no access. */

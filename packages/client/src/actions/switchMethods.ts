@@ -77,3 +77,10 @@ export function supplyValues(edit: PersonEdit, places: GrantPlace[], methods: Me
     }
   }
 }
+
+/** Someone's first PIN, account or tag would otherwise open none of the doors that they have. */
+export function switchOnIfNowhere(edit: PersonEdit, method: Method): void {
+  const doors = edit.doors();
+  if (doors.every((place) => edit.isSetAt(place, `${method}_off`)))
+    switchMethod(edit, doors, "pass", method, true);
+}
