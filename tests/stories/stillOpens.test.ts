@@ -352,3 +352,26 @@ it("does not take the server's word for what the lock holds", async () => {
   await tablet.signIn();
   expect(tablet.grant(id).status.label).toBe("May still open");
 });
+
+it("sees no old PIN when two devices set the same new one, and the lock has it from the first", async () => {
+  const { world, owner, lock } = await scene();
+  const id = await owner.give(lock, "Ada", { pin: PIN });
+  const tablet = await remotePhone(world);
+  tablet.setOnline(false);
+  await edit(owner, id, { pin: NEW_PIN });
+  await world.settle(3000);
+  lock.door.set({ in_range: false });
+  await edit(tablet, id, { pin: NEW_PIN });
+  await goOnline(world, tablet, owner);
+
+  expect([lock.door.keypad(PIN), lock.door.keypad(NEW_PIN)]).toEqual([false, true]);
+  for (const phone of [owner, tablet]) {
+    expect(phone.grant(id)).toMatchObject({
+      still_opens: false,
+      status: { label: "Pending sync" },
+    });
+    expect(problemsOf(phone, lock)).not.toContain("still_opens");
+  }
+  await edit(tablet, id, { pin: THIRD_PIN });
+  expect(tablet.grant(id).status.detail).toMatch(/^Still opens the door with the old PIN/);
+});

@@ -170,13 +170,20 @@ export class Keyring {
 
   /** The grant's earlier PINs that the lock may still hold, each with its sealed form. */
   replacedPins(lock: Lock, grant: GrantIntent): Map<string, string> {
-    const sealed = (grant.earlier ?? []).flatMap(({ values }) => values?.code_enc ?? []);
     return new Map(
-      sealed.flatMap((code_enc) => {
+      earlierPins(grant).flatMap((code_enc) => {
         const pin = this.openPin(lock, { ...grant, code_enc });
         return pin ? [[pin, code_enc] as const] : [];
       })
     );
+  }
+
+  /** Earlier sealed forms of the grant's PIN, as when two devices each set the same one. */
+  samePins(lock: Lock, grant: GrantIntent): string[] {
+    return earlierPins(grant).filter((code_enc) => {
+      const pin = this.openPin(lock, { ...grant, code_enc });
+      return pin !== null && pin === this.openPin(lock, grant);
+    });
   }
 
   /** The seal names grant and tag, so it is also the owner's proof that the one has the other. */
@@ -262,4 +269,8 @@ function pinSealing(adminKey: Key, grantId: string): Sealing {
 
 function tagSealing(adminKey: Key, grantId: string, tagId: string): Sealing {
   return { key: adminKey, purpose: "tag", scope: `${grantId}/${tagId}` };
+}
+
+function earlierPins({ earlier = [] }: GrantIntent): string[] {
+  return earlier.flatMap(({ values }) => values?.code_enc ?? []);
 }

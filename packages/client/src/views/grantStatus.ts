@@ -33,6 +33,8 @@ export interface GrantSituation {
   proven: boolean;
   /** A one-time PIN from before a key change or a reset. */
   lapsed: boolean;
+  /** Earlier sealed forms of its PIN. */
+  samePins: string[];
   /** The lock is under a key that this device lacks, so what it holds now cannot be read. */
   foreignKey: boolean;
   /** Whose PIN it is, if the lock refused it as someone else's. */
@@ -73,7 +75,9 @@ export function grantStatus(situation: GrantSituation): GrantStatus {
     );
   }
   const opening =
-    grant.still_opens && (situation.proven || grant.revoked) && stillOpens(grant, lock, now);
+    grant.still_opens &&
+    (situation.proven || grant.revoked) &&
+    stillOpens(grant, lock, now, situation.samePins);
   if (opening && isLockedDownFor(lock, grant)) {
     const effect = "Only the lockdown keeps this person out";
     return undeliveredStatus(situation, { label: "Not ended yet", effect });

@@ -57,7 +57,8 @@ function hasForeignKey({ keyring }: ViewContext, lock: Lock): boolean {
 }
 
 function drawGrant(context: ViewContext, lock: Lock, record: GrantRecord, now: number): GrantView {
-  const grant = presentGrant(record, lock, now);
+  const samePins = context.keyring.samePins(lock, record);
+  const grant = presentGrant(record, lock, now, samePins);
   const op = context.db.tables.grant.entry(record.id)?.op ?? null;
   const lapsed = hasOneTimePinLapsed(context.keyring, lock, record);
   const situation: GrantSituation = {
@@ -65,6 +66,7 @@ function drawGrant(context: ViewContext, lock: Lock, record: GrantRecord, now: n
     lock,
     held: heldBy(lock, record.held),
     lapsed,
+    samePins,
     proven: grant.synced || lapsed || isGrantProven(context.keyring, lock, record),
     foreignKey: hasForeignKey(context, lock),
     pinOpensAs: otherHolderOfPin(context, lock, record),

@@ -5,7 +5,12 @@ import { covers } from "./stamp";
 import { stillOpens, type LockAsReported } from "./stillOpens";
 
 /** Adds the fields that follow from what is wanted, what the lock holds, and the time. */
-export function presentGrant(grant: GrantRecord, lock: LockAsReported, now: number): Grant {
+export function presentGrant(
+  grant: GrantRecord,
+  lock: LockAsReported,
+  now: number,
+  samePins?: string[]
+): Grant {
   const held = heldBy(lock, grant.held);
   const version = grantVersion(grant);
   const expired = isExpired(grant, now);
@@ -18,6 +23,6 @@ export function presentGrant(grant: GrantRecord, lock: LockAsReported, now: numb
     state: grant.revoked ? "revoked" : expired ? "expired" : inForce,
     slot_no: held?.slot ?? null,
     synced,
-    still_opens: mayLag && stillOpens(grant, lock, now) !== null,
+    still_opens: mayLag && stillOpens(grant, lock, now, samePins) !== null,
   } as const);
 }

@@ -61,11 +61,15 @@ const WIDEST: DoorValues = { ...BLANK, code_enc: UNKNOWN_VALUE, invite_email: UN
 /** The lock merges field by field, so its row may be any combination of these. */
 type PossibleRow = Record<DoorField, DoorValues[]> & { credentials: WayIn[] };
 
-/** Null when the lock opens for nothing of this grant, now or later, that the owner has ended. */
+/**
+ * Null when the lock opens for nothing of this grant, now or later, that the owner has ended.
+ * `samePins` are other sealed forms of its PIN, which only the holder of the lock's key can tell.
+ */
 export function stillOpens(
   grant: TrackedGrant,
   lock: LockAsReported,
-  now: number
+  now: number,
+  samePins: string[] = []
 ): StillOpens | null {
   const held = heldBy(lock, grant.held);
   if (isReset(lock) || held?.deleted || wasNeverSent(grant)) return null;
@@ -77,13 +81,14 @@ export function stillOpens(
   // A row that is on hold opens nothing, and even an older frame may replace it.
   const row = held?.suspended ? null : held;
   const wanted = wantedValues(grant, row);
+  const pins = [wanted.code_enc, ...samePins];
   // A slow clock keeps access open past its end, and so does a hub that has not cleared the PIN.
   const appliedAt = lock.hub?.schedules_applied_at ?? now;
   const time = { now, atLock: Math.min(now, lockTimeAt(lock, now), appliedAt) };
-  const possible = unwanted(grant, wanted, possibleRow(grant, row, refusal), time);
+  const possible = unwanted(grant, wanted, pins, possibleRow(grant, row, refusal), time);
   if (!possible) return null;
   const reported = reportedRow(grant, row);
-  return { ...possible, confirmed: !!reported && !!unwanted(grant, wanted, reported, time) };
+  return { ...possible, confirmed: !!reported && !!unwanted(grant, wanted, pins, reported, time) };
 }
 
 /** Drops the earlier values that no lock can hold any more. */
@@ -202,6 +207,7 @@ function waysIn(row: PossibleRow): WayIn[] {
 function unwanted(
   grant: GrantIntent,
   wanted: DoorValues,
+  wantedPins: (string | null)[],
   row: PossibleRow,
   { now, atLock }: { now: number; atLock: number }
 ): Omit<StillOpens, "confirmed"> | null {
@@ -211,7 +217,7 @@ function unwanted(
 
   const isWithdrawn = ({ method, value }: WayIn): boolean => {
     if (wanted[OFF_SWITCH[method]]) return true;
-    if (method === "pin") return value !== wanted.code_enc;
+    if (method === "pin") return !wantedPins.includes(value);
     if (method === "ble") return value !== wanted.invite_email;
     return grant.credentials.some(({ id, removed }) => id === value && removed);
   };
