@@ -68,7 +68,7 @@ async function importPreview(app: App): Promise<void> {
     new Date(Date.now() + days * DAY_MS).toISOString().slice(0, 10);
   const bookings = `Confirmation code,Guest name,Email,Listing,Check-in,Check-out
 BK-20411,Sample guest,guest@example.com,Room 1,${day(-2)},${day(5)}
-BK-20456,Next week's guest,next.guest@example.com,Room 2,${day(7)},${day(12)}
+BK-20456,Second guest,second.guest@example.com,Room 2,${day(7)},${day(12)}
 BK-20502,Sample guest,guest@example.com,Room 1,${day(30)},${day(33)}
 BK-20530,Weekend guest,weekend.guest@example.com,Room 2,${day(16)},${day(18)}`;
   await app.role("tab", /People/).click();
@@ -77,7 +77,7 @@ BK-20530,Weekend guest,weekend.guest@example.com,Room 2,${day(16)},${day(18)}`;
   await app.press("Choose a file");
   const file = { name: "bookings.csv", mimeType: "text/csv", buffer: Buffer.from(bookings) };
   await (await chooser).setFiles(file);
-  await app.see("Keeps its PIN");
+  await app.see("Weekend guest");
   await app.screenshot("import");
 }
 

@@ -48,7 +48,7 @@ async function importBookings(client: Client): Promise<void> {
     toDoorTime(client.now() + days * DAY_MS, time_zone).slice(0, 10);
   const bookings = `Confirmation code,Guest name,Email,Listing,Check-in,Check-out
 BK-20411,Sample guest,guest@example.com,Room 1,${day(-2)},${day(5)}
-BK-20456,Next week's guest,next.guest@example.com,Room 2,${day(7)},${day(10)}
+BK-20456,Second guest,second.guest@example.com,Room 2,${day(7)},${day(10)}
 BK-20502,Sample guest,guest@example.com,Room 1,${day(30)},${day(33)}`;
   const file = await openImport(client, toUtf8(bookings));
   await applyImport(client, await planImport(client, file));
