@@ -22,6 +22,8 @@ export interface ToastNote {
   message: string;
   tone: Tone;
   action?: Offer;
+  /** Shown only once no dialog is open, so that it covers none of their buttons. */
+  afterDialogs?: boolean;
 }
 
 interface Overlays {

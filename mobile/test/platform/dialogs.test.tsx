@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { AppState, Platform, Share, View } from "react-native";
 import { Dialog, OverlayHost, TextField } from "@/components/ui";
 import { shareMessage } from "@/platform/share";
-import { ask } from "@/stores/overlayStore";
+import { ask, showToast } from "@/stores/overlayStore";
 
 const mockPresenter = { isClosing: false };
 
@@ -33,6 +33,22 @@ test("a dialog that takes another's place is shown", () => {
   render(dialog("Recovery key"), { wrapper: View });
   screen.rerender(dialog("Your recovery key"));
   expect(screen.getByText("Your recovery key")).toBeOnTheScreen();
+});
+
+test("an offer to undo waits until the dialog has closed", async () => {
+  const app = (open) => (
+    <>
+      {open && dialog("Update who has access?")}
+      <OverlayHost />
+    </>
+  );
+  const onPress = jest.fn();
+  render(app(true), { wrapper: View });
+  act(() => showToast("Moved 1 lock", { afterDialogs: true, action: { label: "Undo", onPress } }));
+  expect(screen.queryByText("Undo")).toBeNull();
+  screen.rerender(app(false));
+  await press("Undo");
+  expect(onPress).toHaveBeenCalled();
 });
 
 test("the share sheet opens straight after a question", async () => {

@@ -4,7 +4,7 @@ import { useToast } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
 import { useClient } from "@/hooks/useClient";
 import { countOf } from "@/utils/countOf";
-import { endGroupReview, reviewGroupAccess } from "./groupReview";
+import { reviewGroupAccess } from "./groupReview";
 
 /** Moves locks, and offers to put each back where it was. Resolves to whether it worked. */
 export function useMoveLocks(): (lockIds: string[], groupId: string | null) => Promise<boolean> {
@@ -12,7 +12,6 @@ export function useMoveLocks(): (lockIds: string[], groupId: string | null) => P
   const toast = useToast();
 
   const undo = useAction(async (origins: Record<string, string[]>) => {
-    endGroupReview();
     for (const [groupId, ids] of Object.entries(origins)) {
       await client.locks.move(ids, groupId || null);
     }
@@ -25,6 +24,7 @@ export function useMoveLocks(): (lockIds: string[], groupId: string | null) => P
     await client.locks.move(lockIds, groupId);
     const name = groups.find(({ id }) => id === groupId)?.name ?? UNGROUPED;
     toast(`Moved ${countOf(lockIds.length, "lock")} to ${name}`, {
+      afterDialogs: true,
       action: { label: "Undo", onPress: () => void undo.run(origins) },
     });
     reviewGroupAccess(client.store.getState(), lockIds);

@@ -16,7 +16,7 @@ export function OverlayHost({ layer }: { layer?: string }): ReactElement | null 
   if (concealed || layers.at(-1) !== layer) return null;
   return (
     <>
-      {toast && <Toast note={toast} />}
+      {toast && !(toast.afterDialogs && (layer || question)) && <Toast note={toast} />}
       {question && (
         <DialogFrame
           title={question.title}
