@@ -13,7 +13,7 @@ test("a step runs on older entries alone, and leaves their waiting work with the
   const entry = decodeEntry("invitee", JSON.stringify({ record: { id: "ada", key: "K" }, op }));
 
   expect(entry).toMatchObject({ record: { id: "ada", public_key: "K" }, op });
-  expect(decodeEntry("invitee", encodeEntry(entry))).toEqual(entry);
+  expect(decodeEntry("invitee", encodeEntry("invitee", entry))).toEqual(entry);
 });
 
 test("a stored value gets its defaults and keeps what is newer, but must have the right types", () => {

@@ -7,6 +7,7 @@ import { useLoaded } from "@/hooks/useLoaded";
 
 const OBSTACLES: Partial<Record<ClientState["connection"], string>> = {
   offline: "This device cannot reach the server. It keeps trying.",
+  incompatible: "The server sent data that this app cannot read. Update both.",
   storage_full: "This device's storage is full. Free some space.",
 };
 

@@ -1,4 +1,5 @@
 import {
+  INCOMPATIBLE_BANNER,
   OFFLINE_BANNER,
   STORAGE_FULL_BANNER,
   UnreadableStorage,
@@ -61,6 +62,7 @@ export async function onDevice(command: Command, work: (run: Run) => Promise<voi
     }
     if (connection === "online" && unsent > 0) noteRefusedUpload(state());
     if (connection === "storage_full") note(STORAGE_FULL_BANNER);
+    if (connection === "incompatible") note(INCOMPATIBLE_BANNER);
     await close();
   }
 }

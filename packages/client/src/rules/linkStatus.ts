@@ -1,7 +1,7 @@
 import type { Advert, RadioState } from "@smartlock/protocol";
 
-/** `storage_full`: the server answers, but this device cannot keep what it sends. */
-export type Connection = "connecting" | "online" | "offline" | "storage_full";
+/** In the last two the server answers, but this device cannot keep, or cannot read, what it sends. */
+export type Connection = "connecting" | "online" | "offline" | "storage_full" | "incompatible";
 
 export interface DeliveryProgress {
   done: number;

@@ -1,7 +1,8 @@
-import { CHANGES_PAGE_LIMIT, type Changes, type Echo } from "@smartlock/domain";
+import { CHANGES_PAGE_LIMIT, routes, type Changes, type Echo } from "@smartlock/domain";
 import { sortBy } from "es-toolkit";
 import { repairGrants } from "../rules/repairGrants";
 import type { Transaction } from "../storage/database";
+import { incompatible } from "../storage/format";
 import { adoptServerTime } from "./adoptServerTime";
 import { fetchCarriedFrames } from "./carriedFrames";
 import type { ServerContext } from "./context";
@@ -28,7 +29,14 @@ export async function download(context: ServerContext): Promise<void> {
     await adoptServerTime(context, changes.now);
     if (changes.account) await context.secrets.follow(changes.account);
     if (epoch !== null && epoch !== changes.epoch) await markAllUnsent(context);
-    await context.db.transact((tx) => apply(context, tx, changes));
+    await context.db
+      .transact((tx) => apply(context, tx, changes))
+      .catch((error: unknown) => {
+        // Only a page that could not be merged is worth the time to check.
+        const isMalformed =
+          error instanceof TypeError && !routes.changes.reply.safeParse(changes).success;
+        throw isMalformed ? incompatible("The server's reply") : error;
+      });
     // Its own write, so that the cursor is never stored without the records before it.
     await context.db.transact((tx) => {
       const { account, clock_offset, synced_at } = context.profile();

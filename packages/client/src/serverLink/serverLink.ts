@@ -3,7 +3,7 @@ import { backoffMs, connectToServer, type ServerSocket } from "@smartlock/protoc
 import pLimit from "p-limit";
 import type { Connection } from "../rules/linkStatus";
 import { hasDatedWork } from "./adoptServerTime";
-import { isRefusal, ServerRefusal } from "./api";
+import { ServerRefusal } from "./api";
 import type { ServerContext } from "./context";
 import { download } from "./download";
 import { KeyRenewals } from "./keyRenewals";
@@ -13,6 +13,12 @@ import { ZoneRenewals } from "./zoneRenewals";
 
 /** Merging a download can leave more to upload, so a pass repeats, up to this many times. */
 const MAX_ROUNDS = 4;
+
+/** By the code of the refusal that ended a pass. */
+const CONNECTION_AFTER: Record<string, Connection> = {
+  storage: "storage_full",
+  incompatible: "incompatible",
+};
 
 export interface ServerLinkListener {
   onConnectionChange(): void;
@@ -137,8 +143,8 @@ export class ServerLink {
     } catch (error) {
       this.failures++;
       this.needsDownload = true;
-      if (!(error instanceof Refusal) || isRefusal(error, "signed_out")) throw error;
-      this.setConnection(isRefusal(error, "storage") ? "storage_full" : "offline");
+      if (!(error instanceof Refusal) || error.code === "signed_out") throw error;
+      this.setConnection(CONNECTION_AFTER[error.code] ?? "offline");
     } finally {
       const waitMs =
         this.failures > 0

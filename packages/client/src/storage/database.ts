@@ -87,7 +87,7 @@ export class Database {
         const { table, record, entry } = change;
         if (dequal(entry, this.table(table).entry(record.id) ?? null)) return;
         stored.push(change);
-        entries.push([key, entry && encodeEntry(entry)]);
+        entries.push([key, entry && encodeEntry(table, entry)]);
       });
       if (stored.length === 0) return result;
       const indexing = this.reader?.indexing(stored, (table, id) => this.table(table).entry(id));
@@ -135,7 +135,7 @@ export class Database {
       // Unsent work needs its epoch and clock offset, so only the cursor goes.
       const key = this.key("profile", profile.id);
       const record = { ...profile, cursor: 0, synced_at: null };
-      await storage.write([[key, encodeEntry({ record, op: null })]]);
+      await storage.write([[key, encodeEntry("profile", { record, op: null })]]);
       staying.add(key);
     }
     const erasing = (name: TableName): Write[] =>

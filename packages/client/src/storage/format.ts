@@ -1,3 +1,4 @@
+import { Refusal } from "@smartlock/domain";
 import { toHex } from "@smartlock/protocol";
 import { memoize } from "es-toolkit";
 import { z } from "zod";
@@ -28,6 +29,11 @@ export class UnreadableStorage extends Error {
   override name = "UnreadableStorage";
 }
 
+export function incompatible(what: string): Refusal {
+  const message = `${what} could not be read, so it was not saved here. Update the server and this app.`;
+  return new Refusal("incompatible", message);
+}
+
 export function parseStored<T>(what: string, text: string, check: (value: unknown) => T): T {
   try {
     return check(JSON.parse(text));
@@ -40,8 +46,15 @@ export function entryKey(accountId: string, table: TableName, id: string): strin
   return `${accountId}/${table}/${encodeURIComponent(id)}`;
 }
 
-export function encodeEntry({ record, op }: Entry<Keyed>): string {
-  return JSON.stringify({ format: FORMAT, record, op });
+/** Refuses what could not be read back, as one such record would keep the app from starting. */
+export function encodeEntry(table: TableName, { record, op }: Entry<Keyed>): string {
+  const text = JSON.stringify({ format: FORMAT, record, op });
+  try {
+    decodeEntry(table, text);
+  } catch {
+    throw incompatible(`A ${table} record`);
+  }
+  return text;
 }
 
 export function decodeEntry(table: TableName, text: string): Entry<Keyed> {

@@ -212,6 +212,8 @@ export interface ClientState {
 }
 
 export const OFFLINE_BANNER = "Offline – showing last sync";
+export const INCOMPATIBLE_BANNER =
+  "The server sent data that this app cannot read – showing last sync. Update both.";
 export const STORAGE_FULL_BANNER =
   "This device's storage is full – showing last sync. Free some space.";
 
