@@ -82,3 +82,24 @@ it("an extension is undone unasked", async () => {
   await world.jumpTo("2027-04-02T10:00Z");
   expect(door.keypad(PIN)).toBe(false);
 });
+
+it("a seller's pause that reached only the lock is left for the buyer to decide", async () => {
+  const { world, owner: offline, lock, door } = await scene();
+  const ada = await givePass(offline, { name: "Ada", pin: PIN }, [lock]);
+  const { id } = grantAt(offline, ada, lock);
+  const [tablet, buyer] = [await remotePhone(world), await remotePhone(world, "buyer@example.com")];
+  offline.setOnline(false);
+  await everywhere(offline, "pause", ada);
+  await world.settle(2000);
+  offline.radio.setState("off");
+  const offer = await tablet.act(({ transfers }) => transfers.send(lock.id, buyer.email));
+  await buyer.act(({ transfers }) => transfers.accept(offer.id));
+  await walkUp(world, buyer);
+  await goOnline(world, offline, buyer);
+
+  expect(buyer.grant(id).status.detail).toMatch(/previous owner's, you decide/);
+  expect([noticesOf(buyer, id), door.keypad(PIN)]).toEqual([["inherited_pin", "overtaken"], false]);
+  await buyer.act(({ grants }) => grants.overruleLock([id]));
+  await world.settle(2000);
+  expect([buyer.grant(id).status.label, door.keypad(PIN)]).toEqual(["Active", true]);
+});

@@ -1,5 +1,5 @@
 import assert from "node:assert/strict";
-import { byOwner } from "../actors";
+import { byOwner, grantsOn } from "../actors";
 
 const transfer = byOwner(async ({ recipient }, lock, phone) => {
   if (!recipient || phone === recipient) return;
@@ -12,6 +12,19 @@ function accept({ recipient, start }, { offer }) {
   if (offer && !recipient.isDead) start(recipient.client.transfers.accept(offer.id));
 }
 
+/** A seller's edit that reached only the lock keeps its row on hold until the buyer decides. */
+async function overruleSeller({ world }, lock, buyer) {
+  for (const { id, status, notices } of grantsOn(buyer, lock)) {
+    if (status.label !== "On hold" || !lock.flash.rows.get(id)?.contested) continue;
+    assert.ok(
+      notices.some(({ kind }) => kind === "overtaken"),
+      "The buyer is offered no end to a hold"
+    );
+    await buyer.act(({ grants }) => grants.overruleLock([id]));
+    await world.settle(3000);
+  }
+}
+
 /** Key changes and transfers. */
 export const ownership = (history) => ({
   steps: {
@@ -20,10 +33,11 @@ export const ownership = (history) => ({
     accept: [10, accept],
   },
 
-  checkEnd(lock, owners) {
+  async checkEnd(lock, owners) {
     for (const { door_key_id, key_id } of owners.map((phone) => phone.lock(lock)))
       assert.equal(door_key_id, key_id, "The key change did not finish");
     if (!history.isSold(lock)) return;
+    await overruleSeller(history, lock, owners[0]);
     for (const row of lock.flash.rows.values()) {
       const opens = row.slot !== null && !row.suspended;
       assert.ok(!opens || owners[0].grant(row.grant), "The previous owner's entry still opens");

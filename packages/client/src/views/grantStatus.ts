@@ -114,8 +114,11 @@ export function grantStatus(situation: GrantSituation): GrantStatus {
     return status("unconfirmed", "danger", "Not trusted", detail);
   }
   if (staysOnHold(grantVersion(grant), held)) {
-    const detail =
-      "Opens nothing for now: when its key changed, the lock held a newer change from another device. That applies once the device is online.";
+    const outlook =
+      lock.inherited_key_ids.length > 0
+        ? "If that device is yours, the change applies once it is online. If it is the previous owner's, you decide."
+        : "That applies once the device is online.";
+    const detail = `Opens nothing for now: when its key changed, the lock held a newer change from another device. ${outlook}`;
     return status("unconfirmed", "danger", "On hold", detail);
   }
   if (held?.suspended) {
