@@ -197,7 +197,7 @@ describe("an instant code", () => {
     const [used, unused] = [await giveCode(owner, lock), await giveCode(owner, lock)];
     const opens = () => [door.keypad(used.code), door.keypad(unused.code)];
     await owner.act(({ lockdown }) => lockdown.start([lock.id], []));
-    expect(owner.grant(used.id).status.detail).toMatch(/opens the door until/);
+    expect(owner.grant(used.id).status.label).toBe("May still open");
     expect(door.keypad(used.code)).toBe(true);
     await walkUp(world, owner);
     expect([opens(), owner.grant(unused.id).status.label]).toEqual([[false, false], "Locked down"]);

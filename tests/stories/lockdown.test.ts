@@ -1,7 +1,7 @@
 import { lockdownState } from "@smartlock/domain";
 import { describe, expect, it } from "vitest";
 import { scene } from "../support/scene";
-import { enrol, goOnline, problemsOf, record, remotePhone, unlock, walkUp } from "./steps";
+import { edit, enrol, goOnline, problemsOf, record, remotePhone, unlock, walkUp } from "./steps";
 
 const start = (phone, lock, ...exempt) =>
   phone.act(({ lockdown }) =>
@@ -89,7 +89,7 @@ describe("a lockdown", () => {
     owner.radio.setState("off");
     await start(owner, lock);
     expect(problemsOf(owner, lock)).toEqual(["lockdown_starting"]);
-    expect([owner.grant(id).status.label, door.keypad("482915")]).toEqual(["Active", true]);
+    expect([owner.grant(id).status.label, door.keypad("482915")]).toEqual(["May still open", true]);
 
     guest.radio.setState("on");
     await world.settle(2000);
@@ -104,6 +104,27 @@ describe("a lockdown", () => {
     await walkUp(world, guest);
     expect(await unlock(guest, lock)).toMatchObject({ open: true });
     expect(guest.state.access[0].status.label).toBe("Active");
+  });
+
+  it("calls nobody active whom the door refuses, while an exemption or a change waits", async () => {
+    const { world, owner, lock, door } = await scene();
+    const guard = await owner.give(lock, "Guard", { pin: "591837" });
+    const stay = (to) => ({ schedule: { from: null, to, weekly: [] } });
+    const guest = await owner.give(lock, "Guest", { pin: "482915", ...stay("2027-03-05") });
+    const warningFor = (id) => owner.client.grants.shareMessage([id]).warning;
+    await start(owner, lock);
+    owner.radio.setState("off");
+
+    await edit(owner, guest, stay("2027-03-09"));
+    expect(owner.grant(guest).status.detail).toMatch(/^Opens nothing during the lockdown/);
+    expect(warningFor(guest)).toBe("This code does not work during the lockdown.");
+
+    await start(owner, lock, guard);
+    expect([door.keypad("482915"), door.keypad("591837")]).toEqual([false, false]);
+    expect(owner.grant(guard).status.label).toBe("May be locked down");
+    expect(warningFor(guard)).toBe("This code may not work during the lockdown.");
+    await walkUp(world, owner);
+    expect([owner.grant(guard).status.label, door.keypad("591837")]).toEqual(["Active", true]);
   });
 
   it.each(["phone", "gateway"])(

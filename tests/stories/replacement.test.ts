@@ -155,6 +155,28 @@ it("finishes after a lost reply, with a PIN that another device gave under a new
   ]);
 });
 
+it("says that it shows the old lock, until a cut-off replacement is given up or another is done", async () => {
+  const { world, owner, lock } = await scene();
+  const ada = await owner.give(lock, "Ada", { pin: "482915" });
+  const shown = () => [owner.grant(ada).status.label, problemsOf(owner, lock)];
+  async function cutOff() {
+    const fitted = world.sim.addLock();
+    const onStep = (step) => step === "confirming" && fitted.set({ in_range: false });
+    const request = { hardware_id: fitted.hardwareId, onStep };
+    await expect(owner.act(({ pairing }) => pairing.replace(lock.id, request))).rejects.toThrow();
+    expect([fitted.keypad("482915"), ...shown()]).toEqual([false, "Old lock only", ["replacing"]]);
+  }
+
+  await cutOff();
+  await owner.act(({ pairing }) => pairing.dismiss(owner.state.unfinishedPairings[0].id));
+  expect(shown()).toEqual(["Active", []]);
+
+  await cutOff();
+  const fitted = await replace(world, owner, lock);
+  await world.settle(3000);
+  expect([fitted.keypad("482915"), ...shown()]).toEqual([true, "Active", []]);
+});
+
 it("cancels an offer, and a later buyer gets the new lock with its people and whole log", async () => {
   const { world, owner, lock, door } = await scene();
   const buyer = await remotePhone(world, "buyer@example.com");

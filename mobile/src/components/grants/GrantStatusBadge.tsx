@@ -9,6 +9,8 @@ const ICONS: Record<GrantStatusKind, IconName> = {
   instant: "flash",
   paused: "pause-circle",
   locked_down: "shield",
+  lockdown_starting: "lock-open",
+  lockdown_unsure: "shield",
   expired: "hourglass",
   revoked: "remove-circle",
   removed: "remove-circle",

@@ -16,6 +16,14 @@ export function useRemedies(lock: LockView): Partial<Record<LockProblem["kind"],
     lockdown: { label: "Change or end", onPress: () => openLockdown([lock.id]) },
     lockout: clearKeypad,
     failed: { label: "Retry", busy: retry.busy, onPress: retry.run },
+    replacing: {
+      label: "Finish",
+      onPress: () =>
+        router.push({
+          pathname: "/lock/[id]/replace",
+          params: { id: lock.id, by: lock.replacement },
+        }),
+    },
     reset: {
       label: "Pair again",
       onPress: () => router.push({ pathname: "/add-lock", params: { lock: lock.hardware_id } }),

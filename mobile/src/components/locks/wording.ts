@@ -42,12 +42,13 @@ export function boltIcon({ open_now }: LockView): IconName {
 }
 
 const PROBLEMS: Record<LockProblem["kind"], [IconName, string]> = {
-  lockdown_starting: ["alert-circle", "Not locked down"],
+  lockdown_starting: ["alert-circle", "Lockdown not confirmed"],
   lockdown_ending: ["hourglass", "Lockdown ending"],
   lockdown: ["shield", "Locked down"],
   still_opens: ["alert-circle", "Still opens"],
   key_change: ["key", "Old key still works"],
   reset: ["refresh-circle", "Was reset"],
+  replacing: ["swap-horizontal", "Replacement unfinished"],
   foreign_key: ["key", "Key not recognised"],
   removing: ["trash", "Removing"],
   failed: ["alert-circle", "Sync failed"],

@@ -2,7 +2,7 @@ import type { UnfinishedPairing } from "@smartlock/client";
 import { MATTER_ID_PREFIX } from "@smartlock/domain";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { Banner } from "@/components/ui";
+import { Banner, Button } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
 import { useClient, useClientState } from "@/hooks/useClient";
 
@@ -29,7 +29,9 @@ function Notice({ pairing, onPairAgain }: Props & { pairing: UnfinishedPairing }
   const advice = hardware_id.startsWith(MATTER_ID_PREFIX)
     ? `In Add lock, choose “A Matter lock”, and then ${hardware_id}.`
     : `Stand next to ${hardware_id} with Bluetooth on, and the app will pick up where it stopped.`;
-  const replacedId = useClientState(({ locks }) => locks.get(replaces ?? "")?.id);
+  const replacedId = useClientState(({ locks }) =>
+    locks.get(replaces ?? "")?.replacement === hardware_id ? replaces : undefined
+  );
   const pairAgain = (): void =>
     replacedId
       ? router.push({ pathname: "/lock/[id]/replace", params: { id: replacedId, by: hardware_id } })
@@ -42,7 +44,11 @@ function Notice({ pairing, onPairAgain }: Props & { pairing: UnfinishedPairing }
       title={`${replacedId ? "Replacing" : "Pairing"} “${name}” did not finish`}
       message={pairable ? `${hardware_id} is nearby and ready to be paired again.` : advice}
       action={pairable ? { label: "Pair again", onPress: pairAgain } : undefined}
-      onDismiss={dismiss.run}
-    />
+      onDismiss={replacedId ? undefined : dismiss.run}
+    >
+      {replacedId ? (
+        <Button label="Keep the old lock" variant="quiet" compact onPress={dismiss.run} />
+      ) : null}
+    </Banner>
   );
 }

@@ -42,6 +42,8 @@ const STATUS_WORDS: Record<GrantStatusKind, [string, Tone]> = {
   instant: ["Instant code", "success"],
   active: ["Active", "success"],
   upcoming: ["Starts later", "success"],
+  lockdown_starting: ["May still open", "warning"],
+  lockdown_unsure: ["May be locked down", "warning"],
   locked_down: ["Locked down", "warning"],
   paused: ["Paused", "neutral"],
   expired: ["Expired", "neutral"],

@@ -88,6 +88,7 @@ async function exchangeAndCommit(
     stamp: context.stampAfter(...Object.values(known?.stamps ?? {})),
     serial,
     replaces: request.replaces,
+    replaced_rev: request.replaces ? known?.paired_rev : undefined,
     dismissed: false,
     created_at: context.now(),
   };

@@ -13,6 +13,7 @@ const CONCERN_OF: Record<LockProblem["kind"], Concern> = {
   key_change: "exposed",
   left_open: "open",
   reset: "behind",
+  replacing: "behind",
   foreign_key: "behind",
   removing: "exposed",
   failed: "behind",

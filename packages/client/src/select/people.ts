@@ -51,6 +51,8 @@ const STATUS_ORDER: GrantStatusKind[] = [
   "syncing",
   "instant",
   "active",
+  "lockdown_starting",
+  "lockdown_unsure",
   "locked_down",
   "upcoming",
   "paused",

@@ -67,6 +67,8 @@ const pairingCandidateSchema = z.object({
   serial: z.number(),
   /** The id of the lock whose place it takes. */
   replaces: z.string().optional(),
+  /** That lock's `paired_rev` then. With another, the door has been given a lock since. */
+  replaced_rev: z.number().optional(),
   dismissed: z.boolean(),
   created_at: z.number(),
 });

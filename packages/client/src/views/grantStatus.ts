@@ -3,11 +3,9 @@ import {
   describeClockError,
   grantVersion,
   isClockWrong,
-  isLockdownOvertaken,
   isLockedDownFor,
   isPaused,
   isReset,
-  lockdownState,
   staysOnHold,
   stillOpens,
   unusedCodeObstacle,
@@ -18,6 +16,7 @@ import {
 import { STORAGE_FULL } from "../rules/receipts";
 import { instantStatus, usedStatus } from "./instantStatus";
 import { describePinRefusal, PIN_NOT_CLEARED, unconfirmedTimes } from "./hubWords";
+import { lockdownStatus } from "./lockdownWords";
 import type { GrantStatus, GrantStatusKind, LockView, Tone } from "./state";
 import { stillOpensWords } from "./stillOpensWords";
 import { describeClockRemedy, describeWait } from "./waitWords";
@@ -146,7 +145,7 @@ export function grantStatus(situation: GrantSituation): GrantStatus {
         "refused",
         "danger",
         "Tag not taken",
-        "The lock has this person's tag for someone else, or no room for it. Their other ways in work."
+        "The lock has this person's tag for someone else, or no room for it. Their other ways in are not affected."
       );
     case "duplicate":
       if (lock.hub)
@@ -175,8 +174,9 @@ function confirmedStatus({ grant, lock, held, lapsed, now }: GrantSituation): Gr
   if (grant.revoked) return status("removed", "neutral", "Removed", lapsed ? LAPSED : null);
   if (grant.state === "expired") return status("expired", "neutral", "Expired");
   if (isPaused(grant)) return status("paused", "neutral", "Paused");
-  const lockedDown = lockdownStatus(grant, lock);
-  if (lockedDown) return lockedDown;
+  const lockdown = lockdownStatus(lock, grant.id, grant.person_id);
+  // "May still open" is said only of access that would open now.
+  if (lockdown && lockdown.kind !== "lockdown_starting") return lockdown;
   if (lock.clock_lost && grant.schedule_type !== "always") {
     const detail = `The lock has lost its clock, so this opens nothing. ${describeClockRemedy(lock)}`;
     return status("unconfirmed", "warning", "Clock lost", detail);
@@ -201,26 +201,7 @@ function confirmedStatus({ grant, lock, held, lapsed, now }: GrantSituation): Gr
     );
   }
   if ((grant.valid_from ?? 0) > now) return status("upcoming", "good", "Starts later");
-  return status("active", "good", "Active");
-}
-
-function lockdownStatus(grant: Grant, lock: Lock): GrantStatus | null {
-  if (isLockedDownFor(lock, grant)) {
-    return status(
-      "locked_down",
-      "warning",
-      "Locked down",
-      "Opens nothing until the lockdown ends."
-    );
-  }
-  const state = lockdownState(lock);
-  if (state === "ending") {
-    const detail = "The lock has not confirmed the end of the lockdown.";
-    return status("locked_down", "warning", "May be locked down", detail);
-  }
-  if (state !== "on" || !isLockdownOvertaken(lock)) return null;
-  const detail = "Another device locked this door down. Who is exempt shows once it is online.";
-  return status("locked_down", "warning", "May be locked down", detail);
+  return lockdown ?? status("active", "good", "Active");
 }
 
 function undeliveredStatus(
@@ -255,7 +236,9 @@ function undeliveredStatus(
   };
 }
 
-function effectMeanwhile({ grant, held }: GrantSituation): string {
+function effectMeanwhile({ grant, lock, held }: GrantSituation): string {
+  if (isLockedDownFor(lock, grant))
+    return "Opens nothing during the lockdown, and the lock lacks the latest change";
   if (held?.slot !== undefined) return "The earlier settings still apply";
   // Once the grant has left this device, it may have arrived with its receipt still on the way.
   return `Does not open the door yet${grant.reach === "device" ? "" : ", as far as is known"}`;

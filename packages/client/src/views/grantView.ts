@@ -19,6 +19,7 @@ import type { PendingOp } from "../storage/tables";
 import type { ViewContext } from "./context";
 import { grantStatus, refusalOf, type GrantSituation } from "./grantStatus";
 import type { GrantNotice, GrantView } from "./state";
+import { OLD_LOCK_ONLY, unfinishedReplacement } from "./unfinishedReplacement";
 
 /** Some way of delivering to this lock has used up its retries. */
 export function deliveryHasFailed(context: ViewContext, lock: Lock): boolean {
@@ -40,6 +41,7 @@ export function grantViews(
   now: number
 ): GrantView[] {
   const isExpiryFinal = endsAccessOnTime(lock) && !hasForeignKey(context, lock);
+  const isBeingReplaced = unfinishedReplacement(context, lock) !== null;
   return records.map((record) => {
     const isPast = record.revoked
       ? record.held?.deleted
@@ -47,6 +49,7 @@ export function grantViews(
     const known = isPast && pastViews.get(record);
     if (known) return known;
     const view = drawGrant(context, lock, record, now);
+    if (isBeingReplaced && view.status.tone === "good") view.status = OLD_LOCK_ONLY;
     if (isPast && view.synced) pastViews.set(record, view);
     return view;
   });

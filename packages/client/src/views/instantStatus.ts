@@ -3,13 +3,13 @@ import {
   describeSchedule,
   formatDoorTime,
   issuedValues,
-  lockdownState,
   unusedCodeObstacle,
   ZERO_STAMP,
   type Grant,
   type Lock,
   type Receipt,
 } from "@smartlock/domain";
+import { lockdownStatus } from "./lockdownWords";
 import type { GrantStatus } from "./state";
 import { describeWait } from "./waitWords";
 
@@ -36,15 +36,8 @@ export function instantStatus(
     return { ...SETTLED, kind: "waiting", tone: "warning", label, detail, since: grant.changed_at };
   }
   const advice = describeWait(lock, uploaded);
-  if (lockdownState(lock) !== "off") {
-    const isUnheard = lockdownState(lock) === "starting";
-    return waiting(
-      "Pending sync",
-      isUnheard
-        ? `The code opens the door until the lock hears of the lockdown. ${advice}`
-        : "The code opens nothing while the lock is in lockdown."
-    );
-  }
+  const lockdown = lockdownStatus(lock, grant.id);
+  if (lockdown) return waiting(lockdown.label, `${lockdown.detail} ${advice}`);
   const obstacle = unusedCodeObstacle(grant.instant!, lock);
   if (obstacle) {
     return waiting("Needs a sync", `${obstacle} The code may not work. ${advice}`);

@@ -21,6 +21,7 @@ import { lockdownProblem } from "./lockdownWords";
 import { missingCredentials, mustEnrolAgain } from "./missingCredentials";
 import { PROBLEM_KINDS } from "./state";
 import type { GrantStatusKind, GrantView, LockProblem, LockView, Tone } from "./state";
+import { OLD_LOCK_ONLY, replacementProblem } from "./unfinishedReplacement";
 import { describeClockRemedy } from "./waitWords";
 
 const NAMES_SHOWN = 3;
@@ -55,8 +56,7 @@ export function lockProblems(
     ];
   }
 
-  const lockdown = lockdownProblem(lock);
-  if (lockdown) problems.push(lockdown);
+  problems.push(...compact([lockdownProblem(lock), replacementProblem(lock)]));
 
   const stillOpen = having("still_opens");
   if (stillOpen.length > 0) {
@@ -98,7 +98,7 @@ export function lockProblems(
     add("refused", "danger", `${cause}: ${namesOf(refused)}`);
   }
   const toCheck = grants
-    .filter((grant) => !mustEnrolAgain(grant))
+    .filter((grant) => !mustEnrolAgain(grant) && grant.status.label !== OLD_LOCK_ONLY.label)
     .filter(
       ({ status, notices, synced }) =>
         (status.kind === "unconfirmed" && !(synced && (lock.clock_lost || isClockWrong(lock)))) ||

@@ -4,6 +4,7 @@ import type { ViewContext } from "./context";
 import { isLive, mayBeHeldOpen } from "./lockCondition";
 import { lockProblems } from "./lockProblems";
 import type { GrantView, GroupView, LockView } from "./state";
+import { unfinishedReplacement } from "./unfinishedReplacement";
 
 export function lockView(
   context: ViewContext,
@@ -27,6 +28,7 @@ export function lockView(
     ),
     battery: batteryLevel(lock.battery_pct, lock.battery_updated_at, now),
     lost_key_ids: context.keyring.lostKeyIds(lock),
+    replacement: unfinishedReplacement(context, lock),
     in_range: context.links.adverts.has(lock.hardware_id),
     live,
     open_now: mayBeHeldOpen(lock) && (live ? lock.open : null),

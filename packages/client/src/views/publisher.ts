@@ -4,6 +4,7 @@ import type { StoreApi } from "zustand/vanilla";
 import { endSlice, MANY_RECORDS, mapInSlices } from "../platform/slices";
 import { foldGroups, type FoldedGroups } from "../rules/groups";
 import type { Change } from "../storage/database";
+import type { PairingCandidate } from "../storage/tables";
 import { accessView } from "./accessView";
 import { BatteryNotices } from "./batteryNotices";
 import type { ViewContext } from "./context";
@@ -68,7 +69,7 @@ export class Publisher {
 
   async publishChanges(changes: Change[], lockIds: Set<string>): Promise<void> {
     const { grant } = this.context.db.tables;
-    const { group, invitee = [], person } = groupBy(changes, ({ table }) => table);
+    const { group, invitee = [], pairing = [], person } = groupBy(changes, ({ table }) => table);
     for (const id of lockIds) this.grantLists.forget(id);
     if (changes.length > MANY_RECORDS && !this.onDemand) {
       // Storing so many and publishing them each fill a slice of their own.
@@ -80,6 +81,10 @@ export class Publisher {
     if (group) this.regroup();
     for (const { record } of invitee)
       for (const { lock_id } of grant.where("invitee", record.id)) this.touch(lock_id);
+    for (const { record } of pairing) {
+      const { replaces } = record as PairingCandidate;
+      if (replaces) this.touch(replaces);
+    }
     this.publish(person ? { people: this.people(person) } : {});
   }
 

@@ -4,11 +4,13 @@ import {
   formatDoorTime,
   pinMessage,
   Refusal,
+  type Lock,
 } from "@smartlock/domain";
 import { groupBy } from "es-toolkit";
 import type { ViewContext } from "./context";
 import { doorName } from "./doorName";
 import { firstUseBy } from "./instantStatus";
+import { lockdownStatus } from "./lockdownWords";
 import { nameEveryDoor, namePlaces } from "./placeNames";
 import type { ClientState, GrantStatusKind, GrantView, LockView } from "./state";
 
@@ -16,6 +18,11 @@ export interface ShareMessage {
   text: string;
   /** Set when the code does not work at every door yet. Tell the owner before sharing. */
   warning: string | null;
+}
+
+interface CodeAtDoor {
+  grant: GrantView;
+  lock: Lock;
 }
 
 const WAITING: GrantStatusKind[] = ["waiting", "syncing", "still_opens"];
@@ -31,7 +38,8 @@ export function shareMessage(
       const lock = context.ownedLock(grant.lock_id);
       const code = grant.revoked ? null : context.keyring.openPin(lock, grant);
       const window = describeSchedule(grant, lock.time_zone, context.ports.timeZone);
-      return code ? [{ grant, lockName: doorName(lock.id, locks) ?? lock.name, code, window }] : [];
+      const lockName = doorName(lock.id, locks) ?? lock.name;
+      return code ? [{ grant, lock, lockName, code, window }] : [];
     })
     .sort(
       (a, b) =>
@@ -53,8 +61,8 @@ export function shareMessage(
 
   const notWorking = codes.filter(({ grant }) => !works(grant, locks.get(grant.lock_id)));
   if (notWorking.length === 0) return { text, warning: null };
-  if (codes.length === 1) return { text, warning: whyNotWorking(notWorking[0]!.grant) };
-  const warnings = Object.entries(groupBy(notWorking, ({ grant }) => troubleOf(grant))).map(
+  if (codes.length === 1) return { text, warning: whyNotWorking(notWorking[0]!) };
+  const warnings = Object.entries(groupBy(notWorking, troubleOf)).map(
     ([trouble, doors]) =>
       `This code ${trouble} at ${namePlaces(
         doors.map(({ grant }) => grant.lock_id),
@@ -100,18 +108,28 @@ function works(grant: GrantView, lock: LockView | undefined): boolean {
   );
 }
 
-/** Completes "This code … at Gate". */
-function troubleOf(grant: GrantView): string {
+/** What stops the code even if the lock has it. */
+function stoppageOf({ grant, lock }: CodeAtDoor): string | null {
   if (grant.state === "expired") return "has expired";
   if (grant.paused) return "is paused";
-  if (grant.status.kind === "locked_down") return "does not work during the lockdown";
-  return holdsPin(grant) ? "may not work as described yet" : "does not work yet";
+  const lockdown = lockdownStatus(lock, grant.id, grant.person_id);
+  if (!lockdown) return null;
+  return `${lockdown.kind === "locked_down" ? "does" : "may"} not work during the lockdown`;
 }
 
-function whyNotWorking(grant: GrantView): string {
-  const { status, state, paused } = grant;
-  if (state === "expired" || paused || status.kind === "locked_down")
-    return `This code ${troubleOf(grant)}.`;
+/** Completes "This code … at Gate". */
+function troubleOf(door: CodeAtDoor): string {
+  return (
+    stoppageOf(door) ??
+    (holdsPin(door.grant) ? "may not work as described yet" : "does not work yet")
+  );
+}
+
+function whyNotWorking(door: CodeAtDoor): string {
+  const { grant } = door;
+  const { status } = grant;
+  const stoppage = stoppageOf(door);
+  if (stoppage) return `This code ${stoppage}.`;
   if (firstUseBy(grant) !== null && status.detail) return status.detail;
   if (status.kind === "refused" || status.kind === "unconfirmed")
     return `This code does not work yet. ${status.detail}`;

@@ -23,6 +23,10 @@ export type GrantStatusKind =
   | "instant"
   | "paused"
   | "locked_down"
+  /** A lockdown shuts it out, but the lock has not confirmed one. */
+  | "lockdown_starting"
+  /** The lock may have a lockdown whose exemptions this device does not know. */
+  | "lockdown_unsure"
   | "expired"
   | "removed"
   /** The lock has not confirmed it, but was refusing this access already. */
@@ -85,6 +89,7 @@ export const PROBLEM_KINDS = [
   "key_change",
   "left_open",
   "reset",
+  "replacing",
   "foreign_key",
   "removing",
   "lockdown_ending",
@@ -122,6 +127,8 @@ export interface LockView extends Lock {
   battery: BatteryLevel;
   /** Its admin keys that were on a lost phone. */
   lost_key_ids: readonly string[];
+  /** The hardware ID of a lock that this device began to put in its place, and did not finish. */
+  replacement: string | null;
   in_range: boolean;
   /** This device hears at once of what happens at the door, over Bluetooth or through the gateway. */
   live: boolean;
