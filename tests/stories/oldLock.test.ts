@@ -23,7 +23,7 @@ async function oldLock() {
   return { ...setting, ids, changeKey };
 }
 
-it("changes its key without a word about the guests who lost their slots", async () => {
+it("changes its key without a word about its past guests", async () => {
   const { world, owner, lock, door, ids, changeKey } = await oldLock();
   let traffic = "";
   world.tap = ({ text }) => (traffic += text);
@@ -31,7 +31,7 @@ it("changes its key without a word about the guests who lost their slots", async
   await world.settle(5000);
   expect(problemsOf(owner, lock)).toEqual([]);
   expect(traffic).toContain(owner.lock(lock).key_id);
-  expect(ids.slice(0, 3).filter((id) => traffic.includes(id))).toEqual([]);
+  expect(ids.filter((id) => traffic.includes(id))).toEqual([]);
 
   for (const guest of [0, 4]) {
     expect(door.keypad(pinOf(guest))).toBe(false);

@@ -2,6 +2,7 @@ import {
   appUserOf,
   grantIntentSchema,
   isReclaimed,
+  LONG_OVER_MS,
   type GrantIntent,
   type GrantSave,
   type Receipt,
@@ -128,8 +129,8 @@ export async function grantIdsOfLock(
   return rows.map(({ id }) => id);
 }
 
-/** A lock's grants, less those with no grant key whose row the lock has deleted or reclaimed. */
-export async function grantIdsUnderKey(db: Db, lockId: string): Promise<string[]> {
+/** A lock's grants, less those with no grant key that are long over, or that the lock has dropped. */
+export async function grantIdsUnderKey(db: Db, lockId: string, now: number): Promise<string[]> {
   const rows = await db
     .selectFrom("grants")
     .leftJoin("receipts", (join) =>
@@ -139,6 +140,13 @@ export async function grantIdsUnderKey(db: Db, lockId: string): Promise<string[]
     )
     .select(["grants.id", "sealed_for", "receipt"])
     .where("grants.lock_id", "=", lockId)
+    .where((eb) =>
+      eb.or([
+        eb("over_at", "is", null),
+        eb("over_at", ">=", now - LONG_OVER_MS),
+        eb("sealed_for", "is not", null),
+      ])
+    )
     .orderBy("grants.id")
     .execute();
   return rows.flatMap(({ id, sealed_for, receipt }) => {
@@ -200,6 +208,7 @@ export async function putGrants(db: Db, grants: StoredGrant[]): Promise<void> {
             holder_name: eb.ref("excluded.holder_name"),
             invite_email: eb.ref("excluded.invite_email"),
             revoked: eb.ref("excluded.revoked"),
+            over_at: eb.ref("excluded.over_at"),
             sealed_for: eb.ref("excluded.sealed_for"),
             sealed_key: eb.ref("excluded.sealed_key"),
             intent: eb.ref("excluded.intent"),
@@ -222,6 +231,7 @@ function toRow({ intent, sealed, left, onlySession }: StoredGrant): Insertable<T
     ...{ id, lock_id, person_id, holder_name },
     invite_email: appUserOf(intent),
     revoked: Number(intent.revoked),
+    over_at: intent.valid_to === null ? null : Math.max(intent.valid_to, intent.changed_at),
     app_user_left: left,
     sealed_for: sealed?.sealed_for ?? null,
     sealed_key: sealed?.box ?? null,

@@ -83,8 +83,10 @@ export async function announce(write: Write, change: Change): Promise<void> {
     case "grantsUnderKey":
     case "allGrantsOfLock": {
       const { id, owner_id } = change.lock;
-      const find = change.type === "grantsUnderKey" ? grantIdsUnderKey : grantIdsOfLock;
-      for (const grantId of await find(db, id)) write.addToFeed(owner_id, "grant", grantId);
+      const grantIds = await (change.type === "grantsUnderKey"
+        ? grantIdsUnderKey(db, id, write.now)
+        : grantIdsOfLock(db, id));
+      for (const grantId of grantIds) write.addToFeed(owner_id, "grant", grantId);
       return tellAppUsers(write, [id], "all");
     }
     case "grants":

@@ -106,6 +106,8 @@ export interface Tables {
     holder_name: string;
     invite_email: string | null;
     revoked: Flag;
+    /** The later of its end and its last change. Null if it has no end, or version 0.1.0 stored it. */
+    over_at: number | null;
     sealed_for: string | null;
     sealed_key: string | null;
     /** The Bluetooth stamp whose grant key was on a phone that the app user has lost. */

@@ -10,6 +10,7 @@ import { transferNews } from "./009-transfer-news";
 import { removedLocks } from "./010-removed-locks";
 import { people } from "./011-people";
 import { helpers } from "./012-helpers";
+import { grantEnds } from "./013-grant-ends";
 import type { MigrationStep } from "./step";
 
 /** Applied in the order of their names. Never edit or rename a released step: add the next one. */
@@ -26,4 +27,5 @@ export const MIGRATIONS: Record<string, MigrationStep> = {
   "010-removed-locks": removedLocks,
   "011-people": people,
   "012-helpers": helpers,
+  "013-grant-ends": grantEnds,
 };
