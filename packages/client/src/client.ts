@@ -33,6 +33,7 @@ import type { ClientPorts } from "./platform/ports";
 import { createAuthActions } from "./session/authActions";
 import { deleteAccount, type AccountDeletion } from "./session/deleteAccount";
 import { Sessions } from "./session/sessions";
+import { createEveryone, type Everyone } from "./views/everyone";
 import { createGrantQueries, type GrantQueries } from "./views/grantQueries";
 import { EMPTY_FLEET, type ClientState } from "./views/state";
 
@@ -69,6 +70,7 @@ export interface Client {
   groups: GroupActions;
   grants: GrantActions & GrantQueries;
   people: PeopleActions;
+  everyone: Everyone;
   passes: PassActions;
   imports: ImportActions;
   instant: InstantActions;
@@ -113,6 +115,7 @@ export function createClient(ports: ClientPorts, options: ClientOptions = {}): C
       ...createGrantQueries(() => sessions.current().viewContext, store.getState),
     },
     people: createPeopleActions(current),
+    everyone: createEveryone(() => sessions.open?.viewContext, store.getState),
     passes: createPassActions(current),
     imports: createImportActions(current),
     instant: createInstantActions(current),

@@ -2,6 +2,7 @@ import type { LockView } from "@smartlock/client";
 import { isKnownZone } from "@smartlock/domain";
 import type { ReactElement } from "react";
 import { OnceLoaded } from "@/components/shell/OnceLoaded";
+import { WithEveryone } from "@/components/shell/WithEveryone";
 import {
   Banner,
   Button,
@@ -99,7 +100,13 @@ export function GrantEditor(subject: EditorSubject): ReactElement {
       </Screen>
     );
   }
-  if (loaded && lock && editable) return <EditorForm key={grantId} {...subject} lock={lock} />;
+  if (loaded && lock && editable) {
+    return (
+      <WithEveryone back title={titleOf(subject)}>
+        <EditorForm key={grantId} {...subject} lock={lock} />
+      </WithEveryone>
+    );
+  }
   return (
     <Screen back title={titleOf(subject)} subtitle={lock?.name}>
       <OnceLoaded what="this lock">

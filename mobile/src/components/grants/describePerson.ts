@@ -2,7 +2,8 @@ import {
   describePerson,
   doorsApart,
   findLookalikes,
-  listPeople,
+  findPerson,
+  peopleWithAccess,
   type PeopleState,
   type PersonView,
 } from "@smartlock/client";
@@ -35,11 +36,8 @@ export function personOptions(people: PersonView[], locks: Locks): Option<Person
 
 /** For a revocation: one person who was entered twice would keep the other entry's doors. */
 export function lookalikeWarning(state: PeopleState, personId: string): string | null {
-  const people = listPeople(state);
-  const [first, ...more] = findLookalikes(
-    people,
-    people.filter(({ id }) => id === personId)
-  );
+  const person = findPerson(state, personId);
+  const [first, ...more] = person ? findLookalikes(peopleWithAccess(state), [person]) : [];
   if (!first) return null;
   const who = `${first.person.name} (${describePerson(first.person, state.locks)})`;
   return more.length === 0

@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useStore } from "zustand";
 import { FormProblem } from "@/components/forms/FormProblem";
+import { WithEveryone } from "@/components/shell/WithEveryone";
 import { Banner, Button, ProgressBar, Row, Screen, useConfirm } from "@/components/ui";
 import { useClient } from "@/hooks/useClient";
 import { countOf } from "@/utils/countOf";
@@ -105,6 +106,14 @@ function CheckImport({
 }
 
 export function ImportScreen(): ReactElement {
+  return (
+    <WithEveryone back title="Import people">
+      <ImportSteps />
+    </WithEveryone>
+  );
+}
+
+function ImportSteps(): ReactElement {
   const importing = useImport();
   const [unsent, setUnsent] = useState<string[] | null>(null);
   const { preview, result, chosen } = importing;

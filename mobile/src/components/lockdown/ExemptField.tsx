@@ -1,12 +1,11 @@
-import { listPeople, type ClientState, type ExemptPerson } from "@smartlock/client";
+import { peopleWithAccess, type ClientState, type ExemptPerson } from "@smartlock/client";
 import { useState, type ReactElement } from "react";
 import { personOptions } from "@/components/grants/describePerson";
 import { Chip, OptionPicker, Row, type Option } from "@/components/ui";
 import { useClient } from "@/hooks/useClient";
 
-function peopleWithAccess(state: ClientState): Option<ExemptPerson>[] {
-  const people = listPeople(state).filter(({ grants }) => grants.some(({ past }) => !past));
-  return personOptions(people, state.locks);
+function candidates(state: ClientState): Option<ExemptPerson>[] {
+  return personOptions(peopleWithAccess(state), state.locks);
 }
 
 interface Props {
@@ -33,7 +32,7 @@ export function ExemptField({ people, onChange }: Props): ReactElement {
       <Chip
         label="Exempt someone"
         icon="person-add-outline"
-        onPress={() => setOffered(peopleWithAccess(store.getState()))}
+        onPress={() => setOffered(candidates(store.getState()))}
       />
       {offered && (
         <OptionPicker

@@ -1,4 +1,4 @@
-import { awaitsLock, statusRank, type GrantView } from "@smartlock/client";
+import { awaitsLock, narrowed, statusRank, type GrantView } from "@smartlock/client";
 import { compareNames } from "@smartlock/domain";
 import { groupBy, partition, uniqBy } from "es-toolkit";
 import { router } from "expo-router";
@@ -36,9 +36,11 @@ export function DoorResults(props: Props): ReactElement {
   const wanted = new Set(grantIds);
   const untouched = new Set(untouchedIds);
   const nameOf = (grant: GrantView): string => locks.get(grant.lock_id)?.name ?? "";
-  const named = [...locks.values()]
-    .sort((a, b) => compareNames(a.name, b.name))
-    .flatMap((lock) => all.get(lock.id)?.filter(({ id }) => wanted.has(id)) ?? []);
+  const byName = [...locks.values()].sort((a, b) => compareNames(a.name, b.name));
+  const among = (lists: typeof all): GrantView[] =>
+    byName.flatMap((lock) => lists.get(lock.id)?.filter(({ id }) => wanted.has(id)) ?? []);
+  const current = among(narrowed(all, "current"));
+  const named = current.length === wanted.size ? current : among(all);
   const withCode = new Set(
     named.filter(({ instant, revoked }) => instant && !revoked).map(doorKey)
   );

@@ -1,4 +1,4 @@
-import type { ClientState, PeopleState } from "@smartlock/client";
+import { narrowed, type ClientState, type PeopleState } from "@smartlock/client";
 import { pick, sumBy } from "es-toolkit";
 import { useFocusEffect } from "expo-router";
 import { useCallback, useState } from "react";
@@ -29,7 +29,10 @@ export function usePacedFleet(): Fleet {
         pause = undefined;
         if (shallow<Fleet | undefined>(latest, shown)) return;
         setFleet((shown = latest));
-        const count = sumBy([...latest.grants.values()], ({ length }) => length);
+        const count = sumBy(
+          [...narrowed(latest.grants, "current").values()],
+          ({ length }) => length
+        );
         pause = setTimeout(update, count * PAUSE_MS_PER_GRANT);
       }
       const unsubscribe = store.subscribe(() => pause === undefined && update());

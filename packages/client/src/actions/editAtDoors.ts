@@ -20,6 +20,7 @@ import {
 import { compact, groupBy, intersection, uniq } from "es-toolkit";
 import { sealSecret } from "../keys/personSecrets";
 import type { GrantPlace } from "../rules/copyToGrants";
+import { grantsInPlay } from "../rules/grantsInPlay";
 import { requireMethods } from "../rules/lockMethods";
 import { writeSchedules } from "./editPass";
 import { editPerson } from "./editPerson";
@@ -58,15 +59,13 @@ export function existingGrant(
     );
   const email = draft.invite_email?.trim().toLowerCase();
   if (own || !email) return own && { ...own.grant, holder_name: edit!.name };
-  return context.db.tables.grant
-    .ofLock(lockId)
-    .find(
-      (grant) =>
-        appUserOf(grant) === email &&
-        grant.person_id !== draft.person_id &&
-        !grant.revoked &&
-        !isExpired(grant, now)
-    );
+  return grantsInPlay(context, context.ownedLock(lockId)).find(
+    (grant) =>
+      appUserOf(grant) === email &&
+      grant.person_id !== draft.person_id &&
+      !grant.revoked &&
+      !isExpired(grant, now)
+  );
 }
 
 /** A PIN or account other than the one that the person uses elsewhere is for these doors only. */

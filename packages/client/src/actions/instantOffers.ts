@@ -15,6 +15,7 @@ import {
   type Schedule,
 } from "@smartlock/domain";
 import { deriveInstantCode, type InstantCode } from "@smartlock/protocol";
+import { grantsInPlay } from "../rules/grantsInPlay";
 import type { ActionContext } from "./context";
 import type { DoorOffer, InstantChoice } from "./peopleTypes";
 
@@ -44,9 +45,9 @@ export function freeCodes(
 }
 
 /** How many more codes the lock could store, if all that are out now were typed first. */
-export function roomForCodes({ db, now }: ActionContext, lock: Lock): number {
-  const time = now();
-  const current = db.tables.grant.ofLock(lock.id).filter((grant) => !isExpired(grant, time));
+export function roomForCodes(context: ActionContext, lock: Lock): number {
+  const time = context.now();
+  const current = grantsInPlay(context, lock).filter((grant) => !isExpired(grant, time));
   const unused = current.filter(({ instant, held }) => instant && !held).length;
   const receipts = [...current.map(({ held }) => heldBy(lock, held)), ...lock.unknown_entries];
   const slotsTaken = receipts.filter((held) => held?.slot !== undefined).length;

@@ -27,8 +27,8 @@ async function retry(context: ActionContext, lockId: string): Promise<void> {
   const { lock: locks, grant: grants } = context.db.tables;
   await context.db.transact((tx) => {
     if (locks.entry(lockId)?.op) tx.save("lock", context.ownedLock(lockId));
-    for (const grant of grants.ofLock(lockId))
-      if (grants.entry(grant.id)?.op) tx.save("grant", grant);
+    for (const { record } of grants.pending())
+      if (record.lock_id === lockId) tx.save("grant", record);
   });
   await context.lockLink.of(lockId).retry();
   if (!locks.get(lockId)?.delivery_failed) return;

@@ -19,9 +19,9 @@ export interface LockdownActions {
 }
 
 function exemptIds(context: ActionContext, lock: Lock, personIds: string[]): string[] {
-  const theirs = context.db.tables.grant
-    .ofLock(lock.id)
-    .filter((grant) => personIds.includes(grant.person_id))
+  const theirs = personIds
+    .flatMap((id) => context.db.tables.grant.ofPerson(id))
+    .filter((grant) => grant.lock_id === lock.id)
     .filter((grant) => !grant.revoked && !isExpired(grant, context.now()));
   const ids = uniq([...personIds, ...theirs.map(({ id }) => id)]);
   if (ids.length <= MAX_EXEMPT_IDS) return ids;

@@ -13,7 +13,7 @@ import {
 } from "@smartlock/domain";
 import { clamp, compact, memoize, once, union, uniqBy } from "es-toolkit";
 import { sealSecret } from "../keys/personSecrets";
-import { grantsInPlay } from "../rules/grantsInPlay";
+import { grantsInPlay, grantsInPlayOrHeld } from "../rules/grantsInPlay";
 import type { ActionContext } from "./context";
 
 type GrantsByPin = Map<string, GrantRecord[]>;
@@ -35,7 +35,7 @@ export class PinIndex {
   /** A lock's past guests can be thousands, so those that `peopleWith` finds are not decrypted. */
   private readonly openedAt = memoize((lockId: string) => {
     const lock = this.context.ownedLock(lockId);
-    const inPlay = grantsInPlay(this.context, lock);
+    const inPlay = grantsInPlayOrHeld(this.context, lock);
     const isWhole = inPlay.length === this.context.db.tables.grant.idsWith("lock", lockId).size;
     const unadopted = isWhole ? [] : this.unadopted().filter(({ lock_id }) => lock_id === lockId);
     return { pins: this.open(lock, union(inPlay, unadopted)), isWhole };

@@ -1,5 +1,6 @@
 import { count, lockdownState, type LockdownState } from "@smartlock/domain";
 import { compact, countBy, uniqBy } from "es-toolkit";
+import { narrowed } from "../views/onDemandMap";
 import type { ClientState, LockView } from "../views/state";
 
 export interface ExemptPerson {
@@ -33,7 +34,7 @@ export function exemptPeople(
   { id, lockdown }: LockView
 ): ExemptPerson[] {
   if (!lockdown?.on) return [];
-  const theirs = (grants.get(id) ?? []).filter(
+  const theirs = (narrowed(grants, "current", id).get(id) ?? []).filter(
     (grant) => !grant.past && lockdown.exempt.includes(grant.person_id)
   );
   return uniqBy(theirs, (grant) => grant.person_id).map((grant) => ({

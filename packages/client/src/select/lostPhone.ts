@@ -8,6 +8,7 @@ import {
 } from "@smartlock/domain";
 import { compact } from "es-toolkit";
 import { pinKeyId } from "../keys/keyring";
+import { narrowed } from "../views/onDemandMap";
 import type { AccessView, ClientState, GatewayView, GrantView, LockView } from "../views/state";
 import type { HelperView } from "../views/helperState";
 import { selectPeople, type Person } from "./people";
@@ -61,7 +62,8 @@ export function selectLostPhone(
   const startedAt = state.account?.key_replaced_at;
   if (!startedAt) return null;
   const paired = [...state.locks.values()].filter((lock) => !isReset(lock));
-  const live = paired.flatMap(({ id }) => state.grants.get(id) ?? []).filter(({ past }) => !past);
+  const grants = narrowed(state.grants, "current");
+  const live = paired.flatMap(({ id }) => grants.get(id) ?? []).filter(({ past }) => !past);
   const peopleWith = (test: (grant: GrantView) => boolean): Person[] =>
     selectPeople(new Map([["", live.filter(test)]]));
   const hasLostPin = ({ notices }: GrantView): boolean =>

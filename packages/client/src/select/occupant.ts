@@ -1,5 +1,6 @@
 import { count } from "@smartlock/domain";
 import { countBy, minBy, partition, uniqBy } from "es-toolkit";
+import { narrowed } from "../views/onDemandMap";
 import type { ClientState, GrantView } from "../views/state";
 
 type Grants = ClientState["grants"];
@@ -23,7 +24,9 @@ const nameOf = (grant: GrantView): string =>
 
 /** Locks that nobody has and, in a group that has tenants, those that only staff have. */
 export function vacantLockIds({ locks, grants }: Pick<ClientState, "locks" | "grants">): string[] {
-  const people = new Map([...grants].map(([lockId, list]) => [lockId, regularsAt(list)]));
+  const people = new Map(
+    [...narrowed(grants, "current")].map(([lockId, list]) => [lockId, regularsAt(list)])
+  );
   const doorCounts = countBy([...people.values()].flat(), ({ person_id }) => person_id);
   const [rented, others] = partition(
     [...locks.values()].filter(({ removing }) => !removing),
@@ -51,7 +54,8 @@ export function createOccupantLookup(): (grants: Grants, lockId: string) => stri
     });
   }
 
-  return (grants, lockId) => {
+  return (all, lockId) => {
+    const grants = narrowed(all, "current");
     if (grants !== counted) {
       tally(counted, grants, -1);
       tally(grants, counted, 1);

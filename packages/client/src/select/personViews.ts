@@ -120,6 +120,13 @@ export function listPeople(state: PeopleState): PersonView[] {
   return rosterOf(state).list(state);
 }
 
+/** Those with a grant that is not past. Their views may lack stays that are long over. */
+export function peopleWithAccess(state: PeopleState): PersonView[] {
+  return listPeople({ ...state, grants: narrowed(state.grants, "current") }).filter(({ grants }) =>
+    grants.some(({ past }) => !past)
+  );
+}
+
 export function findPerson(state: PeopleState, id: string): PersonView | undefined {
   return rosterOf(state).find({ ...state, grants: narrowed(state.grants, "person", id) }, id);
 }

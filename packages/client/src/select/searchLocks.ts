@@ -1,6 +1,7 @@
 import { compareNames, UNGROUPED } from "@smartlock/domain";
 import { isEqual, memoize } from "es-toolkit";
 import MiniSearch from "minisearch";
+import { narrowed } from "../views/onDemandMap";
 import type { ClientState, GrantView, LockView } from "../views/state";
 import {
   isNumber,
@@ -63,7 +64,8 @@ class LockIndex {
     if (locks === this.seen.locks && grants === this.seen.grants) return;
     this.seen = { locks, grants };
     const before = this.version;
-    locks.forEach((lock, id) => this.update(lock, grants.get(id)));
+    const current = narrowed(grants, "current");
+    locks.forEach((lock, id) => this.update(lock, current.get(id)));
     if (this.entries.size > locks.size) {
       this.entries.forEach((_, id) => locks.has(id) || this.entries.delete(id));
       this.version += 1;

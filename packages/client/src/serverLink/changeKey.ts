@@ -30,7 +30,7 @@ import {
 import { pick } from "es-toolkit";
 import type { Keyring } from "../keys/keyring";
 import { isGrantProven, isSettingProven } from "../keys/proofs";
-import { grantsInPlay } from "../rules/grantsInPlay";
+import { grantsInPlayOrHeld, hasRunOutOfSlots } from "../rules/grantsInPlay";
 import { retireKeys } from "../rules/pastKeys";
 import { withLockField } from "../rules/stamping";
 import { tagsOf } from "../rules/wantedFrames";
@@ -59,7 +59,7 @@ export function strandedKey(keyring: Keyring, lock: Lock): Key | undefined {
 /** One-time PINs are not among them: they end with the key that they were made under. */
 function grantsInForce(context: ServerContext, lock: Lock): GrantRecord[] {
   const onLock = (grant: GrantRecord): number => Number(grant.held?.slot !== undefined);
-  return grantsInPlay(context, lock)
+  return grantsInPlayOrHeld(context, lock)
     .filter((grant) => !grant.revoked && (onLock(grant) || !isExpired(grant, context.now())))
     .filter((grant) => !grant.once && isGrantProven(context.keyring, lock, grant))
     .sort((a, b) => onLock(b) - onLock(a));
@@ -90,10 +90,9 @@ function acceptedRows(keyring: Keyring, lock: Lock, grant: GrantRecord): GrantCo
 
 /** How far the lock's slotless rows are all past guests', just as the owner left them. Those can stay. */
 function checkedRev(context: ServerContext, lock: Lock): number | undefined {
-  const hasRunOutOfSlots = context.db.tables.grant.idsWith("lock", lock.id).size > lock.capacity;
-  if (!hasRunOutOfSlots || lock.unknown_entries.length > 0) return undefined;
+  if (!hasRunOutOfSlots(context, lock) || lock.unknown_entries.length > 0) return undefined;
   let rev = lock.cursor.rev;
-  for (const grant of grantsInPlay(context, lock)) {
+  for (const grant of grantsInPlayOrHeld(context, lock)) {
     const held = heldBy(lock, grant.held);
     if (!held || held.deleted || held.slot !== undefined) continue;
     const version = grantVersion(grant);

@@ -90,6 +90,7 @@ export class Session {
     await this.views.publishGrants();
     this.server.start();
     this.lockLink.start();
+    this.detach(this.storage.db.packDormant());
   }
 
   async close(): Promise<void> {

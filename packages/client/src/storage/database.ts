@@ -1,11 +1,14 @@
 import { Refusal } from "@smartlock/domain";
 import { dequal } from "dequal/lite";
+import { groupBy, memoize } from "es-toolkit";
 import pLimit from "p-limit";
 import type { ClientPorts } from "../platform/ports";
 import { mapInSlices } from "../platform/slices";
-import { decodeEntry, encodeEntry, entryKey } from "./format";
+import { encodeEntry, entryKey } from "./format";
 import { indexersOf, type IndexOf } from "./indexes";
 import { OnDemandReader, type Write } from "./onDemandReader";
+import { PackedTable, type EncodedChange } from "./packedTable";
+import { save } from "./save";
 import { Table, type Change, type Keyed } from "./table";
 import { TABLE_NAMES } from "./tables";
 import type { Entry, PendingOp, TableName, Tables } from "./tables";
@@ -40,6 +43,9 @@ export class Database {
   private readonly inTurn = pLimit(1);
   private readonly listeners: Listener[] = [];
   private readonly reader: OnDemandReader | undefined;
+  private readonly packed = memoize(
+    (name: TableName) => new PackedTable(this.ports, this.accountId, name, this.table(name))
+  );
   private closed = false;
 
   constructor(
@@ -67,7 +73,7 @@ export class Database {
         await before?.();
         const reader = await this.indexedReader();
         if (reader) for (const name of names) this.table(name).readOnDemand(reader.sourceOf(name));
-        else await Promise.all(names.map((name) => this.loadTable(name)));
+        else await Promise.all(names.map((name) => this.packed(name).load()));
       } catch (error) {
         this.closed = true;
         throw error;
@@ -81,23 +87,23 @@ export class Database {
       if (this.closed) throw new Refusal("signed_out", "Sign in to continue.");
       const writes = new Map<string, Change>();
       const result = await work(this.begin(writes));
-      const stored: Change[] = [];
-      const entries: Write[] = [];
-      await mapInSlices(this.ports.clock, writes, ([key, change]) => {
-        const { table, record, entry } = change;
+      const stored: EncodedChange[] = [];
+      await mapInSlices(this.ports.clock, writes, ([key, { table, record, entry }]) => {
         if (dequal(entry, this.table(table).entry(record.id) ?? null)) return;
-        stored.push(change);
-        entries.push([key, entry && encodeEntry(table, entry)]);
+        stored.push({ table, record, entry, key, text: entry && encodeEntry(table, entry) });
       });
       if (stored.length === 0) return result;
-      const indexing = this.reader?.indexing(stored, (table, id) => this.table(table).entry(id));
-      await this.ports.storage.write(entries.concat(indexing ?? [])).catch(() => {
-        throw new Refusal("storage", "This device could not save. Free some space and try again.");
-      });
+      await this.store(stored);
       for (const { table, record, entry } of stored) this.table(table).set(record.id, entry);
       for (const listener of this.listeners) await listener(stored);
       return result;
     });
+  }
+
+  /** Packs the records that the next start will not need. Transactions take turns with it. */
+  async packDormant(): Promise<void> {
+    for (const name of this.reader ? [] : TABLE_NAMES)
+      while (await this.inTurn(() => !this.closed && this.packed(name).packMore()));
   }
 
   /** Runs work that only reads, and then lets go of whatever it had to fetch from storage. */
@@ -109,7 +115,7 @@ export class Database {
   grantsWithoutPerson(): Tables["grant"][] {
     const { grant, person } = this.tables;
     const personIds = this.reader?.isIndexed ? this.reader.missingPeople() : grant.terms("person");
-    return personIds.filter((id) => !person.get(id)).flatMap((id) => grant.ofPerson(id));
+    return personIds.filter((id) => !person.has(id)).flatMap((id) => grant.ofPerson(id));
   }
 
   /** A person and the grant that copies their edit count as one change. */
@@ -138,10 +144,7 @@ export class Database {
       await storage.write([[key, encodeEntry("profile", { record, op: null })]]);
       staying.add(key);
     }
-    const erasing = (name: TableName): Write[] =>
-      this.table(name)
-        .all()
-        .map(({ id }) => [this.key(name, id), null]);
+    const erasing = (name: TableName): Write[] => this.packed(name).keys.map((key) => [key, null]);
     for (const batch of this.reader ? [this.reader.erasing(names)] : names.map(erasing)) {
       const writes = batch.filter(([key]) => !staying.has(key));
       if (writes.length > 0) await storage.write(writes);
@@ -170,12 +173,18 @@ export class Database {
     return reader;
   }
 
-  private async loadTable(name: TableName): Promise<void> {
-    const stored = await this.ports.storage.read(this.key(name, ""));
-    await mapInSlices(this.ports.clock, stored, ([, text]) => {
-      const entry = decodeEntry(name, text);
-      this.table(name).set(entry.record.id, entry);
-    });
+  private async store(changes: EncodedChange[]): Promise<void> {
+    const { storage } = this.ports;
+    if (this.reader) {
+      const indexing = this.reader.indexing(changes, (table, id) => this.table(table).entry(id));
+      return save(storage, changes.map(({ key, text }): Write => [key, text]).concat(indexing));
+    }
+    const packed = new Set<EncodedChange>();
+    const packs: Write[] = [];
+    for (const [name, own] of Object.entries(groupBy(changes, ({ table }) => table)))
+      packs.push(...(await this.packed(name as TableName).prepare(own, packed)));
+    const loose = changes.filter((change) => !packed.has(change));
+    await save(storage, loose.map(({ key, text }): Write => [key, text]).concat(packs));
   }
 
   private begin(writes: Map<string, Change>): Transaction {

@@ -4,8 +4,10 @@ import {
   foldName,
   grantVersion,
   isClockWrong,
+  isExpired,
   isReclaimed,
   layersOf,
+  LONG_OVER_MS,
 } from "@smartlock/domain";
 import { memoize } from "es-toolkit";
 import type { Entry, PendingOp, TableName, Tables } from "./tables";
@@ -30,23 +32,37 @@ const COMMON_INDEXES = {
   hardware: (record) => (record.lock ?? record).hardware_id,
 } satisfies Record<string, Indexer<Keyed>>;
 
-/** Settled grants are listed in bands, so that an old lock has tens of terms. */
+/** Endings are listed in bands, so that an old lock has tens of terms. */
 const BAND = { ms: 30 * DAY_MS, revs: 64 };
 
-function settledTerm(grant: Tables["grant"], op: PendingOp | null): Term {
+/** Of a grant that the lock has deleted, or has just as it is and with an end. */
+function endingTerm(grant: Tables["grant"], op: PendingOp | null): string | null {
   const { lock_id, held, valid_to, changed_at } = grant;
-  if (op || !held) return null;
-  if (held.deleted) return grant.revoked && `${lock_id} 0 ${Infinity}`;
-  if (!isReclaimed(held) || valid_to === null) return null;
+  if (op || !held || held.suspended) return null;
+  if (held.deleted) return grant.revoked ? `${lock_id} 0 ${Infinity} dropped` : null;
+  if (valid_to === null || held.err) return null;
   const version = grantVersion(grant);
   if (!covers(held, version) || !covers(version, held)) return null;
   const overBy = Math.ceil(Math.max(valid_to, changed_at) / BAND.ms) * BAND.ms;
-  return `${lock_id} ${overBy} ${held.rev < BAND.revs ? held.rev : held.rev - (held.rev % BAND.revs)}`;
+  const leastRev = held.rev < BAND.revs ? held.rev : held.rev - (held.rev % BAND.revs);
+  return `${lock_id} ${overBy} ${leastRev} ${isReclaimed(held) ? "dropped" : "held"}`;
 }
 
-export function readSettledTerm(term: string): { overBy: number; leastRev: number } {
-  const [, overBy, leastRev] = term.split(" ");
-  return { overBy: Number(overBy), leastRev: Number(leastRev) };
+export interface Ending {
+  /** From then on it is long over. */
+  settlesAt: number;
+  leastRev: number;
+  /** The lock holds nothing of it. */
+  isDropped: boolean;
+}
+
+export function readEnding(term: string): Ending {
+  const [, overBy, leastRev, row] = term.split(" ");
+  return {
+    settlesAt: Number(overBy) + LONG_OVER_MS,
+    leastRev: Number(leastRev),
+    isDropped: row === "dropped",
+  };
 }
 
 /**
@@ -66,7 +82,7 @@ const TABLE_INDEXES = {
   },
   grant: {
     invitee: (grant) => !grant.revoked && grant.invite_email,
-    settled: settledTerm,
+    ending: endingTerm,
     keyLost: (grant) => grant.key_lost,
     once: (grant) => !grant.revoked && grant.once,
   },
@@ -90,6 +106,14 @@ export const indexersOf = memoize((table: TableName): Record<string, Indexer<Key
   ...COMMON_INDEXES,
   ...(TABLE_INDEXES as Partial<Record<TableName, object>>)[table],
 }));
+
+/** Whether a start can show every lock's status without the record. */
+export function isDormant(table: TableName, { record, op }: Entry<Keyed>, now: number): boolean {
+  if (table !== "grant") return table === "person" && !op;
+  const grant = record as Tables["grant"];
+  const term = (grant.revoked || isExpired(grant, now)) && endingTerm(grant, op);
+  return !!term && readEnding(term).settlesAt < now;
+}
 
 export function termsOf<Record>(indexer: Indexer<Record>, entry?: Entry<Record> | null): string[] {
   const terms = entry && indexer(entry.record, entry.op);

@@ -27,11 +27,18 @@ export interface TableSource<Record> {
   onRead(forget: () => void): void;
 }
 
+/** Holds records as text, and knows their terms without parsing them. */
+export interface Unparsed<Record> {
+  entry(id: string): Entry<Record>;
+  terms(id: string, index: string): string[];
+}
+
 type IdsByTerm = Map<string, Set<string>>;
 
-/** Records of one kind. Every answer is whole: what is not in memory yet is read from the source. */
+/** Records of one kind. Every answer is whole: what is not at hand yet is parsed, or read from the source. */
 export class Table<Record extends Keyed, Index extends string = never> {
   private readonly entries = new Map<string, Entry<Record>>();
+  private readonly unparsed = new Map<string, Unparsed<Record>>();
   /** Each is made when first used. With a source, it has only the terms that were asked for. */
   private readonly indexes = new Map<string, IdsByTerm>();
   /** By index, what the source last gave for `terms`. */
@@ -47,7 +54,30 @@ export class Table<Record extends Keyed, Index extends string = never> {
     this.indexes.clear();
   }
 
+  addUnparsed(ids: string[], holder: Unparsed<Record>): void {
+    for (const id of ids) this.unparsed.set(id, holder);
+    this.indexes.clear();
+  }
+
+  /** What holds the record, until something has needed it. */
+  unparsedIn(id: string): Unparsed<Record> | undefined {
+    return this.unparsed.get(id);
+  }
+
+  get isParsed(): boolean {
+    return this.unparsed.size === 0;
+  }
+
+  has(id: string): boolean {
+    return this.unparsed.has(id) || !!this.entry(id);
+  }
+
   entry(id: string): Entry<Record> | undefined {
+    const holder = this.unparsed.get(id);
+    if (holder) {
+      this.entries.set(id, holder.entry(id));
+      this.unparsed.delete(id);
+    }
     const known = this.entries.get(id);
     if (known || !this.source || this.absent.has(id)) return known;
     const entry = this.source.entry(id);
@@ -62,13 +92,17 @@ export class Table<Record extends Keyed, Index extends string = never> {
   }
 
   all(): Record[] {
+    return this.ids().map((id) => this.get(id)!);
+  }
+
+  ids(): string[] {
     if (this.source) {
       for (const entry of this.source.entries())
         if (!this.entries.has(entry.record.id)) this.entries.set(entry.record.id, entry);
       this.source = null;
       this.indexes.clear();
     }
-    return [...this.entries.values()].map(({ record }) => record);
+    return [...this.entries.keys(), ...this.unparsed.keys()];
   }
 
   /** The records with this term in an index of `indexes.ts`. */
@@ -140,6 +174,7 @@ export class Table<Record extends Keyed, Index extends string = never> {
       this.entries.forEach((entry, id) =>
         this.list(index, termsOf(this.indexers[name]!, entry), id)
       );
+    this.unparsed.forEach((holder, id) => this.list(index, holder.terms(id, name), id));
     this.indexes.set(name, index);
     return index;
   }

@@ -1,12 +1,15 @@
 import { compareNames, lockTimeAt, type Lock } from "@smartlock/domain";
+import { grantsAtHand } from "../rules/grantsInPlay";
 import type { ViewContext } from "./context";
-import { grantViews } from "./grantView";
+import { grantViews, hasForeignKey } from "./grantView";
 import { reuseList } from "./reuse";
 import { withInserted } from "./sortedLists";
 import type { GrantView } from "./state";
 
 export interface GrantList {
   views: readonly GrantView[];
+  /** False while past guests are left out. */
+  isWhole: boolean;
   /** Less those that are past, and that the lock and the server have as they are. */
   unsettled: GrantView[];
   drawnAt: number;
@@ -44,11 +47,12 @@ export class GrantLists {
   of(lock: Lock, now: number, shown?: readonly GrantView[]): GrantList {
     const known = this.lists.get(lock.id);
     if (known && known.drawnAt <= now && now < known.until) return known;
-    const table = this.context.db.tables.grant;
-    const views = reuseList(
-      shown,
-      inOrder(grantViews(this.context, lock, table.ofLock(lock.id), now), shown)
-    );
+    const { context } = this;
+    const table = context.db.tables.grant;
+    const records = hasForeignKey(context, lock)
+      ? table.ofLock(lock.id)
+      : grantsAtHand(context, lock);
+    const views = reuseList(shown, inOrder(grantViews(context, lock, records, now), shown));
     const unsent = table.idsWith("pending");
     const unsettled = views.filter(({ id, past, synced }) => !past || !synced || unsent.has(id));
     const moments = unsettled
@@ -59,6 +63,7 @@ export class GrantLists {
     if (lockLag > 0) moments.push(...moments.map((at) => at && at + lockLag));
     const list = {
       views,
+      isWhole: records.length === table.idsWith("lock", lock.id).size,
       unsettled,
       drawnAt: now,
       until: firstAfter(now, moments),

@@ -55,7 +55,7 @@ export function grantViews(
   });
 }
 
-function hasForeignKey({ keyring }: ViewContext, lock: Lock): boolean {
+export function hasForeignKey({ keyring }: ViewContext, lock: Lock): boolean {
   return lock.door_key_id !== lock.key_id && !keyring.keyById(lock, lock.door_key_id);
 }
 

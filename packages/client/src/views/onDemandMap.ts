@@ -1,10 +1,13 @@
-/** `called` is a folded name or an id. Grants are narrowed by what their person has. */
-export type Narrowing = "called" | "group" | "pass" | "person";
+/**
+ * `called` is a folded name or an id. Grants are narrowed by what their person has, or by `current` to
+ * those that are not past, at the lock with this id.
+ */
+export type Narrowing = "called" | "current" | "group" | "pass" | "person";
 
 interface Lookups<Value> {
   one(id: string): Value | undefined;
   all(): Iterable<[id: string, value: Value]>;
-  some(by: Narrowing, term?: string): [id: string, value: Value][];
+  some(by: Narrowing, term?: string): ReadonlyMap<string, Value>;
 }
 
 /** A map that works out a value when it is asked for. Only going through it works out all. */
@@ -57,12 +60,12 @@ export function* inPassing<Value>(map: ReadonlyMap<string, Value>): Generator<Va
 
 /**
  * At least the part of the state's locks, grants or people that has this term, or any term. The caller
- * still filters: where all records are in memory, the part is the whole.
+ * still filters: where all records are at hand, the part is the whole.
  */
 export function narrowed<Value>(
   map: ReadonlyMap<string, Value>,
   by: Narrowing,
   term?: string
 ): ReadonlyMap<string, Value> {
-  return map instanceof OnDemandMap ? new Map<string, Value>(map.lookups.some(by, term)) : map;
+  return map instanceof OnDemandMap ? map.lookups.some(by, term) : map;
 }

@@ -1,14 +1,13 @@
-import { foldName, type GrantRecord, type Lock } from "@smartlock/domain";
+import { foldName, type GrantRecord, type Lock, type PersonRecord } from "@smartlock/domain";
 import { groupBy } from "es-toolkit";
 import { grantsInPlay } from "../rules/grantsInPlay";
 import type { FoldedGroups } from "../rules/groups";
-import type { StoredPerson } from "../storage/tables";
 import type { ViewContext } from "./context";
 import { byHolder, type GrantLists } from "./grantLists";
 import { grantViews } from "./grantView";
 import { isGone, lockView } from "./lockView";
 import { OnDemandMap, type Narrowing } from "./onDemandMap";
-import { shownPerson } from "./shownPerson";
+import { personIdsWith, shownPerson } from "./shownPerson";
 import type { ClientState, GrantView, LockView } from "./state";
 
 function byId<View>(locks: Lock[], draw: (lock: Lock) => View): [string, View][] {
@@ -36,26 +35,29 @@ export class OnDemandViews {
       locks: new OnDemandMap({
         one: (id) => byId(this.owned([id]), this.viewOf)[0]?.[1],
         all: () => this.everyView(),
-        some: (by, term) => byId(this.locksWith(by, term), this.viewOf),
+        some: (by, term) => new Map(byId(this.locksWith(by, term), this.viewOf)),
       }),
       grants: new OnDemandMap({
         one: (id) => byId(this.owned([id]), this.grantsOf)[0]?.[1],
         all: () => byId(table.all(), this.grantsOf),
-        some: (by, term) => this.grantsOfPeople(this.personIdsWith(by, term)),
+        some: (by, term) =>
+          new Map(
+            by === "current"
+              ? byId(term ? this.owned([term]) : table.all(), this.grantsOf)
+              : this.grantsOfPeople(this.holderIdsWith(by, term))
+          ),
       }),
     };
   }
 
   people(): ClientState["people"] {
     const { person } = this.context.db.tables;
+    const shown = (ids: string[]): [string, PersonRecord][] =>
+      ids.flatMap((id) => person.get(id) ?? []).map((record) => [record.id, shownPerson(record)]);
     return new OnDemandMap({
-      one: (id) => {
-        const record = person.get(id);
-        return record && shownPerson(record);
-      },
-      all: () => person.all().map((record) => [record.id, shownPerson(record)]),
-      some: (by, term) =>
-        this.peopleWith(by, term).map((record) => [record.id, shownPerson(record)]),
+      one: (id) => shown([id])[0]?.[1],
+      all: () => shown(person.ids()),
+      some: (by, term) => new Map(shown(personIdsWith(this.context, by, term))),
     });
   }
 
@@ -65,22 +67,17 @@ export class OnDemandViews {
 
   private locksWith(by: Narrowing, term?: string): Lock[] {
     const table = this.context.db.tables.lock;
-    if (term === undefined || by === "pass" || by === "person") return table.all();
+    if (term === undefined || (by !== "called" && by !== "group")) return table.all();
     const merged = by === "group" ? this.groups().byId.get(term)?.merged_ids : undefined;
     return (merged ?? [term]).flatMap((each) => table.where(by, each));
   }
 
-  private peopleWith(by: Narrowing, term?: string): StoredPerson[] {
-    const table = this.context.db.tables.person;
-    return (term === undefined ? table.terms(by) : [term]).flatMap((each) => table.where(by, each));
-  }
-
   /** The term itself may be a person's id, which their first pass shares. */
-  private personIdsWith(by: Narrowing, term?: string): Set<string> {
+  private holderIdsWith(by: Narrowing, term?: string): Set<string> {
     const withoutRecord = by === "called" ? this.context.db.grantsWithoutPerson() : [];
     return new Set([
       term ?? "",
-      ...this.peopleWith(by, term).map(({ id }) => id),
+      ...personIdsWith(this.context, by, term),
       ...withoutRecord.flatMap((it) => (foldName(it.holder_name) === term ? it.person_id : [])),
     ]);
   }

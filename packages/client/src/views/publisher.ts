@@ -13,9 +13,11 @@ import { helperViews, roundViews } from "./helperViews";
 import { conditionChangesAt } from "./lockCondition";
 import { isGone, lockView } from "./lockView";
 import { OnDemandViews } from "./onDemandViews";
-import { CopyOnWrite, reuse, reuseList } from "./reuse";
-import { shownPerson } from "./shownPerson";
-import type { AccessView, ClientState, GrantView, LockView } from "./state";
+import { PublishedGrants } from "./publishedGrants";
+import { PublishedMap } from "./publishedMap";
+import { PublishedPeople } from "./publishedPeople";
+import { reuse, reuseList } from "./reuse";
+import type { AccessView, ClientState, LockView } from "./state";
 import { transferNews } from "./transferNews";
 
 /** Turns records into what the screens show. It redraws only the locks that something touched. */
@@ -25,6 +27,9 @@ export class Publisher {
   private readonly changesAt = new Map<string, number>();
   private readonly battery: BatteryNotices;
   private readonly grantLists: GrantLists;
+  private readonly locks = new PublishedMap<LockView>();
+  private readonly grants: PublishedGrants;
+  private readonly people: PublishedPeople;
   private readonly onDemand: OnDemandViews | null;
   private groups: FoldedGroups = foldGroups([]);
   private nearbyChanged = false;
@@ -39,6 +44,8 @@ export class Publisher {
   ) {
     this.battery = new BatteryNotices(context);
     this.grantLists = new GrantLists(context);
+    this.grants = new PublishedGrants(context, this.grantLists);
+    this.people = new PublishedPeople(context);
     this.onDemand =
       context.db.readsOnDemand && !context.background
         ? new OnDemandViews(context, this.grantLists, () => this.groups)
@@ -85,14 +92,14 @@ export class Publisher {
       const { replaces } = record as PairingCandidate;
       if (replaces) this.touch(replaces);
     }
-    this.publish(person ? { people: this.people(person) } : {});
+    this.publish(person ? { people: this.peopleAfter(person) } : {});
   }
 
   /** Works out every grant's status once the grants are loaded, without holding up the screen. */
   async publishGrants(): Promise<void> {
     if (!this.onDemand)
       await this.drawGrantsInSlices(this.context.db.tables.lock.all().map(({ id }) => id));
-    this.publishAll({ grantsLoaded: true, people: this.people() });
+    this.publishAll({ grantsLoaded: true, people: this.peopleAfter() });
   }
 
   /** For a change of the connection, the radio or the time. */
@@ -111,20 +118,14 @@ export class Publisher {
     const { context } = this;
     await mapInSlices(context.ports.clock, lockIds, (id) => {
       const lock = context.db.tables.lock.get(id);
-      if (lock) this.grantLists.of(lock, context.now(), this.state.grants.get(id));
+      if (lock) this.grants.prepare(lock, context.now());
     });
   }
 
-  private people(changes?: Change[]): ClientState["people"] {
+  private peopleAfter(changes?: Change[]): ClientState["people"] {
     if (this.onDemand) return this.onDemand.people();
-    const { person } = this.context.db.tables;
-    if (!changes) return new Map(person.all().map((record) => [record.id, shownPerson(record)]));
-    const people = new CopyOnWrite(this.state.people);
-    for (const { record } of changes) {
-      const stored = person.get(record.id);
-      people.set(record.id, stored && reuse(people.map.get(record.id), shownPerson(stored)));
-    }
-    return people.map;
+    const ids = changes?.map(({ record }) => record.id) ?? this.context.db.tables.person.ids();
+    return this.people.after(ids);
   }
 
   private touch(lockId: string): void {
@@ -192,27 +193,22 @@ export class Publisher {
   }
 
   private redrawLocks(before: ClientState, now: number): Pick<ClientState, "locks" | "grants"> {
-    const { context } = this;
-    const locks = new CopyOnWrite<LockView>(before.locks);
-    const grants = new CopyOnWrite<readonly GrantView[]>(before.grants);
+    const { context, locks, grants } = this;
     for (const id of this.dirty) {
       const lock = context.db.tables.lock.get(id);
       if (!lock || isGone(lock)) {
         locks.set(id, undefined);
-        grants.set(id, undefined);
+        grants.remove(id);
         this.changesAt.delete(id);
         continue;
       }
-      const list = before.grantsLoaded
-        ? this.grantLists.of(lock, now, before.grants.get(id))
-        : null;
+      const list = before.grantsLoaded ? grants.show(lock, now) : null;
       const group = this.groups.byId.get(lock.group_id ?? "");
       const view = reuse(
         before.locks.get(id),
         lockView(context, lock, { group, grants: list?.unsettled ?? null, now })
       );
       locks.set(id, view);
-      if (list) grants.set(id, list.views);
       this.watchTime(lock, list?.until ?? null, now);
       this.battery.check(view);
     }

@@ -14,21 +14,3 @@ export function reuseList<T extends { id: string }>(
     ? before
     : items;
 }
-
-/** Copies the map at its first change, so that an unchanged one keeps its identity. */
-export class CopyOnWrite<Value> {
-  private copy: Map<string, Value> | null = null;
-
-  constructor(private readonly original: ReadonlyMap<string, Value>) {}
-
-  get map(): ReadonlyMap<string, Value> {
-    return this.copy ?? this.original;
-  }
-
-  set(key: string, value: Value | undefined): void {
-    if (this.map.get(key) === value) return;
-    this.copy ??= new Map(this.original);
-    if (value === undefined) this.copy.delete(key);
-    else this.copy.set(key, value);
-  }
-}

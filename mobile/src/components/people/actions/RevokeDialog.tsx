@@ -2,7 +2,7 @@ import {
   aboutPerson,
   describePerson,
   findLookalikes,
-  listPeople,
+  peopleWithAccess,
   namePlaces,
   type PersonView,
 } from "@smartlock/client";
@@ -27,7 +27,9 @@ interface Props {
 export function RevokeDialog({ people, onSaved, onClose }: Props): ReactElement {
   const client = useClient();
   const locks = useClientState((state) => state.locks);
-  const [lookalikes] = useState(() => findLookalikes(listPeople(client.store.getState()), people));
+  const [lookalikes] = useState(() =>
+    findLookalikes(peopleWithAccess(client.store.getState()), people)
+  );
   const [alsoIds, setAlsoIds] = useState<string[]>([]);
 
   const revoke = useAction(

@@ -14,6 +14,7 @@ import { ReachReminder } from "@/components/grants/form/InstantCodeOffer";
 import { useGrantForm } from "@/components/grants/form/useGrantForm";
 import { UNKNOWN_ZONE } from "@/components/grants/wording";
 import { OnceLoaded } from "@/components/shell/OnceLoaded";
+import { WithEveryone } from "@/components/shell/WithEveryone";
 import { Button, EmptyState, ProblemLine, Screen, useLeaveGuard, useToast } from "@/components/ui";
 import { BluetoothOffer } from "@/components/unlock/BluetoothNotice";
 import { asRefusal, useAction } from "@/hooks/useAction";
@@ -61,7 +62,13 @@ function startingCopy(client: Client, { like, person }: Params): CopiedAccess | 
 export function GiveAccessScreen(): ReactElement {
   const loaded = useClientState((state) => state.grantsLoaded);
   const hasLocks = useClientState(({ locks }) => locks.size > 0);
-  if (loaded && hasLocks) return <GiveAccessSteps />;
+  if (loaded && hasLocks) {
+    return (
+      <WithEveryone back title={TITLE}>
+        <GiveAccessSteps />
+      </WithEveryone>
+    );
+  }
   return (
     <Screen title={TITLE} back>
       <OnceLoaded what="your locks">

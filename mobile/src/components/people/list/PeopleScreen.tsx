@@ -16,16 +16,8 @@ import { SelectingButtons } from "@/components/lists/SelectingButtons";
 import { useSelection } from "@/components/lists/useSelection";
 import { OfflineBanner } from "@/components/shell/OfflineBanner";
 import { OnceLoaded } from "@/components/shell/OnceLoaded";
-import {
-  Button,
-  Column,
-  EmptyState,
-  Fab,
-  IconButton,
-  Loading,
-  Screen,
-  SearchField,
-} from "@/components/ui";
+import { WithEveryone } from "@/components/shell/WithEveryone";
+import { Button, Column, EmptyState, Fab, IconButton, Screen, SearchField } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
 import { useClient } from "@/hooks/useClient";
 import { setPreferences, usePreferences } from "@/stores/preferences";
@@ -40,10 +32,18 @@ const giveAccess = (): void => router.push("/give-access");
 const openPerson = (id: string): void => router.push(`/person/${id}`);
 
 export function PeopleScreen(): ReactElement {
+  return (
+    <WithEveryone title="People">
+      <PeopleList />
+    </WithEveryone>
+  );
+}
+
+function PeopleList(): ReactElement {
   const client = useClient();
   const { size } = useTheme();
   const fleet = usePacedFleet();
-  const { locks, grantsLoaded } = fleet;
+  const { locks } = fleet;
   const selection = useSelection();
   const share = useShareGrants();
 
@@ -70,7 +70,6 @@ export function PeopleScreen(): ReactElement {
   const pick = (id: string): void => selection.toggle([id]);
 
   function content(): ReactElement {
-    if (!grantsLoaded) return <Loading label="Loading people…" />;
     if (locks.size === 0) {
       return (
         <OnceLoaded what="people">
