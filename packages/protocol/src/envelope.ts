@@ -1,10 +1,11 @@
 import { equalBytes } from "@noble/curves/utils.js";
+import { memoize } from "es-toolkit";
 import { deflateSync, inflateSync } from "fflate";
 import type { z } from "zod";
 import { primitives } from "#primitives";
 import { concatBytes, fromUtf8, toUtf8, type RandomBytes } from "./bytes";
 import { ProtocolError, parseUntrusted } from "./errors";
-import { KEY_BYTES, mac, subkey, type Key } from "./keys";
+import { derive, KEY_BYTES, mac, perKey, type Key } from "./keys";
 import { aesJsCtr } from "./primitives/aesJs";
 
 const FORMAT = 1;
@@ -99,7 +100,7 @@ export function sealJson(
   random: RandomBytes
 ): Uint8Array {
   const plaintext = toUtf8(JSON.stringify(value));
-  return seal({ ...sealing, deflate: plaintext.length >= DEFLATE_FROM_BYTES }, plaintext, random);
+  return seal({ deflate: plaintext.length >= DEFLATE_FROM_BYTES, ...sealing }, plaintext, random);
 }
 
 export function openJson<T>(sealing: Sealing, envelope: Uint8Array, schema: z.ZodType<T>): T {
@@ -108,16 +109,23 @@ export function openJson<T>(sealing: Sealing, envelope: Uint8Array, schema: z.Zo
   );
 }
 
+const subkeysOf = perKey((key) =>
+  memoize((purpose: Purpose) => {
+    const both = derive(key, purpose, 2 * KEY_BYTES);
+    return { aes: both.subarray(0, KEY_BYTES), mac: both.subarray(KEY_BYTES) };
+  })
+);
+
 /** aes-js encrypts `admin_key_enc` and `code_enc`. The rest can be long, and takes the platform's AES. */
 function aesCtr({ key, purpose }: Sealing, iv: Uint8Array, data: Uint8Array): Uint8Array {
   const cipher = purpose === "lock-key" || purpose === "pin" ? aesJsCtr : primitives.aes256Ctr;
-  return cipher(subkey(key, purpose, 2 * KEY_BYTES).subarray(0, KEY_BYTES), iv, data);
+  return cipher(subkeysOf(key)(purpose).aes, iv, data);
 }
 
 function tag({ key, purpose, scope }: Sealing, body: Uint8Array): Uint8Array {
   const owner = toUtf8(scope);
   return mac(
-    subkey(key, purpose, 2 * KEY_BYTES).subarray(KEY_BYTES),
+    subkeysOf(key)(purpose).mac,
     concatBytes(Uint8Array.of(owner.length >> 8, owner.length), owner, body)
   );
 }

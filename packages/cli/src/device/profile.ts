@@ -22,10 +22,14 @@ function openEntries(file: string): Database.Database {
   try {
     // The folder is claimed, and taking a file lock for each small read would double its cost.
     database.pragma("locking_mode = EXCLUSIVE");
+    // With smaller pages, a table without rowids would spill each record onto a page of its own.
+    database.pragma("page_size = 16384");
     database.pragma("journal_mode = WAL");
     database.pragma("synchronous = FULL");
     database.pragma("secure_delete = ON");
-    database.exec("CREATE TABLE IF NOT EXISTS entries (key TEXT PRIMARY KEY, value TEXT NOT NULL)");
+    database.exec(
+      "CREATE TABLE IF NOT EXISTS entries (key TEXT PRIMARY KEY, value TEXT NOT NULL) WITHOUT ROWID"
+    );
     return database;
   } catch (error) {
     database.close();
@@ -35,6 +39,9 @@ function openEntries(file: string): Database.Database {
     );
   }
 }
+
+type Write = [key: string, value: string | null];
+const byKey = (a: Write, b: Write): number => (a[0] < b[0] ? -1 : Number(a[0] !== b[0]));
 
 function storageOn(database: Database.Database): Storage {
   const select = database
@@ -47,9 +54,9 @@ function storageOn(database: Database.Database): Storage {
     "INSERT INTO entries VALUES (?, ?) ON CONFLICT DO UPDATE SET value = excluded.value"
   );
   const remove = database.prepare("DELETE FROM entries WHERE key = ?");
-  const write = database.transaction((entries: [string, string | null][]) => {
+  const write = database.transaction((entries: Write[]) => {
     // In key order, a large write visits each page once. The sort is stable.
-    for (const [key, value] of [...entries].sort(([a], [b]) => (a < b ? -1 : Number(a > b)))) {
+    for (const [key, value] of [...entries].sort(byKey)) {
       if (value === null) remove.run(key);
       else put.run(key, value);
     }

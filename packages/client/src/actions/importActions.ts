@@ -1,6 +1,6 @@
 import { pinLengthFor, Refusal, type PersonRecord, type SlicedMap } from "@smartlock/domain";
 import { dequal } from "dequal/lite";
-import { memoize, once, partition } from "es-toolkit";
+import { groupBy, memoize, once, partition } from "es-toolkit";
 import { mapInSlices } from "../platform/slices";
 import type { ImportChoices } from "../storage/importChoices";
 import { transacting, type ActionContext } from "./context";
@@ -10,7 +10,7 @@ import { giveAccess } from "./givePass";
 import { PeopleEdit } from "./peopleEdit";
 import type { PassChanges, PassDraft, PassRef, PersonChanges } from "./peopleTypes";
 
-export interface ImportedPass extends PassDraft {
+export interface ImportedPass extends Omit<PassDraft, "own_pin"> {
   /** Null: one is generated, and shared by the person's other such passes in this import. */
   pin: string | null;
 }
@@ -99,19 +99,41 @@ function pinDrawer({ pins }: PeopleEdit, additions: Addition[]): (lockIds: strin
   };
 }
 
+/**
+ * Random ids, dealt out in order and lock by lock. The people at one lock are then neighbours in every
+ * index, here and on the server, and a batch of the upload touches few locks.
+ */
+async function dealIds(
+  { ports, newId }: ActionContext,
+  additions: Addition[]
+): Promise<Map<Addition, string>> {
+  const ids = await mapInSlices(ports.clock, additions, newId);
+  const byLock = Object.values(groupBy(additions, ({ passes }) => passes[0]?.lock_ids[0] ?? ""));
+  ids.sort();
+  return new Map(byLock.flat().map((addition, at) => [addition, ids[at]!]));
+}
+
 function add(
   people: PeopleEdit,
   { person, passes }: Addition,
+  spareId: string,
   drawPin: (lockIds: string[]) => string
 ): void {
   const drawn = once(() => drawPin(passes.flatMap(({ lock_ids }) => lock_ids)));
   const pins = passes.map(({ pin }) => pin ?? drawn());
   const personPin = person.id ? undefined : pins[0];
   giveAccess(people, {
-    person: person.id ? { id: person.id } : { ...person, pin: personPin },
+    person: person.id
+      ? { id: person.id }
+      : {
+          id: people.create(spareId).person.id,
+          name: person.name,
+          contact: person.contact,
+          pin: personPin,
+        },
     passes: passes.map((pass, at) => ({
-      ...pass,
       own_pin: pins[at] === personPin ? undefined : pins[at],
+      ...pass,
     })),
   });
 }
@@ -131,6 +153,7 @@ export function createImportActions(current: () => ActionContext): ImportActions
         const { additions, changes, onProgress } = writes;
         const { clock } = context.ports;
         await refuseIfOutdated(context, writes);
+        const ids = await dealIds(context, additions);
         const people = new PeopleEdit(context, tx);
         const drawPin = pinDrawer(people, additions);
         // Each person is edited, and then saved.
@@ -142,7 +165,7 @@ export function createImportActions(current: () => ActionContext): ImportActions
         });
         await mapInSlices(clock, additions, (item) => {
           step();
-          add(people, item, drawPin);
+          add(people, item, ids.get(item)!, drawPin);
         });
         const [changed, made] = partition(
           await people.save(step),

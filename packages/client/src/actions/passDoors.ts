@@ -24,9 +24,13 @@ import type { PersonEdit } from "./personEdit";
 const EXCEPTIONS = COPIED_FIELDS.filter((field) => field !== "paused");
 
 /** A grant with every field at its default and unstamped, so that any real value wins over it. */
-export function blankGrant(context: KeyContext, lockId: string, holderName: string): GrantRecord {
+export function blankGrant(
+  context: KeyContext,
+  lockId: string,
+  holderName: string,
+  id = context.newId()
+): GrantRecord {
   const now = context.now();
-  const id = context.newId();
   return {
     id,
     lock_id: lockId,
@@ -78,13 +82,11 @@ export function giveDoor(
   const lock = context.ownedLock(lockId);
   if (lock.removing) throw new Refusal("removing", `${lock.name} is being removed.`);
   context.keyring.adminKey(lock);
-  const grant: GrantRecord = {
-    ...blankGrant(context, lockId, ""),
-    person_id: person.id,
-    reach: context.links.connection() === "offline" ? "device" : "server",
-    ...(edit.isIdSpare && { id: person.id }),
-    ...(seed && { id: seed.grant_id, ...seed.extra }),
-  };
+  const id = seed?.grant_id ?? (edit.isIdSpare ? person.id : undefined);
+  const grant = blankGrant(context, lockId, "", id);
+  grant.person_id = person.id;
+  grant.reach = context.links.connection() === "offline" ? "device" : "server";
+  Object.assign(grant, seed?.extra);
   edit.isIdSpare = false;
   const pass = person.passes[passId]!;
   const door = doorOf(pass, lockId);

@@ -23,6 +23,8 @@ export function namingPerson({ name }: PersonEdit, peopleCount: number, work: ()
   }
 }
 
+const blankPerson = (id: string): PersonRecord => ({ id, fields: {}, credentials: {}, passes: {} });
+
 /** The people that one transaction changes. */
 export class PeopleEdit {
   readonly pins: PinIndex;
@@ -46,9 +48,17 @@ export class PeopleEdit {
 
   /** A new person has no name yet. */
   ofOrNew(personId?: string): PersonEdit {
-    const id = personId ?? this.context.newId();
-    const edit = this.edits.get(id) ?? this.load(id);
-    edit.isIdSpare ||= personId === undefined;
+    if (personId === undefined) return this.create(this.context.newId());
+    const edit = this.edits.get(personId) ?? this.load(personId);
+    this.edits.set(personId, edit);
+    return edit;
+  }
+
+  /** For an id that has just been drawn, so that storage is not searched for it. */
+  create(id: string): PersonEdit {
+    const { context } = this;
+    const edit = new PersonEdit(context, this.pins, blankPerson(id), new Map());
+    edit.isIdSpare = true;
     this.edits.set(id, edit);
     return edit;
   }
@@ -62,7 +72,9 @@ export class PeopleEdit {
       onEach?.();
       namingPerson(edit, named.length, () => replaceRevivedPin(tx, edit));
       const stored = tx.get("person", edit.person.id);
-      const person = { ...edit.person, server_version: stored?.server_version ?? null };
+      const person = Object.assign({}, edit.person, {
+        server_version: stored?.server_version ?? null,
+      });
       if (!isEqual(person, stored)) tx.save("person", person);
       for (const grant of copyToGrants(context, tx, edit)) edit.grants.set(grant.id, grant);
       return [...edit.grants.values()].flatMap((grant) => {
@@ -78,12 +90,7 @@ export class PeopleEdit {
 
   private load(id: string): PersonEdit {
     const { context, tx } = this;
-    const person: PersonRecord = cloneDeep(tx.get("person", id)) ?? {
-      id,
-      fields: {},
-      credentials: {},
-      passes: {},
-    };
+    const person: PersonRecord = cloneDeep(tx.get("person", id)) ?? blankPerson(id);
     const grants = grantsOfPerson(context, tx, person);
     const listed = new Set(listedGrantIds(person));
     for (const grant of grants.values()) {

@@ -119,13 +119,11 @@ export class PersonEdit {
   }
 
   private highestStamp(name: RegisterName): Stamp {
-    const copies = [...this.grants.values()].flatMap((grant) => [grant, grant.held]);
-    return [
-      ...layersOf(this.person).flatMap(({ fields }) => fields[name]?.stamp ?? []),
-      ...copies.flatMap((copy) => [
-        stampIn(copy, name),
-        stampIn(copy, ALSO_COPIED_AS[name] ?? name),
-      ]),
-    ].reduce((a, b) => (a > b ? a : b), ZERO_STAMP);
+    const stamps = layersOf(this.person).map(({ fields }) => fields[name]?.stamp ?? ZERO_STAMP);
+    for (const grant of this.grants.values()) {
+      for (const copy of [grant, grant.held])
+        stamps.push(stampIn(copy, name), stampIn(copy, ALSO_COPIED_AS[name] ?? name));
+    }
+    return stamps.reduce((a, b) => (a > b ? a : b));
   }
 }

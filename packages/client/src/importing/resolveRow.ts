@@ -51,7 +51,7 @@ export function rowResolver(places: Places, onlyLock?: string): (row: ImportRow)
   const timesOf = readOnce((text) => timesIn(...(JSON.parse(text) as [ScheduleDraft, string])));
   return (row) => {
     const dayOnly = (["from", "to"] as const).filter((end) => isDayOnly(row.schedule[end]));
-    const resolved: ResolvedRow = { ...row, facts: {}, hasNoLock: false, dayOnly };
+    const resolved: ResolvedRow = { facts: {}, hasNoLock: false, dayOnly, ...row };
     const refusal = attempt(() => {
       const place = places.namedBy(onlyLock ? { lock: onlyLock, group: null, places: [] } : row);
       if (!place) return void (resolved.hasNoLock = true);

@@ -149,7 +149,7 @@ export class Keyring {
   }
 
   sealPin(lock: Lock, grantId: string, pin: string, key: Key = this.adminKey(lock)): string {
-    const sealing = { ...pinSealing(key, grantId), label: keyIdOf(key) };
+    const sealing = { label: keyIdOf(key), ...pinSealing(key, grantId) };
     const codeEnc = toBase64(seal(sealing, toUtf8(pin), this.random));
     this.pins.set(grantId + codeEnc, pin);
     return codeEnc;

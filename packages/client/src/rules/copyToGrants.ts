@@ -7,7 +7,7 @@ import {
   lockCan,
   mergeEarlierValues,
   mergeGrants,
-  newestRegister,
+  newestRegisters,
   stampIn,
   stampJustAbove,
   ZERO_STAMP,
@@ -45,14 +45,16 @@ export interface PersonWithGrants {
 
 /** Only the sealed record says whose a grant is, so the server cannot point one at another person. */
 export function grantPlaces({ person, grants }: PersonWithGrants): GrantPlace[] {
-  return Object.entries(person.passes).flatMap(([passId, pass]) =>
-    Object.entries(pass.doors).flatMap(([lockId, door]) =>
-      Object.keys(door.grants).flatMap((id) => {
+  const places: GrantPlace[] = [];
+  for (const [passId, pass] of Object.entries(person.passes)) {
+    for (const [lockId, door] of Object.entries(pass.doors)) {
+      for (const id of Object.keys(door.grants)) {
         const grant = grants.get(id);
-        return grant?.lock_id === lockId ? [{ passId, pass, door, grant }] : [];
-      })
-    )
-  );
+        if (grant?.lock_id === lockId) places.push({ passId, pass, door, grant });
+      }
+    }
+  }
+  return places;
 }
 
 export function isStanding(person: PersonRecord, { pass, door, grant }: GrantPlace): boolean {
@@ -134,9 +136,7 @@ function withCopies(
 ): GrantRecord {
   const { passId, pass, door, grant: before } = place;
   const { keyring } = context;
-  const atDoor: Registers = Object.fromEntries(
-    COPIED_FIELDS.map((field) => [field, newestRegister(field, [person, pass, door])])
-  );
+  const atDoor = newestRegisters(COPIED_FIELDS, [person, pass, door]);
   const wanted = withinLockFeatures(lock, before, atDoor);
   const isKeyLost = isUnderLostKey(keyring, lock);
   if (isKeyLost && wanted.pin?.value && !wanted.pin.value.lost) delete wanted.pin;
@@ -152,7 +152,7 @@ function withCopies(
   const isNew = before.stamps.schedule === ZERO_STAMP;
   if (!key || !(isNew || isGrantProven(keyring, lock, before))) return before;
 
-  let grant = { ...before, stamps: { ...before.stamps } };
+  let grant: GrantRecord = Object.assign({}, before, { stamps: Object.assign({}, before.stamps) });
   for (const field of behind) {
     Object.assign(grant, columnsOf(context, lock, before, wanted, field));
     grant.stamps[field] = wanted[field]!.stamp;
@@ -176,7 +176,7 @@ function withCopies(
     grant,
     DOOR_FIELDS.filter((field) => grant.stamps[field] !== before.stamps[field])
   );
-  if (isNew) return { ...grant, earlier: before.earlier ?? [] };
+  if (isNew) return Object.assign({}, grant, { earlier: before.earlier ?? [] });
   return withChangeTime(context, { ...grant, earlier: mergeEarlierValues(grant, before) });
 }
 

@@ -61,7 +61,7 @@ export function restampUnchanged(key: Key, grant: GrantRecord, fields: DoorField
 }
 
 export function withProofs(key: Key, grant: GrantRecord, fields: GrantField[]): GrantRecord {
-  const proofs = { ...grant.proofs };
+  const proofs = Object.assign({}, grant.proofs);
   for (const field of DOOR_FIELDS.filter((field) => fields.includes(field))) {
     proofs[field] = proveGrantField(key, grant, field);
   }

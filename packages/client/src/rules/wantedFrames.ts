@@ -38,8 +38,7 @@ export function grantFrame(keyring: Keyring, lock: Lock, grant: GrantRecord): Fr
   const { credentials, dropped } = grantVersion(grant);
   const { person_id, pass_id } = grant;
   const code = keyring.openPin(lock, grant);
-  return {
-    ...(code === null ? { op: "add_grant" } : { op: "add_pin", code }),
+  const fields = {
     slot: grant.held?.slot,
     grant: grant.id,
     from: grant.valid_from ?? undefined,
@@ -57,6 +56,7 @@ export function grantFrame(keyring: Keyring, lock: Lock, grant: GrantRecord): Fr
     stamps: doorStamps(grant),
     seen_rev,
   };
+  return code === null ? { op: "add_grant", ...fields } : { op: "add_pin", code, ...fields };
 }
 
 /** When false, another of the owner's devices sends the settings. This one still sends the grants. */

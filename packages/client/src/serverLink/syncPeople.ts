@@ -112,7 +112,7 @@ export async function uploadPeople(
       ) {
         const entry = due.pop()!;
         const sealed = sealPerson(keyring, entry.record, ports.random);
-        batch.push({ entry, save: { ...sealed, replaces: entry.record.server_version } });
+        batch.push({ entry, save: { replaces: entry.record.server_version, ...sealed } });
         bytes += sealed.sealed.length;
       }
       refusals.push(...(await send(context, retries, batch, echoes)));

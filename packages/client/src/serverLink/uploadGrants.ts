@@ -120,7 +120,7 @@ export async function uploadGrants(
       batch.forEach((entry, index) => {
         const result = results[index]!;
         if (!(result instanceof ServerRefusal)) {
-          return mergeServerGrant(context, tx, result, { ...uploads[index]!, opId: entry.op.id });
+          return mergeServerGrant(context, tx, result, { opId: entry.op.id, ...uploads[index]! });
         }
         refusals.push(result);
         retries.failed(tx, "grant", entry, result);

@@ -48,13 +48,14 @@ export function entryKey(accountId: string, table: TableName, id: string): strin
 
 /** Refuses what could not be read back, as one such record would keep the app from starting. */
 export function encodeEntry(table: TableName, { record, op }: Entry<Keyed>): string {
-  const text = JSON.stringify({ format: FORMAT, record, op });
+  const entry = { format: FORMAT, record, op };
   try {
-    decodeEntry(table, text);
+    checkEntry(entry);
+    recordCheckerOf(table)(record);
   } catch {
     throw incompatible(`A ${table} record`);
   }
-  return text;
+  return JSON.stringify(entry);
 }
 
 export function decodeEntry(table: TableName, text: string): Entry<Keyed> {

@@ -1,5 +1,6 @@
 import { chunk, uniq } from "es-toolkit";
 import type { Storage } from "../platform/ports";
+import { MANY_RECORDS } from "../platform/slices";
 import { decodeEntry, entryKey } from "./format";
 import { indexersOf, termsOf } from "./indexes";
 import type { Change, Keyed, TableSource } from "./table";
@@ -79,17 +80,20 @@ export class OnDemandReader {
   indexing(changes: Change[], entryBefore: EntryBefore): Write[] {
     const writes: Write[] = [];
     const people = new Set(changes.flatMap((it) => (it.table === "person" ? it.record.id : [])));
+    const missing = people.size > MANY_RECORDS ? new Set(this.missingPeople()) : people;
     for (const { table, record, entry } of changes) {
       const { id, person_id: personId } = record;
       const before = entryBefore(table, id);
-      for (const [index, indexer] of Object.entries(indexersOf(table))) {
-        const [had, has] = [termsOf(indexer, before), termsOf(indexer, entry)];
-        const key = (term: string): string =>
-          `${this.root}${table}/${index}/${encodeTerm(term)}/${encodeURIComponent(id)}`;
-        for (const term of had) if (!has.includes(term)) writes.push([key(term), null]);
-        for (const term of has) if (!had.includes(term)) writes.push([key(term), id]);
+      const indexers = indexersOf(table);
+      const key = (index: string, term: string): string =>
+        [this.root + table, index, encodeTerm(term), encodeURIComponent(id)].join("/");
+      for (const index in indexers) {
+        const had = termsOf(indexers[index]!, before);
+        const has = termsOf(indexers[index]!, entry);
+        for (const term of had) if (!has.includes(term)) writes.push([key(index, term), null]);
+        for (const term of has) if (!had.includes(term)) writes.push([key(index, term), id]);
       }
-      if (table === "person" && !(before && entry))
+      if (table === "person" && (!entry || (!before && missing.has(id))))
         writes.push([this.missingKey(id), entry ? null : id]);
       const namesNewPerson = table === "grant" && personId && personId !== before?.record.person_id;
       if (namesNewPerson && !people.has(personId) && !entryBefore("person", personId))

@@ -30,7 +30,9 @@ function collectionCheck(type: "array" | "record", checkItem: Check): Check {
   return (value) => {
     if (typeof value !== "object" || !value || Array.isArray(value) !== (type === "array"))
       refuse(type);
-    Object.values(value).forEach(checkItem);
+    // JSON leaves out a record's undefined fields.
+    for (const item of Array.isArray(value) ? value : Object.values(value))
+      if (item !== undefined || type === "array") checkItem(item);
     return value;
   };
 }
@@ -40,9 +42,11 @@ function checkOf(schema: z.core.$ZodType): Check {
   const parse: Check = (value) => z.parse(schema, value);
   switch (def.type) {
     case "string":
-    case "number":
     case "boolean":
       return ofType(def.type);
+    case "number":
+      // JSON would turn any other into null.
+      return (value) => (Number.isFinite(value) ? value : refuse(def.type));
     case "enum":
       return ofType("string");
     case "object":

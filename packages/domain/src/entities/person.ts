@@ -68,7 +68,9 @@ export function isPassRevoked(person: PersonRecord, pass: Pass): boolean {
 /** The person, each pass and each door: all that has registers. */
 export function layersOf(person: PersonRecord): { fields: Registers }[] {
   const passes = Object.values(person.passes);
-  return [person, ...passes, ...passes.flatMap(({ doors }) => Object.values(doors))];
+  const layers: { fields: Registers }[] = [person, ...passes];
+  for (const { doors } of passes) layers.push(...Object.values(doors));
+  return layers;
 }
 
 /** The pass that lists a grant. A device that lacked that pass may have adopted the grant as well. */

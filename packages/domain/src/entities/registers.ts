@@ -101,6 +101,15 @@ export function newestRegister<Name extends RegisterName>(
   return newest;
 }
 
+export function newestRegisters<Name extends RegisterName>(
+  names: Name[],
+  layers: { fields: Registers }[]
+): Registers {
+  const newest: Registers = {};
+  for (const name of names) newest[name] = newestRegister(name, layers);
+  return newest;
+}
+
 /** Every entry of both, with `merge` applied to those that both have. */
 export function mergeByKey<Value>(
   ours: Record<string, Value>,

@@ -54,7 +54,9 @@ function nameSchema(subject: string, maxCharacters: number): z.ZodString {
     })
     .refine((name) => VISIBLE.test(name), { error: missing, abort: true })
     .refine(
-      (name) => name.length <= maxCodeUnits && countCharacters(name) <= maxCharacters,
+      (name) =>
+        name.length <= maxCharacters ||
+        (name.length <= maxCodeUnits && countCharacters(name) <= maxCharacters),
       tooLong
     );
 }

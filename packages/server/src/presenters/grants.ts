@@ -37,7 +37,6 @@ export function isFrameNeeded(
 export function presentStoredGrant(grant: StoredGrant, lock: LockRecord, now: number): Grant {
   const version = grantVersion(grant.intent);
   const record = {
-    ...grant.intent,
     account_id: grant.account?.id ?? null,
     account_public_key: grant.account?.public_key ?? null,
     sealed_for: currentSealedKey(grant, lock)?.sealed_for ?? null,
@@ -49,6 +48,7 @@ export function presentStoredGrant(grant: StoredGrant, lock: LockRecord, now: nu
     parked:
       !isFrameNeeded(version, grant, lock, now) ||
       grant.frames.some((frame) => covers(frame.version, version)),
+    ...grant.intent,
   };
   return presentGrant(record, lock, now);
 }

@@ -7,7 +7,7 @@ import { findBlockers } from "../queries/blocks";
 import { findGrants, type StoredGrant } from "../queries/grants";
 import type { Write } from "../storage/write";
 import { accountFull, bytesOf, oversized, roomLeft } from "./quotas";
-import { bytesAdded } from "./storeGrants";
+import { bytesAdded, bytesOfIntent } from "./storeGrants";
 
 /** Even in a full account a grant may grow to this, so that it can be paused or cut short. */
 const ORDINARY_GRANT_BYTES = 8192;
@@ -51,8 +51,9 @@ export async function prepareToAdmit(
     const mayOverdraw = intent.revoked && (after.held || room > -REVOCATION_OVERDRAFT_BYTES);
     if (isFull && !before && !mayOverdraw) return accountFull();
     const outgrowsAccount =
-      isFull && bytesOf(intent) > Math.max(bytesOf(before?.intent ?? null), ORDINARY_GRANT_BYTES);
-    if (outgrowsAccount || bytesOf(intent) > RECORD_LIMITS.grant) {
+      isFull &&
+      bytesOfIntent(intent) > Math.max(bytesOf(before?.intent ?? null), ORDINARY_GRANT_BYTES);
+    if (outgrowsAccount || bytesOfIntent(intent) > RECORD_LIMITS.grant) {
       if (!intent.revoked) return isFull ? accountFull() : oversized("grant");
       // A revocation is never refused. It is stored without what it would add to these lists.
       intent = {

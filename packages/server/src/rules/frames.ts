@@ -40,7 +40,7 @@ export async function replaceFrames(
     after.flatMap((frame) => {
       if (!("envelope" in frame)) return [];
       wakeGateway(write, lock);
-      return [{ ...frame, id: write.newId(), lock_id: lock.id }];
+      return [{ id: write.newId(), lock_id: lock.id, ...frame }];
     })
   );
   await deleteFrames(write.db, dropped);

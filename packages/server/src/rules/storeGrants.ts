@@ -1,4 +1,4 @@
-import { pruneEarlierValues } from "@smartlock/domain";
+import { pruneEarlierValues, type GrantIntent } from "@smartlock/domain";
 import { isEqual, sumBy, uniq } from "es-toolkit";
 import { currentSealedKey, isFrameNeeded, presentStoredGrant } from "../presenters/grants";
 import { copyPersonToEvents } from "../queries/events";
@@ -57,9 +57,17 @@ export async function storeGrants(write: Write, all: GrantChange[]): Promise<voi
   await announce(write, { type: "grants", changes });
 }
 
+const intentSizes = new WeakMap<GrantIntent, number>();
+
+/** One save needs the size for several limits. */
+export function bytesOfIntent(intent: GrantIntent): number {
+  if (!intentSizes.has(intent)) intentSizes.set(intent, bytesOf(intent));
+  return intentSizes.get(intent)!;
+}
+
 /** A grant's first frame counts with it. Later ones count only when they are parked beside another. */
 export function bytesAdded({ before, after }: Omit<GrantChange, "lock">): number {
-  if (!before) return bytesOf([after.intent, after.frames]) + ROW_BYTES;
+  if (!before) return bytesOfIntent(after.intent) + bytesOf(after.frames) + ROW_BYTES;
   const furtherFrames = after.frames.slice(Math.max(1, before.frames.length));
-  return bytesOf(after.intent) - bytesOf(before.intent) + sumBy(furtherFrames, bytesOf);
+  return bytesOfIntent(after.intent) - bytesOfIntent(before.intent) + sumBy(furtherFrames, bytesOf);
 }
