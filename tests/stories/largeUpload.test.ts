@@ -50,3 +50,19 @@ it("fetches back none of a batch that it uploaded, and misses no other device's 
     expect(phone.state.people.size).toBe(4);
   }
 });
+
+it("fetches back neither a revocation nor a lockdown at several doors", async () => {
+  const { world, owner, lock } = await scene();
+  const lockIds = [lock.id, (await owner.pair("Storage B")).id];
+  const given = await owner.act(({ grants }) => grants.give(lockIds, guestAt(lock, 1).draft));
+  await world.settle(20_000);
+  owner.radio.setState("off");
+
+  const fetched = [];
+  world.tap = ({ text }) => text.startsWith("/changes") && fetched.push(text);
+  await owner.act(({ grants }) => grants.revoke(given.map(({ grant_id }) => grant_id)));
+  await owner.act(({ lockdown }) => lockdown.start(lockIds));
+  await world.settle(20_000);
+  expect([owner.state.unsent, fetched.length > 0]).toEqual([0, true]);
+  expect(fetched.join()).not.toMatch(/Guest|Storage/);
+});

@@ -4,6 +4,9 @@ import { bytesToNumberLE } from "@noble/curves/utils.js";
 import { primitives } from "#primitives";
 import { fromHex, toBase64, toHex, toUtf8, type RandomBytes } from "./bytes";
 import { parseUntrusted } from "./errors";
+import { perKey } from "./primitives/perKey";
+
+export { perKey };
 
 export type Key = Uint8Array;
 export const KEY_BYTES = 32;
@@ -13,12 +16,6 @@ const NO_SALT: Uint8Array = new Uint8Array();
 /** HKDF-SHA256, with `smartlock/1/<label>` as its info. */
 export function derive(key: Key, label: string, length = KEY_BYTES, salt = NO_SALT): Key {
   return primitives.hkdfSha256(key, salt, toUtf8(`smartlock/1/${label}`), length);
-}
-
-/** Remembers what `make` gives for a key, for as long as the key is kept. */
-export function perKey<Value>(make: (key: Key) => Value): (key: Key) => Value {
-  const known = new WeakMap<Key, Value>();
-  return (key) => known.get(key) ?? known.set(key, make(key)).get(key)!;
 }
 
 const subkeysOf = perKey(() => new Map<string, Key>());

@@ -1,6 +1,7 @@
 import { decode, encode } from "@msgpack/msgpack";
 import { counterSchema, cursorSchema, keyIdSchema } from "@smartlock/domain";
 import { z } from "zod";
+import { primitives } from "#primitives";
 import { ProtocolError, parseUntrusted } from "./errors";
 import { challengeSchema } from "./frames";
 
@@ -73,11 +74,13 @@ export class DeviceError extends Error {
   }
 }
 
+export const { compiled } = primitives;
+
 export const encodeMessage = (message: object): Uint8Array => encode(message);
 
 export function decodeMessage<T>(bytes: Uint8Array, schema: z.ZodType<T>): T {
   if (bytes.length > MAX_MESSAGE_BYTES) throw new ProtocolError("The message is too large");
   // A few bytes can claim billions of items, which the decoder would set room aside for.
   const limits = { maxArrayLength: MAX_ENVELOPES, maxMapLength: 32 };
-  return parseUntrusted("message", () => schema.parse(decode(bytes, limits)));
+  return parseUntrusted("message", () => compiled(schema).parse(decode(bytes, limits)));
 }

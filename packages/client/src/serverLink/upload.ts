@@ -50,8 +50,8 @@ export async function upload(context: ServerContext, retries: Retries): Promise<
   await eachInParallel(db.tables.group.pending().filter(isDue), async (entry) => {
     await attempt("group", [entry], uploadGroup(context, entry));
   });
-  refusals.push(...(await uploadLocks(context, retries)));
   const echoes: Echo[] = [];
+  refusals.push(...(await uploadLocks(context, retries, echoes)));
   refusals.push(...(await uploadGrants(context, retries, echoes)));
   // After the grants, which are all that the locks wait for.
   refusals.push(...(await uploadPeople(context, retries, echoes)));

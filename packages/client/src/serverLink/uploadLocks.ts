@@ -2,6 +2,7 @@ import {
   LOCK_BATCH_LIMIT,
   lockIntentSchema,
   settingsOutstanding,
+  type Echo,
   type Lock,
   type LockIntent,
   type RouteBody,
@@ -39,7 +40,7 @@ function toEdit(context: ServerContext, lock: Lock): Edit {
   const { id, key_id, hardware_id } = lock;
   const frame = frameToPark(context, lock);
   const sealed = frame && sealCommands(keyring.adminKey(lock), hardware_id, [frame], ports.random);
-  return { ...intentOf(context, lock), id, key_id, frame: sealed && toBase64(sealed) };
+  return { id, key_id, frame: sealed && toBase64(sealed), ...intentOf(context, lock) };
 }
 
 async function sendPairing(context: ServerContext, lock: Lock, edit: Edit): Promise<Lock> {
@@ -62,10 +63,11 @@ const tookFrame = (reply: Lock, edit: Edit): boolean =>
 
 const isPairing = ({ op }: Pending<Lock>): boolean => op.op === "pair";
 
-/** Uploads each pairing by itself and the edits in batches, and returns the refusals that it met. */
+/** Uploads each pairing by itself and the edits in batches, adds to `echoes`, and returns the refusals. */
 export async function uploadLocks(
   context: ServerContext,
-  retries: Retries
+  retries: Retries,
+  echoes: Echo[]
 ): Promise<ServerRefusal[]> {
   const { api, db, keyring } = context;
   const refusals: ServerRefusal[] = [];
@@ -81,7 +83,9 @@ export async function uploadLocks(
       const [first, edit] = [batch[0]!, edits[0]!];
       if (isPairing(first)) return [await sendPairing(context, first.record, edit)];
       if (batch.length === 1) return [await api("editLock", { id: edit.id, body: edit })];
-      return (await api("editLocks", { body: { edits } })).results;
+      const { results, echo } = await api("editLocks", { body: { edits } });
+      if (echo) echoes.push(echo);
+      return results;
     });
     await db.transact((tx) =>
       batch.forEach((entry, index) => {

@@ -14,7 +14,14 @@ import {
   sealedMessageSchema,
   sealedSecretSchema,
 } from "../entities";
-import { apiErrorSchema, doneSchema, pageQuerySchema, pageSchema, type Route } from "./route";
+import {
+  apiErrorSchema,
+  doneSchema,
+  echoSchema,
+  pageQuerySchema,
+  pageSchema,
+  type Route,
+} from "./route";
 
 export const LOCK_BATCH_LIMIT = 50;
 export const REPORT_BATCH_LIMIT = 20;
@@ -81,7 +88,10 @@ export const lockRoutes = {
         .min(1)
         .max(LOCK_BATCH_LIMIT),
     }),
-    reply: z.object({ results: z.array(z.union([lockSchema, apiErrorSchema])) }),
+    reply: z.object({
+      results: z.array(z.union([lockSchema, apiErrorSchema])),
+      echo: echoSchema.optional(),
+    }),
   },
   forgetLock: {
     method: "DELETE",

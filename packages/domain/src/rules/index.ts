@@ -8,6 +8,7 @@ export * from "./doorTime";
 export * from "./instantOffer";
 export * from "./instantTerms";
 export * from "./lockClock";
+export * from "./memo";
 export * from "./nameOrder";
 export * from "./names";
 export * from "./parseWeekly";

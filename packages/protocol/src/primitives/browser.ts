@@ -8,6 +8,7 @@ import type { Primitives } from "./types";
 
 /** Plain JavaScript, because WebCrypto is asynchronous, and missing from a page served over HTTP. */
 export const primitives: Primitives = {
+  compiled: (schema) => schema,
   toBase64: base64.encode,
   aes256Ctr: aesJsCtr,
   sha256,

@@ -6,6 +6,7 @@ const ed25519 = new Ed("ed25519", {});
 const x25519 = new Ed("x25519", {});
 
 export const primitives: Primitives = {
+  compiled: (schema) => schema,
   toBase64: base64.encode,
   aes256Ctr: (key, iv, data) => new Uint8Array(createCipheriv("aes-256-ctr", key, iv).update(data)),
   sha256: (message) => new Uint8Array(createHash("sha256").update(message).digest()),

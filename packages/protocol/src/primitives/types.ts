@@ -1,5 +1,9 @@
+import type { z } from "zod";
+
 /** What each platform supplies as `#primitives`. The bundler picks one, by `imports` in package.json. */
 export interface Primitives {
+  /** The same schema, several times faster where code may be generated. Call it at each use. */
+  compiled<Schema extends z.ZodType>(schema: Schema): Schema;
   toBase64(bytes: Uint8Array): string;
   /** Encrypts and decrypts. */
   aes256Ctr(key: Uint8Array, iv: Uint8Array, data: Uint8Array): Uint8Array;

@@ -6,10 +6,10 @@ import {
   type Route,
   type RouteName,
 } from "@smartlock/domain";
+import { compiled } from "@smartlock/protocol";
 import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
 import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
 import { z } from "zod";
-import { compiled } from "../common/compiled";
 import { HttpError } from "../common/errors";
 import { SIZE_LIMITS } from "../common/limits";
 import type { Session } from "../queries/sessions";

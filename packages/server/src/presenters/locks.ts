@@ -3,8 +3,8 @@ import type { LockRecord, StoredLock } from "../queries/locks";
 
 export function presentLock({ record, online, groupDeleted }: StoredLock): Lock {
   return {
-    ...record,
     online,
+    ...record,
     group_id: groupDeleted ? null : record.group_id,
     unknown_entries: record.unknown_entries.filter((receipt) => heldBy(record, receipt)),
   };

@@ -4,7 +4,6 @@ import { z } from "zod";
 import { jsonColumn } from "../storage/jsonColumn";
 import { prepared, preparedSlices } from "../storage/prepared";
 import type { Db, Tables } from "../storage/tables";
-import { inSlices } from "../storage/write";
 
 /** A parked frame, read without its envelope, or one that is about to be parked. */
 export type StoredFrame = Pick<Tables["frames"], "kind" | "grant_id"> & { version: Version } & (
@@ -81,9 +80,13 @@ export async function deleteFramesOfLock(db: Db, lockId: string): Promise<string
 
 type FrameWithEnvelope = Omit<Tables["frames"], "position" | "version"> & { version: Version };
 
+const addFrames = preparedSlices((db, rows: Omit<Tables["frames"], "position">[]) =>
+  db.insertInto("frames").values(rows)
+);
+
 export async function insertFrames(db: Db, frames: FrameWithEnvelope[]): Promise<void> {
   const rows = frames.map((frame) => ({ ...frame, version: versionColumn.write(frame.version) }));
-  await inSlices(rows, (slice) => db.insertInto("frames").values(slice));
+  await addFrames(db, rows);
 }
 
 const framesOfLock = prepared((db, lockId) =>

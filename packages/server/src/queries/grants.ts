@@ -90,7 +90,8 @@ export async function findGrants(db: Db, ids: string[]): Promise<Map<string, Sto
     if (!intact) continue;
     const isUnmailed = intact.intent.invite_email && !row.account_id && row.invited_at === null;
     grants.set(row.id, {
-      ...intact,
+      intent: intact.intent,
+      onlySession: intact.onlySession,
       sealed: row.sealed_for ? { sealed_for: row.sealed_for, box: row.sealed_key! } : null,
       lostStamp: row.lost_stamp,
       held: row.receipt === null ? null : receiptColumn.readIfIntact(row.receipt, row.id),
@@ -194,30 +195,32 @@ export const appUsersGrants = {
   ),
 };
 
+const putRows = preparedSlices((db, slice: Insertable<Tables["grants"]>[]) =>
+  db
+    .insertInto("grants")
+    .values(slice)
+    .onConflict((conflict) =>
+      conflict
+        .column("id")
+        .doUpdateSet((eb) => ({
+          person_id: eb.ref("excluded.person_id"),
+          holder_name: eb.ref("excluded.holder_name"),
+          invite_email: eb.ref("excluded.invite_email"),
+          revoked: eb.ref("excluded.revoked"),
+          over_at: eb.ref("excluded.over_at"),
+          sealed_for: eb.ref("excluded.sealed_for"),
+          sealed_key: eb.ref("excluded.sealed_key"),
+          intent: eb.ref("excluded.intent"),
+          app_user_left: eb.ref("excluded.app_user_left"),
+        }))
+        .whereRef("grants.lock_id", "=", "excluded.lock_id")
+    )
+    .returning("id")
+);
+
 /** Also replaces a damaged row. Of two accounts that race for one id, the second fails. */
 export async function putGrants(db: Db, grants: StoredGrant[]): Promise<void> {
-  const stored = await inSlices(grants.map(toRow), (slice) =>
-    db
-      .insertInto("grants")
-      .values(slice)
-      .onConflict((conflict) =>
-        conflict
-          .column("id")
-          .doUpdateSet((eb) => ({
-            person_id: eb.ref("excluded.person_id"),
-            holder_name: eb.ref("excluded.holder_name"),
-            invite_email: eb.ref("excluded.invite_email"),
-            revoked: eb.ref("excluded.revoked"),
-            over_at: eb.ref("excluded.over_at"),
-            sealed_for: eb.ref("excluded.sealed_for"),
-            sealed_key: eb.ref("excluded.sealed_key"),
-            intent: eb.ref("excluded.intent"),
-            app_user_left: eb.ref("excluded.app_user_left"),
-          }))
-          .whereRef("grants.lock_id", "=", "excluded.lock_id")
-      )
-      .returning("id")
-  );
+  const stored = await putRows(db, grants.map(toRow));
   if (stored.length < grants.length) {
     throw Object.assign(new Error("A grant's id is taken at another lock"), {
       code: UNIQUE_VIOLATION,
@@ -228,13 +231,16 @@ export async function putGrants(db: Db, grants: StoredGrant[]): Promise<void> {
 function toRow({ intent, sealed, left, onlySession }: StoredGrant): Insertable<Tables["grants"]> {
   const { id, lock_id, person_id, holder_name } = intent;
   return {
-    ...{ id, lock_id, person_id, holder_name },
+    id,
+    lock_id,
+    person_id,
+    holder_name,
     invite_email: appUserOf(intent),
     revoked: Number(intent.revoked),
     over_at: intent.valid_to === null ? null : Math.max(intent.valid_to, intent.changed_at),
     app_user_left: left,
     sealed_for: sealed?.sealed_for ?? null,
     sealed_key: sealed?.box ?? null,
-    intent: intentColumn.write(onlySession ? { ...intent, only_session: onlySession } : intent),
+    intent: intentColumn.write(onlySession ? { only_session: onlySession, ...intent } : intent),
   };
 }

@@ -64,7 +64,11 @@ function intactLocks(rows: LockRow[]): StoredLock[] {
 function toLockRow({ record, reportKey, keyIds }: StoredLock): Tables["locks"] {
   const { id, owner_id, hardware_id, group_id, gateway_id } = record;
   return {
-    ...{ id, owner_id, hardware_id, group_id, gateway_id },
+    id,
+    owner_id,
+    hardware_id,
+    group_id,
+    gateway_id,
     report_key: reportKey,
     key_ids: keyIdsColumn.write(keyIds),
     record: recordColumn.write(record),
@@ -82,8 +86,10 @@ export async function findLock(db: Db, id: string): Promise<StoredLock | undefin
   return row && fromRow(row);
 }
 
+const locksById = preparedSlices((db, ids) => selectLocks(db).where("locks.id", "in", ids));
+
 export async function findLocks(db: Db, ids: string[]): Promise<Map<string, StoredLock>> {
-  const rows = await inSlices(uniq(ids), (slice) => selectLocks(db).where("locks.id", "in", slice));
+  const rows = await locksById(db, uniq(ids));
   return new Map(intactLocks(rows).map((lock) => [lock.record.id, lock]));
 }
 

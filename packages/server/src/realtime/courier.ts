@@ -10,7 +10,7 @@ import {
 import { findLock, type StoredLock } from "../queries/locks";
 import type { Context } from "../rules/context";
 import { listParkedFrames } from "../rules/frames";
-import { handOut } from "../rules/handOut";
+import { handOut, type Handout } from "../rules/handOut";
 import { ingestReports, verifiedReport } from "../rules/reports";
 import type { Db } from "../storage/tables";
 
@@ -23,6 +23,8 @@ export class GatewayCourier implements Courier<ParkedFrame> {
   readonly sent = new Map<string, string | null>();
   /** The parked frames, as last read. */
   waiting: ParkedFrame[] = [];
+  /** What was parked when the last report was stored, for the round trip that follows at once. */
+  private justRead: Handout<ParkedFrame[]> | null = null;
   private lastSerial = -1;
 
   constructor(
@@ -44,6 +46,9 @@ export class GatewayCourier implements Courier<ParkedFrame> {
 
   async parcels(): Promise<ParkedFrame[]> {
     const { store, clock } = this.context;
+    const { justRead } = this;
+    this.justRead = null;
+    if (justRead?.unsentIds.length === 0) return (this.waiting = justRead.value);
     this.waiting = await handOut(store, () =>
       store.read(async (db) => {
         const lock = await this.stillLinked(db);
@@ -70,10 +75,14 @@ export class GatewayCourier implements Courier<ParkedFrame> {
     const stored = await this.context.store.shared.write(lock.record.owner_id, async (write) => {
       const current = await this.stillLinked(write.db);
       if (current?.record.key_id !== lock.record.key_id) return null;
-      return ingestReports(write, current, [{ report, readAt: write.now }], "gateway");
+      const { db, now } = write;
+      const after = await ingestReports(write, current, [{ report, readAt: now }], "gateway");
+      const left = await listParkedFrames(db, after.lock.record, now, { own: this.ownGrantIds });
+      return { lock: after.lock, left };
     });
     if (!stored) throw new LinkError("dropped");
     this.lock = stored.lock;
+    this.justRead = stored.left;
     this.lastSerial = report.serial;
     this.lastReply = reply;
     for (const parcel of batch) this.sent.set(parcel.id, parcel.tried);

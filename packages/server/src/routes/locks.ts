@@ -24,18 +24,24 @@ export const lockHandlers: Handlers<
   editLock: ({ store }, { id, body, caller }) =>
     store.write(caller.account_id, (write) => editLock(write, caller, id, body)),
 
-  editLocks: ({ store }, { body, caller }) =>
-    store.write(caller.account_id, async (write) => {
+  async editLocks({ store, epoch }, { body: { edits }, caller }) {
+    const { results, write } = await store.write(caller.account_id, async (write) => {
       const results = [];
-      for (const { id, ...edit } of body.edits) {
+      for (const { id, ...edit } of edits) {
         const result = editLock(write, caller, id, edit).catch((error: unknown) => {
           if (error instanceof HttpError) return error.body;
           throw error;
         });
         results.push(await result);
       }
-      return { results };
-    }),
+      return { results, write };
+    });
+    // Without a parked frame under the current key, the feed has the device make up for what is missing.
+    const ids = results.flatMap((result, index) =>
+      "id" in result && result.settings_parked && edits[index]!.frame ? result.id : []
+    );
+    return { results, echo: write.echo(caller.account_id, { kind: "lock", ids }, epoch) };
+  },
 
   forgetLock: ({ store }, { id, caller }) =>
     store.write(caller.account_id, async (write) => {

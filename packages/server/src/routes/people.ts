@@ -15,7 +15,7 @@ const SEND_AGAIN = {
 
 export const peopleHandlers: Handlers<"savePeople"> = {
   async savePeople({ store, epoch }, { body: { saves }, caller: { account_id: ownerId } }) {
-    const { results, write, told } = await store.write(ownerId, async (write) => {
+    const { results, write, ids } = await store.write(ownerId, async (write) => {
       const savedIds = saves.map(({ id }) => id);
       const fitting = await countPeopleThatFit(write.db, ownerId, savedIds);
       const found = await findPeople(write.db, ownerId, savedIds.slice(0, fitting));
@@ -45,8 +45,8 @@ export const peopleHandlers: Handlers<"savePeople"> = {
       );
       await addStorageUsed(write.db, ownerId, bytesAdded);
       await announce(write, { type: "people", ownerId, ids });
-      return { results, write, told: ids.length };
+      return { results, write, ids };
     });
-    return { results, echo: write.echo(ownerId, told, epoch) };
+    return { results, echo: write.echo(ownerId, { kind: "person", ids }, epoch) };
   },
 };

@@ -1,5 +1,5 @@
 import type { LockGroup } from "@smartlock/domain";
-import { compact, uniq } from "es-toolkit";
+import { compact } from "es-toolkit";
 import { findAccountsBy, type AccountRow } from "../queries/accounts";
 import {
   appUsersGrants,
@@ -57,7 +57,7 @@ export async function announce(write: Write, change: Change): Promise<void> {
       return write.addToFeed(change.accountId, "account", change.accountId);
     case "displayName":
       write.addToFeed(change.accountId, "account", change.accountId);
-      await tellHelpers(write, [{ owner_id: change.accountId }]);
+      tellHelpers(write, [{ owner_id: change.accountId }]);
       return tellAppUsers(write, await lockIdsBy(db, "owner_id", change.accountId), "all");
     case "publicKey": {
       const { id, email } = change.account;
@@ -68,7 +68,7 @@ export async function announce(write: Write, change: Change): Promise<void> {
       return tellOwners(write, "grant", grants);
     }
     case "locks":
-      if (!change.ownerOnly) await tellHelpers(write, change.locks);
+      if (!change.ownerOnly) tellHelpers(write, change.locks);
       return tellOwners(write, "lock", change.locks);
     case "frames":
       return tellHelpers(write, change.locks);
@@ -77,7 +77,7 @@ export async function announce(write: Write, change: Change): Promise<void> {
     case "lockIdentity":
       return tellAppUsers(write, change.lockIds, "all");
     case "lockStatus":
-      return tellAppUsers(write, change.lockIds, "unrevoked");
+      return write.gather(tellCurrentAppUsers, change.lockIds);
     case "droppedFrames":
       return change.grantIds.forEach((id) => write.addToFeed(change.lock.owner_id, "grant", id));
     case "grantsUnderKey":
@@ -112,17 +112,17 @@ export async function announce(write: Write, change: Change): Promise<void> {
       const locks = await locksOfGroup(db, change.group);
       tellOwners(write, "group", [change.group]);
       if (change.group.deleted) tellOwners(write, "lock", locks);
-      await tellHelpers(write, [change.group]);
-      return tellAppUsers(write, idsOf(locks), "unrevoked");
+      tellHelpers(write, [change.group]);
+      return tellCurrentAppUsers(write, idsOf(locks));
     }
     case "gateway":
       return tellOwners(write, "gateway", [change.gateway]);
     case "presence": {
       const locks = await locksOfGateways(db, idsOf(change.gateways));
       tellOwners(write, "gateway", change.gateways);
-      await tellHelpers(write, locks);
+      tellHelpers(write, locks);
       tellOwners(write, "lock", locks);
-      return tellAppUsers(write, idsOf(locks), "unrevoked");
+      return tellCurrentAppUsers(write, idsOf(locks));
     }
     case "transfers":
       for (const { id, from_id, to_id } of change.transfers) {
@@ -146,8 +146,19 @@ async function tellAppUsers(
   for (const { id, account_id } of grants) write.addToFeed(account_id, "access", id);
 }
 
-async function tellHelpers(write: Write, records: { owner_id: string }[]): Promise<void> {
-  const accounts = await accountsHelping(write.db, uniq(records.map(({ owner_id }) => owner_id)));
+function tellCurrentAppUsers(write: Write, lockIds: string[]): Promise<void> {
+  return tellAppUsers(write, lockIds, "unrevoked");
+}
+
+function tellHelpers(write: Write, records: { owner_id: string }[]): void {
+  write.gather(
+    tellHelpersOfOwners,
+    records.map(({ owner_id }) => owner_id)
+  );
+}
+
+async function tellHelpersOfOwners(write: Write, ownerIds: string[]): Promise<void> {
+  const accounts = await accountsHelping(write.db, ownerIds);
   for (const { id, owner_id } of accounts) write.addToFeed(id, "round", owner_id);
 }
 

@@ -16,8 +16,14 @@ export async function applyReceipts(
   receipts: Receipt[]
 ): Promise<{ unknownEntries: Receipt[]; lackedRoom: boolean }> {
   const ids = uniq(receipts.map(({ grant }) => grant));
-  const stored = await findReceipts(write.db, ids);
-  const known = (id: string): Receipt | null => stored.get(receiptKey(lock.id, id)) ?? null;
+  const grants = await findGrants(write.db, ids);
+  const hasGrant = (id: string): boolean => grants.get(id)?.intent.lock_id === lock.id;
+  const strays = await findReceipts(
+    write.db,
+    ids.filter((id) => !hasGrant(id))
+  );
+  const known = (id: string): Receipt | null =>
+    (hasGrant(id) ? grants.get(id)!.held : strays.get(receiptKey(lock.id, id))) ?? null;
   const newest = new Map<string, Receipt>();
   for (const receipt of receipts) {
     if (bytesOf(receipt) > RECORD_LIMITS.receipt) continue;
@@ -25,10 +31,9 @@ export async function applyReceipts(
     newest.set(grant, newerReceipt(newest.get(grant) ?? known(grant), receipt)!);
   }
 
-  const grants = await findGrants(write.db, ids);
   const isChanged = (held: Receipt): boolean => !isEqual(held, known(held.grant));
   const withoutGrant = [...newest.values()].filter(
-    (held) => grants.get(held.grant)?.intent.lock_id !== lock.id && isChanged(held)
+    (held) => !hasGrant(held.grant) && isChanged(held)
   );
   const lackedRoom = withoutGrant.length > 0 && !(await hasRoom(write, lock.owner_id));
   if (lackedRoom) {

@@ -1,10 +1,11 @@
-import type { AccessEvent } from "@smartlock/domain";
+import { Memo, type AccessEvent } from "@smartlock/domain";
 import {
   advanceCursor,
   isFromEarlierPairing,
   readReport,
   unlessForged,
   withStatus,
+  type Key,
   type Report,
 } from "@smartlock/protocol";
 import { compact, pick } from "es-toolkit";
@@ -23,6 +24,12 @@ export interface Reading {
   readAt: number;
 }
 
+const recentKeys = new Memo<Key>(2000);
+
+/** The same object each time, because what is derived from a key is remembered by it. */
+const keyFrom = (text: string): Key =>
+  recentKeys.get(text, () => new Uint8Array(Buffer.from(text, "base64")));
+
 /** Null for what the lock did not sign, and for what it said in an earlier pairing. */
 export function verifiedReport(
   { record, reportKey }: StoredLock,
@@ -30,9 +37,9 @@ export function verifiedReport(
 ): Report | null {
   const reader = {
     hardwareId: record.hardware_id,
-    publicKey: Buffer.from(record.public_key, "base64"),
+    publicKey: keyFrom(record.public_key),
     keyId: record.key_id,
-    reportKey: Buffer.from(reportKey, "base64"),
+    reportKey: keyFrom(reportKey),
   };
   const report = unlessForged(null, () => readReport(reader, bytes));
   return report && isFromEarlierPairing(report, record) ? null : report;

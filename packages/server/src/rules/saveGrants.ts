@@ -92,14 +92,16 @@ export async function saveGrants(
     const changed = [...changes.values()];
     await storeGrants(write, changed);
     await writeLocks(write, withoutEntriesNowKnown(locks, changes));
-    // Only the feed says whether an invitation was mailed, and has a device repair edits that met.
-    const told = changed.filter(
-      ({ before, after }) => !before && !after.held && !after.intent.invite_email
-    ).length;
+    const told = changed.filter(isToldByReply).map(({ after }) => after.intent.id);
     return { results, write, told, mailWaits: await recordInvites(write, ownerId, changed) };
   });
   if (mailWaits) context.background.run(() => mailInvites(context, ownerId));
-  return { results, echo: write.echo(ownerId, told, context.epoch) };
+  return { results, echo: write.echo(ownerId, { kind: "grant", ids: told }, context.epoch) };
+}
+
+/** Only the feed says whether an invitation was mailed, and has a device repair edits that met. */
+function isToldByReply({ before, after }: GrantChange): boolean {
+  return after.intent.revoked || (!before && !after.held && !after.intent.invite_email);
 }
 
 function applySave(

@@ -1,10 +1,15 @@
+import { Memo } from "@smartlock/domain";
+import { compiled } from "@smartlock/protocol";
 import { channel } from "node:diagnostics_channel";
 import type { z } from "zod";
-import { compiled } from "../common/compiled";
 
 /** Carries a line for the log about each damaged value that was passed over. */
 export const damageReports = channel("smartlock:damaged-record");
 
+/** One delivery reads the same rows several times. Long texts are rare, and would fill the memory. */
+const RECENT_TEXTS = { count: 1000, longest: 4096 };
+
+/** Readers of the same text may share one value, so none may change it. */
 export interface JsonColumn<Value> {
   read(text: string): Value;
   /** Null for a damaged value, so that one row does not fail all that are read with it. */
@@ -25,11 +30,15 @@ export function jsonColumn<Value>(name: string, schema: z.ZodType<Value>): JsonC
     if (!flaw) return value as Value;
     throw new Error(`A value of ${name} is malformed at "${flaw.path.join(".")}": ${flaw.message}`);
   }
+  const recent = new Memo<Value>(RECENT_TEXTS.count);
+  const parse = (text: string): Value => check(JSON.parse(text));
+  const read = (text: string): Value =>
+    text.length > RECENT_TEXTS.longest ? parse(text) : recent.get(text, parse);
   return {
-    read: (text) => check(JSON.parse(text)),
+    read,
     readIfIntact(text, rowId) {
       try {
-        return check(JSON.parse(text));
+        return read(text);
       } catch (error) {
         // The parser's own message quotes the text, which may name people.
         const flaw =

@@ -1,40 +1,59 @@
+import { Memo } from "@smartlock/domain";
 import { isEqual } from "es-toolkit";
 import type { Compilable, CompiledQuery } from "kysely";
-import type { Db } from "./tables";
 import { inSlices } from "./write";
+import type { Db } from "./tables";
 
-/** One value, or a row whose fields always come in the same order. */
+/** One value, or a row. */
 type Input = string | number | object;
 
+const SLICE_LENGTHS_KEPT = 8;
+
+interface Statement<Row> {
+  query: CompiledQuery<Row>;
+  /** In the order of the parameters. Null if the items are single values. */
+  fields: string[] | null;
+}
+
+function parametersOf(items: Input[], fields: string[] | null): unknown[] {
+  if (!fields) return items;
+  return items.flatMap((row) => fields.map((field) => (row as Record<string, unknown>)[field]));
+}
+
 /**
- * A query whose only parameters are its input, compiled once for each engine. For the busiest
- * statements, where building the SQL costs more than running it.
+ * As `inSlices`, for a query whose only parameters are its items. It is compiled once for each engine
+ * and length of slice, since building the SQL costs more than running the busiest statements.
  */
+export function preparedSlices<Row, Item extends Input = string>(
+  build: (db: Db, slice: Item[]) => Compilable<Row>
+): (db: Db, items: Item[]) => Promise<Row[]> {
+  // A database and its transactions share one adapter.
+  const statements = new WeakMap<object, Memo<Statement<Row>>>();
+
+  function compile(db: Db, slice: Item[]): Statement<Row> {
+    const query = build(db, slice).compile();
+    const fields = typeof slice[0] === "object" ? Object.keys(slice[0]) : null;
+    if (isEqual([...query.parameters], parametersOf(slice, fields))) return { query, fields };
+    throw new Error(`This query has parameters other than its input: ${query.sql}`);
+  }
+
+  async function execute(db: Db, slice: Item[]): Promise<Row[]> {
+    const { adapter } = db.getExecutor();
+    if (!statements.has(adapter)) statements.set(adapter, new Memo(SLICE_LENGTHS_KEPT));
+    const known = statements.get(adapter)!;
+    const { query, fields } = known.get(String(slice.length), () => compile(db, slice));
+    return (await db.executeQuery<Row>({ ...query, parameters: parametersOf(slice, fields) })).rows;
+  }
+
+  return (db, items) =>
+    items.length === 1
+      ? execute(db, items)
+      : inSlices(items, (slice) => ({ execute: () => execute(db, slice) }));
+}
+
 export function prepared<Row, Item extends Input = string>(
   build: (db: Db, input: Item) => Compilable<Row>
 ): (db: Db, input: Item) => Promise<Row[]> {
-  // A database and its transactions share one adapter.
-  const queries = new WeakMap<object, CompiledQuery<Row>>();
-  return async (db, input) => {
-    const parameters = typeof input === "object" ? Object.values(input) : [input];
-    const { adapter } = db.getExecutor();
-    let query = queries.get(adapter);
-    if (!query) {
-      query = build(db, input).compile();
-      if (!isEqual([...query.parameters], parameters)) {
-        throw new Error(`This query has parameters other than its input: ${query.sql}`);
-      }
-      queries.set(adapter, query);
-    }
-    return (await db.executeQuery<Row>({ ...query, parameters })).rows;
-  };
-}
-
-/** As `inSlices`, and prepared for a single item, which is what a gateway's report usually has. */
-export function preparedSlices<Row, Item extends Input = string>(
-  build: (db: Db, slice: Item[]) => Compilable<Row> & { execute(): Promise<Row[]> }
-): (db: Db, items: Item[]) => Promise<Row[]> {
-  const forOne = prepared((db, item: Item) => build(db, [item]));
-  return (db, items) =>
-    items.length === 1 ? forOne(db, items[0]!) : inSlices(items, (slice) => build(db, slice));
+  const run = preparedSlices((db, [input]: Item[]) => build(db, input!));
+  return (db, input) => run(db, [input]);
 }

@@ -17,12 +17,14 @@ export async function inSlices<Item, Row>(
 }
 
 type FeedEntry = Pick<Tables["feed"], "kind" | "record_id">;
+type LastStep = (write: Write, ids: string[]) => Promise<void>;
 
 /** One writing transaction. Feed entries and notices are collected, and sent as it commits. */
 export class Write {
   private readonly feedEntries = new Map<string, Map<string, FeedEntry>>();
   private readonly feedHeads = new Map<string, number>();
   private readonly notices = new Map<string, Notice>();
+  private readonly lastSteps = new Map<LastStep, Set<string>>();
 
   constructor(
     readonly db: Db,
@@ -40,15 +42,29 @@ export class Write {
     this.notices.set(JSON.stringify(notice), notice);
   }
 
-  /** After the commit: what it added to a feed, unless that is more than the `told` records in its reply. */
-  echo(accountId: string, told: number, epoch: string): Echo | undefined {
-    if (this.feedEntries.get(accountId)?.size !== told) return undefined;
+  /** Has `step` run once, just before the commit, with the ids of all the calls that name it. */
+  gather(step: LastStep, ids: string[]): void {
+    const gathered = this.lastSteps.get(step) ?? new Set();
+    for (const id of ids) gathered.add(id);
+    this.lastSteps.set(step, gathered);
+  }
+
+  /** After the commit: what it added to a feed, unless that is more than its reply has `told`. */
+  echo(
+    accountId: string,
+    told: { kind: FeedKind; ids: string[] },
+    epoch: string
+  ): Echo | undefined {
+    const added = [...(this.feedEntries.get(accountId)?.keys() ?? [])];
+    const keys = new Set(told.ids.map((id) => told.kind + id));
+    if (added.length === 0 || !added.every((key) => keys.has(key))) return undefined;
     const cursor = this.feedHeads.get(accountId)!;
-    return { epoch, since: cursor - told, cursor };
+    return { epoch, since: cursor - added.length, cursor };
   }
 
   /** A head's row stays locked until the commit, so an account's entries commit in `seq` order. */
   async finish(): Promise<Notice[]> {
+    for (const [step, ids] of this.lastSteps) await step(this, [...ids]);
     const rows: Tables["feed"][] = [];
     for (const account_id of [...this.feedEntries.keys()].sort()) {
       const entries = this.feedEntries.get(account_id)!;
