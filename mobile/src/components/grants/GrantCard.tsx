@@ -5,7 +5,7 @@ import {
   type GrantNotice,
   type GrantView,
 } from "@smartlock/client";
-import { describeSchedule, foldName } from "@smartlock/domain";
+import { describeSchedule } from "@smartlock/domain";
 import { upperFirst } from "es-toolkit";
 import type { PropsWithChildren, ReactElement } from "react";
 import { Badge, Expander, Icon, Row, Text } from "@/components/ui";
@@ -18,6 +18,7 @@ import { GrantCredentials } from "./GrantCredentials";
 import { GrantLink } from "./GrantLink";
 import { GrantState } from "./GrantState";
 import { GrantStatusBadge } from "./GrantStatusBadge";
+import { hasNamesake } from "./hasNamesake";
 import { METHODS } from "./methods";
 
 const NOTICE_LABELS: Record<GrantNotice["kind"], string> = {
@@ -39,17 +40,9 @@ interface Props extends PropsWithChildren {
 }
 
 /** Empty unless someone else on this lock has the same name. */
-function tellApart(state: ClientState, { lock_id, person_id, holder_name }: GrantView): string {
-  const name = foldName(holder_name);
-  const hasNamesake = state.grants
-    .get(lock_id)
-    ?.some(
-      (other) =>
-        other.person_id !== person_id &&
-        other.holder_name.length === holder_name.length &&
-        foldName(other.holder_name) === name
-    );
-  const person = hasNamesake && findPerson(state, person_id);
+function tellApart(state: ClientState, grant: GrantView): string {
+  const person =
+    hasNamesake(grant, state.grants.get(grant.lock_id)) && findPerson(state, grant.person_id);
   return person ? aboutPerson(person) : "";
 }
 

@@ -9,15 +9,21 @@ const MOST_NAMED = 2;
 /** Whoever has more is taken to be staff. */
 const MOST_DOORS_OF_A_TENANT = 10;
 
-const peopleAt = (grants: readonly GrantView[] = []): GrantView[] =>
-  uniqBy(
-    grants.filter(({ past, revoked }) => !past && !revoked),
-    ({ person_id }) => person_id
-  );
+const standingIn = new WeakMap<readonly GrantView[], GrantView[]>();
+
+function standing(grants: readonly GrantView[] = []): GrantView[] {
+  const known = standingIn.get(grants) ?? grants.filter(({ past, revoked }) => !past && !revoked);
+  standingIn.set(grants, known);
+  return known;
+}
+
+const byPerson = (grants: GrantView[]): GrantView[] => uniqBy(grants, ({ person_id }) => person_id);
+
+const peopleAt = (grants?: readonly GrantView[]): GrantView[] => byPerson(standing(grants));
 
 /** A one-time PIN is for a visit, and does not make the door its holder's. */
-const regularsAt = (grants: readonly GrantView[] = []): GrantView[] =>
-  peopleAt(grants.filter(({ once }) => !once));
+const regularsAt = (grants?: readonly GrantView[]): GrantView[] =>
+  byPerson(standing(grants).filter(({ once }) => !once));
 
 const nameOf = (grant: GrantView): string =>
   grant.status.kind === "paused" ? `${grant.holder_name} (paused)` : grant.holder_name;
