@@ -152,8 +152,8 @@ export function people() {
     },
 
     checkEnd(lock, [first, ...others]) {
-      const records = first.state.people;
-      for (const phone of others) assert.deepEqual(phone.state.people, records);
+      const records = new Map(first.state.people);
+      for (const phone of others) assert.deepEqual(new Map(phone.state.people), records);
       for (const { email, person } of saves)
         if (email === first.email) assertKept(records.get(person.id), person);
       for (const row of lock.flash.rows.values()) {
