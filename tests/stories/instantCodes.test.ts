@@ -31,6 +31,18 @@ const giveCode = async (phone, lock, times = {}) =>
   (await phone.act((client) => issue(client, [lock], times)))[0];
 
 describe("an instant code", () => {
+  it("keeps its check-in time when a visit with a new one breaks off", async () => {
+    const { world, owner, lock, door } = await farAway();
+    for (let index = 0; index < 8; index++)
+      await owner.give(lock, `Staff ${index}`, { pin: `48291${index}` });
+    const { code } = await giveCode(owner, lock, STAY);
+    await owner.act(({ locks }) => locks.changeSettings([lock.id], { check_in: "06:00" }));
+    let requests = 0;
+    owner.radio.fault = () => (++requests > 1 ? "disconnect" : null);
+    await walkUp(world, owner);
+    expect([door.snapshot().slots_used > 0, door.keypad(code)]).toEqual([true, false]);
+  });
+
   it("opens from check-in to check-out at a door that has heard nothing, and the log names its holder", async () => {
     const { world, owner, lock, door } = await farAway();
     const traffic = [];

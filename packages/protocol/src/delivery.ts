@@ -25,7 +25,8 @@ export interface Courier<P extends Parcel> {
 export const packParked = (batch: ParkedFrame[]): Uint8Array[] =>
   batch.map(({ envelope }) => fromBase64(envelope));
 
-const RANK: Record<ParcelKind, number> = { key: 0, wipe: 1, delete: 4, settings: 6, grant: 7 };
+/** Settings go last, since new times would move an instant code whose grant the lock still lacks. */
+const RANK: Record<ParcelKind, number> = { key: 0, wipe: 1, delete: 4, grant: 6, settings: 7 };
 const STILL_OPENS_RANK = 3;
 const OWN_RANK = 5;
 /** A lockdown ends only after the revocations made during it, but before the carrier's unlock. */
