@@ -11,7 +11,7 @@ import {
   NEW_PIN,
   PIN,
 } from "./peopleSteps";
-import { goOnline, noticesOf, problemsOf, remotePhone, unlock, walkUp } from "./steps";
+import { goOnline, noticesOf, problemsOf, remotePhone, revoke, unlock, walkUp } from "./steps";
 
 async function keyChangedAfter(change) {
   const { world, owner: offline, lock, door } = await scene();
@@ -81,6 +81,24 @@ it("an extension is undone unasked", async () => {
   expect([shown().status.label, door.keypad(PIN)]).toEqual(["Active", true]);
   await world.jumpTo("2027-04-02T10:00Z");
   expect(door.keypad(PIN)).toBe(false);
+});
+
+it("a pause of someone who waits for a slot is not undone when one comes free", async () => {
+  const { world, owner: offline, lock, door } = await scene({ lock: { capacity: 1 } });
+  const ben = await offline.give(lock, "Ben", { pin: NEW_PIN });
+  const ada = await givePass(offline, { name: "Ada", pin: PIN }, [lock]);
+  const tablet = await remotePhone(world);
+  offline.setOnline(false);
+  await everywhere(offline, "pause", ada);
+  await world.settle(2000);
+  offline.radio.setState("off");
+  await tablet.act(({ locks }) => locks.changeKey(lock.id));
+  await revoke(tablet, ben);
+  await walkUp(world, tablet);
+  const seen = () => [door.keypad(PIN), grantAt(tablet, ada, lock).status.label];
+  expect(seen()).toEqual([false, "On hold"]);
+  await goOnline(world, offline, tablet);
+  expect(seen()).toEqual([false, "Paused"]);
 });
 
 it("a seller's pause that reached only the lock is left for the buyer to decide", async () => {

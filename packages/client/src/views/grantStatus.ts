@@ -120,7 +120,7 @@ export function grantStatus(situation: GrantSituation): GrantStatus {
     const detail = `Opens nothing for now: when its key changed, the lock held a newer change from another device. ${outlook}`;
     return status("unconfirmed", "danger", "On hold", detail);
   }
-  if (held?.suspended) {
+  if (held?.suspended && held.slot !== undefined) {
     const effect =
       "Opens nothing for now: the lock held something else for this person when its key changed";
     return undeliveredStatus(situation, { label: "On hold", effect });

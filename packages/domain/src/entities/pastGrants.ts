@@ -14,5 +14,6 @@ export function isLongOver(grant: GrantIntent, now: number): boolean {
 
 /** The row gave up its slot after it expired, and holds only stamps and ids. */
 export function isReclaimed(held: Receipt): boolean {
-  return held.slot === undefined && !held.err && stampIn(held, "schedule") !== ZERO_STAMP;
+  if (held.slot !== undefined || held.err || held.suspended) return false;
+  return stampIn(held, "schedule") !== ZERO_STAMP;
 }

@@ -10,7 +10,7 @@ import {
 } from "@smartlock/protocol";
 import { NO_TRIES } from "./memory";
 import type { LockParts } from "./parts";
-import { blankRow, isClearedByKeyChange } from "./row";
+import { blankRow, isClearedByKeyChange, type Row } from "./row";
 import { FACTORY_SETTINGS, stampsAfterKeyChange } from "./settings";
 
 export function commit(
@@ -23,6 +23,11 @@ export function commit(
   memory.counters.set({ ...counters, seq, rev: Math.max(counters.rev, count_from) });
   memory.mode.set({ name: "paired", admin_key: toBase64(adminKey), rev: memory.next("rev"), seq });
   time.set(now);
+}
+
+/** It keeps its stamps, so that an older frame cannot undo the edit of a device that is offline. */
+function suspendedWithoutSlot({ grant, stamps, dropped }: Row): Row {
+  return { ...blankRow(grant), stamps, dropped, suspended: true };
 }
 
 /** Returns false, and changes nothing, if the frame's public key is unusable. */
@@ -40,7 +45,7 @@ export function changeKey(parts: LockParts, frame: FrameOf<"change_key">): boole
   // The old key could have left any row, so none is trusted unless accepted.
   const accepted = new Set(frame.accepted);
   const isCrowded = memory.rows.entries.size > memory.limits.rows / 2;
-  const checkedRev = parts.grants.scarceSpareRows() === undefined ? (frame.checked_rev ?? 0) : 0;
+  const needsRoom = parts.grants.scarceSpareRows() !== undefined;
   for (const row of [...memory.rows.entries.values()]) {
     if (row.slot !== null) {
       const digest = grantDigest(key, { ...row, tags: parts.credentials.sentTagsOf(row) });
@@ -51,7 +56,8 @@ export function changeKey(parts: LockParts, frame: FrameOf<"change_key">): boole
     } else if (isCrowded && (row.deleted || isClearedByKeyChange(row))) {
       memory.rows.set(row.grant, undefined);
     } else if (!row.deleted) {
-      if (row.rev > checkedRev) memory.putRow(blankRow(row.grant));
+      if (needsRoom || isClearedByKeyChange(row)) memory.putRow(blankRow(row.grant));
+      else if (row.rev > (frame.checked_rev ?? 0)) memory.putRow(suspendedWithoutSlot(row));
     } else if (row.pass) {
       // The old key could have revoked a pass that the next owner will make.
       memory.rows.set(row.grant, { ...row, pass: null });

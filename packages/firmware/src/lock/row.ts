@@ -76,7 +76,7 @@ export const holderOf = (row: Row): string => row.holder ?? row.grant;
 
 /** A row that a key change emptied. It is kept only so that readers learn of that. */
 export function isClearedByKeyChange(row: Row): boolean {
-  return row.slot === null && !row.deleted && !row.reclaimed && row.err === null;
+  return row.slot === null && !row.deleted && !row.reclaimed && !row.suspended && row.err === null;
 }
 
 export function receiptOf(row: Row): Receipt {
