@@ -1,6 +1,6 @@
 import { describe, expect, test } from "vitest";
 import { scene } from "../support/scene";
-import { DAY, edit, goOnline, HOUR, problemsOf, remotePhone, walkUp } from "./steps";
+import { alterReplies, DAY, edit, goOnline, HOUR, problemsOf, remotePhone, walkUp } from "./steps";
 
 const MINUTE = 60_000;
 const PIN = "482915";
@@ -174,6 +174,20 @@ test("a pause on a slow offline tablet outlasts what the phone did before it", a
   await goOnline(world, tablet);
   await world.settle(5000);
   expect([await type(), owner.grant(id).status.label]).toEqual([false, "Paused"]);
+});
+
+test("a server whose clock is days out moves no lock's, and the owner is told", async () => {
+  const { world, owner, lock, type } = await site();
+  const mend = alterReplies(owner, (reply) => reply.now && (reply.now += 10 * DAY));
+  await goOnline(world, owner);
+  await type();
+  await walkUp(world, owner);
+  await world.settle(MINUTE);
+  expect([minutesOut(world, lock), await type()]).toEqual([0, true]);
+  expect(owner.state.clockWarning).toMatch(/server's clock is 10 days fast/);
+  mend();
+  await goOnline(world, owner);
+  expect([owner.state.clockWarning, problemsOf(owner, lock)]).toEqual([null, []]);
 });
 
 test("a zone table that nears its end is sent again", async () => {

@@ -136,3 +136,19 @@ it("names a lock that the finder forgot, until it is reset and paired again, and
   await owner.pair("Storage A", { door });
   expect(await forgotten()).toEqual([]);
 });
+
+it("names a lock that the finder replaced with one of their own, until it is paired again", async () => {
+  const { world, owner: lost, lock, door } = await scene();
+  const oldKey = adminKeyOf(world, lost, lock);
+  const replaceWith = (phone, { hardwareId }) =>
+    phone.act(({ pairing }) => pairing.replace(lock.id, { hardware_id: hardwareId }));
+  await replaceWith(lost, world.sim.addLock());
+  const owner = await world.phone();
+  await lockOut(owner);
+  const listed = () => locksForgottenAround(progressOf(owner).startedAt, [], owner.state.locks);
+  expect(await opensWith(world, door, oldKey)).toBe(true);
+  expect(listed()).toMatchObject([{ name: "Storage A", hardware_id: door.hardwareId }]);
+  door.factoryReset();
+  await replaceWith(owner, door);
+  expect(listed()).toEqual([]);
+});

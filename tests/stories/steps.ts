@@ -50,6 +50,18 @@ export function record(radio) {
   return messages;
 }
 
+/** Has the server change each of its replies to this phone in place, until the result is called. */
+export function alterReplies({ network }, alter) {
+  const { adapter } = network;
+  network.adapter = async (config) => {
+    const response = await adapter(config);
+    const reply = JSON.parse(response.data);
+    alter(reply);
+    return { ...response, data: JSON.stringify(reply) };
+  };
+  return () => void (network.adapter = adapter);
+}
+
 export const sessionOf = (phone) => JSON.parse(phone.secrets.get("session"));
 
 /** The API, called with a session token. Without the account's key, a made-up one signs. */

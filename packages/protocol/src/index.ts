@@ -23,4 +23,5 @@ export * from "./reportEffects";
 export * from "./requestSignature";
 export * from "./retry";
 export * from "./socket";
+export * from "./tally";
 export * from "./wifiSetup";

@@ -12,6 +12,7 @@ import {
   instantSchema,
   keyIdSchema,
   receiptSchema,
+  tallySchema,
   zoneSummarySchema,
 } from "@smartlock/domain";
 import { z } from "zod";
@@ -89,6 +90,7 @@ const reportBodySchema = z.object({
   contents: z.string().regex(/^[ -~]{1,40}$/),
   settings: heldSettingsSchema,
   lockdown: heldLockdownSchema.optional(),
+  tally: tallySchema.optional(),
   zone: zoneSummarySchema.optional(),
   /** Absent for `BASIC_FEATURES`. */
   features: capabilitiesSchema.max(64).optional(),

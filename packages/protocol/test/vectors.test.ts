@@ -54,6 +54,13 @@ test("the documented digest is the grant's", () => {
   expect(protocol.grantDigest(bytes("next_admin_key"), contents)).toBe(v.digest);
 });
 
+test("the documented tally is that of a lock with the grant", () => {
+  const [{ grant, slot, stamps }] = JSON.parse(v.command_text);
+  const receipts = [{ ok: true, grant, slot, stamps, rev: 12 }];
+  const holdings = { rev: 12, settings_held: {}, lockdown_held: null, receipts };
+  expect(protocol.tallyOf(bytes("admin_key"), holdings)).toBe(v.tally);
+});
+
 test.each(["stay", "once", "open"])("the documented %s code is what both sides derive", (name) => {
   const [kind, date, nights, variant] = v[`${name}_text`].split("/");
   const terms = { kind, day: Date.parse(date) / 86_400_000, nights: Number(nights) };

@@ -66,6 +66,9 @@ export function clocks({ world, locks, phones }) {
 
     calm() {
       for (const { door } of locks) door.set({ drift_ppm: 0 });
+      // As the app asks: while it and the server are over two hours apart, it sets no lock's clock.
+      for (const phone of phones)
+        if (Math.abs(phone.clockSkewMs) > 120 * MINUTE) phone.clockSkewMs = 0;
     },
 
     checkEnd(lock, owners) {

@@ -1,4 +1,5 @@
 import { access } from "./access";
+import { audits } from "./audits";
 import { claims } from "./claims";
 import { clocks } from "./clocks";
 import { connections } from "./connections";
@@ -43,6 +44,7 @@ export const TOPICS = [
   replays,
   restores,
   claims,
+  audits,
   stillOpens,
   convergence,
   savedWork,

@@ -53,6 +53,7 @@ const PROBLEMS: Record<LockProblem["kind"], [IconName, string]> = {
   removing: ["trash", "Removing"],
   failed: ["alert-circle", "Sync failed"],
   refused: ["close-circle", "Change refused"],
+  unverified: ["help-circle", "May be out of date"],
   unconfirmed: ["help-circle", "Unconfirmed"],
   unknown_entries: ["help-circle", "Unknown access"],
   crowded: ["people", "Too many PINs"],

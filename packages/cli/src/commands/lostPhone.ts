@@ -15,7 +15,8 @@ interface Item {
 
 const HEADINGS = {
   locks: "Locks that still have the old key",
-  forgotten_locks: "Forgotten locks that the phone may still open; reset them and pair them again",
+  forgotten_locks:
+    "Forgotten or replaced locks that the phone may still open; reset them and pair them again",
   shared_doors: "Other owners' doors that the phone still opens",
   pins_to_replace: 'PINs that the phone could show; run "smartlock lost-phone replace-pins"',
   awaiting_locks: "Old PINs that still work",

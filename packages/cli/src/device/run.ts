@@ -55,12 +55,13 @@ export async function onDevice(command: Command, work: (run: Run) => Promise<voi
   } catch (error) {
     throw error instanceof UnreadableStorage ? unreadable(settings.folder, error.message) : error;
   } finally {
-    const { phase, connection, unsent } = state();
+    const { phase, connection, unsent, clockWarning } = state();
     if (phase === "ready" && connection === "offline") {
       const waiting = unsent > 0 ? '. Changes are saved here until "smartlock sync".' : "";
       note(OFFLINE_BANNER + waiting);
     }
     if (connection === "online" && unsent > 0) noteRefusedUpload(state());
+    if (connection === "online" && clockWarning) note(clockWarning);
     if (connection === "storage_full") note(STORAGE_FULL_BANNER);
     if (connection === "incompatible") note(INCOMPATIBLE_BANNER);
     await close();

@@ -9,7 +9,7 @@ const FASTEST_DRIFT = 200 / 1e6;
 export type ClockCorrection = "unlimited" | "limited" | null;
 
 /**
- * Without the server's time, it may be this device that is wrong. It then starts a lost clock, and
+ * Unless this device and the server agree, its time may be wrong. It then starts a lost clock, and
  * corrects only what the lock could have drifted since `lock` was last read.
  */
 export function clockCorrectionFor(
@@ -19,7 +19,7 @@ export function clockCorrectionFor(
 ): ClockCorrection {
   const now = context.now();
   if (!body.clock_lost && clockErrorMinutes(body.now, now) === 0) return null;
-  if (context.serverTime.isFresh()) return "unlimited";
+  if (context.serverTime.isTrusted()) return "unlimited";
   const unseenMs = Math.max(0, Math.min(now, body.now) - (lock.last_seen_at ?? now));
   const isDrift = Math.abs(body.now - now) <= MINUTE_MS + unseenMs * FASTEST_DRIFT;
   return body.clock_lost || isDrift ? "limited" : null;

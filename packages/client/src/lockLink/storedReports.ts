@@ -9,6 +9,7 @@ import {
 } from "@smartlock/protocol";
 import { isEqual, omit } from "es-toolkit";
 import type { KeyContext } from "../keys/context";
+import { auditSoFar } from "../rules/audits";
 import { keepEndedAccess } from "../rules/misdatedEdits";
 import { mergeUnknownEntries, withReceipt } from "../rules/receipts";
 import { repairGrants } from "../rules/repairGrants";
@@ -97,5 +98,8 @@ export function recordReport(
       context.db.tables.grant.ofLock(lockId).map(({ person_id }) => person_id)
     );
   }
+  const changedIds = receipts.map(({ grant }) => grant);
+  if (changedIds.length > 0 || lock.tally !== before.tally)
+    auditSoFar(context, tx, lockId, changedIds);
   keepReport(context, tx, lockId, bytes, read);
 }

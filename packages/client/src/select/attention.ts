@@ -18,6 +18,7 @@ const CONCERN_OF: Record<LockProblem["kind"], Concern> = {
   removing: "exposed",
   failed: "behind",
   refused: "behind",
+  unverified: "behind",
   unconfirmed: "behind",
   unknown_entries: "behind",
   waiting: "behind",

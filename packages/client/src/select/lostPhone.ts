@@ -141,15 +141,29 @@ export function selectLostPhone(
   };
 }
 
-/** Whoever held the phone could have forgotten a lock, which then gets no new key. */
+type ForgottenLock = Pick<RemovedLock, "id" | "name" | "hardware_id" | "removed_at"> & {
+  replaced?: true;
+};
+
+/** One that was replaced after the phone was shut out was the owner's own doing. */
+function locksReplacedBefore(startedAt: number, locks: LockView[]): ForgottenLock[] {
+  return locks.flatMap(({ id, name, replaced = [] }) =>
+    replaced
+      .filter(({ removed_at }) => removed_at <= startedAt)
+      .map((old) => ({ id, name, ...old, replaced: true as const }))
+  );
+}
+
+/** Whoever held the phone could have forgotten or replaced a lock, which then gets no new key. */
 export function locksForgottenAround(
   startedAt: number,
   removed: readonly RemovedLock[],
   locks: ClientState["locks"]
-): RemovedLock[] {
-  const pairedAgain = new Set(Array.from(locks.values(), ({ hardware_id }) => hardware_id));
-  return removed
-    .filter(({ forgotten, hardware_id }) => forgotten && !pairedAgain.has(hardware_id))
+): ForgottenLock[] {
+  const owned = [...locks.values()];
+  const pairedAgain = new Set(owned.map(({ hardware_id }) => hardware_id));
+  return [...removed.filter(({ forgotten }) => forgotten), ...locksReplacedBefore(startedAt, owned)]
+    .filter(({ hardware_id }) => !pairedAgain.has(hardware_id))
     .filter(({ removed_at }) => Math.abs(removed_at - startedAt) <= REVIEW_MS);
 }
 

@@ -1,5 +1,6 @@
 import { CHANGES_PAGE_LIMIT, routes, type Changes, type Echo } from "@smartlock/domain";
-import { sortBy } from "es-toolkit";
+import { groupBy, sortBy } from "es-toolkit";
+import { auditSoFar, closeAudits } from "../rules/audits";
 import { repairGrants } from "../rules/repairGrants";
 import type { Transaction } from "../storage/database";
 import { incompatible } from "../storage/format";
@@ -52,6 +53,7 @@ export async function download(context: ServerContext): Promise<void> {
     });
     more = changes.more;
   }
+  await closeAudits(context, context.ports.clock);
   await fetchCarriedFrames(context);
 }
 
@@ -91,6 +93,16 @@ function apply(context: ServerContext, tx: Transaction, changes: Changes): void 
     ...changes.people.map(({ id }) => id),
     ...changes.grants.map(({ person_id }) => person_id),
   ]);
+  auditPage(context, tx, changes);
+}
+
+/** Most locks add up with the page that changes them. The others wait for the download's end. */
+function auditPage(context: ServerContext, tx: Transaction, { locks, grants }: Changes): void {
+  const byLock = groupBy(grants, ({ lock_id }) => lock_id);
+  for (const { id } of locks) {
+    if (!tx.get("audit", id) || context.db.tables.audit.get(id)) continue;
+    auditSoFar(context, tx, id, byLock[id]?.map((grant) => grant.id) ?? []);
+  }
 }
 
 /** The server was restored from a backup, and may lack anything that this device has. */

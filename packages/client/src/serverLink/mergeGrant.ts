@@ -11,9 +11,10 @@ import {
   type GrantSave,
   type Lock,
 } from "@smartlock/domain";
-import { omit, pick } from "es-toolkit";
+import { isEqual, omit, pick } from "es-toolkit";
 import type { KeyContext } from "../keys/context";
 import { provenEarlierValues, isGrantProven } from "../keys/proofs";
+import { markForAudit } from "../rules/audits";
 import { keepEndedAccess, mergeWithUnsentEdits } from "../rules/misdatedEdits";
 import { withReceipt } from "../rules/receipts";
 import type { Transaction } from "../storage/database";
@@ -94,6 +95,7 @@ export function mergeServerGrant(
   };
   const received = withReceipt(merged, theirs.held);
   const grant = entry ? keepEndedAccess(context, lock, entry.record, received) : received;
+  if (!isEqual(grant.held, entry?.record.held ?? null)) markForAudit(tx, grant.lock_id);
 
   const { invite_email: email, account_public_key: publicKey } = grant;
   if (email && publicKey && !tx.get("invitee", email)) {

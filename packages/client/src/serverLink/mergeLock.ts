@@ -12,11 +12,12 @@ import {
   type Lock,
   type LockIntent,
 } from "@smartlock/domain";
-import { keyIdOf } from "@smartlock/protocol";
-import { pick, union } from "es-toolkit";
+import { keyIdOf, tallyRev } from "@smartlock/protocol";
+import { isEqual, pick, union } from "es-toolkit";
 import type { KeyContext } from "../keys/context";
 import type { Keyring } from "../keys/keyring";
 import { isRemovalProven } from "../keys/proofs";
+import { markForAudit } from "../rules/audits";
 import { mergeUnknownEntries } from "../rules/receipts";
 import { canSendSettings } from "../rules/wantedFrames";
 import type { Transaction } from "../storage/database";
@@ -24,6 +25,14 @@ import type { Transaction } from "../storage/database";
 const INTENT_FIELDS = lockIntentSchema.keyof().options;
 const KEY_FIELDS = lockKeysSchema.keyof().options;
 const STATUS_FIELDS = lockStatusSchema.keyof().options;
+const TALLIED_FIELDS = ["tally", "settings_held", "lockdown_held"] as const;
+const AUDITED_FIELDS = [
+  ...TALLIED_FIELDS,
+  ...KEY_FIELDS,
+  "door_pairing",
+  "door_key_id",
+  "unknown_entries",
+] as const;
 
 /** After a restore, or a key change during a replacement, `older` may have keys that `newer` lacks. */
 function keysToCarryOver(keyring: Keyring, older: Lock, newer: Lock): string[] {
@@ -41,6 +50,9 @@ function mergeLocks(keyring: Keyring, ours: Lock, theirs: Lock, hasUnsentReports
   const pairings = ours.paired_rev - theirs.paired_rev;
   // A status from before the newer pairing would make the lock look reset.
   const status = (pairings || ours.status_serial - theirs.status_serial) > 0 ? ours : theirs;
+  // The later status may come from a report that could not be read, and so have the older tally.
+  const tallies = pairings === 0 ? tallyRev(ours) - tallyRev(theirs) : 0;
+  const tallied = tallies === 0 ? status : tallies > 0 ? ours : theirs;
   const intent = mergeLockIntents(ours, theirs);
   // A restored server hears from a phone, with no report, that the lock took the newer key.
   const tookTheirKey =
@@ -51,6 +63,7 @@ function mergeLocks(keyring: Keyring, ours: Lock, theirs: Lock, hasUnsentReports
     ...pick(intent, INTENT_FIELDS),
     ...pick(keys, [...KEY_FIELDS, "hardware_id", "public_key"]),
     ...pick(status, STATUS_FIELDS),
+    ...pick(tallied, TALLIED_FIELDS),
     past_keys_enc: union(keys.past_keys_enc, retired).slice(0, MAX_PAST_KEYS),
     ...(tookTheirKey && { door_key_id: theirs.key_id }),
     removing: pairings === 0 ? intent.removing : keys.removing,
@@ -98,6 +111,8 @@ export function mergeServerLock(
   const theirs = withoutUnprovenRemoval(context, reply, entry?.record);
   const hasUnsentReports = context.db.tables.report.ofLock(theirs.id).length > 0;
   const lock = entry ? mergeLocks(context.keyring, entry.record, theirs, hasUnsentReports) : theirs;
+  if (AUDITED_FIELDS.some((field) => !isEqual(lock[field], entry?.record[field])))
+    markForAudit(tx, lock.id);
   resendUnknownGrants(tx, theirs);
   if (entry && lock.paired_rev > entry.record.paired_rev)
     repeatUnsharedDeletions(context, tx, lock);

@@ -1,6 +1,7 @@
 import { Refusal, type AccessEvent, type FromServer } from "@smartlock/domain";
 import { backoffMs, connectToServer, type ServerSocket } from "@smartlock/protocol";
 import pLimit from "p-limit";
+import { hasOpenAudits } from "../rules/audits";
 import type { Connection } from "../rules/linkStatus";
 import { hasDatedWork } from "./adoptServerTime";
 import { ServerRefusal } from "./api";
@@ -169,6 +170,7 @@ export class ServerLink {
     const refusals = await upload(context, this.retries);
     const keyChanged = refusals.some(({ code }) => code === "key_changed");
     const renewalDue = this.keyRenewals.nextDueInMs() === 0;
+    this.needsDownload ||= hasOpenAudits(context);
     if (this.needsDownload || !this.listening || refusals.length > 0 || renewalDue) {
       this.needsDownload = false;
       await download(context);

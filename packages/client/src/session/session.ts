@@ -149,7 +149,7 @@ export class Session {
 
   private async onStored(changes: Change[]): Promise<void> {
     if (this.closed) return;
-    const byLockId = ["lock", "note", "carried"];
+    const byLockId = ["lock", "note", "audit", "carried"];
     const lockIds = new Set(
       changes.flatMap(({ table, record }) =>
         byLockId.includes(table) ? record.id : (record.lock_id ?? [])

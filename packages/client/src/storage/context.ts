@@ -38,7 +38,7 @@ export function createStorageContext(
     db,
     profile,
     now,
-    serverTime: new ServerTime(ports.clock),
+    serverTime: new ServerTime(ports.clock, () => profile().clock_offset),
     newId,
     noteOf,
 

@@ -143,6 +143,8 @@ export const TABLE_SCHEMAS = {
   report: storedReportSchema,
   pairing: pairingCandidateSchema,
   note: lockNoteSchema,
+  /** A lock whose records have yet to add up to its tally, or have `failed` to. By lock id. */
+  audit: z.object({ id: z.string(), failed: z.boolean() }),
   /** The public key first seen for an invitee, by address. */
   invitee: z.object({ id: z.string(), public_key: z.string() }),
   /** How the owner had the last file of each layout read. */

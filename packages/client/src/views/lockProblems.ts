@@ -77,6 +77,11 @@ export function lockProblems(
       "The lock has a key that this device lacks. If going online does not help, reset it and pair it again.";
     add("foreign_key", "danger", text);
   }
+  if (context.db.tables.audit.get(lock.id)?.failed) {
+    const text =
+      "The lock holds something other than what is shown here, as after a sync that broke off. If another sync does not mend it, the server's records are wrong.";
+    add("unverified", "warning", text);
+  }
   if (lock.removing) {
     const effect = lockdownState(lock) === "on" ? "It stays locked down" : "Its codes work";
     add("removing", "warning", `Removing. ${effect} until the lock confirms the wipe.`);

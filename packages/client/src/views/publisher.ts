@@ -7,6 +7,7 @@ import type { Change } from "../storage/database";
 import type { PairingCandidate } from "../storage/tables";
 import { accessView } from "./accessView";
 import { BatteryNotices } from "./batteryNotices";
+import { clockWarning } from "./clockWarning";
 import type { ViewContext } from "./context";
 import { firstAfter, GrantLists } from "./grantLists";
 import { helperViews, roundViews } from "./helperViews";
@@ -162,6 +163,7 @@ export class Publisher {
       account: reuse(before.account, context.profile().account),
       connection: context.links.connection(),
       lastSyncAt: context.profile().synced_at,
+      clockWarning: clockWarning(context),
       radio: context.links.radio(),
       nearby: this.nearbyChanged ? new Map(context.links.adverts) : before.nearby,
       groups: reuseList(before.groups, this.groups.listed),

@@ -96,6 +96,7 @@ export const PROBLEM_KINDS = [
   "lockdown",
   "failed",
   "refused",
+  "unverified",
   "unconfirmed",
   "unknown_entries",
   "crowded",
@@ -190,6 +191,8 @@ export interface ClientState {
   connection: Connection;
   /** Null until this device has first fetched the account's records. */
   lastSyncAt: number | null;
+  /** Set while the clocks of this device and the server are far apart. */
+  clockWarning: string | null;
   /** Locks are shown first; their grants follow. */
   grantsLoaded: boolean;
   radio: RadioState;
@@ -229,6 +232,7 @@ export const EMPTY_FLEET = {
   unsavedRecoveryKey: null,
   connection: "connecting",
   lastSyncAt: null,
+  clockWarning: null,
   grantsLoaded: false,
   nearby: new Map(),
   locks: new Map(),

@@ -14,7 +14,7 @@ import {
 } from "./fields";
 import { hubStatusSchema } from "./hub";
 import { heldLockdownSchema } from "./lockdown";
-import { logGapSchema } from "./logHistory";
+import { logGapSchema, removedLockSchema } from "./logHistory";
 import { receiptSchema } from "./receipt";
 import {
   heldSettingsSchema,
@@ -71,6 +71,8 @@ export const lockKeysSchema = z.object({
 });
 export type LockKeys = z.infer<typeof lockKeysSchema>;
 
+export const tallySchema = z.string().regex(/^\d{1,16}\.[A-Za-z0-9+/]{12}$/);
+
 /** What the lock last said of itself, in the report numbered `status_serial`. */
 export const lockStatusSchema = z.object({
   status_serial: counterSchema,
@@ -99,6 +101,8 @@ export const lockStatusSchema = z.object({
   settings_held: heldSettingsSchema.nullable(),
   /** Read it through `lockdownState`. */
   lockdown_held: heldLockdownSchema.nullable().default(null),
+  /** Its MAC of those two and of the grants in its slots. Null if it has made none. */
+  tally: tallySchema.nullable().default(null),
   /** Null if the lock does not say which zone table it has. */
   zone_held: zoneSummarySchema.nullable().default(null),
   /** Its features and the settings that it has. Ask with `lockCan`. */
@@ -133,6 +137,8 @@ export const lockSchema = z.object({
   /** The gateway has used up its retries on this lock. */
   delivery_failed: z.boolean(),
   log_gaps: z.array(logGapSchema).default([]),
+  /** The last few locks whose place it took. Nothing wiped them, so they keep their keys and codes. */
+  replaced: z.array(removedLockSchema.pick({ hardware_id: true, removed_at: true })).optional(),
   created_at: instantSchema,
 });
 export type Lock = z.infer<typeof lockSchema>;

@@ -20,9 +20,11 @@ export interface Receipts {
   answered: Receipt[];
   /** In the order of their revs. */
   changedAfter(rev: number): Iterable<Receipt>;
+  /** For the grants that hold a slot. */
+  slotted: Receipt[];
 }
 
-export function rowReceipts({ rows }: LockMemory, answered: Receipt[]): Receipts {
+export function rowReceipts({ rows, slotted }: LockMemory, answered: Receipt[]): Receipts {
   return {
     // A later frame of the same request may have changed the row, by reclaiming it for one.
     answered: answered.map((receipt) => {
@@ -33,6 +35,7 @@ export function rowReceipts({ rows }: LockMemory, answered: Receipt[]): Receipts
       const changed = [...rows.entries.values()].filter((row) => row.rev > rev);
       for (const row of changed.sort((a, b) => a.rev - b.rev)) yield receiptOf(row);
     },
+    slotted: Array.from(slotted.values(), receiptOf),
   };
 }
 

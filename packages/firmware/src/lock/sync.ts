@@ -4,6 +4,7 @@ import {
   MAX_MESSAGE_BYTES,
   MAX_PLAINTEXT_BYTES,
   reportKeyOf,
+  tallyOf,
   writeReport,
   type ReportBody,
   type Request,
@@ -77,6 +78,13 @@ function report(
   for (;;) {
     const page = readPage(memory, outcome.receipts, cursor, limit);
     const body = { ...bodyOf(parts, page), ...outcome.status };
+    body.tally = tallyOf(adminKey, {
+      rev: memory.counters.get().rev,
+      settings_held: body.settings,
+      lockdown_held: body.lockdown ?? null,
+      // A hub keeps an earlier pairing's receipts until it has next reached its lock.
+      receipts: outcome.receipts.slotted.filter(({ rev }) => rev > mode.rev),
+    });
     const sealed = { reportKey: reportKeyOf(adminKey), body };
     const signed = writeReport(signer, header, sealed, ports.random);
     if (signed.length <= REPORT_BYTES) {

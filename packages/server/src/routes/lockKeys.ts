@@ -24,6 +24,8 @@ import type { Handlers } from "./handler";
 
 type Pairing = RouteBody<"pairLock">;
 
+const KEPT_REPLACEMENTS = 5;
+
 /** The routes that give a lock an admin key. */
 export const lockKeyHandlers: Handlers<"pairLock" | "changeLockKey"> = {
   pairLock: ({ store }, { body, caller }) =>
@@ -139,6 +141,7 @@ function joinPastKeys(...wrapped: (string | null)[]): string[] {
 
 function pairedAgain(lock: StoredLock, pairing: Pairing, now: number): StoredLock {
   const isReplaced = !isSameHardware(lock.record, pairing);
+  const { replaced = [], hardware_id } = lock.record;
   const current = { paired_rev: pairing.paired_rev, door_pairing: pairing.paired_rev };
   return changeLock(lock, {
     ...(isReplaced && {
@@ -146,6 +149,7 @@ function pairedAgain(lock: StoredLock, pairing: Pairing, now: number): StoredLoc
       // Keys are wrapped for one lock's hardware, so the old copies are of no use.
       ...pick(pairing, ["hardware_id", "public_key", "past_keys_enc"]),
       delivery_failed: false,
+      replaced: [...replaced, { hardware_id, removed_at: now }].slice(-KEPT_REPLACEMENTS),
     }),
     log_gaps: logGapsAfter(lock.record, isReplaced ? "replaced" : "reset", now),
     lockdown_held: null,
@@ -154,6 +158,7 @@ function pairedAgain(lock: StoredLock, pairing: Pairing, now: number): StoredLoc
     key_frames: [],
     removing: pairing.removing,
     settings_held: null,
+    tally: null,
     unknown_entries: lock.record.unknown_entries.filter((receipt) => heldBy(current, receipt)),
   });
 }

@@ -51,15 +51,15 @@ export function LostPhoneSteps({ progress, onRelinkHub }: Props): ReactElement {
       />
       {forgotten.length > 0 && (
         <StepCard
-          title="Forgotten locks"
+          title="Forgotten or replaced locks"
           text="These left your account without being wiped, so the lost phone may still open them. Reset any that is still on a door, and pair it again."
           items={forgotten}
           uncounted
-          row={({ id, name, removed_at }) => (
+          row={({ name, hardware_id, removed_at, replaced }) => (
             <ListRow
-              key={id}
+              key={hardware_id + removed_at}
               label={name}
-              detail={`Forgotten on ${format(removed_at, "d MMM yyyy")}`}
+              detail={`${hardware_id}, ${replaced ? "replaced" : "forgotten"} on ${format(removed_at, "d MMM yyyy")}`}
             />
           )}
         />
