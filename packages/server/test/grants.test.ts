@@ -123,6 +123,19 @@ describe.each(ENGINES)("grants on %s", (engine) => {
     expect(await foreign.stored(theirs)).toEqual(theirs);
   });
 
+  it("repeats in a brief reply only the grants that it holds otherwise than as sent", async () => {
+    const { owner, door } = await setUp();
+    const stale = await door.give();
+    await door.save(edited(stale, { paused: stamp(9) }, { paused: true }));
+    const fresh = door.draft({ earlier: [] });
+    const saves = [door.saveBody(fresh), door.saveBody(stale)];
+    const { results } = await owner.call("saveGrants", { body: { saves, brief: true } });
+    const [{ as_sent, ...added }, merged] = results;
+    expect([as_sent, added.holder_name]).toEqual([true, undefined]);
+    expect({ ...fresh, ...added }).toEqual(await door.stored(fresh));
+    expect(merged).toMatchObject({ paused: true, holder_name: stale.holder_name });
+  });
+
   it("loses no field when many devices edit one grant at once", async () => {
     const { door } = await setUp();
     const grant = await door.give();

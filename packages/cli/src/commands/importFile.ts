@@ -134,7 +134,9 @@ async function importFile(run: Run, path: string, options: ImportOptions): Promi
     ids = await replaceWaitingPins(run, ids);
     await run.sync(lockIds);
   }
-  const grants = ids.map((id) => findGrant(run, id));
+  const atLocks = lockIds.flatMap((id) => run.state().grants.get(id) ?? []);
+  const byId = new Map(atLocks.map((grant) => [grant.id, grant]));
+  const grants = ids.map((id) => byId.get(id) ?? findGrant(run, id));
   await run.print.list(grantFormat(run), grants, "Nothing is new.");
   note(importSummary(plan, chosen, true));
   if (!options.instant && ids.some((id) => run.client.instant.offerFor(id))) {

@@ -54,9 +54,11 @@ export class PeopleEdit {
     return edit;
   }
 
-  /** For an id that has just been drawn, so that storage is not searched for it. */
+  /** The id must be one that has just been drawn. */
   create(id: string): PersonEdit {
     const { context } = this;
+    context.db.tables.person.noteUnused(id);
+    context.db.tables.grant.noteUnused(id);
     const edit = new PersonEdit(context, this.pins, blankPerson(id), new Map());
     edit.isIdSpare = true;
     this.edits.set(id, edit);

@@ -1,6 +1,6 @@
 import {
   GRANT_BATCH_LIMIT,
-  grantIntentSchema,
+  INTENT_FIELDS,
   type Echo,
   type Grant,
   type GrantRecord,
@@ -17,8 +17,6 @@ import type { ServerContext } from "./context";
 import { mergeServerGrant, missingSeal, type GrantUpload } from "./mergeGrant";
 import { eachInParallel } from "./parallel";
 import { isAccountFull, isUrgent, type Retries } from "./retries";
-
-const INTENT_FIELDS = grantIntentSchema.keyof().options;
 
 function canUpload({ db, keyring }: ServerContext, grant: GrantRecord): boolean {
   const entry = db.tables.lock.entry(grant.lock_id);
@@ -51,9 +49,13 @@ function send(
 ): Promise<(Grant | ServerRefusal)[]> {
   return eachResult(saves, async () => {
     if (saves.length > 1) {
-      const { results, echo } = await api("saveGrants", { body: { saves } });
+      const { results, echo } = await api("saveGrants", { body: { saves, brief: true } });
       if (echo) echoes.push(echo);
-      return results;
+      return results.map((result, index) => {
+        if (!("as_sent" in result)) return result;
+        const { as_sent, ...added } = result;
+        return Object.assign({}, saves[index]!.grant, added);
+      });
     }
     const body = saves[0]!;
     const { id, lock_id, revoked } = body.grant;

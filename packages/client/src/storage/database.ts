@@ -3,7 +3,7 @@ import { dequal } from "dequal/lite";
 import { groupBy, memoize } from "es-toolkit";
 import pLimit from "p-limit";
 import type { ClientPorts } from "../platform/ports";
-import { mapInSlices } from "../platform/slices";
+import { MANY_RECORDS, mapInSlices } from "../platform/slices";
 import { encodeEntry, entryKey } from "./format";
 import { indexersOf, type IndexOf } from "./indexes";
 import { OnDemandReader, type Write } from "./onDemandReader";
@@ -85,16 +85,24 @@ export class Database {
   transact<Result>(work: (tx: Transaction) => Result | Promise<Result>): Promise<Result> {
     return this.inTurn(async () => {
       if (this.closed) throw new Refusal("signed_out", "Sign in to continue.");
-      const writes = new Map<string, Change>();
+      const writes: Change[] = [];
       const result = await work(this.begin(writes));
       const stored: EncodedChange[] = [];
-      await mapInSlices(this.ports.clock, writes, ([key, { table, record, entry }]) => {
-        if (dequal(entry, this.table(table).entry(record.id) ?? null)) return;
+      await mapInSlices(this.ports.clock, writes, ({ table, record, entry }) => {
+        const before = this.table(table).entry(record.id) ?? null;
+        if (entry?.op?.id === before?.op?.id && dequal(entry, before)) return;
+        const key = this.key(table, record.id);
         stored.push({ table, record, entry, key, text: entry && encodeEntry(table, entry) });
       });
       if (stored.length === 0) return result;
       await this.store(stored);
+      // In one piece, so that nothing reads half of a transaction. Indexing is the longer part.
       for (const { table, record, entry } of stored) this.table(table).set(record.id, entry);
+      if (stored.length > MANY_RECORDS) {
+        await mapInSlices(this.ports.clock, stored, ({ table, record }) =>
+          this.table(table).reindex(record.id)
+        );
+      }
       for (const listener of this.listeners) await listener(stored);
       return result;
     });
@@ -187,27 +195,37 @@ export class Database {
     await save(storage, loose.map(({ key, text }): Write => [key, text]).concat(packs));
   }
 
-  private begin(writes: Map<string, Change>): Transaction {
+  /** Fills `writes` with each record's last change, in the order of their first. */
+  private begin(writes: Change[]): Transaction {
+    const positionsIn = memoize((_: TableName) => new Map<string, number>());
+    function write(change: Change): void {
+      const positions = positionsIn(change.table);
+      const position = positions.get(change.record.id) ?? writes.length;
+      positions.set(change.record.id, position);
+      writes[position] = change;
+    }
     const tx: Transaction = {
       entry: <T extends TableName>(table: T, id: string) => {
-        const written = writes.get(this.key(table, id));
-        const entry = written ? (written.entry ?? undefined) : this.table(table).entry(id);
-        return entry as Entry<Tables[T]> | undefined;
+        const position = positionsIn(table).get(id);
+        const entry =
+          position === undefined ? this.table(table).entry(id) : writes[position]!.entry;
+        return (entry ?? undefined) as Entry<Tables[T]> | undefined;
       },
       get: (table, id) => tx.entry(table, id)?.record,
       put: (table, record, op = tx.entry(table, record.id)?.op ?? null) => {
-        writes.set(this.key(table, record.id), { table, record, entry: { record, op } });
+        write({ table, record, entry: { record, op } });
       },
       // A pairing that the server has not heard of stays a pairing, whatever is edited after it.
       save: (table, record, op = tx.entry(table, record.id)?.op?.op ?? "save") => {
         this.saves++;
         const before: Entry<Keyed> | undefined = tx.entry(table, record.id);
         const origin = before?.op ?? { base: before?.record.stamps };
-        tx.put(table, record, { ...origin, id: this.newId(), op, attempts: 0, error: null });
+        const fresh = { id: this.newId(), op, attempts: 0, error: null };
+        tx.put(table, record, Object.assign({}, origin, fresh));
       },
       remove: (table, id) => {
         const record = tx.get(table, id);
-        if (record) writes.set(this.key(table, id), { table, record, entry: null });
+        if (record) write({ table, record, entry: null });
       },
     };
     return tx;

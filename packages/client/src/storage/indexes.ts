@@ -91,7 +91,7 @@ const TABLE_INDEXES = {
     pin: (person) => layersOf(person).map(({ fields }) => fields.pin?.value?.sealed),
     tag: (person) => Object.values(person.credentials).map(({ uid_enc }) => uid_enc),
     pass: ({ id, passes }) => Object.keys(passes).filter((passId) => passId !== id),
-    sealedUnder: ({ server_version }) => server_version?.split(".")[0] ?? "nothing",
+    sealedUnder: ({ server_version }, op) => server_version?.split(".")[0] ?? (!op && "nothing"),
     group: ({ passes }) =>
       Object.values(passes).flatMap(({ fields }) => fields.group_ids?.value ?? []),
   },

@@ -43,6 +43,8 @@ export class Table<Record extends Keyed, Index extends string = never> {
   private readonly indexes = new Map<string, IdsByTerm>();
   /** By index, what the source last gave for `terms`. */
   private readonly termsRead = new Map<string, { start: string; terms: string[] }>();
+  /** What each record was before a change that the indexes have yet to follow. */
+  private readonly unindexed = new Map<string, Entry<Record> | undefined>();
   private readonly absent = new Set<string>();
   /** Null while all records are in memory. */
   private source: TableSource<Record> | null = null;
@@ -66,6 +68,11 @@ export class Table<Record extends Keyed, Index extends string = never> {
 
   get isParsed(): boolean {
     return this.unparsed.size === 0;
+  }
+
+  /** For an id that has just been drawn, so that the source is not searched for it. */
+  noteUnused(id: string): void {
+    if (this.source) this.absent.add(id);
   }
 
   has(id: string): boolean {
@@ -112,6 +119,7 @@ export class Table<Record extends Keyed, Index extends string = never> {
 
   /** Every term that some record has in this index. */
   terms(index: Index | CommonIndex, start = ""): string[] {
+    this.reindexAll();
     if (!this.source) return [...this.index(index).keys()].filter((term) => term.startsWith(start));
     if (this.termsRead.get(index)?.start !== start)
       this.termsRead.set(index, { start, terms: this.source.terms(index, start) });
@@ -141,9 +149,16 @@ export class Table<Record extends Keyed, Index extends string = never> {
   }
 
   set(id: string, entry: Entry<Record> | null): void {
-    const before = this.entries.get(id);
+    if (this.indexes.size + this.termsRead.size > 0 && !this.unindexed.has(id))
+      this.unindexed.set(id, this.entries.get(id));
     if (entry) this.entries.set(id, entry);
     else this.entries.delete(id);
+  }
+
+  /** Has the indexes follow a `set` now. Otherwise they do when one is next read. */
+  reindex(id: string): void {
+    const [before, entry] = [this.unindexed.get(id), this.entries.get(id)];
+    if (!this.unindexed.delete(id)) return;
     for (const name of this.termsRead.keys()) {
       if ([before, entry].some((it) => termsOf(this.indexers[name]!, it).length > 0))
         this.termsRead.delete(name);
@@ -159,6 +174,10 @@ export class Table<Record extends Keyed, Index extends string = never> {
     });
   }
 
+  private reindexAll(): void {
+    if (this.unindexed.size > 0) for (const id of this.unindexed.keys()) this.reindex(id);
+  }
+
   private list(index: IdsByTerm, terms: string[], id: string): void {
     for (const term of terms) {
       if (!this.source && !index.has(term)) index.set(term, new Set());
@@ -167,6 +186,7 @@ export class Table<Record extends Keyed, Index extends string = never> {
   }
 
   private index(name: string): IdsByTerm {
+    this.reindexAll();
     const known = this.indexes.get(name);
     if (known) return known;
     const index: IdsByTerm = new Map();

@@ -44,9 +44,15 @@ export class GrantLists {
     this.lists.delete(lockId);
   }
 
+  /** The list, if it is drawn already and not stale. */
+  known(lockId: string, now: number): GrantList | undefined {
+    const list = this.lists.get(lockId);
+    return list && list.drawnAt <= now && now < list.until ? list : undefined;
+  }
+
   of(lock: Lock, now: number, shown?: readonly GrantView[]): GrantList {
-    const known = this.lists.get(lock.id);
-    if (known && known.drawnAt <= now && now < known.until) return known;
+    const known = this.known(lock.id, now);
+    if (known) return known;
     const { context } = this;
     const table = context.db.tables.grant;
     const records = hasForeignKey(context, lock)

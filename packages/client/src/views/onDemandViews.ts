@@ -98,7 +98,9 @@ export class OnDemandViews {
   private readonly draw = (lock: Lock): LockView =>
     lockView(this.context, lock, {
       group: this.groups().byId.get(lock.group_id ?? ""),
-      grants: this.viewsOf(lock, grantsInPlay(this.context, lock)),
+      grants:
+        this.grantLists.known(lock.id, this.context.now())?.unsettled ??
+        this.viewsOf(lock, grantsInPlay(this.context, lock)),
       now: this.context.now(),
     });
 

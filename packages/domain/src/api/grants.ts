@@ -1,3 +1,4 @@
+import { omit } from "es-toolkit";
 import { z } from "zod";
 import {
   grantIntentSchema,
@@ -26,6 +27,16 @@ const grantSaveSchema = z.object({
   unsent: z.boolean().optional(),
 });
 export type GrantSave = z.infer<typeof grantSaveSchema>;
+
+export const INTENT_FIELDS = grantIntentSchema.keyof().options;
+
+/** What the server adds to a grant that it holds just as it was sent. */
+export const grantAsSentSchema = z.object({
+  id: idSchema,
+  as_sent: z.literal(true),
+  ...omit(grantSchema.shape, INTENT_FIELDS),
+});
+export type GrantAsSent = z.infer<typeof grantAsSentSchema>;
 
 const reservationSchema = z.object({
   /** Only the code for a stay depends on the check-in and check-out times. */
@@ -63,9 +74,13 @@ export const grantRoutes = {
     method: "POST",
     path: "/grants",
     summary: "Save or revoke many grants; each has its own result, in the same order",
-    body: z.object({ saves: z.array(grantSaveSchema).min(1).max(GRANT_BATCH_LIMIT) }),
+    body: z.object({
+      saves: z.array(grantSaveSchema).min(1).max(GRANT_BATCH_LIMIT),
+      /** Lets a result be `as_sent`, in place of repeating the grant. */
+      brief: z.boolean().optional(),
+    }),
     reply: z.object({
-      results: z.array(z.union([grantSchema, apiErrorSchema])),
+      results: z.array(z.union([grantAsSentSchema, grantSchema, apiErrorSchema])),
       echo: echoSchema.optional(),
     }),
   },

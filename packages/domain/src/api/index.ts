@@ -10,7 +10,13 @@ import { peopleRoutes } from "./people";
 export { type KeptKey, MAX_PAST_ACCOUNT_KEYS, mailedCodeSchema } from "./accounts";
 export { type BlockedOwner } from "./blocks";
 export { CHANGES_PAGE_LIMIT, type Changes } from "./fleet";
-export { type GrantSave, GRANT_BATCH_LIMIT } from "./grants";
+export {
+  type GrantAsSent,
+  type GrantSave,
+  GRANT_BATCH_LIMIT,
+  grantAsSentSchema,
+  INTENT_FIELDS,
+} from "./grants";
 export {
   CARRIED_BYTES_PER_LOCK,
   LOCK_BATCH_LIMIT,

@@ -1,4 +1,11 @@
-import type { Grant, GrantSave } from "@smartlock/domain";
+import {
+  grantAsSentSchema,
+  INTENT_FIELDS,
+  type Grant,
+  type GrantAsSent,
+  type GrantSave,
+} from "@smartlock/domain";
+import { isEqual, pick } from "es-toolkit";
 import { HttpError, invalid } from "../common/errors";
 import { presentStoredGrant } from "../presenters/grants";
 import { findGrants, grantIdsOfLock } from "../queries/grants";
@@ -8,6 +15,8 @@ import type { Context } from "../rules/context";
 import { saveGrants } from "../rules/saveGrants";
 import type { Handlers } from "./handler";
 import { DEFAULT_PAGE_SIZE, idAfter, toPage } from "./paging";
+
+const ADDED_FIELDS = grantAsSentSchema.keyof().exclude(["as_sent"]).options;
 
 export const grantHandlers: Handlers<"listGrants" | "saveGrant" | "revokeGrant" | "saveGrants"> = {
   listGrants: ({ store, clock }, { id, query: { after, limit = DEFAULT_PAGE_SIZE }, caller }) =>
@@ -33,11 +42,19 @@ export const grantHandlers: Handlers<"listGrants" | "saveGrant" | "revokeGrant" 
   async saveGrants(context, { body, caller }) {
     const { results, echo } = await saveGrants(context, caller, body.saves);
     return {
-      results: results.map((result) => (result instanceof HttpError ? result.body : result)),
+      results: results.map((result, index) => {
+        if (result instanceof HttpError) return result.body;
+        return body.brief ? withoutRepeating(result, body.saves[index]!) : result;
+      }),
       echo,
     };
   },
 };
+
+function withoutRepeating(grant: Grant, { grant: sent }: GrantSave): Grant | GrantAsSent {
+  if (INTENT_FIELDS.some((field) => !isEqual(grant[field], sent[field]))) return grant;
+  return { as_sent: true, ...pick(grant, ADDED_FIELDS) };
+}
 
 async function saveOne(context: Context, caller: Session, save: GrantSave): Promise<Grant> {
   const [result] = (await saveGrants(context, caller, [save])).results;
