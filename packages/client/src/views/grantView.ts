@@ -40,7 +40,7 @@ export function grantViews(
   records: GrantRecord[],
   now: number
 ): GrantView[] {
-  const isExpiryFinal = endsAccessOnTime(lock) && !hasForeignKey(context, lock);
+  const isExpiryFinal = isExpiryFinalAt(context, lock);
   const isBeingReplaced = unfinishedReplacement(context, lock) !== null;
   return records.map((record) => {
     const isPast = record.revoked
@@ -55,7 +55,11 @@ export function grantViews(
   });
 }
 
-export function hasForeignKey({ keyring }: ViewContext, lock: Lock): boolean {
+export function isExpiryFinalAt(context: ViewContext, lock: Lock): boolean {
+  return endsAccessOnTime(lock) && !hasForeignKey(context, lock);
+}
+
+function hasForeignKey({ keyring }: ViewContext, lock: Lock): boolean {
   return lock.door_key_id !== lock.key_id && !keyring.keyById(lock, lock.door_key_id);
 }
 

@@ -21,13 +21,8 @@ export class PublishedGrants {
     return this.grants.map;
   }
 
-  /** Does the work of `show` ahead of it. */
-  prepare(lock: Lock, now: number): GrantList {
-    return this.lists.of(lock, now, this.grants.peek(lock.id));
-  }
-
   show(lock: Lock, now: number): GrantList {
-    const list = this.prepare(lock, now);
+    const list = this.lists.of(lock, now);
     this.grants.set(lock.id, list.views, list.isWhole);
     return list;
   }

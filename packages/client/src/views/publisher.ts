@@ -119,7 +119,7 @@ export class Publisher {
     const { context } = this;
     await mapInSlices(context.ports.clock, lockIds, (id) => {
       const lock = context.db.tables.lock.get(id);
-      if (lock) this.grants.prepare(lock, context.now());
+      if (lock) this.grantLists.of(lock, context.now());
     });
   }
 

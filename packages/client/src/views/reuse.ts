@@ -10,7 +10,8 @@ export function reuseList<T extends { id: string }>(
 ): readonly T[] {
   const known = new Map(before.map((item) => [item.id, item]));
   const items = after.map((item) => reuse(known.get(item.id), item));
-  return items.length === before.length && items.every((item, i) => item === before[i])
-    ? before
-    : items;
+  return hasSameItems(before, items) ? before : items;
 }
+
+export const hasSameItems = <T>(a: readonly T[], b: readonly T[]): boolean =>
+  a.length === b.length && a.every((item, i) => item === b[i]);
