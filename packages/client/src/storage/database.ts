@@ -108,10 +108,12 @@ export class Database {
     });
   }
 
-  /** Packs the records that the next start will not need. Transactions take turns with it. */
+  /** Packs the people and grants that are at rest. Transactions take turns with it. */
   async packDormant(): Promise<void> {
-    for (const name of this.reader ? [] : TABLE_NAMES)
-      while (await this.inTurn(() => !this.closed && this.packed(name).packMore()));
+    for (const name of this.reader ? [] : TABLE_NAMES) {
+      const step = this.packed(name).packingSteps();
+      while (await this.inTurn(() => !this.closed && step()));
+    }
   }
 
   /** Runs work that only reads, and then lets go of whatever it had to fetch from storage. */

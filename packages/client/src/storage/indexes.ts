@@ -4,7 +4,6 @@ import {
   foldName,
   grantVersion,
   isClockWrong,
-  isExpired,
   isReclaimed,
   layersOf,
   LONG_OVER_MS,
@@ -106,14 +105,6 @@ export const indexersOf = memoize((table: TableName): Record<string, Indexer<Key
   ...COMMON_INDEXES,
   ...(TABLE_INDEXES as Partial<Record<TableName, object>>)[table],
 }));
-
-/** Whether a start can show every lock's status without the record. */
-export function isDormant(table: TableName, { record, op }: Entry<Keyed>, now: number): boolean {
-  if (table !== "grant") return table === "person" && !op;
-  const grant = record as Tables["grant"];
-  const term = (grant.revoked || isExpired(grant, now)) && endingTerm(grant, op);
-  return !!term && readEnding(term).settlesAt < now;
-}
 
 export function termsOf<Record>(indexer: Indexer<Record>, entry?: Entry<Record> | null): string[] {
   const terms = entry && indexer(entry.record, entry.op);

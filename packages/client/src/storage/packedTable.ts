@@ -2,12 +2,11 @@ import { sortBy } from "es-toolkit";
 import type { ClientPorts } from "../platform/ports";
 import { mapInSlices } from "../platform/slices";
 import { decodeEntry, encodeEntry, entryKey } from "./format";
-import { isDormant } from "./indexes";
 import type { Write } from "./onDemandReader";
 import { Pack, type EncodedEntry } from "./pack";
 import { save } from "./save";
 import type { Change, Keyed, Table } from "./table";
-import type { TableName } from "./tables";
+import type { Entry, TableName, Tables } from "./tables";
 
 export interface EncodedChange extends Change {
   key: string;
@@ -17,7 +16,12 @@ export interface EncodedChange extends Change {
 /** Of records. With its terms a pack stays under 64 KB, above which browsers keep a value in a file. */
 const PACK_CHARS = 40_000;
 
-function* fullPacks<Item extends EncodedEntry>(items: Iterable<Item>): Generator<Item[]> {
+/** People and grants are many, and seldom change once the server and the lock have them. */
+function isAtRest(table: TableName, { record, op }: Entry<Keyed>): boolean {
+  return !op && (table === "person" || (table === "grant" && !!(record as Tables["grant"]).held));
+}
+
+function* fullPacks<Item extends EncodedEntry>(items: Iterable<Item>): Generator<Item[], void> {
   let batch: Item[] = [];
   let chars = 0;
   for (const item of items) {
@@ -30,12 +34,12 @@ function* fullPacks<Item extends EncodedEntry>(items: Iterable<Item>): Generator
 }
 
 /**
- * How a phone stores one table. A record has an entry of its own, or lies in a pack if a start does not
- * need it. A killed app may leave several copies: its own entry counts, or else the newest pack.
+ * How a phone stores one table. A change is written to the record's own entry, and records at rest are
+ * moved into packs. Of several copies, the record's own entry counts, or else the newest pack.
  */
 export class PackedTable {
-  /** By key. Like `looseIds`, it is noted before the write, since one that fails may have stored part. */
-  private readonly packs = new Map<string, Pack>();
+  /** The ids by key. Like `looseIds`, noted before the write, since one that fails may have stored part. */
+  private readonly packs = new Map<string, string[]>();
   private readonly looseIds = new Set<string>();
   private readonly packPrefix: string;
   private lastNumber = 0;
@@ -60,7 +64,7 @@ export class PackedTable {
     const packs: { key: string; text: string; number: number }[] = [];
     await mapInSlices(clock, await storage.read(this.key("")), ([key, text]) => {
       if (key.startsWith(packPrefix))
-        return void packs.push({ key, text, number: Number(key.slice(packPrefix.length)) });
+        return void packs.push({ key, text, number: parseInt(key.slice(packPrefix.length)) });
       const entry = decodeEntry(this.name, text);
       table.set(entry.record.id, entry);
       this.looseIds.add(entry.record.id);
@@ -71,7 +75,7 @@ export class PackedTable {
     await mapInSlices(clock, newestFirst, ({ key, text }) => {
       const pack = new Pack(this.name, text).withCurrentIndexes();
       if (pack.text !== text) reindexed.push([key, pack.text]);
-      this.packs.set(key, pack);
+      this.packs.set(key, pack.ids);
       table.addUnparsed(
         pack.ids.filter((id) => !table.has(id)),
         pack
@@ -90,46 +94,47 @@ export class PackedTable {
     const removedIds = changes.flatMap(({ entry, record }) => (entry ? [] : record.id));
     if (removedIds.length > 0) await this.unpack(removedIds);
 
-    const now = this.ports.clock.now();
     const isNew = ({ id }: Keyed): boolean => !this.table.has(id) && !this.looseIds.has(id);
-    const dormant = changes.filter(
+    const resting = changes.filter(
       (it): it is EncodedChange & EncodedEntry =>
-        !!it.entry && isDormant(this.name, it.entry, now) && isNew(it.record)
+        !!it.entry && isAtRest(this.name, it.entry) && isNew(it.record)
     );
-    const batches = [...fullPacks(dormant)];
+    const batches = [...fullPacks(resting)];
     for (const change of batches.flat()) packed.add(change);
     for (const change of changes) if (!packed.has(change)) this.looseIds.add(change.record.id);
     return batches.map((batch) => this.packing(batch));
   }
 
-  /** Moves one pack's worth of records out of their own entries. False if there are too few. */
-  async packMore(): Promise<boolean> {
-    const [batch] = fullPacks(this.looseEntries());
-    if (!batch) return false;
-    const ids = batch.map(({ entry }) => entry.record.id);
-    const [key, text] = this.packing(batch);
-    await save(this.ports.storage, [[key, text]]);
-    await this.unpack(ids, key);
-    await save(
-      this.ports.storage,
-      ids.map((id) => [this.key(id), null])
-    );
-    for (const id of ids) this.looseIds.delete(id);
-    return true;
+  /** Moves records out of their own entries, a pack at each step. Nothing else may write during a step. */
+  packingSteps(): () => Promise<boolean> {
+    const { storage } = this.ports;
+    const batches = fullPacks(this.restingEntries());
+    return async () => {
+      const { done, value: batch } = batches.next();
+      if (done) return false;
+      const ids = batch.map(({ entry }) => entry.record.id);
+      const [key, text] = this.packing(batch);
+      await save(storage, [[key, text]]);
+      await this.unpack(ids, key);
+      await save(
+        storage,
+        ids.map((id) => [this.key(id), null])
+      );
+      for (const id of ids) this.looseIds.delete(id);
+      return true;
+    };
   }
 
   private async unpack(ids: string[], exceptKey?: string): Promise<void> {
+    const { storage } = this.ports;
     const leaving = new Set(ids);
-    const rewritten = [...this.packs]
-      .filter(([key, pack]) => key !== exceptKey && pack.ids.some((id) => leaving.has(id)))
-      .map(([key, pack]) => ({ key, pack: pack.without(leaving) }));
-    if (rewritten.length === 0) return;
-    await save(
-      this.ports.storage,
-      rewritten.map(({ key, pack }) => [key, pack.ids.length > 0 ? pack.text : null])
-    );
-    for (const { key, pack } of rewritten) {
-      if (pack.ids.length > 0) this.packs.set(key, pack);
+    for (const [key, packedIds] of this.packs) {
+      if (key === exceptKey || !packedIds.some((id) => leaving.has(id))) continue;
+      const [stored] = await storage.read(key);
+      const rest = stored && new Pack(this.name, stored[1]).without(leaving);
+      const kept = rest?.ids.length ? rest : null;
+      await save(storage, [[key, kept && kept.text]]);
+      if (kept) this.packs.set(key, kept.ids);
       else this.packs.delete(key);
     }
   }
@@ -139,17 +144,17 @@ export class PackedTable {
   }
 
   private packing(batch: EncodedEntry[]): [key: string, text: string] {
-    const [key, pack] = [`${this.packPrefix}${++this.lastNumber}`, Pack.of(this.name, batch)];
-    this.packs.set(key, pack);
+    const [key, pack] = [`${this.packPrefix}${++this.lastNumber}/`, Pack.of(this.name, batch)];
+    this.packs.set(key, pack.ids);
     return [key, pack.text];
   }
 
-  private *looseEntries(): Generator<EncodedEntry> {
-    const now = this.ports.clock.now();
-    for (const id of this.looseIds) {
+  /** Those with older copies come pack by pack, so that each of those packs is rewritten about once. */
+  private *restingEntries(): Generator<EncodedEntry> {
+    const copied = [...this.packs.values()].flat().filter((id) => this.looseIds.has(id));
+    for (const id of new Set([...copied, ...this.looseIds])) {
       const entry = this.table.entry(id);
-      if (entry && isDormant(this.name, entry, now))
-        yield { entry, text: encodeEntry(this.name, entry) };
+      if (entry && isAtRest(this.name, entry)) yield { entry, text: encodeEntry(this.name, entry) };
     }
   }
 }
