@@ -84,6 +84,26 @@ it("is finished by another device, and names each lock that has the old key, one
   expect(progressOf(second).remaining).toBeNull();
 });
 
+it("changes the keys of many locks in a few redraws, though the line drops halfway", async () => {
+  const { world, owner } = await scene();
+  for (let unit = 1; unit < 26; unit++) await owner.pair(`Unit ${unit}`);
+  owner.radio.setState("off");
+  let [redraws, keysSent] = [0, 0];
+  owner.client.store.subscribe(() => redraws++);
+  world.tap = ({ text }) => text.includes("/key ") && ++keysSent === 9 && owner.setOnline(false);
+
+  await lockOut(owner);
+  expect(keysSent).toBeLessThan(24);
+  owner.setOnline(true);
+  await world.settle(60_000);
+  expect([...owner.state.locks.values()].map((lock) => lock.key_changes)).toEqual(
+    Array(26).fill(1)
+  );
+  expect(redraws).toBeLessThan(26);
+  await walkUp(world, owner);
+  expect(progressOf(owner).remaining).toBeNull();
+});
+
 it("starts afresh at each of many lost phones, within the keychain's limit", async () => {
   const { owner, lock, door } = await scene();
   const ada = await owner.give(lock, "Ada", { pin: "482915" });

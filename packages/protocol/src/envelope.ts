@@ -83,10 +83,16 @@ export function open(sealing: Sealing, envelope: Uint8Array): Uint8Array {
   const ivAt = 3 + body[2]!;
   const iv = Uint8Array.from(body.subarray(ivAt, ivAt + IV_BYTES));
   const plaintext = aesCtr(sealing, iv, body.subarray(ivAt + IV_BYTES));
-  if (!(body[1]! & DEFLATED)) return plaintext;
-  const inflated = parseUntrusted("envelope", () =>
-    inflateSync(plaintext, { out: new Uint8Array(MAX_PLAINTEXT_BYTES + 1) })
-  );
+  return body[1]! & DEFLATED ? inflate(plaintext) : plaintext;
+}
+
+/** Shared, because making it costs more than inflating most envelopes. */
+const roomToInflate = new Uint8Array(MAX_PLAINTEXT_BYTES + 1);
+
+function inflate(deflated: Uint8Array): Uint8Array {
+  const used = parseUntrusted("envelope", () => inflateSync(deflated, { out: roomToInflate }));
+  const inflated = used.slice();
+  used.fill(0);
   if (inflated.length > MAX_PLAINTEXT_BYTES) throw new ProtocolError("The envelope is too large");
   return inflated;
 }
@@ -105,7 +111,7 @@ export function sealJson(
 
 export function openJson<T>(sealing: Sealing, envelope: Uint8Array, schema: z.ZodType<T>): T {
   return parseUntrusted(sealing.purpose, () =>
-    schema.parse(JSON.parse(fromUtf8(open(sealing, envelope))))
+    primitives.compiled(schema).parse(JSON.parse(fromUtf8(open(sealing, envelope))))
   );
 }
 

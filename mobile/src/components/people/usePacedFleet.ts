@@ -1,4 +1,4 @@
-import { narrowed, type ClientState, type PeopleState } from "@smartlock/client";
+import { narrowed, type ClientState } from "@smartlock/client";
 import { pick, sumBy } from "es-toolkit";
 import { useFocusEffect } from "expo-router";
 import { useCallback, useState } from "react";
@@ -7,9 +7,19 @@ import { useClient } from "@/hooks/useClient";
 
 const PAUSE_MS_PER_GRANT = 0.1;
 
-const PARTS = ["account", "people", "locks", "grants", "groups", "grantsLoaded"] as const;
+const PARTS = [
+  "account",
+  "people",
+  "locks",
+  "grants",
+  "groups",
+  "access",
+  "gateways",
+  "helpers",
+  "grantsLoaded",
+] as const;
 
-type Fleet = PeopleState & Pick<ClientState, "grantsLoaded">;
+type Fleet = Pick<ClientState, (typeof PARTS)[number]>;
 
 /**
  * The fleet, for a screen that goes through every grant. A large sync changes it many times a

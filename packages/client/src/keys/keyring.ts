@@ -48,6 +48,7 @@ const NO_KEY_IDS: readonly string[] = [];
 export class Keyring {
   private readonly opened = new Map<string, Key[]>();
   private lockKeys = new WeakMap<Lock, Key[]>();
+  private lostIds = new WeakMap<Lock, string[]>();
   private readonly lost = new WeakSet<Key>();
   private readonly pins = new Map<string, string>();
   private readonly sealerFor: (publicKey: string) => BoxSealer;
@@ -67,6 +68,7 @@ export class Keyring {
     this.accountKeys = keys;
     this.opened.clear();
     this.lockKeys = new WeakMap();
+    this.lostIds = new WeakMap();
   }
 
   /** Every admin key that the lock has had and that this account can read. */
@@ -79,11 +81,10 @@ export class Keyring {
   /** The admin keys that were ever under an earlier account key, and so on a lost phone. */
   lostKeyIds(lock: Lock): readonly string[] {
     if (this.accountKeys.length === 1) return NO_KEY_IDS;
-    return uniq(
-      this.copiesOfKeys(lock)
-        .filter((key) => this.lost.has(key))
-        .map(keyIdOf)
-    );
+    const isLost = (key: Key): boolean => this.lost.has(key);
+    const ids = this.lostIds.get(lock) ?? uniq(this.copiesOfKeys(lock).filter(isLost).map(keyIdOf));
+    this.lostIds.set(lock, ids);
+    return ids;
   }
 
   /** A hub's key is never wrapped anew, so one under an earlier account key was on a lost phone. */

@@ -34,6 +34,7 @@ import { grantsInPlayOrHeld, hasRunOutOfSlots } from "../rules/grantsInPlay";
 import { retireKeys } from "../rules/pastKeys";
 import { withLockField } from "../rules/stamping";
 import { tagsOf } from "../rules/wantedFrames";
+import type { Transaction } from "../storage/database";
 import type { ServerContext } from "./context";
 import { mergeServerLock } from "./mergeLock";
 
@@ -108,25 +109,35 @@ function checkedRev(context: ServerContext, lock: Lock): number | undefined {
  * parked behind the change. No grant is restamped, since that could beat another device's edit: the
  * server asks for each one's frame again.
  */
-function restampForNewKey(context: ServerContext, lockId: string, oldKey: Key): Promise<void> {
-  return context.db.transact((tx) => {
-    let lock = context.ownedLock(lockId);
-    for (const field of RESTAMPED_SETTINGS) {
-      if (isSettingProven(context.keyring, lock, field))
-        lock = withLockField(context, lock, field, lock[field], oldKey);
-    }
-    tx.save("lock", lock);
-  });
+function restampForNewKey(context: ServerContext, tx: Transaction, lock: Lock, oldKey: Key): void {
+  for (const field of RESTAMPED_SETTINGS) {
+    if (isSettingProven(context.keyring, lock, field))
+      lock = withLockField(context, lock, field, lock[field], oldKey);
+  }
+  tx.save("lock", lock);
+}
+
+interface KeyChange {
+  lock: Lock;
+  oldKey: Key;
+  past_keys_enc: string[];
+}
+
+export function beginKeyChange(context: ServerContext, tx: Transaction, lock: Lock): KeyChange {
+  const { keyring } = context;
+  const oldKey = keyring.keyById(lock, lock.key_id) ?? keyring.adminKey(lock);
+  if (lock.removing) throw new Refusal("removing", "This lock is being removed.");
+  const past_keys_enc = retireKeys(context, tx, lock);
+  restampForNewKey(context, tx, lock, oldKey);
+  return { lock, oldKey, past_keys_enc };
 }
 
 /** The server keeps the new key before any lock can hear of it, so a crash at any point loses nothing. */
-export async function changeKey(context: ServerContext, lockId: string): Promise<void> {
+export async function sendKeyChange(
+  context: ServerContext,
+  { lock, oldKey, past_keys_enc }: KeyChange
+): Promise<Lock> {
   const { keyring, ports } = context;
-  const lock = context.ownedLock(lockId);
-  const oldKey = keyring.keyById(lock, lock.key_id) ?? keyring.adminKey(lock);
-  if (lock.removing) throw new Refusal("removing", "This lock is being removed.");
-  const past_keys_enc = await context.db.transact((tx) => retireKeys(context, tx, lock));
-  await restampForNewKey(context, lockId, oldKey);
   const doorKey = strandedKey(keyring, lock) ?? oldKey;
   const { ephemeral, agree } = offerKey(ports.random);
   const newKey = agree(fromBase64(lock.public_key), "key-change", doorKey);
@@ -149,6 +160,12 @@ export async function changeKey(context: ServerContext, lockId: string): Promise
     report_key: toBase64(reportKeyOf(newKey)),
     frame: toBase64(sealCommands(doorKey, lock.hardware_id, [frame], ports.random)),
   };
-  const changed = await context.api("changeLockKey", { id: lockId, body });
-  await context.db.transact((tx) => mergeServerLock(context, tx, changed));
+  return context.api("changeLockKey", { id: lock.id, body });
+}
+
+export async function changeKey(context: ServerContext, lockId: string): Promise<void> {
+  const { db } = context;
+  const change = await db.transact((tx) => beginKeyChange(context, tx, context.ownedLock(lockId)));
+  const changed = await sendKeyChange(context, change);
+  await db.transact((tx) => mergeServerLock(context, tx, changed));
 }

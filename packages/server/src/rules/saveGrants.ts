@@ -8,7 +8,7 @@ import {
   type Grant,
   type GrantSave,
 } from "@smartlock/domain";
-import { compact } from "es-toolkit";
+import { compact, isEqual } from "es-toolkit";
 import { HttpError, invalid, keyChanged, notFound } from "../common/errors";
 import { currentSealedKey, presentStoredGrant } from "../presenters/grants";
 import { findAccountsBy } from "../queries/accounts";
@@ -101,7 +101,10 @@ export async function saveGrants(
 
 /** Only the feed says whether an invitation was mailed, and has a device repair edits that met. */
 function isToldByReply({ before, after }: GrantChange): boolean {
-  return after.intent.revoked || (!before && !after.held && !after.intent.invite_email);
+  if (after.intent.revoked) return true;
+  return (
+    !after.intent.invite_email && (before ? isEqual(before.intent, after.intent) : !after.held)
+  );
 }
 
 function applySave(
