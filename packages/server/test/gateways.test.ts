@@ -111,6 +111,7 @@ describe.each(ENGINES)("gateways on %s", (engine) => {
     const { backend, owner, door } = await setUp();
     await backend.server.close();
     await backend.db.updateTable("gateways").set({ process_id: "x", connection_id: "y" }).execute();
+    await backend.db.updateTable("locks").set({ reached_by: "y" }).execute();
     const restarted = await startBackend(engine, { database: backend.database });
     const lock = await restarted.caller(owner.token).call("getLock", { id: door.id });
     expect(lock.online).toBe(false);

@@ -81,6 +81,8 @@ describe.each(ENGINES)("a phone and a gateway on separate servers, on %s", (engi
 
   it("show a silent process's gateways as offline, and make them connect again", async () => {
     const { near, far, door, socket } = await setUp();
+    tellNews(socket, door);
+    await eventually(async () => expect((await door.record()).online).toBe(true));
     await near.passTimeUntil(async () => expect((await door.record()).online).toBe(false));
     far.clock.jump(near.clock.now() - far.clock.now());
     await far.passTimeUntil(() => expect(socket.closedWith).toBe(1001));
