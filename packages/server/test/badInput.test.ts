@@ -3,7 +3,7 @@ import { set } from "es-toolkit/compat";
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import { ENGINES, eventually, startBackend } from "./support/backend";
-import { busySite } from "./support/site";
+import { busySiteCopies } from "./support/site";
 
 const awkward = fc.oneof(
   fc.jsonValue({ maxDepth: 2 }),
@@ -23,10 +23,12 @@ const asText = (value) => String(typeof value === "string" ? value : JSON.string
 const inUrl = (value) => encodeURIComponent(asText(value).toWellFormed());
 
 describe.each(ENGINES)("bad input on %s", (engine) => {
+  const copyOfSite = busySiteCopies(engine);
+
   it.each(Object.keys(routes))(
     "gets no 500 from %s, and a refusal stores nothing",
     async (name) => {
-      const { backend, users, requests } = await busySite(engine);
+      const { backend, users, requests } = await copyOfSite();
       const valid = { ...requests[name], query: { extra: 1, ...requests[name].query } };
       const change = fc.tuple(fc.constantFrom(...pathsIn(valid)), awkward);
       // Accepted saves mail their invitations in the background.
@@ -52,7 +54,7 @@ describe.each(ENGINES)("bad input on %s", (engine) => {
   );
 
   it("closes a socket that sends nonsense, and stores nothing", async () => {
-    const { backend, users } = await busySite(engine);
+    const { backend, users } = await copyOfSite();
     const before = await backend.dump();
     const hello = fc.record({ type: fc.constantFrom("phone", "gateway"), token: awkward });
     const text = fc.oneof(fc.string(), fc.json(), hello.map(asText));

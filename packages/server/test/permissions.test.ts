@@ -3,7 +3,7 @@ import { toBase64 } from "@smartlock/protocol";
 import { describe, expect, it } from "vitest";
 import { ENGINES, eventually } from "./support/backend";
 import { addGateway, LockFixture } from "./support/lockFixture";
-import { busySite } from "./support/site";
+import { busySite, busySiteCopies } from "./support/site";
 
 const OWNER_ONLY = { owner: "ok" };
 /** These name no record: each account reaches only its own. */
@@ -118,8 +118,10 @@ const SOCKET_OUTCOMES = {
 };
 
 describe.each(ENGINES)("who may do what on %s", (engine) => {
+  const copyOfSite = busySiteCopies(engine);
+
   it.each(Object.keys(routes))("%s", async (name) => {
-    const site = await busySite(engine);
+    const site = await copyOfSite();
     const { backend, users, door, grant, group, gateway, device, requests } = site;
     const rule = OUTCOMES[name];
     expect(rule, "every route needs an entry").toBeDefined();
@@ -151,7 +153,7 @@ describe.each(ENGINES)("who may do what on %s", (engine) => {
   it.each(toServerSchema.options.map(({ shape }) => shape.type.value))(
     "socket message %s",
     async (type) => {
-      const { backend, users, gateway } = await busySite(engine);
+      const { backend, users, gateway } = await copyOfSite();
       const { message, ...closes } = SOCKET_OUTCOMES[type];
       const sockets = [
         [backend.openSocket(), closes.nobody],
@@ -168,7 +170,7 @@ describe.each(ENGINES)("who may do what on %s", (engine) => {
   );
 
   it("takes neither kind of token for the other", async () => {
-    const { backend, users, gateway } = await busySite(engine);
+    const { backend, users, gateway } = await copyOfSite();
     const hellos = { phone: gateway.token, gateway: users.owner.token };
     for (const [type, token] of Object.entries(hellos)) {
       const socket = backend.openSocket();

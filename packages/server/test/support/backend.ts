@@ -1,6 +1,6 @@
 import { randomBytes, randomUUID } from "node:crypto";
 import { EventEmitter } from "node:events";
-import { mkdtempSync, rmSync } from "node:fs";
+import { copyFileSync, mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { setTimeout as pause } from "node:timers/promises";
@@ -13,6 +13,7 @@ import {
   toBase64,
 } from "@smartlock/protocol";
 import { createClock } from "@sinonjs/fake-timers";
+import { once, zipObject } from "es-toolkit";
 import { sql } from "kysely";
 import pg from "pg";
 import { expect, onTestFinished, vi } from "vitest";
@@ -27,9 +28,9 @@ export const DAY = 86_400_000;
 export const bytes32 = () => randomBytes(32).toString("base64");
 export const eventually = (check) => vi.waitFor(check, { timeout: 20_000, interval: 5 });
 
-export function tempFolder() {
+export function tempFolder(whenDone = onTestFinished) {
   const folder = mkdtempSync(join(tmpdir(), "smartlock-server-"));
-  onTestFinished(() => rmSync(folder, { recursive: true, force: true }));
+  whenDone(() => rmSync(folder, { recursive: true, force: true }));
   return folder;
 }
 
@@ -39,13 +40,19 @@ export async function runOnPostgres(url, statement) {
   return client.query(statement).finally(() => client.end());
 }
 
-export async function freshDatabase(engine) {
-  if (engine === "sqlite") return { sqlite: join(tempFolder(), "smartlock.db") };
+/** Empty, or a copy of a database that nobody has open. */
+export async function freshDatabase(engine, { copyOf = null, whenDone = onTestFinished } = {}) {
+  if (engine === "sqlite") {
+    const sqlite = join(tempFolder(whenDone), "smartlock.db");
+    if (copyOf) copyFileSync(copyOf.sqlite, sqlite);
+    return { sqlite };
+  }
   // Without an address, pg would try its default server.
   if (!POSTGRES_URL) throw new Error(`The engine "${engine}" needs TEST_DATABASE_URL`);
   const name = `test_${randomBytes(8).toString("hex")}`;
-  await runOnPostgres(POSTGRES_URL, `create database ${name}`);
-  onTestFinished(() => runOnPostgres(POSTGRES_URL, `drop database ${name} with (force)`));
+  const template = copyOf ? new URL(copyOf.postgres).pathname.slice(1) : "template1";
+  await runOnPostgres(POSTGRES_URL, `create database ${name} template ${template}`);
+  whenDone(() => runOnPostgres(POSTGRES_URL, `drop database ${name} with (force)`));
   return { postgres: Object.assign(new URL(POSTGRES_URL), { pathname: name }).href };
 }
 
@@ -70,9 +77,9 @@ export async function startBackend(engine, options = {}) {
   const { database = await freshDatabase(engine), clock = testClock(), mails = [] } = options;
   const mailer = { send: async (mail) => void mails.push(mail) };
   const server = await createServer({ mailer, ...options, database, clock });
-  onTestFinished(() => server.close());
   const inspector = openEngine(database, server.app.log);
-  onTestFinished(() => inspector.close());
+  const close = once(() => inspector.close().then(() => server.close()));
+  onTestFinished(close);
   const sockets = new Set();
 
   async function attempt(token, name, { id, body, query, headers } = {}) {
@@ -190,18 +197,26 @@ export async function startBackend(engine, options = {}) {
 
   const tables = await inspector.db.introspection.getTables();
 
+  const select = async (what) => (await sql.raw(`select ${what}`).execute(inspector.db)).rows;
+
+  /** PostgreSQL is asked once, since each round trip costs more than reading a table. */
+  async function readTables(names) {
+    if (!inspector.postgres) return Promise.all(names.map((name) => select(`* from ${name}`)));
+    const [row] = await select(
+      names.map((name) => `(select json_agg(t) from ${name} t) as ${name}`)
+    );
+    return Object.values(row);
+  }
+
   /** Every row of every table, as text. */
   async function dump(...except) {
     const names = tables.map(({ name }) => name).filter((name) => !except.includes(name));
-    const reads = names.map(async (name) => {
-      const { rows } = await sql`select * from ${sql.table(name)}`.execute(inspector.db);
-      return [name, rows.map((row) => JSON.stringify(row)).sort()];
-    });
-    return Object.fromEntries(await Promise.all(reads));
+    const asText = (rows) => (rows ?? []).map((row) => JSON.stringify(row)).sort();
+    return zipObject(names, (await readTables(names)).map(asText));
   }
 
   return {
     ...{ server, database, clock, mails, db: inspector.db },
-    ...{ nobody, caller, signUp, codeFor, openSocket, connect, passTimeUntil, dump },
+    ...{ nobody, caller, signUp, codeFor, openSocket, connect, passTimeUntil, dump, close },
   };
 }

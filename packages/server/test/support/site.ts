@@ -1,7 +1,8 @@
 import { randomUUID } from "node:crypto";
-import { bytes32, eventually, startBackend } from "./backend";
+import { mapValues, once } from "es-toolkit";
+import { afterAll, expect } from "vitest";
+import { bytes32, eventually, freshDatabase, startBackend } from "./backend";
 import { addGateway, LockFixture, groupBody, stamp } from "./lockFixture";
-import { expect } from "vitest";
 
 /** One lock, with someone in every role towards it. */
 export async function busySite(engine, options) {
@@ -117,4 +118,31 @@ export async function busySite(engine, options) {
     reportUnsentChanges: { id: sale.id, body: { grant_ids: [grant.id] } },
   };
   return { backend, users, door, grant, group, gateway, transfer, device, requests };
+}
+
+/**
+ * Builds the site once for a suite. The function that it returns gives a test a server of its own on
+ * a copy, with `users` who call that server. The rest of the site is only to be read.
+ */
+export function busySiteCopies(engine) {
+  let removeOriginal;
+  afterAll(() => removeOriginal?.());
+  const original = once(async () => {
+    const database = await freshDatabase(engine, { whenDone: (drop) => (removeOriginal = drop) });
+    const site = await busySite(engine, { database });
+    await site.backend.close();
+    return site;
+  });
+  return async () => {
+    const site = await original();
+    const database = await freshDatabase(engine, { copyOf: site.backend.database });
+    const backend = await startBackend(engine, { database, rateLimits: false });
+    // Past the times of the signatures that the original has spent.
+    backend.clock.jump(1000);
+    const users = mapValues(site.users, (user) => ({
+      ...user,
+      ...backend.caller(user.token, user.identity),
+    }));
+    return { ...site, backend, users };
+  };
 }
