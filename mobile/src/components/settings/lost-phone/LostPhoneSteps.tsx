@@ -21,9 +21,8 @@ export function LostPhoneSteps({ progress, onRelinkHub }: Props): ReactElement {
     howToSync(locks.flatMap(({ id }) => state.locks.get(id) ?? []))
   );
   const removed = useRemovedLocks(true);
-  const forgotten = useClientState((state) =>
-    locksForgottenAround(startedAt, removed, state.locks)
-  );
+  const owned = useClientState((state) => state.locks);
+  const forgotten = locksForgottenAround(startedAt, removed, owned);
   return (
     <>
       <Banner tone={remaining ? "warning" : "success"} message={progress.summary} />
