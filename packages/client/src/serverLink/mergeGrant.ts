@@ -11,7 +11,7 @@ import {
   type GrantSave,
   type Lock,
 } from "@smartlock/domain";
-import { isEqual, omit, pick } from "es-toolkit";
+import { isEqual, pick } from "es-toolkit";
 import type { KeyContext } from "../keys/context";
 import { provenEarlierValues, isGrantProven } from "../keys/proofs";
 import { markForAudit } from "../rules/audits";
@@ -72,7 +72,7 @@ export function mergeServerGrant(
   const lock = tx.get("lock", reply.lock_id);
   if (!lock) return;
   const entry = tx.entry("grant", reply.id);
-  const stored = omit(reply, ["methods", "state", "slot_no", "synced", "still_opens"]);
+  const { methods, state, slot_no, synced, still_opens, ...stored } = reply;
   const theirs = withKnownHolder(context, lock, stored, entry?.record);
   theirs.earlier = provenEarlierValues(context.keyring, lock, theirs);
   const seenAtDoor = lock.unknown_entries.find(({ grant }) => grant === theirs.id) ?? null;
@@ -82,8 +82,7 @@ export function mergeServerGrant(
   const sameInvitee = intent.invite_email === theirs.invite_email;
   // Only the device that made the grant knows whether it has tried to give it to the lock itself.
   const isUnsentHere = entry ? !!entry.record.reach : theirs.revoked;
-  const merged: GrantRecord = {
-    ...intent,
+  const merged: GrantRecord = Object.assign({}, intent, {
     account_id: sameInvitee ? theirs.account_id : null,
     account_public_key: sameInvitee ? theirs.account_public_key : null,
     invite_unmailed: sameInvitee ? theirs.invite_unmailed : undefined,
@@ -92,7 +91,7 @@ export function mergeServerGrant(
     key_lost: intent.stamps.ble === theirs.stamps.ble ? theirs.key_lost : undefined,
     parked: theirs.parked && covers(grantVersion(theirs), grantVersion(intent)),
     reach: isUnsentHere ? theirs.reach : undefined,
-  };
+  });
   const received = withReceipt(merged, theirs.held);
   const grant = entry ? keepEndedAccess(context, lock, entry.record, received) : received;
   if (!isEqual(grant.held, entry?.record.held ?? null)) markForAudit(tx, grant.lock_id);

@@ -64,6 +64,8 @@ export function earlierValues(grant: Edited): EarlierValue[] {
 /** The earlier values of two copies of a grant, with each value that loses when they merge. */
 export function mergeEarlierValues(ours: Edited, theirs: Edited): EarlierValue[] {
   const listed = [...earlierValues(ours), ...earlierValues(theirs)];
+  const isAlike = (field: DoorField): boolean => ours.stamps[field] === theirs.stamps[field];
+  if (listed.length === 0 && DOOR_FIELDS.every(isAlike)) return listed;
   return DOOR_FIELDS.flatMap((field) => {
     const [older, newer] =
       stampIn(ours, field) < stampIn(theirs, field) ? [ours, theirs] : [theirs, ours];

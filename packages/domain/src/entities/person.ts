@@ -38,7 +38,10 @@ export type SealedPerson = z.infer<typeof sealedPersonSchema>;
 export const PERSON_BYTES = { toGrow: 750_000, sealed: 4_000_000 } as const;
 
 /** Names one sealing of a record, by its key's id and the end of its MAC. */
-export const sealedVersion = (sealed: string): string => sealed.slice(0, 17) + sealed.slice(-24);
+export function sealedVersion(sealed: string): string {
+  // Joining copies. With `+`, the slices would keep all of the text in memory.
+  return [sealed.slice(0, 17), sealed.slice(-24)].join("");
+}
 
 const MAX_NOTE_LENGTH = 500;
 export const noteSchema = z

@@ -26,6 +26,7 @@ function describeDays(days: number[]): string {
 }
 
 function describeWeek(windows: WeeklyWindow[]): string {
+  if (windows.length === 0) return "";
   const hoursOn = (day: number): string =>
     uniq(
       windows
