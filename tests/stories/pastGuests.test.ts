@@ -7,6 +7,7 @@ import {
   listPeople,
   narrowed,
   peopleCalled,
+  peopleWithAccess,
   vacantLockIds,
 } from "@smartlock/client";
 import { range } from "es-toolkit";
@@ -67,7 +68,10 @@ it("shows the locks without parsing a past guest, and every guest once they are 
   expect(createOccupantLookup()(state.grants, lock.id)).toBe("Ada");
   expect(createLockSearch()(state, "ada").matches).toHaveLength(1);
   expect([vacantLockIds(state), groupDifferences(state)]).toEqual([[], []]);
+  expect(owner.client.everyone.countAt(lock.id)).toBe(GUESTS + 1);
   expect([packsOf(owner).length > 2, parsed()]).toEqual([true, 0]);
+  expect(peopleWithAccess(state).map(({ id }) => findPerson(state, id).name)).toEqual(["Ada"]);
+  expect(narrowed(state.grants, "current").get(lock.id).length).toBeLessThan(GUESTS / 2);
 
   expect(findPerson(state, before.listed[1].id)).toEqual(before.listed[1]);
   expect(shown(owner)).toEqual(before);

@@ -1,6 +1,7 @@
 import {
   aboutPerson,
   findPerson,
+  narrowed,
   type ClientState,
   type GrantNotice,
   type GrantView,
@@ -39,10 +40,11 @@ interface Props extends PropsWithChildren {
   onToggle: (open: boolean) => void;
 }
 
-/** Empty unless someone else on this lock has the same name. */
+/** Empty unless someone else who is listed at this lock has the same name. */
 function tellApart(state: ClientState, grant: GrantView): string {
   const person =
-    hasNamesake(grant, state.grants.get(grant.lock_id)) && findPerson(state, grant.person_id);
+    hasNamesake(grant, narrowed(state.grants, "current").get(grant.lock_id)) &&
+    findPerson(state, grant.person_id);
   return person ? aboutPerson(person) : "";
 }
 

@@ -23,11 +23,15 @@ function cardsOf(grants: GrantView[]): AccessRow[] {
   }));
 }
 
-/** Current grants, then the past ones behind a heading. A search looks through both. */
+/**
+ * Current grants, then the past ones behind a heading. A search looks through both. `total` also counts
+ * past ones that `grants` lacks.
+ */
 export function accessRows(
   grants: readonly GrantView[],
   query: string,
-  showPast: boolean
+  showPast: boolean,
+  total = grants.length
 ): AccessRow[] {
   const searching = query.trim() !== "";
   const matches = matcher(query);
@@ -36,8 +40,9 @@ export function accessRows(
   const [past, current] = partition(found, (grant) => grant.past);
   const rows = cardsOf(current);
   if (!searching && current.length === 0) rows.push({ kind: "nobody", key: "nobody" });
-  if (past.length === 0) return rows;
+  const count = searching ? past.length : total - current.length;
+  if (count <= 0) return rows;
   const open = showPast || searching;
-  rows.push({ kind: "past", key: "past", count: past.length, open });
+  rows.push({ kind: "past", key: "past", count, open });
   return open ? [...rows, ...cardsOf(past)] : rows;
 }

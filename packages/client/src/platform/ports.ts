@@ -9,7 +9,8 @@ export interface Storage {
   write(entries: [key: string, value: string | null][]): Promise<void>;
   /**
    * As `read`, for storage that answers at once and whose every `write` is atomic as a whole. The
-   * client then keeps indexes in it, and reads a record only when it is needed.
+   * client then keeps indexes in it, and reads a record only when it is needed. Storage that has been
+   * used without it must stay without.
    */
   readNow?(prefix: string): [key: string, value: string][];
 }

@@ -18,7 +18,7 @@ export function grantsAtHand({ db, now }: StorageContext, lock: Lock): GrantReco
   const table = db.tables.grant;
   const canWait = memoize((term: string) => isSettled(readEnding(term), lock, now()));
   return [...table.idsWith("lock", lock.id)]
-    .filter((id) => !table.unparsedIn(id)?.terms(id, "ending").some(canWait))
+    .filter((id) => !table.unparsedIn(id)?.hasTerm(id, "ending", canWait))
     .flatMap((id) => table.get(id) ?? []);
 }
 

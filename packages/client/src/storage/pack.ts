@@ -1,7 +1,7 @@
 import { memoize } from "es-toolkit";
 import { z } from "zod";
 import { decodeEntry, parseStored } from "./format";
-import { indexersOf, termsOf } from "./indexes";
+import { indexersOf, termsOf, type Indexer } from "./indexes";
 import { structureChecker } from "./structureChecker";
 import type { Keyed, Unparsed } from "./table";
 import type { Entry, TableName } from "./tables";
@@ -13,7 +13,10 @@ export interface EncodedEntry {
 }
 
 const checkHeader = structureChecker(z.object({ layout: z.string(), ids: z.array(z.string()) }));
-const checkColumn = structureChecker(z.array(z.array(z.string())));
+const checkColumn = structureChecker(
+  z.array(z.object({ term: z.string(), at: z.array(z.number()) }))
+);
+type Column = ReturnType<typeof checkColumn>;
 
 const indexNamesOf = (table: TableName): string[] => Object.keys(indexersOf(table));
 const layoutOf = (table: TableName): string => [FORMAT, ...indexNamesOf(table)].join();
@@ -22,9 +25,17 @@ const layoutOf = (table: TableName): string => [FORMAT, ...indexNamesOf(table)].
 const toAscii = (json: string): string =>
   json.replace(/[\u0080-\uffff]/g, (it) => `\\u${it.charCodeAt(0).toString(16).padStart(4, "0")}`);
 
+function columnOf(indexer: Indexer<Keyed>, entries: EncodedEntry[]): Column {
+  const places = new Map<string, number[]>();
+  entries.forEach(({ entry }, at) => {
+    for (const term of termsOf(indexer, entry)) places.set(term, [...(places.get(term) ?? []), at]);
+  });
+  return [...places].map(([term, at]) => ({ term, at }));
+}
+
 /**
  * Many records in one stored text, each parsed only when it is needed. Its lines are JSON: a header
- * with the ids, each record's entry, and for each index the terms of every record.
+ * with the ids, each record's entry, and for each index its terms with the places of their records.
  */
 export class Pack implements Unparsed<Keyed> {
   readonly ids: string[];
@@ -48,7 +59,7 @@ export class Pack implements Unparsed<Keyed> {
   static of(table: TableName, entries: EncodedEntry[]): Pack {
     const header = { layout: layoutOf(table), ids: entries.map(({ entry }) => entry.record.id) };
     const columns = Object.values(indexersOf(table)).map((indexer) =>
-      JSON.stringify(entries.map(({ entry }) => termsOf(indexer, entry)))
+      JSON.stringify(columnOf(indexer, entries))
     );
     const lines = [JSON.stringify(header), ...entries.map(({ text }) => text), ...columns];
     return new Pack(table, toAscii(lines.join("\n")));
@@ -58,8 +69,14 @@ export class Pack implements Unparsed<Keyed> {
     return decodeEntry(this.table, this.lines[this.ids.indexOf(id)] ?? "");
   }
 
-  terms(id: string, index: string): string[] {
-    return this.column(index)[this.ids.indexOf(id)] ?? [];
+  eachTerm(index: string, visit: (term: string, id: string) => void): void {
+    for (const { term, at } of this.column(index))
+      for (const place of at) visit(term, this.ids[place]!);
+  }
+
+  hasTerm(id: string, index: string, test: (term: string) => boolean): boolean {
+    const place = this.ids.indexOf(id);
+    return this.column(index).some(({ term, at }) => at.includes(place) && test(term));
   }
 
   /** Another version may have made it. */

@@ -30,7 +30,8 @@ export interface TableSource<Record> {
 /** Holds records as text, and knows their terms without parsing them. */
 export interface Unparsed<Record> {
   entry(id: string): Entry<Record>;
-  terms(id: string, index: string): string[];
+  eachTerm(index: string, visit: (term: string, id: string) => void): void;
+  hasTerm(id: string, index: string, test: (term: string) => boolean): boolean;
 }
 
 type IdsByTerm = Map<string, Set<string>>;
@@ -194,7 +195,11 @@ export class Table<Record extends Keyed, Index extends string = never> {
       this.entries.forEach((entry, id) =>
         this.list(index, termsOf(this.indexers[name]!, entry), id)
       );
-    this.unparsed.forEach((holder, id) => this.list(index, holder.terms(id, name), id));
+    for (const holder of new Set(this.unparsed.values())) {
+      holder.eachTerm(name, (term, id) => {
+        if (this.unparsed.get(id) === holder) this.list(index, [term], id);
+      });
+    }
     this.indexes.set(name, index);
     return index;
   }

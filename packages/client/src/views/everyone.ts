@@ -9,6 +9,8 @@ export interface Everyone {
   isLoaded(): boolean;
   /** Does that ahead of it, without holding up the screen. */
   load(): Promise<void>;
+  /** How many grants a lock has, past ones included. It parses none. */
+  countAt(lockId: string): number;
 }
 
 export function createEveryone(
@@ -16,6 +18,7 @@ export function createEveryone(
   state: () => ClientState
 ): Everyone {
   return {
+    countAt: (lockId) => current()?.db.tables.grant.idsWith("lock", lockId).size ?? 0,
     isLoaded() {
       const tables = current()?.db.tables;
       return state().grantsLoaded && !!tables?.grant.isParsed && tables.person.isParsed;

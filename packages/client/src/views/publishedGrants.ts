@@ -9,7 +9,7 @@ import type { ClientState, GrantView } from "./state";
 export class PublishedGrants {
   private readonly grants = new PublishedMap<readonly GrantView[]>({
     finish: (lockId) => this.addPastGuests(lockId),
-    idsWith: (by, term) => this.lockIdsWith(by, term),
+    idsWith: (by, term, soFar) => this.lockIdsLacking(by, term, soFar),
   });
 
   constructor(
@@ -41,11 +41,17 @@ export class PublishedGrants {
     this.show(lock, now());
   }
 
-  private lockIdsWith(by: Narrowing, term?: string): string[] {
+  private lockIdsLacking(
+    by: Narrowing,
+    term: string | undefined,
+    lists: ClientState["grants"]
+  ): string[] {
     const { lock, grant } = this.context.db.tables;
     if (by === "current") return [];
-    return by === "person" && term !== undefined
-      ? grant.ofPerson(term).map(({ lock_id }) => lock_id)
-      : lock.ids();
+    if (by !== "person" || term === undefined) return lock.ids();
+    return grant
+      .ofPerson(term)
+      .filter(({ id, lock_id }) => !lists.get(lock_id)?.some((view) => view.id === id))
+      .map(({ lock_id }) => lock_id);
   }
 }

@@ -1,10 +1,14 @@
 import { OnDemandMap, type Narrowing } from "./onDemandMap";
 
-interface Finisher {
+interface Finisher<Value> {
   /** Sets the whole value. */
   finish(id: string): void;
   /** At least the ids whose whole values are needed for this part. */
-  idsWith(by: Narrowing, term?: string): Iterable<string>;
+  idsWith(
+    by: Narrowing,
+    term: string | undefined,
+    soFar: ReadonlyMap<string, Value>
+  ): Iterable<string>;
 }
 
 /** One of the state's maps, some of whose values are finished only when they are first read. */
@@ -13,7 +17,7 @@ export class PublishedMap<Value> {
   private readonly unfinished = new Set<string>();
   private published: ReadonlyMap<string, Value> | null = null;
 
-  constructor(private readonly finisher?: Finisher) {}
+  constructor(private readonly finisher?: Finisher<Value>) {}
 
   /** A copy, which keeps its identity until a value changes. */
   get map(): ReadonlyMap<string, Value> {
@@ -54,7 +58,7 @@ export class PublishedMap<Value> {
         }
       },
       some: (by, term) => {
-        for (const id of this.finisher?.idsWith(by, term) ?? []) one(id);
+        for (const id of this.finisher?.idsWith(by, term, values) ?? []) one(id);
         return (part ??= new Map(values));
       },
     });
