@@ -35,7 +35,7 @@ test("“I lost a phone” goes on after a reload, until no old key or PIN opens
 
   await app.press("Back");
   await app.page.reload();
-  await app.see("The phone still opens 1 door. Replace the PIN of 2 people.");
+  await app.see("The phone still opens 1 door. 2 people need a new PIN.");
   await app.press("Continue");
   await app.press("Replace all");
   await app

@@ -34,21 +34,25 @@ it("leaves nothing on the lost phone that opens a door, reads a PIN or gets back
   const [keyring, oldKey] = [keyringOf(world, lost), adminKeyOf(world, lost, lock)];
   const owner = await remotePhone(world);
 
-  await lockOut(owner);
+  const listed = new Set();
+  const stop = owner.client.store.subscribe((state) => {
+    const progress = selectLostPhone(state);
+    if (progress) listed.add(namesOf(progress.pinsToReplace).join());
+  });
+  await lockOut(owner).finally(stop);
+  expect(listed, "PINs are listed before their lock has a new key").toEqual(new Set(["Ada"]));
   expect([lost.state.phase, guest.state.transfers]).toEqual(["signed_out", []]);
   await expect(lost.signIn()).rejects.toMatchObject({ code: "wrong_password" });
   await expect(
     lost.act(({ auth }) => auth.recover(lost.email, recoveryKey, "the finder's password"))
   ).rejects.toMatchObject({ code: "wrong_recovery_key" });
   expect(progressOf(owner).remaining).toBe(
-    "The phone still opens 1 door. Replace the PIN of 1 person."
+    "The phone still opens 1 door. 1 person needs a new PIN."
   );
   expect(noticesOf(owner, ada)).toEqual(["lost_pin"]);
 
   await owner.act(({ grants }) => grants.replacePins([ada]));
-  expect(progressOf(owner).remaining).toBe(
-    "The phone still opens 1 door. The old PIN of 1 person still works."
-  );
+  expect(progressOf(owner).remaining).toBe("The phone still opens 1 door. 1 old PIN still works.");
   await walkUp(world, guest);
   expect(progressOf(owner).remaining).toBeNull();
   expect(namesOf(progressOf(owner).pinsToShare)).toEqual(["Ada"]);

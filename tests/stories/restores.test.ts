@@ -154,7 +154,7 @@ describe.each(ENGINES)("a backup restored on %s", (engine) => {
 
       owner.radio.setState("on");
       await sync(owner);
-      expect(selectLostPhone(owner.state).remaining).toBe("Replace the PIN of 1 person.");
+      expect(selectLostPhone(owner.state).remaining).toBe("1 person needs a new PIN.");
       await edit(owner, ada, { pin: "606061" });
       await sync(owner);
       expect(keyring.openPin(owner.lock(lock), owner.grant(ada))).toBeNull();
@@ -185,7 +185,7 @@ describe.each(ENGINES)("a backup restored on %s", (engine) => {
     await expect(lost.signIn("the finder's password")).rejects.toThrow("not right");
 
     await signInAgain(owner);
-    expect(selectLostPhone(owner.state).remaining).toBe("Replace the PIN of 1 person.");
+    expect(selectLostPhone(owner.state).remaining).toBe("1 person needs a new PIN.");
     expect(await lost.act(({ auth }) => auth.signIn(lost.email, PASSWORD))).toBe("restored");
   });
 

@@ -103,9 +103,9 @@ export function selectLostPhone(
   const remaining = compact([
     doors > 0 && `The phone still opens ${count(doors, "door")}.`,
     pinsToReplace.length > 0 &&
-      `Replace the PIN of ${count(pinsToReplace.length, "person", "people")}.`,
+      `${count(pinsToReplace.length, "person needs", "people need")} a new PIN.`,
     awaitingLocks.length > 0 &&
-      `The old PIN of ${count(awaitingLocks.length, "person", "people")} still works.`,
+      `${count(awaitingLocks.length, "old PIN still works", "old PINs still work")}.`,
   ]);
   const knownTags = peopleWith(hasKnownTag);
   const hubs = state.gateways.filter(({ key_lost }) => key_lost);

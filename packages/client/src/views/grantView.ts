@@ -159,7 +159,7 @@ function noticesOf(
   ) {
     notices.push({ kind: "inherited_pin", text: "The previous owner knows this PIN." });
   }
-  const mayBeLost = context.profile().account.key_replaced_at && !lock.removing;
+  const mayBeLost = context.keyring.accountKeys.length > 1 && !lock.removing;
   if (codeEnc && mayBeLost && wasPinOnLostPhone(context, lock, grant)) {
     notices.push({ kind: "lost_pin", text: "This PIN was on a lost phone. Replace it." });
   }

@@ -18,7 +18,10 @@ export function PinSteps({ progress }: { progress: LostPhoneProgress }): ReactEl
   const share = useShareGrants();
   const replace = useAction(async (people: Person[]) => {
     const sure = await confirm({
-      title: `Replace the PIN of ${people.length > 1 ? count(people.length, "person", "people") : people[0]!.name}?`,
+      title:
+        people.length > 1
+          ? `Replace the PINs of ${count(people.length, "person", "people")}?`
+          : `Replace the PIN of ${people[0]!.name}?`,
       message:
         "The old PIN stops working as the change reaches each door, so send them the new one next.",
       confirmLabel: "Replace",
