@@ -94,6 +94,7 @@ const DOUBTS = [
   "failed",
   "lockdown_starting",
   "lockdown_ending",
+  "replacing",
 ];
 
 describe.each(Object.keys(LOSSES))("with the %s's reply lost", (loss) => {
