@@ -37,6 +37,11 @@ test("the longest names show whole on a small phone, once their rows have entere
     await app.see(words);
     await expect.poll(() => hardToRead(app)).toEqual([]);
   }
+  const plus = await app.role("button", "Add lock").boundingBox();
+  for (const words of [LOCK, "No gateway"]) {
+    const { x, width } = await app.text(words).boundingBox();
+    expect(x + width).toBeLessThanOrEqual(plus.x);
+  }
   await app.press(/^Wolverhampton/);
   await app.role("heading", LOCK).waitFor();
   await expect.poll(() => hardToRead(app)).toEqual([]);

@@ -19,6 +19,7 @@ import {
   Text,
 } from "@/components/ui";
 import { useClientState } from "@/hooks/useClient";
+import { useTightLayout } from "@/hooks/useLayout";
 import { useTheme } from "@/themes";
 import { accessRows, cardKey, type AccessRow } from "./accessRows";
 import { editorRoute } from "./editorRoute";
@@ -41,6 +42,7 @@ interface Props {
 export function AccessTab({ lockId, header, footer }: Props): ReactElement {
   const { radius, shadow, size, space } = useTheme();
   const router = useRouter();
+  const tight = useTightLayout();
   const list = useRef<FlashListRef<AccessRow>>(null);
   const lock = useClientState(({ locks }) => locks.get(lockId));
   const grants = useClientState((state) => state.grants.get(lockId) ?? NO_GRANTS);
@@ -109,6 +111,11 @@ export function AccessTab({ lockId, header, footer }: Props): ReactElement {
       <Button label="Add person" icon="add" onPress={addPerson} />
     </View>
   );
+  // On a small screen it would cover the first person, so there it heads the list.
+  const addInHeading = (
+    <Button label="Add person" icon="add" variant="tinted" compact onPress={addPerson} />
+  );
+  const canAdd = loaded && lock && !lock.removing && takesPeople(lock);
   const slots = lock && lock.capacity > 0 && (
     <Text variant="caption" tone={lock.slots_used >= lock.capacity ? "warning" : "muted"}>
       {describeSlots(lock)}
@@ -116,7 +123,7 @@ export function AccessTab({ lockId, header, footer }: Props): ReactElement {
   );
 
   return (
-    <Screen floating={loaded && lock && !lock.removing && takesPeople(lock) && add}>
+    <Screen floating={canAdd && !tight && add}>
       {/* The list scrolls up to the header, not only to the margin under it. */}
       <View style={{ flex: 1, marginTop: -space.lg }}>
         <CardList
@@ -133,7 +140,7 @@ export function AccessTab({ lockId, header, footer }: Props): ReactElement {
           ListHeaderComponent={
             <Column style={{ paddingTop: space.lg, paddingBottom: space.md }}>
               {header}
-              <Section title="People" action={slots}>
+              <Section title="People" action={canAdd && tight ? addInHeading : slots}>
                 {(grants.length > LONGEST_WITHOUT_SEARCH || query !== "") && (
                   <SearchField label="Search people" value={query} onChangeText={setQuery} />
                 )}

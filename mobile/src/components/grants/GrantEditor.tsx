@@ -1,4 +1,4 @@
-import type { LockView } from "@smartlock/client";
+import { doorName, type LockView } from "@smartlock/client";
 import { isKnownZone } from "@smartlock/domain";
 import type { ReactElement } from "react";
 import { OnceLoaded } from "@/components/shell/OnceLoaded";
@@ -24,6 +24,7 @@ const titleOf = ({ grantId }: EditorSubject): string => (grantId ? "Edit access"
 
 function EditorForm({ lock, ...subject }: EditorSubject & { lock: LockView }): ReactElement {
   const { form, refused, otherDoors, saving, save } = useGrantEditor(subject);
+  const name = useClientState(({ locks }) => doorName(lock.id, locks));
   const offer = otherDoors && <Checkbox {...otherDoors} />;
   const stuck = refused && !form.dirty;
   // At a Matter lock, room depends on the times, and the form says when there is none.
@@ -33,7 +34,7 @@ function EditorForm({ lock, ...subject }: EditorSubject & { lock: LockView }): R
       back
       scroll
       title={titleOf(subject)}
-      subtitle={lock.name}
+      subtitle={name}
       footer={
         <>
           {stuck && (
@@ -44,7 +45,7 @@ function EditorForm({ lock, ...subject }: EditorSubject & { lock: LockView }): R
             />
           )}
           {form.grant && offer}
-          <ReachReminder instant={form.instant} />
+          {!saving && <ReachReminder instant={form.instant} />}
           <ProblemLine message={form.summary} />
           <Row wrap>
             {form.values.methods.includes("pin") && !stuck && (

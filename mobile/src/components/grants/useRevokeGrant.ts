@@ -1,4 +1,4 @@
-import { doorName, findPerson, statusRank, type GrantView } from "@smartlock/client";
+import { describeWait, doorName, findPerson, statusRank, type GrantView } from "@smartlock/client";
 import { listWithAnd } from "@smartlock/domain";
 import { compact, difference, minBy, uniq } from "es-toolkit";
 import { router } from "expo-router";
@@ -21,11 +21,15 @@ export function useRevokeGrant(): Action<GrantView[]> {
     const grant = minBy(compact(answers), statusRank);
     if (!grant) return;
     const { holder_name: name, status, lock_id: lockId } = grant;
-    const where =
-      grant.id === grantIds[0] ? "" : `${doorName(lockId, client.store.getState().locks)}: `;
+    const { locks, connection } = client.store.getState();
+    const lock = locks.get(lockId);
+    if (!lock) return;
+    const door = doorName(lockId, locks);
+    const advice = describeWait(lock, connection === "online");
+    // Each names the person and the door, since it may be read on the next screen.
     if (status.kind === "removed") toast(`${name} can no longer open ${doors}`, { action });
-    else if (grant.past) toast(`${where}Revoked. ${status.detail}`, { action });
-    else toast(where + (status.detail ?? status.label), { tone: "warning", action });
+    else if (grant.past) toast(`${name} is revoked at ${door}. ${status.detail}`, { action });
+    else toast(`${name} may still open ${door}. ${advice}`, { tone: "warning", action });
   }
 
   return useAction(async (...stays: GrantView[]) => {

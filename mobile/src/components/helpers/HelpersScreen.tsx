@@ -5,6 +5,7 @@ import { OfflineBanner } from "@/components/shell/OfflineBanner";
 import { OnceLoaded } from "@/components/shell/OnceLoaded";
 import { Button, EmptyState, Screen, Text } from "@/components/ui";
 import { useClientState } from "@/hooks/useClient";
+import { useLoaded } from "@/hooks/useLoaded";
 import { useTheme } from "@/themes";
 import { AskHelperDialog } from "./AskHelperDialog";
 import { HelperCard } from "./HelperCard";
@@ -17,6 +18,7 @@ export function HelpersScreen(): ReactElement {
   const router = useRouter();
   const helpers = useClientState((state) => state.helpers);
   const hasGroups = useClientState((state) => state.groups.length > 0);
+  const loaded = useLoaded();
   const [asking, setAsking] = useState(false);
 
   return (
@@ -27,7 +29,7 @@ export function HelpersScreen(): ReactElement {
         hasGroups ? (
           <Button label="Ask a helper" icon="walk" onPress={() => setAsking(true)} />
         ) : (
-          <Button label="Make a group first" onPress={() => router.navigate("/groups")} />
+          loaded && <Button label="Make a group first" onPress={() => router.navigate("/groups")} />
         )
       }
     >

@@ -4,17 +4,19 @@ import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
 import { Card, Column, Icon, IconBadge, Row, Text } from "@/components/ui";
 import { useClientState } from "@/hooks/useClient";
+import { useTightLayout } from "@/hooks/useLayout";
 import { describeVisits, visitsLeft } from "./roundWords";
 
 const GROUPS_NAMED = 3;
 
 export function RoundCard({ round }: { round: RoundView }): ReactElement {
   const router = useRouter();
+  const tight = useTightLayout();
   const left = visitsLeft(round);
   return (
     <Card onPress={() => router.push({ pathname: "/round/[id]", params: { id: round.id } })}>
       <Row gap="md">
-        <IconBadge icon="walk" tone={left > 0 ? "warning" : "neutral"} />
+        {!tight && <IconBadge icon="walk" tone={left > 0 ? "warning" : "neutral"} />}
         <Column grow gap="none">
           <Text variant="strong">{describeVisits(left)}</Text>
           <Text variant="small" tone="secondary">

@@ -65,7 +65,7 @@ export function questionBeforeSaving(
     : null;
 }
 
-/** "3 new, 1 changed, 1 cancelled. 2 left out." */
+/** "Rows saved: 3 new, 1 changed, 1 cancelled. 2 left out." */
 export function describeSaved(rows: PlannedRow[], chosen: ReadonlySet<PlannedRow>): string {
   const counts = countBy([...chosen], ({ outcome }) => outcome);
   const done = (["new", "changed", "cancelled"] as const)
@@ -73,5 +73,5 @@ export function describeSaved(rows: PlannedRow[], chosen: ReadonlySet<PlannedRow
     .map((outcome) => countOf(counts[outcome], outcome, outcome));
   const leftOut =
     rows.filter((row) => row.outcome === "problem" || row.ticked !== null).length - chosen.size;
-  return `${done.join(", ")}.${leftOut > 0 ? ` ${countOf(leftOut, "left out", "left out")}.` : ""}`;
+  return `Rows saved: ${done.join(", ")}.${leftOut > 0 ? ` ${countOf(leftOut, "left out", "left out")}.` : ""}`;
 }

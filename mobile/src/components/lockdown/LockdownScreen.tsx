@@ -12,7 +12,7 @@ import { chosenLockIds } from "@/utils/lockChoice";
 import { DoorSetCard } from "./DoorSetCard";
 import { ExemptField } from "./ExemptField";
 import { LockdownDoor } from "./LockdownDoor";
-import { lockdownRows } from "./lockdownRows";
+import { groupsInLockdown, lockdownRows } from "./lockdownRows";
 
 function exemptFromEveryLockdown(state: ClientState): ExemptPerson[] {
   const locks = [...state.locks.values()].filter(({ lockdown }) => lockdown?.on);
@@ -28,10 +28,12 @@ export function LockdownScreen(): ReactElement {
   const { choice } = useLocalSearchParams<{ choice?: string }>();
   const fleet = useClientState(({ locks, groups }) => ({ locks, groups }));
   const [exempt, setExempt] = useState(() => exemptFromEveryLockdown(store.getState()));
+  // Fixed when the screen opens, so that no button moves from under the finger.
+  const [firstGroups] = useState(() => groupsInLockdown(store.getState()));
   return (
     <Screen back title="Lockdown">
       <CardList
-        data={lockdownRows(fleet, chosenLockIds(choice))}
+        data={lockdownRows(fleet, chosenLockIds(choice), firstGroups)}
         extraData={exempt}
         keyExtractor={({ key }) => key}
         getItemType={(row) => ("lock" in row ? "door" : "set")}

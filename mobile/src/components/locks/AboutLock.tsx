@@ -6,14 +6,18 @@ import { useMoveLocks } from "@/components/groups/useMoveLocks";
 import { Card, Chip, Row, Section, SwitchRow } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
 import { useClient, useClientState } from "@/hooks/useClient";
+import { useTightLayout } from "@/hooks/useLayout";
 import { Fact } from "./Fact";
+import { LockFacts } from "./LockFacts";
 
 export function AboutLock({ lockId }: { lockId: string }): ReactElement | null {
   const lock = useClientState(({ locks }) => locks.get(lockId));
+  const tight = useTightLayout();
   if (!lock) return null;
   return (
     <Section title="This lock">
       <Card>
+        {tight && <LockFacts lock={lock} />}
         <Row wrap justify="space-between">
           <GroupChip lock={lock} />
           <Fact icon="hardware-chip-outline" label={`Firmware ${lock.firmware}`} tone="neutral" />

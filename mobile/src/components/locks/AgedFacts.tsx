@@ -6,13 +6,14 @@ import { useNow } from "@/hooks/useNow";
 import { Fact } from "./Fact";
 
 /** Open or locked, with its age. */
-export function BoltFact({ lock }: { lock: LockView }): ReactElement {
+export function BoltFact({ lock, dense }: { lock: LockView; dense?: boolean }): ReactElement {
   const now = useNow(useClient().now, MINUTE_MS);
   return (
     <Fact
       icon={lock.open === null ? "help-circle-outline" : lock.open ? "lock-open" : "lock-closed"}
       label={describeBolt(lock, now)}
       tone={lock.open ? "warning" : "neutral"}
+      dense={dense}
     />
   );
 }

@@ -2,17 +2,21 @@ import { createOccupantLookup, describeBolt, mayBeHeldOpen } from "@smartlock/cl
 import { UNGROUPED } from "@smartlock/domain";
 import { uniqBy } from "es-toolkit";
 import type { ReactElement } from "react";
-import { Badge, Card, Column, Icon, IconBadge, Row, Text } from "@/components/ui";
+import { Card, Text } from "@/components/ui";
 import { useClient, useClientState } from "@/hooks/useClient";
-import { useTheme } from "@/themes";
 import { BoltFact } from "./AgedFacts";
-import { Fact } from "./Fact";
-import { batteryReading, boltIcon, gatewayReading, problemReading, type Reading } from "./wording";
+import { LockCardBody } from "./LockCardBody";
+import {
+  batteryReading,
+  boltIcon,
+  gatewayReading,
+  problemReading,
+  TOGGLE_MODE,
+  type Reading,
+} from "./wording";
 
 const NEARBY: Reading = { icon: "bluetooth", label: "Nearby", tone: "accent" };
-const TOGGLE_MODE: Reading = { icon: "toggle", label: "Toggle mode", tone: "accent" };
 
-const BADGE_SIZE = 40;
 const occupantOf = createOccupantLookup();
 
 interface Props {
@@ -35,7 +39,6 @@ export function LockCard({
   onPress,
   onLongPress,
 }: Props): ReactElement | null {
-  const { space } = useTheme();
   const client = useClient();
   const lock = useClientState((state) => state.locks.get(lockId));
   const person = useClientState(({ grants }) => foundPerson ?? occupantOf(grants, lockId));
@@ -65,51 +68,28 @@ export function LockCard({
       onPress={() => onPress(lockId)}
       onLongPress={() => onLongPress(lockId)}
     >
-      <Row gap="md">
-        {selected === undefined ? (
-          <IconBadge
-            size={BADGE_SIZE}
-            icon={boltIcon(lock)}
-            tone={problems[0]?.tone === "danger" ? "danger" : "accent"}
-          />
-        ) : (
-          // The checkbox takes the icon's place, so that rows keep their size when selecting starts.
-          <Row justify="center" style={{ width: BADGE_SIZE, height: BADGE_SIZE }}>
-            <Icon
-              name={selected ? "checkmark-circle" : "ellipse-outline"}
-              tone={selected ? "accent" : "muted"}
-              size={32}
-            />
-          </Row>
-        )}
-        <Column grow gap="none">
-          <Row wrap align="baseline" gap="none" style={{ columnGap: space.sm }}>
-            <Text variant="subheading">{lock.name}</Text>
-            {person ? (
-              <Text variant="small" tone={foundPerson ? "accent" : "secondary"}>
-                {person}
-              </Text>
-            ) : null}
-          </Row>
-          <Row wrap gap="none" style={{ columnGap: space.sm }}>
-            <Fact {...battery} />
-            <Text variant="small" tone="muted">
-              {lock.gateway_id ? group : `${group} · ${gateway.label}`}
+      <LockCardBody
+        emblem={{
+          icon: boltIcon(lock),
+          tone: problems[0]?.tone === "danger" ? "danger" : "accent",
+        }}
+        selected={selected}
+        name={lock.name}
+        besideName={
+          person ? (
+            <Text variant="small" tone={foundPerson ? "accent" : "secondary"}>
+              {person}
             </Text>
-            {lock.gateway_id ? <Fact {...gateway} /> : null}
-            {lock.in_range && <Icon name={NEARBY.icon} tone={NEARBY.tone} size={16} />}
-          </Row>
-          {bolt ? <BoltFact lock={lock} /> : null}
-
-          {badges.length > 0 && (
-            <Row wrap gap="xs" style={{ marginTop: space.xs }}>
-              {badges.map((badge) => (
-                <Badge key={badge.label} {...badge} />
-              ))}
-            </Row>
-          )}
-        </Column>
-      </Row>
+          ) : null
+        }
+        battery={battery}
+        place={lock.gateway_id ? group : `${group} · ${gateway.label}`}
+        gateway={lock.gateway_id ? gateway : null}
+        badges={badges}
+        nearby={lock.in_range}
+      >
+        {bolt ? <BoltFact lock={lock} dense /> : null}
+      </LockCardBody>
     </Card>
   );
 }

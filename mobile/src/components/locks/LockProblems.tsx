@@ -13,7 +13,10 @@ export function LockProblems({ lock }: { lock: LockView }): ReactElement {
   const isInReach = lock.in_range || lock.online;
   const problems = lock.problems.filter(({ kind }) => kind !== "waiting" || !isInReach);
   const isOnline = useClientState(({ connection }) => connection === "online");
-  const advised = !lock.in_range && problems.find(({ kind }) => ENDED_BY_A_SYNC.includes(kind));
+  const advice = describeWait(lock, isOnline);
+  const isSaid = problems.some(({ text }) => text.endsWith(advice));
+  const advised =
+    !lock.in_range && !isSaid && problems.find(({ kind }) => ENDED_BY_A_SYNC.includes(kind));
   return (
     <>
       {problems.map((problem) => {
@@ -23,11 +26,7 @@ export function LockProblems({ lock }: { lock: LockView }): ReactElement {
             key={problem.kind}
             icon={icon}
             tone={tone}
-            message={
-              problem === advised
-                ? `${problem.text}. ${describeWait(lock, isOnline)}`
-                : problem.text
-            }
+            message={problem === advised ? `${problem.text}. ${advice}` : problem.text}
             action={remedies[problem.kind]}
           />
         );

@@ -1,21 +1,20 @@
-import { mayBeHeldOpen } from "@smartlock/client";
 import type { ReactElement } from "react";
 import { JustPaired } from "@/components/pairing/JustPaired";
 import { GroupAccessNotice } from "@/components/people/groupAccess/GroupAccessNotice";
 import { useGroupDifferences } from "@/components/people/groupAccess/useGroupDifferences";
 import { OfflineBanner } from "@/components/shell/OfflineBanner";
-import { Column, Row } from "@/components/ui";
+import { Column } from "@/components/ui";
 import { BluetoothOffer } from "@/components/unlock/BluetoothNotice";
 import { UnlockButton } from "@/components/unlock/UnlockButton";
 import { useClientState } from "@/hooks/useClient";
-import { BoltFact, LastSyncedFact } from "./AgedFacts";
-import { Fact } from "./Fact";
+import { useTightLayout } from "@/hooks/useLayout";
+import { LockFacts } from "./LockFacts";
 import { LockProblems } from "./LockProblems";
-import { batteryReading, gatewayReading } from "./wording";
 
 export function LockSummary({ lockId }: { lockId: string }): ReactElement | null {
   const lock = useClientState(({ locks }) => locks.get(lockId));
   const differences = useGroupDifferences().filter(({ lock_id }) => lock_id === lockId);
+  const tight = useTightLayout();
   if (!lock) return null;
   return (
     <Column gap="sm">
@@ -24,12 +23,7 @@ export function LockSummary({ lockId }: { lockId: string }): ReactElement | null
       <LockProblems lock={lock} />
       <GroupAccessNotice differences={differences} />
       <BluetoothOffer lockIds={[lockId]} purpose="to open this lock and send it changes" />
-      <Row wrap justify="space-between" gap="xs">
-        <Fact {...batteryReading(lock)} />
-        <Fact {...gatewayReading(lock)} />
-        <LastSyncedFact lock={lock} />
-        {mayBeHeldOpen(lock) && <BoltFact lock={lock} />}
-      </Row>
+      {!tight && <LockFacts lock={lock} />}
       <UnlockButton lockId={lockId} route={lock.unlock} open={lock.open_now} />
     </Column>
   );

@@ -9,6 +9,9 @@ export interface Reading {
   tone: Tone;
 }
 
+export const ONLINE: Reading = { icon: "wifi", label: "Online", tone: "success" };
+export const TOGGLE_MODE: Reading = { icon: "toggle", label: "Toggle mode", tone: "accent" };
+
 export function needAttention(count: number): string {
   return `${countOf(count, "lock")} ${count === 1 ? "needs" : "need"} attention`;
 }
@@ -28,7 +31,7 @@ export function batteryReading({
 }
 
 export function gatewayReading({ gateway_id, online, problems }: LockView): Reading {
-  if (online) return { icon: "wifi", label: "Online", tone: "success" };
+  if (online) return ONLINE;
   const label = problems.some(({ kind }) => kind === "unreachable") ? "Out of reach" : "Offline";
   return gateway_id
     ? { icon: "cloud-offline-outline", label, tone: "warning" }

@@ -47,7 +47,7 @@ function Notice({ pairing, onPairAgain }: Props & { pairing: UnfinishedPairing }
       onDismiss={replacedId ? undefined : dismiss.run}
     >
       {replacedId ? (
-        <Button label="Keep the old lock" variant="quiet" compact onPress={dismiss.run} />
+        <Button label="Keep the old lock" variant="outline" compact onPress={dismiss.run} />
       ) : null}
     </Banner>
   );

@@ -23,7 +23,7 @@ export function describeLockdown(locks: readonly LockView[]): string | null {
   const parts = compact([
     on + starting > 0 && `${on} of ${count(locks.length, "door")} locked down`,
     starting > 0 && `${starting} not confirmed`,
-    ending > 0 && `${count(ending, "door")} yet to confirm the end`,
+    ending > 0 && `${count(ending, "door")} may still be locked down`,
   ]);
   return parts.join(", ") || null;
 }

@@ -35,7 +35,7 @@ export function describeLogGap(
       .map(({ name, group }) => (group && !isOneGroup ? `${name} (${group})` : name)),
     NAMES_SHOWN
   );
-  return `${extent} Newer events may still be on the lock at ${names}.`;
+  return `${extent} Newer events may be waiting at ${names}.`;
 }
 
 /** A sentence for each period, within the filter's dates, whose events can never be read. */

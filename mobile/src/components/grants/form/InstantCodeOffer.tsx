@@ -1,3 +1,4 @@
+import { doorName, type ClientState } from "@smartlock/client";
 import type { ReactElement } from "react";
 import { Banner, Text } from "@/components/ui";
 import { useClientState } from "@/hooks/useClient";
@@ -42,19 +43,23 @@ export function InstantCodeOffer({
   );
 }
 
-function reminderOf({ unreachableIds, doors, chosen }: InstantChoiceState): string | null {
+function reminderOf(
+  { unreachableIds, doors, chosen }: InstantChoiceState,
+  locks: ClientState["locks"]
+): string | null {
   const offers = chosen ? doors.flatMap(({ offer }) => offer ?? []) : [];
   if (offers.some(({ widens }) => widens))
     return "The instant code opens for longer than you asked.";
-  const waiting = unreachableIds.length - offers.length;
-  if (waiting === 0) return null;
+  const waiting = unreachableIds.filter((id) => !offers.some(({ lock_id }) => lock_id === id));
+  if (waiting.length === 0) return null;
+  const where = waiting.length > 1 ? countOf(waiting.length, "door") : doorName(waiting[0]!, locks);
   const isOffered = !chosen && doors.some(({ offer }) => offer);
-  return `Someone must visit ${countOf(waiting, "door")} before this works there${isOffered ? ", unless you use an instant code" : ""}.`;
+  return `Someone must visit ${where} before this works there${isOffered ? ", unless you use an instant code" : ""}.`;
 }
 
 /** Beside the save button, since the offer itself may be scrolled out of sight. */
 export function ReachReminder({ instant }: { instant: InstantChoiceState }): ReactElement | null {
-  const reminder = reminderOf(instant);
+  const reminder = useClientState(({ locks }) => reminderOf(instant, locks));
   return reminder ? (
     <Text variant="small" tone="warning">
       {reminder}

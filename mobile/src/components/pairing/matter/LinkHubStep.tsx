@@ -14,7 +14,7 @@ interface Props {
 
 const FIRST_HUB = {
   heading: "A Matter lock needs a hub",
-  text: "That is a small computer on the same network as the lock, which stays on. Run “smartlock hub” on it, and enter the setup code that it prints.",
+  text: "A hub is a small computer that stays on, in the same network as the lock. Run “smartlock hub” on it, and enter the setup code that it prints.",
 };
 
 export function LinkHubStep({ intro = FIRST_HUB, onLinked, onBack }: Props): ReactElement {

@@ -141,7 +141,7 @@ function PeopleList(): ReactElement {
             <>
               {people.length > 1 && (
                 <IconButton
-                  icon="checkmark-circle-outline"
+                  icon="checkbox-outline"
                   label="Select people"
                   outlined
                   onPress={() => selection.toggle([])}
