@@ -1,4 +1,4 @@
-import { awaitsLock, type ClientState, type GrantView } from "@smartlock/client";
+import { awaitsLock, hasNoWayIn, type ClientState, type GrantView } from "@smartlock/client";
 import type { ReactElement } from "react";
 import { Banner, Button, Column, ProgressBar, Text } from "@/components/ui";
 import { BluetoothOffer } from "@/components/unlock/BluetoothNotice";
@@ -12,9 +12,20 @@ interface Props {
   locks: ClientState["locks"];
 }
 
+function saySame(a: GrantView, b: GrantView | undefined): boolean {
+  return (
+    a.lock_id === b?.lock_id &&
+    a.status.kind === b.status.kind &&
+    a.status.canRetry === b.status.canRetry &&
+    hasNoWayIn(a) === hasNoWayIn(b)
+  );
+}
+
 /** How many locks have confirmed these grants, and what the others wait for. */
-export function DoorProgress({ grants, locks }: Props): ReactElement {
+export function DoorProgress({ grants: all, locks }: Props): ReactElement {
   const client = useClient();
+  // An import has thousands, and all that follows counts locks.
+  const grants = all.filter((grant, at) => !saySame(grant, all[at - 1]));
   const waiting = grants.filter(awaitsLock);
   const { confirmed, total } = doorProgress(grants);
   const failed = new Set(grants.filter(({ status }) => status.canRetry).map((g) => g.lock_id));

@@ -17,7 +17,9 @@ import { countOf } from "@/utils/countOf";
 export function listNames(unsorted: string[], most = 3): string {
   const names = [...unsorted].sort(compareNames);
   const parts =
-    names.length > most + 1 ? [...names.slice(0, most), `${names.length - most} more`] : names;
+    names.length > most + 1
+      ? [...names.slice(0, most), `${(names.length - most).toLocaleString("en-US")} more`]
+      : names;
   return listWithAnd(parts);
 }
 

@@ -48,7 +48,7 @@ export class Retries {
   }
 
   isDue({ op }: Pending<Keyed>): boolean {
-    return (this.notBefore.get(op.id) ?? 0) <= this.clock.uptime();
+    return this.notBefore.size === 0 || (this.notBefore.get(op.id) ?? 0) <= this.clock.uptime();
   }
 
   /** Null when nothing waits for a timer. */

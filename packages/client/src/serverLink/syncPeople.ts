@@ -11,7 +11,7 @@ import { dequal } from "dequal/lite";
 import { range } from "es-toolkit";
 import type { KeyContext } from "../keys/context";
 import { openPerson, sealPerson, withSecretsRenewed } from "../keys/personSecrets";
-import { MANY_RECORDS } from "../platform/slices";
+import { endSlice, MANY_RECORDS } from "../platform/slices";
 import { misdatedConflictRule } from "../rules/misdatedEdits";
 import { repairGrants } from "../rules/repairGrants";
 import type { Transaction } from "../storage/database";
@@ -103,8 +103,10 @@ export async function uploadPeople(
     .filter((entry) => retries.isDue(entry))
     .sort(byRecordId);
   const refusals: ServerRefusal[] = [];
+  const isLarge = due.length > MANY_RECORDS;
   async function sendRest(): Promise<void> {
     while (due.length > 0) {
+      if (isLarge) await endSlice(ports.clock);
       const batch: Upload[] = [];
       for (
         let bytes = 0;
@@ -115,10 +117,10 @@ export async function uploadPeople(
         batch.push({ entry, save: { replaces: entry.record.server_version, ...sealed } });
         bytes += sealed.sealed.length;
       }
-      refusals.push(...(await send(context, retries, batch, echoes)));
+      if (batch.length > 0) refusals.push(...(await send(context, retries, batch, echoes)));
     }
   }
   // In a large upload, the next batch is sealed while the server stores the last.
-  await eachInParallel(range(due.length > MANY_RECORDS ? 2 : 1), sendRest);
+  await eachInParallel(range(isLarge ? 2 : 1), sendRest);
   return refusals;
 }

@@ -21,6 +21,8 @@ import { reuse, reuseList } from "./reuse";
 import type { AccessView, ClientState, LockView } from "./state";
 import { transferNews } from "./transferNews";
 
+const LOCKS_A_SLICE = 400;
+
 /** Turns records into what the screens show. It redraws only the locks that something touched. */
 export class Publisher {
   private readonly dirty = new Set<string>();
@@ -79,13 +81,19 @@ export class Publisher {
     const { grant } = this.context.db.tables;
     const { group, invitee = [], pairing = [], person } = groupBy(changes, ({ table }) => table);
     for (const id of lockIds) this.grantLists.forget(id);
+    const unpublished = [...lockIds];
     if (changes.length > MANY_RECORDS && !this.onDemand) {
       // Storing so many and publishing them each fill a slice of their own.
       await endSlice(this.context.ports.clock);
       await this.drawGrantsInSlices(lockIds);
       await endSlice(this.context.ports.clock);
+      while (unpublished.length > LOCKS_A_SLICE) {
+        for (const id of unpublished.splice(0, LOCKS_A_SLICE)) this.dirty.add(id);
+        this.publish();
+        await endSlice(this.context.ports.clock);
+      }
     }
-    for (const id of lockIds) this.dirty.add(id);
+    for (const id of unpublished) this.dirty.add(id);
     if (group) this.regroup();
     for (const { record } of invitee)
       for (const { lock_id } of grant.where("invitee", record.id)) this.touch(lock_id);
