@@ -6,7 +6,9 @@ const NEW_PASSWORD = "a new long password";
 test("“I lost a phone” goes on after a reload, until no old key or PIN opens a door", async () => {
   const demo = await openDemo();
   const lost = await demo.device();
-  const lock = await lost.pairLock("Storage A");
+  const replaced = await lost.pairLock("Storage A");
+  const lock = { id: replaced.id, hardware_id: await demo.sim.addLock() };
+  await lost.client.pairing.replace(lock.id, { hardware_id: lock.hardware_id });
   await lost.givePin([lock.id], "Dana", "482915");
   await lost.givePin([lock.id], "Kim", "591837");
   await lost.client.locks.forget((await lost.pairLock("Old shed")).id);
@@ -28,6 +30,7 @@ test("“I lost a phone” goes on after a reload, until no old key or PIN opens
   await app.press("I have saved it");
   await app.see("Needs a visit");
   await app.see("Old shed");
+  await app.see(`${replaced.hardware_id}, replaced on`);
   expect(await app.accessProblems()).toEqual([]);
   await app.press("Back");
   await app.see("This device");
