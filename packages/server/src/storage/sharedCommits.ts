@@ -1,5 +1,4 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
-import { chunk } from "es-toolkit";
 import type { Write } from "./write";
 
 type Work<T> = (write: Write) => Promise<T>;
@@ -35,8 +34,9 @@ export class SharedCommits {
   private async drain(subject: string, queue: Job[]): Promise<void> {
     this.queues.set(subject, queue);
     while (queue.length > 0) {
+      // SQLite never waits, so only this lets requests in between two commits.
       await nextTurn();
-      for (const jobs of chunk(queue.splice(0), JOBS_PER_COMMIT)) await this.commit(subject, jobs);
+      await this.commit(subject, queue.splice(0, JOBS_PER_COMMIT));
     }
     this.queues.delete(subject);
   }
