@@ -1,5 +1,5 @@
 import type { FlashListRef } from "@shopify/flash-list";
-import type { GrantView } from "@smartlock/client";
+import { narrowed, type GrantView } from "@smartlock/client";
 import { takesPeople } from "@smartlock/domain";
 import { useRouter } from "expo-router";
 import { useRef, useState, type ReactElement, type ReactNode } from "react";
@@ -18,7 +18,7 @@ import {
   Section,
   Text,
 } from "@/components/ui";
-import { useClientState } from "@/hooks/useClient";
+import { useClient, useClientState } from "@/hooks/useClient";
 import { useTightLayout } from "@/hooks/useLayout";
 import { useTheme } from "@/themes";
 import { accessRows, cardKey, type AccessRow } from "./accessRows";
@@ -45,14 +45,19 @@ export function AccessTab({ lockId, header, footer }: Props): ReactElement {
   const tight = useTightLayout();
   const list = useRef<FlashListRef<AccessRow>>(null);
   const lock = useClientState(({ locks }) => locks.get(lockId));
-  const grants = useClientState((state) => state.grants.get(lockId) ?? NO_GRANTS);
   const loaded = useClientState((state) => state.grantsLoaded);
   const lastSave = useSavedGrant();
   const [openId, setOpenId] = useState<string | null>(null);
   const [shownSave, setShownSave] = useState(lastSave);
   const [query, setQuery] = useState("");
   const [showPast, setShowPast] = useState(false);
-  const rows = loaded ? accessRows(grants, query, showPast) : [];
+  const needsPast = showPast || query !== "";
+  const grants = useClientState(
+    ({ grants: all }) => (needsPast ? all : narrowed(all, "current")).get(lockId) ?? NO_GRANTS
+  );
+  const { everyone } = useClient();
+  const total = useClientState(() => everyone.countAt(lockId));
+  const rows = loaded ? accessRows(grants, query, showPast, total) : [];
   const reveal = useRevealRow(list, rows);
 
   if (lastSave !== shownSave) {
@@ -141,7 +146,7 @@ export function AccessTab({ lockId, header, footer }: Props): ReactElement {
             <Column style={{ paddingTop: space.lg, paddingBottom: space.md }}>
               {header}
               <Section title="People" action={canAdd && tight ? addInHeading : slots}>
-                {(grants.length > LONGEST_WITHOUT_SEARCH || query !== "") && (
+                {(total > LONGEST_WITHOUT_SEARCH || query !== "") && (
                   <SearchField label="Search people" value={query} onChangeText={setQuery} />
                 )}
                 {lock && <UnknownEntries lock={lock} />}
