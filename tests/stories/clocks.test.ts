@@ -190,6 +190,24 @@ test("a server whose clock is days out moves no lock's, and the owner is told", 
   expect([owner.state.clockWarning, problemsOf(owner, lock)]).toEqual([null, []]);
 });
 
+test("a lock whose clock is wrong waits for the server's to be mended, and is then set unasked", async () => {
+  const { world, owner, lock, type } = await site({ gateway: true });
+  skew(world, lock, -5 * HOUR);
+  await type();
+  const mend = alterReplies(owner, (reply) => reply.now && (reply.now += DAY));
+  const download = (name) => owner.act(({ account }) => account.setDisplayName(name));
+  await download("Olga");
+  const { text } = owner.lock(lock).problems.find(({ kind }) => kind === "clock_wrong");
+  expect(text).toMatch(/5 hours slow.*make those two agree/);
+  await walkUp(world, owner);
+  await world.settle(MINUTE);
+  expect(minutesOut(world, lock)).toBe(-300);
+  mend();
+  await download("Olga K.");
+  await world.settle(MINUTE);
+  expect([minutesOut(world, lock), problemsOf(owner, lock)]).toEqual([0, []]);
+});
+
 test("a zone table that nears its end is sent again", async () => {
   const { world, owner, lock } = await site({ gateway: true });
   const firstYear = () => new Date(owner.lock(lock).zone_held[1] * 1000).getUTCFullYear();

@@ -133,3 +133,35 @@ it("loses nothing if the app dies while it packs, and leaves no copy of a forgot
   const left = [...owner.stored].filter(([key]) => key.includes("/grant/")).join();
   expect([ids.filter((id) => left.includes(id)), owner.errors]).toEqual([[], []]);
 });
+
+it("keeps a packed guest's unsent return through a sign-out, and a key change doubts nothing", async () => {
+  const { world, owner, lock, door, ids, restart } = await afterTheSeason();
+  const tablet = await (await remotePhone(world)).launch();
+  await restart();
+  tablet.setOnline(false);
+  await edit(tablet, ids[0], { schedule: { to: null } });
+  await tablet.act(({ auth }) => auth.signOut());
+  await restart();
+  await owner.act(({ locks }) => locks.changeKey(lock.id));
+  tablet.setOnline(true);
+  await tablet.signIn();
+  await world.settle(5000);
+  await tablet.launch();
+  expect([door.keypad(pinOf(0)), door.keypad(pinOf(1))]).toEqual([true, false]);
+  expect([problemsOf(owner, lock), problemsOf(tablet, lock)]).toEqual([[], []]);
+  expect(shown(tablet)).toEqual(shown(owner));
+});
+
+it("finishes dropping a lock's guests if the app dies while it unpacks them", async () => {
+  const { world, owner, lock, restart } = await afterTheSeason();
+  const tablet = await remotePhone(world);
+  await restart();
+  let left = 1;
+  tablet.storageFault = (key) => key.includes("/pack/") && left-- === 0 && "die";
+  await owner.act(({ locks }) => locks.forget(lock.id));
+  expect(tablet.isDead).toBe(true);
+  await tablet.launch();
+  await world.settle(5000);
+  const grantKeys = [...tablet.stored.keys()].filter((key) => key.includes("/grant/"));
+  expect([tablet.state.locks.size, grantKeys]).toEqual([0, []]);
+});

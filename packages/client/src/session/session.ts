@@ -70,9 +70,10 @@ export class Session {
     this.viewContext = { ...shared, links };
     this.views = new Publisher(this.viewContext, setup.store);
     this.storage.db.onChange((changes) => this.onStored(changes));
-    this.storage.serverTime.onFreshAgain(() => {
-      for (const { id } of this.storage.db.tables.lock.where("clockWrong"))
-        lockLink.of(id).syncIfNeeded();
+    this.storage.serverTime.onChange(() => {
+      const lockIds = [...this.storage.db.tables.lock.idsWith("clockWrong")];
+      this.views.invalidate(lockIds);
+      for (const id of lockIds) lockLink.of(id).syncIfNeeded();
     });
   }
 

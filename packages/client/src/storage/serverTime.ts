@@ -8,7 +8,7 @@ const AGREEMENT_MS = 2 * HOUR_MS;
 
 /** Knows whether this device's time has been checked against the server's, and has not jumped since. */
 export class ServerTime {
-  private checkedAt: { now: number; uptime: number } | null = null;
+  private checkedAt: { now: number; uptime: number; disputed: boolean } | null = null;
   private listener = (): void => {};
 
   constructor(
@@ -35,12 +35,14 @@ export class ServerTime {
   }
 
   markChecked(): void {
-    const wasFresh = this.isFresh();
-    this.checkedAt = { now: this.clock.now(), uptime: this.clock.uptime() };
-    if (!wasFresh) this.listener();
+    const disputed = this.isDisputed();
+    const hasChanged = !this.isFresh() || disputed !== this.checkedAt?.disputed;
+    this.checkedAt = { now: this.clock.now(), uptime: this.clock.uptime(), disputed };
+    if (hasChanged) this.listener();
   }
 
-  onFreshAgain(listener: () => void): void {
+  /** The listener hears when it is fresh again, and when a dispute starts or ends. */
+  onChange(listener: () => void): void {
     this.listener = listener;
   }
 }

@@ -33,6 +33,15 @@ function namesOf(grants: GrantView[]): string {
   );
 }
 
+function wrongClockRemedy({ links, serverTime }: ViewContext, lock: LockView): string {
+  if (serverTime.isDisputed())
+    return "Or the server's or this device's is wrong: make those two agree first.";
+  if (lock.hub) return SET_HUB_CLOCK;
+  return links.connection() === "offline"
+    ? "Or this device's is wrong: go online to check."
+    : "To set it, bring this device near the lock while online.";
+}
+
 export function lockProblems(
   context: ViewContext,
   lock: LockView,
@@ -129,15 +138,8 @@ export function lockProblems(
   const waiting = having("waiting", "syncing").length + Number(hasOtherSettings && !failed);
   if (waiting > 0) add("waiting", "warning", `${count(waiting, "change")} not on the lock yet`);
   if (isClockWrong(lock)) {
-    const remedy =
-      context.links.connection() === "offline"
-        ? "Or this device's is wrong: go online to check."
-        : "To set it, bring this device near the lock while online.";
-    add(
-      "clock_wrong",
-      "danger",
-      `Clock ${describeClockError(lock)}. ${lock.hub ? SET_HUB_CLOCK : remedy}`
-    );
+    const text = `Clock ${describeClockError(lock)}. ${wrongClockRemedy(context, lock)}`;
+    add("clock_wrong", "danger", text);
   }
   if (lock.clock_lost) {
     const text = `Clock lost. Only permanent access opens. ${describeClockRemedy(lock)}`;
