@@ -2,6 +2,7 @@ import { findPerson } from "@smartlock/client";
 import { toScheduleDraft } from "@smartlock/domain";
 import { expect, it } from "vitest";
 import { scene } from "../support/scene";
+import { givePass } from "./peopleSteps";
 import { edit, goOnline, remotePhone } from "./steps";
 
 const LOS_ANGELES = "America/Los_Angeles";
@@ -108,4 +109,18 @@ it("keeps door times when a reset lock is paired again in another zone", async (
     STAY,
     true,
   ]);
+});
+
+it("gives the time at which a one-time PIN was used in the corrected zone", async () => {
+  const { world, owner, lock, door } = await scene();
+  const id = await givePass(owner, { name: "Ada" }, [lock], {
+    own_pin: "482915",
+    schedule: { once: true },
+  });
+  const label = () => findPerson(owner.state, id).grants[0].status.label;
+  door.keypad("482915");
+  await world.settle(5000);
+  expect(label()).toBe("Used Mon 1 Mar 2027, 10:00");
+  await correct(owner, [lock]);
+  expect(label()).toBe("Used Mon 1 Mar 2027, 01:00");
 });

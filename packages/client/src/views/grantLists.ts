@@ -2,7 +2,7 @@ import { compareNames, lockTimeAt, type GrantRecord, type Lock } from "@smartloc
 import { partition } from "es-toolkit";
 import { grantsAtHand } from "../rules/grantsInPlay";
 import type { ViewContext } from "./context";
-import { grantViews, isExpiryFinalAt } from "./grantView";
+import { basisOfPast, grantViews, isExpiryFinalAt } from "./grantView";
 import { hasSameItems, reuseList } from "./reuse";
 import { withInserted } from "./sortedLists";
 import type { GrantView } from "./state";
@@ -55,8 +55,8 @@ const NONE_SETTLED: Settled = { records: new Set(), views: [] };
 
 interface DrawnList extends GrantList {
   settled: Settled;
-  /** The one whose receipts settled them. Null where expired access may yet open. */
-  pairing: number | null;
+  /** What they were drawn on. Null where expired access may yet open. */
+  basis: string | null;
 }
 
 /** Each lock's grants as the screens show them, kept until a record or the time makes them stale. */
@@ -91,10 +91,10 @@ export class GrantLists {
     const { context } = this;
     const table = context.db.tables.grant;
     const isExpiryFinal = isExpiryFinalAt(context, lock);
-    const pairing = isExpiryFinal ? lock.paired_rev : null;
+    const basis = isExpiryFinal ? basisOfPast(lock) : null;
     const records = isExpiryFinal ? grantsAtHand(context, lock) : table.ofLock(lock.id);
 
-    let kept = before?.pairing === pairing && before.drawnAt <= now ? before.settled : NONE_SETTLED;
+    let kept = before?.basis === basis && before.drawnAt <= now ? before.settled : NONE_SETTLED;
     let others = records.filter((record) => !kept.records.has(record));
     if (others.length + kept.records.size > records.length)
       [kept, others] = [NONE_SETTLED, records];
@@ -121,7 +121,7 @@ export class GrantLists {
       isWhole: records.length === table.idsWith("lock", lock.id).size,
       unsettled,
       settled: isExpiryFinal ? settled : NONE_SETTLED,
-      pairing,
+      basis,
       drawnAt: now,
       until: nextChange(lock, unsettled, now),
     };

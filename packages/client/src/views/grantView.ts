@@ -8,6 +8,7 @@ import {
   type Lock,
 } from "@smartlock/domain";
 import { MAX_RETRIES } from "@smartlock/protocol";
+import { memoize } from "es-toolkit";
 import { checkCodeOf } from "../keys/checkCode";
 import { pinKeyId } from "../keys/keyring";
 import { hasOneTimePinLapsed, isGrantProven } from "../keys/proofs";
@@ -31,8 +32,12 @@ export function deliveryHasFailed(context: ViewContext, lock: Lock): boolean {
   );
 }
 
+/** The views of a lock's past grants are drawn again when this changes. */
+export const basisOfPast = ({ paired_rev, time_zone }: Lock): string =>
+  `${paired_rev} ${time_zone}`;
+
 /** Views of grants that the lock has deleted, or has as they are and expired. */
-const pastViews = new WeakMap<GrantRecord, GrantView>();
+const pastViewsOn = memoize((_basis: string) => new WeakMap<GrantRecord, GrantView>());
 
 export function grantViews(
   context: ViewContext,
@@ -42,6 +47,7 @@ export function grantViews(
 ): GrantView[] {
   const isExpiryFinal = isExpiryFinalAt(context, lock);
   const isBeingReplaced = unfinishedReplacement(context, lock) !== null;
+  const pastViews = pastViewsOn(basisOfPast(lock));
   return records.map((record) => {
     const isPast = record.revoked
       ? record.held?.deleted
