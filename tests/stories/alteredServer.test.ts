@@ -1,7 +1,7 @@
 /** The server passes on what a lock never said. The owner is far away, and a gateway carries. */
 import { expect, it } from "vitest";
 import { scene } from "../support/scene";
-import { alterReplies, goOnline, problemsOf, remotePhone, revoke } from "./steps";
+import { alterReplies, DAY, goOnline, problemsOf, remotePhone, revoke } from "./steps";
 
 const PIN = "482915";
 
@@ -77,4 +77,16 @@ it("a new device is warned when the server leaves out someone whom the lock hold
   alterReplies(tablet, (reply) => reply.grants?.splice(0) && reply.people.splice(0));
   await tablet.signIn();
   expect(problemsOf(tablet, lock)).toContain("unverified");
+});
+
+it("no lock is paired while the server's clock and the device's disagree", async () => {
+  const { world, owner } = await scene();
+  const mend = alterReplies(owner, (reply) => reply.now && (reply.now += 10 * DAY));
+  await goOnline(world, owner);
+  const door = world.sim.addLock();
+  await expect(owner.pair("Shed", { door })).rejects.toThrow("over two hours apart");
+  expect(door.snapshot().paired).toBe(false);
+  mend();
+  await owner.pair("Shed", { door });
+  expect(Math.abs(door.snapshot().now - world.clock.now())).toBeLessThan(5000);
 });

@@ -19,6 +19,7 @@ export function replacement(history) {
       if (tries > 0) {
         history.tell("quietAir");
         lock.flash.failingWrites = 0;
+        phone.clockSkewMs = 0;
         phone.setOnline(true);
         await history.revive(phone);
       }

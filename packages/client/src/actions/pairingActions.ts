@@ -120,6 +120,16 @@ async function exchangeAndCommit(
   throw new Refusal("interrupted", "Another phone started to pair this lock. Try again.");
 }
 
+/** A lock takes whatever time its pairing brings. */
+async function requireAgreedTime({ serverTime, server }: ActionContext): Promise<void> {
+  if (serverTime.isDisputed()) await server.syncNow();
+  if (!serverTime.isDisputed()) return;
+  throw new Refusal(
+    "clock_disputed",
+    "This device's clock and the server's are over two hours apart, so the lock could get the wrong time. Correct the one that is wrong, go online and try again."
+  );
+}
+
 async function pair(context: ActionContext, typed: Request): Promise<string> {
   const request: Request = {
     ...typed,
@@ -128,6 +138,7 @@ async function pair(context: ActionContext, typed: Request): Promise<string> {
     group: acceptGroup(typed.group),
     time_zone: typed.time_zone ? accept(timeZoneSchema, typed.time_zone, "time_zone") : undefined,
   };
+  await requireAgreedTime(context);
   const { hardware_id: id, hub_id } = request;
   const withLink = <T>(work: (link: Link) => Promise<T>): Promise<T> =>
     hub_id
