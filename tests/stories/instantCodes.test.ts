@@ -43,6 +43,26 @@ describe("an instant code", () => {
     expect([door.snapshot().slots_used > 0, door.keypad(code)]).toEqual([true, false]);
   });
 
+  it.each(["the owner", "an app user"])(
+    "keeps its check-in time when %s brings a lockdown's end, and the visit breaks off",
+    async (who) => {
+      const { world, owner, lock, door } = await farAway();
+      const cleaner = await remotePhone(world, "cleaner@example.com");
+      await owner.give(lock, "Cleo", { pin: "591837", invite_email: cleaner.email });
+      for (let index = 0; index < 8; index++)
+        await owner.give(lock, `Staff ${index}`, { pin: `48291${index}` });
+      const { code } = await giveCode(owner, lock, STAY);
+      await owner.act(({ lockdown }) => lockdown.start([lock.id], []));
+      await owner.act(({ locks }) => locks.changeSettings([lock.id], { check_in: "06:00" }));
+      await owner.act(({ lockdown }) => lockdown.end([lock.id]));
+      const carrier = who === "the owner" ? owner : cleaner;
+      let requests = 0;
+      carrier.radio.fault = () => (++requests > 1 ? "disconnect" : null);
+      await walkUp(world, carrier);
+      expect([owner.lock(lock).lockdown_held?.on, door.keypad(code)]).toEqual([false, false]);
+    }
+  );
+
   it("opens from check-in to check-out at a door that has heard nothing, and the log names its holder", async () => {
     const { world, owner, lock, door } = await farAway();
     const traffic = [];

@@ -15,7 +15,7 @@ import { lockdownMark, type Frame, type Parcel } from "@smartlock/protocol";
 import type { KeyContext } from "../keys/context";
 import { isGrantProven } from "../keys/proofs";
 import { grantsInPlay } from "../rules/grantsInPlay";
-import { canSendSettings, grantFrame, settingsFrame } from "../rules/wantedFrames";
+import { canSendSettings, grantFrame, lockdownFrame, settingsFrame } from "../rules/wantedFrames";
 
 /** A frame to seal when its turn comes, or a key change that is sealed already. */
 export type OwnerParcel = Parcel & { unsent?: boolean } & (
@@ -26,6 +26,14 @@ export type OwnerParcel = Parcel & { unsent?: boolean } & (
 export const isUnsent = ({ reach, revoked }: GrantRecord): boolean => !!reach && !revoked;
 
 const PLAIN = { own: false, tried: null } as const;
+
+function settingsParcels(lock: Lock, now: number): OwnerParcel[] {
+  const id = JSON.stringify(settingsVersion(lock));
+  const all = { ...PLAIN, id, kind: "settings", frame: () => settingsFrame(lock, now) } as const;
+  const urgent = { ...all, ...lockdownMark(lock) };
+  const alone = lockdownFrame(lock, now);
+  return alone ? [{ ...urgent, id: lock.stamps.lockdown, frame: () => alone }, all] : [urgent];
+}
 
 /** The difference between what the owner wants and what the lock is known to hold. */
 export function ownerParcels(context: KeyContext, lock: Lock): OwnerParcel[] {
@@ -39,16 +47,8 @@ export function ownerParcels(context: KeyContext, lock: Lock): OwnerParcel[] {
     return [...parcels, { ...PLAIN, id: "wipe", kind: "wipe", frame: () => ({ op: "wipe" }) }];
   }
   const now = context.now();
-  if (settingsOutstanding(lock) && canSendSettings(keyring, lock)) {
-    const id = JSON.stringify(settingsVersion(lock));
-    parcels.push({
-      ...PLAIN,
-      ...lockdownMark(lock),
-      id,
-      kind: "settings",
-      frame: () => settingsFrame(lock, now),
-    });
-  }
+  if (settingsOutstanding(lock) && canSendSettings(keyring, lock))
+    parcels.push(...settingsParcels(lock, now));
   for (const grant of grantsInPlay(context, lock)) {
     const version = grantVersion(grant);
     const held = heldBy(lock, grant.held);

@@ -1,17 +1,20 @@
 import {
+  DEFAULT_SETTINGS,
   doorStamps,
   grantVersion,
   isKnownZone,
   perSwitch,
   SETTINGS_FIELDS,
+  unconfirmedSettings,
+  ZERO_STAMP,
   ZONE_RULES,
   zoneTable,
   type GrantRecord,
   type Lock,
   type LockIntent,
 } from "@smartlock/domain";
-import type { Frame } from "@smartlock/protocol";
-import { pick } from "es-toolkit";
+import { lockdownMark, type Frame } from "@smartlock/protocol";
+import { mapValues, pick } from "es-toolkit";
 import type { Keyring } from "../keys/keyring";
 import { isSettingProven } from "../keys/proofs";
 
@@ -76,4 +79,12 @@ export function settingsFrame(lock: LockIntent, now: number): Frame {
     zone_rules: ZONE_RULES,
     stamps: pick(lock.stamps, SETTINGS_FIELDS),
   };
+}
+
+/** A lockdown goes ahead of the grants, so it travels alone while other settings wait too. */
+export function lockdownFrame(lock: Lock, now: number): Frame | null {
+  const waiting = unconfirmedSettings(lock, lock.settings_held);
+  if (!lockdownMark(lock).lockdown || waiting.every((field) => field === "lockdown")) return null;
+  const stamps = { ...mapValues(lock.stamps, () => ZERO_STAMP), lockdown: lock.stamps.lockdown };
+  return settingsFrame({ ...lock, ...DEFAULT_SETTINGS, lockdown: lock.lockdown, stamps }, now);
 }

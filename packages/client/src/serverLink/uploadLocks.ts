@@ -10,7 +10,7 @@ import {
 import { reportKeyOf, sealCommands, toBase64, type Frame } from "@smartlock/protocol";
 import { chunk, partition, pick } from "es-toolkit";
 import { proveRemoval } from "../keys/proofs";
-import { canSendSettings, settingsFrame } from "../rules/wantedFrames";
+import { canSendSettings, lockdownFrame, settingsFrame } from "../rules/wantedFrames";
 import type { Pending } from "../storage/table";
 import { eachResult, ServerRefusal } from "./api";
 import type { ServerContext } from "./context";
@@ -38,9 +38,17 @@ function frameToPark(context: ServerContext, lock: Lock): Frame | null {
 function toEdit(context: ServerContext, lock: Lock): Edit {
   const { keyring, ports } = context;
   const { id, key_id, hardware_id } = lock;
+  const sealed = (frame: Frame): string =>
+    toBase64(sealCommands(keyring.adminKey(lock), hardware_id, [frame], ports.random));
   const frame = frameToPark(context, lock);
-  const sealed = frame && sealCommands(keyring.adminKey(lock), hardware_id, [frame], ports.random);
-  return { id, key_id, frame: sealed && toBase64(sealed), ...intentOf(context, lock) };
+  const lockdown = frame?.op === "set_settings" && lockdownFrame(lock, context.now());
+  return {
+    id,
+    key_id,
+    frame: frame && sealed(frame),
+    ...(lockdown && { lockdown_frame: sealed(lockdown) }),
+    ...intentOf(context, lock),
+  };
 }
 
 async function sendPairing(context: ServerContext, lock: Lock, edit: Edit): Promise<Lock> {

@@ -42,6 +42,8 @@ const lockEditSchema = lockIntentSchema.extend({
   key_id: keyIdSchema,
   /** The wipe when `removing`, else the settings; null when the lock needs neither. */
   frame: sealedMessageSchema.nullable(),
+  /** The lockdown by itself, if it waits together with other settings. */
+  lockdown_frame: sealedMessageSchema.optional(),
 });
 
 export const lockRoutes = {

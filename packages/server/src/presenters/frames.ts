@@ -1,6 +1,6 @@
 import { heldBy, refusedAt, type Grant, type ParkedFrame } from "@smartlock/domain";
 import { byUrgency, hashSecret, lockdownMark } from "@smartlock/protocol";
-import type { FrameToCarry } from "../queries/frames";
+import { isLockdownAlone, type FrameToCarry } from "../queries/frames";
 import type { LockRecord } from "../queries/locks";
 
 /** What a carrier takes to the lock: key changes in their order, then the rest as they came. */
@@ -13,6 +13,9 @@ export function presentFrames(
   const keyChanges = lock.key_frames.map((envelope): ParkedFrame => {
     return { id: hashSecret(envelope), kind: "key", own: false, tried: null, envelope };
   });
+  const lockdown = frames.find(
+    (frame) => frame.version.stamps?.lockdown === lock.stamps.lockdown && isLockdownAlone(frame)
+  );
   const others = frames.map(({ id, position, kind, grant_id, version, envelope }) => {
     const { held = null, still_opens = false } = grants.get(grant_id) ?? {};
     const own = grant_id !== null && ownGrantIds.includes(grant_id);
@@ -26,7 +29,7 @@ export function presentFrames(
       still_opens,
       tried,
       envelope,
-      ...(kind === "settings" && lockdownMark(lock)),
+      ...(kind === "settings" && (!lockdown || lockdown.id === id) && lockdownMark(lock)),
     };
   });
   return [...keyChanges, ...others];

@@ -10,6 +10,9 @@ export type StoredFrame = Pick<Tables["frames"], "kind" | "grant_id"> & { versio
     { position: number } | { envelope: string }
   );
 
+export const isLockdownAlone = ({ version }: { version: Version }): boolean =>
+  Object.keys(version.stamps ?? {}).join() === "lockdown";
+
 const versionColumn = jsonColumn<Version>(
   "frames.version",
   z

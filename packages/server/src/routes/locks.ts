@@ -71,13 +71,20 @@ async function editLock(
   // A device that has not seen the lock paired again must not bring an old removal back.
   const intent = { ...edit, removing: edit.removing && !isStale };
   const merged = changeLock(lock, mergeLockIntents(lock.record, intent));
-  return saveAndPresent(write, lock, merged, frameOf(edit));
+  return saveAndPresent(write, lock, merged, framesOf(edit));
 }
 
-function frameOf(edit: RouteBody<"editLock">): StoredFrame | undefined {
-  if (edit.frame === null) return undefined;
-  const common = { grant_id: null, envelope: edit.frame };
-  return edit.removing
-    ? { ...common, kind: "wipe", version: { deleted: true } }
-    : { ...common, kind: "settings", version: settingsVersion(edit) };
+function framesOf(edit: RouteBody<"editLock">): StoredFrame[] {
+  const { frame: envelope, lockdown_frame, stamps } = edit;
+  if (envelope === null) return [];
+  if (edit.removing)
+    return [{ kind: "wipe", grant_id: null, version: { deleted: true }, envelope }];
+  const all: StoredFrame = {
+    kind: "settings",
+    grant_id: null,
+    version: settingsVersion(edit),
+    envelope,
+  };
+  const version = { stamps: { lockdown: stamps.lockdown } };
+  return lockdown_frame ? [all, { ...all, version, envelope: lockdown_frame }] : [all];
 }

@@ -9,11 +9,11 @@ import {
   unconfirmedSettings,
   type Lock,
 } from "@smartlock/domain";
-import { isEqual, pick } from "es-toolkit";
+import { isEqual, partition, pick } from "es-toolkit";
 import { RECORD_LIMITS } from "../common/limits";
 import { awaitsKeyChange, presentLock } from "../presenters/locks";
 import { deleteGrantEntries } from "../queries/feed";
-import { countFrames, findLockFrames, type StoredFrame } from "../queries/frames";
+import { countFrames, findLockFrames, isLockdownAlone, type StoredFrame } from "../queries/frames";
 import {
   changeLock,
   deleteLockRow,
@@ -42,13 +42,13 @@ export async function saveLock(
   write: Write,
   before: StoredLock,
   wanted: StoredLock,
-  frame?: StoredFrame
+  frames: StoredFrame[] = []
 ): Promise<StoredLock> {
   if (wanted.record.removing && isReset(wanted.record)) {
     await deleteLock(write, wanted.record);
     return wanted;
   }
-  const { after, framesChanged } = await reconcileLockFrames(write, wanted, frame);
+  const { after, framesChanged } = await reconcileLockFrames(write, wanted, frames);
   const [was, is] = [before.record, after.record];
   if (!isEqual(before, after)) {
     await writeLocks(write, [after], {
@@ -77,15 +77,15 @@ export async function saveAndPresent(
   write: Write,
   before: StoredLock,
   wanted: StoredLock,
-  frame?: StoredFrame
+  frames: StoredFrame[] = []
 ): Promise<Lock> {
-  if (frame && "envelope" in frame) {
+  for (const frame of frames) {
     const most =
       frame.kind === "wipe" ? RECORD_LIMITS.deleteOrWipeFrame : RECORD_LIMITS.settingsFrame;
-    if (frame.envelope.length > most) throw oversized("frame");
+    if ("envelope" in frame && frame.envelope.length > most) throw oversized("frame");
   }
   await admitLockChange(write, before.record, wanted.record);
-  const after = await saveLock(write, before, wanted, frame);
+  const after = await saveLock(write, before, wanted, frames);
   // Read back, because it may have moved into a deleted group.
   return presentLock((await findLock(write.db, after.record.id)) ?? after);
 }
@@ -126,14 +126,20 @@ export async function detachFromOwner(write: Write, lock: LockRecord): Promise<v
 async function reconcileLockFrames(
   write: Write,
   lock: StoredLock,
-  offered: StoredFrame | undefined
+  offered: StoredFrame[]
 ): Promise<{ after: StoredLock; framesChanged: boolean }> {
   const { record } = lock;
   const held = awaitsKeyChange(record) ? null : record.settings_held;
   const isNeeded = ({ kind, version }: StoredFrame): boolean =>
     kind === "wipe" || (!record.removing && unconfirmedSettings(version, held).length > 0);
   const parked = await findLockFrames(write.db, record.id);
-  const frames = (offered ? park(parked, offered) : parked).filter(isNeeded);
+  // A lockdown's own frame goes first, so no frame of all the settings may take its place.
+  const [lockdowns, others] = partition(parked, isLockdownAlone);
+  const [newLockdowns, newOthers] = partition(offered, isLockdownAlone);
+  const frames = [
+    ...newOthers.reduce(park, others),
+    ...newLockdowns.reduce(park, lockdowns),
+  ].filter(isNeeded);
   const framesChanged = await replaceFrames(write, [
     { lock: record, before: parked, after: frames },
   ]);
