@@ -95,8 +95,12 @@ describe.each(ENGINES)("gateways on %s", (engine) => {
 
   it("follows the heartbeat, and writes nothing for a ping", async () => {
     const { backend, owner, door, socket, lockShows } = await setUp();
+    const { status_serial } = await door.record();
     tellNews(socket, door);
-    await eventually(lockShows({ online: true, synced_at: expect.any(Number) }));
+    await eventually(lockShows({ online: true }));
+    await eventually(async () =>
+      expect((await door.record()).status_serial).not.toBe(status_serial)
+    );
     expect(await owner.news()).toMatchObject({ gateways: [{ online: true }] });
     const before = await backend.dump("processes");
     await backend.passTimeUntil(() => expect(socket.all("pong").length).toBeGreaterThan(40));

@@ -130,15 +130,16 @@ export function busySiteCopies(engine) {
   const original = once(async () => {
     const database = await freshDatabase(engine, { whenDone: (drop) => (removeOriginal = drop) });
     const site = await busySite(engine, { database });
+    // A server tidies up in the background as it starts, and must find nothing to do in a copy.
+    await site.backend.db.deleteFrom("rate_limits").execute();
     await site.backend.close();
+    await (await startBackend(engine, { database, rateLimits: false })).close();
     return site;
   });
   return async () => {
     const site = await original();
     const database = await freshDatabase(engine, { copyOf: site.backend.database });
     const backend = await startBackend(engine, { database, rateLimits: false });
-    // Past the times of the signatures that the original has spent.
-    backend.clock.jump(1000);
     const users = mapValues(site.users, (user) => ({
       ...user,
       ...backend.caller(user.token, user.identity),
