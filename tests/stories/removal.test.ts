@@ -22,6 +22,7 @@ it("lists a lock as removing until it confirms the wipe over Bluetooth", async (
   await walkUp(world, owner);
   expect(door.keypad("482915")).toBe(false);
   expect([owner.state.locks.size, tablet.state.locks.size]).toEqual([0, 0]);
+  expect([owner.state.transferNews, tablet.state.transferNews]).toEqual([[], []]);
 });
 
 it("wipes through a gateway with the phone off, and pairs again only after the button", async () => {

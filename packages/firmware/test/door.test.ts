@@ -40,7 +40,7 @@ describe("schedules", () => {
     bench.send(grant(1, fields));
     for (let n = 0; n < 6; n++) expect(bench.lock.keypad(pinOf(1))).toBe(false);
     const event = { at: START, method: "pin", result: "denied", grant: id(1), slot: 1, reason };
-    expect(bench.events().at(-1)).toEqual({ seq: 6, ...event });
+    expect(bench.events().at(-1)).toEqual({ seq: 6, ...event, proof: expect.any(String) });
   });
 });
 
@@ -57,6 +57,7 @@ describe("the keypad", () => {
         method: "keypad_invalid",
         result: "denied",
         reason: "unknown_credential",
+        proof: expect.any(String),
       },
     ]);
     expect(JSON.stringify(bench.flash())).not.toContain("908172");

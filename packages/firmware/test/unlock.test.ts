@@ -9,9 +9,10 @@ test("an app user's unlock is logged under their grant, and the owner's under no
   bench.send(grant(1, { code: null, ble: true }));
   expect(bench.unlock({ user: [1, 1], via: "remote" })).toEqual({ ok: true, open: true });
   bench.unlock();
+  const proof = expect.any(String);
   expect(bench.events()).toEqual([
-    { seq: 1, at: START, method: "remote", result: "granted", grant: id(1), slot: 1 },
-    { seq: 2, at: START, method: "ble", result: "granted" },
+    { seq: 1, at: START, method: "remote", result: "granted", grant: id(1), slot: 1, proof },
+    { seq: 2, at: START, method: "ble", result: "granted", proof },
   ]);
 });
 

@@ -15,6 +15,7 @@ export * from "./instantCode";
 export * from "./keptKey";
 export * from "./keys";
 export * from "./link";
+export * from "./lockProofs";
 export * from "./messages";
 export * from "./radio";
 export * from "./remoteRadio";

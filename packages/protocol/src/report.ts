@@ -11,6 +11,7 @@ import {
   idSchema,
   instantSchema,
   keyIdSchema,
+  lockProofSchema,
   receiptSchema,
   tallySchema,
   zoneSummarySchema,
@@ -46,6 +47,8 @@ export const lockEventSchema = z.object({
   open: z.boolean().optional(),
   /** An unknown number of events, perhaps none, are missing before this one. */
   gap: z.boolean().optional(),
+  /** Made for each report, and not stored. */
+  proof: lockProofSchema.optional(),
 });
 export type LockEvent = z.infer<typeof lockEventSchema>;
 
@@ -91,6 +94,8 @@ const reportBodySchema = z.object({
   settings: heldSettingsSchema,
   lockdown: heldLockdownSchema.optional(),
   tally: tallySchema.optional(),
+  /** Of the report's serial, and of what the lock says of itself. */
+  proof: lockProofSchema.optional(),
   zone: zoneSummarySchema.optional(),
   /** Absent for `BASIC_FEATURES`. */
   features: capabilitiesSchema.max(64).optional(),
@@ -105,7 +110,11 @@ const reportBodySchema = z.object({
   lost: counterSchema,
   /** Rows after `read.from`, up to `rev`, were forgotten. `remaining` hold a slot or wait for one. */
   forgotten: z
-    .object({ rev: counterSchema, remaining: z.array(z.string().max(8)).max(MAX_REMAINING_GRANTS) })
+    .object({
+      rev: counterSchema,
+      remaining: z.array(z.string().max(8)).max(MAX_REMAINING_GRANTS),
+      proof: lockProofSchema.optional(),
+    })
     .optional(),
   read: z.object({ from: cursorSchema, to: cursorSchema }).nullable(),
   /** There are changes or events after `read.to`. */
@@ -116,6 +125,8 @@ export type ReportBody = z.infer<typeof reportBodySchema>;
 export interface Report extends ReportHeader {
   /** Null when the lock is in setup mode, or under a key other than the reader's. */
   body: ReportBody | null;
+  /** As the lock signed it. */
+  bytes: Uint8Array;
 }
 
 function signedBytes(hardwareId: string, signedPart: Uint8Array): Uint8Array {
@@ -148,14 +159,23 @@ export interface ReportReader {
 }
 
 /** Throws a ProtocolError unless the lock signed it. */
-export function readReport(reader: ReportReader, bytes: Uint8Array): Report {
+export function verifyReport(
+  reader: Pick<ReportReader, "hardwareId" | "publicKey">,
+  bytes: Uint8Array
+): z.infer<typeof signedPartSchema> {
   const signedPart = bytes.subarray(0, -SIGNATURE_BYTES);
-  const { body, ...header } = decodeMessage(signedPart, signedPartSchema);
+  const signed = decodeMessage(signedPart, signedPartSchema);
   const message = signedBytes(reader.hardwareId, signedPart);
   if (!verify(reader.publicKey, message, bytes.subarray(-SIGNATURE_BYTES))) {
     throw new ProtocolError("The report is not signed by this lock");
   }
-  if (!body || header.key_id !== reader.keyId) return { ...header, body: null };
+  return signed;
+}
+
+/** Verifies the report, and opens its body if that is under the reader's key. */
+export function readReport(reader: ReportReader, bytes: Uint8Array): Report {
+  const { body, ...header } = verifyReport(reader, bytes);
+  if (!body || header.key_id !== reader.keyId) return { bytes, body: null, ...header };
   const sealing = { key: reader.reportKey, purpose: "report", scope: reader.hardwareId } as const;
-  return { ...header, body: openJson(sealing, body, reportBodySchema) };
+  return { bytes, body: openJson(sealing, body, reportBodySchema), ...header };
 }

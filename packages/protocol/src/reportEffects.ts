@@ -11,6 +11,7 @@ import {
   type LockStatus,
 } from "@smartlock/domain";
 import { v5 } from "uuid";
+import { toBase64 } from "./bytes";
 import type { LockEvent, Report, ReportBody } from "./report";
 
 /** A lock from which no report has been read yet. */
@@ -36,6 +37,8 @@ export function blankStatus(pairedRev: number, keyId: string): LockStatus {
     settings_held: null,
     lockdown_held: null,
     tally: null,
+    reading: null,
+    reset_report: null,
     zone_held: null,
     capabilities: BASIC_CAPABILITIES,
     hub: null,
@@ -69,7 +72,7 @@ function completesLog({ read, more }: ReportBody, cursor: Cursor): boolean {
  * A late or replayed report changes nothing. `readAt` is when the carrier had it from the lock, and
  * `cursor` is how far the lock had been read before.
  */
-export function withStatus<T extends LockStatus>(
+export function withStatus<T extends LockStatus & LockPairing>(
   lock: T,
   report: Report,
   readAt: number,
@@ -82,6 +85,7 @@ export function withStatus<T extends LockStatus>(
     status_serial: report.serial,
     door_pairing: report.pairing,
     door_key_id: report.key_id,
+    reset_report: report.pairing === lock.paired_rev ? null : toBase64(report.bytes),
     last_seen_at: readAt,
     synced_at: body && completesLog(body, cursor) ? readAt : lock.synced_at,
     lockdown_held: report.pairing === lock.door_pairing ? lock.lockdown_held : null,
@@ -101,6 +105,9 @@ export function withStatus<T extends LockStatus>(
       settings_held: body.settings,
       lockdown_held: body.lockdown ?? null,
       tally: body.tally ?? null,
+      reading: body.proof
+        ? { serial: report.serial, now: body.now, open: body.open ?? null, proof: body.proof }
+        : null,
       zone_held: body.zone ?? null,
       hub: body.hub ?? null,
       capabilities: [...(body.features ?? BASIC_FEATURES), ...Object.keys(body.settings)],
@@ -136,6 +143,9 @@ export function eventClockError(event: LockEvent, body: ReportBody, readAt: numb
   return !event.unsure && isClockWrong(reading) ? reading.clock_error_minutes : 0;
 }
 
+/** Every carrier of an event arrives at the same id, so only true repeats are dropped. */
+export const eventIdOf = (lockId: string, seq: number): string => v5(String(seq), lockId);
+
 export function toAccessEvent(
   lockId: string,
   event: LockEvent,
@@ -143,8 +153,7 @@ export function toAccessEvent(
   origin: Pick<AccessEvent, "source" | "lost_before" | "clock_error_minutes">
 ): AccessEvent {
   return {
-    // Every carrier of an event arrives at the same id, so only true repeats are dropped.
-    id: v5(String(event.seq), lockId),
+    id: eventIdOf(lockId, event.seq),
     lock_id: lockId,
     seq: event.seq,
     grant_id: event.grant ?? null,
@@ -158,6 +167,23 @@ export function toAccessEvent(
     occurred_at: event.at,
     time_unsure: event.unsure || origin.clock_error_minutes !== 0,
     gap_before: event.gap ?? false,
+    proof: event.proof ?? null,
     ...origin,
+  };
+}
+
+/** The part of an event that the lock itself said. */
+export function toLockEvent(event: AccessEvent): LockEvent {
+  return {
+    seq: event.seq,
+    at: event.occurred_at,
+    method: event.method,
+    result: event.result,
+    grant: event.grant_id ?? undefined,
+    slot: event.slot ?? undefined,
+    reason: event.reason ?? undefined,
+    open: event.open ?? undefined,
+    unsure: event.time_unsure && event.clock_error_minutes === 0,
+    gap: event.gap_before,
   };
 }

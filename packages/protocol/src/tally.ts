@@ -5,16 +5,14 @@ import {
   type Receipt,
   type Version,
 } from "@smartlock/domain";
-import { toBase64, toUtf8 } from "./bytes";
-import { mac, subkey, type Key } from "./keys";
+import type { Key } from "./keys";
+import { shortMac } from "./lockProofs";
 
 /** What a lock holds at `rev`. Receipts without a slot are left out of its tally. */
 export interface Holdings extends Pick<LockStatus, "settings_held" | "lockdown_held"> {
   rev: number;
   receipts: Receipt[];
 }
-
-const TALLY_BYTES = 9;
 
 // These lists never grow, so that a lock and a reader of different versions agree.
 const SETTINGS = [
@@ -55,14 +53,13 @@ function rowOf(receipt: Receipt): unknown[] {
 export function tallyOf(adminKey: Key, holdings: Holdings): string {
   const { rev, settings_held, lockdown_held, receipts } = holdings;
   const slotted = receipts.filter(({ slot }) => slot !== undefined).sort((a, b) => a.rev - b.rev);
-  const text = JSON.stringify([
+  const tag = shortMac(adminKey, [
     rev,
     stampsText({ stamps: settings_held ?? {} }, SETTINGS),
     lockdown_held && [lockdown_held.on, lockdown_held.ordered_at],
     slotted.map(rowOf),
   ]);
-  const tag = mac(subkey(adminKey, "tally"), toUtf8(text)).subarray(0, TALLY_BYTES);
-  return `${rev}.${toBase64(tag)}`;
+  return `${rev}.${tag}`;
 }
 
 /** The lock's change counter when it made its last tally, or 0 if there is none. */

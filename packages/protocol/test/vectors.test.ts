@@ -61,6 +61,10 @@ test("the documented tally is that of a lock with the grant", () => {
   expect(protocol.tallyOf(bytes("admin_key"), holdings)).toBe(v.tally);
 });
 
+test("the documented proof is the event's", () => {
+  expect(protocol.proveEvent(bytes("admin_key"), JSON.parse(v.event_text))).toBe(v.event_proof);
+});
+
 test.each(["stay", "once", "open"])("the documented %s code is what both sides derive", (name) => {
   const [kind, date, nights, variant] = v[`${name}_text`].split("/");
   const terms = { kind, day: Date.parse(date) / 86_400_000, nights: Number(nights) };
@@ -76,7 +80,7 @@ test("the documented wipe receipt is what a lock signs", () => {
   const lock = { hardwareId: scope, secret: bytes("lock_secret") };
   expect(toHex(protocol.writeReport(lock, header, null))).toBe(v.wipe_receipt);
   const reader = { hardwareId: scope, publicKey: bytes("lock_public_key") };
-  expect(protocol.readReport(reader, bytes("wipe_receipt"))).toEqual({ ...header, body: null });
+  expect(protocol.verifyReport(reader, bytes("wipe_receipt"))).toEqual({ ...header, body: null });
 });
 
 test("the documented request, packets, advert and UUIDs are what goes on the air", () => {

@@ -31,5 +31,9 @@ export const doorUse = () => ({
         index >= lock.flash.replaced.events || events.some((event) => event.seq === seq)
     );
     assert.deepEqual(events.sort((a, b) => a.seq - b.seq).map(brief), logged.map(brief));
+    assert.ok(
+      events.every(({ proof }) => proof),
+      "A true event is not verified"
+    );
   },
 });

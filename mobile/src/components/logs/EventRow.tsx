@@ -1,4 +1,11 @@
-import { doorName, EVENT_METHODS, EVENT_RESULTS, eventPerson, loggedName } from "@smartlock/client";
+import {
+  doorName,
+  EVENT_METHODS,
+  EVENT_RESULTS,
+  eventPerson,
+  loggedName,
+  UNVERIFIED_EVENT,
+} from "@smartlock/client";
 import {
   describeBoltMove,
   describeDenial,
@@ -56,6 +63,11 @@ export function EventRow({ event, viewerZone, removed }: Props): ReactElement {
             <Text variant="small" tone={event.time_unsure ? "warning" : "muted"}>
               {eventTime(event, doorZone, viewerZone)}
             </Text>
+            {!event.proof && (
+              <Text variant="small" tone="warning">
+                {UNVERIFIED_EVENT}
+              </Text>
+            )}
           </Column>
         </Row>
       </Card>

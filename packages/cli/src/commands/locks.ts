@@ -60,8 +60,8 @@ function changing<Args extends unknown[]>(
     const offer = run.state().transfers.find(({ lock_id }) => lock_id === lock.id);
     await change(run, lock, ...args);
     await run.sync(reach === "lock" ? [lock.id] : []);
-    const cancelled = offer && run.state().transferNews.find(({ ids }) => ids.includes(offer.id));
-    if (cancelled) note(cancelled.text);
+    for (const { ids, text } of run.state().transferNews)
+      if (ids.some((id) => id === lock.id || id === offer?.id)) note(text);
     const fresh = run.state().locks.get(lock.id);
     if (fresh) return run.print.one(lockFormat, fresh);
     const record = { ...lockFormat.record(lock), removed: true };

@@ -63,6 +63,7 @@ function eventFormat(locks: Locks): Format<AccessEvent> {
         "lost_before",
         "gap_before",
       ]),
+      verified: event.proof !== null,
       lock_name: locks.get(event.lock_id)?.name ?? null,
     }),
     row(event) {

@@ -23,8 +23,9 @@ export function createLogActions(current: () => ActionContext): LogActions {
         const page = await context.api("listLogs", {
           query: { ...filter, group_id, after, limit },
         });
-        if (!after) context.detach(context.log.remember(page.items));
-        return { ...page, cached: false };
+        const items = await context.server.checkEvents(page.items);
+        if (!after) context.detach(context.log.remember(items));
+        return { items, next: page.next, cached: false };
       } catch (error) {
         const unreachable =
           isRefusal(error, "offline") || (error instanceof ServerRefusal && error.temporary);

@@ -27,7 +27,7 @@ import {
   type ReportReader,
   type Sealing,
 } from "@smartlock/protocol";
-import { memoize, uniq, uniqBy } from "es-toolkit";
+import { compact, memoize, uniq, uniqBy } from "es-toolkit";
 import { identityOf, splitKeys, type AccountKeys } from "./accountKeys";
 
 /** Keys are bound to the lock's own identity, so the server cannot swap that for another. */
@@ -42,6 +42,8 @@ export const hubKeyScope = (hardware_id: string): LockIdentity => ({
 
 /** Labels a wrapped admin key that a lost phone knew, once it is under the new account key. */
 const LOST_LABEL = "lost";
+/** Labels one that was made for a lock that proves its reports, with the serial of one from then. */
+const PROVEN_LABEL = /#(\d+)/;
 const NO_KEY_IDS: readonly string[] = [];
 
 /** Opens and seals all that the account key guards. Nothing is decrypted until it is needed. */
@@ -50,6 +52,7 @@ export class Keyring {
   private lockKeys = new WeakMap<Lock, Key[]>();
   private lostIds = new WeakMap<Lock, string[]>();
   private readonly lost = new WeakSet<Key>();
+  private readonly serials = new WeakMap<Key, number>();
   private readonly pins = new Map<string, string>();
   private readonly sealerFor: (publicKey: string) => BoxSealer;
 
@@ -125,27 +128,48 @@ export class Keyring {
       : new Refusal("no_key", `The transfer of ${lock.name} finishes once this device is online.`);
   }
 
-  wrap(lock: LockIdentity, adminKey: Key, label = ""): string {
+  /**
+   * Undefined unless the lock was proving its reports before this key was made; else the serial of
+   * one of them. The server cannot take it off a key, so it cannot pass the lock off as an older one.
+   */
+  provenSince(key: Key): number | undefined {
+    return this.serials.get(key);
+  }
+
+  wrap(
+    lock: LockIdentity,
+    adminKey: Key,
+    { lost = false, provenSince = this.provenSince(adminKey) } = {}
+  ): string {
+    const label = compact([lost && LOST_LABEL, provenSince && `#${provenSince}`]).join("");
     return toBase64(seal({ ...wrapping(this.accountKey, lock), label }, adminKey, this.random));
+  }
+
+  markProven(lock: LockIdentity, adminKeyEnc: string, provenSince: number): string {
+    const key = this.unwrap(lock, adminKeyEnc);
+    return this.wrap(lock, key, { lost: this.lost.has(key), provenSince });
   }
 
   /** The lock's keys, as `past_keys_enc` holds them once a new one has come. */
   retire(lock: Lock, keys: Key[] = this.keysOf(lock)): string[] {
     const lost = this.lostKeyIds(lock);
-    return keys.map((key) => this.wrap(lock, key, lost.includes(keyIdOf(key)) ? LOST_LABEL : ""));
+    return keys.map((key) => this.wrap(lock, key, { lost: lost.includes(keyIdOf(key)) }));
   }
 
   /** Wraps past keys for the lock that has replaced theirs. Any that cannot be read is left out. */
   rewrap(wrapped: string[], from: LockIdentity, to: LockIdentity): string[] {
     return wrapped
       .flatMap((text) => unlessForged([], () => [this.unwrap(from, text)]))
-      .map((key) => this.wrap(to, key, this.lost.has(key) ? LOST_LABEL : ""));
+      .map((key) => this.wrap(to, key, { lost: this.lost.has(key) }));
   }
 
   unwrap(lock: LockIdentity, adminKeyEnc: string): Key {
     const wrapped = fromBase64(adminKeyEnc);
     const key = this.openKeys((accountKey) => open(wrapping(accountKey, lock), wrapped))[0]!;
-    if (readHeader(wrapped).label === LOST_LABEL) this.lost.add(key);
+    const { label } = readHeader(wrapped);
+    if (label.startsWith(LOST_LABEL)) this.lost.add(key);
+    const serial = PROVEN_LABEL.exec(label)?.[1];
+    if (serial) this.serials.set(key, Number(serial));
     return key;
   }
 

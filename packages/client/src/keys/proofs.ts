@@ -34,20 +34,24 @@ const GRANT_VALUES: Record<DoorField, (grant: GrantIntent) => unknown> = {
   ...perSwitch((field) => (grant: GrantIntent) => !!grant[field]),
 };
 
+function makeProof(key: Key, claim: string): string {
+  const tag = mac(subkey(key, "proof"), toUtf8(claim));
+  return `${keyIdOf(key)}.${toBase64(tag.subarray(0, 16))}`;
+}
+
 /** A proof is made once, and then checked in each later copy of its record. */
-const proverOf = perKey((key) =>
-  memoize((claim: string) => {
-    const tag = mac(subkey(key, "proof"), toUtf8(claim));
-    return `${keyIdOf(key)}.${toBase64(tag.subarray(0, 16))}`;
-  })
-);
+const proverOf = perKey((key) => memoize((claim: string) => makeProof(key, claim)));
 
 function proofOf(key: Key, claim: unknown[]): string {
   return proverOf(key)(JSON.stringify(claim));
 }
 
+function grantClaim(grant: GrantIntent, field: DoorField): unknown[] {
+  return [grant.id, field, grant.stamps[field], GRANT_VALUES[field](grant)];
+}
+
 export function proveGrantField(key: Key, grant: GrantIntent, field: DoorField): string {
-  return proofOf(key, [grant.id, field, grant.stamps[field], GRANT_VALUES[field](grant)]);
+  return proofOf(key, grantClaim(grant, field));
 }
 
 export function proveSetting(
@@ -79,12 +83,28 @@ export function isGrantProven(keyring: Keyring, lock: Lock, grant: GrantIntent):
   // A revocation can only shut a door.
   if (grant.revoked) return true;
   if (hasOneTimePinLapsed(keyring, lock, grant)) return false;
+  return hasProofs(keyring.keysOf(lock), grant, proveGrantField);
+}
+
+/** For going through a whole fleet, so it remembers no proof. */
+export function hasOwnersValues(keyring: Keyring, lock: Lock, grant: GrantIntent): boolean {
+  return hasProofs(keyring.keysOf(lock), grant, (key, _, field) =>
+    makeProof(key, JSON.stringify(grantClaim(grant, field)))
+  );
+}
+
+export function wasEditedUnder(keys: Key[], grant: GrantIntent): boolean {
+  return DOOR_FIELDS.some((field) =>
+    holds(keys, grant.proofs[field], (key) => proveGrantField(key, grant, field))
+  );
+}
+
+function hasProofs(keys: Key[], grant: GrantIntent, prove: typeof proveGrantField): boolean {
   if (provenGrants.has(grant)) return true;
-  const keys = keyring.keysOf(lock);
   const proven = DOOR_FIELDS.every((field) =>
     stampIn(grant, field) === ZERO_STAMP
       ? !GRANT_VALUES[field](grant)
-      : holds(keys, grant.proofs[field], (key) => proveGrantField(key, grant, field))
+      : holds(keys, grant.proofs[field], (key) => prove(key, grant, field))
   );
   if (proven) provenGrants.add(grant);
   return proven;

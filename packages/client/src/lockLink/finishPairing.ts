@@ -88,14 +88,16 @@ function pairedLock(
   context: KeyContext,
   tx: Transaction,
   candidate: PairingCandidate,
-  pairing: number
+  report: Report
 ): Lock {
+  const pairing = report.pairing!;
   const known =
     knownLock(context, candidate.public_key) ?? replacedLock(context, candidate, pairing);
   // Stored already, by a run that ended before it could drop the candidate.
   if (known && known.paired_rev >= pairing) return known;
-  const { hardware_id, public_key, admin_key_enc, group, stamp } = candidate;
-  const intent = pairedIntent(candidate, context.keyring.unwrap(candidate, admin_key_enc), known);
+  const { hardware_id, public_key, group, stamp } = candidate;
+  const key = context.keyring.unwrap(candidate, candidate.admin_key_enc);
+  const intent = pairedIntent(candidate, key, known);
   const lock: Lock = {
     id: known?.id ?? context.newId(),
     owner_id: context.profile().account.id,
@@ -110,7 +112,9 @@ function pairedLock(
     paired_rev: pairing,
     key_changes: 0,
     key_id: candidate.id,
-    admin_key_enc,
+    admin_key_enc: report.body?.proof
+      ? context.keyring.markProven(candidate, candidate.admin_key_enc, report.serial)
+      : candidate.admin_key_enc,
     past_keys_enc: known ? pastKeysFor(context, tx, candidate, known) : [],
     key_frames: [],
     handover: null,
@@ -136,7 +140,7 @@ async function savePairedLock(
   bytes: Uint8Array
 ): Promise<string> {
   const lockId = await context.db.transact((tx) => {
-    const { id } = pairedLock(context, tx, candidate, report.pairing!);
+    const { id } = pairedLock(context, tx, candidate, report);
     recordReport(context, tx, id, report, bytes);
     return id;
   });

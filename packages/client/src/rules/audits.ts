@@ -2,13 +2,26 @@
  * Most receipts reach a device through the server, which could alter, invent or leave out any. So the
  * device adds up what it takes a lock to hold, and compares that with the lock's own tally.
  */
-import { heldBy, isReset, lockCan, type Lock, type Receipt } from "@smartlock/domain";
+import {
+  covers,
+  grantVersion,
+  heldBy,
+  isReset,
+  SETTINGS_FIELDS,
+  type Lock,
+  type Receipt,
+} from "@smartlock/domain";
 import { tallyOf, tallyRev, type Clock } from "@smartlock/protocol";
 import { compact, union } from "es-toolkit";
 import type { KeyContext } from "../keys/context";
+import { isReadingProven, mustProve } from "../keys/lockWord";
+import { hasOwnersValues, isSettingProven } from "../keys/proofs";
 import { mapInSlices } from "../platform/slices";
 import type { Transaction } from "../storage/database";
 import { grantsInPlayOrHeld } from "./grantsInPlay";
+
+/** Such a lock shows a graver problem, so it is not audited. */
+const isUnreadable = (lock: Lock): boolean => isReset(lock) || lock.door_key_id !== lock.key_id;
 
 /** `changedIds` are the grants that this transaction has written, which no index lists yet. */
 function shownReceipts(
@@ -25,6 +38,19 @@ function shownReceipts(
   return compact([...known, ...unknown].map((held) => heldBy(lock, held)));
 }
 
+/** The tally covers stamps. That the values under them are the owner's takes a MAC for each field. */
+function showsOwnersValues(context: KeyContext, lock: Lock): boolean {
+  const { keyring } = context;
+  return (
+    SETTINGS_FIELDS.every((field) => isSettingProven(keyring, lock, field)) &&
+    grantsInPlayOrHeld(context, lock).every((grant) => {
+      const held = heldBy(lock, grant.held);
+      const isConfirmed = held?.slot !== undefined && covers(held, grantVersion(grant));
+      return !isConfirmed || hasOwnersValues(keyring, lock, grant);
+    })
+  );
+}
+
 function addsUp(
   context: KeyContext,
   tx: Transaction,
@@ -32,10 +58,10 @@ function addsUp(
   changedIds: string[]
 ): boolean {
   const lock = tx.get("lock", lockId);
-  // Such a lock shows a graver problem, and its reports cannot be read.
-  if (!lock || isReset(lock) || lock.door_key_id !== lock.key_id) return true;
-  // The first firmware made no tally.
-  if (!lock.tally && !lockCan(lock, "holders")) return true;
+  if (!lock || isUnreadable(lock)) return true;
+  if (tx.get("audit", lockId)?.failed && !showsOwnersValues(context, lock)) return false;
+  if (!mustProve(context.keyring, lock)) return true;
+  if (!isReadingProven(context.keyring, lock)) return false;
   const receipts = shownReceipts(context, tx, lock, changedIds);
   const isUnread = !lock.settings_held && receipts.every(({ slot }) => slot === undefined);
   if (!lock.tally) return isUnread;
@@ -47,6 +73,7 @@ function addsUp(
 
 export function markForAudit(tx: Transaction, lockId: string): void {
   tx.put("audit", { id: lockId, failed: tx.get("audit", lockId)?.failed ?? false });
+  tx.put("valueAudit", { id: lockId });
 }
 
 /** A lock that does not add up yet stays marked, since the rest may be on its way. */
@@ -56,6 +83,7 @@ export function auditSoFar(
   lockId: string,
   changedIds: string[]
 ): void {
+  tx.put("valueAudit", { id: lockId });
   if (addsUp(context, tx, lockId, changedIds)) tx.remove("audit", lockId);
   else markForAudit(tx, lockId);
 }
@@ -74,4 +102,21 @@ export async function closeAudits(context: KeyContext, clock: Clock): Promise<vo
       else tx.put("audit", { id, failed: true });
     })
   );
+}
+
+/** A save may have to wait this long. */
+const VALUE_AUDIT_MS = 20;
+
+/** Checks the values of a few of the locks that wait for it. That is too slow for a download. */
+export function auditSomeValues(context: KeyContext, clock: Clock): Promise<void> {
+  return context.db.transact((tx) => {
+    const deadline = clock.uptime() + VALUE_AUDIT_MS;
+    for (const { id } of context.db.tables.valueAudit.all()) {
+      const lock = tx.get("lock", id);
+      if (lock && !isUnreadable(lock) && !showsOwnersValues(context, lock))
+        tx.put("audit", { id, failed: true });
+      tx.remove("valueAudit", id);
+      if (clock.uptime() > deadline) return;
+    }
+  });
 }

@@ -23,6 +23,8 @@ export const EVENT_METHODS: Record<EventMethod, string> = {
 
 export const EVENT_RESULTS = { granted: "Granted", denied: "Denied" } as const;
 
+export const UNVERIFIED_EVENT = "Not verified: only the server vouches for this";
+
 export function eventPerson(event: AccessEvent): string | null {
   return event.holder_name ?? (isOwnersUnlock(event) ? "Owner" : null);
 }
@@ -30,6 +32,7 @@ export function eventPerson(event: AccessEvent): string | null {
 /** All that a table's other columns leave out. */
 export function eventNotes(event: AccessEvent): string {
   return compact([
+    !event.proof && UNVERIFIED_EVENT,
     describeBoltMove(event),
     event.reason && describeDenial(event.reason),
     event.time_unsure &&

@@ -152,10 +152,11 @@ export async function sendKeyChange(
     accepted,
     checked_rev,
   } as const;
+  const provenSince = keyring.provenSince(oldKey) ?? lock.reading?.serial;
   const body = {
     from_key_id: lock.key_id,
     key_id: keyIdOf(newKey),
-    admin_key_enc: keyring.wrap(lock, newKey),
+    admin_key_enc: keyring.wrap(lock, newKey, { provenSince }),
     past_keys_enc,
     report_key: toBase64(reportKeyOf(newKey)),
     frame: toBase64(sealCommands(doorKey, lock.hardware_id, [frame], ports.random)),

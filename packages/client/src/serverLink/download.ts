@@ -10,7 +10,7 @@ import type { ServerContext } from "./context";
 import { keepLateChanges } from "./lateChanges";
 import { mergeServerGrant } from "./mergeGrant";
 import { mergeServerGroup } from "./mergeGroup";
-import { dropLock, mergeServerLock } from "./mergeLock";
+import { dropLock, mergeServerLock, noteIfUnwiped } from "./mergeLock";
 
 import { planGatewayRestores } from "./restoreGateways";
 import { mergeServerHelper, mergeServerRound } from "./syncHelpers";
@@ -84,10 +84,12 @@ function apply(context: ServerContext, tx: Transaction, changes: Changes): void 
   }
   for (const helper of changes.helpers) mergeServerHelper(tx, helper);
   for (const round of changes.rounds) mergeServerRound(context, tx, round);
-  for (const { kind, id } of changes.removed) {
-    if (kind === "lock") keepLateChanges(context, tx, id, changes.transfers);
-    if (kind === "lock") dropLock(context, tx, id);
-    else tx.remove(kind, id);
+  for (const { kind, id, reset_report } of changes.removed) {
+    if (kind === "lock") {
+      keepLateChanges(context, tx, id, changes.transfers);
+      noteIfUnwiped(context, tx, id, reset_report);
+      dropLock(context, tx, id);
+    } else tx.remove(kind, id);
   }
   repairGrants(context, tx, [
     ...changes.people.map(({ id }) => id),

@@ -13,6 +13,7 @@ import {
 } from "@smartlock/domain";
 import { isEqual, pick } from "es-toolkit";
 import type { KeyContext } from "../keys/context";
+import { isDeletionProven } from "../keys/lockWord";
 import { provenEarlierValues, isGrantProven } from "../keys/proofs";
 import { markForAudit } from "../rules/audits";
 import { keepEndedAccess, mergeWithUnsentEdits } from "../rules/misdatedEdits";
@@ -75,6 +76,12 @@ export function mergeServerGrant(
   const { methods, state, slot_no, synced, still_opens, ...stored } = reply;
   const theirs = withKnownHolder(context, lock, stored, entry?.record);
   theirs.earlier = provenEarlierValues(context.keyring, lock, theirs);
+  if (
+    entry &&
+    theirs.held?.deleted &&
+    !isDeletionProven(context.keyring, lock, entry.record, theirs.held)
+  )
+    theirs.held = null;
   const seenAtDoor = lock.unknown_entries.find(({ grant }) => grant === theirs.id) ?? null;
   const intent = entry
     ? mergeWithUnsentEdits(context, lock, entry, theirs)
@@ -94,7 +101,8 @@ export function mergeServerGrant(
   });
   const received = withReceipt(merged, theirs.held);
   const grant = entry ? keepEndedAccess(context, lock, entry.record, received) : received;
-  if (!isEqual(grant.held, entry?.record.held ?? null)) markForAudit(tx, grant.lock_id);
+  const isEdited = grant.held && !isEqual(grant.stamps, entry?.record.stamps);
+  if (isEdited || !isEqual(grant.held, entry?.record.held ?? null)) markForAudit(tx, grant.lock_id);
 
   const { invite_email: email, account_public_key: publicKey } = grant;
   if (email && publicKey && !tx.get("invitee", email)) {

@@ -16,6 +16,7 @@ import { keyIdOf, tallyRev } from "@smartlock/protocol";
 import { isEqual, pick, union } from "es-toolkit";
 import type { KeyContext } from "../keys/context";
 import type { Keyring } from "../keys/keyring";
+import { isReadingProven, isResetProven } from "../keys/lockWord";
 import { isRemovalProven } from "../keys/proofs";
 import { markForAudit } from "../rules/audits";
 import { mergeUnknownEntries } from "../rules/receipts";
@@ -26,6 +27,21 @@ const INTENT_FIELDS = lockIntentSchema.keyof().options;
 const KEY_FIELDS = lockKeysSchema.keyof().options;
 const STATUS_FIELDS = lockStatusSchema.keyof().options;
 const TALLIED_FIELDS = ["tally", "settings_held", "lockdown_held"] as const;
+/** From the same report as the tally. */
+const READ_FIELDS = [
+  "reading",
+  "battery_pct",
+  "battery_updated_at",
+  "clock_lost",
+  "clock_error_minutes",
+  "lockout_until",
+  "firmware",
+  "capabilities",
+  "capacity",
+  "slots_used",
+  "spare_rows",
+  "hub",
+] as const;
 const AUDITED_FIELDS = [
   ...TALLIED_FIELDS,
   ...KEY_FIELDS,
@@ -63,7 +79,7 @@ function mergeLocks(keyring: Keyring, ours: Lock, theirs: Lock, hasUnsentReports
     ...pick(intent, INTENT_FIELDS),
     ...pick(keys, [...KEY_FIELDS, "hardware_id", "public_key"]),
     ...pick(status, STATUS_FIELDS),
-    ...pick(tallied, TALLIED_FIELDS),
+    ...pick(tallied, [...TALLIED_FIELDS, ...READ_FIELDS]),
     past_keys_enc: union(keys.past_keys_enc, retired).slice(0, MAX_PAST_KEYS),
     ...(tookTheirKey && { door_key_id: theirs.key_id }),
     removing: pairings === 0 ? intent.removing : keys.removing,
@@ -80,6 +96,12 @@ function withoutUnprovenRemoval({ keyring }: KeyContext, theirs: Lock, ours?: Lo
   if (!theirs.removing) return theirs;
   const underOldKey = ours !== undefined && hasNewerKeys(ours, theirs);
   return { ...theirs, removing: !underOldKey && isRemovalProven(keyring, theirs) };
+}
+
+/** A reset shows all access as ended, and a lock that is being removed as gone. */
+function withoutUnprovenReset({ keyring }: KeyContext, lock: Lock): Lock {
+  if (!isReset(lock) || isResetProven(keyring, lock, lock.reset_report)) return lock;
+  return { ...lock, door_pairing: lock.paired_rev, door_key_id: lock.key_id };
 }
 
 /** The server has lost these, or cannot read its copies. */
@@ -110,9 +132,12 @@ export function mergeServerLock(
   const entry = tx.entry("lock", reply.id);
   const theirs = withoutUnprovenRemoval(context, reply, entry?.record);
   const hasUnsentReports = context.db.tables.report.ofLock(theirs.id).length > 0;
-  const lock = entry ? mergeLocks(context.keyring, entry.record, theirs, hasUnsentReports) : theirs;
-  if (AUDITED_FIELDS.some((field) => !isEqual(lock[field], entry?.record[field])))
-    markForAudit(tx, lock.id);
+  const lock = withoutUnprovenReset(
+    context,
+    entry ? mergeLocks(context.keyring, entry.record, theirs, hasUnsentReports) : theirs
+  );
+  const hasChanged = AUDITED_FIELDS.some((field) => !isEqual(lock[field], entry?.record[field]));
+  if (hasChanged || !isReadingProven(context.keyring, lock)) markForAudit(tx, lock.id);
   resendUnknownGrants(tx, theirs);
   if (entry && lock.paired_rev > entry.record.paired_rev)
     repeatUnsharedDeletions(context, tx, lock);
@@ -132,6 +157,18 @@ export function mergeServerLock(
   const serverBehind = !covers(theirs, lock) || lock.removing !== theirs.removing;
   if (needsFrame || (serverBehind && !sent)) tx.save("lock", lock, "save");
   else tx.put("lock", lock, null);
+}
+
+/** A lock that is being removed would seem wiped by leaving the list, so the owner is told if it is not. */
+export function noteIfUnwiped(
+  { keyring }: KeyContext,
+  tx: Transaction,
+  lockId: string,
+  resetReport: string | null = null
+): void {
+  const lock = tx.get("lock", lockId);
+  if (lock?.removing && !isReset(lock) && !isResetProven(keyring, lock, resetReport))
+    tx.put("unwiped", pick(lock, ["id", "name"]));
 }
 
 /** Drops a lock that the account no longer owns, with all that belongs to it. */

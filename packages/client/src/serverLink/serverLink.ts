@@ -2,6 +2,7 @@ import { Refusal, type AccessEvent, type FromServer } from "@smartlock/domain";
 import { backoffMs, connectToServer, type ServerSocket } from "@smartlock/protocol";
 import pLimit from "p-limit";
 import { hasOpenAudits } from "../rules/audits";
+import { checkEvent } from "../rules/checkEvent";
 import type { Connection } from "../rules/linkStatus";
 import { hasDatedWork } from "./adoptServerTime";
 import { ServerRefusal } from "./api";
@@ -10,6 +11,7 @@ import { download } from "./download";
 import { KeyRenewals } from "./keyRenewals";
 import { Retries } from "./retries";
 import { upload } from "./upload";
+import { ValueAudits } from "./valueAudits";
 import { ZoneRenewals } from "./zoneRenewals";
 
 /** Merging a download can leave more to upload, so a pass repeats, up to this many times. */
@@ -34,6 +36,7 @@ export class ServerLink {
   private readonly retries: Retries;
   private readonly keyRenewals: KeyRenewals;
   private readonly zoneRenewals: ZoneRenewals;
+  private readonly valueAudits: ValueAudits;
   private readonly inTurn = pLimit(1);
   private socket: ServerSocket | null = null;
   private listening = false;
@@ -50,6 +53,7 @@ export class ServerLink {
     this.retries = new Retries(context.ports.clock, () => context.now());
     this.keyRenewals = new KeyRenewals(context);
     this.zoneRenewals = new ZoneRenewals(context);
+    this.valueAudits = new ValueAudits(context);
   }
 
   start(): void {
@@ -66,10 +70,12 @@ export class ServerLink {
       onUnauthorised: this.listener.onUnauthorised,
     });
     this.refreshSoon();
+    this.valueAudits.start();
   }
 
   stop(): void {
     this.stopped = true;
+    this.valueAudits.stop();
     this.socket?.close();
     this.socket = null;
     this.cancelTimer();
@@ -111,6 +117,20 @@ export class ServerLink {
     return result;
   }
 
+  /** An event may be under a key, or name a grant, that this device has yet to download. */
+  async checkEvents(events: AccessEvent[]): Promise<AccessEvent[]> {
+    const check = (): AccessEvent[] => events.map((event) => checkEvent(this.context, event));
+    const checked = check();
+    if (checked.every(({ proof }, index) => proof || !events[index]!.proof)) return checked;
+    this.needsDownload = true;
+    await this.run();
+    return check();
+  }
+
+  private async passOn(events: AccessEvent[] | null): Promise<void> {
+    this.listener.onEvents(events && (await this.checkEvents(events)));
+  }
+
   private onMessage(message: FromServer): void {
     if (message.type === "ready") {
       this.listening = true;
@@ -118,7 +138,7 @@ export class ServerLink {
       this.listener.onEvents(null);
     }
     if (message.type === "ready" || message.type === "changed") this.refreshSoon();
-    if (message.type === "events") this.listener.onEvents(message.events);
+    if (message.type === "events") this.context.detach(this.passOn(message.events));
   }
 
   private run(): Promise<void> {

@@ -1,9 +1,11 @@
 import { count, Refusal } from "@smartlock/domain";
 import { createGatewayActions } from "../actions/gatewayActions";
 import { createLockActions } from "../actions/lockActions";
+import { createTransferActions } from "../actions/transferActions";
 import { passwordWrapper } from "../keys/accountKeys";
 import { askScreenLock } from "../platform/screenLock";
 import { isRefusal } from "../serverLink/api";
+import { unwipedNews } from "../views/unwipedNews";
 import type { Session } from "./session";
 import type { Sessions } from "./sessions";
 
@@ -37,6 +39,14 @@ async function giveUpLocks(session: Session, choice: AccountDeletion["locks"]): 
   for (const { id } of waiting) if (table.get(id)) await locks.forget(id);
 }
 
+/** The news would go with the account, so it stops the deletion once. */
+async function tellOfUnwipedLocks({ actionContext }: Session): Promise<void> {
+  const [news] = unwipedNews(actionContext);
+  if (!news) return;
+  await createTransferActions(() => actionContext).dismissNews(news.ids);
+  throw new Refusal("unwiped", `${news.text} To delete the account anyway, try again.`);
+}
+
 export async function deleteAccount(sessions: Sessions, request: AccountDeletion): Promise<void> {
   const session = sessions.current();
   const context = session.actionContext;
@@ -46,6 +56,7 @@ export async function deleteAccount(sessions: Sessions, request: AccountDeletion
   await context.api("checkPassword", { body: { secret } });
   await askScreenLock(context.ports, "Delete your account");
   await giveUpLocks(session, request.locks);
+  if (request.locks !== "forget") await tellOfUnwipedLocks(session);
   // Only the owner's order returns a gateway to setup mode.
   const gateways = createGatewayActions(() => context);
   for (const { id } of context.db.tables.gateway.all()) await gateways.remove(id);

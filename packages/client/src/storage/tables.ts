@@ -145,6 +145,10 @@ export const TABLE_SCHEMAS = {
   note: lockNoteSchema,
   /** A lock whose records have yet to add up to its tally, or have `failed` to. By lock id. */
   audit: z.object({ id: z.string(), failed: z.boolean() }),
+  /** A lock whose confirmed values have yet to be checked against their proofs. By lock id. */
+  valueAudit: z.object({ id: z.string() }),
+  /** A lock that left the account while it was being removed, with no receipt of its wipe. */
+  unwiped: lockSchema.pick({ id: true, name: true }),
   /** The public key first seen for an invitee, by address. */
   invitee: z.object({ id: z.string(), public_key: z.string() }),
   /** How the owner had the last file of each layout read. */

@@ -6,6 +6,12 @@ import { lockProblems } from "./lockProblems";
 import type { GrantView, GroupView, LockView } from "./state";
 import { unfinishedReplacement } from "./unfinishedReplacement";
 
+/** The lock's own clock vouches for the time of its last reading, and for no later one. */
+function notAfterReading(lock: Lock, time: number | null): number | null {
+  const isReadable = lock.reading && lock.door_key_id === lock.key_id;
+  return time && isReadable ? Math.min(time, lock.battery_updated_at ?? 0) : time;
+}
+
 export function lockView(
   context: ViewContext,
   lock: Lock,
@@ -26,6 +32,8 @@ export function lockView(
         heldBy(lock, entry)?.slot !== undefined &&
         !context.db.tables.grant.get(entry.grant)
     ),
+    last_seen_at: notAfterReading(lock, lock.last_seen_at),
+    synced_at: notAfterReading(lock, lock.synced_at),
     battery: batteryLevel(lock.battery_pct, lock.battery_updated_at, now),
     lost_key_ids: context.keyring.lostKeyIds(lock),
     replacement: unfinishedReplacement(context, lock),

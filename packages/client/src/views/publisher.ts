@@ -78,6 +78,7 @@ export class Publisher {
   }
 
   async publishChanges(changes: Change[], lockIds: Set<string>): Promise<void> {
+    if (changes.every(({ table }) => table === "valueAudit")) return;
     const { grant } = this.context.db.tables;
     const { group, invitee = [], pairing = [], person } = groupBy(changes, ({ table }) => table);
     for (const id of lockIds) this.grantLists.forget(id);

@@ -9,6 +9,7 @@ import {
 import { groupBy, partition, uniq } from "es-toolkit";
 import type { ViewContext } from "./context";
 import type { TransferNews } from "./state";
+import { unwipedNews } from "./unwipedNews";
 
 /** An outcome is news for at least a week. */
 const NEWS_FOR_MS = 2 * TRANSFER_LIFETIME_MS;
@@ -83,12 +84,12 @@ function lateChangesForRecipient({ db }: ViewContext, transfer: Transfer): Trans
   return [{ ids: [`${id} ${unsent_grant_ids.length} late`], tone: "danger", text, lock_id }];
 }
 
-/** What became of transfers that are no longer open, the gravest first. */
+/** What became of transfers that are no longer open, and of removals, the gravest first. */
 export function transferNews(context: ViewContext, now: number): TransferNews[] {
   const { transfer, dismissedNews } = context.db.tables;
   const transfers = transfer.all();
   const late = transfers
     .flatMap((it) => [...lateChangesOfSender(context, it), ...lateChangesForRecipient(context, it)])
     .filter(({ ids }) => !ids.every((id) => dismissedNews.get(id)));
-  return [...late, ...outcomes(context, transfers, now)];
+  return [...unwipedNews(context), ...late, ...outcomes(context, transfers, now)];
 }

@@ -19,6 +19,7 @@ import {
   logFilterSchema,
   MAX_UNSENT_GRANTS,
   removedLockSchema,
+  sealedMessageSchema,
   roundSchema,
   sealedPersonSchema,
   transferSchema,
@@ -45,8 +46,14 @@ const changesSchema = z.object({
   access: z.array(accessSchema),
   helpers: z.array(helperSchema),
   rounds: z.array(roundSchema),
-  /** A removed lock takes its grants with it. */
-  removed: z.array(z.object({ kind: z.enum(["lock", "gateway", "access"]), id: idSchema })),
+  /** A removed lock takes its grants with it. One that was wiped comes with its report of that. */
+  removed: z.array(
+    z.object({
+      kind: z.enum(["lock", "gateway", "access"]),
+      id: idSchema,
+      reset_report: sealedMessageSchema.optional(),
+    })
+  ),
 });
 export type Changes = z.infer<typeof changesSchema>;
 

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { DENIAL_REASONS } from "../rules";
-import { counterSchema, idSchema, instantSchema } from "./fields";
+import { counterSchema, idSchema, instantSchema, lockProofSchema } from "./fields";
 
 export * from "./logHistory";
 
@@ -43,6 +43,8 @@ export const accessEventSchema = z.object({
   /** A Matter lock restarted before this event, and may have lost others. */
   gap_before: z.boolean().default(false),
   source: z.enum(["ble_sync", "gateway"]),
+  /** Null if the lock made none. The owner's device keeps only one that it has verified. */
+  proof: lockProofSchema.nullable().default(null),
 });
 export type AccessEvent = z.infer<typeof accessEventSchema>;
 

@@ -12,3 +12,5 @@ export const keyIdSchema = z.string().regex(/^[0-9a-f]{16}$/);
 export const bytes32Schema = z.base64().regex(/^[^=]{43}=$/);
 export const sealedSecretSchema = z.base64().min(1).max(512);
 export const sealedMessageSchema = z.base64().min(1).max(21_848);
+/** A lock's MAC, under its admin key, of something that it said. */
+export const lockProofSchema = z.string().regex(/^[A-Za-z0-9+/]{8}$/);

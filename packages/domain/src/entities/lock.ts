@@ -9,6 +9,7 @@ import {
   idSchema,
   instantSchema,
   keyIdSchema,
+  lockProofSchema,
   sealedMessageSchema,
   sealedSecretSchema,
 } from "./fields";
@@ -71,7 +72,7 @@ export const lockKeysSchema = z.object({
 });
 export type LockKeys = z.infer<typeof lockKeysSchema>;
 
-export const tallySchema = z.string().regex(/^\d{1,16}\.[A-Za-z0-9+/]{12}$/);
+export const tallySchema = z.string().regex(/^\d{1,16}\.[A-Za-z0-9+/]{8}$/);
 
 /** What the lock last said of itself, in the report numbered `status_serial`. */
 export const lockStatusSchema = z.object({
@@ -103,6 +104,18 @@ export const lockStatusSchema = z.object({
   lockdown_held: heldLockdownSchema.nullable().default(null),
   /** Its MAC of those two and of the grants in its slots. Null if it has made none. */
   tally: tallySchema.nullable().default(null),
+  /** The report that gave the tally, and its MAC of the battery, the clock and the like. */
+  reading: z
+    .object({
+      serial: counterSchema,
+      now: instantSchema,
+      open: z.boolean().nullable(),
+      proof: lockProofSchema,
+    })
+    .nullable()
+    .default(null),
+  /** While it is reset, its signed report that says so. */
+  reset_report: sealedMessageSchema.nullable().default(null),
   /** Null if the lock does not say which zone table it has. */
   zone_held: zoneSummarySchema.nullable().default(null),
   /** Its features and the settings that it has. Ask with `lockCan`. */

@@ -1,6 +1,6 @@
 import { mapValues } from "es-toolkit";
 import { z } from "zod";
-import { counterSchema, idSchema, instantSchema } from "./fields";
+import { counterSchema, idSchema, instantSchema, lockProofSchema } from "./fields";
 import { MATTER_TEXT_LENGTH } from "./hub";
 import { overtakenFields } from "./overtaken";
 import { covers, stampSchema, type Version } from "./stamp";
@@ -52,6 +52,8 @@ export const receiptSchema = z.object({
   /** With `deleted`: its one opening did that, at this time unless the clock was lost. */
   used: z.boolean().optional(),
   used_at: instantSchema.optional(),
+  /** With `deleted`, which the lock's tally does not cover. */
+  proof: lockProofSchema.optional(),
   stamps: doorStampsSchema.optional(),
   credentials: z.array(idSchema).optional(),
   dropped: z.array(idSchema).optional(),

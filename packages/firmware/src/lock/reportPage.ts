@@ -39,6 +39,9 @@ export function rowReceipts({ rows, slotted }: LockMemory, answered: Receipt[]):
   };
 }
 
+/** What `withProofs` adds to an event or a deletion. */
+const PROOF_BYTES = ',"proof":"12345678"'.length;
+
 /** Takes items in order until one does not fit. The first always does, so reading always advances. */
 class Budget {
   spent = 0;
@@ -46,8 +49,9 @@ class Budget {
 
   constructor(private readonly limit: number) {}
 
-  takes(item: object): boolean {
-    const total = this.spent + JSON.stringify(item).length + 1;
+  takes(item: Receipt | LockEvent): boolean {
+    const proof = "seq" in item || item.deleted ? PROOF_BYTES : 0;
+    const total = this.spent + JSON.stringify(item).length + proof + 1;
     this.isFull ||= this.spent > 0 && total > this.limit;
     if (!this.isFull) this.spent = total;
     return !this.isFull;

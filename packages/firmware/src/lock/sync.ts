@@ -5,6 +5,7 @@ import {
   MAX_PLAINTEXT_BYTES,
   reportKeyOf,
   tallyOf,
+  withProofs,
   writeReport,
   type ReportBody,
   type Request,
@@ -20,7 +21,7 @@ const FIRMWARE_VERSION = "1.0.0";
 const PAGE_BYTES = MAX_PLAINTEXT_BYTES - 2048;
 const REPORT_BYTES = MAX_MESSAGE_BYTES - 2048;
 /** Someone is waiting at the door for this reply, so a long log must not hold it up. */
-const PAGE_BYTES_WITH_ANSWER = 4096;
+const PAGE_BYTES_WITH_ANSWER = 3072;
 
 /** What came of a request's envelopes. */
 interface SyncOutcome extends Pick<SyncReply, "results" | "answer" | "news"> {
@@ -85,7 +86,7 @@ function report(
       // A hub keeps an earlier pairing's receipts until it has next reached its lock.
       receipts: outcome.receipts.slotted.filter(({ rev }) => rev > mode.rev),
     });
-    const sealed = { reportKey: reportKeyOf(adminKey), body };
+    const sealed = { reportKey: reportKeyOf(adminKey), body: withProofs(adminKey, serial, body) };
     const signed = writeReport(signer, header, sealed, ports.random);
     if (signed.length <= REPORT_BYTES) {
       const readTo = page.body.read?.to ?? null;

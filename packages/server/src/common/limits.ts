@@ -28,6 +28,7 @@ export const RECORD_LIMITS = {
   grant: 48 * 1024,
   receipt: 16 * 1024,
   deleteOrWipeFrame: 512,
+  wipeReceipt: 256,
   settingsFrame: 4096,
   wrappedKey: 192,
   waitingKeyFrames: 128 * 1024,

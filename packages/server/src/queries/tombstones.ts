@@ -1,4 +1,5 @@
 import type { Db, Tables } from "../storage/tables";
+import { inSlices } from "../storage/write";
 
 type Tombstone = Tables["tombstones"];
 
@@ -15,4 +16,18 @@ export async function hasTombstone(db: Db, { kind, id }: Tombstone): Promise<boo
     .where("id", "=", id)
     .executeTakeFirst();
   return found !== undefined;
+}
+
+/** By the id of each of these removed locks that was wiped. */
+export async function findResetReports(db: Db, lockIds: string[]): Promise<Map<string, string>> {
+  const rows = await inSlices(lockIds, (slice) =>
+    db
+      .selectFrom("tombstones")
+      .select(["id", "reset_report"])
+      .where("kind", "=", "lock")
+      .where("id", "in", slice)
+  );
+  return new Map(
+    rows.flatMap(({ id, reset_report }) => (reset_report ? [[id, reset_report]] : []))
+  );
 }

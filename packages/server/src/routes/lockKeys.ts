@@ -159,6 +159,8 @@ function pairedAgain(lock: StoredLock, pairing: Pairing, now: number): StoredLoc
     removing: pairing.removing,
     settings_held: null,
     tally: null,
+    reading: null,
+    reset_report: null,
     unknown_entries: lock.record.unknown_entries.filter((receipt) => heldBy(current, receipt)),
   });
 }

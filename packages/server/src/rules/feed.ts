@@ -16,6 +16,7 @@ import { findGroups } from "../queries/groups";
 import { findHelpers } from "../queries/helpers";
 import { findLocks, lockIdsBy } from "../queries/locks";
 import { findPeople } from "../queries/people";
+import { findResetReports } from "../queries/tombstones";
 import { findTransfersBy } from "../queries/transfers";
 import type { Db, FeedKind } from "../storage/tables";
 import { isAllowed, type Caller } from "./authorise";
@@ -53,7 +54,13 @@ export async function readFeedRecords(
   const owned = new Set(
     unread.length > 0 ? await lockIdsBy(db, "owner_id", caller.account_id) : []
   );
-  const goneLocks = unread.filter(({ id }) => !owned.has(id));
+  const resetReports = await findResetReports(
+    db,
+    unread.map(({ id }) => id)
+  );
+  const goneLocks = unread
+    .filter(({ id }) => !owned.has(id))
+    .map((lock) => ({ reset_report: resetReports.get(lock.id), ...lock }));
   return {
     account: account ? presentAccount(account) : null,
     locks,

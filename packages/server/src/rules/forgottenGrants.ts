@@ -18,7 +18,7 @@ export async function forgottenDeletions(
 ): Promise<Receipt[]> {
   const forgotten = bodies.findLast((body) => body.forgotten)?.forgotten;
   if (!forgotten || forgotten.rev <= lock.cursor.rev) return [];
-  const { rev } = forgotten;
+  const { rev, proof } = forgotten;
   const remaining = new Set(forgotten.remaining);
 
   function isGone(grant: StoredGrant): boolean {
@@ -30,5 +30,11 @@ export async function forgottenDeletions(
   const grants = await findGrants(db, await grantIdsOfLock(db, lock.id));
   return [...grants.values()]
     .filter(isGone)
-    .map(({ intent }) => ({ ok: true, grant: intent.id, rev, deleted: true }));
+    .map(({ intent }) => ({
+      ok: true,
+      grant: intent.id,
+      rev,
+      deleted: true,
+      ...(proof && { proof }),
+    }));
 }

@@ -9,7 +9,9 @@ import {
   type Report,
 } from "@smartlock/protocol";
 import { compact, pick } from "es-toolkit";
-import type { StoredLock } from "../queries/locks";
+import { RECORD_LIMITS } from "../common/limits";
+import type { LockRecord, StoredLock } from "../queries/locks";
+import { addStorageUsed } from "../queries/storageUsed";
 import type { Write } from "../storage/write";
 import { storeEvents } from "./events";
 import { forgottenDeletions } from "./forgottenGrants";
@@ -45,6 +47,21 @@ export function verifiedReport(
   return report && isFromEarlierPairing(report, record) ? null : report;
 }
 
+/** A wipe's receipt is small, but the report of a lock that someone else has paired takes room. */
+async function withinRoom(
+  write: Write,
+  before: LockRecord,
+  after: LockRecord
+): Promise<LockRecord> {
+  const { length } = after.reset_report ?? "";
+  const growth = length - Math.max(RECORD_LIMITS.wipeReceipt, before.reset_report?.length ?? 0);
+  if (growth <= 0) return after;
+  if (!(await hasRoom(write, after.owner_id)))
+    return { ...after, reset_report: before.reset_report };
+  await addStorageUsed(write.db, after.owner_id, growth);
+  return after;
+}
+
 /** The one way in for what a lock says, whoever carried it. */
 export async function ingestReports(
   write: Write,
@@ -70,6 +87,6 @@ export async function ingestReports(
   // Without room the lock counts as unread, so it offers the same again later.
   const lackedRoom = receipts.lackedRoom || !takesEvents;
   if (lackedRoom) record = { ...record, ...pick(lock.record, ["cursor", "synced_at"]) };
-  record = await linkedToItsHub(write, record);
+  record = await linkedToItsHub(write, await withinRoom(write, lock.record, record));
   return { lock: await saveLock(write, lock, { ...lock, record }), lackedRoom };
 }

@@ -112,7 +112,7 @@ export async function deleteLock(write: Write, lock: LockRecord): Promise<void> 
     forgotten: !isReset(lock),
   });
   await deleteLockRow(write.db, lock.id);
-  await addTombstone(write.db, { kind: "lock", id: lock.id });
+  await addTombstone(write.db, { kind: "lock", ...pick(lock, ["id", "reset_report"]) });
 }
 
 /** Takes a lock off its owner's gateway and feed. A phone drops a removed lock's grants itself. */

@@ -96,7 +96,7 @@ export interface Tables {
   /** These two keep the names in the log of a lock that is gone. */
   removed_locks: { id: string; owner_id: string; group_id: string | null; record: Json };
   removed_holders: { lock_id: string; grant_id: string; holder_name: string };
-  tombstones: { kind: "lock" | "gateway" | "session"; id: string };
+  tombstones: { kind: "lock" | "gateway" | "session"; id: string; reset_report?: string | null };
   /** The id of an instant code, and the only session that may give it out. */
   reservations: { lock_id: string; grant_id: string; session_id: string };
   grants: {

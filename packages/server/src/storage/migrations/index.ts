@@ -11,6 +11,7 @@ import { removedLocks } from "./010-removed-locks";
 import { people } from "./011-people";
 import { helpers } from "./012-helpers";
 import { grantEnds } from "./013-grant-ends";
+import { lockProofs } from "./014-lock-proofs";
 import type { MigrationStep } from "./step";
 
 /** Applied in the order of their names. Never edit or rename a released step: add the next one. */
@@ -28,4 +29,5 @@ export const MIGRATIONS: Record<string, MigrationStep> = {
   "011-people": people,
   "012-helpers": helpers,
   "013-grant-ends": grantEnds,
+  "014-lock-proofs": lockProofs,
 };
