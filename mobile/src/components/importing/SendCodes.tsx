@@ -1,8 +1,9 @@
-import type { Client, GrantView } from "@smartlock/client";
+import type { Client, ClientState, GrantView } from "@smartlock/client";
 import { compact } from "es-toolkit";
 import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from "react";
 import { CardList } from "@/components/lists/CardList";
 import { DoorProgress } from "@/components/people/DoorProgress";
+import { withoutRepeats } from "@/components/people/peopleWords";
 import { usePacedFleet } from "@/components/people/usePacedFleet";
 import { Chip, Column, Row, Text } from "@/components/ui";
 import { useClient } from "@/hooks/useClient";
@@ -34,6 +35,39 @@ async function inOrderOfArrival(
   return byPerson;
 }
 
+interface Tally {
+  /** Enough to tell how far each door has got. */
+  grants: GrantView[];
+  /** Person ids. */
+  withCode: Set<string>;
+  unsent: Set<string>;
+}
+
+const emptyTally = (): Tally => ({ grants: [], withCode: new Set(), unsent: new Set() });
+
+function useTally(all: ClientState["grants"], idsByPerson: Map<string, string[]>): Tally {
+  const client = useClient();
+  const [shown, setShown] = useState(emptyTally);
+  useEffect(() => {
+    if (idsByPerson.size === 0) return;
+    const tally = emptyTally();
+    function count(atLock: readonly GrantView[]): void {
+      const own = atLock.filter(({ id, person_id }) => idsByPerson.get(person_id)?.includes(id));
+      tally.grants.push(...withoutRepeats(own));
+      for (const { person_id, revoked, shared_at } of own) {
+        if (!revoked) tally.withCode.add(person_id);
+        if (!revoked && !shared_at) tally.unsent.add(person_id);
+      }
+    }
+    let isLatest = true;
+    void client.imports.mapInSlices(all.values(), count).then(() => isLatest && setShown(tally));
+    return () => {
+      isLatest = false;
+    };
+  }, [client, all, idsByPerson]);
+  return shown;
+}
+
 /** The people whom an import reached, those who arrive first on top, each with their code to send. */
 export function SendCodes({ made, changed, header }: Props): ReactElement {
   const client = useClient();
@@ -44,22 +78,7 @@ export function SendCodes({ made, changed, header }: Props): ReactElement {
   useEffect(() => {
     void inOrderOfArrival(client, made.concat(changed ?? [])).then(setIdsByPerson);
   }, [client, made, changed]);
-  const { grants, withCode, unsent } = useMemo(() => {
-    const tally = {
-      grants: [] as GrantView[],
-      withCode: new Set<string>(),
-      unsent: new Set<string>(),
-    };
-    for (const atLock of fleet.grants.values()) {
-      for (const grant of atLock) {
-        if (!idsByPerson.get(grant.person_id)?.includes(grant.id)) continue;
-        tally.grants.push(grant);
-        if (!grant.revoked) tally.withCode.add(grant.person_id);
-        if (!grant.revoked && !grant.shared_at) tally.unsent.add(grant.person_id);
-      }
-    }
-    return tally;
-  }, [fleet, idsByPerson]);
+  const { grants, withCode, unsent } = useTally(fleet.grants, idsByPerson);
   const personIds = useMemo(() => [...idsByPerson.keys()], [idsByPerson]);
   const addGrants = (personId: string, ids: string[]): void =>
     setIdsByPerson((before) => new Map(before).set(personId, before.get(personId)!.concat(ids)));

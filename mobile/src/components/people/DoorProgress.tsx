@@ -1,31 +1,21 @@
-import { awaitsLock, hasNoWayIn, type ClientState, type GrantView } from "@smartlock/client";
+import { awaitsLock, type ClientState, type GrantView } from "@smartlock/client";
 import type { ReactElement } from "react";
 import { Banner, Button, Column, ProgressBar, Text } from "@/components/ui";
 import { BluetoothOffer } from "@/components/unlock/BluetoothNotice";
 import { useAction } from "@/hooks/useAction";
 import { useClient } from "@/hooks/useClient";
 import { countOf } from "@/utils/countOf";
-import { doorProgress, waitingNotes } from "./peopleWords";
+import { doorProgress, waitingNotes, withoutRepeats } from "./peopleWords";
 
 interface Props {
   grants: GrantView[];
   locks: ClientState["locks"];
 }
 
-function saySame(a: GrantView, b: GrantView | undefined): boolean {
-  return (
-    a.lock_id === b?.lock_id &&
-    a.status.kind === b.status.kind &&
-    a.status.canRetry === b.status.canRetry &&
-    hasNoWayIn(a) === hasNoWayIn(b)
-  );
-}
-
 /** How many locks have confirmed these grants, and what the others wait for. */
 export function DoorProgress({ grants: all, locks }: Props): ReactElement {
   const client = useClient();
-  // An import has thousands, and all that follows counts locks.
-  const grants = all.filter((grant, at) => !saySame(grant, all[at - 1]));
+  const grants = withoutRepeats(all);
   const waiting = grants.filter(awaitsLock);
   const { confirmed, total } = doorProgress(grants);
   const failed = new Set(grants.filter(({ status }) => status.canRetry).map((g) => g.lock_id));

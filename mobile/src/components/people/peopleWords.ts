@@ -116,6 +116,20 @@ export function waitingNotes(grants: GrantView[], locks: ClientState["locks"]): 
   ];
 }
 
+function saySame(a: GrantView, b: GrantView | undefined): boolean {
+  return (
+    a.lock_id === b?.lock_id &&
+    a.status.kind === b.status.kind &&
+    a.status.canRetry === b.status.canRetry &&
+    hasNoWayIn(a) === hasNoWayIn(b)
+  );
+}
+
+/** For counting doors among thousands of grants: drops each that says of its door what the last did. */
+export function withoutRepeats(grants: GrantView[]): GrantView[] {
+  return grants.filter((grant, at) => !saySame(grant, grants[at - 1]));
+}
+
 /** A door counts as confirmed once it has confirmed every one of these grants. */
 export function doorProgress(grants: GrantView[]): { confirmed: number; total: number } {
   const count = (some: GrantView[]): number => new Set(some.map(({ lock_id }) => lock_id)).size;

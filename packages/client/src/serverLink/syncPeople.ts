@@ -8,10 +8,10 @@ import {
   type SealedPerson,
 } from "@smartlock/domain";
 import { dequal } from "dequal/lite";
-import { range } from "es-toolkit";
+import { identity, range } from "es-toolkit";
 import type { KeyContext } from "../keys/context";
 import { openPerson, sealPerson, withSecretsRenewed } from "../keys/personSecrets";
-import { endSlice, MANY_RECORDS } from "../platform/slices";
+import { endSlice, MANY_RECORDS, mapInSlices } from "../platform/slices";
 import { misdatedConflictRule } from "../rules/misdatedEdits";
 import { repairGrants } from "../rules/repairGrants";
 import type { Transaction } from "../storage/database";
@@ -104,19 +104,22 @@ export async function uploadPeople(
     .sort(byRecordId);
   const refusals: ServerRefusal[] = [];
   const isLarge = due.length > MANY_RECORDS;
+  function* sealBatch(): Generator<Upload> {
+    for (
+      let count = 0, bytes = 0;
+      due.length > 0 && count < PEOPLE_BATCH_LIMIT && bytes < api.batchSize(BATCH_BYTES);
+      count++
+    ) {
+      const entry = due.pop()!;
+      const sealed = sealPerson(keyring, entry.record, ports.random);
+      bytes += sealed.sealed.length;
+      yield { entry, save: { replaces: entry.record.server_version, ...sealed } };
+    }
+  }
   async function sendRest(): Promise<void> {
     while (due.length > 0) {
       if (isLarge) await endSlice(ports.clock);
-      const batch: Upload[] = [];
-      for (
-        let bytes = 0;
-        due.length > 0 && batch.length < PEOPLE_BATCH_LIMIT && bytes < api.batchSize(BATCH_BYTES);
-      ) {
-        const entry = due.pop()!;
-        const sealed = sealPerson(keyring, entry.record, ports.random);
-        batch.push({ entry, save: { replaces: entry.record.server_version, ...sealed } });
-        bytes += sealed.sealed.length;
-      }
+      const batch = await mapInSlices(ports.clock, sealBatch(), identity);
       if (batch.length > 0) refusals.push(...(await send(context, retries, batch, echoes)));
     }
   }

@@ -3,7 +3,7 @@ import { dequal } from "dequal/lite";
 import { groupBy, memoize } from "es-toolkit";
 import pLimit from "p-limit";
 import type { ClientPorts } from "../platform/ports";
-import { MANY_RECORDS, mapInSlices } from "../platform/slices";
+import { endSlice, MANY_RECORDS, mapInSlices } from "../platform/slices";
 import { encodeEntry, entryKey } from "./format";
 import { indexersOf, type IndexOf } from "./indexes";
 import { OnDemandReader, type Write } from "./onDemandReader";
@@ -184,15 +184,18 @@ export class Database {
   }
 
   private async store(changes: EncodedChange[]): Promise<void> {
-    const { storage } = this.ports;
+    const { storage, clock } = this.ports;
     if (this.reader) {
       const indexing = this.reader.indexing(changes, (table, id) => this.table(table).entry(id));
       return save(storage, changes.map(({ key, text }): Write => [key, text]).concat(indexing));
     }
+    const isLarge = changes.length > MANY_RECORDS;
+    if (isLarge) await endSlice(clock);
     const packed = new Set<EncodedChange>();
     const packs: Write[] = [];
     for (const [name, own] of Object.entries(groupBy(changes, ({ table }) => table)))
       packs.push(...(await this.packed(name as TableName).prepare(own, packed)));
+    if (isLarge) await endSlice(clock);
     const loose = changes.filter((change) => !packed.has(change));
     await save(storage, loose.map(({ key, text }): Write => [key, text]).concat(packs));
   }
