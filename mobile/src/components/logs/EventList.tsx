@@ -1,9 +1,4 @@
-import {
-  describeLogGap,
-  describeLostPeriods,
-  loggedLocks,
-  OFFLINE_BANNER,
-} from "@smartlock/client";
+import { OFFLINE_BANNER } from "@smartlock/client";
 import type { LogFilter } from "@smartlock/domain";
 import { isKnownZone } from "@smartlock/domain";
 import { useMemo, useState, type ReactElement } from "react";
@@ -21,6 +16,7 @@ import { LogFilters, type LogChoices } from "./LogFilters";
 import { ShareLogButton } from "./ShareLogButton";
 import { ShutKeypad } from "./ShutKeypad";
 import { useLogFeed } from "./useLogFeed";
+import { useLogNotices } from "./useLogNotices";
 import { useRemovedLocks } from "./useRemovedLocks";
 
 const UNFILTERED: LogChoices = { dates: ANY_DATE };
@@ -60,16 +56,7 @@ export function EventList({ lockId }: { lockId?: string }): ReactElement {
   const problem = useMemo(() => (error ? asRefusal(error).message : null), [error]);
   const filtered = Object.values({ ...filter, lock_id: choices.lock_id }).some(Boolean);
 
-  const gaps = useClientState((state) => {
-    const locks = [...loggedLocks(state, removed, filter).values()];
-    const lost = shownLockId ? locks.flatMap((lock) => describeLostPeriods(lock, filter)) : [];
-    return [describeLogGap(locks, filter, zone) ?? [], lost].flat();
-  });
-  const shut = useClientState((state) =>
-    [...loggedLocks(state, [], filter).values()]
-      .filter((lock) => "live" in lock)
-      .filter((lock) => lock.lockout_until !== null)
-  );
+  const { gaps, shut } = useLogNotices(filter, removed, zone);
 
   const header = (
     <Column style={{ paddingBottom: space.md }}>

@@ -46,7 +46,7 @@ const RANKS = ["name", "group", "words", "beginnings", "person", "fragment"] as 
  */
 class LockIndex {
   private readonly entries = new Map<string, Entry>();
-  private inNameOrder: Entry[] = [];
+  private sorted: Entry[] | null = null;
   private readonly vocabulary = new MiniSearch<{ id: string }>({ fields: ["id"] });
   private seen: Partial<Fleet> = {};
   /** Rises whenever something searchable changes. */
@@ -63,17 +63,19 @@ class LockIndex {
   catchUp({ locks, grants }: Fleet): void {
     if (locks === this.seen.locks && grants === this.seen.grants) return;
     this.seen = { locks, grants };
-    const before = this.version;
     const current = narrowed(grants, "current");
     locks.forEach((lock, id) => this.update(lock, current.get(id)));
     if (this.entries.size > locks.size) {
       this.entries.forEach((_, id) => locks.has(id) || this.entries.delete(id));
       this.version += 1;
+      this.sorted = null;
     }
-    if (this.version === before) return;
-    this.inNameOrder = [...this.entries.values()].sort(
+  }
+
+  private get inNameOrder(): Entry[] {
+    return (this.sorted ??= [...this.entries.values()].sort(
       ({ lock: a }, { lock: b }) => compareNames(a.name, b.name) || (a.id < b.id ? -1 : 1)
-    );
+    ));
   }
 
   private update(lock: LockView, grants: Entry["grants"]): void {
@@ -87,7 +89,7 @@ class LockIndex {
     }
     const [name = "", group = "", ...people] = texts.map((text) => this.spaced(text));
     this.version += 1;
-    this.entries.set(lock.id, {
+    const entry: Entry = {
       lock,
       grants,
       texts,
@@ -97,7 +99,9 @@ class LockIndex {
         group: group.replaceAll(" ", ""),
         hardwareId: splitWords(lock.hardware_id).join(""),
       },
-    });
+    };
+    if (known?.lock.name !== lock.name) this.sorted = null;
+    this.entries.set(lock.id, Object.assign(known ?? {}, entry));
   }
 
   /** A number is never taken for a typo: Unit 12 is not Unit 13. */

@@ -107,6 +107,8 @@ function PeopleList(): ReactElement {
           ) : (
             <PersonCard
               person={row}
+              everyone={everyone}
+              locks={locks}
               selected={selection.active ? selection.has(row.id) : undefined}
               onPress={selection.active ? pick : openPerson}
               onLongPress={pick}

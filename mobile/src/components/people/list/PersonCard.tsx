@@ -1,9 +1,9 @@
 import {
   aboutPerson,
   doorsApart,
-  listPeople,
   namePlaces,
   pinGrantIds,
+  type ClientState,
   type GrantView,
   type PersonView,
 } from "@smartlock/client";
@@ -11,7 +11,6 @@ import { describeSchedule } from "@smartlock/domain";
 import { compact, upperFirst } from "es-toolkit";
 import type { ReactElement } from "react";
 import { Badge, Card, Column, Icon, IconBadge, IconButton, Row, Text } from "@/components/ui";
-import { useClientState } from "@/hooks/useClient";
 import { useTightLayout } from "@/hooks/useLayout";
 import { deviceTimeZone } from "@/platform/device";
 import { useTheme } from "@/themes";
@@ -19,6 +18,8 @@ import { statusBadges } from "../peopleWords";
 
 interface Props {
   person: PersonView;
+  everyone: PersonView[];
+  locks: ClientState["locks"];
   /** Undefined unless people are being selected. */
   selected?: boolean;
   onPress: (personId: string) => void;
@@ -43,6 +44,8 @@ function describeTimes({ passes }: PersonView): string | null {
 
 export function PersonCard({
   person,
+  everyone,
+  locks,
   selected,
   onPress,
   onLongPress,
@@ -53,9 +56,9 @@ export function PersonCard({
   const current = person.grants.filter(({ past }) => !past);
   const shown = current.length > 0 ? current : person.grants;
   const lockIds = shown.map(({ lock_id }) => lock_id);
-  const doors = useClientState(({ locks }) => namePlaces(lockIds, locks, 2));
+  const doors = namePlaces(lockIds, locks, 2);
   const times = describeTimes(person);
-  const apart = useClientState((state) => doorsApart(person, listPeople(state), state.locks));
+  const apart = doorsApart(person, everyone, locks);
   const about = compact([aboutPerson(person), apart]).join(" · ");
   // "Still opens" alone would not say that their access is over.
   const hasEnded = person.lock_ids.length === 0 && shown.every(({ still_opens }) => still_opens);
