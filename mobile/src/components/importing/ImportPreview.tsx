@@ -1,6 +1,6 @@
 import type { ImportOutcome, PlannedRow } from "@smartlock/client";
 import { groupBy, partition } from "es-toolkit";
-import { useDeferredValue, useMemo, useState, type ReactElement } from "react";
+import { useMemo, useState, type ReactElement } from "react";
 import { CardList } from "@/components/lists/CardList";
 import { Banner, Button, Chip, Column, Row, Text } from "@/components/ui";
 import { useTheme } from "@/themes";
@@ -8,8 +8,6 @@ import { ImportChoicesForm } from "./ImportChoicesForm";
 import { OUTCOMES } from "./importWords";
 import { PlannedRowCard } from "./PlannedRowCard";
 import type { Importing, Preview } from "./useImport";
-
-const MANY_ROWS = 1000;
 
 const isWorthALook = ({ warnings, ticked }: PlannedRow): boolean =>
   warnings.length > 0 || ticked === false;
@@ -47,8 +45,6 @@ export function ImportPreview({
   const shown = views.find(({ label }) => label === only)?.rows ?? all;
   const tickable = shown.filter(({ ticked }) => ticked !== null);
   const isAnyTicked = tickable.some((row) => chosen.has(row));
-  // Sorting thousands of rows and laying them out each get a turn of their own.
-  const isListed = useDeferredValue(true, rows.length < MANY_ROWS);
 
   const header = (
     <Column style={{ paddingBottom: space.md }}>
@@ -85,7 +81,7 @@ export function ImportPreview({
         // Its rows may hold no control, so the list itself takes the keyboard's focus to scroll.
         tabIndex={0}
         ListHeaderComponent={header}
-        data={isListed ? shown : []}
+        data={shown}
         extraData={chosen}
         keyExtractor={({ line, id }) => String(line ?? id)}
         drawRow={(row) => (
