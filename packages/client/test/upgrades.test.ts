@@ -40,3 +40,11 @@ test("a stored value gets its defaults and keeps what is newer, but must have th
     expect(() => check({ items: [], note: "", ...fields })).toThrow("Expected");
   }
 });
+
+test("a stored tuple must have its length and types, whatever its values", () => {
+  const check = structureChecker(z.tuple([z.string().max(2), z.int()]));
+
+  expect(check(["longer", 1])).toEqual(["longer", 1]);
+  for (const value of [null, "ab", ["a"], ["a", "1"], ["a", 1, 2]])
+    expect(() => check(value)).toThrow("Expected");
+});

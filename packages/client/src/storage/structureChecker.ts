@@ -37,6 +37,14 @@ function collectionCheck(type: "array" | "record", checkItem: Check): Check {
   };
 }
 
+function tupleCheck(checks: Check[]): Check {
+  return (value) => {
+    if (!Array.isArray(value) || value.length !== checks.length) refuse("tuple");
+    checks.forEach((check, at) => check(value[at]));
+    return value;
+  };
+}
+
 function checkOf(schema: z.core.$ZodType): Check {
   const { def } = (schema as z.core.$ZodTypes)._zod;
   const parse: Check = (value) => z.parse(schema, value);
@@ -53,6 +61,8 @@ function checkOf(schema: z.core.$ZodType): Check {
       return objectCheck(def.shape);
     case "array":
       return collectionCheck(def.type, checkOf(def.element));
+    case "tuple":
+      return def.rest ? parse : tupleCheck(def.items.map(checkOf));
     case "record":
       return collectionCheck(def.type, checkOf(def.valueType));
     case "optional":
