@@ -1,3 +1,3 @@
 // The router loads every screen, so it comes last.
 import "@/platform/launch";
-import "@/platform/router";
+import "expo-router/entry";

@@ -5,8 +5,6 @@ import type { AxiosAdapter } from "axios";
 export interface Storage {
   /** Every entry whose key starts with `prefix`. Rejects, and never pretends to be empty, on failure. */
   read(prefix: string): Promise<[key: string, value: string][]>;
-  /** Names what the first screen waits for, so that the next start can fetch it while the app loads. */
-  readEarlyNextTime?(prefix: string): void;
   /** Durable once it resolves. Null deletes. Each entry is atomic; the whole need not be. */
   write(entries: [key: string, value: string | null][]): Promise<void>;
   /**

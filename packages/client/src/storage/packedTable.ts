@@ -61,7 +61,6 @@ export class PackedTable {
   async load(): Promise<void> {
     const { table, packPrefix } = this;
     const { storage, clock } = this.ports;
-    if (this.name === "lock") storage.readEarlyNextTime?.(this.key(""));
     const packs: { key: string; text: string; number: number }[] = [];
     await mapInSlices(clock, await storage.read(this.key("")), ([key, text]) => {
       if (key.startsWith(packPrefix))
