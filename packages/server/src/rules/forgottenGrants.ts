@@ -28,13 +28,11 @@ export async function forgottenDeletions(
     return held?.slot !== undefined || grant.intent.changed_at < now - ON_ITS_WAY_MS;
   }
   const grants = await findGrants(db, await grantIdsOfLock(db, lock.id));
-  return [...grants.values()]
-    .filter(isGone)
-    .map(({ intent }) => ({
-      ok: true,
-      grant: intent.id,
-      rev,
-      deleted: true,
-      ...(proof && { proof }),
-    }));
+  return [...grants.values()].filter(isGone).map(({ intent }) => ({
+    ok: true,
+    grant: intent.id,
+    rev,
+    deleted: true,
+    ...(proof && { proof }),
+  }));
 }
