@@ -54,6 +54,22 @@ describe("a lock that only its gateway reaches", () => {
     expect([minutesOut(world, lock), await type()]).toEqual([0, true]);
   });
 
+  test("that was days fast before a battery swap is set once the owner beside it is online", async () => {
+    const { world, owner, lock, type } = await site();
+    owner.radio.setState("off");
+    skew(world, lock, 5 * DAY);
+    await type();
+    lock.door.batterySwap();
+    owner.setOnline(false);
+    owner.radio.setState("on");
+    await owner.launch();
+    await world.settle(5000);
+    expect(problemsOf(owner, lock)).toContain("clock_lost");
+    owner.setOnline(true);
+    await world.settle(MINUTE);
+    expect([minutesOut(world, lock), await type()]).toEqual([0, true]);
+  });
+
   test("is flagged with its cards when it is too far out, until the owner comes by", async () => {
     const { world, owner, lock, id, type } = await site({ gateway: true, to: "2027-03-01T12:00" });
     skew(world, lock, -5 * HOUR);

@@ -1,6 +1,6 @@
 import {
   DAY_MS,
-  isClockWrong,
+  needsClockSet,
   MINUTE_MS,
   Refusal,
   type Access,
@@ -152,7 +152,7 @@ export class LockSync {
     const { db, serverTime, ports } = this.context;
     const lock = db.tables.lock.get(this.lockId);
     const isRetryDue = ports.clock.uptime() - this.clockTriedAt > CLOCK_RETRY_MS;
-    return !!lock && isClockWrong(lock) && serverTime.isTrusted() && isRetryDue;
+    return !!lock && needsClockSet(lock) && serverTime.isTrusted() && isRetryDue;
   }
 
   private get advert(): Advert | undefined {

@@ -71,7 +71,7 @@ export class Session {
     this.views = new Publisher(this.viewContext, setup.store);
     this.storage.db.onChange((changes) => this.onStored(changes));
     this.storage.serverTime.onChange(() => {
-      const lockIds = [...this.storage.db.tables.lock.idsWith("clockWrong")];
+      const lockIds = [...this.storage.db.tables.lock.idsWith("clockToSet")];
       this.views.invalidate(lockIds);
       for (const id of lockIds) lockLink.of(id).syncIfNeeded();
     });

@@ -3,7 +3,7 @@ import {
   DAY_MS,
   foldName,
   grantVersion,
-  isClockWrong,
+  needsClockSet,
   isReclaimed,
   layersOf,
   LONG_OVER_MS,
@@ -76,7 +76,7 @@ const TABLE_INDEXES = {
     keyId: (lock) => lock.key_id,
     publicKey: (lock) => lock.public_key,
     keyUnsettled: (lock) => !!lock.handover || lock.door_key_id !== lock.key_id,
-    clockWrong: (lock) => isClockWrong(lock),
+    clockToSet: (lock) => needsClockSet(lock),
     zoneTable: ({ zone_held, time_zone }) => zone_held && JSON.stringify([zone_held, time_zone]),
   },
   grant: {

@@ -32,3 +32,7 @@ function roughDuration(minutes: number): string {
 export function describeClockError({ clock_error_minutes: minutes }: ClockReading): string {
   return `${roughDuration(Math.abs(minutes))} ${minutes > 0 ? "fast" : "slow"}`;
 }
+
+export function needsClockSet(lock: { clock_lost: boolean; clock_error_minutes: number }): boolean {
+  return lock.clock_lost || isClockWrong(lock);
+}
